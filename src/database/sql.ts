@@ -1,0 +1,30 @@
+export type SqlValue = string | number | null;
+/** Values for `?` placeholders in order, or for `$name` placeholders by name (without the `$`). */
+export type SqlParams = readonly SqlValue[] | Readonly<Record<string, SqlValue>>;
+
+export interface Sql {
+  all<Row>(statement: string, params?: SqlParams): Promise<Row[]>;
+  run(statement: string, params?: SqlParams): Promise<void>;
+  /** Runs several statements that take no parameters. */
+  script(statements: string): Promise<void>;
+}
+
+/** One open SQLite connection. There is one implementation for Expo and one for Node. */
+export interface Driver extends Sql {
+  close(): Promise<void>;
+}
+
+export async function first<Row>(sql: Sql, statement: string, params?: SqlParams): Promise<Row | undefined> {
+  return (await sql.all<Row>(statement, params))[0];
+}
+
+/** For statements that always give a row: an aggregate, or an `INSERT … RETURNING`. */
+export async function one<Row>(sql: Sql, statement: string, params?: SqlParams): Promise<Row> {
+  const row = await first<Row>(sql, statement, params);
+  if (!row) throw new Error(`No row from: ${statement}`);
+  return row;
+}
+
+/** How SQLite stores a boolean. */
+export type Flag = 0 | 1;
+export const flag = (value: boolean | undefined): Flag => (value ? 1 : 0);

@@ -1,0 +1,67 @@
+import type { Database } from "@/database/database";
+import { first, type Sql } from "@/database/sql";
+import { BUSINESS_COLUMNS, type Business } from "./business/model";
+import type { IsoDate } from "./dates/calendar";
+import { refuse } from "./refusal";
+
+/** What every operation and query is given: the database, and what day it is. */
+export interface Book {
+  database: Database;
+  today: IsoDate;
+}
+
+export interface Reading {
+  sql: Sql;
+  today: IsoDate;
+}
+
+export interface Writing extends Reading {
+  business: Business;
+}
+
+export type Query<Input, Result> = (book: Book, input: Input) => Promise<Result>;
+/** A second call with the same `token` saves nothing, and gives the first call's result. */
+export type Operation<Input, Result> = (book: Book, input: Input, token?: string) => Promise<Result>;
+
+export function query<Input = void, Result = unknown>(
+  read: (reading: Reading, input: Input) => Promise<Result>,
+): Query<Input, Result> {
+  return ({ database, today }, input) => database.read((sql) => read({ sql, today }, input));
+}
+
+/** Makes one transaction of `write`. Its result must survive JSON, since a retry is answered from a copy. */
+export function operation<Input = void, Result = void>(
+  write: (writing: Writing, input: Input) => Promise<Result>,
+): Operation<Input, Result> {
+  return ({ database, today }, input, token) =>
+    database.write(async (sql) => {
+      const { earlierResult, ...business } =
+        (await first<Business & { earlierResult: string | null }>(
+          sql,
+          `SELECT ${BUSINESS_COLUMNS}, (SELECT result FROM saved_forms WHERE token = ?) AS earlierResult
+           FROM business`,
+          [token ?? null],
+        )) ?? refuse("notSetUp");
+      if (earlierResult !== null) return (JSON.parse(earlierResult) as { result: Result }).result;
+
+      const result = await write({ sql, today, business }, input);
+      if (token) {
+        await sql.run("INSERT INTO saved_forms (token, result) VALUES (?, ?)", [token, JSON.stringify({ result })]);
+      }
+      if (business.unsavedSince === null) await sql.run("UPDATE business SET unsaved_since = ?", [today]);
+      return result;
+    });
+}
+
+/** One page of a list that is paged by key. Pass `next` as the following call's `after`. */
+export interface Page<Row, Cursor> {
+  rows: Row[];
+  next: Cursor | null;
+}
+
+export const PAGE_SIZE = 30;
+
+export function pageOf<Row, Cursor>(rows: Row[], cursorOf: (last: Row) => Cursor): Page<Row, Cursor> {
+  const last = rows[PAGE_SIZE - 1];
+  return { rows, next: last === undefined ? null : cursorOf(last) };
+}

@@ -1,0 +1,37 @@
+import { first, flag } from "@/database/sql";
+import type { Book } from "../book";
+import { checkCurrency, type Currency } from "../money/currency";
+import { checkPercent, type Percent } from "../money/units";
+import { refuse } from "../refusal";
+import { requiredName } from "../text/fields";
+
+export interface NewBusiness {
+  name: string;
+  baseCurrency: Currency;
+  country: string;
+  defaultVat: Percent;
+  pricesIncludeVat: boolean;
+  language: string;
+  /** "Main" and "Cash", in the owner's language. */
+  warehouseName: string;
+  accountName: string;
+}
+
+/** The one operation that runs before there is a business. */
+export function setUpBusiness({ database }: Book, input: NewBusiness): Promise<void> {
+  return database.write(async (sql) => {
+    if (await first(sql, "SELECT 1 FROM business")) refuse("alreadySetUp");
+    await sql.run(
+      `INSERT INTO business (id, name, base_currency, country, default_vat, prices_include_vat, language)
+       VALUES (lower(hex(randomblob(16))), ?, ?, ?, ?, ?, ?)`,
+      [
+        requiredName(input.name),
+        checkCurrency(input.baseCurrency),
+        input.country,
+        checkPercent(input.defaultVat, "defaultVat"),
+        flag(input.pricesIncludeVat),
+        input.language,
+      ],
+    );
+  });
+}

@@ -1,0 +1,81 @@
+/** Why the ledger can say no. Each code has a message under `refusals` in the catalogues. */
+export type RefusalCode =
+  // Any subject
+  | "notFound"
+  | "nameRequired"
+  | "nameTaken"
+  | "textTooLong"
+  | "inUse"
+  | "archived"
+  | "freeLimit"
+  | "alreadySetUp"
+  | "notSetUp"
+  | "settingInvalid"
+  // Numbers and dates
+  | "notANumber"
+  | "tooManyDecimals"
+  | "tooLarge"
+  | "mustBePositive"
+  | "mustNotBeNegative"
+  | "mustNotBeZero"
+  | "percentOutOfRange"
+  | "dateInvalid"
+  | "dateInFuture"
+  | "dueBeforeIssue"
+  // Currencies
+  | "currencyUnknown"
+  | "currencyFixed"
+  | "currencyMismatch"
+  | "priceRequired"
+  // Contacts and what they owe
+  | "contactRequired"
+  | "customerRequired"
+  | "supplierRequired"
+  | "debtNotOpen"
+  | "alreadyVoided"
+  | "cannotVoidAlone"
+  | "writtenOff"
+  // Accounts
+  | "accountRequired"
+  | "paidAboveTotal"
+  | "sameAccount"
+  | "receivedRequired"
+  | "receivedDiffers"
+  // Documents
+  | "linesRequired"
+  | "tooManyLines"
+  | "descriptionRequired"
+  | "notDraft"
+  | "notIssued"
+  | "alreadyCancelled"
+  | "alreadyConverted"
+  | "endOfChain"
+  | "hasFollower"
+  | "hasReturn"
+  | "notRevisable"
+  | "returnBeforeInvoice"
+  | "returnAboveSold"
+  // Stock
+  | "barcodeTaken"
+  | "kindFixed"
+  | "serviceHasNoStock"
+  | "sameWarehouse"
+  | "warehouseNotEmpty"
+  | "isDefault"
+  | "costRequired";
+
+/** Values for the message's placeholders. `field` names the input that was at fault. */
+export type RefusalDetails = Readonly<Record<string, string | number>>;
+
+export class Refusal extends Error {
+  constructor(
+    readonly code: RefusalCode,
+    readonly details: RefusalDetails = {},
+  ) {
+    super(code);
+  }
+}
+
+export function refuse(code: RefusalCode, details?: RefusalDetails): never {
+  throw new Refusal(code, details);
+}
