@@ -1,0 +1,76 @@
+import { CURRENCIES } from "../money/currency";
+import { fromDecimal } from "../money/decimal";
+import { refuse } from "../refusal";
+
+export type DecimalSign = "." | ",";
+
+const LONGEST_NUMBER = 60;
+
+/** Arabic-Indic, Persian, Devanagari, Bengali and Thai digits. Each script's zero is at …0 or …6. */
+const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0e50-\u0e59]|([\u0966-\u096f\u09e6-\u09ef])/g;
+const INVISIBLE = /[\u200b-\u200f\u061c\u202a-\u202e\u2066-\u2069]/g;
+
+const CURRENCY_CODES = new Set(CURRENCIES.map(({ code }) => code));
+/** A percent or currency sign, with the letters of "R$" or "$US"; or an Arabic abbreviation such as "ر.س.". */
+const UNIT_SIGN =
+  /^([%٪]|[A-Z]{0,3}[$£¥¢֏؋৳฿៛\u20a0-\u20c0] ?[A-Z]{0,2}|([\u0621-\u064a]{1,2}\.){1,2}[\u0621-\u064a]?)$/;
+const UNIT_WORD =
+  /^(zł|kr|kč|ft|lei|fr|rs|rp|rm|tk|tl|[ktu]?sh|r|s\/|f ?cfa|руб|р|грн|лв|रु|रू|नेरू|টাকা|บาท|đ|円|元|ریال|ريال)\.?$/i;
+
+const isUnit = (text: string): boolean =>
+  text === "" || UNIT_SIGN.test(text) || UNIT_WORD.test(text) || CURRENCY_CODES.has(text.toUpperCase());
+
+/** The digits and separators of what was typed, without its sign of currency or percent. */
+function bareNumber(typed: string): { minus: string; body: string } {
+  if (typed.length > LONGEST_NUMBER) refuse("notANumber");
+  const text = typed
+    .normalize("NFKC")
+    .replace(INVISIBLE, "")
+    .replace(OTHER_DIGITS, (digit: string, indic?: string) =>
+      String((digit.charCodeAt(0) - (indic ? 6 : 0)) % 16),
+    )
+    .replace(/[−–]/g, "-")
+    .replace(/،/g, ",")
+    .replace(/。/g, ".")
+    .replace(/\s+/g, " ")
+    .trim();
+  // A point straight after letters ends an abbreviation, as in "Rs.50", and is not part of the number.
+  const [, before = "", body = "", after = ""] =
+    /^(\D*?[a-z\u0400-\u04ff\u0621-\u064a\u0900-\u0963]\.[ +-]*|\D*?)([.,٫]?\d(?:[\d.,٫٬'’ ]*\d)?[.,٫]?)(\D*)$/i.exec(
+      text,
+    ) ?? refuse("notANumber");
+  const unit = before.replace(/^[+-]|[+-] ?$/, "").trim();
+  if (!isUnit(unit) || !isUnit(after.trim())) refuse("notANumber");
+  return { minus: before.includes("-") ? "-" : "", body: body.replace(/[٬'’]/g, " ") };
+}
+
+/** The sign that separates the decimals: null for a whole number, and "either" for the likes of 1,250. */
+function decimalMark(body: string): string | null {
+  if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(body)) return "either";
+  const last = /([.,٫])\d*$/.exec(body)?.[1];
+  return last && body.indexOf(last) === body.lastIndexOf(last) ? last : null;
+}
+
+/** Groups of three, or India's twos before a last three, with one kind of separator. */
+const WHOLE_PART = /^(\d*|[1-9]\d{0,2}([., ])(\d{3}\2)*\d{3}|[1-9]\d?([., ])(\d\d\4)+\d{3})$/;
+
+/**
+ * Reads a number as people type it, as whole units with `digits` decimals. `decimalSign` settles only what
+ * could be read both ways. Anything doubtful is refused, and nothing is rounded.
+ */
+export function parseTypedNumber(typed: string, digits: number, decimalSign: DecimalSign): number {
+  const { minus, body } = bareNumber(typed);
+  const mark = decimalMark(body);
+  const [whole = "", decimals] = mark ? body.split(mark === "either" ? decimalSign : mark) : [body];
+  if (!WHOLE_PART.test(whole)) refuse("notANumber");
+  return fromDecimal(`${minus}${whole.replace(/\D/g, "") || "0"}.${decimals || "0"}`, digits);
+}
+
+/** The decimal sign that a number gives away, as "4,50" and "1,234,567" do and "1,250" does not. */
+export function revealedDecimalSign(typed: string): DecimalSign | null {
+  const body = /[.,]?\d([\d., ]*\d)?/.exec(typed)?.[0] ?? "";
+  const mark = decimalMark(body);
+  if (mark === "." || mark === ",") return mark;
+  if (mark !== null || !/[.,]/.test(body)) return null;
+  return body.includes(",") ? "." : ",";
+}

@@ -1,0 +1,66 @@
+// Plain TypeScript, so that tools and tests translate without React or Expo.
+import "intl-pluralrules";
+import { createInstance, type TFunction } from "i18next";
+import { createFormat, type Format } from "../format/createFormat";
+import { CATALOGUES } from "./catalogues";
+import en from "./en";
+import { directionOf, firstSpoken, type Direction, type Language } from "./languages";
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+/**
+ * Fills placeholders in one pass. i18next's own interpolation searches the text again after each value,
+ * so a contact named "{{amount}}" would be rewritten.
+ */
+const onePassPlaceholders = {
+  type: "i18nFormat" as const,
+  parse: (text: string, values: Record<string, unknown>, language: string): string =>
+    text.replace(/\{\{(\w+)\}\}/g, (placeholder: string, name: string) => {
+      const value = values[name];
+      if (name === "count" && typeof value === "number") return createFormat(language).count(value);
+      return value === undefined ? placeholder : String(value);
+    }),
+};
+
+export const i18n = createInstance().use(onePassPlaceholders);
+
+void i18n.init({ lng: "en", fallbackLng: "en", initAsync: false, resources: { en: { translation: en } } });
+
+async function load(code: string): Promise<Language> {
+  const language = firstSpoken([code]);
+  if (language !== "en" && !i18n.hasResourceBundle(language, "translation")) {
+    i18n.addResourceBundle(language, "translation", (await CATALOGUES[language]()).default);
+  }
+  return language;
+}
+
+let lastAskedFor: string = "en";
+
+/** Changes the language of every screen. A code that the app does not speak gives English. */
+export async function setLanguage(code: string): Promise<void> {
+  lastAskedFor = code;
+  const language = await load(code);
+  if (lastAskedFor === code) await i18n.changeLanguage(language);
+}
+
+export interface Translator {
+  language: Language;
+  direction: Direction;
+  t: TFunction;
+  format: Format;
+}
+
+/** Writes in any language, such as a customer's, and leaves the screens as they are. */
+export async function translatorFor(code: string, country?: string): Promise<Translator> {
+  const language = await load(code);
+  return {
+    language,
+    direction: directionOf(language),
+    t: i18n.getFixedT(language),
+    format: createFormat(language, country),
+  };
+}
