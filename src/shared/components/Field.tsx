@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { space } from "@/shared/theme";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+export interface FieldProps {
+  label: string;
+  /** Takes the hint's place while it is set. */
+  error?: string;
+  hint?: string;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function Field({ label, error, hint, style, children }: FieldProps): ReactElement {
+  return (
+    <View style={[styles.field, style]}>
+      <Text variant="label" color="secondary">
+        {label}
+      </Text>
+      {children}
+      {error ? (
+        <View style={styles.error}>
+          <Icon name="alert-circle" size={16} color="danger" />
+          <Text role="alert" aria-live="polite" variant="meta" color="danger" style={styles.message}>
+            {error}
+          </Text>
+        </View>
+      ) : (
+        !!hint && <Text variant="meta">{hint}</Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  error: { flexDirection: "row", alignItems: "flex-start", gap: space.xs },
+  message: { flex: 1 },
+});

@@ -1,0 +1,78 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { useTranslation } from "react-i18next";
+import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from "react-native";
+import { makeStyles, radius, size, space, useTheme } from "@/shared/theme";
+
+export interface InputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  invalid?: boolean;
+  /** Shown inside the frame, before and after the text: an icon, a currency, a button. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  frameStyle?: StyleProp<ViewStyle>;
+}
+
+/** Give it an `aria-label`: a phone does not tie the label of a `Field` to its input. */
+export function Input({ invalid, leading, trailing, frameStyle, style, ...rest }: InputProps): ReactElement {
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const { i18n } = useTranslation();
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={[styles.frame, focused && styles.focused, invalid && styles.invalid, frameStyle]}>
+      {leading}
+      <TextInput
+        aria-invalid={invalid}
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.accent}
+        keyboardAppearance={scheme}
+        maxFontSizeMultiplier={2}
+        {...rest}
+        onFocus={(event) => {
+          setFocused(true);
+          rest.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          rest.onBlur?.(event);
+        }}
+        // Unlike Text, a TextInput is not mirrored by the layout.
+        style={[
+          styles.text,
+          i18n.dir() === "rtl" && styles.rightToLeft,
+          rest.multiline && styles.multiline,
+          style,
+        ]}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  frame: {
+    minHeight: size.field,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+  text: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.field - 2,
+    padding: 0,
+    fontSize: 16,
+    color: colors.text,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  rightToLeft: { textAlign: "right" },
+  multiline: { minHeight: 96, paddingVertical: space.md, textAlignVertical: "top" },
+}));

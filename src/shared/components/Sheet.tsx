@@ -1,0 +1,140 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Animated, Easing, Modal, PanResponder, Platform, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { makeStyles, radius, space } from "@/shared/theme";
+import { DirectionView } from "./DirectionView";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+export interface SheetProps {
+  visible: boolean;
+  /** Called by the close button, the backdrop, a drag down, Android's Back and Escape. */
+  onClose: () => void;
+  title: string;
+  /** Mounted only while the sheet is open, so each opening starts afresh. */
+  children: ReactNode;
+  /** Pinned beneath the content, above the keyboard. */
+  footer?: ReactNode;
+  /** For content that scrolls by itself: the sheet is tall, and has no padding. */
+  fill?: boolean;
+  /** On iOS, once the sheet has gone and another can be shown. */
+  onDismiss?: () => void;
+}
+
+const RISE = 240;
+const DRAG_TO_CLOSE = 80;
+
+export function Sheet(props: SheetProps): ReactElement {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+      aria-label={props.title}
+      visible={props.visible}
+      onRequestClose={props.onClose}
+      onDismiss={props.onDismiss}
+    >
+      <Panel {...props} />
+    </Modal>
+  );
+}
+
+function Panel({ onClose, title, children, footer, fill }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [offset] = useState(() => new Animated.Value(RISE));
+  useEffect(() => settle(offset), [offset]);
+
+  const drag = PanResponder.create({
+    onMoveShouldSetPanResponder: (_, { dy }) => dy > space.sm,
+    onPanResponderMove: (_, { dy }) => offset.setValue(Math.max(0, dy)),
+    onPanResponderTerminate: () => settle(offset),
+    onPanResponderRelease: (_, { dy }) => {
+      settle(offset);
+      if (dy > DRAG_TO_CLOSE) onClose();
+    },
+  });
+
+  return (
+    <DirectionView style={styles.scrim}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.stage, { paddingTop: insets.top + space.xl }]}
+      >
+        <View
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.panel,
+            fill && styles.tall,
+            { paddingBottom: insets.bottom, transform: [{ translateY: offset }] },
+          ]}
+        >
+          <View {...drag.panHandlers}>
+            <View style={styles.handle} />
+            <View style={styles.heading}>
+              <Text role="heading" variant="section" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+            </View>
+          </View>
+          {fill ? (
+            children
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+          {!!footer && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </DirectionView>
+  );
+}
+
+function settle(offset: Animated.Value): void {
+  Animated.timing(offset, {
+    toValue: 0,
+    duration: 180,
+    easing: Easing.out(Easing.cubic),
+    useNativeDriver: Platform.OS !== "web",
+  }).start();
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  scrim: { backgroundColor: colors.scrim },
+  stage: { flex: 1, justifyContent: "flex-end", alignItems: "center", overflow: "hidden" },
+  panel: {
+    width: "100%",
+    maxWidth: 560,
+    flexShrink: 1,
+    borderTopStartRadius: radius.sheet,
+    borderTopEndRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  tall: { height: 680 },
+  handle: {
+    alignSelf: "center",
+    width: 36,
+    height: 4,
+    marginTop: space.sm,
+    borderRadius: 2,
+    backgroundColor: colors.line,
+  },
+  heading: { flexDirection: "row", alignItems: "center", paddingStart: space.lg, paddingEnd: space.xs },
+  title: { flex: 1, fontSize: 18 },
+  content: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
+  footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
+}));
