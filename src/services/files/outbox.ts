@@ -1,0 +1,33 @@
+import { Directory, File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { FILE_TYPES, fileName } from "./naming";
+import type { FileKind } from "./types";
+
+export const OUTBOX_FOLDER = "Outbox";
+
+export function deleteQuietly(entry: File | Directory): void {
+  try {
+    entry.delete();
+  } catch {
+    // It is gone already, or it goes with the leftovers at the next start.
+  }
+}
+
+/**
+ * Where to put a file that will be shared. Each has a numbered folder, so names never clash.
+ * Only the previous one is kept: on Android the receiving app reads it after the sheet has closed.
+ */
+export function placeInOutbox(title: string, kind: FileKind): File {
+  const outbox = new Directory(Paths.cache, OUTBOX_FOLDER);
+  outbox.create({ idempotent: true });
+  const [previous, ...older] = outbox.list().sort((a, b) => Number(b.name) - Number(a.name));
+  older.forEach(deleteQuietly);
+
+  const folder = new Directory(outbox, String(Number(previous?.name ?? 0) + 1));
+  folder.create();
+  return new File(folder, fileName(title, kind));
+}
+
+export function shareFile(file: File, kind: FileKind): Promise<void> {
+  return shareAsync(file.uri, FILE_TYPES[kind]);
+}
