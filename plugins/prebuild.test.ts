@@ -1,0 +1,124 @@
+import { execFileSync } from "node:child_process";
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { afterAll, beforeAll, describe, expect, test } from "vitest";
+
+const INPUTS = [
+  "app.json",
+  "package.json",
+  "assets",
+  "plugins",
+  "modules",
+  "src/shared/i18n",
+  "tools/launch",
+];
+const MAIN = "android/app/src/main";
+const IOS = "ios/OfflineBusinessLedger";
+// Expo does not generate an iOS project on Windows.
+const PLATFORMS = process.platform === "win32" ? ["android"] : ["android", "ios"];
+
+let project;
+const read = (file) => readFileSync(path.join(project, file), "utf8");
+const node = (...args) =>
+  execFileSync(process.execPath, args, { cwd: project, encoding: "utf8", env: { ...process.env, CI: "1" } });
+const autolinked = (platform) =>
+  JSON.parse(node("node_modules/expo/bin/autolinking", "resolve", "--platform", platform, "--json")).modules;
+
+function permissions(manifest, { removed }) {
+  return [...manifest.matchAll(/<uses-permission [^>]*?android:name="[\w.]+\.(\w+)"[^>]*>/g)]
+    .filter(([tag]) => tag.includes('tools:node="remove"') === removed)
+    .map(([, name]) => name)
+    .sort();
+}
+
+beforeAll(() => {
+  project = mkdtempSync(path.join(tmpdir(), "ledger-prebuild-"));
+  for (const input of INPUTS) cpSync(input, path.join(project, input), { recursive: true });
+  symlinkSync(path.resolve("node_modules"), path.join(project, "node_modules"), "junction");
+  writeFileSync(
+    path.join(project, "src/shared/i18n/locales/zh.json"),
+    JSON.stringify({ native: { cameraPermission: '扫描"条码"' } }),
+  );
+  node(
+    "tools/launch/expo.mjs",
+    "prebuild",
+    "--no-install",
+    "--platform",
+    PLATFORMS.length > 1 ? "all" : "android",
+  );
+}, 180_000);
+
+afterAll(() => rmSync(project, { recursive: true, force: true }));
+
+describe("the generated Android project", () => {
+  test("asks for the camera and vibration, and removes what libraries would add", () => {
+    const manifest = read(`${MAIN}/AndroidManifest.xml`);
+    expect(permissions(manifest, { removed: false })).toEqual(["CAMERA", "INTERNET", "VIBRATE"]);
+    expect(permissions(manifest, { removed: true })).toEqual([
+      "READ_EXTERNAL_STORAGE",
+      "RECEIVE",
+      "RECORD_AUDIO",
+      "SYSTEM_ALERT_WINDOW",
+      "WRITE_EXTERNAL_STORAGE",
+    ]);
+  });
+
+  test("has no network in a release", () => {
+    expect(permissions(read("android/app/src/release/AndroidManifest.xml"), { removed: true })).toEqual([
+      "INTERNET",
+    ]);
+  });
+
+  test("stays out of cloud backups", () => {
+    const manifest = read(`${MAIN}/AndroidManifest.xml`);
+    expect(manifest).toContain('android:allowBackup="false"');
+    expect(manifest).toContain('android:dataExtractionRules="@xml/data_extraction_rules"');
+    expect(read(`${MAIN}/res/xml/data_extraction_rules.xml`)).toMatch(
+      /<cloud-backup>.*<exclude domain="file" path="\."\/>.*<\/cloud-backup>/s,
+    );
+  });
+
+  test("declares WhatsApp, right-to-left layout, an optional camera and the short name", () => {
+    const manifest = read(`${MAIN}/AndroidManifest.xml`);
+    expect(manifest).toMatch(/<queries>.*android:scheme="whatsapp".*<\/queries>/s);
+    expect(manifest).toContain('android:supportsRtl="true"');
+    expect(manifest).toContain('android:name="android.hardware.camera" android:required="false"');
+    expect(read(`${MAIN}/res/values/strings.xml`)).toContain('<string name="app_name">Ledger</string>');
+  });
+
+  test("links the billing module", () => {
+    const billing = autolinked("android").find(({ packageName }) => packageName === "store-billing");
+    expect(JSON.stringify(billing)).toContain("app.offlineledger.billing.StoreBillingModule");
+  });
+});
+
+describe.runIf(PLATFORMS.includes("ios"))("the generated iOS project", () => {
+  test("asks only for the camera, and has no entitlement or background mode", () => {
+    const info = read(`${IOS}/Info.plist`);
+    expect(info.match(/NS\w+UsageDescription/g)).toEqual(["NSCameraUsageDescription"]);
+    expect(info).not.toContain("UIBackgroundModes");
+    expect(read(`${IOS}/OfflineBusinessLedger.entitlements`)).not.toContain("<key>");
+  });
+
+  test("declares WhatsApp, right-to-left layout and the short name", () => {
+    const info = read(`${IOS}/Info.plist`).replace(/>\s+</g, "><");
+    expect(info).toContain("<key>LSApplicationQueriesSchemes</key><array><string>whatsapp</string></array>");
+    expect(info).toContain("<key>ExpoLocalization_supportsRTL</key><true/>");
+    expect(info).toContain("<key>CFBundleDisplayName</key><string>Ledger</string>");
+  });
+
+  test("explains the camera in the words of the catalogues", () => {
+    expect(read(`${IOS}/Info.plist`)).toMatch(/NSCameraUsageDescription<\/key>\s*<string>[^<]*barcodes/);
+    expect(existsSync(path.join(project, IOS, "Supporting/en.lproj/InfoPlist.strings"))).toBe(true);
+    expect(read(`${IOS}/Supporting/zh-Hans.lproj/InfoPlist.strings`)).toBe(
+      'NSCameraUsageDescription = "扫描\\"条码\\"";',
+    );
+  });
+
+  test("links the billing module, and the code that keeps the database out of iCloud", () => {
+    const modules = Object.fromEntries(autolinked("apple").map((module) => [module.packageName, module]));
+    expect(JSON.stringify(modules["store-billing"].modules)).toContain("StoreBillingModule");
+    expect(modules["no-cloud-backup"].appDelegateSubscribers).toEqual(["NoCloudBackupSubscriber"]);
+  });
+});
