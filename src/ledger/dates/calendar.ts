@@ -17,10 +17,13 @@ export interface Period {
 const ISO = "YYYY-MM-DD";
 
 export const localDateOf = (instant: Date): IsoDate => dayjs(instant).format(ISO);
+/** An instant on that local date, for a date picker. No clock change skips noon. */
+export const localNoonOf = (date: IsoDate): Date => dayjs(`${date}T12:00`).toDate();
 
 // The arithmetic is done in UTC, where no day has 23 or 25 hours.
 export const addDays = (date: IsoDate, days: number): IsoDate => dayjs.utc(date).add(days, "day").format(ISO);
-export const addMonths = (date: IsoDate, months: number): IsoDate => dayjs.utc(date).add(months, "month").format(ISO);
+export const addMonths = (date: IsoDate, months: number): IsoDate =>
+  dayjs.utc(date).add(months, "month").format(ISO);
 export const daysBetween = (from: IsoDate, to: IsoDate): number => dayjs.utc(to).diff(dayjs.utc(from), "day");
 export const monthOf = (date: IsoDate): IsoMonth => date.slice(0, 7);
 export const startOfMonth = (date: IsoDate): IsoDate => `${monthOf(date)}-01`;

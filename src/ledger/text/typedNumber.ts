@@ -1,13 +1,12 @@
 import { CURRENCIES } from "../money/currency";
 import { fromDecimal } from "../money/decimal";
 import { refuse } from "../refusal";
+import { latinDigits } from "./digits";
 
 export type DecimalSign = "." | ",";
 
 const LONGEST_NUMBER = 60;
 
-/** Arabic-Indic, Persian, Devanagari, Bengali and Thai digits. Each script's zero is at …0 or …6. */
-const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0e50-\u0e59]|([\u0966-\u096f\u09e6-\u09ef])/g;
 const INVISIBLE = /[\u200b-\u200f\u061c\u202a-\u202e\u2066-\u2069]/g;
 
 const CURRENCY_CODES = new Set(CURRENCIES.map(({ code }) => code));
@@ -23,12 +22,9 @@ const isUnit = (text: string): boolean =>
 /** The digits and separators of what was typed, without its sign of currency or percent. */
 function bareNumber(typed: string): { minus: string; body: string } {
   if (typed.length > LONGEST_NUMBER) refuse("notANumber");
-  const text = typed
+  const text = latinDigits(typed)
     .normalize("NFKC")
     .replace(INVISIBLE, "")
-    .replace(OTHER_DIGITS, (digit: string, indic?: string) =>
-      String((digit.charCodeAt(0) - (indic ? 6 : 0)) % 16),
-    )
     .replace(/[−–]/g, "-")
     .replace(/،/g, ",")
     .replace(/。/g, ".")

@@ -1,0 +1,43 @@
+import { expect, test } from "vitest";
+import { Refusal } from "@/ledger/refusal";
+import { errorMessage } from "./errorMessage";
+import { i18n, setLanguage, translatorFor } from "./translator";
+
+test.each(["O'Neil & <Sons> {{x}} $t(y)", "{{amount}} $& $1 $t(refusals.notFound)"])(
+  "%s survives a message",
+  (name) => {
+    expect(i18n.t("unlisted", { defaultValue: "{{name}} owes {{amount}}.", name, amount: "5" })).toBe(
+      `${name} owes 5.`,
+    );
+  },
+);
+
+test("only languages in use are loaded, and a customer's language leaves the screens alone", async () => {
+  expect(Object.keys(i18n.store.data)).toEqual(["en"]);
+  const arabic = await translatorFor("ar");
+  expect([arabic.direction, i18n.language]).toEqual(["rtl", "en"]);
+  expect(Object.keys(i18n.store.data)).toEqual(["en", "ar"]);
+});
+
+test("the language chosen last wins, and an unknown one is English", async () => {
+  await Promise.all([setLanguage("de"), setLanguage("xx")]);
+  expect(i18n.language).toBe("en");
+});
+
+test("a count picks its language's plural and is grouped", async () => {
+  const { t } = await translatorFor("pl");
+  i18n.addResources("pl", "translation", {
+    unit_one: "{{count}} a",
+    unit_few: "{{count}} b",
+    unit_many: "{{count}} c",
+  });
+  expect([1, 22, 12000].map((count) => t("unit", { count }))).toEqual(["1 a", "22 b", "12\u00a0000 c"]);
+});
+
+test("a failed save names its cause", () => {
+  expect(errorMessage(i18n.t, new Refusal("barcodeTaken", { name: "Tea" }))).toBe(
+    "This barcode already belongs to Tea.",
+  );
+  expect(errorMessage(i18n.t, new Error("database or disk is full"))).toContain("storage is full");
+  expect(errorMessage(i18n.t, new Error("I/O error"))).toContain("Nothing was lost");
+});
