@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from "react";
-import { useTranslation } from "react-i18next";
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from "react-native";
 import { makeStyles, radius, size, space, useTheme } from "@/shared/theme";
+import { useDirection } from "../i18n";
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -16,7 +16,7 @@ export interface InputProps extends TextInputProps {
 export function Input({ invalid, leading, trailing, frameStyle, style, ...rest }: InputProps): ReactElement {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
-  const { i18n } = useTranslation();
+  const direction = useDirection();
   const [focused, setFocused] = useState(false);
   return (
     <View style={[styles.frame, focused && styles.focused, invalid && styles.invalid, frameStyle]}>
@@ -39,7 +39,7 @@ export function Input({ invalid, leading, trailing, frameStyle, style, ...rest }
         // Unlike Text, a TextInput is not mirrored by the layout.
         style={[
           styles.text,
-          i18n.dir() === "rtl" && styles.rightToLeft,
+          direction === "rtl" && styles.rightToLeft,
           rest.multiline && styles.multiline,
           style,
         ]}

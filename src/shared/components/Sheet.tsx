@@ -7,6 +7,7 @@ import { makeStyles, radius, space } from "@/shared/theme";
 import { DirectionView } from "./DirectionView";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
+import { ToastHost } from "./Toast";
 
 export interface SheetProps {
   visible: boolean;
@@ -100,6 +101,7 @@ function Panel({ onClose, title, children, footer, fill }: SheetProps): ReactEle
           {!!footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
+      <ToastHost place={{ top: insets.top }} />
     </DirectionView>
   );
 }
@@ -114,7 +116,7 @@ function settle(offset: Animated.Value): void {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  scrim: { backgroundColor: colors.scrim },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
   stage: { flex: 1, justifyContent: "flex-end", alignItems: "center", overflow: "hidden" },
   panel: {
     width: "100%",

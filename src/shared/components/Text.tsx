@@ -1,10 +1,13 @@
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
-import { textAlign, typeScale, useTheme } from "@/shared/theme";
+import { textAlign, typeScale, useTheme, type Tone } from "@/shared/theme";
 
 export type Ink = "text" | "secondary" | "muted" | "accent" | "success" | "warning" | "danger" | "onGradient";
 
+export const inkOf = (tone: Tone): Ink => (tone === "neutral" ? "secondary" : tone);
+
 export interface TextProps extends NativeTextProps {
+  ref?: Ref<NativeText>;
   variant?: keyof typeof typeScale;
   /** Meta text and captions are muted unless told otherwise. */
   color?: Ink;

@@ -1,0 +1,128 @@
+import { useContext, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { makeStyles, radius, size, space } from "@/shared/theme";
+import { InTabsContext } from "../navigation/inTabs";
+import { useGoBack } from "../navigation/useGoBack";
+import { Gradient } from "./Gradient";
+import { Icon, type IconName } from "./Icon";
+import { IconButton, type IconButtonProps } from "./IconButton";
+import { Text } from "./Text";
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** One or two. Put more in an `ActionSheet`. */
+  actions?: readonly Omit<IconButtonProps, "variant">[];
+  /** False hides the back button, and a function replaces what it does. Tabs have none. */
+  back?: false | (() => void);
+  /** Shown on the gradient beneath the title. Its text takes `color="onGradient"`. */
+  hero?: ReactNode;
+}
+
+const LONG_TITLE = 18;
+
+export function Header({ title, subtitle, icon, actions = [], back, hero }: HeaderProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const inTabs = useContext(InTabsContext);
+  const goBack = useGoBack();
+  const hasBack = back !== false && !inTabs;
+  const long = title.length > LONG_TITLE;
+  // The sides grow alike, which centres the title until it needs their room.
+  return (
+    <Gradient
+      style={[
+        styles.header,
+        { paddingTop: insets.top + space.sm, paddingHorizontal: Math.max(insets.left, insets.right) },
+      ]}
+    >
+      <View style={styles.bar}>
+        <View style={[styles.side, { minWidth: hasBack ? size.target : 0 }]}>
+          {hasBack && (
+            <IconButton variant="glass" icon="arrow-left" label={t("common.back")} onPress={back || goBack} />
+          )}
+        </View>
+        <View style={styles.middle}>
+          {icon && !long && (
+            <View style={styles.badge}>
+              <Icon name={icon} size={20} color="onGradient" />
+            </View>
+          )}
+          <View style={styles.titles}>
+            <Text
+              role="heading"
+              variant="title"
+              color="onGradient"
+              align={icon && !long ? "start" : "center"}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+              style={long ? styles.longTitle : !inTabs && styles.workingTitle}
+            >
+              {title}
+            </Text>
+            {!!subtitle && (
+              <Text
+                variant="meta"
+                color="onGradient"
+                align={icon && !long ? "start" : "center"}
+                numberOfLines={2}
+              >
+                {subtitle}
+              </Text>
+            )}
+          </View>
+        </View>
+        <View style={[styles.side, styles.end, { minWidth: actions.length * size.target }]}>
+          {actions.map((action) => (
+            <IconButton key={action.icon} variant="glass" {...action} />
+          ))}
+        </View>
+      </View>
+      {!!hero && <View style={styles.hero}>{hero}</View>}
+    </Gradient>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  header: {
+    alignItems: "center",
+    paddingBottom: space.md,
+    borderBottomStartRadius: radius.sheet,
+    borderBottomEndRadius: radius.sheet,
+    overflow: "hidden",
+  },
+  bar: {
+    width: "100%",
+    maxWidth: size.content,
+    minHeight: size.target,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xs,
+    paddingHorizontal: space.md,
+  },
+  side: { flexGrow: 1, flexBasis: 0, flexDirection: "row" },
+  end: { justifyContent: "flex-end" },
+  middle: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 10 },
+  badge: {
+    width: 36,
+    height: 36,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.field,
+    backgroundColor: colors.glass,
+  },
+  titles: { flexShrink: 1 },
+  workingTitle: { fontSize: 20 },
+  longTitle: { fontSize: 18 },
+  hero: {
+    width: "100%",
+    maxWidth: size.content,
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+}));

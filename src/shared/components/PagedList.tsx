@@ -1,0 +1,90 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { makeStyles, radius, space } from "@/shared/theme";
+import type { Loadable } from "../data/useLedgerQuery";
+import { QueryView } from "./QueryView";
+import { Text } from "./Text";
+
+interface PagedListProps<Item> {
+  /** From `useLedgerPages`, or from `useLedgerQuery` for a list that comes whole. */
+  query: Loadable<readonly Item[]> & { loadMore?: () => void };
+  keyOf: (item: Item) => string | number;
+  /** Rows are recycled, so they keep no state of their own. */
+  renderRow: (item: Item) => ReactElement;
+  /** Rows with the same heading, such as a day, share a card beneath it. */
+  headingOf?: (item: Item) => string;
+  /** These scroll with the list. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty: ReactNode;
+}
+
+const KEEP_OFFSET = { disabled: true };
+
+/** The body of a `<Screen scroll={false}>`: any number of rows on a shared card. */
+export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
+  const { query, keyOf, renderRow, headingOf, header, footer, empty } = props;
+  const styles = useStyles();
+  const items = query.data ?? [];
+  const headings = items.map((item) => headingOf?.(item) ?? "");
+
+  function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
+    const heading = headings[index];
+    const opens = heading !== headings[index - 1];
+    const closes = heading !== headings[index + 1];
+    return (
+      <View style={styles.gutter}>
+        {opens && !!heading && (
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="label"
+            color="secondary"
+            style={[styles.heading, index > 0 && styles.later]}
+          >
+            {heading}
+          </Text>
+        )}
+        <View style={[styles.cell, opens && styles.first, closes && styles.last]}>{renderRow(item)}</View>
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => String(keyOf(item))}
+      renderItem={renderItem}
+      onEndReached={query.loadMore}
+      onEndReachedThreshold={1}
+      // Otherwise a row added at the top would arrive out of sight.
+      maintainVisibleContentPosition={KEEP_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={<View style={header ? styles.ends : styles.margin}>{header}</View>}
+      ListFooterComponent={
+        <View style={styles.ends}>
+          <QueryView query={query}>{(rows) => rows.length === 0 && empty}</QueryView>
+          {footer}
+        </View>
+      }
+    />
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  gutter: { paddingHorizontal: space.lg },
+  ends: { gap: space.lg, paddingHorizontal: space.lg, paddingVertical: space.md },
+  margin: { height: space.md },
+  heading: { paddingHorizontal: space.xs, paddingBottom: space.sm },
+  later: { paddingTop: space.lg },
+  cell: {
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+    overflow: "hidden",
+  },
+  first: { borderTopWidth: 1, borderTopStartRadius: radius.card, borderTopEndRadius: radius.card },
+  last: { borderBottomStartRadius: radius.card, borderBottomEndRadius: radius.card },
+}));

@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from "react";
+import { I18nManager } from "react-native";
+import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { makeStyles, space } from "@/shared/theme";
+import { useDirection } from "../i18n";
+import type { SheetAction } from "./ActionSheet";
+import { DirectionView } from "./DirectionView";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+/** Uncovers one action at the end of a `Row`. It is a shortcut, so offer the action by a tap as well. */
+export function SwipeRow({ action, children }: { action: SheetAction; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const direction = useDirection();
+  const ink = action.destructive ? "danger" : "accent";
+
+  function renderAction(_progress: unknown, _offset: unknown, row: SwipeableMethods): ReactElement {
+    return (
+      <Touchable
+        aria-hidden
+        tabIndex={-1}
+        style={[styles.action, action.destructive && styles.destructive]}
+        onPress={() => {
+          row.close();
+          action.onPress();
+        }}
+      >
+        <Icon name={action.icon} color={ink} />
+        <Text variant="caption" color={ink} align="center">
+          {action.label}
+        </Text>
+      </Touchable>
+    );
+  }
+
+  // Swipeable measures its sides in the phone's own direction, so only the row follows the app's.
+  return (
+    <DirectionView direction={I18nManager.isRTL ? "rtl" : "ltr"}>
+      <Swipeable
+        overshootLeft={false}
+        overshootRight={false}
+        {...{ [direction === "rtl" ? "renderLeftActions" : "renderRightActions"]: renderAction }}
+      >
+        <DirectionView>{children}</DirectionView>
+      </Swipeable>
+    </DirectionView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  action: {
+    width: 96,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 2,
+    padding: space.xs,
+    backgroundColor: colors.accentTile,
+  },
+  destructive: { backgroundColor: colors.dangerTile },
+}));

@@ -1,0 +1,114 @@
+import { useEffect, useId, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo, View } from "react-native";
+import { create } from "zustand";
+import { makeStyles, radius, shadow, space } from "@/shared/theme";
+import { Button } from "./Button";
+import { Icon } from "./Icon";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+interface ToastOptions {
+  tone?: "success" | "error";
+  action?: { label: string; onPress: () => void };
+}
+
+interface Toasts {
+  shown: (ToastOptions & { message: string }) | null;
+  /** The focused screen and the sheets over it. The last one shows the toast. */
+  hosts: string[];
+}
+
+const useToasts = create<Toasts>(() => ({ shown: null, hosts: [] }));
+
+const BRIEF_MS = 4000;
+const LONG_MS = 9000;
+
+const dismiss = (): void => useToasts.setState({ shown: null });
+
+/** A short confirmation above the footer. It follows the user to the next screen. */
+export function toast(message: string, options: ToastOptions = {}): void {
+  useToasts.setState({ shown: { message, ...options } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function ToastHost({ place }: { place: { top: number } | { bottom: number } }): ReactElement | null {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const id = useId();
+  const shown = useToasts((state) => (state.hosts.at(-1) === id ? state.shown : null));
+
+  useEffect(() => {
+    useToasts.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
+    return () => useToasts.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
+  }, [id]);
+
+  useEffect(() => {
+    if (!shown) return;
+    const timer = setTimeout(dismiss, shown.action || shown.tone === "error" ? LONG_MS : BRIEF_MS);
+    return () => clearTimeout(timer);
+  }, [shown]);
+
+  if (!shown) return null;
+  const { message, tone, action } = shown;
+  const failed = tone === "error";
+  return (
+    <View style={[styles.place, place]}>
+      <View role={failed ? "alert" : "status"} style={[styles.toast, failed && styles.failed]}>
+        <Icon name={failed ? "alert-circle" : "check-circle"} color={failed ? "danger" : "success"} />
+        <View style={styles.content}>
+          <Text variant="label" style={styles.message}>
+            {message}
+          </Text>
+          {action && (
+            <Button
+              compact
+              variant="secondary"
+              label={action.label}
+              onPress={() => {
+                dismiss();
+                action.onPress();
+              }}
+            />
+          )}
+        </View>
+        <IconButton icon="close" label={t("shell.dismiss")} onPress={dismiss} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  place: {
+    position: "absolute",
+    start: 0,
+    end: 0,
+    alignItems: "center",
+    padding: space.sm,
+    pointerEvents: "box-none",
+  },
+  toast: {
+    width: "100%",
+    maxWidth: 520,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xs,
+    paddingStart: space.md,
+    paddingVertical: 6,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.success,
+    backgroundColor: colors.card,
+    boxShadow: shadow.floating,
+  },
+  failed: { borderColor: colors.danger },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: space.xs,
+  },
+  message: { flexGrow: 1, flexBasis: 110, padding: space.xs },
+}));

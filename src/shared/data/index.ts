@@ -1,0 +1,3 @@
+export { useBook, useShop } from "./useBook";
+export { useLedgerOperation, useRefreshLedger } from "./useLedgerOperation";
+export { useLedgerPages, useLedgerQuery } from "./useLedgerQuery";

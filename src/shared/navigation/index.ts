@@ -1,0 +1,2 @@
+export { useGoBack } from "./useGoBack";
+export { useUnsavedGuard } from "./useUnsavedGuard";

@@ -1,0 +1,33 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { confirm } from "../components/Confirm";
+
+/** Asks before the screen is left while `unsaved`. After a save, call what it returns and then navigate. */
+export function useUnsavedGuard(unsaved: boolean): () => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const saved = useRef(false);
+
+  useEffect(() => {
+    if (unsaved) saved.current = false;
+  }, [unsaved]);
+
+  usePreventRemove(unsaved, async ({ data }) => {
+    const leave =
+      saved.current ||
+      (await confirm({
+        title: t("shell.unsaved.title"),
+        message: t("shell.unsaved.message"),
+        confirmLabel: t("shell.unsaved.discard"),
+        cancelLabel: t("shell.unsaved.keep"),
+        destructive: true,
+      }));
+    if (leave) navigation.dispatch(data.action);
+  });
+
+  return () => {
+    saved.current = true;
+  };
+}
