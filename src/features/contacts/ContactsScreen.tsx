@@ -1,0 +1,8 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Screen } from "@/shared/components";
+
+export function ContactsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <Screen title={t("shell.tabs.contacts")} icon="account-group-outline" />;
+}

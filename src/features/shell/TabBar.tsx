@@ -1,0 +1,81 @@
+import type { BottomTabBarProps } from "expo-router/js-tabs";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { FittedText, Icon, Touchable } from "@/shared/components";
+import { AreaContext, makeStyles, radius, shadow, space } from "@/shared/theme";
+import { areaOf } from "./areas";
+
+export const TABS = [
+  { routeName: "index", label: "today", icon: "view-dashboard" },
+  { routeName: "contacts", label: "contacts", icon: "account-group" },
+  { routeName: "products", label: "products", icon: "tag-multiple" },
+  { routeName: "documents", label: "documents", icon: "file-document" },
+  { routeName: "more", label: "more", icon: "dots-horizontal-circle" },
+] as const;
+
+export function TabBar(props: BottomTabBarProps): ReactElement {
+  const current = props.state.routes[props.state.index]?.name ?? "index";
+  return (
+    <AreaContext value={areaOf(current)}>
+      <Bar {...props} current={current} />
+    </AreaContext>
+  );
+}
+
+/** It looks afloat, but takes its own room beneath the screen and so covers nothing. */
+function Bar({ navigation, insets, current }: BottomTabBarProps & { current: string }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.ground, { paddingBottom: Math.max(insets.bottom, space.sm) }]}>
+      <View role="tablist" style={styles.bar}>
+        {TABS.map(({ routeName, label, icon }) => {
+          const active = routeName === current;
+          const ink = active ? "accent" : "muted";
+          return (
+            <Touchable
+              key={routeName}
+              role="tab"
+              aria-selected={active}
+              onPress={() => navigation.navigate(routeName)}
+              style={styles.tab}
+            >
+              <View style={[styles.patch, active && styles.activePatch]}>
+                <Icon name={active ? icon : `${icon}-outline`} color={ink} />
+              </View>
+              <FittedText variant="caption" color={ink} align="center" maxFontSizeMultiplier={1.2}>
+                {t(`shell.tabs.${label}`)}
+              </FittedText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  ground: { alignItems: "center", paddingHorizontal: space.sm, paddingTop: 2, backgroundColor: colors.page },
+  bar: {
+    width: "100%",
+    maxWidth: 560,
+    flexDirection: "row",
+    paddingHorizontal: space.xs,
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+    boxShadow: shadow.floating,
+  },
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: "center", gap: 2, paddingHorizontal: 2, paddingVertical: 7 },
+  patch: {
+    width: 44,
+    height: 30,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.field,
+    overflow: "hidden",
+  },
+  activePatch: { backgroundColor: colors.accentTile },
+}));

@@ -1,0 +1,58 @@
+import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { DarkTheme, DefaultTheme, LocaleProvider, SplashScreen, ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { Platform, StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { ConfirmHost } from "@/shared/components/Confirm";
+import { DirectionView } from "@/shared/components/DirectionView";
+import { useDirection, useLanguage } from "@/shared/i18n";
+import { useTheme } from "@/shared/theme";
+import { BookProvider } from "./BookProvider";
+
+void SplashScreen.preventAutoHideAsync();
+
+/** The data is local: it needs no network, and goes stale only when the app itself saves. */
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: "always", staleTime: Infinity, gcTime: 0, retry: false },
+      mutations: { networkMode: "always", gcTime: 0 },
+    },
+  });
+}
+
+export function AppProviders({ children }: { children: ReactNode }): ReactElement {
+  const [queryClient] = useState(createQueryClient);
+  const { scheme, colors } = useTheme();
+  const language = useLanguage();
+  const direction = useDirection();
+  const navigationTheme = scheme === "dark" ? DarkTheme : DefaultTheme;
+
+  useEffect(() => {
+    if (Platform.OS === "web") document.documentElement.lang = language;
+  }, [language]);
+
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <ThemeProvider
+            value={{ ...navigationTheme, colors: { ...navigationTheme.colors, background: colors.page } }}
+          >
+            <LocaleProvider direction={direction}>
+              <DirectionView style={[styles.fill, { backgroundColor: colors.page }]}>
+                <StatusBar style="light" />
+                <BookProvider>{children}</BookProvider>
+                <ConfirmHost />
+              </DirectionView>
+            </LocaleProvider>
+          </ThemeProvider>
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
