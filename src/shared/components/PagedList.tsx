@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { makeStyles, radius, space } from "@/shared/theme";
 import type { Loadable } from "../data/useLedgerQuery";
@@ -8,7 +8,7 @@ import { Text } from "./Text";
 
 interface PagedListProps<Item> {
   /** From `useLedgerPages`, or from `useLedgerQuery` for a list that comes whole. */
-  query: Loadable<readonly Item[]> & { loadMore?: () => void };
+  query: Loadable<readonly Item[]> & { loadMore?: () => void; isPlaceholderData?: boolean };
   keyOf: (item: Item) => string | number;
   /** Rows are recycled, so they keep no state of their own. */
   renderRow: (item: Item) => ReactElement;
@@ -28,6 +28,12 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
   const styles = useStyles();
   const items = query.data ?? [];
   const headings = items.map((item) => headingOf?.(item) ?? "");
+  const list = useRef<FlashListRef<Item>>(null);
+
+  // A new search or filter starts from the top.
+  useEffect(() => {
+    if (query.isPlaceholderData) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query.isPlaceholderData]);
 
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
     const heading = headings[index];
@@ -53,6 +59,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
 
   return (
     <FlashList
+      ref={list}
       data={items}
       keyExtractor={(item) => String(keyOf(item))}
       renderItem={renderItem}
@@ -75,7 +82,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
 const useStyles = makeStyles(({ colors }) => ({
   gutter: { paddingHorizontal: space.lg },
   ends: { gap: space.lg, paddingHorizontal: space.lg, paddingVertical: space.md },
-  margin: { height: space.md },
+  margin: { height: space.sm },
   heading: { paddingHorizontal: space.xs, paddingBottom: space.sm },
   later: { paddingTop: space.lg },
   cell: {

@@ -1,6 +1,7 @@
 import { useEffect, useId, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { create } from "zustand";
 import { makeStyles, radius, shadow, space } from "@/shared/theme";
 import { Button } from "./Button";
@@ -14,7 +15,7 @@ interface ToastOptions {
 }
 
 interface Toasts {
-  shown: (ToastOptions & { message: string }) | null;
+  shown: (ToastOptions & { message: string; at: number }) | null;
   /** The focused screen and the sheets over it. The last one shows the toast. */
   hosts: string[];
 }
@@ -23,12 +24,13 @@ const useToasts = create<Toasts>(() => ({ shown: null, hosts: [] }));
 
 const BRIEF_MS = 4000;
 const LONG_MS = 9000;
+const FOLLOWS_FOR_MS = 1500;
 
 const dismiss = (): void => useToasts.setState({ shown: null });
 
-/** A short confirmation above the footer. It follows the user to the next screen. */
+/** A short confirmation above the footer. It survives the navigation that follows a save, but no later one. */
 export function toast(message: string, options: ToastOptions = {}): void {
-  useToasts.setState({ shown: { message, ...options } });
+  useToasts.setState({ shown: { message, at: Date.now(), ...options } });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -39,7 +41,10 @@ export function ToastHost({ place }: { place: { top: number } | { bottom: number
   const shown = useToasts((state) => (state.hosts.at(-1) === id ? state.shown : null));
 
   useEffect(() => {
-    useToasts.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
+    useToasts.setState(({ hosts, shown: last }) => ({
+      hosts: [...hosts, id],
+      shown: last && Date.now() - last.at < FOLLOWS_FOR_MS ? last : null,
+    }));
     return () => useToasts.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
   }, [id]);
 
@@ -53,7 +58,7 @@ export function ToastHost({ place }: { place: { top: number } | { bottom: number
   const { message, tone, action } = shown;
   const failed = tone === "error";
   return (
-    <View style={[styles.place, place]}>
+    <KeyboardStickyView enabled={"bottom" in place} style={[styles.place, place]}>
       <View role={failed ? "alert" : "status"} style={[styles.toast, failed && styles.failed]}>
         <Icon name={failed ? "alert-circle" : "check-circle"} color={failed ? "danger" : "success"} />
         <View style={styles.content}>
@@ -74,22 +79,13 @@ export function ToastHost({ place }: { place: { top: number } | { bottom: number
         </View>
         <IconButton icon="close" label={t("shell.dismiss")} onPress={dismiss} />
       </View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  place: {
-    position: "absolute",
-    start: 0,
-    end: 0,
-    alignItems: "center",
-    padding: space.sm,
-    pointerEvents: "box-none",
-  },
+  place: { position: "absolute", alignSelf: "center", width: "100%", maxWidth: 520, padding: space.sm },
   toast: {
-    width: "100%",
-    maxWidth: 520,
     flexDirection: "row",
     alignItems: "center",
     gap: space.xs,
