@@ -5,6 +5,7 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 
 export interface FieldProps {
+  /** Empty for a control that shows its own. */
   label: string;
   /** Takes the hint's place while it is set. */
   error?: string;
@@ -16,9 +17,11 @@ export interface FieldProps {
 export function Field({ label, error, hint, style, children }: FieldProps): ReactElement {
   return (
     <View style={[styles.field, style]}>
-      <Text variant="label" color="secondary">
-        {label}
-      </Text>
+      {!!label && (
+        <Text variant="label" color="secondary">
+          {label}
+        </Text>
+      )}
       {children}
       {error ? (
         <View style={styles.error}>
