@@ -1,0 +1,89 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { setUpBusiness } from "@/ledger/business/setUp";
+import { Button, Screen, Text } from "@/shared/components";
+import { useLedgerOperation } from "@/shared/data";
+import {
+  CountryField,
+  CurrencyField,
+  FormError,
+  PercentField,
+  SwitchField,
+  TextField,
+  type AppForm,
+} from "@/shared/form";
+import { currencyOfCountry } from "@/shared/form/places";
+import { useLanguage } from "@/shared/i18n";
+import type { TypedBusiness, ValidBusiness } from "./validation";
+
+interface BusinessStepProps {
+  form: AppForm<TypedBusiness, ValidBusiness>;
+  onBack: () => void;
+}
+
+export function BusinessStep({ form, onBack }: BusinessStepProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const setUp = useLedgerOperation(setUpBusiness);
+  const [currencyChosen, setCurrencyChosen] = useState(false);
+
+  function suggestCurrency(country: string): void {
+    const currency = currencyOfCountry(country);
+    if (currency && !currencyChosen) form.setValue("baseCurrency", currency, { shouldValidate: true });
+  }
+
+  // Once there is a business, the root layout leaves onboarding by itself.
+  const finish = form.submit((business) =>
+    setUp.run({
+      ...business,
+      language,
+      warehouseName: t("onboarding.firstWarehouse"),
+      accountName: t("onboarding.firstAccount"),
+    }),
+  );
+
+  return (
+    <Screen
+      title={t("onboarding.title")}
+      icon="storefront-outline"
+      back={onBack}
+      footer={
+        <>
+          <FormError form={form} />
+          <Button label={t("onboarding.finish")} busy={form.busy} onPress={finish} />
+        </>
+      }
+    >
+      <TextField
+        form={form}
+        name="name"
+        label={t("settings.businessName")}
+        hint={t("onboarding.nameHint")}
+        autoCapitalize="words"
+      />
+      <CountryField form={form} name="country" onChosen={suggestCurrency} />
+      <CurrencyField
+        form={form}
+        name="baseCurrency"
+        hint={t("settings.currencyHint")}
+        onChosen={() => setCurrencyChosen(true)}
+      />
+      <PercentField
+        form={form}
+        name="defaultVat"
+        label={t("settings.defaultVat")}
+        hint={t("onboarding.vatHint")}
+        placeholder="0"
+      />
+      <SwitchField
+        form={form}
+        name="pricesIncludeVat"
+        label={t("settings.pricesIncludeVat")}
+        hint={t("settings.pricesIncludeVatHint")}
+      />
+      <Text variant="meta" align="center">
+        {t("onboarding.changeLater")}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,95 @@
+import { Suspense, useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View, type GestureResponderEvent } from "react-native";
+import { Text } from "../components/Text";
+import { makeStyles, radius, space } from "../theme";
+import { PLOT_INSET } from "./look";
+
+export interface ChartProps {
+  /** What a screen reader says in place of the picture: a sentence with the figures that matter. */
+  summary: string;
+  formatValue: (value: number) => string;
+  height?: number;
+  /** Whether a touch shows the figure under the finger. Turn it off inside something that is tapped. */
+  touchable?: boolean;
+}
+
+interface ChartFrameProps extends Required<Omit<ChartProps, "formatValue">> {
+  /** Shown above the plot until a point is touched. */
+  captions: string[];
+  count: number;
+  describe: (index: number) => string[];
+  /** How far a point is from the plot's edge. */
+  placeOf: (index: number, width: number) => number;
+  plot: (width: number) => ReactNode;
+  axis: ReactNode;
+  legend: { label: string; color: string }[];
+}
+
+export function ChartFrame(props: ChartFrameProps): ReactElement {
+  const { summary, height, touchable, captions, count, describe, placeOf, plot, axis, legend } = props;
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  const [touchedAt, setTouchedAt] = useState<number | null>(null);
+  const touched = touchedAt === null ? null : Math.max(0, Math.min(count - 1, Math.floor(touchedAt * count)));
+  const follow = ({ nativeEvent }: GestureResponderEvent): void =>
+    setTouchedAt(nativeEvent.locationX / width);
+
+  return (
+    <View accessible role="img" aria-label={summary} style={styles.chart}>
+      <View style={styles.captions}>
+        {(touched === null ? captions : describe(touched)).map((caption, at) => (
+          <Text key={at} variant="caption" color={touched === null ? "muted" : "text"}>
+            {caption}
+          </Text>
+        ))}
+      </View>
+      <View {...LEFT_TO_RIGHT} style={styles.timeline}>
+        <View
+          style={[styles.plot, { height: height + 2 * PLOT_INSET }]}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        >
+          {touched !== null && <View style={[styles.marker, { marginStart: placeOf(touched, width) }]} />}
+          <View style={styles.marks}>
+            <Suspense>{width > 0 && count > 0 && plot(width)}</Suspense>
+          </View>
+          {touchable && count > 0 && (
+            <View
+              style={StyleSheet.absoluteFill}
+              onStartShouldSetResponder={() => true}
+              onResponderGrant={follow}
+              onResponderMove={follow}
+              onResponderTerminate={() => setTouchedAt(null)}
+            />
+          )}
+        </View>
+        <View style={styles.axis}>{axis}</View>
+      </View>
+      {legend.length > 0 && (
+        <View style={styles.legend}>
+          {legend.map(({ label, color }) => (
+            <View key={label} style={styles.key}>
+              <View style={[styles.swatch, { backgroundColor: color }]} />
+              <Text variant="caption">{label}</Text>
+            </View>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** Time runs left to right in every language. A browser takes `dir`, and a phone the `direction` style. */
+const LEFT_TO_RIGHT: object = { dir: "ltr" };
+
+const useStyles = makeStyles(({ colors }) => ({
+  chart: { gap: space.xs },
+  captions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: space.md },
+  timeline: { direction: "ltr" },
+  plot: { overflow: "hidden" },
+  marks: { pointerEvents: "none" },
+  marker: { position: "absolute", top: 0, bottom: 0, width: 1, backgroundColor: colors.fieldBorder },
+  axis: { flexDirection: "row", justifyContent: "space-between" },
+  legend: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: space.lg },
+  key: { flexDirection: "row", alignItems: "center", gap: space.xs },
+  swatch: { width: 14, height: 4, borderRadius: radius.round },
+}));

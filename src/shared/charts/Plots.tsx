@@ -1,0 +1,101 @@
+// The only file that imports the chart library, so that it is loaded when a chart is first shown.
+import type { ReactElement } from "react";
+import { BarChart, LineChart } from "react-native-gifted-charts";
+import { useTheme, type Colors } from "../theme";
+import { PLOT_INSET, seriesColors } from "./look";
+import { scaleOf, type Scale } from "./scale";
+
+interface PlotSize {
+  width: number;
+  height: number;
+}
+
+const MOST_DOTS = 31;
+const WIDEST_BAR = 22;
+const GAP_IN_GROUP = 2;
+
+function grid({ above, below }: Scale, { width, height }: PlotSize, colors: Colors): object {
+  const stepHeight = height / (above + below);
+  return {
+    width,
+    height: stepHeight * above,
+    stepHeight,
+    stepValue: 1,
+    maxValue: above,
+    noOfSections: above,
+    mostNegativeValue: -below,
+    noOfSectionsBelowXAxis: below,
+    rulesType: "dashed",
+    rulesColor: colors.line,
+    xAxisColor: colors.fieldBorder,
+    xAxisLabelsHeight: 0,
+    yAxisExtraHeight: PLOT_INSET,
+    yAxisLabelWidth: 0,
+    yAxisThickness: 0,
+    hideYAxisText: true,
+    endSpacing: 0,
+    disableScroll: true,
+  };
+}
+
+export function LinePlot({
+  values,
+  reference,
+  ...size
+}: PlotSize & { values: number[]; reference?: number }): ReactElement {
+  const { colors } = useTheme();
+  const scale = scaleOf([...values, reference ?? 0]);
+  return (
+    <LineChart
+      {...grid(scale, size, colors)}
+      data={values.map((value) => ({ value: value / scale.step }))}
+      initialSpacing={PLOT_INSET}
+      spacing={(size.width - 2 * PLOT_INSET) / (values.length - 1)}
+      color={colors.accent}
+      thickness={2}
+      hideDataPoints={values.length > MOST_DOTS}
+      dataPointsColor={colors.accent}
+      dataPointsRadius={2.5}
+      areaChart
+      startFillColor={colors.gradient[0]}
+      endFillColor={colors.gradient[0]}
+      startOpacity={0.22}
+      endOpacity={0.04}
+      showReferenceLine1={reference !== undefined}
+      referenceLine1Position={(reference ?? 0) / scale.step}
+      referenceLine1Config={{
+        color: colors.warning,
+        thickness: 2,
+        dashWidth: 6,
+        dashGap: 4,
+        width: size.width,
+      }}
+    />
+  );
+}
+
+export function BarPlot({ groups, ...size }: PlotSize & { groups: (readonly number[])[] }): ReactElement {
+  const { colors } = useTheme();
+  const scale = scaleOf(groups.flat());
+  const perGroup = groups[0]?.length ?? 1;
+  const slot = size.width / groups.length;
+  const barWidth = Math.min(WIDEST_BAR, (slot * 0.7) / perGroup);
+  const between = slot - barWidth * perGroup - GAP_IN_GROUP * (perGroup - 1);
+  const bars = groups.flatMap((values) =>
+    values.map((value, series) => ({
+      value: value / scale.step,
+      frontColor: seriesColors(colors)[series],
+      spacing: series < perGroup - 1 ? GAP_IN_GROUP : between,
+    })),
+  );
+  return (
+    <BarChart
+      {...grid(scale, size, colors)}
+      data={bars}
+      barWidth={barWidth}
+      barBorderRadius={barWidth / 2}
+      initialSpacing={between / 2}
+      disablePress
+    />
+  );
+}

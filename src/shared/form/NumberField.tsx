@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import type { FieldValues } from "react-hook-form";
+import type { Currency } from "@/ledger/money/currency";
+import { IntegerInput, MoneyInput, PercentInput, QuantityInput, type NumberInputProps } from "./NumberInput";
+import { useField, type Binding } from "./useField";
+
+type NumberFieldProps<Values extends FieldValues> = Binding<Values, number | null> &
+  Omit<NumberInputProps, "value" | "onChange" | "error" | "ref" | "onUnreadable" | "submitted">;
+
+function useNumberField<Values extends FieldValues>({
+  form,
+  name,
+  ...input
+}: NumberFieldProps<Values>): NumberInputProps {
+  const { value, onChange, error, focusRef, submitCount } = useField<Values, number | null>({ form, name });
+  return {
+    ...input,
+    value,
+    onChange,
+    error,
+    ref: focusRef,
+    submitted: submitCount > 0,
+    onUnreadable: (unreadable) => void form.shownFields.set(name, { unreadable }),
+  };
+}
+
+export function MoneyField<Values extends FieldValues>(
+  props: NumberFieldProps<Values> & { currency: Currency },
+): ReactElement {
+  return <MoneyInput {...useNumberField<Values>(props)} currency={props.currency} />;
+}
+
+export function QuantityField<Values extends FieldValues>(props: NumberFieldProps<Values>): ReactElement {
+  return <QuantityInput {...useNumberField<Values>(props)} />;
+}
+
+export function PercentField<Values extends FieldValues>(props: NumberFieldProps<Values>): ReactElement {
+  return <PercentInput {...useNumberField<Values>(props)} />;
+}
+
+export function IntegerField<Values extends FieldValues>(props: NumberFieldProps<Values>): ReactElement {
+  return <IntegerInput {...useNumberField<Values>(props)} />;
+}

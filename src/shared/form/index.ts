@@ -1,0 +1,14 @@
+export { DateField, DateInput } from "./DateField";
+export { FormError, FormScreen } from "./FormScreen";
+export { IntegerField, MoneyField, PercentField, QuantityField } from "./NumberField";
+export { IntegerInput, MoneyInput, PercentInput, QuantityInput } from "./NumberInput";
+export { PeriodPicker } from "./PeriodPicker";
+export { namedPeriod } from "./periods";
+export { PickerButton } from "./PickerButton";
+export { CountryField, CurrencyField, LanguageField } from "./PlaceFields";
+export { rules } from "./rules";
+export { Select, SelectField } from "./SelectField";
+export { TextField } from "./TextField";
+export { SegmentedField, SwitchField } from "./ToggleFields";
+export { useAppForm, type AppForm } from "./useAppForm";
+export { useField, type Binding } from "./useField";
