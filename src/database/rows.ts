@@ -1,0 +1,51 @@
+import { one, type Sql, type SqlValue } from "./sql";
+
+type Rows = readonly (readonly SqlValue[])[];
+
+/** The rows travel as one JSON parameter, so any number of them is one statement and one round trip. */
+function insertion(table: string, columns: string): string {
+  const values = columns.split(",").map((_, at) => `value ->> ${at}`);
+  return `INSERT INTO ${table} (${columns}) SELECT ${values.join(", ")} FROM json_each(?) WHERE true`;
+}
+
+export async function appendRows(
+  sql: Sql,
+  table: string,
+  columns: string,
+  rows: Rows,
+  onConflict: string = "",
+): Promise<void> {
+  if (rows.length > 0) await sql.run(`${insertion(table, columns)} ${onConflict}`, [JSON.stringify(rows)]);
+}
+
+/** Like `appendRows`, and gives the new ids in the order of the rows. */
+export async function insertRows(sql: Sql, table: string, columns: string, rows: Rows): Promise<number[]> {
+  const added = await sql.all<{ id: number }>(`${insertion(table, columns)} RETURNING id`, [
+    JSON.stringify(rows),
+  ]);
+  return added.map(({ id }) => id).sort((a, b) => a - b);
+}
+
+/** Adds one row, given by column name, and gives its id. */
+export async function insertRow(sql: Sql, table: string, row: Record<string, SqlValue>): Promise<number> {
+  const columns = Object.keys(row);
+  const { id } = await one<{ id: number }>(
+    sql,
+    `INSERT INTO ${table} (${columns.join(", ")}) VALUES (${columns.map(() => "?").join(", ")}) RETURNING id`,
+    Object.values(row),
+  );
+  return id;
+}
+
+export function updateRow(
+  sql: Sql,
+  table: string,
+  id: number,
+  columns: string,
+  values: SqlValue[],
+): Promise<void> {
+  return sql.run(`UPDATE ${table} SET (${columns}) = (${values.map(() => "?").join(", ")}) WHERE id = ?`, [
+    ...values,
+    id,
+  ]);
+}
