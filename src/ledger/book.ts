@@ -44,13 +44,22 @@ export function operation<Input = void, Result = void>(
         )) ?? refuse("notSetUp");
       if (earlierResult !== null) return (JSON.parse(earlierResult) as { result: Result }).result;
 
-      const result = await write({ sql, today, business }, input);
+      const result = await write({ sql, today, business }, input).catch(refuseInexactTotal);
       if (token) {
-        await sql.run("INSERT INTO saved_forms (token, result) VALUES (?, ?)", [token, JSON.stringify({ result })]);
+        await sql.run("INSERT INTO saved_forms (token, result) VALUES (?, ?)", [
+          token,
+          JSON.stringify({ result }),
+        ]);
       }
       if (business.unsavedSince === null) await sql.run("UPDATE business SET unsaved_since = ?", [today]);
       return result;
     });
+}
+
+/** The schema stops a running total from passing 2^53, and SQLite names the constraint only in its message. */
+function refuseInexactTotal(error: unknown): never {
+  if (String(error).includes("stays_exact")) refuse("tooLarge");
+  throw error;
 }
 
 /** One page of a list that is paged by key. Pass `next` as the following call's `after`. */

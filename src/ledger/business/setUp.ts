@@ -33,5 +33,12 @@ export function setUpBusiness({ database }: Book, input: NewBusiness): Promise<v
         input.language,
       ],
     );
+    await sql.run("INSERT INTO warehouses (name, is_default) VALUES (?, 1)", [
+      requiredName(input.warehouseName),
+    ]);
+    await sql.run("INSERT INTO accounts (name, kind, currency, is_default) VALUES (?, 'cash', ?, 1)", [
+      requiredName(input.accountName),
+      input.baseCurrency,
+    ]);
   });
 }

@@ -42,3 +42,10 @@ export function postingDate(date: IsoDate | undefined, today: IsoDate): IsoDate 
   if (date === undefined || date === today) return today;
   return checkDate(date) > today ? refuse("dateInFuture", { field: "date" }) : date;
 }
+
+export function checkDueDate(dueDate: IsoDate, issueDate: IsoDate): IsoDate {
+  return checkDate(dueDate, "dueDate") < issueDate ? refuse("dueBeforeIssue", { field: "dueDate" }) : dueDate;
+}
+
+/** With the phone's clock set back, today can be earlier than the record that is being put right. */
+export const laterOf = (one: IsoDate, other: IsoDate): IsoDate => (one > other ? one : other);

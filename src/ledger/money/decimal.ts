@@ -19,5 +19,7 @@ export function toDecimal(units: number, digits: number): string {
 
 /** Like `toDecimal`, without trailing zeros: for quantities and percentages. */
 export function toShortDecimal(units: number, digits: number): string {
-  return toDecimal(units, digits).replace(/(\.\d*?)0+$/, "$1").replace(/\.$/, "");
+  return toDecimal(units, digits)
+    .replace(/(\.\d*?)0+$/, "$1")
+    .replace(/\.$/, "");
 }

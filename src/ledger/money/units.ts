@@ -30,7 +30,9 @@ export function checkPositive(value: number, field: string): number {
 }
 
 export function checkPercent(value: Percent, field: string): Percent {
-  return checkSigned(value, field) < 0 || value > HUNDRED_PERCENT ? refuse("percentOutOfRange", { field }) : value;
+  return checkSigned(value, field) < 0 || value > HUNDRED_PERCENT
+    ? refuse("percentOutOfRange", { field })
+    : value;
 }
 
 /** The product of `factors` over a positive `divisor`, exactly, with halves rounded away from zero. */

@@ -1,0 +1,35 @@
+import { operation } from "../book";
+import { postingDate, type IsoDate } from "../dates/calendar";
+import { checkPositive, type Money } from "../money/units";
+import { insertPayment } from "../payments/record";
+import { lookUp } from "../references";
+import { refuse } from "../refusal";
+
+export interface MoneyTransfer {
+  fromAccountId: number;
+  toAccountId: number;
+  amount: Money;
+  /** What arrives, when the currencies differ. */
+  received?: Money;
+  date?: IsoDate;
+  note?: string | null;
+}
+
+/** Gives the id of the outgoing payment. */
+export const transferMoney = operation(async ({ sql, today }, transfer: MoneyTransfer): Promise<number> => {
+  if (transfer.fromAccountId === transfer.toAccountId) refuse("sameAccount", { field: "toAccountId" });
+  const from =
+    (await lookUp(sql, { accountId: transfer.fromAccountId })).account ?? refuse("accountRequired");
+  const to = (await lookUp(sql, { accountId: transfer.toAccountId })).account ?? refuse("accountRequired");
+  const amount = checkPositive(transfer.amount, "amount");
+  const sameCurrency = from.currency === to.currency;
+  const received =
+    transfer.received ?? (sameCurrency ? amount : refuse("receivedRequired", { field: "received" }));
+  if (sameCurrency && received !== amount) refuse("receivedDiffers", { field: "received" });
+  checkPositive(received, "received");
+
+  const shared = { kind: "transfer", date: postingDate(transfer.date, today), note: transfer.note } as const;
+  const transferId = await insertPayment(sql, { ...shared, account: from, direction: "out", amount });
+  await insertPayment(sql, { ...shared, account: to, direction: "in", amount: received, transferId });
+  return transferId;
+});

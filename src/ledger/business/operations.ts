@@ -1,0 +1,69 @@
+import { first, flag, type Sql } from "@/database/sql";
+import { operation, type Book } from "../book";
+import { withChanges } from "../changes";
+import { checkCurrency, type Currency } from "../money/currency";
+import { checkPercent, type Percent } from "../money/units";
+import { refuse } from "../refusal";
+import { LONGEST_NOTE, optionalText, requiredName } from "../text/fields";
+import { holdsAmounts } from "./queries";
+
+/** What is left out stays as it is. */
+export interface BusinessChanges {
+  name?: string;
+  baseCurrency?: Currency;
+  country?: string;
+  defaultVat?: Percent;
+  pricesIncludeVat?: boolean;
+  language?: string;
+  alertHour?: number;
+  lowStockAlerts?: boolean;
+  address?: string | null;
+  phone?: string | null;
+  taxNumber?: string | null;
+  paymentDetails?: string | null;
+}
+
+export const updateBusiness = operation(
+  async ({ sql, business }, changes: BusinessChanges): Promise<void> => {
+    const next = withChanges(business, changes);
+    if (!Number.isInteger(next.alertHour) || next.alertHour < 0 || next.alertHour > 23) {
+      refuse("settingInvalid", { field: "alertHour" });
+    }
+    if (next.baseCurrency !== business.baseCurrency)
+      await rebase(sql, business.baseCurrency, next.baseCurrency);
+    await sql.run(
+      `UPDATE business SET name = ?, base_currency = ?, country = ?, default_vat = ?, prices_include_vat = ?,
+       language = ?, alert_hour = ?, low_stock_alerts = ?, address = ?, phone = ?, tax_number = ?, payment_details = ?`,
+      [
+        requiredName(next.name),
+        next.baseCurrency,
+        next.country,
+        checkPercent(next.defaultVat, "defaultVat"),
+        flag(Boolean(next.pricesIncludeVat)),
+        next.language,
+        next.alertHour,
+        flag(Boolean(next.lowStockAlerts)),
+        optionalText(next.address, "address", LONGEST_NOTE),
+        optionalText(next.phone, "phone"),
+        optionalText(next.taxNumber, "taxNumber"),
+        optionalText(next.paymentDetails, "paymentDetails", LONGEST_NOTE),
+      ],
+    );
+  },
+);
+
+/** Mends a wrong pick at onboarding. The accounts and contacts that took the old currency follow. */
+async function rebase(sql: Sql, from: Currency, to: Currency): Promise<void> {
+  if (await holdsAmounts(sql)) refuse("currencyFixed", { field: "baseCurrency" });
+  await sql.run("UPDATE accounts SET currency = ? WHERE currency = ?", [checkCurrency(to), from]);
+  await sql.run("UPDATE contacts SET currency = ? WHERE currency = ?", [to, from]);
+  // A kept cart holds prices in the old currency's minor units.
+  await sql.run("DELETE FROM drafts");
+}
+
+/** Pro belongs to the device, so changing it is no work that a backup would miss. */
+export function setPro({ database }: Book, active: boolean): Promise<void> {
+  return database.write(async (sql) => {
+    if (!(await first(sql, "UPDATE business SET is_pro = ? RETURNING 1", [flag(active)]))) refuse("notSetUp");
+  });
+}

@@ -1,0 +1,44 @@
+import type { Flag } from "@/database/sql";
+import type { IsoDate } from "../dates/calendar";
+import type { Currency } from "../money/currency";
+import type { Money } from "../money/units";
+import { refuse } from "../refusal";
+
+export type ContactType = "customer" | "supplier" | "both";
+
+/** A contact's receivable and payable, which are never netted. It is also a document's direction. */
+export type Side = "sale" | "purchase";
+
+export interface Contact {
+  id: number;
+  type: ContactType;
+  name: string;
+  phone: string | null;
+  currency: Currency;
+  paymentTermDays: number;
+  address: string | null;
+  taxNumber: string | null;
+  note: string | null;
+  creditLimit: Money | null;
+  /** Null follows the business's language. */
+  language: string | null;
+  archived: Flag;
+  createdOn: IsoDate;
+}
+
+/** For `contacts c`. */
+export const CONTACT_COLUMNS = `c.id, c.type, c.name, c.phone, c.currency, c.payment_term_days AS paymentTermDays,
+  c.address, c.tax_number AS taxNumber, c.note, c.credit_limit AS creditLimit, c.language, c.archived,
+  c.created_on AS createdOn`;
+
+export const hasSide = (type: ContactType, side: Side): boolean =>
+  type !== (side === "sale" ? "supplier" : "customer");
+
+export function onSide<Found extends { type: ContactType }>(contact: Found | null, side: Side): Found {
+  if (contact && hasSide(contact.type, side)) return contact;
+  return refuse(side === "sale" ? "customerRequired" : "supplierRequired", { field: "contactId" });
+}
+
+/** For `contacts c`. */
+export const balanceOn = (side: Side): string =>
+  `coalesce((SELECT balance FROM contact_balances WHERE contact_id = c.id AND side = '${side}'), 0)`;

@@ -1,0 +1,124 @@
+import { insertRows, updateRow } from "@/database/rows";
+import { first, flag, one, type Sql, type SqlValue } from "@/database/sql";
+import { operation, type Writing } from "../book";
+import { checkRoom } from "../business/plan";
+import { withChanges } from "../changes";
+import { enterOpeningBalance, type OpeningBalance } from "../debts/operations";
+import { checkCurrency, type Currency } from "../money/currency";
+import { checkNotNegative, type Money } from "../money/units";
+import { refuse } from "../refusal";
+import { LONGEST_NOTE, optionalText, requiredName } from "../text/fields";
+import { searchText } from "../text/search";
+import { CONTACT_COLUMNS, hasSide, type Contact, type ContactType, type Side } from "./model";
+
+export const LONGEST_TERM_DAYS = 3650;
+
+export interface ContactFields {
+  name: string;
+  type?: ContactType;
+  phone?: string | null;
+  currency?: Currency;
+  paymentTermDays?: number;
+  address?: string | null;
+  taxNumber?: string | null;
+  note?: string | null;
+  creditLimit?: Money | null;
+  language?: string | null;
+}
+
+export interface NewContact extends ContactFields {
+  openingBalances?: readonly OpeningBalance[];
+}
+
+const COLUMNS =
+  "type, name, phone, currency, payment_term_days, address, tax_number, note, credit_limit, language, search";
+
+/** The values for `COLUMNS`, checked. */
+function valuesOf({ business }: Writing, fields: ContactFields): SqlValue[] {
+  const name = requiredName(fields.name);
+  const phone = optionalText(fields.phone, "phone");
+  const termDays = checkNotNegative(fields.paymentTermDays ?? 0, "paymentTermDays");
+  const { creditLimit = null } = fields;
+  return [
+    fields.type ?? "customer",
+    name,
+    phone,
+    checkCurrency(fields.currency ?? business.baseCurrency),
+    termDays > LONGEST_TERM_DAYS ? refuse("tooLarge", { field: "paymentTermDays" }) : termDays,
+    optionalText(fields.address, "address", LONGEST_NOTE),
+    optionalText(fields.taxNumber, "taxNumber"),
+    optionalText(fields.note, "note", LONGEST_NOTE),
+    creditLimit === null ? null : checkNotNegative(creditLimit, "creditLimit"),
+    fields.language ?? null,
+    searchText(name, phone && phone.replace(/[\s().-]/g, "")),
+  ];
+}
+
+/** Adds any number of contacts in one statement, and gives their ids in the same order. */
+export async function insertContacts(
+  writing: Writing,
+  contacts: readonly ContactFields[],
+): Promise<number[]> {
+  const rows = contacts.map((contact) => valuesOf(writing, contact));
+  await checkRoom(writing, "contacts", rows.length);
+  return insertRows(
+    writing.sql,
+    "contacts",
+    `${COLUMNS}, created_on`,
+    rows.map((row) => [...row, writing.today]),
+  );
+}
+
+export const addContact = operation(async (writing, contact: NewContact): Promise<number> => {
+  const [contactId] = (await insertContacts(writing, [contact])) as [number];
+  for (const opening of contact.openingBalances ?? [])
+    await enterOpeningBalance(writing, { ...opening, contactId });
+  return contactId;
+});
+
+/** What is left out stays as it is. */
+export const updateContact = operation(
+  async (writing, { id, ...changes }: Partial<ContactFields> & { id: number }): Promise<void> => {
+    const { sql } = writing;
+    const before = await loadContact(sql, id);
+    const after = withChanges(before, changes);
+    const used = await sidesInUse(sql, id);
+    if (used.length > 0 && after.currency !== before.currency) refuse("currencyFixed", { field: "currency" });
+    if (used.some((side) => !hasSide(after.type, side))) refuse("inUse", { field: "type" });
+    await updateRow(sql, "contacts", id, COLUMNS, valuesOf(writing, after));
+  },
+);
+
+export const archiveContact = operation(
+  async ({ sql }, { id, archived }: { id: number; archived: boolean }): Promise<void> => {
+    await loadContact(sql, id);
+    await sql.run("UPDATE contacts SET archived = ? WHERE id = ?", [flag(archived), id]);
+  },
+);
+
+export const deleteContact = operation(async ({ sql }, id: number): Promise<void> => {
+  await loadContact(sql, id);
+  if ((await sidesInUse(sql, id)).length > 0) refuse("inUse");
+  await sql.run("DELETE FROM contacts WHERE id = ?", [id]);
+});
+
+export async function loadContact(sql: Sql, id: number): Promise<Contact> {
+  return (
+    (await first<Contact>(sql, `SELECT ${CONTACT_COLUMNS} FROM contacts c WHERE id = ?`, [id])) ??
+    refuse("notFound")
+  );
+}
+
+/** The sides on which a contact has a document, an entry or a stock entry. */
+export async function sidesInUse(sql: Sql, id: number): Promise<Side[]> {
+  const isUsed = (side: Side): string => `
+    EXISTS (SELECT 1 FROM entries WHERE contact_id = $id AND side = '${side}')
+    OR EXISTS (SELECT 1 FROM documents WHERE contact_id = $id AND direction = '${side}')`;
+  const used = await one<Record<Side, number>>(
+    sql,
+    `SELECT ${isUsed("sale")} AS sale,
+       ${isUsed("purchase")} OR EXISTS (SELECT 1 FROM stock_batches WHERE supplier_id = $id) AS purchase`,
+    { id },
+  );
+  return (["sale", "purchase"] as const).filter((side) => used[side]);
+}

@@ -1,0 +1,56 @@
+import type { Sql } from "@/database/sql";
+import { query } from "../book";
+import type { Side } from "../contacts/model";
+import { addDays, type IsoDate } from "../dates/calendar";
+import type { Currency } from "../money/currency";
+import type { Money } from "../money/units";
+
+export const BUCKETS = ["notDue", "upTo30", "upTo60", "over60"] as const;
+export type Bucket = (typeof BUCKETS)[number];
+
+/** Which due dates fall in each bucket, as SQL conditions that take `bucketEdges`. */
+export const IN_BUCKET: Record<Bucket, string> = {
+  notDue: "due_date >= $today",
+  upTo30: "due_date < $today AND due_date >= $ago30",
+  upTo60: "due_date < $ago30 AND due_date >= $ago60",
+  over60: "due_date < $ago60",
+};
+
+export const bucketEdges = (today: IsoDate): Record<"today" | "ago30" | "ago60", IsoDate> => ({
+  today,
+  ago30: addDays(today, -30),
+  ago60: addDays(today, -60),
+});
+
+/** One column for each bucket, summing the open debts of a group. */
+export const BUCKET_SUMS = BUCKETS.map(
+  (bucket) => `coalesce(sum(open) FILTER (WHERE ${IN_BUCKET[bucket]}), 0) AS ${bucket}`,
+).join(", ");
+
+export interface Aging extends Record<Bucket, Money> {
+  currency: Currency;
+}
+
+export const agingTotals = query(({ sql, today }, side: Side): Promise<Aging[]> =>
+  sql.all(`SELECT currency, ${BUCKET_SUMS} FROM entries WHERE side = $side AND open > 0 GROUP BY currency`, {
+    side,
+    ...bucketEdges(today),
+  }),
+);
+
+export interface OpenTotal {
+  currency: Currency;
+  open: Money;
+  overdue: Money;
+  /** A count of debts, not of contacts. */
+  overdueCount: number;
+}
+
+export function openTotals(sql: Sql, side: Side, today: IsoDate): Promise<OpenTotal[]> {
+  return sql.all(
+    `SELECT currency, sum(open) AS open, coalesce(sum(open) FILTER (WHERE due_date < $today), 0) AS overdue,
+       count(*) FILTER (WHERE due_date < $today) AS overdueCount
+     FROM entries WHERE side = $side AND open > 0 GROUP BY currency`,
+    { side, today },
+  );
+}

@@ -1,0 +1,67 @@
+import { query } from "../book";
+import { addDays, type IsoDate } from "../dates/calendar";
+import { sumOf, worth, type Money, type Quantity } from "../money/units";
+import { TOTAL_STOCK } from "../products/model";
+
+interface InStock {
+  productId: number;
+  name: string;
+  stock: Quantity;
+  purchasePrice: Money;
+  salePrice: Money;
+}
+
+const IN_STOCK_COLUMNS = `p.id AS productId, p.name, ${TOTAL_STOCK} AS stock, p.purchase_price AS purchasePrice,
+  p.sale_price AS salePrice`;
+
+export interface StockValue {
+  atPurchase: Money;
+  atSale: Money;
+}
+
+export interface InventoryValue extends StockValue {
+  /** Highest value at purchase price first. */
+  products: (InStock & StockValue)[];
+}
+
+function valued<Row extends InStock>(rows: readonly Row[]): (Row & StockValue)[] {
+  return rows
+    .map((row) => ({
+      ...row,
+      atPurchase: worth(row.stock, row.purchasePrice),
+      atSale: worth(row.stock, row.salePrice),
+    }))
+    .sort((a, b) => b.atPurchase - a.atPurchase);
+}
+
+export const inventoryValue = query(async ({ sql }): Promise<InventoryValue> => {
+  const products = valued(
+    await sql.all<InStock>(`SELECT ${IN_STOCK_COLUMNS} FROM products p WHERE stock > 0`),
+  );
+  return {
+    products,
+    atPurchase: sumOf(products, ({ atPurchase }) => atPurchase),
+    atSale: sumOf(products, ({ atSale }) => atSale),
+  };
+});
+
+export const DEAD_AFTER_DAYS = 90;
+
+export interface DeadProduct extends InStock, StockValue {
+  /** Null when it was never sold. */
+  lastSoldOn: IsoDate | null;
+}
+
+export const deadStock = query(async ({ sql, today }): Promise<DeadProduct[]> =>
+  valued(
+    await sql.all<InStock & Pick<DeadProduct, "lastSoldOn">>(
+      `SELECT ${IN_STOCK_COLUMNS}, (
+           SELECT m.date FROM stock_movements m CROSS JOIN documents d ON d.id = m.document_id
+           WHERE m.product_id = p.id AND m.reason IN ('sale', 'delivery') AND m.qty < 0 AND d.state = 'issued'
+           ORDER BY m.date DESC LIMIT 1
+         ) AS lastSoldOn
+         FROM products p WHERE stock > 0 AND coalesce(lastSoldOn, '') < ?`,
+      [addDays(today, -DEAD_AFTER_DAYS)],
+    ),
+  ),
+);

@@ -1,0 +1,25 @@
+import { query } from "../book";
+import type { IsoMonth } from "../dates/calendar";
+import type { Currency } from "../money/currency";
+import type { Money } from "../money/units";
+
+/** Posted invoices less returns, net of VAT, with the VAT apart. */
+export interface MonthFigures {
+  month: IsoMonth;
+  currency: Currency;
+  sales: Money;
+  salesVat: Money;
+  purchases: Money;
+  purchasesVat: Money;
+}
+
+export const monthlyFigures = query(
+  ({ sql }, months: { from: IsoMonth; to: IsoMonth }): Promise<MonthFigures[]> =>
+    sql.all(
+      `SELECT month, currency,
+         sum(iif(direction = 'sale', net, 0)) AS sales, sum(iif(direction = 'sale', vat, 0)) AS salesVat,
+         sum(iif(direction = 'purchase', net, 0)) AS purchases, sum(iif(direction = 'purchase', vat, 0)) AS purchasesVat
+       FROM month_totals WHERE month BETWEEN ? AND ? AND (net <> 0 OR vat <> 0) GROUP BY month, currency`,
+      [months.from, months.to],
+    ),
+);

@@ -1,0 +1,42 @@
+import { operation } from "../book";
+import { checkLineCount } from "../documents/lines";
+import { checkNotNegative, checkSigned, type Quantity } from "../money/units";
+import { lookUp } from "../references";
+import { moveTogether, stocked } from "./movements";
+
+export interface CountedLine {
+  productId: number;
+  counted: Quantity;
+  /** The book's stock when the shelf was counted, so that sales made since are not lost. By default its stock now. */
+  expected?: Quantity;
+}
+
+export interface StockCount {
+  warehouseId?: number;
+  lines: readonly CountedLine[];
+  note?: string | null;
+}
+
+/** Gives the batch's id, or null when the shelves matched the book. */
+export const countStock = operation(async ({ sql, today }, count: StockCount): Promise<number | null> => {
+  checkLineCount(count.lines);
+  const { warehouseId, product } = await lookUp(sql, count);
+  const lines = new Map(count.lines.map((line) => [line.productId, line]));
+  const levels = await sql.all<{ productId: number; qty: Quantity }>(
+    `SELECT product_id AS productId, qty FROM stock_levels
+     WHERE product_id IN (SELECT value FROM json_each(?)) AND warehouse_id = ?`,
+    [JSON.stringify([...lines.keys()]), warehouseId],
+  );
+  const inBook = new Map(levels.map(({ productId, qty }) => [productId, qty]));
+  const movements = [...lines.values()]
+    .map(({ productId, counted, expected = inBook.get(productId) ?? 0 }) => ({
+      productId,
+      warehouseId,
+      qty: checkNotNegative(counted, "counted") - checkSigned(expected, "expected"),
+      unitCost: stocked(product(productId)).purchasePrice,
+    }))
+    .filter(({ qty }) => qty !== 0);
+  return movements.length > 0
+    ? moveTogether(sql, { kind: "count", date: today, note: count.note }, movements)
+    : null;
+});
