@@ -23,17 +23,31 @@ export type Query<Input, Result> = (book: Book, input: Input) => Promise<Result>
 /** A second call with the same `token` saves nothing, and gives the first call's result. */
 export type Operation<Input, Result> = (book: Book, input: Input, token?: string) => Promise<Result>;
 
+export type CallKind = "query" | "operation";
+
+const KINDS = new WeakMap<object, CallKind>();
+
+/** Lets the simulation and the benchmark find every call that the ledger has, so that none is left out. */
+export const kindOfCall = (value: unknown): CallKind | undefined => KINDS.get(value as object);
+
+function registered<Call extends object>(kind: CallKind, call: Call): Call {
+  KINDS.set(call, kind);
+  return call;
+}
+
 export function query<Input = void, Result = unknown>(
   read: (reading: Reading, input: Input) => Promise<Result>,
 ): Query<Input, Result> {
-  return ({ database, today }, input) => database.read((sql) => read({ sql, today }, input));
+  return registered<Query<Input, Result>>("query", ({ database, today }, input) =>
+    database.read((sql) => read({ sql, today }, input)),
+  );
 }
 
 /** Makes one transaction of `write`. Its result must survive JSON, since a retry is answered from a copy. */
 export function operation<Input = void, Result = void>(
   write: (writing: Writing, input: Input) => Promise<Result>,
 ): Operation<Input, Result> {
-  return ({ database, today }, input, token) =>
+  return registered<Operation<Input, Result>>("operation", ({ database, today }, input, token) =>
     database.write(async (sql) => {
       const { earlierResult, ...business } =
         (await first<Business & { earlierResult: string | null }>(
@@ -53,7 +67,17 @@ export function operation<Input = void, Result = void>(
       }
       if (business.unsavedSince === null) await sql.run("UPDATE business SET unsaved_since = ?", [today]);
       return result;
-    });
+    }),
+  );
+}
+
+/** One transaction that is no work which a backup would miss, such as keeping the cart. It takes no token. */
+export function housekeeping<Input = void, Result = void>(
+  write: (writing: Reading, input: Input) => Promise<Result>,
+): Query<Input, Result> {
+  return registered<Query<Input, Result>>("operation", ({ database, today }, input) =>
+    database.write((sql) => write({ sql, today }, input)),
+  );
 }
 
 /** The schema stops a running total from passing 2^53, and SQLite names the constraint only in its message. */

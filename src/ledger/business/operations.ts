@@ -1,5 +1,5 @@
 import { first, flag, type Sql } from "@/database/sql";
-import { operation, type Book } from "../book";
+import { housekeeping, operation } from "../book";
 import { withChanges } from "../changes";
 import { checkCurrency, type Currency } from "../money/currency";
 import { checkPercent, type Percent } from "../money/units";
@@ -62,8 +62,6 @@ async function rebase(sql: Sql, from: Currency, to: Currency): Promise<void> {
 }
 
 /** Pro belongs to the device, so changing it is no work that a backup would miss. */
-export function setPro({ database }: Book, active: boolean): Promise<void> {
-  return database.write(async (sql) => {
-    if (!(await first(sql, "UPDATE business SET is_pro = ? RETURNING 1", [flag(active)]))) refuse("notSetUp");
-  });
-}
+export const setPro = housekeeping(async ({ sql }, active: boolean): Promise<void> => {
+  if (!(await first(sql, "UPDATE business SET is_pro = ? RETURNING 1", [flag(active)]))) refuse("notSetUp");
+});

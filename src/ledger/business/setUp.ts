@@ -1,5 +1,5 @@
 import { first, flag } from "@/database/sql";
-import type { Book } from "../book";
+import { housekeeping } from "../book";
 import { checkCurrency, type Currency } from "../money/currency";
 import { checkPercent, type Percent } from "../money/units";
 import { refuse } from "../refusal";
@@ -18,27 +18,25 @@ export interface NewBusiness {
 }
 
 /** The one operation that runs before there is a business. */
-export function setUpBusiness({ database }: Book, input: NewBusiness): Promise<void> {
-  return database.write(async (sql) => {
-    if (await first(sql, "SELECT 1 FROM business")) refuse("alreadySetUp");
-    await sql.run(
-      `INSERT INTO business (id, name, base_currency, country, default_vat, prices_include_vat, language)
+export const setUpBusiness = housekeeping(async ({ sql }, input: NewBusiness): Promise<void> => {
+  if (await first(sql, "SELECT 1 FROM business")) refuse("alreadySetUp");
+  await sql.run(
+    `INSERT INTO business (id, name, base_currency, country, default_vat, prices_include_vat, language)
        VALUES (lower(hex(randomblob(16))), ?, ?, ?, ?, ?, ?)`,
-      [
-        requiredName(input.name),
-        checkCurrency(input.baseCurrency),
-        input.country,
-        checkPercent(input.defaultVat, "defaultVat"),
-        flag(input.pricesIncludeVat),
-        input.language,
-      ],
-    );
-    await sql.run("INSERT INTO warehouses (name, is_default) VALUES (?, 1)", [
-      requiredName(input.warehouseName),
-    ]);
-    await sql.run("INSERT INTO accounts (name, kind, currency, is_default) VALUES (?, 'cash', ?, 1)", [
-      requiredName(input.accountName),
-      input.baseCurrency,
-    ]);
-  });
-}
+    [
+      requiredName(input.name),
+      checkCurrency(input.baseCurrency),
+      input.country,
+      checkPercent(input.defaultVat, "defaultVat"),
+      flag(input.pricesIncludeVat),
+      input.language,
+    ],
+  );
+  await sql.run("INSERT INTO warehouses (name, is_default) VALUES (?, 1)", [
+    requiredName(input.warehouseName),
+  ]);
+  await sql.run("INSERT INTO accounts (name, kind, currency, is_default) VALUES (?, 'cash', ?, 1)", [
+    requiredName(input.accountName),
+    input.baseCurrency,
+  ]);
+});

@@ -1,5 +1,5 @@
 import { first } from "@/database/sql";
-import { query, type Book } from "../book";
+import { housekeeping, query } from "../book";
 
 /** Unfinished work, such as the cart. The operation that is saved with its token deletes it, in one transaction. */
 export interface Draft {
@@ -17,17 +17,15 @@ export const keptDraft = query(async ({ sql }, name: string): Promise<Draft | nu
   return row ? { name, token: row.token, content: JSON.parse(row.content) } : null;
 });
 
-export function keepDraft({ database }: Book, { name, token, content }: Draft): Promise<void> {
+export const keepDraft = housekeeping(({ sql }, { name, token, content }: Draft): Promise<void> =>
   // A late write must not bring back work that has been saved meanwhile.
-  return database.write((sql) =>
-    sql.run(
-      `INSERT OR REPLACE INTO drafts SELECT $name, $token, $content
-       WHERE NOT EXISTS (SELECT 1 FROM saved_forms WHERE token = $token)`,
-      { name, token, content: JSON.stringify(content) },
-    ),
-  );
-}
+  sql.run(
+    `INSERT OR REPLACE INTO drafts SELECT $name, $token, $content
+     WHERE NOT EXISTS (SELECT 1 FROM saved_forms WHERE token = $token)`,
+    { name, token, content: JSON.stringify(content) },
+  ),
+);
 
-export function discardDraft({ database }: Book, name: string): Promise<void> {
-  return database.write((sql) => sql.run("DELETE FROM drafts WHERE name = ?", [name]));
-}
+export const discardDraft = housekeeping(({ sql }, name: string): Promise<void> =>
+  sql.run("DELETE FROM drafts WHERE name = ?", [name]),
+);
