@@ -15,7 +15,7 @@ let server: WebServer;
 
 export const test = base.extend<{ watchful: void }, { webServer: WebServer }>({
   webServer: [
-    async ({}, provide, { parallelIndex }) => {
+    async ({ browserName: _ }, provide, { parallelIndex }) => {
       server = await serveWebBuild(process.env.E2E_PORT ? Number(process.env.E2E_PORT) + parallelIndex : 0);
       await provide(server);
       await server.close();
