@@ -1,0 +1,108 @@
+import { lazy, Suspense, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, Platform, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { haptics } from "@/services/haptics";
+import { makeStyles, size, space } from "@/shared/theme";
+import { Button, IconButton, Spinner, Text } from "../components";
+import { DirectionView } from "../components/DirectionView";
+import { Gradient } from "../components/Gradient";
+import { ToastHost } from "../components/Toast";
+import { TypedCode } from "./TypedCode";
+
+const Viewfinder = lazy(async () => ({ default: (await import("./Viewfinder")).Viewfinder }));
+
+interface ScannerProps {
+  visible: boolean;
+  onClose: () => void;
+  /** Unless `continuous`, it is called once the scanner has closed, so it may navigate or open a sheet. */
+  onCode: (code: string) => void;
+  /** Stays open for item after item. A code held in view counts once. */
+  continuous?: boolean;
+  /** Shown beneath the camera, such as the item that was just added. */
+  children?: ReactNode;
+}
+
+/** Reads barcodes and QR codes on the whole screen, or takes a code by hand. */
+export function Scanner({ visible, onClose, onCode, continuous, children }: ScannerProps): ReactElement {
+  const { t } = useTranslation();
+  const waiting = useRef<string | null>(null);
+  const answered = useRef(false);
+
+  function handOver(): void {
+    const code = waiting.current;
+    waiting.current = null;
+    if (code !== null) onCode(code);
+  }
+
+  function take(code: string): void {
+    if (answered.current) return;
+    haptics.tick();
+    if (continuous) return onCode(code);
+    answered.current = true;
+    waiting.current = code;
+    onClose();
+    // iOS presents nothing until the modal has gone.
+    if (Platform.OS !== "ios") handOver();
+  }
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+      aria-label={t("scanner.title")}
+      visible={visible}
+      onShow={() => {
+        answered.current = false;
+      }}
+      onRequestClose={onClose}
+      onDismiss={handOver}
+    >
+      <Panel onCode={take} onClose={onClose} continuous={continuous}>
+        {children}
+      </Panel>
+    </Modal>
+  );
+}
+
+function Panel({ onCode, onClose, continuous, children }: Omit<ScannerProps, "visible">): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [barHeight, setBarHeight] = useState(0);
+  return (
+    <DirectionView style={styles.screen}>
+      <View onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}>
+        <Gradient style={[styles.bar, { paddingTop: insets.top + space.sm }]}>
+          <IconButton variant="glass" icon="close" label={t("common.close")} onPress={onClose} />
+          <Text role="heading" variant="figure" color="onGradient" align="center" style={styles.title}>
+            {t("scanner.title")}
+          </Text>
+        </Gradient>
+      </View>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
+        <View style={styles.fill}>
+          <Suspense fallback={<Spinner />}>
+            <Viewfinder onCode={onCode} />
+          </Suspense>
+        </View>
+        <View style={[styles.controls, { paddingBottom: insets.bottom + space.md }]}>
+          {children}
+          <TypedCode onCode={onCode} />
+          {continuous && <Button label={t("common.done")} onPress={onClose} />}
+        </View>
+      </KeyboardAvoidingView>
+      <ToastHost place={{ top: barHeight }} />
+    </DirectionView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  bar: { flexDirection: "row", alignItems: "center", paddingHorizontal: space.md, paddingBottom: space.sm },
+  title: { flex: 1, marginEnd: size.target },
+  controls: { width: "100%", maxWidth: size.content, alignSelf: "center", gap: space.sm, padding: space.md },
+}));
