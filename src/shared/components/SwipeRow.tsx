@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { I18nManager } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { makeStyles, space } from "@/shared/theme";
@@ -13,6 +13,8 @@ import { Touchable } from "./Touchable";
 export function SwipeRow({ action, children }: { action: SheetAction; children: ReactNode }): ReactElement {
   const styles = useStyles();
   const direction = useDirection();
+  // While it is swiped, a touch on the row closes it rather than pressing it.
+  const [swiped, setSwiped] = useState(false);
   const ink = action.destructive ? "danger" : "accent";
 
   function renderAction(_progress: unknown, _offset: unknown, row: SwipeableMethods): ReactElement {
@@ -38,11 +40,13 @@ export function SwipeRow({ action, children }: { action: SheetAction; children: 
   return (
     <DirectionView direction={I18nManager.isRTL ? "rtl" : "ltr"}>
       <Swipeable
+        onSwipeableOpenStartDrag={() => setSwiped(true)}
+        onSwipeableClose={() => setSwiped(false)}
         overshootLeft={false}
         overshootRight={false}
         {...{ [direction === "rtl" ? "renderLeftActions" : "renderRightActions"]: renderAction }}
       >
-        <DirectionView>{children}</DirectionView>
+        <DirectionView style={swiped && styles.untouchable}>{children}</DirectionView>
       </Swipeable>
     </DirectionView>
   );
@@ -57,5 +61,6 @@ const useStyles = makeStyles(({ colors }) => ({
     padding: space.xs,
     backgroundColor: colors.accentTile,
   },
+  untouchable: { pointerEvents: "none" },
   destructive: { backgroundColor: colors.dangerTile },
 }));

@@ -15,7 +15,7 @@ interface ToastOptions {
 }
 
 interface Toasts {
-  shown: (ToastOptions & { message: string; at: number }) | null;
+  shown: (ToastOptions & { message: string; followed?: boolean }) | null;
   /** The focused screen and the sheets over it. The last one shows the toast. */
   hosts: string[];
 }
@@ -24,13 +24,12 @@ const useToasts = create<Toasts>(() => ({ shown: null, hosts: [] }));
 
 const BRIEF_MS = 4000;
 const LONG_MS = 9000;
-const FOLLOWS_FOR_MS = 1500;
 
 const dismiss = (): void => useToasts.setState({ shown: null });
 
-/** A short confirmation above the footer. It survives the navigation that follows a save, but no later one. */
+/** A short confirmation above the footer. It follows the user to one more screen, as after a save. */
 export function toast(message: string, options: ToastOptions = {}): void {
-  useToasts.setState({ shown: { message, at: Date.now(), ...options } });
+  useToasts.setState({ shown: { message, ...options } });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -43,7 +42,7 @@ export function ToastHost({ place }: { place: { top: number } | { bottom: number
   useEffect(() => {
     useToasts.setState(({ hosts, shown: last }) => ({
       hosts: [...hosts, id],
-      shown: last && Date.now() - last.at < FOLLOWS_FOR_MS ? last : null,
+      shown: last && !last.followed ? { ...last, followed: true } : null,
     }));
     return () => useToasts.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
   }, [id]);
