@@ -42,3 +42,9 @@ export function onSide<Found extends { type: ContactType }>(contact: Found | nul
 /** For `contacts c`. */
 export const balanceOn = (side: Side): string =>
   `coalesce((SELECT balance FROM contact_balances WHERE contact_id = c.id AND side = '${side}'), 0)`;
+
+export const typeOf = (side: Side): Exclude<ContactType, "both"> =>
+  side === "sale" ? "customer" : "supplier";
+
+export const sidesOf = (type: ContactType): Side[] =>
+  (["sale", "purchase"] as const).filter((side) => hasSide(type, side));

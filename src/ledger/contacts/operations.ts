@@ -50,7 +50,7 @@ function valuesOf({ business }: Writing, fields: ContactFields): SqlValue[] {
     optionalText(fields.note, "note", LONGEST_NOTE),
     creditLimit === null ? null : checkNotNegative(creditLimit, "creditLimit"),
     fields.language ?? null,
-    searchText(name, phone && phone.replace(/[\s().-]/g, "")),
+    searchText(name, phone && phone.replace(/[\s()./-]/g, "")),
   ];
 }
 

@@ -28,6 +28,19 @@ export function planAllocations(
   return [...groups, left].flatMap(allocateAmong);
 }
 
+/** The same entries, with what the plan would leave open on each. */
+export function openAfterAllocating<Item extends OpenEntry>(
+  entries: readonly Item[],
+  preferences: readonly Preference[],
+): Item[] {
+  const changes = new Map<number, Money>();
+  for (const { debtId, creditId, amount } of planAllocations(entries, preferences)) {
+    changes.set(debtId, (changes.get(debtId) ?? 0) - amount);
+    changes.set(creditId, (changes.get(creditId) ?? 0) + amount);
+  }
+  return entries.map((entry) => ({ ...entry, open: entry.open + (changes.get(entry.id) ?? 0) }));
+}
+
 /** Reduces the entries' open amounts as it goes. */
 function allocateAmong(entries: OpenEntry[]): Allocation[] {
   const debts = entries.filter(({ open }) => open > 0).reverse();

@@ -1,0 +1,95 @@
+import { one, type Sql } from "@/database/sql";
+import { PAGE_SIZE, pageOf, query, type Page } from "../book";
+import { addDays, type IsoDate } from "../dates/calendar";
+import type { Money } from "../money/units";
+import type { PaymentKind } from "../payments/model";
+import { NUMBERED_ENTRY_COLUMNS, type NumberedEntry, type OneSide } from "./open";
+import { balanceNow, SIDE_BALANCE } from "./standing";
+
+export interface HistoryLine extends NumberedEntry {
+  paymentKind: PaymentKind | null;
+  paymentNote: string | null;
+  /** The balance after it. A voided entry leaves that as it was. */
+  balance: Money;
+}
+
+/** A line before its balance is known. */
+export type HistoryRow = Omit<HistoryLine, "balance">;
+
+/** For `entries e`. A payment's note is kept with the payment. */
+export const HISTORY_COLUMNS = `${NUMBERED_ENTRY_COLUMNS},
+  (SELECT kind FROM payments WHERE id = e.payment_id) AS paymentKind,
+  (SELECT note FROM payments WHERE id = e.payment_id) AS paymentNote`;
+
+/** Selects one side's `HistoryRow`s. Add conditions with AND. */
+export const HISTORY_ROWS = `SELECT ${HISTORY_COLUMNS}
+  FROM entries e INDEXED BY entries_by_contact WHERE e.contact_id = $contactId AND e.side = $side`;
+
+const AFTER_ALL_DATES = "9999";
+
+/** Walks back from the running total, so it never reads the years before `date`. */
+export async function balanceBefore(sql: Sql, { contactId, side }: OneSide, date: IsoDate): Promise<Money> {
+  const { balance } = await one<{ balance: Money }>(
+    sql,
+    `SELECT ${SIDE_BALANCE} - coalesce(sum(amount), 0) AS balance FROM entries
+     WHERE contact_id = $contactId AND side = $side AND date >= $date AND NOT voided`,
+    { contactId, side, date },
+  );
+  return balance;
+}
+
+interface HistoryCursor {
+  date: IsoDate;
+  id: number;
+  /** The balance before that entry. */
+  balance: Money;
+}
+
+const effectOf = ({ amount, voided }: HistoryRow): Money => (voided ? 0 : amount);
+
+/** Newest first, voided entries included. */
+export const contactHistory = query(
+  async (
+    { sql },
+    { contactId, side, after }: OneSide & { after?: HistoryCursor },
+  ): Promise<Page<HistoryLine, HistoryCursor>> => {
+    const rows = await sql.all<HistoryRow>(
+      `${HISTORY_ROWS} AND (e.date, e.id) < ($date, $id) ORDER BY e.date DESC, e.id DESC LIMIT ${PAGE_SIZE}`,
+      { contactId, side, date: after?.date ?? AFTER_ALL_DATES, id: after?.id ?? 0 },
+    );
+    let balance = after?.balance ?? (await balanceNow(sql, { contactId, side }));
+    const lines = rows.map((row) => {
+      const line = { ...row, balance };
+      balance -= effectOf(row);
+      return line;
+    });
+    return pageOf(lines, ({ date, id }) => ({ date, id, balance }));
+  },
+);
+
+export interface DayBalance {
+  date: IsoDate;
+  value: Money;
+}
+
+/** The balance on the first day, on each day that changed it, and today. Null `days` starts at the first entry. */
+export const balanceHistory = query(
+  async (
+    { sql, today },
+    { contactId, side, days }: OneSide & { days: number | null },
+  ): Promise<DayBalance[]> => {
+    const from = days === null ? null : addDays(today, 1 - days);
+    const changes = await sql.all<{ date: IsoDate; change: Money }>(
+      `SELECT date, sum(amount) AS change FROM entries
+       WHERE contact_id = $contactId AND side = $side AND date > $from AND NOT voided GROUP BY date ORDER BY date`,
+      { contactId, side, from: from ?? "" },
+    );
+    let value = await balanceNow(sql, { contactId, side });
+    const newestFirst: DayBalance[] = (changes.at(-1)?.date ?? "") < today ? [{ date: today, value }] : [];
+    for (const { date, change } of [...changes].reverse()) {
+      newestFirst.push({ date, value });
+      value -= change;
+    }
+    return [{ date: from ?? addDays(changes[0]?.date ?? today, -1), value }, ...newestFirst.reverse()];
+  },
+);

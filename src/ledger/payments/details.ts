@@ -1,0 +1,66 @@
+import { first, type Sql } from "@/database/sql";
+import { query } from "../book";
+import type { Contact } from "../contacts/model";
+import { loadContact } from "../contacts/operations";
+import { findEntry } from "../debts/entries";
+import { HISTORY_COLUMNS, type HistoryRow } from "../debts/history";
+import { balanceNow } from "../debts/standing";
+import type { Money } from "../money/units";
+import { refuse } from "../refusal";
+import { PAYMENT_COLUMNS, type Payment } from "./model";
+
+export interface NamedPayment extends Payment {
+  accountName: string;
+  /** Of the sale, return or cancellation that it was made with. */
+  documentNumber: string | null;
+}
+
+/** A debt that a payment settled, or a credit that a refund gave back. */
+export interface Settled extends HistoryRow {
+  allocated: Money;
+}
+
+interface ContactPart {
+  contact: Contact;
+  /** Oldest first. */
+  settled: Settled[];
+  /** The part that has settled nothing. */
+  unallocated: Money;
+  /** Today's, on the payment's side. */
+  balance: Money;
+}
+
+export interface PaymentDetails {
+  payment: NamedPayment;
+  /** A transfer's other half. */
+  otherHalf: NamedPayment | null;
+  /** Null without a contact. */
+  party: ContactPart | null;
+}
+
+const NAMED_PAYMENTS = `SELECT ${PAYMENT_COLUMNS}, (SELECT name FROM accounts WHERE id = m.account_id) AS accountName,
+  (SELECT number FROM documents WHERE id = m.document_id) AS documentNumber FROM payments m`;
+
+export const paymentDetails = query(async ({ sql }, id: number): Promise<PaymentDetails> => {
+  const payment =
+    (await first<NamedPayment>(sql, `${NAMED_PAYMENTS} WHERE m.id = ?`, [id])) ?? refuse("notFound");
+  const otherHalf = await first<NamedPayment>(sql, `${NAMED_PAYMENTS} WHERE m.id = ? OR m.transfer_id = ?`, [
+    payment.transferId,
+    id,
+  ]);
+  return { payment, otherHalf: otherHalf ?? null, party: await contactPartOf(sql, id) };
+});
+
+async function contactPartOf(sql: Sql, paymentId: number): Promise<ContactPart | null> {
+  const entry = await findEntry(sql, "payment_id", paymentId);
+  if (!entry) return null;
+  const { id, contactId } = entry;
+  const [own, other] = entry.amount < 0 ? ["credit_id", "debt_id"] : ["debt_id", "credit_id"];
+  const settled = await sql.all<Settled>(
+    `SELECT ${HISTORY_COLUMNS}, a.amount AS allocated
+     FROM allocations a CROSS JOIN entries e ON e.id = a.${other} WHERE a.${own} = ? ORDER BY e.date, e.id`,
+    [id],
+  );
+  const balance = await balanceNow(sql, entry);
+  return { contact: await loadContact(sql, contactId), settled, unallocated: Math.abs(entry.open), balance };
+}

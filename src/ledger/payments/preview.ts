@@ -1,0 +1,23 @@
+import { query } from "../book";
+import { openAfterAllocating, type OpenEntry } from "../debts/allocation";
+import { loadOpenWithout, type OneSide, type OpenDebt } from "../debts/open";
+import type { Money } from "../money/units";
+
+/** The open debts and credits that a payment would meet, once the payment that it corrects is voided. */
+export const openBeforePayment = query(
+  ({ sql, today }, { correctedId, ...of }: OneSide & { correctedId: number | null }): Promise<OpenDebt[]> =>
+    loadOpenWithout(sql, today, of, { where: "payment_id = $correctedId", params: { correctedId } }),
+);
+
+/** No entry has this id. */
+const NEW_PAYMENT = 0;
+
+/** What each entry would be left with, by its id, after a payment that settles `debtIds` first. */
+export function previewPayment(
+  open: readonly OpenEntry[],
+  amount: Money,
+  debtIds: readonly number[],
+): Map<number, Money> {
+  const entries = [...open, { id: NEW_PAYMENT, open: -amount }];
+  return new Map(openAfterAllocating(entries, [[...debtIds, NEW_PAYMENT]]).map(({ id, open }) => [id, open]));
+}
