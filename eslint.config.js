@@ -134,6 +134,8 @@ module.exports = defineConfig([
       ],
     },
   },
+  // Playwright reads a fixture's needs from its first parameter, so one with none is written `{}`.
+  { files: ["e2e/**"], rules: { "no-empty-pattern": "off" } },
   {
     // Jest's module mocks are factories that cannot import.
     files: ["**/*.test.tsx", "tests/support/**"],

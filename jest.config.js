@@ -14,7 +14,11 @@ function project({ watchPlugins, ...preset }, platform) {
       ...preset.transform,
       "\\.[jt]sx?$": [
         "babel-jest",
-        { presets: ["babel-preset-expo"], caller: { name: "metro", bundler: "metro", platform } },
+        {
+          presets: ["babel-preset-expo"],
+          plugins: [require.resolve("./tests/support/dynamicImport")],
+          caller: { name: "metro", bundler: "metro", platform },
+        },
       ],
     },
     transformIgnorePatterns: [

@@ -3,3 +3,23 @@ import "react-native-gesture-handler/jestSetup";
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
+jest.mock("expo-sqlite", () => require("./expoSqlite"));
+jest.mock("expo-notifications", () => require("./expoNotifications"));
+jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+// Nothing is laid out under jest, and a list with no height draws no row.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(60),
+  };
+});
+// Android's date and time dialogs are native modules that must exist at import.
+for (const dialog of ["Date", "Time", "MaterialDate", "MaterialTime"]) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}Picker`, () => ({
+    open: jest.fn(async () => ({ action: "dismissedAction" })),
+    dismiss: jest.fn(async () => true),
+  }));
+}

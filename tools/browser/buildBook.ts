@@ -18,7 +18,7 @@ export interface BookRecipe<Prepared> {
   prepare?: (book: Book) => Promise<Prepared>;
 }
 
-const CORNER_SHOP: NewBusiness = {
+export const CORNER_SHOP: NewBusiness = {
   name: "Corner Shop",
   baseCurrency: "USD",
   country: "US",

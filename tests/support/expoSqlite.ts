@@ -1,0 +1,47 @@
+// The part of expo-sqlite that the app uses, on real SQLite in memory. A database outlives its connections, as a file does.
+import BetterSqlite from "better-sqlite3";
+
+const databases = new Map();
+
+/** As if the app had been reinstalled. */
+export const eraseDatabases = () => databases.clear();
+
+export async function deleteDatabaseAsync(name) {
+  databases.delete(name);
+}
+
+export async function openDatabaseAsync(name) {
+  if (!databases.has(name)) databases.set(name, new BetterSqlite(":memory:"));
+  const database = databases.get(name);
+  return {
+    execAsync: async (text) => void database.exec(text),
+    closeAsync: async () => {},
+    async prepareAsync(text) {
+      const statement = database.prepare(text);
+      return {
+        async executeAsync(params) {
+          const rows = execute(statement, bindings(params));
+          return { getAllAsync: async () => rows };
+        },
+        finalizeAsync: async () => {},
+      };
+    },
+  };
+}
+
+/** Expo's names start with their `$`, and better-sqlite3's do not. */
+function bindings(params) {
+  if (Array.isArray(params)) return params;
+  return Object.fromEntries(Object.entries(params).map(([name, value]) => [name.slice(1), value]));
+}
+
+function execute(statement, params) {
+  try {
+    if (statement.reader) return statement.all(params).map((row) => ({ ...row }));
+    statement.run(params);
+    return [];
+  } catch (error) {
+    // better-sqlite3 keeps the error class of the first test file that loaded it, which later ones do not know.
+    throw new Error(error.message);
+  }
+}

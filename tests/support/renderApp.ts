@@ -1,0 +1,27 @@
+import path from "node:path";
+import { act, renderRouter } from "expo-router/testing-library";
+import { localDateOf } from "@/ledger/dates/calendar";
+import { openBook } from "@/providers/openBook";
+import { eraseDatabases } from "./expoSqlite";
+import { fillSmallShop } from "./shops";
+
+export const ROUTES_FOLDER = path.join(__dirname, "../../src/app");
+
+/** Lets queries, effects and short timers run. Timers are fake, so `ms` costs no time. */
+export async function settle(ms = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+  for (let round = 0; round < 10; round++) await act(() => jest.advanceTimersByTimeAsync(10));
+}
+
+/**
+ * Starts the whole app at `url`, on a new database that `fill(book)` writes first through the ledger.
+ * The `book` that it returns reads and writes that same database.
+ */
+export async function renderApp(url = "/", fill = fillSmallShop) {
+  eraseDatabases();
+  const book = { database: await openBook(), today: localDateOf(new Date()) };
+  await fill(book);
+  const app = renderRouter(ROUTES_FOLDER, { initialUrl: url });
+  await settle();
+  return { book, app };
+}
