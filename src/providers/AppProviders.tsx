@@ -5,6 +5,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { Platform, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
+import { files } from "@/services/files";
 import { ConfirmHost } from "@/shared/components/Confirm";
 import { DirectionView } from "@/shared/components/DirectionView";
 import { useDirection, useLanguage } from "@/shared/i18n";
@@ -12,6 +13,7 @@ import { useTheme } from "@/shared/theme";
 import { BookProvider } from "./BookProvider";
 
 void SplashScreen.preventAutoHideAsync();
+files.clearLeftovers();
 
 /** The data is local: it needs no network, and goes stale only when the app itself saves. */
 function createQueryClient(): QueryClient {
