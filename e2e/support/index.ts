@@ -4,7 +4,7 @@ import { withBookFile, type BookRecipe } from "../../tools/browser/buildBook";
 import { setToday } from "../../tools/browser/clock";
 import { placeBook } from "../../tools/browser/placeBook";
 import { screenIsReady } from "../../tools/browser/ready";
-import { serveWebBuild, type WebServer } from "../../tools/browser/server";
+import { serveWebBuild, WEB_BUILD, type WebServer } from "../../tools/browser/server";
 
 export { expect, setToday };
 
@@ -13,10 +13,14 @@ export const TODAY = "2026-03-16";
 
 let server: WebServer;
 
-export const test = base.extend<{ watchful: void }, { webServer: WebServer }>({
+export const test = base.extend<{ watchful: void }, { webBuild: string; webServer: WebServer }>({
+  webBuild: [WEB_BUILD, { scope: "worker" }],
   webServer: [
-    async ({ browserName: _ }, provide, { parallelIndex }) => {
-      server = await serveWebBuild(process.env.E2E_PORT ? Number(process.env.E2E_PORT) + parallelIndex : 0);
+    async ({ webBuild }, provide, { parallelIndex }) => {
+      server = await serveWebBuild(
+        process.env.E2E_PORT ? Number(process.env.E2E_PORT) + parallelIndex : 0,
+        webBuild,
+      );
       await provide(server);
       await server.close();
     },

@@ -10,8 +10,7 @@ export interface WebServer {
   close(): Promise<void>;
 }
 
-const ROOT = resolve("dist/web");
-const INDEX = join(ROOT, "index.html");
+export const WEB_BUILD = "dist/web";
 
 const TYPES: Record<string, string> = {
   ".html": "text/html; charset=utf-8",
@@ -26,14 +25,16 @@ const TYPES: Record<string, string> = {
 export const BLANK_PAGE = "/__blank";
 
 /** Serves the web export on localhost. Port 0 takes any free one. */
-export async function serveWebBuild(port: number = 0): Promise<WebServer> {
-  if (!existsSync(INDEX)) throw new Error("There is no web build. Run `npm run build:web` first.");
+export async function serveWebBuild(port: number = 0, folder: string = WEB_BUILD): Promise<WebServer> {
+  const root = resolve(folder);
+  const index = join(root, "index.html");
+  if (!existsSync(index)) throw new Error("There is no web build. Run `npm run build:web` first.");
   const shared = new Map<string, string>();
 
   function fileFor(pathname: string): string {
-    const file = join(ROOT, decodeURIComponent(pathname));
-    const exported = file.startsWith(ROOT) && statSync(file, { throwIfNoEntry: false })?.isFile();
-    return shared.get(pathname) ?? (exported ? file : INDEX);
+    const file = join(root, decodeURIComponent(pathname));
+    const exported = file.startsWith(root) && statSync(file, { throwIfNoEntry: false })?.isFile();
+    return shared.get(pathname) ?? (exported ? file : index);
   }
 
   const server = createServer((request, response) => {

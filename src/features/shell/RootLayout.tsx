@@ -2,6 +2,7 @@ import { Redirect, Stack } from "expo-router";
 import { useContext, type ReactElement, type ReactNode } from "react";
 import { AppProviders } from "@/providers/AppProviders";
 import { ShopContext } from "@/shared/data/useBook";
+import { LatePurchaseWatcher } from "@/shared/pro/LatePurchaseWatcher";
 import { AreaContext } from "@/shared/theme";
 import { areaOf } from "./areas";
 
@@ -14,6 +15,7 @@ export function RootLayout(): ReactElement {
         screenOptions={{ headerShown: false }}
         screenLayout={({ route, children }) => <Gate routeName={route.name}>{children}</Gate>}
       />
+      <LatePurchaseWatcher />
     </AppProviders>
   );
 }

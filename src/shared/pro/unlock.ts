@@ -1,0 +1,56 @@
+import type { Book } from "@/ledger/book";
+import { setPro } from "@/ledger/business/operations";
+import { daysBetween, type IsoDate } from "@/ledger/dates/calendar";
+import { discardDraft, keepDraft, keptDraft } from "@/ledger/drafts/drafts";
+import { BillingError, type Billing } from "@/services/billing/types";
+
+export type StoreOutcome = "unlocked" | "cancelled" | "notOwned" | BillingError["code"];
+/** Only ever turns Pro on. It rejects only when the book cannot be written. */
+export type StoreErrand = (book: Book, billing: Billing) => Promise<StoreOutcome>;
+
+/** The draft that holds the day of the last purchase with no final answer. */
+const UNFINISHED = "pro-purchase";
+const DAYS_TO_WAIT = 30;
+
+export const buyPro: StoreErrand = async (book, billing) => {
+  const earlier = await keptDraft(book, UNFINISHED);
+  // Noted first, since the app may be killed while the store's sheet is open.
+  await keepDraft(book, { name: UNFINISHED, token: UNFINISHED, content: book.today });
+  try {
+    if ("ok" in (await billing.purchase())) return await unlock(book);
+  } catch (error) {
+    return outcomeOf(error);
+  }
+  // Backing out of this purchase says nothing of an earlier one that is still pending.
+  if (!earlier) await discardDraft(book, UNFINISHED);
+  return "cancelled";
+};
+
+export const restorePro: StoreErrand = async (book, billing) => {
+  try {
+    return (await billing.restore()).isPro ? await unlock(book) : "notOwned";
+  } catch (error) {
+    return outcomeOf(error);
+  }
+};
+
+/** Leaves the store alone unless a purchase is unfinished. */
+export const finishLatePurchase: StoreErrand = async (book, billing) => {
+  const unfinished = await keptDraft(book, UNFINISHED);
+  if (!unfinished) return "notOwned";
+  const outcome = await restorePro(book, billing);
+  if (daysBetween(unfinished.content as IsoDate, book.today) >= DAYS_TO_WAIT)
+    await discardDraft(book, UNFINISHED);
+  return outcome;
+};
+
+async function unlock(book: Book): Promise<StoreOutcome> {
+  await setPro(book, true);
+  await discardDraft(book, UNFINISHED);
+  return "unlocked";
+}
+
+function outcomeOf(error: unknown): StoreOutcome {
+  if (error instanceof BillingError) return error.code;
+  throw error;
+}
