@@ -44,11 +44,11 @@ export function WelcomeStep({ onStart }: { onStart: () => void }): ReactElement 
             />
           </View>
           <View style={styles.pitch}>
-            <ShopPicture height={Math.min(200, Math.max(88, spare * 0.75))} />
+            <ShopPicture height={Math.min(200, Math.max(112, spare * 0.75))} />
             <Text role="heading" variant="title" color="onGradient" align="center">
               {t("onboarding.headline")}
             </Text>
-            <Text color="onGradient" align="center">
+            <Text color="onGradient" align="center" style={styles.privacy}>
               {t("onboarding.privacy")}
             </Text>
           </View>
@@ -95,6 +95,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   language: { alignItems: "flex-end" },
   pitch: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: space.sm },
+  privacy: { maxWidth: 260 },
   column: { width: "100%", maxWidth: 480, alignSelf: "center" },
   promises: { gap: space.md, paddingHorizontal: space.xl, paddingTop: space.xl, paddingBottom: space.lg },
   promise: { flexDirection: "row", alignItems: "center", gap: space.md },

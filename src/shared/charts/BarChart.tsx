@@ -9,7 +9,9 @@ import { PLOT_HEIGHT, seriesColors } from "./look";
 const BarPlot = lazy(async () => ({ default: (await import("./Plots")).BarPlot }));
 
 const MOST_BARS = 24;
-const MOST_LABELS = 6;
+/** About how many letters fit under the plot on the narrowest phone. */
+const LETTERS_ACROSS = 32;
+const LONGEST_LABEL = 7;
 
 interface BarChartProps extends ChartProps {
   /** Each has one value, or two with `series`. Only the last 24 are drawn. */
@@ -24,8 +26,9 @@ export function BarChart(props: BarChartProps): ReactElement {
   const { colors } = useTheme();
   const bars = props.bars.slice(-MOST_BARS);
   const groups = bars.map(({ values }) => values);
-  // With many bars, only every second, third or fourth has a label, centred on it in a wider cell.
-  const every = Math.ceil(bars.length / MOST_LABELS);
+  // Where labels would collide, only every second or third bar has one, centred on it in a wider cell.
+  const longest = Math.max(0, ...bars.map(({ label }) => label.length));
+  const every = Math.ceil((bars.length * (Math.min(longest, LONGEST_LABEL) + 1)) / LETTERS_ACROSS);
   const slot = 100 / bars.length;
 
   return (

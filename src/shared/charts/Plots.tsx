@@ -61,15 +61,13 @@ export function LinePlot({
       endFillColor={colors.gradient[0]}
       startOpacity={0.22}
       endOpacity={0.04}
-      showReferenceLine1={reference !== undefined}
-      referenceLine1Position={(reference ?? 0) / scale.step}
-      referenceLine1Config={{
-        color: colors.warning,
-        thickness: 2,
-        dashWidth: 6,
-        dashGap: 4,
-        width: size.width,
-      }}
+      // The library's own reference line is misplaced on a chart that goes below zero.
+      data2={reference === undefined ? undefined : values.map(() => ({ value: reference / scale.step }))}
+      color2={colors.warning}
+      strokeDashArray2={[6, 4]}
+      hideDataPoints2
+      startOpacity2={0}
+      endOpacity2={0}
     />
   );
 }
@@ -81,6 +79,8 @@ export function BarPlot({ groups, ...size }: PlotSize & { groups: (readonly numb
   const slot = size.width / groups.length;
   const barWidth = Math.min(WIDEST_BAR, (slot * 0.7) / perGroup);
   const between = slot - barWidth * perGroup - GAP_IN_GROUP * (perGroup - 1);
+  // The library applies `initialSpacing` twice, so an empty bar makes the first gap.
+  const spacer = { value: 0, barWidth: between / 4, spacing: between / 4 };
   const bars = groups.flatMap((values) =>
     values.map((value, series) => ({
       value: value / scale.step,
@@ -91,10 +91,10 @@ export function BarPlot({ groups, ...size }: PlotSize & { groups: (readonly numb
   return (
     <BarChart
       {...grid(scale, size, colors)}
-      data={bars}
+      data={[spacer, ...bars]}
       barWidth={barWidth}
       barBorderRadius={barWidth / 2}
-      initialSpacing={between / 2}
+      initialSpacing={0}
       disablePress
     />
   );

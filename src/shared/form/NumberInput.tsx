@@ -46,7 +46,7 @@ function NumberInput(props: NumberInputProps & NumberShape): ReactElement {
         aria-label={label}
         inputMode={digits ? "decimal" : "numeric"}
         autoComplete="off"
-        selectTextOnFocus
+        selectTextOnFocus={text !== "-"}
         {...input}
         value={text}
         onChangeText={type}

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import type { Period } from "@/ledger/dates/calendar";
 import { Button, Chip, Inline, Sheet } from "../components";
 import { useBook } from "../data/useBook";
@@ -40,7 +41,7 @@ export function PeriodPicker({ value, onChange, onAllTime }: PeriodPickerProps):
   }
 
   return (
-    <>
+    <View style={styles.picker}>
       <Chip
         kind="picker"
         selected={value !== null}
@@ -63,7 +64,7 @@ export function PeriodPicker({ value, onChange, onAllTime }: PeriodPickerProps):
           ))}
         </Inline>
         {custom && (
-          <Inline>
+          <Inline minWidth={160}>
             <DateInput
               label={t("form.from")}
               value={custom.from}
@@ -78,6 +79,8 @@ export function PeriodPicker({ value, onChange, onAllTime }: PeriodPickerProps):
         )}
         <Button label={t("form.showPeriod")} onPress={() => choose(custom)} />
       </Sheet>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ picker: { flexDirection: "row" } });

@@ -1,5 +1,6 @@
 import { countries, type ICountry } from "countries-list";
 import { CURRENCIES, type Currency } from "@/ledger/money/currency";
+import { latinDigits } from "@/ledger/text/digits";
 import type { PickerOption } from "../components/PickerSheet";
 import { cached } from "../format/cached";
 
@@ -17,16 +18,15 @@ export function currencyOfCountry(country: string): Currency | undefined {
 
 /** Hermes has no Intl.DisplayNames, but a number format spells a currency out. */
 export function currencyName(currency: Currency, language: string): string {
-  return new Intl.NumberFormat(`${language}-u-nu-latn`, {
+  const one = new Intl.NumberFormat(language, {
     style: "currency",
     currency,
     currencyDisplay: "name",
     minimumFractionDigits: 0,
     maximumFractionDigits: 0,
-  })
-    .format(1)
-    .replace("1", "")
-    .trim();
+  }).format(1);
+  const name = latinDigits(one).replace("1", "").trim();
+  return name.charAt(0).toUpperCase() + name.slice(1);
 }
 
 export const currencyOptions = cached((language): PickerOption<Currency>[] =>

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { currencyDigits } from "@/ledger/money/currency";
 import { LARGEST } from "@/ledger/money/units";
 import { parseTypedNumber } from "@/ledger/text/typedNumber";
@@ -83,4 +83,13 @@ test.each(LANGUAGES)("any amount shown in %s can be typed back in", (language) =
     ),
     { seed: 1, numRuns: 300 },
   );
+});
+
+test("amounts stay right on an engine that ignores the request for Latin digits", () => {
+  const { NumberFormat } = Intl;
+  const spy = vi.spyOn(Intl, "NumberFormat").mockImplementation(function (locale, options) {
+    return new NumberFormat(locale.replace("-nu-latn", ""), options);
+  });
+  expect(createFormat("bn", "IN").money(12345650, "BDT")).toMatch(/^৳?1,23,456\.50৳?$/);
+  spy.mockRestore();
 });

@@ -8,6 +8,7 @@ import {
   type Percent,
   type Quantity,
 } from "@/ledger/money/units";
+import { latinDigits } from "@/ledger/text/digits";
 import { directionOf } from "../i18n/languages";
 import { cached } from "./cached";
 import { numberWriter } from "./numberWriter";
@@ -48,6 +49,7 @@ const rightToLeft = (text: string): string => `\u2067${text}\u2069`;
 
 const formatOf = cached((tag: string): Format => {
   // Digits and years read as they are stored, whatever the language's own numerals and calendar.
+  // Not every engine heeds "nu", so Intl's output also goes through latinDigits.
   const locale = `${tag}-u-ca-gregory-nu-latn`;
   const isRtl = directionOf(tag.slice(0, 2)) === "rtl";
   const code = (text: string): string => (isRtl ? leftToRight(text) : text);
@@ -55,9 +57,13 @@ const formatOf = cached((tag: string): Format => {
 
   /** Where the locale puts a sign such as € or %, with "1" standing for the number. */
   const patternOf = (options: Intl.NumberFormatOptions, one: number): string =>
-    new Intl.NumberFormat(locale, { ...options, minimumFractionDigits: 0, maximumFractionDigits: 0 })
-      .format(one)
-      .replace(DIRECTION_MARKS, "");
+    latinDigits(
+      new Intl.NumberFormat(locale, {
+        ...options,
+        minimumFractionDigits: 0,
+        maximumFractionDigits: 0,
+      }).format(one),
+    ).replace(DIRECTION_MARKS, "");
   const moneyPattern = cached((currency: Currency) => patternOf({ style: "currency", currency }, 1));
   const percentPattern = patternOf({ style: "percent" }, 0.01);
 
@@ -71,7 +77,7 @@ const formatOf = cached((tag: string): Format => {
     let dates: Intl.DateTimeFormat | undefined;
     return (iso) => {
       dates ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: "UTC" });
-      return dates.format(new Date(iso));
+      return latinDigits(dates.format(new Date(iso)));
     };
   }
   const date = dateWriter({ day: "numeric", month: "short", year: "numeric" });

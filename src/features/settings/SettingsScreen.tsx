@@ -1,0 +1,79 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Row, Rows, Screen, Section } from "@/shared/components";
+import { useShop } from "@/shared/data";
+import { useFormat } from "@/shared/format/useFormat";
+import { LanguageRow } from "./LanguageRow";
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const shop = useShop();
+  const pricing = { currency: shop.baseCurrency, vat: format.percent(shop.defaultVat) };
+
+  return (
+    <Screen title={t("shell.more.settings")} icon="cog-outline">
+      <Section title={t("shell.more.business")}>
+        <Rows>
+          <Row
+            icon="storefront-outline"
+            title={t("settings.details")}
+            meta={shop.name}
+            onPress={() => router.navigate("/settings/business")}
+          />
+          <Row
+            icon="percent-outline"
+            title={t("settings.pricing")}
+            meta={t(shop.pricesIncludeVat ? "settings.vatIncluded" : "settings.vatAdded", pricing)}
+            onPress={() => router.navigate("/settings/pricing")}
+          />
+          <Row
+            icon="pound"
+            title={t("settings.numbers")}
+            onPress={() => router.navigate("/settings/numbers")}
+          />
+        </Rows>
+      </Section>
+      <Section title={t("shell.more.app")}>
+        <Rows>
+          <LanguageRow />
+          <Row
+            icon="bell-outline"
+            title={t("settings.alerts")}
+            meta={t("settings.alertsHint")}
+            onPress={() => router.navigate("/settings/alerts")}
+          />
+        </Rows>
+      </Section>
+      <Section title={t("shell.more.data")}>
+        <Rows>
+          <Row
+            icon="content-save-outline"
+            title={t("settings.backUp")}
+            meta={
+              shop.lastBackupOn
+                ? t("shell.more.lastBackup", { date: format.date(shop.lastBackupOn) })
+                : t("shell.more.noBackup")
+            }
+            onPress={() => router.navigate("/backup")}
+          />
+          <Row
+            icon="backup-restore"
+            title={t("onboarding.restore")}
+            onPress={() => router.navigate("/restore")}
+          />
+        </Rows>
+      </Section>
+      <Section title={t("settings.plan")}>
+        <Rows>
+          <Row
+            icon="star-outline"
+            title={t(shop.isPro ? "shell.more.pro" : "shell.more.upgrade")}
+            onPress={() => router.navigate("/upgrade")}
+          />
+        </Rows>
+      </Section>
+    </Screen>
+  );
+}

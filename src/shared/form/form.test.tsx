@@ -1,0 +1,117 @@
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { z } from "zod";
+import { Refusal } from "@/ledger/refusal";
+import { Button } from "../components";
+import { DateField, FormError, MoneyField, rules, useAppForm } from ".";
+
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: (props) => require("react").createElement("View", { ...props, testID: "calendar" }),
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+const schema = z.object({
+  amount: rules.money("positive"),
+  fee: rules.money("signed").nullable(),
+  date: rules.date(),
+});
+
+function Payment({ save, currency = "EUR" }) {
+  const form = useAppForm(schema, { amount: null, fee: null, date: "2026-01-05" });
+  return (
+    <SafeAreaProvider
+      initialMetrics={{
+        frame: { x: 0, y: 0, width: 390, height: 844 },
+        insets: { top: 0, bottom: 0, left: 0, right: 0 },
+      }}
+    >
+      <MoneyField form={form} name="amount" label="Amount" currency={currency} />
+      <MoneyField form={form} name="fee" label="Fee" currency={currency} signed />
+      <DateField form={form} name="date" label="Date" max="2026-01-31" />
+      <FormError form={form} />
+      <Button label="All" onPress={() => form.setValue("amount", 5000)} />
+      <Button label="Save" onPress={form.submit(save)} />
+    </SafeAreaProvider>
+  );
+}
+
+const press = (name) => act(async () => fireEvent.press(screen.getByRole("button", { name })));
+const shown = (label) => screen.getByLabelText(label).props.value;
+async function type(label, text) {
+  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+  await act(async () => fireEvent(screen.getByLabelText(label), "blur"));
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test("a field shows what it understood, and the form gives whole units", async () => {
+  const save = jest.fn();
+  render(<Payment save={save} />);
+  await type("Amount", "€ 1.234,5");
+  await type("Fee", "2");
+  await press("Switch between plus and minus");
+  await press("Save");
+  expect(shown("Amount")).toBe("1234.50");
+  expect(save).toHaveBeenCalledWith({ amount: 123450, fee: -200, date: "2026-01-05" });
+});
+
+test("unreadable text in an optional field stops the save, and is not taken for empty", async () => {
+  const save = jest.fn();
+  render(<Payment save={save} />);
+  await type("Fee", "1.255");
+  await press("Save");
+  expect(screen.getByText("Fill this in.")).toBeTruthy();
+  await type("Amount", "12abc");
+  await press("All");
+  await press("Save");
+  expect([shown("Amount"), shown("Fee")]).toEqual(["50.00", "1.255"]);
+  expect(screen.getByText("Too many decimals. The most allowed is 2.")).toBeTruthy();
+  expect(save).not.toHaveBeenCalled();
+});
+
+test("a typed amount keeps its meaning when the currency changes", async () => {
+  const save = jest.fn();
+  render(<Payment save={save} />);
+  await type("Amount", "12");
+  screen.rerender(<Payment save={save} currency="JPY" />);
+  await press("Save");
+  expect(save).toHaveBeenCalledWith(expect.objectContaining({ amount: 12 }));
+});
+
+test.each([
+  [new Refusal("paidAboveTotal", { field: "amount" }), /cannot be more than the total/, true],
+  [new Refusal("accountRequired", { field: "accountId" }), /Choose an account/, false],
+  [new Error("disk I/O error"), /Nothing was lost/, false],
+])("%s is shown, and the save can be tried again", async (failure, message, besideField) => {
+  const save = jest.fn().mockRejectedValueOnce(failure);
+  render(<Payment save={save} />);
+  await type("Amount", "5");
+  await press("Save");
+  expect(screen.getByText(message)).toBeTruthy();
+  expect(screen.getByLabelText("Amount").props["aria-invalid"]).toBe(besideField);
+  await press("Save");
+  expect(screen.queryByText(message)).toBeNull();
+  expect(save).toHaveBeenNthCalledWith(2, expect.objectContaining({ amount: 500 }));
+});
+
+test("Android's date dialog gives the local day", async () => {
+  jest.replaceProperty(Platform, "OS", "android");
+  render(<Payment save={jest.fn()} />);
+  await press("Date: Jan 5, 2026");
+  const [dialog] = DateTimePickerAndroid.open.mock.lastCall;
+  expect([dialog.value.getDate(), dialog.maximumDate.getDate()]).toEqual([5, 31]);
+  await act(async () => dialog.onValueChange({}, new Date(2026, 0, 9, 23, 59)));
+  expect(screen.getByText("Jan 9, 2026")).toBeTruthy();
+});
+
+test("iOS's calendar sets the date on Done", async () => {
+  jest.replaceProperty(Platform, "OS", "ios");
+  render(<Payment save={jest.fn()} />);
+  await press("Date: Jan 5, 2026");
+  fireEvent(screen.getByTestId("calendar"), "valueChange", {}, new Date(2026, 0, 9, 0, 1));
+  await press("Done");
+  expect(screen.getByText("Jan 9, 2026")).toBeTruthy();
+});
