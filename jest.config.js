@@ -1,7 +1,7 @@
 // Anything that needs React Native (*.test.tsx) runs here, once as each phone. Plain TypeScript runs under vitest.
 const { getAndroidPreset, getIOSPreset } = require("jest-expo/config/getPlatformPreset");
 
-const SHIPPED_UNCOMPILED = ["gifted-charts-core", "@shopify/flash-list", "@gorhom"];
+const SHIPPED_UNCOMPILED = ["gifted-charts-core", "@shopify/flash-list"];
 
 function project({ watchPlugins, ...preset }, platform) {
   const [packages, ...otherIgnores] = preset.transformIgnorePatterns;
