@@ -1,3 +1,4 @@
+import { createQueue } from "./queue";
 import type { Driver, Sql } from "./sql";
 
 type Work<Result> = (sql: Sql) => Promise<Result>;
@@ -11,18 +12,11 @@ export interface Database {
 }
 
 export function serialise(driver: Driver): Database {
-  let tail: Promise<unknown> = Promise.resolve();
-
-  function read<Result>(work: Work<Result>): Promise<Result> {
-    const result = tail.then(() => work(driver));
-    tail = result.catch(() => undefined);
-    return result;
-  }
-
+  const queue = createQueue();
   return {
-    read,
-    write: (work) => read(() => inTransaction(driver, work)),
-    close: () => read(() => driver.close()),
+    read: (work) => queue(() => work(driver)),
+    write: (work) => queue(() => inTransaction(driver, work)),
+    close: () => queue(() => driver.close()),
   };
 }
 

@@ -1,6 +1,6 @@
 import { serialise, type Database } from "./database";
 import { MIGRATIONS, SCHEMA_VERSION } from "./migrations";
-import { one, type Driver } from "./sql";
+import { one, type Driver, type Sql } from "./sql";
 
 export class NewerDatabaseError extends Error {
   constructor(readonly version: number) {
@@ -29,10 +29,13 @@ export async function openDatabase(driver: Driver, version: number = SCHEMA_VERS
   }
 }
 
-export async function migrate(database: Database, version: number = SCHEMA_VERSION): Promise<void> {
-  const { user_version: found } = await database.read((sql) =>
-    one<{ user_version: number }>(sql, "PRAGMA user_version"),
-  );
+/** 0 for a file that holds nothing yet. */
+export async function formatVersion(sql: Sql): Promise<number> {
+  return (await one<{ user_version: number }>(sql, "PRAGMA user_version")).user_version;
+}
+
+async function migrate(database: Database, version: number): Promise<void> {
+  const found = await database.read(formatVersion);
   if (found > SCHEMA_VERSION) throw new NewerDatabaseError(found);
   for (let next = found; next < version; next++) {
     await database.write((sql) => sql.script(`${MIGRATIONS[next]}; PRAGMA user_version = ${next + 1}`));

@@ -31,7 +31,11 @@ export class Session {
   readonly payments = new Keys<number>();
   readonly openings = new Keys<number>();
 
-  constructor(public book: Book) {}
+  constructor(
+    public book: Book,
+    /** Where the book is, unless it is in memory. */
+    readonly databasePath?: string,
+  ) {}
 }
 
 interface Reader {

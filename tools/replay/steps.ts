@@ -34,6 +34,7 @@ import { countStock } from "@/ledger/stock/count";
 import { enterStock } from "@/ledger/stock/receive";
 import { transferStock } from "@/ledger/stock/transfer";
 import { addWarehouse, allWarehouses, deleteWarehouse } from "@/ledger/stock/warehouses";
+import { backupRestore } from "./backupRestore";
 import { moneyIn, percent, qty, type Session } from "./session";
 
 type Texts<Required extends string, Optional extends string = never> = Record<Required, string> &
@@ -121,6 +122,8 @@ async function debtOf({ book, openings, documents, payments }: Session, key: str
 
 /** Each maps a scenario's keys and decimals to the input of one of the ledger's operations. */
 export const STEPS: Record<string, (session: Session, step: Step) => Promise<unknown>> = {
+  "backup-restore": backupRestore,
+
   async setup(session, { currency = "", vat = "0", today, pricesIncludeVat = false, pro = true }) {
     const book = (session.book = { ...session.book, today });
     await setUpBusiness(book, {

@@ -1,5 +1,6 @@
 import { one, type Sql } from "@/database/sql";
 import { operation, query } from "../book";
+import type { Progress } from "../progress";
 import { INVARIANTS, type InvariantName } from "./invariants";
 import { RUNNING_TOTALS, type RunningTotal, type TotalName } from "./runningTotals";
 
@@ -20,22 +21,41 @@ async function countOf(sql: Sql, statement: string): Promise<number> {
   return (await one<{ count: number }>(sql, `SELECT count(*) AS count FROM (${statement})`)).count;
 }
 
-/** Recomputes every running total from history, and checks that history agrees with itself. Sound books give nothing. */
-export async function audit(sql: Sql): Promise<Finding[]> {
+const HISTORY_CHECKS = Object.entries(INVARIANTS).map(([check, faults]) => ({
+  check,
+  faults,
+  repairable: false,
+}));
+const TOTAL_CHECKS = Object.entries(RUNNING_TOTALS).map(([check, total]) => ({
+  check,
+  faults: differences(total),
+  repairable: true,
+}));
+
+async function findingsOf(sql: Sql, checks: typeof TOTAL_CHECKS, report?: Progress): Promise<Finding[]> {
   const findings: Finding[] = [];
-  for (const check of Object.keys(RUNNING_TOTALS) as TotalName[]) {
-    findings.push({ check, count: await countOf(sql, differences(RUNNING_TOTALS[check])), repairable: true });
+  for (const [at, { check, faults, repairable }] of checks.entries()) {
+    report?.(at / checks.length);
+    const count = await countOf(sql, faults);
+    if (count > 0) findings.push({ check, count, repairable } as Finding);
   }
-  for (const check of Object.keys(INVARIANTS) as InvariantName[]) {
-    findings.push({ check, count: await countOf(sql, INVARIANTS[check]), repairable: false });
-  }
-  return findings.filter(({ count }) => count > 0);
+  return findings;
 }
+
+/** Recomputes every running total from history, and checks that history agrees with itself. Sound books give nothing. */
+export const audit = (sql: Sql, report?: Progress): Promise<Finding[]> =>
+  findingsOf(sql, [...TOTAL_CHECKS, ...HISTORY_CHECKS], report);
+
+/** Only the faults that no repair can mend. */
+export const auditHistory = (sql: Sql, report?: Progress): Promise<Finding[]> =>
+  findingsOf(sql, HISTORY_CHECKS, report);
 
 export const auditBooks = query(({ sql }): Promise<Finding[]> => audit(sql));
 
+export const repairTotals = operation(({ sql }): Promise<void> => recomputeTotals(sql));
+
 /** Replaces every running total with what history gives. */
-export const repairTotals = operation(async ({ sql }): Promise<void> => {
+export async function recomputeTotals(sql: Sql): Promise<void> {
   for (const { table, keys, values, fromHistory, inPlace } of Object.values(RUNNING_TOTALS)) {
     const columns = [...keys, ...values].join(", ");
     if (inPlace) {
@@ -50,4 +70,4 @@ export const repairTotals = operation(async ({ sql }): Promise<void> => {
       await sql.script(`DELETE FROM ${table}; INSERT INTO ${table} (${columns}) ${fromHistory}`);
     }
   }
-});
+}

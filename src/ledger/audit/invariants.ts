@@ -1,5 +1,35 @@
+import { HUNDRED_PERCENT, ONE_UNIT } from "../money/units";
+
+/**
+ * True where `result` is not `product / divisor` rounded, found without dividing. Past 2^63 SQLite
+ * multiplies in floating point, so there the test allows a quarter of a unit more.
+ */
+function misrounded(result: string, product: string, divisor: string): string {
+  const error = `2 * (${result} * ${divisor} - ${product})`;
+  return `(${error} NOT BETWEEN 1 - ${divisor} AND ${divisor}
+    AND (typeof(${error}) = 'integer' OR 2 * abs(${error}) > 3 * ${divisor}))`;
+}
+
+/** Quantity times price, less the discount. */
+const PRICED = "(net + prices_include_vat * vat)";
+
 /** Faults in history itself, which no recomputing can mend. Each statement selects the rows at fault. */
 export const INVARIANTS = {
+  references: "SELECT 1 FROM pragma_foreign_key_check",
+
+  lineAmounts: `
+    SELECT d.id FROM document_lines CROSS JOIN documents d ON d.id = document_id
+    WHERE source_position IS NULL AND (
+      ${misrounded(PRICED, `qty * unit_price * (${HUNDRED_PERCENT} - discount)`, `${ONE_UNIT * HUNDRED_PERCENT}`)}
+      OR ${misrounded("vat", `${PRICED} * vat_rate`, `(${HUNDRED_PERCENT} + prices_include_vat * vat_rate)`)})`,
+
+  returnedLines: `
+    SELECT d.source_id FROM documents d CROSS JOIN document_lines back ON back.document_id = d.id
+      LEFT JOIN document_lines sold ON sold.document_id = d.source_id AND sold.position = back.source_position
+    WHERE d.type = 'return' AND d.state = 'issued' AND d.source_id IS NOT NULL
+    GROUP BY d.source_id, back.source_position
+    HAVING sum(back.qty) > coalesce(sold.qty, 0)`,
+
   documentTotals: `
     SELECT id FROM documents d
     WHERE (subtotal, vat_total) IS NOT (SELECT sum(net), sum(vat) FROM document_lines WHERE document_id = d.id)`,
