@@ -10,7 +10,8 @@ export interface FoundContact extends Contact {
   payable: Money;
 }
 
-const FOUND_COLUMNS = `${CONTACT_COLUMNS}, ${balanceOn("sale")} AS receivable, ${balanceOn("purchase")} AS payable`;
+/** For `contacts c`. */
+export const FOUND_COLUMNS = `${CONTACT_COLUMNS}, ${balanceOn("sale")} AS receivable, ${balanceOn("purchase")} AS payable`;
 
 export interface ContactSearch {
   text?: string;

@@ -1,3 +1,4 @@
+import type { Sql } from "@/database/sql";
 import { query } from "../book";
 import type { Quantity } from "../money/units";
 
@@ -9,11 +10,14 @@ export interface StockLevel {
 }
 
 /** Where these products are. A warehouse that has exactly none is left out. */
-export const stockLevelsOf = query(({ sql }, productIds: readonly number[]): Promise<StockLevel[]> =>
+export const loadStockLevels = (sql: Sql, productIds: readonly number[]): Promise<StockLevel[]> =>
   sql.all(
     `SELECT product_id AS productId, warehouse_id AS warehouseId, w.name AS warehouseName, qty
        FROM stock_levels JOIN warehouses w ON w.id = warehouse_id
        WHERE product_id IN (SELECT value FROM json_each(?)) AND qty <> 0`,
     [JSON.stringify(productIds)],
-  ),
+  );
+
+export const stockLevelsOf = query(({ sql }, productIds: readonly number[]): Promise<StockLevel[]> =>
+  loadStockLevels(sql, productIds),
 );

@@ -1,3 +1,4 @@
 export { useBook, useShop } from "./useBook";
+export { useDraft } from "./useDraft";
 export { useLedgerOperation, useRefreshLedger } from "./useLedgerOperation";
 export { useLedgerPages, useLedgerQuery } from "./useLedgerQuery";

@@ -1,5 +1,6 @@
 export { DateField, DateInput } from "./DateField";
 export { FormError, FormScreen } from "./FormScreen";
+export { FormSheet } from "./FormSheet";
 export { IntegerField, MoneyField, PercentField, QuantityField } from "./NumberField";
 export { IntegerInput, MoneyInput, PercentInput, QuantityInput } from "./NumberInput";
 export { PeriodPicker } from "./PeriodPicker";

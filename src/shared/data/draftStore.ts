@@ -1,0 +1,83 @@
+import { randomUUID } from "expo-crypto";
+import type { ZodType } from "zod";
+import { createStore, type StoreApi } from "zustand";
+import type { Book } from "@/ledger/book";
+import { discardDraft, keepDraft, keptDraft } from "@/ledger/drafts/drafts";
+
+export interface DraftKind<Content> {
+  /** One piece of work is kept under each name. */
+  name: string;
+  /** Kept work that no longer fits it is dropped. */
+  schema: ZodType<Content>;
+  blank: Content;
+  /** By default all of it is. */
+  isWorthKeeping?: (content: Content) => boolean;
+}
+
+export interface DraftState<Content> {
+  /** False until what was kept has been read. Show the work only after that. */
+  ready: boolean;
+  /** The content came from an earlier visit. */
+  resumed: boolean;
+  content: Content;
+  token: string;
+  change: (update: (content: Content) => Content) => void;
+  /** Back to blank, with a new token. */
+  discard: () => void;
+  load: () => Promise<void>;
+}
+
+export function createDraftStore<Content>(
+  book: Book,
+  { name, schema, blank, isWorthKeeping = () => true }: DraftKind<Content>,
+  { onWritten, onFailed }: { onWritten: () => void; onFailed: () => void },
+): StoreApi<DraftState<Content>> {
+  return createStore((set, get) => {
+    let writing = false;
+    let behind = false;
+    let failing = false;
+
+    function report(): void {
+      if (!failing) onFailed();
+      failing = true;
+    }
+
+    /** A change is written at once. Those that come during a write share the next one. */
+    async function write(): Promise<void> {
+      behind = true;
+      if (writing) return;
+      writing = true;
+      while (behind) {
+        behind = false;
+        const { content, token } = get();
+        const kept = content !== blank && isWorthKeeping(content);
+        await (kept ? keepDraft(book, { name, token, content }) : discardDraft(book, name)).then(() => {
+          failing = false;
+        }, report);
+      }
+      writing = false;
+      onWritten();
+    }
+
+    return {
+      ready: false,
+      resumed: false,
+      content: blank,
+      token: randomUUID(),
+      change(update) {
+        set({ content: update(get().content) });
+        void write();
+      },
+      discard() {
+        set({ content: blank, token: randomUUID(), resumed: false });
+        void write();
+      },
+      async load() {
+        const kept = await keptDraft(book, name).catch(report);
+        const read = schema.safeParse(kept?.content);
+        if (kept && read.success) set({ content: read.data, token: kept.token, resumed: true });
+        set({ ready: true });
+      },
+    };
+  });
+}

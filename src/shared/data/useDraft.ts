@@ -1,0 +1,26 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+import { useStore } from "zustand";
+import { toast } from "../components/Toast";
+import { i18n } from "../i18n/translator";
+import { createDraftStore, type DraftKind, type DraftState } from "./draftStore";
+import { useBook } from "./useBook";
+
+/**
+ * Work that outlives its screen and the app. `kind` is read once. Save the work with `token`, which deletes the
+ * draft in the same transaction; if the screen then stays open, call `discard` to start the next.
+ */
+export function useDraft<Content>(kind: DraftKind<Content>): DraftState<Content> {
+  const book = useBook();
+  const client = useQueryClient();
+  const [store] = useState(() =>
+    createDraftStore(book, kind, {
+      // For a screen that shows what is waiting, through `keptDraft`.
+      onWritten: () =>
+        void client.invalidateQueries({ predicate: ({ queryKey }) => queryKey.at(-1) === kind.name }),
+      onFailed: () => toast(i18n.t("lines.notKept"), { tone: "error" }),
+    }),
+  );
+  useEffect(() => void store.getState().load(), [store]);
+  return useStore(store);
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Amount, Banner, Card, Detail, Divider } from "../components";
+import { useFormat } from "../format/useFormat";
+import type { PricedLines } from "./pricing";
+
+/** Net, VAT by rate and the total. */
+export function LineTotals({ priced }: { priced: PricedLines }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { totals, bands, pricing } = priced;
+  const { currency } = pricing;
+  if (!totals) return <Banner kind="error" message={t("lines.totalTooLarge")} />;
+  return (
+    <Card testID="totals">
+      <Detail label={t("lines.net")} value={<Amount value={totals.subtotal} currency={currency} />} />
+      {bands.map(({ vatRate, net, vat }) => (
+        <Detail
+          key={vatRate}
+          label={t("lines.vatOn", { rate: format.percent(vatRate), net: format.money(net, currency) })}
+          value={<Amount value={vat} currency={currency} />}
+        />
+      ))}
+      <Divider />
+      <Detail
+        strong
+        label={t("common.total")}
+        value={<Amount variant="figure" value={totals.total} currency={currency} />}
+      />
+    </Card>
+  );
+}
