@@ -62,6 +62,7 @@ export type RefusalCode =
   | "sameWarehouse"
   | "warehouseNotEmpty"
   | "isDefault"
+  | "alreadyUndone"
   | "costRequired";
 
 /** Values for the message's placeholders. `field` names the input that was at fault. */

@@ -20,6 +20,8 @@ import { recordSale } from "@/ledger/documents/sale";
 import { discardDraft, keepDraft } from "@/ledger/drafts/drafts";
 import { correctPayment, recordPayment, voidPayment } from "@/ledger/payments/operations";
 import { addProduct, archiveProduct, deleteProduct, updateProduct } from "@/ledger/products/operations";
+import { ADJUSTMENT_REASONS, adjustStock } from "@/ledger/stock/adjust";
+import { undoBatch } from "@/ledger/stock/batches";
 import { countStock } from "@/ledger/stock/count";
 import { enterStock } from "@/ledger/stock/receive";
 import { transferStock } from "@/ledger/stock/transfer";
@@ -116,10 +118,16 @@ export const MOVES: Move[] = [
   move(addWarehouse, 1, (w) => w.name("Store")),
   move(renameWarehouse, 1, async (w) => ({ id: await w.warehouse(), name: w.name("Store") })),
   move(setDefaultWarehouse, 1, (w) => w.warehouse()),
-  move(deleteWarehouse, 1, (w) => w.warehouse()),
+  move(deleteWarehouse, 2, (w) =>
+    w.id("warehouses", "NOT deleted AND id NOT IN (SELECT warehouse_id FROM stock_levels WHERE qty <> 0)"),
+  ),
   move(enterStock, 4, async (w) => {
     const { contactId, accountId } = await w.party("purchase");
-    const lines = (await w.stockLines()).map((line) => ({ ...line, unitCost: w.dice.maybe(0.9, w.money()) }));
+    const lines = (await w.stockLines()).map((line) => ({
+      ...line,
+      unitCost: w.dice.maybe(0.9, w.money()),
+      setsPurchasePrice: w.dice.chance(0.3),
+    }));
     const invoice = w.dice.maybe(0.5, { accountId: w.dice.maybe(0.5, accountId) });
     return {
       lines,
@@ -135,6 +143,13 @@ export const MOVES: Move[] = [
     lines: await w.stockLines(),
     date: w.date(),
   })),
+  move(adjustStock, 1, async (w) => ({
+    reason: w.dice.pick(ADJUSTMENT_REASONS),
+    warehouseId: await w.warehouse(),
+    lines: await w.stockLines(),
+    date: w.date(),
+  })),
+  move(undoBatch, 2, (w) => w.id("stock_batches", "NOT undone")),
   move(countStock, 2, async (w) => ({
     warehouseId: await w.warehouse(),
     lines: (await w.stockLines()).map(({ productId, qty }) => ({ productId, counted: qty })),

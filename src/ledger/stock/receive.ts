@@ -1,3 +1,4 @@
+import type { Sql } from "@/database/sql";
 import { operation, type Writing } from "../book";
 import { onSide } from "../contacts/model";
 import { postingDate, type IsoDate } from "../dates/calendar";
@@ -14,6 +15,8 @@ export interface ReceivedLine {
   qty: Quantity;
   /** With an invoice it is required, in the supplier's currency. Else it is in the base currency, by default the purchase price. */
   unitCost?: Money;
+  /** Makes the cost the product's purchase price, provided that it is in the base currency. */
+  setsPurchasePrice?: boolean;
 }
 
 export interface StockEntry {
@@ -29,12 +32,13 @@ export interface StockEntry {
 export type Received = { batchId: number } | { invoice: Issued };
 
 export async function receiveStock(writing: Writing, entry: StockEntry): Promise<Received> {
-  const { sql, today } = writing;
+  const { sql, today, business } = writing;
   const { lines, supplierId: contactId, note } = entry;
   checkLineCount(lines);
   const { contact, warehouseId, product } = await lookUp(sql, { ...entry, contactId });
   for (const { productId } of lines) notArchived(stocked(product(productId)));
   const date = postingDate(entry.date, today);
+  if (!entry.invoice || contact?.currency === business.baseCurrency) await adoptCosts(sql, lines);
 
   if (entry.invoice) {
     const invoiceLines = lines.map(({ productId, qty, unitCost }) => ({
@@ -54,6 +58,17 @@ export async function receiveStock(writing: Writing, entry: StockEntry): Promise
     unitCost: checkNotNegative(unitCost ?? product(productId).purchasePrice, "unitCost"),
   }));
   return { batchId: await moveTogether(sql, { kind: "entry", date, supplierId, note }, movements) };
+}
+
+async function adoptCosts(sql: Sql, lines: readonly ReceivedLine[]): Promise<void> {
+  const prices = lines.flatMap(({ productId, unitCost, setsPurchasePrice }) =>
+    setsPurchasePrice && unitCost !== undefined ? [[productId, checkNotNegative(unitCost, "unitCost")]] : [],
+  );
+  if (prices.length === 0) return;
+  await sql.run(
+    "UPDATE products SET purchase_price = cost.value ->> 1 FROM json_each(?) cost WHERE products.id = cost.value ->> 0",
+    [JSON.stringify(prices)],
+  );
 }
 
 export const enterStock = operation(receiveStock);

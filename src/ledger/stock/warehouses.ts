@@ -11,7 +11,7 @@ export interface Warehouse {
   isDefault: Flag;
 }
 
-const loadWarehouses = (sql: Sql): Promise<Warehouse[]> =>
+export const loadWarehouses = (sql: Sql): Promise<Warehouse[]> =>
   sql.all(
     "SELECT id, name, is_default AS isDefault FROM warehouses WHERE NOT deleted ORDER BY is_default DESC, id",
   );

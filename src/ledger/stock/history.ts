@@ -1,0 +1,75 @@
+import { one, type Flag } from "@/database/sql";
+import { PAGE_SIZE, pageOf, query, type Page } from "../book";
+import type { IsoDate } from "../dates/calendar";
+import type { Quantity } from "../money/units";
+import type { BatchKind, MovementReason } from "./movements";
+
+/** Where a list that is sorted by date, newest first, goes on from. */
+export interface DateCursor {
+  date: IsoDate;
+  id: number;
+}
+
+export const AFTER_ALL_DATES: DateCursor = { date: "9999", id: 0 };
+
+interface MovementRow extends DateCursor {
+  qty: Quantity;
+  reason: MovementReason;
+  warehouseName: string;
+  /** It has a document or a batch, never both. */
+  documentId: number | null;
+  number: string | null;
+  batchId: number | null;
+  batchKind: BatchKind | null;
+  contactName: string | null;
+  /** Its document was cancelled, or its batch undone. */
+  reversed: Flag;
+}
+
+export interface Movement extends MovementRow {
+  /** The stock after it. */
+  balance: Quantity;
+}
+
+type MovementCursor = DateCursor & { balance: Quantity };
+
+export interface MovementListing {
+  productId: number;
+  warehouseId?: number | null;
+  after?: MovementCursor;
+}
+
+/** Newest first. The balance runs backwards from the stock now, so no page reads older history. */
+export const movementsOf = query(
+  async ({ sql }, listing: MovementListing): Promise<Page<Movement, MovementCursor>> => {
+    const { productId, warehouseId = null } = listing;
+    const { date, id, ...start } = listing.after ?? {
+      ...AFTER_ALL_DATES,
+      ...(await one<{ balance: Quantity }>(
+        sql,
+        `SELECT coalesce(sum(qty), 0) AS balance FROM stock_levels
+         WHERE product_id = ? AND coalesce(warehouse_id = ?, 1)`,
+        [productId, warehouseId],
+      )),
+    };
+    const rows = await sql.all<MovementRow>(
+      `SELECT m.id, m.date, m.qty, m.reason, w.name AS warehouseName, m.document_id AS documentId, d.number,
+         m.batch_id AS batchId, b.kind AS batchKind, coalesce(d.contact_name, c.name) AS contactName,
+         coalesce(b.undone, d.state = 'cancelled') AS reversed
+       FROM stock_movements m CROSS JOIN warehouses w ON w.id = m.warehouse_id
+         LEFT JOIN documents d ON d.id = m.document_id LEFT JOIN stock_batches b ON b.id = m.batch_id
+         LEFT JOIN contacts c ON c.id = b.supplier_id
+       WHERE m.product_id = $productId AND (m.date, m.id) < ($date, $id) AND coalesce(m.warehouse_id = $warehouseId, 1)
+       ORDER BY m.date DESC, m.id DESC LIMIT ${PAGE_SIZE}`,
+      { productId, warehouseId, date, id },
+    );
+    let { balance } = start;
+    const movements = rows.map((row) => {
+      const movement = { ...row, balance };
+      // Neither half of a transfer changes the total of all warehouses.
+      if (warehouseId !== null || row.batchKind !== "transfer") balance -= row.qty;
+      return movement;
+    });
+    return pageOf(movements, (last) => ({ date: last.date, id: last.id, balance }));
+  },
+);

@@ -1,0 +1,200 @@
+import fc from "fast-check";
+import { describe, expect, test } from "vitest";
+import { CASH, MAIN, newBook, refusalOf } from "../../../tests/support/book";
+import { auditBooks } from "../audit/audit";
+import { addContact } from "../contacts/operations";
+import { addDays } from "../dates/calendar";
+import { cancelDocument } from "../documents/cancel";
+import { recordSale } from "../documents/sale";
+import { productDetail, productProfit } from "../products/detail";
+import { addProduct } from "../products/operations";
+import { profitByProduct } from "../reports/profit";
+import { adjustStock } from "./adjust";
+import { batchDetail, listBatches, undoBatch } from "./batches";
+import { countStock } from "./count";
+import { movementsOf } from "./history";
+import { warehouseHoldings } from "./holdings";
+import { enterStock } from "./receive";
+import { transferStock } from "./transfer";
+import { addWarehouse, allWarehouses, deleteWarehouse } from "./warehouses";
+import { countAfter, shortfallsAfter } from "./warnings";
+
+async function shop(fields = {}) {
+  const book = await newBook();
+  const productId = await addProduct(book, { name: "Rice", purchasePrice: 200, salePrice: 500, ...fields });
+  return {
+    book,
+    productId,
+    back: await addWarehouse(book, "Back"),
+    of: (qty, line = {}) => [{ productId, qty, ...line }],
+    detail: () => productDetail(book, productId),
+    profit: () => productProfit(book, { id: productId, since: null }),
+  };
+}
+
+async function allMovements(book, listing) {
+  const rows = [];
+  for (let after; after !== null;) {
+    const page = await movementsOf(book, { ...listing, after });
+    rows.push(...page.rows);
+    after = page.next;
+  }
+  return rows;
+}
+
+const sum = (rows) => rows.reduce((all, { qty }) => all + qty, 0);
+
+test("a transfer never changes the total, and the stock, the chart and the movements agree", async () => {
+  const step = fc.record({
+    kind: fc.constantFrom("enter", "transfer", "transfer", "sell", "cancel", "count", "spoil", "undo"),
+    qty: fc.integer({ min: 1, max: 20_000 }),
+    daysAgo: fc.integer({ min: 0, max: 150 }),
+    inMain: fc.boolean(),
+  });
+  const property = fc.asyncProperty(
+    fc.array(step, { minLength: 1, maxLength: 60, size: "max" }),
+    async (steps) => {
+      const { book, productId, back, of, detail } = await shop();
+      const batches = [];
+      const sales = [];
+      for (const { kind, qty, daysAgo, inMain } of steps) {
+        const [warehouseId, toWarehouseId] = inMain ? [MAIN, back] : [back, MAIN];
+        const input = { warehouseId, date: addDays(book.today, -daysAgo), lines: of(qty) };
+        if (kind === "enter") batches.push((await enterStock(book, input)).batchId);
+        if (kind === "spoil") batches.push(await adjustStock(book, { ...input, reason: "spoilage" }));
+        if (kind === "sell") sales.push((await recordSale(book, { ...input, accountId: CASH })).id);
+        if (kind === "count") await countStock(book, { warehouseId, lines: [{ productId, counted: qty }] });
+        if (kind === "undo" && batches.length) await undoBatch(book, batches.shift());
+        if (kind === "cancel" && sales.length)
+          await cancelDocument(book, { id: sales.pop(), refundAccountId: CASH });
+        if (kind === "transfer") {
+          const { stock } = await detail();
+          batches.push(await transferStock(book, { ...input, fromWarehouseId: warehouseId, toWarehouseId }));
+          expect((await detail()).stock).toBe(stock);
+        }
+      }
+
+      const { stock, levels, chart } = await detail();
+      const movements = await allMovements(book, { productId });
+      expect([sum(levels), sum(movements), chart.at(-1)?.value ?? 0, movements[0]?.balance ?? 0]).toEqual(
+        Array(4).fill(stock),
+      );
+      for (const { date, value } of chart)
+        expect(value).toBe(sum(movements.filter((row) => row.date <= date)));
+      for (const { warehouseId, qty } of levels) {
+        const here = await allMovements(book, { productId, warehouseId });
+        expect(sum(here)).toBe(qty);
+        expect(here.map(({ balance }) => balance)).toEqual(here.map((_, at) => sum(here.slice(at))));
+      }
+      expect(await auditBooks(book)).toEqual([]);
+      await book.database.close();
+    },
+  );
+  await fc.assert(property, { seed: 6, numRuns: 30 });
+}, 60_000);
+
+describe("undoing", () => {
+  test("takes a mistaken entry out of the stock and of the average cost, in its own period too", async () => {
+    const { book, of, detail, profit } = await shop();
+    const date = "2025-12-10";
+    await enterStock(book, { date, lines: of(10_000) });
+    const { batchId } = await enterStock(book, { date, lines: of(10_000, { unitCost: 2000 }) });
+    await recordSale(book, { date, accountId: CASH, lines: of(1000) });
+    expect((await profit()).averageCost).toBe(1100);
+
+    await undoBatch(book, batchId);
+    expect(await profit()).toMatchObject({ averageCost: 200, revenue: 500, profit: 300 });
+    expect((await detail()).stock).toBe(9000);
+    const december = await profitByProduct(book, { from: "2025-12-01", to: "2025-12-31" });
+    expect(december.inBaseCurrency[0].cost).toBe(200);
+    expect(await refusalOf(undoBatch(book, batchId))).toBe("alreadyUndone");
+    expect(await batchDetail(book, batchId)).toMatchObject({ undone: 1, movements: [{ qty: 10_000 }] });
+  });
+
+  test("brings back a deleted warehouse that it touches", async () => {
+    const { book, back, of } = await shop();
+    await enterStock(book, { warehouseId: back, lines: of(1000) });
+    const id = await transferStock(book, { fromWarehouseId: back, toWarehouseId: MAIN, lines: of(1000) });
+    await deleteWarehouse(book, back);
+    await undoBatch(book, id);
+    expect(await allWarehouses(book)).toHaveLength(2);
+    expect((await listBatches(book, {})).rows[0]).toMatchObject({
+      kind: "transfer",
+      warehouseName: "Back",
+      toWarehouseName: "Main",
+      productCount: 1,
+    });
+  });
+});
+
+test("an adjustment takes goods out with its reason, and leaves the average cost", async () => {
+  const { book, productId, of, profit } = await shop();
+  await enterStock(book, { lines: of(5000, { unitCost: 300 }) });
+  await adjustStock(book, { reason: "ownUse", lines: of(1500) });
+  expect((await movementsOf(book, { productId })).rows[0]).toMatchObject({
+    batchKind: "ownUse",
+    qty: -1500,
+    balance: 3500,
+  });
+  expect((await profit()).averageCost).toBe(300);
+  expect(await refusalOf(adjustStock(book, { reason: "spoilage", lines: of(0) }))).toBe("mustBePositive");
+  const service = await addProduct(book, { name: "Delivery", kind: "service" });
+  const lines = [{ productId: service, qty: 1000 }];
+  expect(await refusalOf(adjustStock(book, { reason: "spoilage", lines }))).toBe("serviceHasNoStock");
+});
+
+test("a cost becomes the purchase price only when asked, saved, and in the base currency", async () => {
+  const { book, of, detail } = await shop();
+  const price = async () => (await detail()).purchasePrice;
+  const setting = (unitCost, qty = 1000) => of(qty, { unitCost, setsPurchasePrice: true });
+  const abroad = await addContact(book, { name: "Abroad", type: "supplier", currency: "USD" });
+  const local = await addContact(book, { name: "Local", type: "supplier" });
+
+  await enterStock(book, { lines: of(1000, { unitCost: 250 }) });
+  await enterStock(book, { lines: setting(999), supplierId: abroad, invoice: {} });
+  expect(await refusalOf(enterStock(book, { lines: setting(999, 0) }))).toBe("mustBePositive");
+  expect(await price()).toBe(200);
+  await enterStock(book, { lines: setting(260), supplierId: abroad });
+  expect(await price()).toBe(260);
+  await enterStock(book, { lines: setting(270), supplierId: local, invoice: { accountId: CASH } });
+  expect(await detail()).toMatchObject({ purchasePrice: 270, stock: 4000 });
+});
+
+test("a sale made during a count is not lost", async () => {
+  const { book, productId, of, detail } = await shop({ openingStock: { qty: 10_000 } });
+  await recordSale(book, { accountId: CASH, lines: of(2000) });
+  await countStock(book, { lines: [{ productId, counted: 9000, expected: 10_000 }] });
+  expect((await detail()).stock).toBe(7000);
+});
+
+test("a date before a count is warned of, in that warehouse and until the count is undone", async () => {
+  const { book, productId, back, of } = await shop();
+  const { batchId } = await enterStock(book, { lines: of(1000) });
+  const countId = await countStock(book, { lines: [{ productId, counted: 4000 }] });
+  const ask = (changes) =>
+    countAfter(book, { date: "2026-01-14", productIds: [productId], warehouseIds: [null], ...changes });
+
+  expect(await ask()).toEqual({ name: "Rice", date: book.today });
+  expect(await ask({ date: book.today })).toBeNull();
+  expect(await ask({ date: book.today, batchId })).not.toBeNull();
+  expect(await ask({ warehouseIds: [back] })).toBeNull();
+  await undoBatch(book, countId);
+  expect(await ask()).toBeNull();
+});
+
+test("only what would end below zero is a shortfall, and a warehouse is valued without it", async () => {
+  const { book, productId, back, of } = await shop({ openingStock: { qty: 2500 } });
+  const taking = (...all) =>
+    shortfallsAfter(
+      book,
+      all.map((qty) => ({ productId, warehouseId: MAIN, qty: -qty })),
+    );
+  expect(await taking(2500)).toEqual([]);
+  expect(await taking(2000, 1000)).toEqual([{ name: "Rice", warehouseName: "Main", qty: -500 }]);
+
+  await transferStock(book, { fromWarehouseId: MAIN, toWarehouseId: back, lines: of(3000) });
+  expect(await warehouseHoldings(book)).toMatchObject([
+    { name: "Main", inStock: 0, negative: 1, value: 0 },
+    { name: "Back", inStock: 1, negative: 0, value: 600 },
+  ]);
+});
