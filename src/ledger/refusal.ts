@@ -55,6 +55,7 @@ export type RefusalCode =
   | "notRevisable"
   | "returnBeforeInvoice"
   | "returnAboveSold"
+  | "numberTooLow"
   // Stock
   | "barcodeTaken"
   | "kindFixed"

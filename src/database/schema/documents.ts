@@ -3,6 +3,11 @@ import { isDate, isOneOf, staysExact } from "./checks";
 /** In a trigger: +1 when an invoice starts to count or a return stops, and -1 the other way round. */
 const SIGN = `iif((new.state = 'issued') = (new.type = 'invoice'), 1, -1)`;
 
+/** Where a document stands, as the list filters by it. Null for a plain posted one, which so stays out of the index. */
+export const DOCUMENT_STAGE = `(CASE WHEN state <> 'issued' THEN state WHEN converted THEN 'converted'
+  WHEN type = 'order' OR accepted THEN 'accepted' WHEN type = 'quote' THEN 'sent'
+  WHEN type = 'delivery' AND moves_stock THEN 'uninvoiced' END)`;
+
 export const DOCUMENTS_SCHEMA = `
 CREATE TABLE documents (
   id INTEGER PRIMARY KEY,
@@ -43,6 +48,9 @@ CREATE INDEX documents_by_type ON documents (type, direction, issue_date);
 CREATE INDEX documents_by_contact ON documents (contact_id, issue_date) WHERE contact_id IS NOT NULL;
 CREATE INDEX documents_by_source ON documents (source_id) WHERE source_id IS NOT NULL;
 CREATE INDEX pending_orders ON documents (issue_date) WHERE type = 'order' AND state <> 'cancelled' AND NOT converted;
+CREATE INDEX documents_by_stage ON documents (${DOCUMENT_STAGE}, type, direction, issue_date)
+  WHERE ${DOCUMENT_STAGE} IS NOT NULL;
+CREATE INDEX documents_by_reference ON documents (reference COLLATE NOCASE) WHERE reference IS NOT NULL;
 
 CREATE TABLE document_lines (
   document_id INTEGER NOT NULL REFERENCES documents ON DELETE CASCADE,

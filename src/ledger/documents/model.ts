@@ -5,7 +5,10 @@ import type { Currency } from "../money/currency";
 import type { Money } from "../money/units";
 import type { LineAmounts, LineTerms, Totals } from "./totals";
 
-export type DocumentType = "quote" | "order" | "invoice" | "delivery" | "return";
+export const DOCUMENT_TYPES = ["quote", "order", "invoice", "delivery", "return"] as const;
+export const DIRECTIONS = ["sale", "purchase"] as const;
+
+export type DocumentType = (typeof DOCUMENT_TYPES)[number];
 export type DocumentState = "draft" | "issued" | "cancelled";
 export type PaymentState = "posted" | "partial" | "paid";
 export type DocumentStatus = "draft" | "cancelled" | "converted" | "sent" | "accepted" | PaymentState;
@@ -46,11 +49,15 @@ export interface LedgerDocument extends StoredDocument {
 }
 
 /** For `documents d`. */
+export const OPEN_AMOUNT =
+  "coalesce((SELECT open FROM entries WHERE document_id = d.id AND kind = 'invoice'), 0)";
+
+/** For `documents d`. */
 export const DOCUMENT_COLUMNS = `d.id, d.type, d.direction, d.state, d.number, d.contact_id AS contactId,
   d.warehouse_id AS warehouseId, d.currency, d.issue_date AS issueDate, d.due_date AS dueDate, d.source_id AS sourceId,
   d.converted, d.accepted, d.moves_stock AS movesStock, d.prices_include_vat AS pricesIncludeVat, d.subtotal,
   d.vat_total AS vatTotal, d.total, d.reference, d.notes,
-  coalesce((SELECT open FROM entries WHERE document_id = d.id AND kind = 'invoice'), 0) AS open`;
+  ${OPEN_AMOUNT} AS open`;
 
 /** For `documents d`, worded as the index `pending_orders` is. */
 export const IS_PENDING_ORDER = "d.type = 'order' AND d.state <> 'cancelled' AND NOT d.converted";

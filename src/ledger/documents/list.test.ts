@@ -1,0 +1,134 @@
+import { beforeAll, describe, expect, test } from "vitest";
+import { CASH, linesFor, newBook } from "../../../tests/support/book";
+import { addContact } from "../contacts/operations";
+import { addDays } from "../dates/calendar";
+import { cancelDocument } from "./cancel";
+import { convertDocument } from "./convert";
+import { findDocuments, LIST_STATUSES, waitingDocuments } from "./list";
+import { isOverdue } from "./listed";
+import { DIRECTIONS, DOCUMENT_TYPES, paymentStateOf, statusOf } from "./model";
+import { acceptQuote, createDocument } from "./operations";
+import { returnWithoutInvoice } from "./returns";
+import { recordSale } from "./sale";
+
+const TODAY = "2026-01-15";
+let book;
+let everything;
+
+async function allPages(filter) {
+  const rows = [];
+  let after;
+  do {
+    const page = await findDocuments(book, { ...filter, after });
+    rows.push(...page.rows);
+    after = page.next;
+  } while (after);
+  return rows;
+}
+const numbersFound = async (text, filter = {}) =>
+  (await allPages({ ...filter, text })).map(({ number }) => number);
+
+beforeAll(async () => {
+  book = await newBook(TODAY);
+  const lines = linesFor(10_00);
+  for (let round = 0; round < 45; round++) {
+    // Out of order, with ties, and across the new year.
+    const then = { ...book, today: addDays(TODAY, -((round * 7) % 30)) };
+    const name = round === 3 ? "Pagès 100%" : `Trader ${round}`;
+    const contactId = await addContact(book, { name, type: "both", paymentTermDays: 10 });
+    const direction = DIRECTIONS[round % 2];
+    const type = DOCUMENT_TYPES[(round >> 1) % 4];
+    const draft = round % 7 === 0;
+    const id = await createDocument(then, {
+      type,
+      direction,
+      contactId,
+      lines,
+      draft,
+      reference: `po/${round}`,
+    });
+    if (!draft && round % 3 === 0) await convertDocument(then, id);
+    else if (!draft && round % 5 === 0) await cancelDocument(then, { id });
+    else if (!draft && type === "quote" && round > 20) await acceptQuote(then, id);
+    await recordSale(then, { contactId, lines, accountId: CASH, paid: [0, 4_00, 10_00][round % 3] });
+    await recordSale(then, { lines, accountId: CASH });
+    if (round % 11 === 0) await returnWithoutInvoice(then, { direction, contactId, lines: linesFor(1_00) });
+  }
+  everything = await allPages({});
+});
+
+const isPosted = (row) => row.type === "invoice" && row.state === "issued";
+const HAS_STATUS = {
+  overdue: (row) => isOverdue(row, TODAY),
+  unpaid: (row) => row.open > 0,
+  partial: (row) => isPosted(row) && paymentStateOf(row) === "partial",
+  paid: (row) => isPosted(row) && paymentStateOf(row) === "paid",
+  pending: (row) => row.type === "order" && ["draft", "accepted"].includes(statusOf(row)),
+  uninvoiced: (row) => row.type === "delivery" && statusOf(row) === "posted" && row.sourceId === null,
+};
+const has = (status, row) => HAS_STATUS[status]?.(row) ?? statusOf(row) === status;
+
+test("the pages hold every document once, newest first", async () => {
+  const stored = await book.database.read((sql) =>
+    sql.all("SELECT id FROM documents ORDER BY issue_date DESC, id DESC"),
+  );
+  expect(stored.length).toBeGreaterThan(120);
+  expect(everything.map(({ id }) => ({ id }))).toEqual(stored);
+});
+
+test.each([undefined, ...LIST_STATUSES])("status %s goes with every other filter", async (status) => {
+  const ofStatus = everything.filter((row) => !status || has(status, row));
+  expect(ofStatus).not.toEqual([]);
+  const period = { from: "2025-12-25", to: "2026-01-08" };
+  for (const type of [undefined, ...DOCUMENT_TYPES]) {
+    for (const direction of [undefined, ...DIRECTIONS]) {
+      const filter = { status, type, direction };
+      const wanted = ofStatus.filter(
+        (row) => row.type === (type ?? row.type) && row.direction === (direction ?? row.direction),
+      );
+      expect(await allPages(filter)).toEqual(wanted);
+      expect(await allPages({ ...filter, ...period })).toEqual(
+        wanted.filter(({ issueDate }) => issueDate >= period.from && issueDate <= period.to),
+      );
+      // The first matches many contacts, and the second a few.
+      for (const words of [["Trader"], ["Trader", "1"]]) {
+        expect(await allPages({ ...filter, text: words.join(" ") })).toEqual(
+          wanted.filter(({ contactName }) => words.every((word) => contactName?.includes(word))),
+        );
+      }
+    }
+  }
+});
+
+test("the counts of waiting documents agree with their lists", async () => {
+  for (const [status, count] of Object.entries(await waitingDocuments(book)))
+    expect(count, status).toBe(everything.filter((row) => has(status, row)).length);
+});
+
+describe("searching", () => {
+  test.each(["INV-2026-0012", "inv 2026 12", "INV/2026/0012", "2026-12", "inv-٢٠٢٦-٠٠١٢"])(
+    "%s finds one number",
+    async (text) => expect(await numbersFound(text)).toEqual(["INV-2026-0012"]),
+  );
+
+  test("a number without its year is found in every year", async () => {
+    for (const text of ["inv12", "#0012"])
+      expect(await numbersFound(text)).toEqual(["INV-2026-0012", "INV-2025-0012"]);
+  });
+
+  test("a number stays in the list at every keystroke after its prefix", async () => {
+    const number = "INV-2025-0012";
+    for (let typed = 3; typed <= number.length; typed++)
+      expect(await numbersFound(number.slice(0, typed)), number.slice(0, typed)).toContain(number);
+    expect(await numbersFound("INV-2025")).not.toContain("INV-2026-0012");
+    expect(await numbersFound("INV", { type: "quote" })).toEqual([]);
+  });
+
+  test("a reference, an accented name and signs are taken as typed", async () => {
+    expect((await allPages({ text: "PO/17" })).map(({ reference }) => reference)).toEqual(["po/17"]);
+    const ofPages = everything.filter(({ contactName }) => contactName === "Pagès 100%");
+    expect(await allPages({ text: "pages" })).toEqual(ofPages);
+    expect(await allPages({ text: "%" })).toEqual(ofPages);
+    expect(await allPages({ text: "O'Neil\" _" })).toEqual([]);
+  });
+});

@@ -1,0 +1,79 @@
+import { monthOf, type IsoDate } from "../dates/calendar";
+import { sumOf, type Money } from "../money/units";
+import { stockSign } from "./issue";
+import type { ListedDocument } from "./listed";
+import { nextTypeOf, type DocumentType } from "./model";
+import { shortOf, type Goods } from "./stockEffect";
+import type { DocumentView } from "./view";
+
+/** What has settled an invoice or a return that stands. */
+export function settledParts({ settlings }: DocumentView): { byMoney: Money; byCredit: Money } {
+  return {
+    byMoney: sumOf(settlings, ({ kind, amount }) => (kind === "payment" ? amount : 0)),
+    byCredit: sumOf(settlings, ({ kind, amount }) => (kind === "payment" ? 0 : amount)),
+  };
+}
+
+export const hasWriteOff = ({ settlings }: DocumentView): boolean =>
+  settlings.some(({ kind }) => kind === "writeOff");
+
+export const canBeReturned = (view: DocumentView): boolean =>
+  view.type === "invoice" && view.state === "issued";
+
+/** What the main button will do, and what to warn of before it is tapped. */
+export interface NextStep {
+  action: "issue" | "convert";
+  type: DocumentType;
+  short: Goods[];
+  /** How far the customer's balance would pass their credit limit. */
+  overLimit: Money;
+}
+
+export function nextStepOf(view: DocumentView): NextStep | null {
+  if (view.state === "cancelled" || view.converted) return null;
+  const issues = view.state === "draft" && view.movesStock === 1;
+  const type = issues ? view.type : nextTypeOf(view);
+  if (!type) return null;
+
+  const isSale = view.direction === "sale";
+  const { creditLimit = null, balance = 0 } = view.contact ?? {};
+  const limited = isSale && type === "invoice" && creditLimit !== null;
+  return {
+    action: issues ? "issue" : "convert",
+    type,
+    short: isSale && (issues || view.type === "order") ? shortOf(view.goods) : [],
+    overLimit: limited ? Math.max(0, balance + view.total - creditLimit) : 0,
+  };
+}
+
+/** What cancelling an issued document will do. */
+export interface CancellationOutlook {
+  /** The follower or return that must be cancelled first. */
+  waitsFor: ListedDocument | null;
+  /** The delivery note that is cancelled with its invoice. */
+  takesAlong: ListedDocument | null;
+  /** Its source, which can then be converted again. */
+  reopens: ListedDocument | null;
+  /** Which way its goods go: into stock (1), out of it (-1), or nowhere. */
+  goodsGo: 1 | -1 | null;
+  short: Goods[];
+  /** To be given back or kept as credit. */
+  money: Money;
+  /** A return leaves an earlier month's VAT as it was. */
+  returnIsBetter: boolean;
+}
+
+export function cancellationOutlook(view: DocumentView, today: IsoDate): CancellationOutlook {
+  const isInvoice = view.type === "invoice";
+  const follower = view.chain.find(({ sourceId }) => sourceId === view.id) ?? null;
+  const goodsGo = view.movesStock && view.goods.length > 0 ? (stockSign(view) > 0 ? -1 : 1) : null;
+  return {
+    waitsFor: isInvoice ? (view.returns.find(({ state }) => state === "issued") ?? null) : follower,
+    takesAlong: isInvoice ? follower : null,
+    reopens: view.type === "return" ? null : (view.chain.find(({ id }) => id === view.sourceId) ?? null),
+    goodsGo,
+    short: goodsGo === -1 ? shortOf(view.goods) : [],
+    money: settledParts(view).byMoney,
+    returnIsBetter: isInvoice && monthOf(view.issueDate) < monthOf(today),
+  };
+}
