@@ -41,6 +41,8 @@ export type RefusalCode =
   | "sameAccount"
   | "receivedRequired"
   | "receivedDiffers"
+  | "accountNotEmpty"
+  | "countedLater"
   // Documents
   | "linesRequired"
   | "tooManyLines"

@@ -1,5 +1,12 @@
-import { addAccount } from "@/ledger/accounts/operations";
-import { transferMoney } from "@/ledger/accounts/transfer";
+import { countAccount } from "@/ledger/accounts/count";
+import {
+  addAccount,
+  archiveAccount,
+  deleteAccount,
+  setDefaultAccount,
+  updateAccount,
+} from "@/ledger/accounts/operations";
+import { correctTransfer, transferMoney } from "@/ledger/accounts/transfer";
 import { repairTotals } from "@/ledger/audit/audit";
 import type { Operation } from "@/ledger/book";
 import { setPro, updateBusiness } from "@/ledger/business/operations";
@@ -61,6 +68,14 @@ async function payment(w: World) {
   );
   return { ...money, contactId, side, debtIds: debt && w.dice.maybe(0.5, [debt.id]) };
 }
+
+const transfer = async (w: World) => ({
+  fromAccountId: await w.id("accounts"),
+  toAccountId: await w.id("accounts"),
+  amount: w.money(),
+  received: w.dice.maybe(0.5, w.money()),
+  date: w.date(),
+});
 
 const accountOf = (w: World, documentId: number) =>
   w.accountFor(`SELECT currency FROM documents WHERE id = ${documentId}`);
@@ -155,18 +170,30 @@ export const MOVES: Move[] = [
     lines: (await w.stockLines()).map(({ productId, qty }) => ({ productId, counted: qty })),
   })),
 
-  move(addAccount, 1, (w) => ({
+  move(addAccount, 2, (w) => ({
     name: w.name("Bank"),
     kind: "bank" as const,
     currency: w.dice.pick(["EUR", "JPY"]),
     openingBalance: w.dice.maybe(0.5, w.money()),
   })),
-  move(transferMoney, 2, async (w) => ({
-    fromAccountId: await w.id("accounts"),
-    toAccountId: await w.id("accounts"),
-    amount: w.money(),
-    received: w.dice.maybe(0.5, w.money()),
+  move(updateAccount, 1, async (w) => ({
+    id: await w.id("accounts"),
+    name: w.name("Till"),
+    currency: w.dice.maybe(0.3, w.currency()),
+    openingBalance: w.dice.maybe(0.3, 0),
+  })),
+  move(setDefaultAccount, 1, (w) => w.id("accounts")),
+  move(archiveAccount, 1, async (w) => ({ id: await w.id("accounts"), archived: w.dice.chance(0.6) })),
+  move(deleteAccount, 1, (w) => w.id("accounts", "id NOT IN (SELECT account_id FROM payments)")),
+  move(countAccount, 1, async (w) => ({
+    accountId: await w.id("accounts"),
+    counted: w.money(),
     date: w.date(),
+  })),
+  move(transferMoney, 2, transfer),
+  move(correctTransfer, 2, async (w) => ({
+    ...(await transfer(w)),
+    id: await w.id("payments", "kind = 'transfer' AND NOT voided"),
   })),
   move(recordPayment, 8, payment),
   move(voidPayment, 3, (w) => w.id("payments", "NOT voided")),

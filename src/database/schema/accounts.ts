@@ -43,6 +43,18 @@ CREATE TABLE payments (
 CREATE INDEX payments_by_account ON payments (account_id, date);
 CREATE INDEX payments_by_document ON payments (document_id) WHERE document_id IS NOT NULL;
 CREATE INDEX payments_by_transfer ON payments (transfer_id) WHERE transfer_id IS NOT NULL;
+CREATE INDEX payments_by_category ON payments (direction, category) WHERE category IS NOT NULL AND NOT voided;
+
+-- A drawer that was counted, or a bank statement that was checked, at the end of a day.
+CREATE TABLE account_counts (
+  id INTEGER PRIMARY KEY,
+  account_id INTEGER NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  date TEXT NOT NULL CHECK (${isDate("date")}),
+  counted INTEGER NOT NULL,
+  -- The difference that it found, if any.
+  payment_id INTEGER REFERENCES payments
+) STRICT;
+CREATE INDEX counts_by_account ON account_counts (account_id, date);
 
 -- Running totals. An account's balance is its opening balance plus its change.
 CREATE TABLE account_totals (

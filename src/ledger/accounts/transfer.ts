@@ -1,6 +1,7 @@
-import { operation } from "../book";
+import { operation, type Writing } from "../book";
 import { postingDate, type IsoDate } from "../dates/calendar";
 import { checkPositive, type Money } from "../money/units";
+import { loadPayment, withdrawPayment } from "../payments/operations";
 import { insertPayment } from "../payments/record";
 import { lookUp } from "../references";
 import { refuse } from "../refusal";
@@ -15,8 +16,7 @@ export interface MoneyTransfer {
   note?: string | null;
 }
 
-/** Gives the id of the outgoing payment. */
-export const transferMoney = operation(async ({ sql, today }, transfer: MoneyTransfer): Promise<number> => {
+async function enterTransfer({ sql, today }: Writing, transfer: MoneyTransfer): Promise<number> {
   if (transfer.fromAccountId === transfer.toAccountId) refuse("sameAccount", { field: "toAccountId" });
   const from =
     (await lookUp(sql, { accountId: transfer.fromAccountId })).account ?? refuse("accountRequired");
@@ -32,4 +32,16 @@ export const transferMoney = operation(async ({ sql, today }, transfer: MoneyTra
   const transferId = await insertPayment(sql, { ...shared, account: from, direction: "out", amount });
   await insertPayment(sql, { ...shared, account: to, direction: "in", amount: received, transferId });
   return transferId;
-});
+}
+
+/** Gives the id of the outgoing payment. */
+export const transferMoney = operation(enterTransfer);
+
+/** Voids a transfer, named by either half, and enters the right one in the same step. */
+export const correctTransfer = operation(
+  async (writing, { id, ...corrected }: MoneyTransfer & { id: number }): Promise<number> => {
+    if ((await loadPayment(writing.sql, id)).kind !== "transfer") refuse("notFound");
+    await withdrawPayment(writing.sql, id);
+    return enterTransfer(writing, corrected);
+  },
+);

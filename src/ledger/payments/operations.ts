@@ -61,7 +61,7 @@ async function enterPayment({ sql, today }: Writing, input: PaymentInput): Promi
 export const recordPayment = operation(enterPayment);
 
 /** Gives the contact's entry that it withdrew, which leaves that side to be settled. */
-async function withdrawPayment(sql: Sql, id: number): Promise<Entry | undefined> {
+export async function withdrawPayment(sql: Sql, id: number): Promise<Entry | undefined> {
   const payment = await loadPayment(sql, id);
   if (payment.voided) refuse("alreadyVoided");
   if (!canBeVoided(payment)) refuse("cannotVoidAlone");
