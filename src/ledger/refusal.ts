@@ -11,6 +11,11 @@ export type RefusalCode =
   | "alreadySetUp"
   | "notSetUp"
   | "settingInvalid"
+  // Files to import
+  | "csvTooLarge"
+  | "csvTooManyRows"
+  | "csvUnreadable"
+  | "csvEmpty"
   // Numbers and dates
   | "notANumber"
   | "tooManyDecimals"

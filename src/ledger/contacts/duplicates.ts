@@ -18,7 +18,7 @@ const nameKey = (name: string): string =>
     .sort()
     .join(" ");
 
-function phoneKey(phone: string): string | null {
+export function phoneKey(phone: string): string | null {
   const digits = latinDigits(phone).replace(/\D/g, "");
   return digits.length < SHORTEST_PHONE ? null : digits.slice(-PHONE_TAIL);
 }

@@ -12,7 +12,7 @@ import { searchText } from "../text/search";
 import { PRODUCT_COLUMNS, type Product, type ProductKind } from "./model";
 
 /** A QR code can hold a long link. */
-const LONGEST_BARCODE = 1000;
+export const LONGEST_BARCODE = 1000;
 
 export interface ProductFields {
   name: string;

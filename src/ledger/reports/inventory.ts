@@ -1,27 +1,25 @@
 import { query } from "../book";
 import { addDays, type IsoDate } from "../dates/calendar";
 import { sumOf, worth, type Money, type Quantity } from "../money/units";
-import { TOTAL_STOCK } from "../products/model";
+import { PRODUCT_COLUMNS, TOTAL_STOCK, type Product } from "../products/model";
 
-interface InStock {
+interface InStock extends Product {
   productId: number;
-  name: string;
   stock: Quantity;
-  purchasePrice: Money;
-  salePrice: Money;
 }
 
-const IN_STOCK_COLUMNS = `p.id AS productId, p.name, ${TOTAL_STOCK} AS stock, p.purchase_price AS purchasePrice,
-  p.sale_price AS salePrice`;
+const IN_STOCK_COLUMNS = `${PRODUCT_COLUMNS}, p.id AS productId, ${TOTAL_STOCK} AS stock`;
 
 export interface StockValue {
   atPurchase: Money;
   atSale: Money;
 }
 
+export type ValuedProduct = InStock & StockValue;
+
 export interface InventoryValue extends StockValue {
   /** Highest value at purchase price first. */
-  products: (InStock & StockValue)[];
+  products: ValuedProduct[];
 }
 
 function valued<Row extends InStock>(rows: readonly Row[]): (Row & StockValue)[] {
@@ -34,20 +32,21 @@ function valued<Row extends InStock>(rows: readonly Row[]): (Row & StockValue)[]
     .sort((a, b) => b.atPurchase - a.atPurchase);
 }
 
+export const stockValueOf = (products: readonly StockValue[]): StockValue => ({
+  atPurchase: sumOf(products, ({ atPurchase }) => atPurchase),
+  atSale: sumOf(products, ({ atSale }) => atSale),
+});
+
 export const inventoryValue = query(async ({ sql }): Promise<InventoryValue> => {
   const products = valued(
     await sql.all<InStock>(`SELECT ${IN_STOCK_COLUMNS} FROM products p WHERE stock > 0`),
   );
-  return {
-    products,
-    atPurchase: sumOf(products, ({ atPurchase }) => atPurchase),
-    atSale: sumOf(products, ({ atSale }) => atSale),
-  };
+  return { products, ...stockValueOf(products) };
 });
 
 export const DEAD_AFTER_DAYS = 90;
 
-export interface DeadProduct extends InStock, StockValue {
+export interface DeadProduct extends ValuedProduct {
   /** Null when it was never sold. */
   lastSoldOn: IsoDate | null;
 }

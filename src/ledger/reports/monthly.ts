@@ -23,3 +23,11 @@ export const monthlyFigures = query(
       [months.from, months.to],
     ),
 );
+
+/** The years that have an invoice or a return, latest first. */
+export const yearsWithFigures = query(async ({ sql }): Promise<string[]> => {
+  const rows = await sql.all<{ year: string }>(
+    "SELECT DISTINCT substr(month, 1, 4) AS year FROM month_totals WHERE net <> 0 OR vat <> 0 ORDER BY year DESC",
+  );
+  return rows.map(({ year }) => year);
+});

@@ -32,6 +32,8 @@ export interface ProductProfit extends ProductSales {
   cost: Money | null;
 }
 
+export const profitOf = ({ revenue, cost }: ProductProfit): Money | null => (cost === null ? null : revenue - cost);
+
 export interface ProfitReport {
   inBaseCurrency: ProductProfit[];
   /** These have no profit, because nothing is converted. */

@@ -1,0 +1,24 @@
+import { vocabularyOf, type Term, type Vocabulary } from "@/ledger/import/headings";
+import type { Field } from "@/ledger/import/model";
+import { CATALOGUES } from "@/shared/i18n/catalogues";
+import en from "@/shared/i18n/en";
+
+interface Catalogue {
+  import?: { headings?: Partial<Record<Term, string>> };
+  exports?: { columns?: Partial<Record<Field, string>> };
+}
+
+const TERMS = Object.keys(en.import.headings) as (keyof typeof en.import.headings)[];
+
+/** A language's heading in our own exports comes first, and then its synonyms. */
+function headingsOf(catalogue: Catalogue): Partial<Record<Term, string>> {
+  const { name, ...columns }: Partial<Record<Term, string>> = catalogue.exports?.columns ?? {};
+  const exported = { ...columns, productName: name, contactName: name, total: undefined };
+  return Object.fromEntries(TERMS.map((term) => [term, [exported[term], catalogue.import?.headings?.[term]].join()]));
+}
+
+/** The headings of all the app's languages, whichever it is set to. */
+export async function loadVocabulary(): Promise<Vocabulary> {
+  const others = await Promise.all(Object.values(CATALOGUES).map(async (load) => (await load()).default));
+  return vocabularyOf([en, ...others].map(headingsOf));
+}

@@ -1,0 +1,48 @@
+import type { Currency } from "../money/currency";
+import type { DeadProduct, ValuedProduct } from "../reports/inventory";
+import type { MonthFigures } from "../reports/monthly";
+import { profitOf, type ProfitReport } from "../reports/profit";
+import { money, text, thousandths, writeCsv, type Columns, type CsvTarget } from "./csv";
+
+const stockColumns = (currency: Currency): Columns<ValuedProduct> => ({
+  name: (row) => text(row.name),
+  sku: (row) => text(row.sku),
+  barcode: (row) => text(row.barcode),
+  category: (row) => text(row.category),
+  unit: (row) => text(row.unit),
+  stock: (row) => thousandths(row.stock),
+  minStock: (row) => thousandths(row.minStock),
+  vatRate: (row) => thousandths(row.vatRate),
+  purchasePrice: (row) => money(row.purchasePrice, currency),
+  salePrice: (row) => money(row.salePrice, currency),
+  atPurchase: (row) => money(row.atPurchase, currency),
+  atSale: (row) => money(row.atSale, currency),
+  currency: () => currency,
+});
+
+export const writeInventory = (target: CsvTarget, products: readonly ValuedProduct[], currency: Currency): Promise<void> =>
+  writeCsv(target, products, stockColumns(currency));
+
+export const writeDeadStock = (target: CsvTarget, products: readonly DeadProduct[], currency: Currency): Promise<void> =>
+  writeCsv(target, products, { ...stockColumns(currency), lastSold: (row) => row.lastSoldOn ?? "" });
+
+export const writeMonthly = (target: CsvTarget, months: readonly MonthFigures[]): Promise<void> =>
+  writeCsv(target, months, {
+    month: (row) => row.month,
+    sales: (row) => money(row.sales, row.currency),
+    salesVat: (row) => money(row.salesVat, row.currency),
+    purchases: (row) => money(row.purchases, row.currency),
+    purchasesVat: (row) => money(row.purchasesVat, row.currency),
+    currency: (row) => row.currency,
+  });
+
+/** Cost and profit are empty where they are unknown. */
+export const writeProfit = (target: CsvTarget, report: ProfitReport): Promise<void> =>
+  writeCsv(target, [...report.inBaseCurrency, ...report.inOtherCurrencies.map((sales) => ({ ...sales, cost: null }))], {
+    name: (row) => text(row.name),
+    sold: (row) => thousandths(row.qty),
+    revenue: (row) => money(row.revenue, row.currency),
+    cost: (row) => money(row.cost, row.currency),
+    profit: (row) => money(profitOf(row), row.currency),
+    currency: (row) => row.currency,
+  });

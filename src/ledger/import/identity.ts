@@ -1,0 +1,49 @@
+import type { Sql } from "@/database/sql";
+import { query } from "../book";
+import { phoneKey } from "../contacts/duplicates";
+import { barcodeKey } from "../text/barcode";
+import type { ImportKind } from "./model";
+
+/** What tells one product or contact from another. */
+export interface Identity {
+  name: string;
+  sku?: string | null;
+  barcode?: string | null;
+  phone?: string | null;
+}
+
+/** Accents stay, since Hùng and Hưng are two people. */
+const plain = (text: string): string => text.normalize("NFC").toLowerCase().replace(/\s+/g, " ");
+
+/** An identity in the form that is compared. A code that it lacks is empty. */
+export function keysOf({ name, sku, barcode, phone }: Identity): [name: string, code: string, barcode: string] {
+  const code = sku ? plain(sku) : phone && (phoneKey(phone) ?? phone);
+  return [plain(name), code || "", barcodeKey(barcode ?? "")];
+}
+
+const ANY = "\0";
+
+/** Every key under which an identity is filed or sought, given what each of its codes may stand for. */
+function spreadKeys(identity: Identity, forms: (code: string) => string[]): string[] {
+  const [name, code, barcode] = keysOf(identity);
+  const keys = forms(barcode).flatMap((form) => [
+    ...forms(code).map((codeForm) => `name\n${name}\n${codeForm}\n${form}`),
+    ...(identity.sku ? [`sku\n${code}\n${form}`] : []),
+  ]);
+  return barcode ? [...keys, `barcode\n${barcode}`] : keys;
+}
+
+/**
+ * Tells whether the book has a row already: one with its barcode, or with its SKU or name and no code or
+ * phone number that differs. It looks up keys, so that thousands of one name take no longer than others.
+ */
+export function recogniser(book: readonly Identity[]): (row: Identity) => boolean {
+  const filed = new Set(book.flatMap((identity) => spreadKeys(identity, (code) => [code, ANY])));
+  return (row) =>
+    filed.size > 0 && spreadKeys(row, (code) => (code ? [code, ""] : [ANY])).some((key) => filed.has(key));
+}
+
+export const loadIdentities = (sql: Sql, kind: ImportKind): Promise<Identity[]> =>
+  sql.all(`SELECT name, ${kind === "products" ? "sku, barcode" : "phone"} FROM ${kind}`);
+
+export const identitiesInBook = query(({ sql }, kind: ImportKind): Promise<Identity[]> => loadIdentities(sql, kind));

@@ -1,0 +1,71 @@
+import { appendRows } from "@/database/rows";
+import { operation, type Writing } from "../book";
+import { checkRoom } from "../business/plan";
+import { typeOf, type Side } from "../contacts/model";
+import { insertContacts } from "../contacts/operations";
+import { checkDate } from "../dates/calendar";
+import { checkSigned } from "../money/units";
+import { insertProducts } from "../products/operations";
+import { lookUp } from "../references";
+import { moveTogether } from "../stock/movements";
+import { loadIdentities, recogniser, type Identity } from "./identity";
+import type { ImportedContact, ImportedProduct, ImportKind } from "./model";
+
+interface Importing<Item> {
+  items: readonly Item[];
+  onProgress?: (done: number, total: number) => void;
+}
+
+const ROWS_AT_ONCE = 1000;
+
+/** Adds, piece by piece, the items that the book does not have yet, and gives their count. */
+async function addNew<Item extends Identity>(
+  writing: Writing,
+  kind: ImportKind,
+  { items, onProgress }: Importing<Item>,
+  add: (piece: Item[]) => Promise<void>,
+): Promise<number> {
+  const isKnown = recogniser(await loadIdentities(writing.sql, kind));
+  const fresh = items.filter((item) => !isKnown(item));
+  await checkRoom(writing, kind, fresh.length);
+  for (let done = 0; done < fresh.length; done += ROWS_AT_ONCE) {
+    onProgress?.(done, fresh.length);
+    await add(fresh.slice(done, done + ROWS_AT_ONCE));
+  }
+  return fresh.length;
+}
+
+/** Stock comes in as an entry at the purchase price, and stock below zero as an adjustment. */
+export const importProducts = operation(
+  async (writing, input: Importing<ImportedProduct> & { warehouseId?: number }): Promise<number> => {
+    const { sql, today: date } = writing;
+    const { warehouseId } = await lookUp(sql, { warehouseId: input.warehouseId });
+    return addNew(writing, "products", input, async (products) => {
+      const movements = (await insertProducts(writing, products)).map((productId, at) => {
+        const { stock = 0, purchasePrice = 0 } = products[at] ?? {};
+        return { productId, warehouseId, qty: checkSigned(stock, "stock"), unitCost: stock > 0 ? purchasePrice : undefined };
+      });
+      const [held, short] = [movements.filter(({ qty }) => qty > 0), movements.filter(({ qty }) => qty < 0)];
+      if (held.length > 0) await moveTogether(sql, { kind: "entry", date }, held);
+      if (short.length > 0) await moveTogether(sql, { kind: "correction", date }, short);
+    });
+  },
+);
+
+/** A balance opens today, or on its due date where that has passed. A new contact has nothing to settle it with. */
+export const importContacts = operation((writing, input: Importing<ImportedContact> & { side: Side }): Promise<number> => {
+  const { sql, today, business } = writing;
+  return addNew(writing, "contacts", input, async (contacts) => {
+    const ids = await insertContacts(writing, contacts.map((contact) => ({ ...contact, type: typeOf(input.side) })));
+    await appendRows(
+      sql,
+      "entries",
+      "contact_id, side, kind, currency, date, due_date, amount, open",
+      ids.flatMap((id, at) => {
+        const { balance = 0, due = today, currency = business.baseCurrency } = contacts[at] ?? {};
+        if (checkSigned(balance, "balance") === 0) return [];
+        return [[id, input.side, "opening", currency, checkDate(due) < today ? due : today, due, balance, balance]];
+      }),
+    );
+  });
+});
