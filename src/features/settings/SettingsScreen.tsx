@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Row, Rows, Screen, Section } from "@/shared/components";
 import { useShop } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
+import { RestorePurchaseRow } from "@/shared/pro/RestorePurchaseRow";
 import { LanguageRow } from "./LanguageRow";
 
 export function SettingsScreen(): ReactElement {
@@ -72,6 +73,7 @@ export function SettingsScreen(): ReactElement {
             title={t(shop.isPro ? "shell.more.pro" : "shell.more.upgrade")}
             onPress={() => router.navigate("/upgrade")}
           />
+          {!shop.isPro && <RestorePurchaseRow />}
         </Rows>
       </Section>
     </Screen>
