@@ -9,6 +9,8 @@ export type ContactType = "customer" | "supplier" | "both";
 /** A contact's receivable and payable, which are never netted. It is also a document's direction. */
 export type Side = "sale" | "purchase";
 
+export const SIDES: readonly Side[] = ["sale", "purchase"];
+
 export interface Contact {
   id: number;
   type: ContactType;
@@ -46,5 +48,4 @@ export const balanceOn = (side: Side): string =>
 export const typeOf = (side: Side): Exclude<ContactType, "both"> =>
   side === "sale" ? "customer" : "supplier";
 
-export const sidesOf = (type: ContactType): Side[] =>
-  (["sale", "purchase"] as const).filter((side) => hasSide(type, side));
+export const sidesOf = (type: ContactType): Side[] => SIDES.filter((side) => hasSide(type, side));

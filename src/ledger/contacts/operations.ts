@@ -9,7 +9,7 @@ import { checkNotNegative, type Money } from "../money/units";
 import { refuse } from "../refusal";
 import { LONGEST_NOTE, optionalText, requiredName } from "../text/fields";
 import { searchText } from "../text/search";
-import { CONTACT_COLUMNS, hasSide, type Contact, type ContactType, type Side } from "./model";
+import { CONTACT_COLUMNS, hasSide, SIDES, type Contact, type ContactType, type Side } from "./model";
 
 export const LONGEST_TERM_DAYS = 3650;
 
@@ -120,5 +120,5 @@ export async function sidesInUse(sql: Sql, id: number): Promise<Side[]> {
        ${isUsed("purchase")} OR EXISTS (SELECT 1 FROM stock_batches WHERE supplier_id = $id) AS purchase`,
     { id },
   );
-  return (["sale", "purchase"] as const).filter((side) => used[side]);
+  return SIDES.filter((side) => used[side]);
 }

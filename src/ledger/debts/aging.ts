@@ -54,3 +54,10 @@ export function openTotals(sql: Sql, side: Side, today: IsoDate): Promise<OpenTo
     { side, today },
   );
 }
+
+export const overdueOf = ({ upTo30, upTo60, over60 }: Record<Bucket, Money>): Money =>
+  upTo30 + upTo60 + over60;
+
+export const openTotalsOf = query(({ sql, today }, side: Side): Promise<OpenTotal[]> =>
+  openTotals(sql, side, today),
+);

@@ -54,8 +54,7 @@ export function loadDebtors(
   const words = matchingWords("c.search", text);
   const matching = `FILTER (WHERE ${MATCHES[bucket]})`;
   return sql.all(
-    // A driver refuses a parameter that the statement does not name, so `edges` names them all.
-    `WITH edges AS (SELECT $ago30, $ago60), owing AS (
+    `WITH owing AS (
        SELECT contact_id AS contactId, sum(open) ${matching} AS amount, count(*) ${matching} AS debtCount,
          min(due_date) ${matching} AS oldestDueDate, sum(open) AS balance,
          coalesce(sum(open) FILTER (WHERE ${MATCHES.overdue}), 0) AS overdue

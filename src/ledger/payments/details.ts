@@ -1,6 +1,6 @@
 import { first, type Sql } from "@/database/sql";
 import { query } from "../book";
-import type { Contact } from "../contacts/model";
+import type { Contact, Side } from "../contacts/model";
 import { loadContact } from "../contacts/operations";
 import { findEntry } from "../debts/entries";
 import { HISTORY_COLUMNS, type HistoryRow } from "../debts/history";
@@ -22,6 +22,7 @@ export interface Settled extends HistoryRow {
 
 interface ContactPart {
   contact: Contact;
+  side: Side;
   /** Oldest first. */
   settled: Settled[];
   /** The part that has settled nothing. */
@@ -54,7 +55,7 @@ export const paymentDetails = query(async ({ sql }, id: number): Promise<Payment
 async function contactPartOf(sql: Sql, paymentId: number): Promise<ContactPart | null> {
   const entry = await findEntry(sql, "payment_id", paymentId);
   if (!entry) return null;
-  const { id, contactId } = entry;
+  const { id, contactId, side } = entry;
   const [own, other] = entry.amount < 0 ? ["credit_id", "debt_id"] : ["debt_id", "credit_id"];
   const settled = await sql.all<Settled>(
     `SELECT ${HISTORY_COLUMNS}, a.amount AS allocated
@@ -62,5 +63,11 @@ async function contactPartOf(sql: Sql, paymentId: number): Promise<ContactPart |
     [id],
   );
   const balance = await balanceNow(sql, entry);
-  return { contact: await loadContact(sql, contactId), settled, unallocated: Math.abs(entry.open), balance };
+  return {
+    contact: await loadContact(sql, contactId),
+    side,
+    settled,
+    unallocated: Math.abs(entry.open),
+    balance,
+  };
 }

@@ -1,12 +1,28 @@
 import { query } from "../book";
+import type { Contact } from "../contacts/model";
+import { loadContact } from "../contacts/operations";
 import { openAfterAllocating, type OpenEntry } from "../debts/allocation";
 import { loadOpenWithout, type OneSide, type OpenDebt } from "../debts/open";
 import type { Money } from "../money/units";
 
-/** The open debts and credits that a payment would meet, once the payment that it corrects is voided. */
-export const openBeforePayment = query(
-  ({ sql, today }, { correctedId, ...of }: OneSide & { correctedId: number | null }): Promise<OpenDebt[]> =>
-    loadOpenWithout(sql, today, of, { where: "payment_id = $correctedId", params: { correctedId } }),
+export interface BeforePayment {
+  contact: Contact;
+  /** Debts and credits, oldest first. */
+  open: OpenDebt[];
+}
+
+/** What a payment would meet, once the payment that it corrects is voided. */
+export const beforePayment = query(
+  async (
+    { sql, today },
+    { correctedId, ...of }: OneSide & { correctedId: number | null },
+  ): Promise<BeforePayment> => ({
+    contact: await loadContact(sql, of.contactId),
+    open: await loadOpenWithout(sql, today, of, {
+      where: "payment_id = $correctedId",
+      params: { correctedId },
+    }),
+  }),
 );
 
 /** No entry has this id. */

@@ -55,6 +55,9 @@ const LIGHT = {
   successTile: "#D1FAE5",
   warning: "#B45309",
   warningTile: "#FFF7DB",
+  /** The steps between success and danger in a chart. Not for text. */
+  amber: "#EAB308",
+  orange: "#F97316",
   danger: "#B91C1C",
   dangerTile: "#FEE2E2",
   onGradient: "#FFFFFF",

@@ -1,0 +1,27 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Text } from "../components";
+import { makeStyles, radius } from "../theme";
+
+/** A contact's initial on a disc. */
+export function Avatar({ name }: { name: string }): ReactElement {
+  const [initial = ""] = name;
+  return (
+    <View aria-hidden style={useStyles().disc}>
+      <Text variant="section" color="accent" maxFontSizeMultiplier={1.2}>
+        {initial.toUpperCase()}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  disc: {
+    width: 36,
+    height: 36,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.round,
+    backgroundColor: colors.accentTile,
+  },
+}));
