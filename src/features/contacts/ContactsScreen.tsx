@@ -1,8 +1,118 @@
-import type { ReactElement } from "react";
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen } from "@/shared/components";
+import { CONTACT_SORTS, listContacts, type ContactSort } from "@/ledger/contacts/list";
+import { SIDES, typeOf } from "@/ledger/contacts/model";
+import {
+  Button,
+  Chip,
+  ChipBar,
+  EmptyState,
+  PagedList,
+  PickerSheet,
+  Screen,
+  SearchBar,
+  Segmented,
+} from "@/shared/components";
+import { useLedgerPages } from "@/shared/data";
+import { useRouteSide } from "@/shared/debts";
+import { useFreeLimit } from "@/shared/pickers";
+import { ContactRow } from "./components/ContactRow";
+import { SideTotals } from "./components/SideTotals";
 
 export function ContactsScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t("shell.tabs.contacts")} icon="account-group-outline" />;
+  const side = useRouteSide();
+  const [text, setText] = useState("");
+  const [sort, setSort] = useState<ContactSort>("name");
+  const [sorting, setSorting] = useState(false);
+  const [archived, setArchived] = useState(false);
+  const contacts = useLedgerPages(listContacts, { side, sort, text, archived });
+  const ifRoom = useFreeLimit("contacts");
+  const add = {
+    label: t(`contacts.add.${side}`),
+    onPress: () => ifRoom(() => router.navigate(`/contacts/new?type=${typeOf(side)}`)),
+  };
+  const searching = text.trim() !== "";
+
+  return (
+    <Screen
+      title={t("shell.tabs.contacts")}
+      icon="account-group-outline"
+      scroll={false}
+      actions={[
+        {
+          icon: "hand-coin-outline",
+          label: t("collections.title"),
+          onPress: () => router.navigate(`/collections?side=${side}`),
+        },
+      ]}
+      toolbar={
+        <>
+          <Segmented
+            label={t("contacts.type")}
+            options={SIDES.map((value) => ({ value, label: t(`contacts.sides.${value}`) }))}
+            value={side}
+            onChange={(value) => router.setParams({ side: value })}
+          />
+          <SearchBar value={text} onChangeText={setText} label={t("contacts.searchHint")} />
+        </>
+      }
+      footer={<Button icon="plus" {...add} />}
+    >
+      <PagedList
+        query={contacts}
+        keyOf={({ id }) => id}
+        renderRow={(contact) => <ContactRow contact={contact} side={side} />}
+        header={
+          <>
+            {!searching && !archived && <SideTotals side={side} />}
+            <ChipBar>
+              <Chip
+                kind="picker"
+                icon="sort"
+                label={t(`contacts.sorts.${sort}`)}
+                accessibilityLabel={t("form.labelled", {
+                  label: t("contacts.sort"),
+                  value: t(`contacts.sorts.${sort}`),
+                })}
+                onPress={() => setSorting(true)}
+              />
+              <Chip
+                kind="checkbox"
+                icon="archive-outline"
+                label={t("common.archived")}
+                selected={archived}
+                onPress={() => setArchived(!archived)}
+              />
+            </ChipBar>
+          </>
+        }
+        empty={
+          searching || archived ? (
+            <EmptyState
+              icon="magnify"
+              tone="neutral"
+              title={t(searching ? "common.noMatches" : "contacts.noArchived")}
+            />
+          ) : (
+            <EmptyState
+              icon="account-plus-outline"
+              title={t(`contacts.empty.${side}`)}
+              message={t("contacts.emptyHint")}
+              action={{ label: t("contacts.import"), onPress: () => router.navigate("/import") }}
+            />
+          )
+        }
+      />
+      <PickerSheet
+        visible={sorting}
+        onClose={() => setSorting(false)}
+        title={t("contacts.sort")}
+        options={CONTACT_SORTS.map((value) => ({ value, label: t(`contacts.sorts.${value}`) }))}
+        value={sort}
+        onSelect={setSort}
+      />
+    </Screen>
+  );
 }

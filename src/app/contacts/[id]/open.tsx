@@ -1,0 +1,1 @@
+export { OpenItemsScreen as default } from "@/features/contacts/OpenItemsScreen";

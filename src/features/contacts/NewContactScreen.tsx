@@ -1,0 +1,69 @@
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { FREE_LIMIT, hasRoom, planUsage } from "@/ledger/business/plan";
+import { addContact } from "@/ledger/contacts/operations";
+import { Banner, Button, toast } from "@/shared/components";
+import { useBook, useLedgerOperation, useLedgerQuery, useShop } from "@/shared/data";
+import { FormScreen, useAppForm } from "@/shared/form";
+import { ContactFields } from "./components/ContactFields";
+import { CONTACT_TYPES, contactOf, contactSchema, valuesOf, type ValidContact } from "./validation";
+
+export function NewContactScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { today } = useBook();
+  const params = useLocalSearchParams<{ type?: string }>();
+  const type = CONTACT_TYPES.find((known) => known === params.type) ?? "customer";
+  const form = useAppForm(
+    contactSchema,
+    valuesOf({ name: "", type, currency: useShop().baseCurrency }, today),
+  );
+  const add = useLedgerOperation(addContact);
+  const usage = useLedgerQuery(planUsage).data;
+
+  /** Keeps what the next page of a debt book is likely to share with this one. */
+  async function addAndGoOn(values: ValidContact): Promise<void> {
+    const contact = contactOf(values);
+    await add.run(contact);
+    add.renew();
+    toast(t("contacts.added", { name: values.name }));
+    const { currency, language, date } = values;
+    form.reset(
+      valuesOf(
+        { name: "", type: values.type, currency, language, paymentTermDays: contact.paymentTermDays },
+        date,
+      ),
+    );
+    // Resetting forgets the fields until they have rendered again.
+    requestAnimationFrame(() => form.setFocus("name"));
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={t("contacts.new")}
+      onSave={(values) => add.run(contactOf(values))}
+      footer={
+        <Button
+          compact
+          variant="secondary"
+          label={t("common.saveAndAddAnother")}
+          busy={form.busy}
+          onPress={form.submit(addAndGoOn)}
+        />
+      }
+    >
+      {usage && !hasRoom(usage, "contacts") && (
+        <Banner
+          kind="warning"
+          message={t("refusals.freeLimit", { limit: FREE_LIMIT })}
+          action={{
+            label: t("shell.more.upgrade"),
+            onPress: () => router.navigate("/upgrade?reason=contacts"),
+          }}
+        />
+      )}
+      <ContactFields form={form} />
+    </FormScreen>
+  );
+}

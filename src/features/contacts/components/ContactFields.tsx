@@ -1,0 +1,139 @@
+import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { hasSide, sidesOf } from "@/ledger/contacts/model";
+import type { ContactProfile } from "@/ledger/contacts/profile";
+import { Inline, Section } from "@/shared/components";
+import { useBook, useShop } from "@/shared/data";
+import {
+  CurrencyField,
+  DateField,
+  IntegerField,
+  LanguageField,
+  MoneyField,
+  SegmentedField,
+  TextField,
+  type AppForm,
+} from "@/shared/form";
+import { CONTACT_TYPES, type ContactValues, type ValidContact } from "../validation";
+import { DuplicateWarning } from "./DuplicateWarning";
+
+interface ContactFieldsProps {
+  form: AppForm<ContactValues, ValidContact>;
+  /** The contact that is being edited. */
+  stored?: ContactProfile;
+}
+
+export function ContactFields({ form, stored }: ContactFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const { baseCurrency } = useShop();
+  const [type, chosenCurrency] = useWatch({ control: form.control, name: ["type", "currency"] });
+  const currency = chosenCurrency ?? baseCurrency;
+  const usedSides = stored?.usedSides ?? [];
+  const types = CONTACT_TYPES.filter((each) => usedSides.every((side) => hasSide(each, side)));
+  const currencyFixed = usedSides.length > 0;
+  return (
+    <>
+      <SegmentedField
+        form={form}
+        name="type"
+        label={t("contacts.type")}
+        options={types.map((value) => ({
+          value,
+          label: t(value === "both" ? "contacts.both" : `common.${value}`),
+        }))}
+      />
+      <TextField
+        form={form}
+        name="name"
+        label={t("common.name")}
+        autoFocus={!stored}
+        autoCapitalize="words"
+      />
+      <TextField form={form} name="phone" label={t("common.phone")} inputMode="tel" />
+      <DuplicateWarning form={form} stored={stored} />
+      {!stored && <OpeningFields form={form} currency={currency} />}
+      <Inline>
+        <IntegerField
+          form={form}
+          name="paymentTermDays"
+          label={t("contacts.terms")}
+          hint={t("contacts.termsHint")}
+        />
+        {hasSide(type, "sale") && (
+          <MoneyField
+            form={form}
+            name="creditLimit"
+            label={t("contacts.creditLimit")}
+            hint={t("contacts.creditLimitHint")}
+            currency={currency}
+          />
+        )}
+      </Inline>
+      <CurrencyField
+        form={form}
+        name="currency"
+        disabled={currencyFixed}
+        hint={currencyFixed ? t("refusals.currencyFixed") : undefined}
+      />
+      <Section title={t("contacts.details")} />
+      <LanguageField
+        form={form}
+        name="language"
+        optional
+        placeholder={t("contacts.businessLanguage")}
+        hint={t("contacts.languageHint")}
+      />
+      <TextField form={form} name="address" label={t("contacts.address")} multiline />
+      <TextField
+        form={form}
+        name="taxNumber"
+        label={t("contacts.taxNumber")}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <TextField form={form} name="note" label={t("common.note")} multiline />
+    </>
+  );
+}
+
+function OpeningFields({
+  form,
+  currency,
+}: Pick<ContactFieldsProps, "form"> & { currency: string }): ReactElement {
+  const { t } = useTranslation();
+  const { today } = useBook();
+  const [type, sale, purchase, date] = useWatch({
+    control: form.control,
+    name: ["type", "sale", "purchase", "date"],
+  });
+  const sides = sidesOf(type);
+  return (
+    <>
+      {sides.map((side) => (
+        <MoneyField
+          key={side}
+          form={form}
+          name={side}
+          signed
+          label={t(`contacts.opening.amount.${side}`)}
+          hint={t("contacts.opening.hint")}
+          currency={currency}
+        />
+      ))}
+      {sides.some((side) => ({ sale, purchase })[side]) && (
+        <Inline minWidth={160}>
+          <DateField form={form} name="date" label={t("contacts.opening.date")} max={today} />
+          <DateField
+            form={form}
+            name="dueDate"
+            optional
+            label={t("collections.dueDate")}
+            hint={t("contacts.opening.dueHint")}
+            min={date ?? undefined}
+          />
+        </Inline>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { Side } from "@/ledger/contacts/model";
+import { openTotalsOf } from "@/ledger/debts/aging";
+import { Amount, Card, QueryView, Summary } from "@/shared/components";
+import { useLedgerQuery } from "@/shared/data";
+
+/** What a whole side owes, per currency. It shows only while something is open. */
+export function SideTotals({ side }: { side: Side }): ReactElement | null {
+  const { t } = useTranslation();
+  const totals = useLedgerQuery(openTotalsOf, side, { keepPrevious: false });
+  if (totals.error) return <QueryView query={totals} />;
+  if (!totals.data?.length) return null;
+  const figures = (["open", "overdue"] as const).map((figure) => ({
+    caption: t(figure === "open" ? `collections.owed.${side}` : "collections.overdue"),
+    value: totals.data.map((total) => (
+      <Amount
+        key={total.currency}
+        variant="figure"
+        color={figure === "overdue" && total.overdue > 0 ? "danger" : "text"}
+        value={total[figure]}
+        currency={total.currency}
+      />
+    )),
+  }));
+  return (
+    <Card onPress={() => router.navigate(`/collections?side=${side}`)}>
+      <Summary figures={figures} />
+    </Card>
+  );
+}

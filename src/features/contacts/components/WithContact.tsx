@@ -1,0 +1,27 @@
+import type { ReactElement } from "react";
+import { hasSide, type Side } from "@/ledger/contacts/model";
+import { contactProfile, type ContactProfile } from "@/ledger/contacts/profile";
+import { QueryView, Screen } from "@/shared/components";
+import { useLedgerQuery } from "@/shared/data";
+import { useContactRoute } from "@/shared/debts";
+
+interface WithContactProps {
+  /** Shown until the contact has loaded. */
+  title: string;
+  children: (contact: ContactProfile, side: Side) => ReactElement;
+}
+
+/** Loads the route's contact, and gives the route's side if the contact has it, else its other one. */
+export function WithContact({ title, children }: WithContactProps): ReactElement {
+  const { contactId, side } = useContactRoute();
+  const profile = useLedgerQuery(contactProfile, contactId, { keepPrevious: false });
+  if (!profile.data) {
+    return (
+      <Screen title={title}>
+        <QueryView query={profile} />
+      </Screen>
+    );
+  }
+  const otherSide = side === "sale" ? "purchase" : "sale";
+  return children(profile.data, hasSide(profile.data.type, side) ? side : otherSide);
+}

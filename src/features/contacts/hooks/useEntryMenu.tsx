@@ -1,0 +1,86 @@
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { NumberedEntry } from "@/ledger/debts/open";
+import { voidEntry, writeOffDebt } from "@/ledger/debts/operations";
+import { ActionSheet, confirm, toast } from "@/shared/components";
+import { useLedgerOperation } from "@/shared/data";
+import { entryTitle } from "@/shared/debts";
+import { useFormat } from "@/shared/format/useFormat";
+
+interface EntryMenu {
+  open: (entry: NumberedEntry) => void;
+  /** Render it once on the screen. */
+  sheet: ReactElement | null;
+}
+
+/** What can be done to an open debt, an opening balance or a write-off. Each asks first, saying what it will do. */
+export function useEntryMenu(): EntryMenu {
+  const { t } = useTranslation();
+  const format = useFormat();
+  // The entry outlives the sheet, whose action runs on iOS only once it has closed.
+  const [entry, setEntry] = useState<NumberedEntry | null>(null);
+  const [visible, setVisible] = useState(false);
+  const writeOff = useLedgerOperation(writeOffDebt, { repeatable: true });
+  const withdraw = useLedgerOperation(voidEntry);
+
+  async function askToWriteOff(debt: NumberedEntry): Promise<void> {
+    const amount = format.money(debt.open, debt.currency);
+    const agreed = await confirm({
+      title: t("contacts.writeOff.title", { amount }),
+      message: t("contacts.writeOff.message", { amount, item: entryTitle({ t, format }, debt) }),
+      confirmLabel: t("contacts.writeOff.action"),
+      destructive: true,
+    });
+    if (agreed) writeOff.attempt({ entryId: debt.id }, () => toast(t("contacts.writeOff.done", { amount })));
+  }
+
+  async function askToVoid({ id, kind, amount, currency }: NumberedEntry): Promise<void> {
+    const agreed = await confirm({
+      title: t("contacts.voidTitle"),
+      message:
+        kind === "opening"
+          ? t("contacts.voidOpening", { amount: format.money(amount, currency) })
+          : t("contacts.voidWriteOff", { amount: format.money(-amount, currency) }),
+      confirmLabel: t("payments.void"),
+      destructive: true,
+    });
+    if (agreed) withdraw.attempt(id, () => toast(t("payments.voided")));
+  }
+
+  return {
+    open: (chosen) => {
+      setEntry(chosen);
+      setVisible(true);
+    },
+    sheet: entry && (
+      <ActionSheet
+        visible={visible}
+        onClose={() => setVisible(false)}
+        title={entryTitle({ t, format }, entry)}
+        actions={[
+          entry.open > 0 && {
+            icon: "cash",
+            label: t(`payments.settleAmount.${entry.side}`, {
+              amount: format.money(entry.open, entry.currency),
+            }),
+            onPress: () =>
+              router.navigate(`/collect?contactId=${entry.contactId}&side=${entry.side}&entryId=${entry.id}`),
+          },
+          entry.open > 0 && {
+            icon: "eraser",
+            label: t("contacts.writeOff.action"),
+            destructive: true,
+            onPress: () => askToWriteOff(entry),
+          },
+          (entry.kind === "opening" || entry.kind === "writeOff") && {
+            icon: "cancel",
+            label: t("payments.void"),
+            destructive: true,
+            onPress: () => askToVoid(entry),
+          },
+        ]}
+      />
+    ),
+  };
+}

@@ -1,0 +1,65 @@
+import { z } from "zod";
+import { sidesOf, type ContactType } from "@/ledger/contacts/model";
+import { LONGEST_TERM_DAYS, type ContactFields, type NewContact } from "@/ledger/contacts/operations";
+import { LONGEST_NOTE } from "@/ledger/text/fields";
+import { rules } from "@/shared/form";
+
+export const CONTACT_TYPES = ["customer", "supplier", "both"] as const satisfies ContactType[];
+
+const openingDates = { date: rules.date(), dueDate: rules.date().nullable() };
+
+export const openingSchema = z.object({ amount: rules.money("notZero"), ...openingDates });
+
+export const contactSchema = z.object({
+  type: z.enum(CONTACT_TYPES),
+  name: rules.text(),
+  phone: rules.optionalText(),
+  currency: rules.choice<string>(),
+  paymentTermDays: rules.integer(0, LONGEST_TERM_DAYS).nullable(),
+  creditLimit: rules.money().nullable(),
+  language: rules.choice<string>().nullable(),
+  address: rules.optionalText(LONGEST_NOTE),
+  taxNumber: rules.optionalText(),
+  note: rules.optionalText(LONGEST_NOTE),
+  // The opening balance of each side, which only a new contact's form shows.
+  sale: rules.money("signed").nullable(),
+  purchase: rules.money("signed").nullable(),
+  ...openingDates,
+});
+
+export type ContactValues = z.input<typeof contactSchema>;
+export type ValidContact = z.output<typeof contactSchema>;
+
+export function valuesOf(
+  contact: ContactFields & Required<Pick<ContactFields, "type" | "currency">>,
+  date: string | null,
+): ContactValues {
+  return {
+    type: contact.type,
+    name: contact.name,
+    phone: contact.phone ?? "",
+    currency: contact.currency,
+    paymentTermDays: contact.paymentTermDays ?? 0,
+    creditLimit: contact.creditLimit ?? null,
+    language: contact.language ?? null,
+    address: contact.address ?? "",
+    taxNumber: contact.taxNumber ?? "",
+    note: contact.note ?? "",
+    sale: null,
+    purchase: null,
+    date,
+    dueDate: null,
+  };
+}
+
+/** An amount typed for a side that the chosen type lacks is hidden, so it is not saved. */
+export function contactOf({ sale, purchase, date, dueDate, ...fields }: ValidContact): NewContact {
+  return {
+    ...fields,
+    paymentTermDays: fields.paymentTermDays ?? 0,
+    openingBalances: sidesOf(fields.type).flatMap((side) => {
+      const amount = { sale, purchase }[side];
+      return amount ? [{ side, amount, date, dueDate: dueDate ?? undefined }] : [];
+    }),
+  };
+}

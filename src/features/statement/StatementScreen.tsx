@@ -1,0 +1,101 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { Period } from "@/ledger/dates/calendar";
+import { BUCKETS } from "@/ledger/debts/aging";
+import { statementOf, type Statement } from "@/ledger/debts/statement";
+import {
+  Amount,
+  Card,
+  ChipBar,
+  Detail,
+  Divider,
+  EmptyState,
+  PagedList,
+  Screen,
+  Text,
+  toast,
+} from "@/shared/components";
+import { useBook, useLedgerQuery, useShop } from "@/shared/data";
+import { AgingBar, HistoryEntryRow, ShareButtons, useContactRoute } from "@/shared/debts";
+import { namedPeriod, PeriodPicker } from "@/shared/form";
+import { useFormat } from "@/shared/format/useFormat";
+import { useSharing } from "@/shared/print";
+import { MOST_LINES_AS_TEXT, statementPage, statementText } from "./writing";
+
+export function StatementScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { today } = useBook();
+  const [period, setPeriod] = useState<Period | null>(namedPeriod("last90Days", today));
+  const read = useLedgerQuery(statementOf, { ...useContactRoute(), period });
+  const statement = read.data;
+  return (
+    <Screen
+      title={t("statement.title")}
+      subtitle={statement?.contact.name}
+      scroll={false}
+      toolbar={
+        <ChipBar>
+          <PeriodPicker value={period} onChange={setPeriod} onAllTime={() => setPeriod(null)} />
+        </ChipBar>
+      }
+      footer={statement && <ShareStatement statement={statement} />}
+    >
+      <PagedList
+        query={{ ...read, data: statement?.lines }}
+        keyOf={({ id }) => id}
+        renderRow={(line) => <HistoryEntryRow line={line} />}
+        header={statement && <Totals statement={statement} />}
+        empty={<EmptyState icon="calendar-blank-outline" tone="neutral" title={t("statement.noEntries")} />}
+      />
+    </Screen>
+  );
+}
+
+function Totals({ statement }: { statement: Statement }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { period, opening, closing, aging, contact } = statement;
+  const { currency } = contact;
+  return (
+    <Card>
+      <Text variant="caption">{format.period(period)}</Text>
+      <Detail label={t("statement.opening")} value={<Amount value={opening} currency={currency} />} />
+      <Detail
+        strong
+        label={t("statement.closing")}
+        value={<Amount variant="figure" value={closing} currency={currency} />}
+      />
+      {closing > 0 && (
+        <>
+          <Divider />
+          <Text variant="caption">{t("statement.agingOn", { date: format.date(period.to) })}</Text>
+          <AgingBar aging={aging} />
+          {BUCKETS.map((bucket) => (
+            <Detail
+              key={bucket}
+              label={t(`collections.buckets.${bucket}`)}
+              value={<Amount value={aging[bucket]} currency={currency} />}
+            />
+          ))}
+        </>
+      )}
+    </Card>
+  );
+}
+
+function ShareStatement({ statement }: { statement: Statement }): ReactElement {
+  const { t } = useTranslation();
+  const shop = useShop();
+  const { shareText, sharePdf, busy } = useSharing(statement.contact.language);
+  return (
+    <ShareButtons
+      busy={busy}
+      onPdf={() => sharePdf((translator) => statementPage(translator, shop, statement))}
+      onText={() =>
+        statement.lines.length > MOST_LINES_AS_TEXT
+          ? toast(t("statement.tooLongForText"), { tone: "error" })
+          : shareText((translator) => statementText(translator, shop, statement), t("statement.title"))
+      }
+    />
+  );
+}
