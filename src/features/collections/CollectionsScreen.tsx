@@ -1,0 +1,99 @@
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { SIDES } from "@/ledger/contacts/model";
+import { agingTotals, overdueOf } from "@/ledger/debts/aging";
+import { debtors, type DebtFilter } from "@/ledger/debts/debtors";
+import { Button, Chips, EmptyState, PagedList, QueryView, Screen, Segmented } from "@/shared/components";
+import { useLedgerPages, useLedgerQuery } from "@/shared/data";
+import { useRouteSide } from "@/shared/debts";
+import { AgingCard } from "./components/AgingCard";
+import { DebtorRow } from "./components/DebtorRow";
+
+export function CollectionsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const side = useRouteSide();
+  const [chosen, setChosen] = useState<DebtFilter | null>(null);
+  const totals = useLedgerQuery(agingTotals, side, { keepPrevious: false });
+  const agings = totals.data ?? [];
+  const usual = agings.some((aging) => overdueOf(aging) > 0) ? "overdue" : "all";
+  const bucket = chosen ?? usual;
+  const owing = useLedgerPages(debtors, { side, bucket }, { enabled: agings.length > 0 });
+  const canChase = side === "sale" && !!owing.data?.length && usual === "overdue" && bucket !== "notDue";
+  const round = bucket === "all" ? "overdue" : bucket;
+
+  return (
+    <Screen
+      title={t("collections.title")}
+      icon="hand-coin-outline"
+      scroll={false}
+      toolbar={
+        <Segmented
+          label={t("collections.title")}
+          options={SIDES.map((value) => ({ value, label: t(`collections.owed.${value}`) }))}
+          value={side}
+          onChange={(value) => {
+            setChosen(null);
+            router.setParams({ side: value });
+          }}
+        />
+      }
+      footer={
+        canChase && (
+          <Button
+            icon="send-outline"
+            label={
+              round === "overdue"
+                ? t("collections.chaseAll")
+                : t("collections.chaseBucket", { bucket: t(`collections.buckets.${round}`) })
+            }
+            onPress={() => router.navigate(`/chase?bucket=${round}`)}
+          />
+        )
+      }
+    >
+      <QueryView query={totals}>
+        {() =>
+          agings.length === 0 ? (
+            <EmptyState
+              icon="check-circle-outline"
+              tone="success"
+              title={t(`collections.nothingOpen.${side}`)}
+              message={t("collections.nothingOpenHint")}
+              action={{
+                label: t(`contacts.sides.${side}`),
+                onPress: () => router.dismissTo(`/contacts?side=${side}`),
+              }}
+            />
+          ) : (
+            <PagedList
+              query={owing}
+              keyOf={({ contactId }) => contactId}
+              renderRow={(debtor) => <DebtorRow debtor={debtor} side={side} />}
+              header={
+                <AgingCard
+                  agings={agings}
+                  chosen={bucket}
+                  onChoose={(next) => setChosen(next === bucket ? null : next)}
+                >
+                  <Chips<DebtFilter>
+                    label={t("collections.aging")}
+                    options={[
+                      { value: "overdue", label: t("collections.allOverdue") },
+                      { value: "all", label: t("collections.everyone") },
+                    ]}
+                    value={bucket}
+                    onChange={setChosen}
+                  />
+                </AgingCard>
+              }
+              empty={
+                <EmptyState icon="check-circle-outline" tone="success" title={t("collections.emptyBucket")} />
+              }
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

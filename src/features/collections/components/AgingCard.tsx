@@ -1,0 +1,102 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { BUCKETS, overdueOf, type Aging, type Bucket } from "@/ledger/debts/aging";
+import type { DebtFilter } from "@/ledger/debts/debtors";
+import { Amount, Card, Summary, Text, Touchable } from "@/shared/components";
+import { AgingBar, BucketMark } from "@/shared/debts";
+import { makeStyles, radius, space } from "@/shared/theme";
+
+interface AgingCardProps {
+  /** One for each currency. */
+  agings: readonly Aging[];
+  chosen: DebtFilter;
+  onChoose: (bucket: Bucket) => void;
+  /** Beneath the card. */
+  children: ReactNode;
+}
+
+export function AgingCard({ agings, chosen, onChoose, children }: AgingCardProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <View style={styles.whole}>
+      <Card style={styles.card}>
+        {agings.map((aging) => {
+          const { currency } = aging;
+          const overdue = overdueOf(aging);
+          return (
+            <View key={currency} style={styles.currency}>
+              <Summary
+                figures={[
+                  {
+                    caption: t("common.total"),
+                    value: <Amount variant="figure" value={aging.notDue + overdue} currency={currency} />,
+                  },
+                  {
+                    caption: t("collections.overdue"),
+                    value: (
+                      <Amount
+                        variant="figure"
+                        color={overdue > 0 ? "danger" : "text"}
+                        value={overdue}
+                        currency={currency}
+                      />
+                    ),
+                  },
+                ]}
+              />
+              <AgingBar aging={aging} />
+            </View>
+          );
+        })}
+        <View role="radiogroup" aria-label={t("collections.aging")} style={styles.tiles}>
+          {BUCKETS.map((bucket) => {
+            const held = agings.filter((aging) => aging[bucket] > 0);
+            return (
+              <Touchable
+                key={bucket}
+                role="radio"
+                aria-checked={bucket === chosen}
+                onPress={() => onChoose(bucket)}
+                style={[styles.tile, bucket === chosen && styles.chosen]}
+              >
+                <View style={styles.name}>
+                  <BucketMark bucket={bucket} />
+                  <Text variant="caption" color="secondary" style={styles.label}>
+                    {t(`collections.buckets.${bucket}`)}
+                  </Text>
+                </View>
+                {(held.length > 0 ? held : agings.slice(0, 1)).map((aging) => (
+                  <Amount key={aging.currency} value={aging[bucket]} currency={aging.currency} />
+                ))}
+              </Touchable>
+            );
+          })}
+        </View>
+      </Card>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  whole: { gap: space.xs, marginBottom: -space.sm },
+  card: { padding: space.md },
+  currency: { gap: space.sm },
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  tile: {
+    flexGrow: 1,
+    flexBasis: "40%",
+    gap: 2,
+    paddingHorizontal: space.sm,
+    paddingVertical: 6,
+    borderRadius: radius.field,
+    borderWidth: 2,
+    borderColor: colors.sunken,
+    backgroundColor: colors.sunken,
+  },
+  chosen: { borderColor: colors.accent, backgroundColor: colors.accentTile },
+  name: { flexDirection: "row", alignItems: "center", gap: 6 },
+  label: { flexShrink: 1 },
+}));

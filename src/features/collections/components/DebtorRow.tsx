@@ -1,0 +1,61 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { Side } from "@/ledger/contacts/model";
+import type { Debtor } from "@/ledger/debts/debtors";
+import { Amount, Button, Pill, Text, Touchable } from "@/shared/components";
+import { Avatar, duePill } from "@/shared/debts";
+import { useFormat } from "@/shared/format/useFormat";
+import { space } from "@/shared/theme";
+
+/** The row opens a customer's reminder, and the initial opens the contact. */
+export function DebtorRow({ debtor, side }: { debtor: Debtor; side: Side }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { contactId, name, amount, balance, currency, daysLate, archived } = debtor;
+  const openContact = (): void => router.navigate(`/contacts/${contactId}?side=${side}`);
+  return (
+    <View style={styles.row}>
+      <Touchable aria-label={t("contacts.openContact", { name })} onPress={openContact} style={styles.avatar}>
+        <Avatar name={name} />
+      </Touchable>
+      <Touchable
+        onPress={side === "sale" ? () => router.navigate(`/remind/${contactId}`) : openContact}
+        style={styles.main}
+      >
+        <Text variant="row" numberOfLines={2}>
+          {name}
+        </Text>
+        <View style={styles.wrapping}>
+          <Amount value={amount} currency={currency} variant="section" />
+          {balance > amount && (
+            <Text variant="meta">
+              {t("collections.ofTotal", { amount: format.money(balance, currency) })}
+            </Text>
+          )}
+        </View>
+        <View style={styles.wrapping}>
+          <Pill {...duePill(t, daysLate)} />
+          {archived === 1 && <Pill label={t("common.archived")} />}
+        </View>
+      </Touchable>
+      <Button
+        compact
+        variant="secondary"
+        label={t(`payments.settle.${side}`)}
+        accessibilityLabel={t(`collections.settleWith.${side}`, { name })}
+        onPress={() => router.navigate(`/collect?contactId=${contactId}&side=${side}`)}
+        style={styles.settle}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: space.xs, paddingStart: 6, paddingEnd: space.md },
+  avatar: { alignSelf: "stretch", alignItems: "center", justifyContent: "center" },
+  main: { flex: 1, gap: 2, paddingVertical: 10 },
+  wrapping: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.xs, rowGap: 2 },
+  settle: { maxWidth: "35%" },
+});

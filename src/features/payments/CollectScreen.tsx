@@ -1,0 +1,66 @@
+import { Redirect, useLocalSearchParams } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { paymentDetails } from "@/ledger/payments/details";
+import { settlingDirection } from "@/ledger/payments/model";
+import { beforePayment } from "@/ledger/payments/preview";
+import { QueryView, Screen } from "@/shared/components";
+import { useLedgerQuery } from "@/shared/data";
+import { useRouteSide } from "@/shared/debts";
+import { DebtorChoice } from "./components/DebtorChoice";
+import { PaymentForm } from "./components/PaymentForm";
+import { titleKeyOf, type PaymentTask } from "./task";
+
+/** Collects, pays a supplier, refunds a credit, or corrects any of the three. */
+export function CollectScreen(): ReactElement {
+  const params = useLocalSearchParams<{
+    contactId?: string;
+    entryId?: string;
+    correct?: string;
+    refund?: string;
+  }>();
+  const side = useRouteSide();
+  const [picked, setPicked] = useState<number | null>(null);
+  const contactId = params.contactId ? Number(params.contactId) : picked;
+  if (params.correct) return <Correction paymentId={Number(params.correct)} />;
+  if (contactId === null) return <DebtorChoice side={side} onPick={setPicked} />;
+  const task = { side, isRefund: !!params.refund, debtIds: params.entryId ? [Number(params.entryId)] : [] };
+  return <LoadedForm firstContactId={contactId} task={task} />;
+}
+
+function Correction({ paymentId }: { paymentId: number }): ReactElement {
+  const { t } = useTranslation();
+  const details = useLedgerQuery(paymentDetails, paymentId);
+  if (!details.data) {
+    return (
+      <Screen title={t("payments.correctTitle")}>
+        <QueryView query={details} />
+      </Screen>
+    );
+  }
+  const { payment, party } = details.data;
+  if (!party) return <Redirect href={`/payments/${paymentId}`} />;
+  const { side, contact, settled } = party;
+  const isRefund = payment.direction !== settlingDirection(side);
+  const task = { side, isRefund, corrected: payment, debtIds: isRefund ? [] : settled.map(({ id }) => id) };
+  return <LoadedForm firstContactId={contact.id} task={task} />;
+}
+
+/** The form stays mounted while another contact loads, so what was typed is kept. */
+function LoadedForm({ firstContactId, task }: { firstContactId: number; task: PaymentTask }): ReactElement {
+  const { t } = useTranslation();
+  const [contactId, setContactId] = useState(firstContactId);
+  const before = useLedgerQuery(beforePayment, {
+    contactId,
+    side: task.side,
+    correctedId: task.corrected?.id ?? null,
+  });
+  if (!before.data) {
+    return (
+      <Screen title={t(titleKeyOf(task))}>
+        <QueryView query={before} />
+      </Screen>
+    );
+  }
+  return <PaymentForm task={task} {...before.data} onContactChange={setContactId} />;
+}
