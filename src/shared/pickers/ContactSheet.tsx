@@ -18,6 +18,8 @@ interface ContactSheetProps {
   title: string;
   side?: Side;
   withArchived?: boolean;
+  /** A button above the list that chooses nobody. */
+  none?: { label: string; onPress: () => void };
   /** The sheet closes itself after this. */
   onPick: (contact: FoundContact) => void;
 }
@@ -27,7 +29,14 @@ export function ContactSheet(props: ContactSheetProps): ReactElement | null {
   return props.visible ? <OpenContactSheet {...props} /> : null;
 }
 
-function OpenContactSheet({ onClose, title, side, withArchived, onPick }: ContactSheetProps): ReactElement {
+function OpenContactSheet({
+  onClose,
+  title,
+  side,
+  withArchived,
+  none,
+  onPick,
+}: ContactSheetProps): ReactElement {
   const { t } = useTranslation();
   const book = useBook();
   const [text, setText] = useState("");
@@ -65,6 +74,19 @@ function OpenContactSheet({ onClose, title, side, withArchived, onPick }: Contac
     >
       <PagedList
         query={{ ...found, data: rows }}
+        header={
+          none && (
+            <Button
+              compact
+              variant="secondary"
+              label={none.label}
+              onPress={() => {
+                none.onPress();
+                onClose();
+              }}
+            />
+          )
+        }
         keyOf={({ id }) => id}
         headingOf={(contact) =>
           recent.length ? t(isRecent(contact) ? "pickers.recent" : "pickers.others") : ""

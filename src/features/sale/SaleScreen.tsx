@@ -1,0 +1,111 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import type { Product } from "@/ledger/products/model";
+import { haptics } from "@/services/haptics";
+import { confirm, Screen, Spinner } from "@/shared/components";
+import { useDraft } from "@/shared/data";
+import type { DraftState } from "@/shared/data/draftStore";
+import { useFormat } from "@/shared/format/useFormat";
+import { LineList, LineTotals, withProduct } from "@/shared/lines";
+import { ProductResults, ProductSearchBar } from "@/shared/pickers";
+import { CART, type Cart } from "@/store/cart";
+import { EmptyCart } from "./components/EmptyCart";
+import { PaymentPad } from "./components/PaymentPad";
+import { SaleSheets } from "./components/SaleSheets";
+import { SaleWarnings } from "./components/SaleWarnings";
+import { Scanned } from "./components/Scanned";
+import { Tiles } from "./components/Tiles";
+import { useCheckout } from "./hooks/useCheckout";
+import { useLinkedCustomer } from "./hooks/useLinkedCustomer";
+import { useSale, type SaleSheet } from "./hooks/useSale";
+
+export function SaleScreen(): ReactElement {
+  const { t } = useTranslation();
+  const draft = useDraft(CART);
+  if (draft.ready) return <Till draft={draft} />;
+  return (
+    <Screen title={t("sale.title")} icon="cart-outline">
+      <Spinner />
+    </Screen>
+  );
+}
+
+/** The cart is on top. Every control is in the pad beneath it, where nothing moves between taps. */
+function Till({ draft }: { draft: DraftState<Cart> }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const sale = useSale(draft);
+  const [text, setText] = useState("");
+  const [sheet, setSheet] = useState<SaleSheet | null>(null);
+  const [lastAdded, setLastAdded] = useState<number | null>(null);
+  const checkout = useCheckout(sale, draft.token, setSheet);
+  const keyboardIsUp = useKeyboardState(({ isVisible }) => isVisible);
+  useLinkedCustomer(sale);
+
+  const { cart, priced, warehouse, warehouses } = sale;
+  const hasLines = cart.lines.length > 0;
+  const searching = text.trim() !== "";
+  const showsPad = !searching && !keyboardIsUp;
+
+  function add(product: Product): void {
+    haptics.tick();
+    sale.changeLines((lines) => withProduct(lines, product, "sale"));
+    setLastAdded(product.id);
+  }
+
+  function addFound(product: Product): void {
+    add(product);
+    setText("");
+    Keyboard.dismiss();
+  }
+
+  async function clear(): Promise<void> {
+    const question = { title: t("sale.clearTitle"), confirmLabel: t("sale.clear"), destructive: true };
+    if (await confirm(question)) draft.discard();
+  }
+
+  return (
+    <>
+      <Screen
+        title={t("sale.title")}
+        subtitle={[warehouses.length > 1 && warehouse?.name, cart.date && format.date(cart.date)]
+          .filter(Boolean)
+          .join(" · ")}
+        icon="cart-outline"
+        actions={hasLines ? [{ icon: "cart-remove", label: t("sale.clear"), onPress: clear }] : []}
+        scroll={false}
+        footer={
+          <>
+            {showsPad && <Tiles sale={sale} onAdd={add} open={setSheet} />}
+            <ProductSearchBar
+              continuous
+              text={text}
+              onChangeText={setText}
+              onPick={add}
+              scanned={<Scanned sale={sale} productId={lastAdded} />}
+            />
+            {showsPad && <PaymentPad sale={sale} checkout={checkout} open={setSheet} />}
+          </>
+        }
+      >
+        {searching ? (
+          <ProductResults text={text} onPick={addFound} />
+        ) : (
+          <>
+            <SaleWarnings sale={sale} />
+            <LineList
+              newestFirst
+              priced={priced}
+              onChange={sale.changeLines}
+              empty={<EmptyCart />}
+              footer={hasLines && priced.totals?.vatTotal !== 0 && <LineTotals priced={priced} />}
+            />
+          </>
+        )}
+      </Screen>
+      <SaleSheets sheet={sheet} open={setSheet} sale={sale} checkout={checkout} onAdd={add} />
+    </>
+  );
+}

@@ -1,0 +1,9 @@
+import { keptDraft } from "@/ledger/drafts/drafts";
+import { useLedgerQuery } from "@/shared/data";
+import { CART } from "@/store/cart";
+
+/** How many lines the kept cart has. */
+export function useWaitingLines(): number {
+  const { data } = useLedgerQuery(keptDraft, CART.name);
+  return CART.schema.safeParse(data?.content).data?.lines.length ?? 0;
+}
