@@ -1,0 +1,16 @@
+import type { Book, Page, Query } from "@/ledger/book";
+
+/** Reads a paged query to its end. */
+export async function allRows<Input, Row, Cursor>(
+  book: Book,
+  query: Query<Input, Page<Row, Cursor>>,
+  input: NoInfer<Input>,
+) {
+  const rows: Row[] = [];
+  for (let after: Cursor | null | undefined; after !== null;) {
+    const page = await query(book, { ...input, after });
+    rows.push(...page.rows);
+    after = page.next;
+  }
+  return rows;
+}
