@@ -14,6 +14,14 @@ export interface Driver extends Sql {
   close(): Promise<void>;
 }
 
+/** The folder that holds the databases. */
+export interface DatabaseFiles {
+  /** Creates the file if there is none. */
+  open(name: string): Promise<Driver>;
+  /** Deletes a closed database, if there is one. */
+  remove(name: string): Promise<void>;
+}
+
 export async function first<Row>(sql: Sql, statement: string, params?: SqlParams): Promise<Row | undefined> {
   return (await sql.all<Row>(statement, params))[0];
 }

@@ -1,45 +1,56 @@
 import { useQuery } from "@tanstack/react-query";
-import { SplashScreen } from "expo-router";
+import { router, SplashScreen } from "expo-router";
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
-import type { Database } from "@/database/database";
+import { OpeningFailed } from "@/features/backup/OpeningFailed";
 import type { Book } from "@/ledger/book";
 import type { Business } from "@/ledger/business/model";
 import { businessDetails } from "@/ledger/business/queries";
+import { toast } from "@/shared/components";
 import { BookContext, ShopContext } from "@/shared/data/useBook";
+import { ShelfContext, type Announcement } from "@/shared/data/useShelf";
 import { phoneLanguage, setLanguage } from "@/shared/i18n";
-import { openBook } from "./openBook";
-import { OpeningFailed } from "./OpeningFailed";
+import { useOpenBook } from "./useOpenBook";
 import { useToday } from "./useToday";
 
 /** Holds the splash screen until the book is open and its language is loaded. */
 export function BookProvider({ children }: { children: ReactNode }): ReactElement | null {
   const today = useToday();
-  const [opened, setOpened] = useState<{ database?: Database; error?: unknown }>({});
-
-  useEffect(() => {
-    const opening = openBook();
-    opening.then(
-      (database) => setOpened({ database }),
-      (error: unknown) => setOpened({ error }),
-    );
-    return () => void opening.then((database) => database.close()).catch(() => undefined);
-  }, []);
-
-  if (opened.error) return <OpeningFailed error={opened.error} />;
-  if (!opened.database) return null;
-  return <ShopProvider book={{ database: opened.database, today }}>{children}</ShopProvider>;
+  const { opened, shelf, changeBooks } = useOpenBook();
+  if (!opened) return null;
+  return (
+    <ShelfContext value={{ shelf, today, changeBooks }}>
+      {"error" in opened ? (
+        <OpeningFailed error={opened.error} />
+      ) : (
+        // The key starts every screen again, so nothing of the last books stays in one.
+        <ShopProvider key={opened.turn} {...opened} today={today}>
+          {children}
+        </ShopProvider>
+      )}
+    </ShelfContext>
+  );
 }
 
-function ShopProvider({ book, children }: { book: Book; children: ReactNode }): ReactElement | null {
+interface ShopProviderProps extends Book {
+  turn: number;
+  announce?: Announcement;
+  children: ReactNode;
+}
+
+function ShopProvider({ database, today, turn, announce, children }: ShopProviderProps): ReactElement | null {
+  const book = { database, today };
   const { data: business, error } = useQuery({
-    queryKey: ["business"],
+    queryKey: ["business", turn],
     queryFn: () => businessDetails(book),
   });
   const ready = useLanguageOf(business);
 
   useEffect(() => {
-    if (ready) void SplashScreen.hideAsync();
-  }, [ready]);
+    if (!ready) return;
+    void SplashScreen.hideAsync();
+    if (turn > 0) router.dismissTo("/");
+    if (announce) toast(announce());
+  }, [ready, turn, announce]);
 
   if (business === undefined) return error && <OpeningFailed error={error} />;
   return (

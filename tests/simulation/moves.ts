@@ -8,6 +8,7 @@ import {
 } from "@/ledger/accounts/operations";
 import { correctTransfer, transferMoney } from "@/ledger/accounts/transfer";
 import { repairTotals } from "@/ledger/audit/audit";
+import { markBackedUp } from "@/ledger/backup/write";
 import type { Operation } from "@/ledger/book";
 import { setPro, updateBusiness } from "@/ledger/business/operations";
 import { setUpBusiness } from "@/ledger/business/setUp";
@@ -96,6 +97,7 @@ export const MOVES: Move[] = [
   move(updateBusiness, 1, (w) => ({ name: w.name("Shop"), pricesIncludeVat: w.dice.chance(0.5) })),
   move(setPro, 1, (w) => w.dice.chance(0.7)),
   move(repairTotals, 1, () => undefined),
+  move(markBackedUp, 1, (w) => ({ takenOn: w.book.today, changes: 0 })),
   move(keepDraft, 1, (w) => ({ name: "cart", token: w.name("token"), content: { lines: [] } })),
   move(discardDraft, 1, () => "cart"),
 

@@ -1,7 +1,8 @@
 import path from "node:path";
 import { act, renderRouter } from "expo-router/testing-library";
+import { expoFiles } from "@/database/expoFiles";
 import { localDateOf } from "@/ledger/dates/calendar";
-import { openBook } from "@/providers/openBook";
+import { Shelf } from "@/ledger/backup/shelf";
 import { eraseDatabases } from "./expoSqlite";
 import { fillSmallShop } from "./shops";
 
@@ -19,7 +20,7 @@ export async function settle(ms = 0) {
  */
 export async function renderApp(url = "/", fill = fillSmallShop) {
   eraseDatabases();
-  const book = { database: await openBook(), today: localDateOf(new Date()) };
+  const book = { database: await new Shelf(expoFiles).open(), today: localDateOf(new Date()) };
   await fill(book);
   const app = renderRouter(ROUTES_FOLDER, { initialUrl: url });
   await settle();

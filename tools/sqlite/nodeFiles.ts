@@ -1,6 +1,16 @@
 import { rmSync } from "node:fs";
+import { join } from "node:path";
 import { withSideFiles } from "@/database/fileName";
+import type { DatabaseFiles } from "@/database/sql";
+import { nodeDriver } from "./nodeDriver";
 
 export function removeDatabase(path: string): void {
   for (const file of withSideFiles(path)) rmSync(file, { force: true });
+}
+
+export function nodeFiles(folder: string): DatabaseFiles {
+  return {
+    open: async (name) => nodeDriver(join(folder, name)),
+    remove: async (name) => removeDatabase(join(folder, name)),
+  };
 }

@@ -1,6 +1,6 @@
 import type { Database } from "@/database/database";
 import { isBadData } from "@/database/faults";
-import { openDatabase } from "@/database/open";
+import { formatVersion, openDatabase } from "@/database/open";
 import { appendRows } from "@/database/rows";
 import { first, type Driver, type Sql, type SqlValue } from "@/database/sql";
 import { audit, recomputeTotals } from "../audit/audit";
@@ -19,6 +19,8 @@ const WHILE_LOADING = "PRAGMA journal_mode = MEMORY; PRAGMA foreign_keys = OFF";
 export async function loadBackup(driver: Driver, file: BackupSource, job: Job): Promise<Database> {
   try {
     const { schemaVersion, exportDate } = await readHeader(file);
+    if ((await formatVersion(driver)) !== 0)
+      throw new Error("A backup is loaded only into an empty database");
     const asExported = await openDatabase(driver, schemaVersion);
     await driver.script(WHILE_LOADING);
     const intact = await asExported.write((sql) =>

@@ -1,0 +1,1 @@
+export { CheckBooksScreen as default } from "@/features/backup/CheckBooksScreen";

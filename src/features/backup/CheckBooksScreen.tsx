@@ -1,0 +1,91 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { repairTotals } from "@/ledger/audit/audit";
+import { checkBooks, SUBJECTS, type CheckResult } from "@/ledger/audit/checkBooks";
+import { Banner, Button, EmptyState, Row, Rows, Screen, toast } from "@/shared/components";
+import { useBook, useLedgerOperation } from "@/shared/data";
+import { useLongWork } from "./useLongWork";
+import { WorkProgress } from "./WorkProgress";
+
+const ICONS = {
+  documents: "file-document-outline",
+  debts: "account-cash-outline",
+  accounts: "wallet-outline",
+  stock: "package-variant-closed",
+} as const;
+
+export function CheckBooksScreen(): ReactElement {
+  const { t } = useTranslation();
+  const book = useBook();
+  const { percent, result, error, start, cancel } = useLongWork<CheckResult>();
+  const repair = useLedgerOperation(repairTotals, { repeatable: true });
+
+  const check = (): void => start((report) => checkBooks(book, report));
+
+  function repairAndCheck(): void {
+    repair.attempt(undefined, () => {
+      toast(t("safety.check.repaired"));
+      check();
+    });
+  }
+
+  function footer(): ReactElement {
+    if (percent !== null)
+      return <WorkProgress label={t("safety.check.working")} percent={percent} onCancel={cancel} />;
+    if (result?.verdict === "repairable") {
+      return <Button label={t("safety.check.repair")} busy={repair.busy} onPress={repairAndCheck} />;
+    }
+    return <Button label={t(result ? "safety.check.again" : "safety.check.start")} onPress={check} />;
+  }
+
+  return (
+    <Screen title={t("shell.more.checkBooks")} footer={footer()}>
+      {error !== undefined && <Banner kind="error" message={t("safety.check.failed")} />}
+      {result ? (
+        <Report result={result} />
+      ) : (
+        <EmptyState
+          icon="shield-check-outline"
+          title={t("safety.check.intro")}
+          message={t("safety.check.introHint")}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function Report({ result }: { result: CheckResult }): ReactElement {
+  const { t } = useTranslation();
+  const { verdict } = result;
+  const message = t(`safety.check.${verdict}`);
+  return (
+    <>
+      {verdict === "sound" || verdict === "repairable" ? (
+        <Banner kind={verdict === "sound" ? "success" : "warning"} message={message} />
+      ) : (
+        <Banner
+          kind="error"
+          message={message}
+          action={{ label: t("backup.restore.title"), onPress: () => router.navigate("/restore") }}
+        />
+      )}
+      {result.verdict !== "damaged" && (
+        <Rows>
+          {SUBJECTS.map((subject) => (
+            <Row
+              key={subject}
+              icon={ICONS[subject]}
+              title={t(`safety.check.subjects.${subject}`)}
+              pill={
+                result.faults[subject] === 0
+                  ? { label: t("safety.check.correct"), tone: "success" }
+                  : { label: t("safety.check.faults", { count: result.faults[subject] }), tone: "danger" }
+              }
+            />
+          ))}
+        </Rows>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { isDamage } from "@/database/faults";
+import { one } from "@/database/sql";
+import type { Book } from "../book";
+import { partOf, type Progress } from "../progress";
+import { audit, type Finding } from "./audit";
+
+export const SUBJECTS = ["documents", "debts", "accounts", "stock"] as const;
+type Subject = (typeof SUBJECTS)[number];
+
+/** Under which heading the owner is told of each check. */
+const SUBJECT_OF: Record<Finding["check"], Subject> = {
+  references: "documents",
+  lineAmounts: "documents",
+  returnedLines: "documents",
+  documentTotals: "documents",
+  documentNumbers: "documents",
+  convertedDocuments: "documents",
+  productSales: "documents",
+  monthTotals: "documents",
+  documentEntries: "debts",
+  entryCurrencies: "debts",
+  allocations: "debts",
+  creditBesideDebt: "debts",
+  openAmounts: "debts",
+  contactBalances: "debts",
+  receivablesTrend: "debts",
+  paymentEntries: "accounts",
+  moneyTransfers: "accounts",
+  accountBalances: "accounts",
+  accountDays: "accounts",
+  documentStock: "stock",
+  stockTransfers: "stock",
+  stockLevels: "stock",
+  productCosts: "stock",
+};
+
+export type CheckResult =
+  | { verdict: "damaged" }
+  | { verdict: "sound" | "repairable" | "unrepairable"; faults: Record<Subject, number> };
+
+/** Checks the file itself, and then the books in it. */
+export function checkBooks({ database }: Book, report: Progress): Promise<CheckResult> {
+  return database
+    .read(async (sql): Promise<CheckResult> => {
+      const { quick_check } = await one<{ quick_check: string }>(sql, "PRAGMA quick_check(1)");
+      if (quick_check !== "ok") return { verdict: "damaged" };
+      const findings = await audit(sql, partOf(report, 0.2, 1));
+      const faults = { documents: 0, debts: 0, accounts: 0, stock: 0 };
+      for (const { check, count } of findings) faults[SUBJECT_OF[check]] += count;
+      if (findings.length === 0) return { verdict: "sound", faults };
+      // A wrong total can make history look wrong too, so a repair comes first.
+      return {
+        verdict: findings.some(({ repairable }) => repairable) ? "repairable" : "unrepairable",
+        faults,
+      };
+    })
+    .catch((error: unknown) => (isDamage(error) ? { verdict: "damaged" } : Promise.reject(error)));
+}
