@@ -68,6 +68,12 @@ export function openFreshInstall(page: Page, today = TODAY): Promise<void> {
   return start(page, today, "/");
 }
 
+/** Starts the app on a file that is placed as it is, whatever it holds. */
+export async function openDamagedBook(page: Page, file: string): Promise<void> {
+  await placeBook(page, server, file);
+  await start(page, TODAY, "/");
+}
+
 async function start(page: Page, today: string, route: string): Promise<void> {
   await setToday(page, today);
   await page.goto(route);

@@ -1,0 +1,140 @@
+import { readFileSync, writeFileSync } from "node:fs";
+import type { Page } from "@playwright/test";
+import { openDatabase } from "@/database/open";
+import { writeBackup } from "@/ledger/backup/write";
+import type { Book } from "@/ledger/book";
+import { addContact } from "@/ledger/contacts/operations";
+import { recordSale } from "@/ledger/documents/sale";
+import { addProduct } from "@/ledger/products/operations";
+import { fillSmallShop } from "../tests/support/shops";
+import { newBackupAt, quietJob } from "../tools/backup/files";
+import { nodeDriver } from "../tools/sqlite/nodeDriver";
+import { expect, expectAccessible, openApp, openDamagedBook, openFreshInstall, test, TODAY } from "./support";
+import { backUp, chooseBackup, press } from "./support/backups";
+
+async function trade(book: Book) {
+  const contactId = await addContact(book, { name: "Zoë 😀" });
+  const productId = await addProduct(book, { name: "Tea", salePrice: 12_50 });
+  await recordSale(book, { contactId, lines: [{ productId, qty: 4000 }], accountId: 1, paid: 20_00 });
+}
+
+/** A backup of another shop, which has two contacts. */
+async function otherShopsBackup() {
+  const book = { database: await openDatabase(nodeDriver()), today: "2026-03-01" };
+  await fillSmallShop(book);
+  await book.database.write((sql) => sql.run("UPDATE business SET name = 'Harbour Stores'"));
+  const path = test.info().outputPath("other.json");
+  await writeBackup(book, newBackupAt(path), quietJob);
+  return readFileSync(path);
+}
+
+async function expectShop(page: Page, name: string) {
+  await expect(page.getByRole("tab", { name: "Today" })).toHaveAttribute("aria-selected", "true");
+  await page.getByRole("tab", { name: "More" }).click();
+  await expect(page.getByText(name).filter({ visible: true }).last()).toBeVisible();
+}
+
+test("acceptance check 10: a backup restores every record and balance in a fresh profile", async ({
+  page,
+  browser,
+  baseURL,
+}) => {
+  await openApp(page, { prepare: trade, route: "/backup" });
+  await expect(page.getByText("Work since Mar 16, 2026 is in no backup.")).toBeVisible();
+  const file = await backUp(page);
+  await expect(page.getByText("Your last backup holds everything.")).toBeVisible();
+  await expectAccessible(page);
+
+  const reinstalled = await browser.newPage({ baseURL });
+  await openFreshInstall(reinstalled, TODAY);
+  await press(reinstalled, "Restore a backup");
+  await chooseBackup(reinstalled, file);
+  await expect(reinstalled.getByRole("group", { name: "Documents. In the backup: 1" })).toBeVisible();
+  await press(reinstalled, "Restore");
+  await expect(reinstalled.getByRole("status")).toContainText("Backup restored");
+  await expectShop(reinstalled, "Corner Shop");
+
+  await reinstalled.goto("/backup");
+  const [before, after] = [file, await backUp(reinstalled)].map(
+    (path) => JSON.parse(readFileSync(path, "utf8")).tables,
+  );
+  expect({ ...after, business: null }).toEqual({ ...before, business: null });
+  expect(after.contact_balances.rows).toEqual([[1, "sale", 30_00]]);
+  await reinstalled.close();
+});
+
+test("a bad file is refused, a good one replaces the books, and that can be undone", async ({ page }) => {
+  const good = await otherShopsBackup();
+  await openApp(page, { prepare: trade, route: "/restore" });
+  await chooseBackup(page, good.subarray(0, 2000));
+  await expect(page.getByRole("alert")).toContainText("The end of the file is missing.");
+  await chooseBackup(page, Buffer.from(good.toString().replace('[1,"sale",15000]', '[1,"sale",100]')));
+  await expect(page.getByRole("alert")).toContainText("The totals in the file do not add up.");
+
+  // Each of the three files takes its turn, within the browser's six.
+  for (let round = 0; round < 3; round++) {
+    await chooseBackup(page, good);
+    await expect(
+      page.getByRole("group", { name: "Contacts. In the backup: 2. On this device: 1" }),
+    ).toBeVisible();
+    await expect(page.getByText("from a different business")).toBeVisible();
+    if (round === 0) await expectAccessible(page);
+    await press(page, "Restore");
+    await press(page, "Replace my books");
+    await expectShop(page, "Harbour Stores");
+
+    await press(page, /Back up and restore/);
+    if (round === 0) await page.reload();
+    await press(page, /Go back to the replaced books/);
+    await press(page, "Go back");
+    await expectShop(page, "Corner Shop");
+    await press(page, /Back up and restore/);
+    await press(page, /Restore a backup/);
+  }
+});
+
+test("Check my books finds a wrong total and repairs it", async ({ page }) => {
+  await openApp(page, {
+    route: "/check-books",
+    async prepare(book) {
+      await trade(book);
+      await book.database.write((sql) => sql.run("UPDATE contact_balances SET balance = 1"));
+    },
+  });
+  await press(page, "Check now");
+  await expect(page.getByText("1 difference")).toBeVisible();
+  await expectAccessible(page);
+  await press(page, "Repair totals");
+  await expect(page.getByText("Everything adds up")).toBeVisible();
+});
+
+test("books from a newer version are explained, and a backup restores over them", async ({ page }) => {
+  await openApp(page, {
+    prepare: ({ database }) => database.write((sql) => sql.script("PRAGMA user_version = 99")),
+  });
+  await expect(page.getByText("saved by a newer version")).toBeVisible();
+  await press(page, /Restore a backup/);
+  await chooseBackup(page, await otherShopsBackup());
+  await press(page, "Restore");
+  await expectShop(page, "Harbour Stores");
+});
+
+test("damaged books are never replaced unasked, and the browser is asked to keep its storage", async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    StorageManager.prototype.persist = async () => (sessionStorage.asked = true);
+  });
+  const file = test.info().outputPath("damaged.db");
+  writeFileSync(file, "damaged".repeat(999));
+  await openDamagedBook(page, file);
+  await expect(page.getByText("damaged or missing")).toBeVisible();
+  await page.reload();
+  await expect(page.getByText("damaged or missing")).toBeVisible();
+  await expectAccessible(page);
+  expect(await page.evaluate(() => sessionStorage.asked)).toBe("true");
+
+  await press(page, /Start with empty books/);
+  await page.getByRole("dialog").getByRole("button", { name: "Start with empty books" }).click();
+  await expect(page.getByRole("button", { name: "Get started" })).toBeVisible();
+});

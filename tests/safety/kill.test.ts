@@ -1,0 +1,89 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { join } from "node:path";
+import { expect, test } from "vitest";
+import { Shelf } from "@/ledger/backup/shelf";
+import { checkBooks } from "@/ledger/audit/checkBooks";
+import { writeBackup } from "@/ledger/backup/write";
+import { setPro } from "@/ledger/business/operations";
+import { newBackupAt, quietJob } from "../../tools/backup/files";
+import { Dice } from "../../tools/ledger/dice";
+import { nodeFiles } from "../../tools/sqlite/nodeFiles";
+import { rowsOf, scratchFolder } from "../support/backups";
+import { fillSmallShop } from "../support/shops";
+
+/** For each of the three kinds of work. */
+const KILLS = Number(process.env.KILLS ?? 3);
+const TIME_LIMIT = KILLS * 30_000;
+/** The small shop's documents. */
+const IN_BACKUP = 2;
+
+/** Kills the victim a seeded time after it gets to work, and gives all that it said. */
+async function killDuring(work, folder, dice) {
+  const victim = spawn(
+    process.execPath,
+    ["--import", "tsx", join(import.meta.dirname, "victim.ts"), work, folder, String(IN_BACKUP)],
+    { stdio: ["ignore", "pipe", "inherit"] },
+  );
+  let said = "";
+  victim.stdout.on("data", (text) => (said += text));
+  victim.stdout.once("data", () => setTimeout(() => victim.kill("SIGKILL"), dice.between(0, 250)));
+  const [, signal] = await once(victim, "close");
+  expect(signal, "the victim ended by itself").toBe("SIGKILL");
+  return said
+    .trim()
+    .split("\n")
+    .map((line) => JSON.parse(line));
+}
+
+async function withBooks(folder, look) {
+  const shelf = new Shelf(nodeFiles(folder));
+  const book = { database: await shelf.open(), today: "2026-03-16" };
+  await look(book);
+  expect((await checkBooks(book, () => undefined)).verdict).toBe("sound");
+  await shelf.close();
+}
+
+test.each(["sales", "restores"])(
+  "killed during %s, the books open, hold all that was confirmed and pass the audit",
+  async (work) => {
+    const folder = scratchFolder();
+    await withBooks(folder, async (book) => {
+      await fillSmallShop(book);
+      await setPro(book, true);
+      await writeBackup(book, newBackupAt(join(folder, "backup.json")), quietJob);
+    });
+    const dice = new Dice(work.length);
+    const numbers = [];
+
+    for (let kill = 0; kill < KILLS; kill++) {
+      const said = await killDuring(work, folder, dice);
+      numbers.push(...said.flatMap(({ number }) => number ?? []));
+      const possible = [said.findLast((news) => "held" in news).held, said.at(-1).coming];
+      await withBooks(folder, async (book) => {
+        const held = (await rowsOf(book, "SELECT number FROM documents")).map(({ number }) => number);
+        expect(possible).toContain(held.length);
+        if (work === "sales") expect(new Set(held).size).toBe(new Set([...held, ...numbers]).size);
+        expect(await rowsOf(book, "SELECT is_pro FROM business")).toEqual([{ is_pro: 1 }]);
+      });
+    }
+    expect(new Set(numbers).size, "a number was used twice").toBe(numbers.length);
+  },
+  TIME_LIMIT,
+);
+
+test(
+  "killed during a migration, the books open at the next start",
+  async () => {
+    const dice = new Dice(1);
+    const folder = scratchFolder();
+    for (let kill = 0; kill < KILLS; kill++) {
+      const said = await killDuring("migrations", folder, dice);
+      const { phone } = said.findLast((news) => news.phone);
+      await withBooks(phone, async (book) => {
+        if (said.at(-1).filled) expect(await rowsOf(book, "SELECT id FROM business")).toHaveLength(1);
+      });
+    }
+  },
+  TIME_LIMIT,
+);

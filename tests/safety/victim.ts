@@ -1,0 +1,56 @@
+// The process that kill.test.ts starts and kills. It says what it is about to do, and again once that is confirmed.
+import { mkdirSync, writeSync } from "node:fs";
+import { join } from "node:path";
+import { Shelf } from "@/ledger/backup/shelf";
+import { recordSale } from "@/ledger/documents/sale";
+import { backupAt, quietJob } from "../../tools/backup/files";
+import { nodeFiles } from "../../tools/sqlite/nodeFiles";
+import { fillEmptyShop } from "../support/shops";
+
+const [work, folder, inBackup] = process.argv.slice(2);
+const today = "2026-03-16";
+const say = (news) => writeSync(1, `${JSON.stringify(news)}\n`);
+
+async function trade(restores) {
+  const shelf = new Shelf(nodeFiles(folder));
+  const book = { database: await shelf.open(), today };
+  let [{ held }] = await book.database.read((sql) => sql.all("SELECT count(*) AS held FROM documents"));
+  say({ held });
+
+  async function step(documents, act) {
+    say({ coming: documents });
+    const number = await act();
+    say({ held: (held = documents), number });
+  }
+  const lines = [1, 2].map((productId) => ({ productId, qty: 1500 }));
+  const sell = () =>
+    step(
+      held + 1,
+      async () => (await recordSale(book, { contactId: 1, lines, accountId: 1, paid: 100 })).number,
+    );
+
+  for (;;) {
+    await sell();
+    if (!restores) continue;
+    const replaced = held;
+    await shelf.stage(backupAt(join(folder, "backup.json")), quietJob);
+    await step(Number(inBackup), async () => void (book.database = await shelf.restoreStaged(today)));
+    await sell();
+    await step(replaced, async () => void (book.database = await shelf.switchBack(today)));
+  }
+}
+
+/** Each install migrates a new file from nothing. */
+async function install() {
+  for (let count = 0; ; count++) {
+    const phone = join(folder, `${process.pid}-${count}`);
+    mkdirSync(phone);
+    say({ phone });
+    const shelf = new Shelf(nodeFiles(phone));
+    await fillEmptyShop({ database: await shelf.open(), today });
+    say({ filled: phone });
+    await shelf.close();
+  }
+}
+
+void (work === "migrations" ? install() : trade(work === "restores"));
