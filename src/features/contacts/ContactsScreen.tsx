@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { CONTACT_SORTS, listContacts, type ContactSort } from "@/ledger/contacts/list";
 import { SIDES, typeOf } from "@/ledger/contacts/model";
 import {
@@ -17,6 +18,7 @@ import {
 import { useLedgerPages } from "@/shared/data";
 import { useRouteSide } from "@/shared/debts";
 import { useFreeLimit } from "@/shared/pickers";
+import { space } from "@/shared/theme";
 import { ContactRow } from "./components/ContactRow";
 import { SideTotals } from "./components/SideTotals";
 
@@ -58,14 +60,15 @@ export function ContactsScreen(): ReactElement {
           <SearchBar value={text} onChangeText={setText} label={t("contacts.searchHint")} />
         </>
       }
-      footer={<Button icon="plus" {...add} />}
+      // While searching, the matches need what room the keyboard leaves.
+      footer={(!searching || contacts.data?.length === 0) && <Button icon="plus" {...add} />}
     >
       <PagedList
         query={contacts}
         keyOf={({ id }) => id}
         renderRow={(contact) => <ContactRow contact={contact} side={side} />}
         header={
-          <>
+          <View style={styles.header}>
             {!searching && !archived && <SideTotals side={side} />}
             <ChipBar>
               <Chip
@@ -86,7 +89,7 @@ export function ContactsScreen(): ReactElement {
                 onPress={() => setArchived(!archived)}
               />
             </ChipBar>
-          </>
+          </View>
         }
         empty={
           searching || archived ? (
@@ -116,3 +119,5 @@ export function ContactsScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ header: { gap: space.xs, marginVertical: -space.sm } });

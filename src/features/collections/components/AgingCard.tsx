@@ -31,13 +31,13 @@ export function AgingCard({ agings, chosen, onChoose, children }: AgingCardProps
                 figures={[
                   {
                     caption: t("common.total"),
-                    value: <Amount variant="figure" value={aging.notDue + overdue} currency={currency} />,
+                    value: <Amount variant="section" value={aging.notDue + overdue} currency={currency} />,
                   },
                   {
                     caption: t("collections.overdue"),
                     value: (
                       <Amount
-                        variant="figure"
+                        variant="section"
                         color={overdue > 0 ? "danger" : "text"}
                         value={overdue}
                         currency={currency}

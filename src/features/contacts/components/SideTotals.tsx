@@ -1,10 +1,12 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import type { Side } from "@/ledger/contacts/model";
 import { openTotalsOf } from "@/ledger/debts/aging";
 import { Amount, Card, QueryView, Summary } from "@/shared/components";
 import { useLedgerQuery } from "@/shared/data";
+import { space } from "@/shared/theme";
 
 /** What a whole side owes, per currency. It shows only while something is open. */
 export function SideTotals({ side }: { side: Side }): ReactElement | null {
@@ -17,7 +19,7 @@ export function SideTotals({ side }: { side: Side }): ReactElement | null {
     value: totals.data.map((total) => (
       <Amount
         key={total.currency}
-        variant="figure"
+        variant="section"
         color={figure === "overdue" && total.overdue > 0 ? "danger" : "text"}
         value={total[figure]}
         currency={total.currency}
@@ -25,8 +27,10 @@ export function SideTotals({ side }: { side: Side }): ReactElement | null {
     )),
   }));
   return (
-    <Card onPress={() => router.navigate(`/collections?side=${side}`)}>
+    <Card style={styles.card} onPress={() => router.navigate(`/collections?side=${side}`)}>
       <Summary figures={figures} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { padding: space.md } });
