@@ -26,6 +26,7 @@ import {
 import { returnInvoiceLines, returnWithoutInvoice } from "@/ledger/documents/returns";
 import { recordSale } from "@/ledger/documents/sale";
 import { discardDraft, keepDraft } from "@/ledger/drafts/drafts";
+import { importContacts, importProducts } from "@/ledger/import/operations";
 import { correctPayment, recordPayment, voidPayment } from "@/ledger/payments/operations";
 import { addProduct, archiveProduct, deleteProduct, updateProduct } from "@/ledger/products/operations";
 import { ADJUSTMENT_REASONS, adjustStock } from "@/ledger/stock/adjust";
@@ -131,6 +132,18 @@ export const MOVES: Move[] = [
   })),
   move(archiveProduct, 1, async (w) => ({ id: await w.id("products"), archived: w.dice.chance(0.3) })),
   move(deleteProduct, 1, (w) => w.id("products", "id NOT IN (SELECT product_id FROM stock_levels)")),
+
+  move(importProducts, 1, (w) => ({
+    items: [1, -1].map((sign) => ({
+      name: w.name("Product"),
+      purchasePrice: w.money(),
+      stock: sign * w.qty(),
+    })),
+  })),
+  move(importContacts, 1, (w) => ({
+    side: w.side(),
+    items: [1, -1].map((sign) => ({ name: w.name("Contact"), balance: sign * w.money(), due: w.date() })),
+  })),
 
   move(addWarehouse, 1, (w) => w.name("Store")),
   move(renameWarehouse, 1, async (w) => ({ id: await w.warehouse(), name: w.name("Store") })),

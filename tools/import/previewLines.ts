@@ -10,8 +10,10 @@ import { i18n } from "@/shared/i18n/translator";
 
 function lineOf(item: ImportedProduct & ImportedContact, baseCurrency: Currency): object {
   const { name, sku, barcode, category, phone, due, currency = baseCurrency } = item;
-  const money = (amount?: number) => (amount === undefined ? undefined : toDecimal(amount, currencyDigits(currency)));
-  const short = (value?: number) => (value === undefined ? undefined : toShortDecimal(value, QUANTITY_DIGITS));
+  const money = (amount?: number) =>
+    amount === undefined ? undefined : toDecimal(amount, currencyDigits(currency));
+  const short = (value?: number) =>
+    value === undefined ? undefined : toShortDecimal(value, QUANTITY_DIGITS);
   return {
     name,
     sku,
@@ -37,7 +39,8 @@ export async function previewLines(
 ): Promise<object[]> {
   const vocabulary = await loadVocabulary();
   const { table, headings } = readTable(bytes, kind, vocabulary);
-  if (headings.match.name === undefined) throw new Error(`No column is headed as the name of ${kind}. Head one "Name".`);
+  if (headings.match.name === undefined)
+    throw new Error(`No column is headed as the name of ${kind}. Head one "Name".`);
   const business = { baseCurrency: currency, country, language: "en" };
   const { rows } = await previewOf({ kind, table, headings, vocabulary, business });
   return rows.map(({ row, item, problem }) =>

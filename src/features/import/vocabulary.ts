@@ -14,7 +14,9 @@ const TERMS = Object.keys(en.import.headings) as (keyof typeof en.import.heading
 function headingsOf(catalogue: Catalogue): Partial<Record<Term, string>> {
   const { name, ...columns }: Partial<Record<Term, string>> = catalogue.exports?.columns ?? {};
   const exported = { ...columns, productName: name, contactName: name, total: undefined };
-  return Object.fromEntries(TERMS.map((term) => [term, [exported[term], catalogue.import?.headings?.[term]].join()]));
+  return Object.fromEntries(
+    TERMS.map((term) => [term, [exported[term], catalogue.import?.headings?.[term]].join()]),
+  );
 }
 
 /** The headings of all the app's languages, whichever it is set to. */

@@ -12,16 +12,37 @@ import { guarded } from "./guard";
 export type Heading =
   | Field
   | Bucket
-  | "month" | "sales" | "salesVat" | "purchases" | "purchasesVat"
-  | "atPurchase" | "atSale" | "lastSold" | "sold" | "revenue" | "cost" | "profit"
-  | "date" | "number" | "type" | "status" | "contact" | "reference" | "net" | "vat" | "total"
-  | "account" | "documents" | "note" | "amount" | "credit" | "oldestDue";
+  | "month"
+  | "sales"
+  | "salesVat"
+  | "purchases"
+  | "purchasesVat"
+  | "atPurchase"
+  | "atSale"
+  | "lastSold"
+  | "sold"
+  | "revenue"
+  | "cost"
+  | "profit"
+  | "date"
+  | "number"
+  | "type"
+  | "status"
+  | "contact"
+  | "reference"
+  | "net"
+  | "vat"
+  | "total"
+  | "account"
+  | "documents"
+  | "note"
+  | "amount"
+  | "credit"
+  | "oldestDue";
 
 /** What a cell says in place of one of the ledger's codes. */
 export type Wording =
-  | `${"sale" | "purchase"}.${"invoice" | "return"}`
-  | `payment.${PaymentKind}`
-  | "cancelled";
+  `${"sale" | "purchase"}.${"invoice" | "return"}` | `payment.${PaymentKind}` | "cancelled";
 
 /** Where a file goes, and in which language. */
 export interface CsvTarget {
@@ -52,14 +73,22 @@ export async function startCsv<Row>(
   columns: Columns<Row>,
 ): Promise<(rows: readonly Row[]) => Promise<void>> {
   const cells = Object.values(columns);
-  await target.write(BYTE_ORDER_MARK + linesOf([Object.keys(columns).map((name) => target.heading(name as Heading))]));
+  await target.write(
+    BYTE_ORDER_MARK + linesOf([Object.keys(columns).map((name) => target.heading(name as Heading))]),
+  );
   return async (rows) => {
     for (let at = 0; at < rows.length; at += PIECE_ROWS)
-      await target.write(linesOf(rows.slice(at, at + PIECE_ROWS).map((row) => cells.map((cell) => cell(row)))));
+      await target.write(
+        linesOf(rows.slice(at, at + PIECE_ROWS).map((row) => cells.map((cell) => cell(row)))),
+      );
   };
 }
 
-export async function writeCsv<Row>(target: CsvTarget, rows: readonly Row[], columns: Columns<Row>): Promise<void> {
+export async function writeCsv<Row>(
+  target: CsvTarget,
+  rows: readonly Row[],
+  columns: Columns<Row>,
+): Promise<void> {
   const append = await startCsv(target, columns);
   await append(rows);
 }

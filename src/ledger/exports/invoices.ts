@@ -4,7 +4,16 @@ import type { IsoDate, Period } from "../dates/calendar";
 import type { DocumentState } from "../documents/model";
 import type { VatBand } from "../documents/totals";
 import type { Currency } from "../money/currency";
-import { appendPeriod, money, PIECE_ROWS, startCsv, text, thousandths, type CsvTarget, type RestOfPeriod } from "./csv";
+import {
+  appendPeriod,
+  money,
+  PIECE_ROWS,
+  startCsv,
+  text,
+  thousandths,
+  type CsvTarget,
+  type RestOfPeriod,
+} from "./csv";
 
 interface InvoiceBand extends VatBand {
   id: number;

@@ -18,9 +18,10 @@ export const accountsWithPayments = query(({ sql }, { from, to }: Period): Promi
   ),
 );
 
-export const paymentsOfAccount = query(({ sql }, rest: RestOfPeriod & { accountId: number }): Promise<ExportedPayment[]> =>
-  sql.all(
-    `SELECT ${PAYMENT_COLUMNS}, a.name AS account, c.name AS contact, coalesce(
+export const paymentsOfAccount = query(
+  ({ sql }, rest: RestOfPeriod & { accountId: number }): Promise<ExportedPayment[]> =>
+    sql.all(
+      `SELECT ${PAYMENT_COLUMNS}, a.name AS account, c.name AS contact, coalesce(
        (SELECT number FROM documents WHERE id = m.document_id),
        (SELECT group_concat(d.number, ' ') FROM entries credit CROSS JOIN allocations ON credit_id = credit.id
           CROSS JOIN entries debt ON debt.id = debt_id CROSS JOIN documents d ON d.id = debt.document_id
@@ -30,8 +31,8 @@ export const paymentsOfAccount = query(({ sql }, rest: RestOfPeriod & { accountI
      WHERE m.account_id = $accountId AND m.date BETWEEN $from AND $to AND (m.date > $from OR m.id > $afterId)
        AND NOT m.voided
      ORDER BY m.date, m.id LIMIT ${PIECE_ROWS}`,
-    { ...rest },
-  ),
+      { ...rest },
+    ),
 );
 
 /** Account by account, as a bank states them. Money out is negative, and voided payments are left out. */

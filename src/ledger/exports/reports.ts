@@ -20,10 +20,17 @@ const stockColumns = (currency: Currency): Columns<ValuedProduct> => ({
   currency: () => currency,
 });
 
-export const writeInventory = (target: CsvTarget, products: readonly ValuedProduct[], currency: Currency): Promise<void> =>
-  writeCsv(target, products, stockColumns(currency));
+export const writeInventory = (
+  target: CsvTarget,
+  products: readonly ValuedProduct[],
+  currency: Currency,
+): Promise<void> => writeCsv(target, products, stockColumns(currency));
 
-export const writeDeadStock = (target: CsvTarget, products: readonly DeadProduct[], currency: Currency): Promise<void> =>
+export const writeDeadStock = (
+  target: CsvTarget,
+  products: readonly DeadProduct[],
+  currency: Currency,
+): Promise<void> =>
   writeCsv(target, products, { ...stockColumns(currency), lastSold: (row) => row.lastSoldOn ?? "" });
 
 export const writeMonthly = (target: CsvTarget, months: readonly MonthFigures[]): Promise<void> =>
@@ -38,11 +45,15 @@ export const writeMonthly = (target: CsvTarget, months: readonly MonthFigures[])
 
 /** Cost and profit are empty where they are unknown. */
 export const writeProfit = (target: CsvTarget, report: ProfitReport): Promise<void> =>
-  writeCsv(target, [...report.inBaseCurrency, ...report.inOtherCurrencies.map((sales) => ({ ...sales, cost: null }))], {
-    name: (row) => text(row.name),
-    sold: (row) => thousandths(row.qty),
-    revenue: (row) => money(row.revenue, row.currency),
-    cost: (row) => money(row.cost, row.currency),
-    profit: (row) => money(profitOf(row), row.currency),
-    currency: (row) => row.currency,
-  });
+  writeCsv(
+    target,
+    [...report.inBaseCurrency, ...report.inOtherCurrencies.map((sales) => ({ ...sales, cost: null }))],
+    {
+      name: (row) => text(row.name),
+      sold: (row) => thousandths(row.qty),
+      revenue: (row) => money(row.revenue, row.currency),
+      cost: (row) => money(row.cost, row.currency),
+      profit: (row) => money(profitOf(row), row.currency),
+      currency: (row) => row.currency,
+    },
+  );

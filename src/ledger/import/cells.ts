@@ -86,7 +86,14 @@ export class RowReader {
 
   number(field: Field, digits: number, check: (value: number, field: string) => number): number | undefined {
     return this.read(field, (text) =>
-      check(parseTypedNumber(text.length > LONGEST_NAME ? text : withLeadingMinus(text), digits, this.conventions.decimalSign), field),
+      check(
+        parseTypedNumber(
+          text.length > LONGEST_NAME ? text : withLeadingMinus(text),
+          digits,
+          this.conventions.decimalSign,
+        ),
+        field,
+      ),
     );
   }
 
@@ -113,7 +120,10 @@ export function readProduct(row: RowReader): ImportedProduct {
   };
   const { stock = 0, purchasePrice = 0, salePrice = 0 } = product;
   row.read("stock", () => checkSigned(worth(stock, Math.max(purchasePrice, salePrice)), "stock"));
-  row.read("currency", (code) => /^[a-z]{3}$/i.test(code) && code.toUpperCase() !== currency && refuse("currencyMismatch"));
+  row.read(
+    "currency",
+    (code) => /^[a-z]{3}$/i.test(code) && code.toUpperCase() !== currency && refuse("currencyMismatch"),
+  );
   return product;
 }
 

@@ -19,7 +19,11 @@ export function monthWords(locales: readonly string[]): Map<string, number> {
   const shared = new Set<string>();
   for (const locale of locales) {
     for (const month of ["long", "short"] as const) {
-      const dates = new Intl.DateTimeFormat(`${locale}-u-ca-gregory`, { day: "numeric", month, timeZone: "UTC" });
+      const dates = new Intl.DateTimeFormat(`${locale}-u-ca-gregory`, {
+        day: "numeric",
+        month,
+        timeZone: "UTC",
+      });
       for (let number = 1; number <= 12; number++) {
         for (const word of wordsOf(fold(dates.format(Date.UTC(2001, number - 1, 15))))) {
           if ((months.get(word) ?? number) !== number) shared.add(word);
@@ -48,7 +52,9 @@ function yearMonthDay(text: string, order: DateOrder, months: ReadonlyMap<string
   if (/^[3-6]\d{4}$/.test(text)) return addDays(SERIAL_START, Number(text)).split("-");
   if (numbers.length === 2) {
     // A weekday comes first, and may be spelled as a month is: "mar" is also Tuesday.
-    const month = wordsOf(text).flatMap((word) => months.get(word) ?? []).pop();
+    const month = wordsOf(text)
+      .flatMap((word) => months.get(word) ?? [])
+      .pop();
     return first.length === 4 ? [first, month, second] : [second, month, first];
   }
   if (numbers.length !== 3) return [];
@@ -57,7 +63,11 @@ function yearMonthDay(text: string, order: DateOrder, months: ReadonlyMap<string
 }
 
 /** Null for what is no date, and for a year such as the Buddhist 2569, which would never fall due. */
-export function readDate(text: string, order: DateOrder, months: ReadonlyMap<string, number>): IsoDate | null {
+export function readDate(
+  text: string,
+  order: DateOrder,
+  months: ReadonlyMap<string, number>,
+): IsoDate | null {
   if (text.length > LONGEST_DATE) return null;
   const [year = "", month = "", day = ""] = yearMonthDay(tidied(text), order, months).map(String);
   const fullYear = year.length === 2 ? `${year < "70" ? 20 : 19}${year}` : year;

@@ -19,10 +19,15 @@ const keyOf = (heading: string): string => fold(heading).replace(PUNCTUATION, ""
 /** Each language gives, for each term, its headings between commas, surest first. */
 export function vocabularyOf(languages: readonly Partial<Record<Term, string>>[]): Vocabulary {
   const vocabulary = new Map<Term, Map<string, number>>();
-  for (const [term, headings] of languages.flatMap((language) => Object.entries(language) as [Term, string][])) {
+  for (const [term, headings] of languages.flatMap(
+    (language) => Object.entries(language) as [Term, string][],
+  )) {
     const ranks = vocabulary.get(term) ?? new Map<string, number>();
     vocabulary.set(term, ranks);
-    for (const [rank, key] of headings.split(/[,،，、]/).map(keyOf).entries())
+    for (const [rank, key] of headings
+      .split(/[,،，、]/)
+      .map(keyOf)
+      .entries())
       if (key && !ranks.has(key)) ranks.set(key, rank);
   }
   return vocabulary;
@@ -43,7 +48,9 @@ function pairsOf(cells: readonly string[], kind: ImportKind, vocabulary: Vocabul
     if (!cell || cell.length > LONGEST_HEADING) return [];
     const [whole, bare] = [keyOf(cell), keyOf(fold(cell).replace(BRACKETED, ""))];
     return FIELDS[kind].flatMap((field) => {
-      const ranks = vocabulary.get(field !== "name" ? field : kind === "products" ? "productName" : "contactName");
+      const ranks = vocabulary.get(
+        field !== "name" ? field : kind === "products" ? "productName" : "contactName",
+      );
       const rank = ranks?.get(whole) ?? ranks?.get(bare);
       return rank === undefined ? [] : [{ field, column, rank }];
     });
@@ -60,7 +67,12 @@ export interface Headings {
   match: ColumnMatch;
 }
 
-export function headingsAt(rows: readonly string[][], row: number | null, kind: ImportKind, vocabulary: Vocabulary): Headings {
+export function headingsAt(
+  rows: readonly string[][],
+  row: number | null,
+  kind: ImportKind,
+  vocabulary: Vocabulary,
+): Headings {
   const pairs = pairsOf(rows[row ?? -1] ?? [], kind, vocabulary);
   return { row, match: Object.fromEntries(pairs.map(({ field, column }) => [field, column])) };
 }
@@ -69,7 +81,11 @@ export function headingsAt(rows: readonly string[][], row: number | null, kind: 
 export function findHeadings(rows: readonly string[][], kind: ImportKind, vocabulary: Vocabulary): Headings {
   const [best] = rows
     .slice(0, HEADING_ROWS)
-    .map((cells, row) => ({ row, known: pairsOf(cells, kind, vocabulary).length, width: cells.filter(Boolean).length }))
+    .map((cells, row) => ({
+      row,
+      known: pairsOf(cells, kind, vocabulary).length,
+      width: cells.filter(Boolean).length,
+    }))
     .sort((a, b) => b.known - a.known || b.width - a.width || a.row - b.row);
   return headingsAt(rows, best?.known ? best.row : null, kind, vocabulary);
 }

@@ -16,7 +16,12 @@ export interface Identity {
 const plain = (text: string): string => text.normalize("NFC").toLowerCase().replace(/\s+/g, " ");
 
 /** An identity in the form that is compared. A code that it lacks is empty. */
-export function keysOf({ name, sku, barcode, phone }: Identity): [name: string, code: string, barcode: string] {
+export function keysOf({
+  name,
+  sku,
+  barcode,
+  phone,
+}: Identity): [name: string, code: string, barcode: string] {
   const code = sku ? plain(sku) : phone && (phoneKey(phone) ?? phone);
   return [plain(name), code || "", barcodeKey(barcode ?? "")];
 }
@@ -46,4 +51,6 @@ export function recogniser(book: readonly Identity[]): (row: Identity) => boolea
 export const loadIdentities = (sql: Sql, kind: ImportKind): Promise<Identity[]> =>
   sql.all(`SELECT name, ${kind === "products" ? "sku, barcode" : "phone"} FROM ${kind}`);
 
-export const identitiesInBook = query(({ sql }, kind: ImportKind): Promise<Identity[]> => loadIdentities(sql, kind));
+export const identitiesInBook = query(({ sql }, kind: ImportKind): Promise<Identity[]> =>
+  loadIdentities(sql, kind),
+);

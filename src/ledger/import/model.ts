@@ -44,7 +44,19 @@ export interface Imported {
 }
 
 export const FIELDS = {
-  products: ["name", "sku", "barcode", "category", "unit", "purchasePrice", "salePrice", "vatRate", "stock", "minStock", "currency"],
+  products: [
+    "name",
+    "sku",
+    "barcode",
+    "category",
+    "unit",
+    "purchasePrice",
+    "salePrice",
+    "vatRate",
+    "stock",
+    "minStock",
+    "currency",
+  ],
   contacts: ["name", "phone", "balance", "due", "currency", "address", "taxNumber"],
 } as const;
 

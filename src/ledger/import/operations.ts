@@ -43,7 +43,12 @@ export const importProducts = operation(
     return addNew(writing, "products", input, async (products) => {
       const movements = (await insertProducts(writing, products)).map((productId, at) => {
         const { stock = 0, purchasePrice = 0 } = products[at] ?? {};
-        return { productId, warehouseId, qty: checkSigned(stock, "stock"), unitCost: stock > 0 ? purchasePrice : undefined };
+        return {
+          productId,
+          warehouseId,
+          qty: checkSigned(stock, "stock"),
+          unitCost: stock > 0 ? purchasePrice : undefined,
+        };
       });
       const [held, short] = [movements.filter(({ qty }) => qty > 0), movements.filter(({ qty }) => qty < 0)];
       if (held.length > 0) await moveTogether(sql, { kind: "entry", date }, held);
@@ -53,19 +58,35 @@ export const importProducts = operation(
 );
 
 /** A balance opens today, or on its due date where that has passed. A new contact has nothing to settle it with. */
-export const importContacts = operation((writing, input: Importing<ImportedContact> & { side: Side }): Promise<number> => {
-  const { sql, today, business } = writing;
-  return addNew(writing, "contacts", input, async (contacts) => {
-    const ids = await insertContacts(writing, contacts.map((contact) => ({ ...contact, type: typeOf(input.side) })));
-    await appendRows(
-      sql,
-      "entries",
-      "contact_id, side, kind, currency, date, due_date, amount, open",
-      ids.flatMap((id, at) => {
-        const { balance = 0, due = today, currency = business.baseCurrency } = contacts[at] ?? {};
-        if (checkSigned(balance, "balance") === 0) return [];
-        return [[id, input.side, "opening", currency, checkDate(due) < today ? due : today, due, balance, balance]];
-      }),
-    );
-  });
-});
+export const importContacts = operation(
+  (writing, input: Importing<ImportedContact> & { side: Side }): Promise<number> => {
+    const { sql, today, business } = writing;
+    return addNew(writing, "contacts", input, async (contacts) => {
+      const ids = await insertContacts(
+        writing,
+        contacts.map((contact) => ({ ...contact, type: typeOf(input.side) })),
+      );
+      await appendRows(
+        sql,
+        "entries",
+        "contact_id, side, kind, currency, date, due_date, amount, open",
+        ids.flatMap((id, at) => {
+          const { balance = 0, due = today, currency = business.baseCurrency } = contacts[at] ?? {};
+          if (checkSigned(balance, "balance") === 0) return [];
+          return [
+            [
+              id,
+              input.side,
+              "opening",
+              currency,
+              checkDate(due) < today ? due : today,
+              due,
+              balance,
+              balance,
+            ],
+          ];
+        }),
+      );
+    });
+  },
+);

@@ -44,7 +44,9 @@ function repeatFinder(): (reader: RowReader, identity: Identity, row: number) =>
 }
 
 /** Every row beneath the headings that is not empty, as what it would add or as why it cannot be read. */
-export async function previewOf<Kind extends ImportKind>(request: PreviewRequest<Kind>): Promise<Preview<Imported[Kind]>> {
+export async function previewOf<Kind extends ImportKind>(
+  request: PreviewRequest<Kind>,
+): Promise<Preview<Imported[Kind]>> {
   const { kind, table, headings, vocabulary, business, chosen } = request;
   const { match } = headings;
   const headingCells = table.rows[headings.row ?? -1];
@@ -58,8 +60,13 @@ export async function previewOf<Kind extends ImportKind>(request: PreviewRequest
     const column = match[field];
     return column === undefined ? [] : body.map(({ cells }) => cells[column] ?? "").filter(Boolean);
   };
-  const spelling = spellingOf(NUMBER_FIELDS.flatMap(valuesOf), valuesOf("due"), { ...spellingIn(business.country), ...chosen });
-  const months = monthWords(match.due === undefined ? [] : ["en", business.language, localeOf(business.country)]);
+  const spelling = spellingOf(NUMBER_FIELDS.flatMap(valuesOf), valuesOf("due"), {
+    ...spellingIn(business.country),
+    ...chosen,
+  });
+  const months = monthWords(
+    match.due === undefined ? [] : ["en", business.language, localeOf(business.country)],
+  );
   const conventions = { ...spelling, match, months, currency: business.baseCurrency };
   const reportRepeat = repeatFinder();
 
@@ -70,7 +77,12 @@ export async function previewOf<Kind extends ImportKind>(request: PreviewRequest
     if (table.misquoted.has(index)) reader.report("misquoted", "name");
     // An unquoted separator, as in 1,50, shifts every later value into the wrong column.
     if (headingCells && cells.slice(headingCells.length).some(Boolean)) reader.report("extraCells", "name");
-    if (namesATotal(reader.cell("name"), vocabulary) && !reader.cell("sku") && !reader.cell("barcode") && !reader.cell("phone"))
+    if (
+      namesATotal(reader.cell("name"), vocabulary) &&
+      !reader.cell("sku") &&
+      !reader.cell("barcode") &&
+      !reader.cell("phone")
+    )
       reader.report("totalRow", "name");
     const item = READERS[kind](reader);
     reportRepeat(reader, item, row);

@@ -22,7 +22,10 @@ export function spellingIn(country: string): Spelling {
 
 /** Which of two answers is given more often, or null for a tie. */
 function commoner<Answer>(answers: readonly unknown[], one: Answer, other: Answer): Answer | null {
-  const lead = answers.reduce<number>((sum, answer) => sum + Number(answer === one) - Number(answer === other), 0);
+  const lead = answers.reduce<number>(
+    (sum, answer) => sum + Number(answer === one) - Number(answer === other),
+    0,
+  );
   return lead === 0 ? null : lead > 0 ? one : other;
 }
 
@@ -32,7 +35,11 @@ export interface FileSpelling extends Spelling {
 }
 
 /** Decides each once for the whole file: from its unambiguous values, and else as `usual` has it. */
-export function spellingOf(numbers: readonly string[], dates: readonly string[], usual: Spelling): FileSpelling {
+export function spellingOf(
+  numbers: readonly string[],
+  dates: readonly string[],
+  usual: Spelling,
+): FileSpelling {
   const orders = dates.map(revealedDateOrder);
   const decimalSign = commoner<DecimalSign>(numbers.map(revealedDecimalSign), ".", ",");
   const dateOrder = commoner<DateOrder>(orders, "dayFirst", "monthFirst");

@@ -38,7 +38,10 @@ function split(text: string, delimiter: string | undefined, limit: number): Tabl
     transform: tidy,
     fastMode: false,
   });
-  return { rows: data, misquoted: new Set(errors.flatMap(({ type, row }) => (type === "Quotes" ? (row ?? []) : []))) };
+  return {
+    rows: data,
+    misquoted: new Set(errors.flatMap(({ type, row }) => (type === "Quotes" ? (row ?? []) : []))),
+  };
 }
 
 /** Titles and decimal commas mislead a count of separators, so the one that shows the most headings wins. */
@@ -68,7 +71,11 @@ export function readTable(
 ): { table: Table; headings: Headings } {
   checkFileSize(bytes.length);
   // Excel hides a first line of "sep=;", and does not number it.
-  const text = withoutEmptyEnd(textOf(bytes).replace(/\r\n?/g, "\n").replace(/^"?sep=."?\n/i, ""));
+  const text = withoutEmptyEnd(
+    textOf(bytes)
+      .replace(/\r\n?/g, "\n")
+      .replace(/^"?sep=."?\n/i, ""),
+  );
   if (text.includes("\0")) refuse("csvUnreadable");
   const table = split(text, separatorOf(text, kind, vocabulary), MOST_ROWS + HEADING_ROWS + 1);
   const headings = findHeadings(table.rows, kind, vocabulary);

@@ -32,7 +32,8 @@ export interface ProductProfit extends ProductSales {
   cost: Money | null;
 }
 
-export const profitOf = ({ revenue, cost }: ProductProfit): Money | null => (cost === null ? null : revenue - cost);
+export const profitOf = ({ revenue, cost }: ProductProfit): Money | null =>
+  cost === null ? null : revenue - cost;
 
 export interface ProfitReport {
   inBaseCurrency: ProductProfit[];
