@@ -42,7 +42,7 @@ export interface PaymentDetails {
 const NAMED_PAYMENTS = `SELECT ${PAYMENT_COLUMNS}, (SELECT name FROM accounts WHERE id = m.account_id) AS accountName,
   (SELECT number FROM documents WHERE id = m.document_id) AS documentNumber FROM payments m`;
 
-export const paymentDetails = query(async ({ sql }, id: number): Promise<PaymentDetails> => {
+export async function loadPaymentDetails(sql: Sql, id: number): Promise<PaymentDetails> {
   const payment =
     (await first<NamedPayment>(sql, `${NAMED_PAYMENTS} WHERE m.id = ?`, [id])) ?? refuse("notFound");
   const otherHalf = await first<NamedPayment>(sql, `${NAMED_PAYMENTS} WHERE m.id = ? OR m.transfer_id = ?`, [
@@ -50,7 +50,11 @@ export const paymentDetails = query(async ({ sql }, id: number): Promise<Payment
     id,
   ]);
   return { payment, otherHalf: otherHalf ?? null, party: await contactPartOf(sql, id) };
-});
+}
+
+export const paymentDetails = query(({ sql }, id: number): Promise<PaymentDetails> =>
+  loadPaymentDetails(sql, id),
+);
 
 async function contactPartOf(sql: Sql, paymentId: number): Promise<ContactPart | null> {
   const entry = await findEntry(sql, "payment_id", paymentId);

@@ -1,0 +1,144 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { closingSummary, countAccount, lastCount, type Closing } from "@/ledger/accounts/count";
+import type { Account } from "@/ledger/accounts/model";
+import { accountDetails } from "@/ledger/accounts/queries";
+import { Banner, Button, Inline, QueryView, Screen } from "@/shared/components";
+import { useBook, useLedgerOperation, useLedgerQuery, useShop } from "@/shared/data";
+import { DateField, FormScreen, MoneyField, TextField, useAppForm } from "@/shared/form";
+import { useGoBack } from "@/shared/navigation";
+import { AccountField, useAccountChoice } from "@/shared/pickers";
+import { useSharing } from "@/shared/print";
+import { Figures } from "./components/Figures";
+import { Loading } from "./components/Loading";
+import { COUNT_ICONS } from "./components/look";
+import { WhereToLook } from "./components/WhereToLook";
+import { closingFigures, closingText, periodText } from "./figures";
+import { useVoice } from "./hooks/useVoice";
+import { countSchema } from "./validation";
+import { verdictOf } from "./wording";
+
+interface Counted {
+  account: Account;
+  closing: Closing;
+}
+
+/** Closes the day of a cash account, or checks a bank account against its statement. */
+export function CountScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { accountId } = useLocalSearchParams<{ accountId?: string }>();
+  const account = useLedgerQuery(accountDetails, Number(accountId) || null);
+  const [counted, setCounted] = useState<Counted>();
+  if (counted) return <CountResult {...counted} />;
+  if (!account.data) return <Loading title={t("accounts.count.title.cash")} query={account} />;
+  return <CountForm start={account.data} onCounted={setCounted} />;
+}
+
+function CountForm({
+  start,
+  onCounted,
+}: {
+  start: Account;
+  onCounted: (counted: Counted) => void;
+}): ReactElement {
+  const { t, format } = useVoice();
+  const { today } = useBook();
+  const save = useLedgerOperation(countAccount);
+  const form = useAppForm(countSchema, { accountId: start.id, date: today, counted: null, note: "" });
+  const [accountId, date, counted] = useWatch({
+    control: form.control,
+    name: ["accountId", "date", "counted"],
+  });
+  const account = useAccountChoice(accountId).account ?? start;
+  const { id, kind, currency } = account;
+  const summary = useLedgerQuery(
+    closingSummary,
+    { accountId: id, date: date ?? today },
+    { keepPrevious: false },
+  );
+  const last = useLedgerQuery(lastCount, id, { keepPrevious: false }).data;
+  const difference = summary.data && counted !== null ? counted - summary.data.expected : null;
+  const title = t(`accounts.count.title.${kind}`);
+
+  return (
+    <FormScreen
+      form={form}
+      title={title}
+      icon={COUNT_ICONS[kind]}
+      saveLabel={title}
+      onSave={save.run}
+      onSaved={(closing) => onCounted({ account, closing })}
+    >
+      <Inline minWidth={160}>
+        <AccountField form={form} name="accountId" />
+        <DateField form={form} name="date" label={t("common.date")} max={today} />
+      </Inline>
+      <QueryView query={summary}>
+        {(sums) => (
+          <Figures
+            caption={periodText(format, sums)}
+            figures={closingFigures(t, account, sums)}
+            currency={currency}
+          />
+        )}
+      </QueryView>
+      <MoneyField
+        form={form}
+        name="counted"
+        currency={currency}
+        signed={kind === "bank"}
+        label={t(`accounts.count.counted.${kind}`)}
+        hint={last ? t("accounts.count.last", { date: format.date(last.date) }) : undefined}
+      />
+      {difference === 0 && <Banner kind="success" message={t("accounts.count.agrees")} />}
+      {summary.data && !!difference && (
+        <>
+          <WhereToLook account={account} period={summary.data} difference={difference} />
+          <TextField form={form} name="note" label={t("common.note")} multiline />
+        </>
+      )}
+    </FormScreen>
+  );
+}
+
+function CountResult({ account, closing }: Counted): ReactElement {
+  const voice = useVoice();
+  const { t, format } = voice;
+  const shop = useShop();
+  const goBack = useGoBack("/accounts");
+  const { shareText, busy } = useSharing();
+  const title = t(`accounts.count.title.${account.kind}`);
+  const verdict = verdictOf(voice, closing.difference, account.currency);
+  const share = (): void => shareText((reader) => closingText(reader, shop.name, account, closing), title);
+  return (
+    <Screen
+      title={title}
+      icon={COUNT_ICONS[account.kind]}
+      footer={
+        <Inline>
+          <Button
+            variant="secondary"
+            icon="share-variant-outline"
+            label={t("common.share")}
+            busy={busy}
+            onPress={share}
+          />
+          <Button label={t("common.done")} onPress={goBack} />
+        </Inline>
+      }
+    >
+      {closing.difference === 0 ? (
+        <Banner kind="success" title={t("common.saved")} message={verdict} />
+      ) : (
+        <Banner kind="warning" title={verdict} message={t("accounts.count.recorded")} />
+      )}
+      <Figures
+        caption={`${account.name} · ${periodText(format, closing)}`}
+        figures={closingFigures(t, account, closing)}
+        currency={account.currency}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,152 @@
+import { Redirect, useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import type { z } from "zod";
+import { paymentToCorrect } from "@/ledger/accounts/correction";
+import { contactById } from "@/ledger/contacts/search";
+import { isIsoDate } from "@/ledger/dates/calendar";
+import type { PaymentDetails } from "@/ledger/payments/details";
+import { defaultSide, settlingDirection, type MoneyDirection } from "@/ledger/payments/model";
+import { correctPayment, recordPayment } from "@/ledger/payments/operations";
+import { useBook, useLedgerOperation, useLedgerQuery, useShop } from "@/shared/data";
+import { DateField, FormScreen, MoneyField, SegmentedField, TextField, useAppForm } from "@/shared/form";
+import { AccountField, ContactField, useAccountChoice } from "@/shared/pickers";
+import { CategoryField } from "./components/CategoryField";
+import { AccountWarnings, ContactOutcome, CorrectionNote } from "./components/Consequences";
+import { Loading } from "./components/Loading";
+import { entrySchema, type EntryValues } from "./validation";
+
+type EntryParams = Partial<Record<"accountId" | "direction" | "amount" | "date" | "correct", string>>;
+
+export function EntryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { today } = useBook();
+  const params = useLocalSearchParams<EntryParams>();
+  const corrected = useLedgerQuery(paymentToCorrect, Number(params.correct) || 0, {
+    enabled: !!params.correct,
+  });
+
+  if (params.correct) {
+    if (!corrected.data) return <Loading title={t("accounts.entry.correct")} query={corrected} />;
+    const { id, kind, direction, amount, accountId, date, category, contactId, side, note } =
+      corrected.data.payment;
+    if (kind === "transfer") return <Redirect href={`/accounts/transfer?correct=${id}`} />;
+    const start = {
+      direction,
+      amount,
+      accountId,
+      date,
+      category,
+      contactId,
+      side: side ?? "sale",
+      note: note ?? "",
+    };
+    return <EntryForm start={start} corrected={corrected.data} />;
+  }
+  return (
+    <EntryForm
+      start={{
+        direction: params.direction === "in" ? "in" : "out",
+        amount: /^\d{1,15}$/.test(params.amount ?? "") ? Number(params.amount) : null,
+        accountId: Number(params.accountId) || null,
+        date: params.date && isIsoDate(params.date) ? params.date : today,
+        category: null,
+        contactId: null,
+        side: "sale",
+        note: "",
+      }}
+    />
+  );
+}
+
+type Entered = z.output<typeof entrySchema>;
+
+/** A payment that is only put right goes on settling the debts that were chosen for it. */
+function debtsToKeep({ payment, party }: PaymentDetails, { contactId, side, direction }: Entered): number[] {
+  const isSame = payment.contactId === contactId && payment.side === side && payment.direction === direction;
+  return party && isSame && direction === settlingDirection(side) ? party.settled.map(({ id }) => id) : [];
+}
+
+function EntryForm({ start, corrected }: { start: EntryValues; corrected?: PaymentDetails }): ReactElement {
+  const { t } = useTranslation();
+  const { today } = useBook();
+  const { baseCurrency } = useShop();
+  const record = useLedgerOperation(recordPayment);
+  const correct = useLedgerOperation(correctPayment);
+  const form = useAppForm(entrySchema, start);
+  const [direction, amount, accountId, contactId, side, date] = useWatch({
+    control: form.control,
+    name: ["direction", "amount", "accountId", "contactId", "side", "date"],
+  });
+  const found = useLedgerQuery(contactById, contactId ?? 0, {
+    enabled: contactId !== null,
+    keepPrevious: false,
+  });
+  const contact = found.data ?? undefined;
+  const { account } = useAccountChoice(accountId, contact?.currency);
+  const move = { direction, amount: amount ?? 0 };
+  const replaced = corrected?.payment;
+
+  function turn(to: MoneyDirection): void {
+    if (to === direction) return;
+    form.setValue("category", null);
+    if (contact) form.setValue("side", defaultSide(contact.type, to));
+  }
+
+  const save = (entered: Entered): Promise<number> =>
+    corrected
+      ? correct.run({ ...entered, id: corrected.payment.id, debtIds: debtsToKeep(corrected, entered) })
+      : record.run(entered);
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(corrected ? "accounts.entry.correct" : `accounts.money.${direction}`)}
+      icon={direction === "in" ? "tray-arrow-down" : "tray-arrow-up"}
+      onSave={save}
+    >
+      {replaced && <CorrectionNote payment={replaced} />}
+      <SegmentedField
+        form={form}
+        name="direction"
+        label={t("accounts.entry.direction")}
+        options={(["in", "out"] as const).map((value) => ({ value, label: t(`accounts.money.${value}`) }))}
+        onChosen={turn}
+      />
+      <MoneyField
+        form={form}
+        name="amount"
+        label={t("common.amount")}
+        currency={contact?.currency ?? account?.currency ?? replaced?.currency ?? baseCurrency}
+        autoFocus={start.amount === null}
+      />
+      {account && (
+        <AccountWarnings {...move} account={account} date={date} replaced={replaced ? [replaced] : []} />
+      )}
+      <CategoryField form={form} name="category" direction={direction} />
+      <AccountField form={form} name="accountId" currency={contact?.currency} />
+      <ContactField
+        form={form}
+        name="contactId"
+        optional
+        placeholder={t("accounts.entry.optional")}
+        onChosen={({ type }) => form.setValue("side", defaultSide(type, direction))}
+      />
+      {contact?.type === "both" && (
+        <SegmentedField
+          form={form}
+          name="side"
+          label={t("accounts.entry.side")}
+          options={(["sale", "purchase"] as const).map((value) => ({
+            value,
+            label: t(`accounts.entry.sides.${value}`),
+          }))}
+        />
+      )}
+      {contact && <ContactOutcome {...move} contact={contact} side={side} replaced={replaced} />}
+      <DateField form={form} name="date" label={t("common.date")} max={today} />
+      <TextField form={form} name="note" label={t("common.note")} multiline />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,103 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { monthSpending, type Spending } from "@/ledger/accounts/spending";
+import { addMonths, monthOf } from "@/ledger/dates/calendar";
+import { HUNDRED_PERCENT, roundedRatio } from "@/ledger/money/units";
+import {
+  Amount,
+  Card,
+  Detail,
+  Divider,
+  EmptyState,
+  IconButton,
+  ProgressBar,
+  QueryView,
+  Screen,
+  Text,
+} from "@/shared/components";
+import { useBook, useLedgerQuery } from "@/shared/data";
+import { categoryName } from "@/shared/format/categoryName";
+import { space } from "@/shared/theme";
+import { useVoice } from "./hooks/useVoice";
+
+const ONE_PERCENT = HUNDRED_PERCENT / 100;
+
+export function SpendingScreen(): ReactElement {
+  const { t, format } = useVoice();
+  const { today } = useBook();
+  const [monthsBack, setMonthsBack] = useState(0);
+  const month = monthOf(addMonths(today, -monthsBack));
+  const spending = useLedgerQuery(monthSpending, month);
+  return (
+    <Screen
+      title={t("accounts.spending.title")}
+      icon="chart-bar"
+      toolbar={
+        <View style={styles.months}>
+          <IconButton
+            icon="chevron-left"
+            label={t("accounts.spending.previous")}
+            onPress={() => setMonthsBack(monthsBack + 1)}
+          />
+          <Text
+            role="heading"
+            aria-level={2}
+            aria-live="polite"
+            variant="section"
+            align="center"
+            style={styles.month}
+          >
+            {format.month(month)}
+          </Text>
+          <IconButton
+            icon="chevron-right"
+            label={t("accounts.spending.next")}
+            disabled={monthsBack === 0}
+            onPress={() => setMonthsBack(monthsBack - 1)}
+          />
+        </View>
+      }
+    >
+      <QueryView query={spending}>
+        {(currencies) =>
+          currencies.length === 0 ? (
+            <EmptyState icon="chart-bar" title={t("accounts.spending.none")} />
+          ) : (
+            currencies.map((each) => <Shares key={each.currency} {...each} />)
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+/** Bars that lie on their side, so that any number of categories keep their whole names. */
+function Shares({ currency, total, shares }: Spending): ReactElement {
+  const { t, format } = useVoice();
+  return (
+    <Card>
+      <View accessible role="group">
+        <Text variant="caption">{t("accounts.spending.total")}</Text>
+        <Amount variant="display" value={total} currency={currency} />
+      </View>
+      <Divider />
+      {shares.map(({ category, purpose, amount }) => {
+        const name =
+          category === null ? t(`accounts.purposes.${purpose ?? "otherOut"}`) : categoryName(t, category);
+        const percent = format.percent(roundedRatio([amount, 100], total) * ONE_PERCENT);
+        return (
+          <View key={`${purpose} ${category}`} style={styles.share}>
+            <Detail label={`${name} · ${percent}`} value={<Amount value={amount} currency={currency} />} />
+            <ProgressBar label={name} done={amount} total={total} />
+          </View>
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  months: { flexDirection: "row", alignItems: "center" },
+  month: { flex: 1 },
+  share: { gap: space.xs },
+});

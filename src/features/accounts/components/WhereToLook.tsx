@@ -1,0 +1,63 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { accountEntries } from "@/ledger/accounts/entries";
+import type { Account } from "@/ledger/accounts/model";
+import type { Period } from "@/ledger/dates/calendar";
+import { currencyDigits } from "@/ledger/money/currency";
+import { toDecimal } from "@/ledger/money/decimal";
+import type { Money } from "@/ledger/money/units";
+import { Banner, Rows, Section } from "@/shared/components";
+import { useLedgerPages } from "@/shared/data";
+import { useVoice } from "../hooks/useVoice";
+import { verdictOf } from "../wording";
+import { EntryRow } from "./EntryRow";
+
+const MOST_SUSPECTS = 5;
+
+interface WhereToLookProps {
+  account: Account;
+  period: Period;
+  difference: Money;
+}
+
+/** A difference is most often an entry that is missing, or one of just that amount that should not be there. */
+export function WhereToLook({ account, period, difference }: WhereToLookProps): ReactElement {
+  const voice = useVoice();
+  const { t } = voice;
+  const amount = Math.abs(difference);
+  const text = toDecimal(amount, currencyDigits(account.currency));
+  const found = useLedgerPages(accountEntries, {
+    accountId: account.id,
+    to: period.to,
+    search: { text, from: period.from, labels: {}, decimalSign: "." },
+  });
+  const suspects = (found.data ?? []).filter(({ effect }) => effect === -difference).slice(0, MOST_SUSPECTS);
+  const missing = {
+    accountId: account.id,
+    direction: difference < 0 ? "out" : "in",
+    amount,
+    date: period.to,
+  };
+  return (
+    <>
+      <Banner
+        kind="warning"
+        title={verdictOf(voice, difference, account.currency)}
+        message={t("accounts.count.willRecord")}
+        action={{
+          label: t("accounts.count.addMissing"),
+          onPress: () => router.navigate({ pathname: "/accounts/entry", params: missing }),
+        }}
+      />
+      {suspects.length > 0 && (
+        <Section title={t("accounts.count.sameAmount")}>
+          <Rows>
+            {suspects.map((entry) => (
+              <EntryRow key={entry.id} entry={entry} />
+            ))}
+          </Rows>
+        </Section>
+      )}
+    </>
+  );
+}
