@@ -5,7 +5,7 @@ import type { Product } from "./model";
 export interface Margin {
   /** What one unit earns, without VAT. */
   amount: Money;
-  /** Of the net sale price, to a tenth of a percent. */
+  /** Of the net sale price, to a tenth of a percent. It is 0 for a loss. */
   share: Percent;
 }
 
@@ -22,5 +22,5 @@ export function marginOf(
   );
   if (net <= 0 || purchasePrice <= 0) return null;
   const amount = net - purchasePrice;
-  return { amount, share: roundedRatio([amount, HUNDRED_PERCENT / TENTH], net) * TENTH };
+  return { amount, share: roundedRatio([Math.max(0, amount), HUNDRED_PERCENT / TENTH], net) * TENTH };
 }

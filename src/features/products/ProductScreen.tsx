@@ -1,0 +1,114 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { productDetail, type ProductDetail } from "@/ledger/products/detail";
+import { movementsOf } from "@/ledger/stock/history";
+import {
+  Banner,
+  Button,
+  Chips,
+  Inline,
+  PagedList,
+  QueryView,
+  Screen,
+  Section,
+  Text,
+} from "@/shared/components";
+import { useLedgerPages, useLedgerQuery } from "@/shared/data";
+import { useFormat } from "@/shared/format/useFormat";
+import { MovementRow } from "./components/MovementRow";
+import { ProductFacts } from "./components/ProductFacts";
+import { ProductMenu } from "./components/ProductMenu";
+import { ProfitCard } from "./components/ProfitCard";
+import { StockCard } from "./components/StockCard";
+
+export function ProductScreen(): ReactElement {
+  const { t } = useTranslation();
+  const product = useLedgerQuery(productDetail, Number(useLocalSearchParams<{ id: string }>().id));
+  if (product.data && !product.error) return <LoadedProduct product={product.data} />;
+  return (
+    <Screen title={t("common.product")}>
+      <QueryView query={{ ...product, data: undefined }} />
+    </Screen>
+  );
+}
+
+function LoadedProduct({ product }: { product: ProductDetail }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [menuOpen, setMenuOpen] = useState(false);
+  const [warehouseId, setWarehouseId] = useState<number | null>(null);
+  const { id, name, unit, levels, archived } = product;
+  const movements = useLedgerPages(movementsOf, { productId: id, warehouseId });
+  const isGoods = product.kind === "product";
+  const manyWarehouses = levels.length > 1;
+
+  const header = (
+    <>
+      {archived === 1 && <Banner title={t("common.archived")} message={t("products.archivedHint")} />}
+      {isGoods && <StockCard product={product} />}
+      <ProductFacts product={product} />
+      <ProfitCard product={product} />
+      {isGoods && (
+        <Section title={t("products.movements")}>
+          {manyWarehouses && (
+            <Chips
+              label={t("common.warehouse")}
+              options={[
+                { value: null, label: t("common.all") },
+                ...levels.map((level) => ({ value: level.warehouseId, label: level.name })),
+              ]}
+              value={warehouseId}
+              onChange={setWarehouseId}
+            />
+          )}
+        </Section>
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={name}
+      scroll={false}
+      actions={[
+        {
+          icon: "pencil-outline",
+          label: t("common.edit"),
+          onPress: () => router.navigate(`/products/${id}/edit`),
+        },
+        { icon: "dots-horizontal", label: t("common.moreActions"), onPress: () => setMenuOpen(true) },
+      ]}
+      footer={
+        isGoods && (
+          <Inline>
+            <Button
+              variant="secondary"
+              label={t("stock.kinds.count")}
+              onPress={() => router.navigate(`/stock/count?productId=${id}`)}
+            />
+            {!archived && (
+              <Button
+                label={t("stock.kinds.entry")}
+                onPress={() => router.navigate(`/stock/entry?productId=${id}`)}
+              />
+            )}
+          </Inline>
+        )
+      }
+    >
+      <PagedList
+        // Choosing a warehouse must not scroll away from the movements.
+        query={{ ...movements, isPlaceholderData: false }}
+        keyOf={(movement) => movement.id}
+        headingOf={({ date }) => format.date(date)}
+        renderRow={(movement) => (
+          <MovementRow movement={movement} unit={unit} showWarehouse={manyWarehouses} />
+        )}
+        header={header}
+        empty={isGoods && <Text color="muted">{t("products.noMovements")}</Text>}
+      />
+      <ProductMenu product={product} visible={menuOpen} onClose={() => setMenuOpen(false)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { ProductFilter } from "@/ledger/products/list";
+import { lowStock, type LowProduct } from "@/ledger/stock/low";
+import { Button, EmptyState, FittedText, PagedList, Row, type PillProps } from "@/shared/components";
+import { useLedgerQuery } from "@/shared/data";
+import { useQuantityText } from "@/shared/stock";
+
+export function LowStockList({ filter }: { filter: ProductFilter }): ReactElement {
+  const { t } = useTranslation();
+  const low = useLedgerQuery(lowStock, filter);
+  const { text = "", category, warehouseId } = filter;
+  const narrowed = !!(text.trim() || category || warehouseId);
+  const params = { text, category: category ?? "", warehouseId: warehouseId ?? "" };
+  return (
+    <PagedList
+      query={low}
+      keyOf={({ id }) => id}
+      renderRow={(product) => <LowRow product={product} />}
+      header={
+        !!low.data?.length && (
+          <Button
+            compact
+            variant="secondary"
+            icon="cart-arrow-down"
+            label={t("stock.reorder.start", { count: low.data.length })}
+            onPress={() => router.navigate({ pathname: "/stock/reorder", params })}
+          />
+        )
+      }
+      empty={
+        narrowed ? (
+          <EmptyState icon="magnify" title={t("products.none.matching")} />
+        ) : (
+          <EmptyState
+            icon="check-circle-outline"
+            tone="success"
+            title={t("products.none.low")}
+            message={t("products.minStockHint")}
+          />
+        )
+      }
+    />
+  );
+}
+
+function LowRow({ product }: { product: LowProduct }): ReactElement {
+  const { t } = useTranslation();
+  const { plain } = useQuantityText();
+  const { id, name, unit, stock, minStock, daysLeft, reorderQty, onOrder, negative } = product;
+
+  const pills: PillProps[] = [];
+  if (negative) pills.push({ label: t("stock.negative"), tone: "danger" });
+  else if (stock === 0) pills.push({ label: t("stock.out"), tone: "warning" });
+  if (stock > 0 && daysLeft !== null)
+    pills.push({ label: t("stock.daysLeft", { count: daysLeft }), tone: "warning" });
+  if (onOrder > 0)
+    pills.push({ label: t("stock.reorder.onOrder", { qty: plain(onOrder) }), tone: "success" });
+  if (reorderQty > 0)
+    pills.push({ label: t("stock.reorder.suggested", { qty: plain(reorderQty) }), tone: "accent" });
+
+  return (
+    <Row
+      title={name}
+      pill={pills}
+      value={
+        <FittedText variant="row" color={stock < 0 ? "danger" : "text"}>
+          {plain(stock, unit)}
+        </FittedText>
+      }
+      valueMeta={t("stock.minimumOf", { qty: plain(minStock) })}
+      onPress={() => router.navigate(`/products/${id}`)}
+    />
+  );
+}

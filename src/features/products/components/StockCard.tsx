@@ -1,0 +1,81 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { ProductDetail } from "@/ledger/products/detail";
+import { isLow } from "@/ledger/products/model";
+import { PACE_DAYS } from "@/ledger/stock/pace";
+import { LineChart } from "@/shared/charts";
+import { Banner, Card, FittedText, Row, Rows, Section, Summary, Text } from "@/shared/components";
+import { useFormat } from "@/shared/format/useFormat";
+import { useQuantityText } from "@/shared/stock";
+
+export function StockCard({ product }: { product: ProductDetail }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { plain } = useQuantityText();
+  const { id, stock, minStock, unit, daysLeft, recentlySold, chart, levels } = product;
+  const [first] = chart;
+  const negative = levels.some(({ qty }) => qty < 0);
+
+  const figures = [
+    {
+      caption: t("stock.inStock"),
+      value: (
+        <FittedText variant="figure" color={stock < 0 ? "danger" : "text"}>
+          {plain(stock, unit)}
+        </FittedText>
+      ),
+    },
+    { caption: t("products.minStock"), value: plain(minStock, unit) },
+    ...(daysLeft === null ? [] : [{ caption: t("products.daysOfStock"), value: format.count(daysLeft) }]),
+  ];
+
+  return (
+    <>
+      {negative ? (
+        <Banner kind="error" title={t("stock.negative")} message={t("stock.negativeHint")} />
+      ) : (
+        isLow(product) && <Banner kind="warning" message={t(stock > 0 ? "stock.low" : "stock.out")} />
+      )}
+      <Card>
+        <Summary figures={figures} />
+        {first && (
+          <>
+            <LineChart
+              points={chart}
+              reference={{ value: minStock, label: t("stock.minimumOf", { qty: plain(minStock) }) }}
+              formatValue={format.qty}
+              summary={t("products.chartSummary", {
+                from: plain(first.value, unit),
+                date: format.date(first.date),
+                to: plain(stock, unit),
+              })}
+            />
+            <Text variant="meta">
+              {t("products.recentlySold", { days: PACE_DAYS, qty: plain(Math.max(0, recentlySold), unit) })}
+            </Text>
+          </>
+        )}
+      </Card>
+      <Section
+        title={t("shell.more.warehouses")}
+        action={{
+          label: t("stock.kinds.transfer"),
+          onPress: () => router.navigate(`/stock/transfer?productId=${id}`),
+        }}
+      >
+        <Rows testID="stock-levels">
+          {levels.map(({ warehouseId, name, qty }) => (
+            <Row
+              key={warehouseId}
+              icon="warehouse"
+              title={name}
+              pill={qty < 0 && { label: t("stock.negative"), tone: "danger" }}
+              value={plain(qty, unit)}
+            />
+          ))}
+        </Rows>
+      </Section>
+    </>
+  );
+}

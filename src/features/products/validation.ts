@@ -1,0 +1,42 @@
+import { z } from "zod";
+import type { Percent } from "@/ledger/money/units";
+import type { Product } from "@/ledger/products/model";
+import { LONGEST_BARCODE } from "@/ledger/products/operations";
+import { rules } from "@/shared/form";
+
+const orZero = (value: number | null): number => value ?? 0;
+
+export const productSchema = z.object({
+  kind: z.enum(["product", "service"]),
+  name: rules.text(),
+  sku: rules.optionalText(),
+  barcode: rules.optionalText(LONGEST_BARCODE),
+  category: rules.optionalText(),
+  unit: rules.optionalText(),
+  purchasePrice: rules.money().nullable().transform(orZero),
+  salePrice: rules.money().nullable().transform(orZero),
+  vatRate: rules.percent(),
+  minStock: rules.quantity("notNegative").nullable().transform(orZero),
+  openingStock: rules.quantity("notNegative").nullable().transform(orZero),
+  warehouseId: rules.choice().nullable(),
+});
+
+export type ProductValues = z.input<typeof productSchema>;
+export type ValidProduct = z.output<typeof productSchema>;
+
+export function valuesOf(product: Partial<Product> & { vatRate: Percent }): ProductValues {
+  return {
+    kind: product.kind ?? "product",
+    name: product.name ?? "",
+    sku: product.sku ?? "",
+    barcode: product.barcode ?? "",
+    category: product.category ?? "",
+    unit: product.unit ?? "",
+    purchasePrice: product.purchasePrice || null,
+    salePrice: product.salePrice || null,
+    vatRate: product.vatRate,
+    minStock: product.minStock || null,
+    openingStock: null,
+    warehouseId: null,
+  };
+}

@@ -1,0 +1,129 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { FoundContact } from "@/ledger/contacts/search";
+import { lineFacts } from "@/ledger/documents/lineFacts";
+import { createDocument } from "@/ledger/documents/operations";
+import { ONE_UNIT, type Quantity } from "@/ledger/money/units";
+import { lowStock, type LowProduct } from "@/ledger/stock/low";
+import {
+  Button,
+  CheckboxRow,
+  EmptyState,
+  PagedList,
+  Screen,
+  Section,
+  Text,
+  toast,
+} from "@/shared/components";
+import { useBook, useLedgerOperation, useLedgerQuery, useShop } from "@/shared/data";
+import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
+import { ContactSheet } from "@/shared/pickers";
+import { useQuantityText } from "@/shared/stock";
+
+const qtyOf = ({ reorderQty }: LowProduct): Quantity => reorderQty || ONE_UNIT;
+
+/** Turns the low-stock list, as it was filtered, into a draft purchase order. */
+export function ReorderScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { plain } = useQuantityText();
+  const book = useBook();
+  const messageOf = useErrorMessage();
+  const { baseCurrency } = useShop();
+  const params = useLocalSearchParams<{ text?: string; category?: string; warehouseId?: string }>();
+  const warehouseId = Number(params.warehouseId) || undefined;
+  const low = useLedgerQuery(lowStock, { text: params.text, category: params.category || null, warehouseId });
+  const create = useLedgerOperation(createDocument);
+  const [ticks, setTicks] = useState<Record<number, boolean>>({});
+  const [choosingSupplier, setChoosingSupplier] = useState(false);
+
+  const products = low.data ?? [];
+  const isTicked = ({ id, reorderQty }: LowProduct): boolean => ticks[id] ?? reorderQty > 0;
+  const chosen = products.filter(isTicked);
+  const tickAll = (ticked: boolean): void =>
+    setTicks(Object.fromEntries(products.map(({ id }) => [id, ticked])));
+
+  async function order({ id: contactId, currency }: FoundContact): Promise<void> {
+    // Product prices are in the base currency. In another, the last price with this supplier stands in.
+    const abroad = currency !== baseCurrency;
+    const { products: facts } = await lineFacts(book, {
+      productIds: abroad ? chosen.map(({ id }) => id) : [],
+      lastWith: { contactId, side: "purchase", pricesIncludeVat: 0 },
+    });
+    const lines = chosen.map((product) => ({
+      productId: product.id,
+      qty: qtyOf(product),
+      unitPrice: abroad ? (facts[product.id]?.lastPrice ?? 0) : product.purchasePrice,
+    }));
+    const id = await create.run({
+      type: "order",
+      direction: "purchase",
+      draft: true,
+      contactId,
+      warehouseId,
+      lines,
+    });
+    const unpriced = lines.filter(({ unitPrice }) => unitPrice === 0).length;
+    if (unpriced > 0) toast(t("stock.reorder.unpriced", { count: unpriced }));
+    router.replace(`/documents/${id}/edit`);
+  }
+
+  return (
+    <Screen
+      title={t("stock.reorder.title")}
+      scroll={false}
+      footer={
+        <Button
+          label={t("stock.reorder.chooseSupplier")}
+          disabled={chosen.length === 0}
+          busy={create.busy}
+          onPress={() => setChoosingSupplier(true)}
+        />
+      }
+    >
+      <PagedList
+        query={low}
+        keyOf={({ id }) => id}
+        renderRow={(product) => (
+          <CheckboxRow
+            title={product.name}
+            meta={t("pickers.inStock", { qty: plain(product.stock) })}
+            pill={
+              product.onOrder > 0 && {
+                label: t("stock.reorder.onOrder", { qty: plain(product.onOrder) }),
+                tone: "success",
+              }
+            }
+            value={plain(qtyOf(product), product.unit)}
+            checked={isTicked(product)}
+            onChange={(ticked) => setTicks({ ...ticks, [product.id]: ticked })}
+          />
+        )}
+        header={
+          products.length > 0 && (
+            <>
+              <Text color="secondary">{t("stock.reorder.hint")}</Text>
+              <Section
+                title={t("stock.products", { count: chosen.length })}
+                action={{
+                  label: t(chosen.length > 0 ? "common.clear" : "common.all"),
+                  onPress: () => tickAll(chosen.length === 0),
+                }}
+              />
+            </>
+          )
+        }
+        empty={<EmptyState icon="check-circle-outline" tone="success" title={t("products.none.low")} />}
+      />
+      <ContactSheet
+        visible={choosingSupplier}
+        onClose={() => setChoosingSupplier(false)}
+        title={t("common.supplier")}
+        side="purchase"
+        onPick={(supplier) =>
+          void order(supplier).catch((error) => toast(messageOf(error), { tone: "error" }))
+        }
+      />
+    </Screen>
+  );
+}

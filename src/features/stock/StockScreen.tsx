@@ -1,0 +1,86 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { keptDraft } from "@/ledger/drafts/drafts";
+import { listBatches, type Batch } from "@/ledger/stock/batches";
+import { PagedList, Row, Rows, Screen, Section, Text } from "@/shared/components";
+import { useLedgerPages, useLedgerQuery } from "@/shared/data";
+import { useFormat } from "@/shared/format/useFormat";
+import { BATCH_ICONS } from "@/shared/stock";
+import { COUNT_DRAFT } from "./countDraft";
+import { useBatchPlace } from "./hooks/useBatchPlace";
+
+/** The ways to move stock, above every entry, transfer, count and adjustment that has been made. */
+export function StockScreen(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const batches = useLedgerPages(listBatches, {});
+  const { data: unfinished } = useLedgerQuery(keptDraft, COUNT_DRAFT.name);
+
+  const header = (
+    <>
+      <Rows>
+        <Row
+          icon={BATCH_ICONS.entry}
+          title={t("stock.kinds.entry")}
+          meta={t("stock.entry.hint")}
+          onPress={() => router.navigate("/stock/entry")}
+        />
+        <Row
+          icon={BATCH_ICONS.transfer}
+          title={t("stock.kinds.transfer")}
+          meta={t("stock.transfer.hint")}
+          onPress={() => router.navigate("/stock/transfer")}
+        />
+        <Row
+          icon={BATCH_ICONS.count}
+          title={t("stock.kinds.count")}
+          meta={t("stock.count.hint")}
+          pill={unfinished && { label: t("stock.count.unfinished"), tone: "warning" }}
+          onPress={() => router.navigate("/stock/count")}
+        />
+        <Row
+          icon={BATCH_ICONS.spoilage}
+          title={t("stock.adjust.title")}
+          meta={t("stock.adjust.hint")}
+          onPress={() => router.navigate("/stock/adjust")}
+        />
+        <Row
+          icon="warehouse"
+          title={t("shell.more.warehouses")}
+          onPress={() => router.navigate("/warehouses")}
+        />
+      </Rows>
+      <Section title={t("stock.history")} />
+    </>
+  );
+
+  return (
+    <Screen title={t("stock.title")} icon="package-variant-closed" scroll={false}>
+      <PagedList
+        query={batches}
+        keyOf={({ id }) => id}
+        headingOf={({ date }) => format.date(date)}
+        renderRow={(batch) => <BatchRow batch={batch} />}
+        header={header}
+        empty={<Text color="muted">{t("stock.noHistory")}</Text>}
+      />
+    </Screen>
+  );
+}
+
+function BatchRow({ batch }: { batch: Batch }): ReactElement {
+  const { t } = useTranslation();
+  const placeOf = useBatchPlace();
+  const { id, kind, undone, productCount, firstProductName, supplierName } = batch;
+  return (
+    <Row
+      icon={BATCH_ICONS[kind]}
+      tone={undone ? "neutral" : "accent"}
+      title={productCount > 1 ? t("stock.products", { count: productCount }) : firstProductName}
+      meta={[t(`stock.kinds.${kind}`), placeOf(batch), supplierName].filter(Boolean).join(" · ")}
+      pill={undone === 1 && { label: t("stock.undone") }}
+      onPress={() => router.navigate(`/stock/${id}`)}
+    />
+  );
+}
