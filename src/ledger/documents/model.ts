@@ -82,11 +82,13 @@ export function statusOf(document: LedgerDocument): DocumentStatus {
   return document.type === "order" ? "accepted" : "posted";
 }
 
+export type FollowerType = Exclude<DocumentType, "quote" | "return">;
+
 /** What a document converts to. One that moves no stock follows one that did, and so ends its chain. */
 export function nextTypeOf({
   type,
   movesStock,
-}: Pick<DocumentHead, "type" | "movesStock">): DocumentType | null {
+}: Pick<DocumentHead, "type" | "movesStock">): FollowerType | null {
   if (type === "quote") return "order";
   if (type === "order") return "invoice";
   if (type === "return" || !movesStock) return null;

@@ -6,6 +6,7 @@ import { compose, type DocumentContent } from "./compose";
 import { COPY_PARTIES, issue, type Issued } from "./issue";
 import type { DocumentType, LedgerDocument } from "./model";
 import { insertDraft, loadDocument, loadLines, rewrite } from "./store";
+import { editWorkName } from "./unfinished";
 
 export interface NewDocument extends DocumentContent {
   type: Exclude<DocumentType, "return">;
@@ -61,6 +62,8 @@ export const issueDocument = operation(async (writing, id: number): Promise<Issu
 export const deleteDocument = operation(async ({ sql }, id: number): Promise<void> => {
   if ((await loadDocument(sql, id)).state !== "draft") refuse("notDraft");
   await sql.run("DELETE FROM documents WHERE id = ?", [id]);
+  // The next document may be given the same id.
+  await sql.run("DELETE FROM drafts WHERE name = ?", [editWorkName(id)]);
 });
 
 export const acceptQuote = operation(async ({ sql }, id: number): Promise<void> => {

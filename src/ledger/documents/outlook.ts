@@ -2,7 +2,7 @@ import { monthOf, type IsoDate } from "../dates/calendar";
 import { sumOf, type Money } from "../money/units";
 import { stockSign } from "./issue";
 import type { ListedDocument } from "./listed";
-import { nextTypeOf, type DocumentType } from "./model";
+import { nextTypeOf, type FollowerType } from "./model";
 import { shortOf, type Goods } from "./stockEffect";
 import type { DocumentView } from "./view";
 
@@ -14,6 +14,10 @@ export function settledParts({ settlings }: DocumentView): { byMoney: Money; byC
   };
 }
 
+/** The account of its latest payment, which is where money most likely goes back from. */
+export const paidInto = ({ settlings }: DocumentView): number | null =>
+  settlings.findLast(({ accountId }) => accountId)?.accountId ?? null;
+
 export const hasWriteOff = ({ settlings }: DocumentView): boolean =>
   settlings.some(({ kind }) => kind === "writeOff");
 
@@ -22,8 +26,8 @@ export const canBeReturned = (view: DocumentView): boolean =>
 
 /** What the main button will do, and what to warn of before it is tapped. */
 export interface NextStep {
-  action: "issue" | "convert";
-  type: DocumentType;
+  /** Null for a draft invoice or delivery note, which is issued first. */
+  convertsTo: FollowerType | null;
   short: Goods[];
   /** How far the customer's balance would pass their credit limit. */
   overLimit: Money;
@@ -32,15 +36,14 @@ export interface NextStep {
 export function nextStepOf(view: DocumentView): NextStep | null {
   if (view.state === "cancelled" || view.converted) return null;
   const issues = view.state === "draft" && view.movesStock === 1;
-  const type = issues ? view.type : nextTypeOf(view);
-  if (!type) return null;
+  const convertsTo = issues ? null : nextTypeOf(view);
+  if (!issues && !convertsTo) return null;
 
   const isSale = view.direction === "sale";
   const { creditLimit = null, balance = 0 } = view.contact ?? {};
-  const limited = isSale && type === "invoice" && creditLimit !== null;
+  const limited = isSale && (convertsTo ?? view.type) === "invoice" && creditLimit !== null;
   return {
-    action: issues ? "issue" : "convert",
-    type,
+    convertsTo,
     short: isSale && (issues || view.type === "order") ? shortOf(view.goods) : [],
     overLimit: limited ? Math.max(0, balance + view.total - creditLimit) : 0,
   };

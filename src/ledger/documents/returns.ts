@@ -1,9 +1,9 @@
 import type { Sql } from "@/database/sql";
-import { operation, type Writing } from "../book";
+import { operation, query, type Writing } from "../book";
 import type { Side } from "../contacts/model";
 import { postingDate, type IsoDate } from "../dates/calendar";
 import { checkNotWrittenOff, counterpartsOf, findEntry, type Entry } from "../debts/entries";
-import { checkPositive, type Quantity } from "../money/units";
+import { checkPositive, type Money, type Quantity } from "../money/units";
 import { accountIn } from "../payments/record";
 import { lookUp } from "../references";
 import { refuse } from "../refusal";
@@ -30,7 +30,7 @@ export interface ReturnedPiece {
   qty: Quantity;
 }
 
-export async function loadReturnableLines(sql: Sql, invoiceId: number): Promise<ReturnableLine[]> {
+async function loadReturnableLines(sql: Sql, invoiceId: number): Promise<ReturnableLine[]> {
   const rows = await sql.all<Returned & { position: number }>(
     `SELECT source_position AS position, sum(qty) AS qty, sum(net) AS net, sum(vat) AS vat
      FROM documents d INDEXED BY documents_by_source JOIN document_lines ON document_id = d.id
@@ -43,6 +43,10 @@ export async function loadReturnableLines(sql: Sql, invoiceId: number): Promise<
     returned: returned.get(position) ?? { qty: 0, net: 0, vat: 0 },
   }));
 }
+
+export const returnableLines = query(({ sql }, invoiceId: number): Promise<ReturnableLine[]> =>
+  loadReturnableLines(sql, invoiceId),
+);
 
 /** Each piece credits what all the quantity returned so far is worth, less earlier credits, so pieces add up exactly. */
 export function returnLinesOf(
@@ -117,6 +121,9 @@ export const returnWithoutInvoice = operation(async (writing, input: LooseReturn
   postReturn(writing, await compose(writing, { ...input, type: "return", accountId: input.refundAccountId })),
 );
 
+/** What is left of a return after what is open on its own invoice. */
+export const refundable = (total: Money, open: Money): Money => Math.max(0, total - open);
+
 async function postReturn(
   writing: Writing,
   { head, lines, account }: Composed,
@@ -124,7 +131,7 @@ async function postReturn(
 ): Promise<Issued> {
   const draft = await insertDraft(writing.sql, head, lines);
   const refunds = account !== null || head.contactId === null;
-  const amount = Math.max(0, draft.total - (debt?.open ?? 0));
+  const amount = refundable(draft.total, debt?.open ?? 0);
   return issue(writing, draft, {
     againstEntryId: debt?.id,
     money: refunds ? { account: accountIn(account, head.currency), amount } : undefined,

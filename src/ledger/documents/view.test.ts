@@ -75,21 +75,19 @@ test("only the step that moves stock warns of it, over all of a product's lines"
   const stepOf = async (id) => nextStepOf(await documentView(book, id));
   const short = [{ productId: 1, name: "Rice", qty: 3_000, inStock: 2_000 }];
   expect(await stepOf(await write("quote"))).toEqual({
-    action: "convert",
-    type: "order",
+    convertsTo: "order",
     short: [],
     overLimit: 0,
   });
   expect(await stepOf(await write("order"))).toEqual({
-    action: "convert",
-    type: "invoice",
+    convertsTo: "invoice",
     short,
     overLimit: 6_00,
   });
   const draft = await write("delivery", { draft: true });
-  expect(await stepOf(draft)).toMatchObject({ action: "issue", type: "delivery", short });
+  expect(await stepOf(draft)).toMatchObject({ convertsTo: null, short });
   await issueDocument(book, draft);
-  expect(await stepOf(draft)).toMatchObject({ action: "convert", type: "invoice", short: [] });
+  expect(await stepOf(draft)).toMatchObject({ convertsTo: "invoice", short: [] });
 });
 
 test("an invoice says what settled it", async () => {

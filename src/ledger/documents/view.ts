@@ -52,6 +52,7 @@ export interface DocumentView extends ListedDocument {
 export const documentView = query(async ({ sql }, id: number): Promise<DocumentView> => {
   const chain = await loadChain(sql, id);
   const document = chain.find((step) => step.id === id) ?? refuse("notFound");
+  const lines = await loadLines(sql, id);
   const entry = await findEntry(sql, "document_id", id);
   const { warehouseName, ...business } = await one<DocumentParty & { warehouseName: string }>(
     sql,
@@ -73,8 +74,8 @@ export const documentView = query(async ({ sql }, id: number): Promise<DocumentV
     warehouseName,
     entryId: entry?.id ?? null,
     creditLeft: Math.max(0, 0 - (entry?.open ?? 0)),
-    lines: await loadLines(sql, id),
-    goods: await loadGoods(sql, id, document.warehouseId),
+    lines,
+    goods: await loadGoods(sql, { warehouseId: document.warehouseId, lines }),
     chain,
     settlings: await loadSettlings(sql, id, entry?.id ?? null),
     returns: await sql.all(

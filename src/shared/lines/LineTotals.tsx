@@ -2,10 +2,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Amount, Banner, Card, Detail, Divider } from "../components";
 import { useFormat } from "../format/useFormat";
-import type { PricedLines } from "./pricing";
+import type { PricedLines, Pricing } from "./pricing";
+
+type Totalled = Pick<PricedLines, "totals" | "bands"> & { pricing: Pick<Pricing, "currency"> };
 
 /** Net, VAT by rate and the total. */
-export function LineTotals({ priced }: { priced: PricedLines }): ReactElement {
+export function LineTotals({ priced }: { priced: Totalled }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { totals, bands, pricing } = priced;

@@ -52,3 +52,6 @@ export interface Table {
   /** A bold last row. */
   sums?: readonly string[];
 }
+
+export const withValues = (facts?: Optional<Fact>): (Fact & { value: string })[] =>
+  present(facts).filter((fact): fact is Fact & { value: string } => !!fact.value);

@@ -1,14 +1,19 @@
 import type { Translator } from "../i18n/translator";
 import { html, type Html } from "./html";
-import { present, type Fact, type Optional, type Party, type PrintedPage, type Table } from "./model";
+import {
+  present,
+  withValues,
+  type Fact,
+  type Optional,
+  type Party,
+  type PrintedPage,
+  type Table,
+} from "./model";
 import { rowsByPage } from "./pageBreaks";
 import { styleSheet } from "./style";
 
 /** Each piece of text finds its own direction, so an Arabic name cannot reorder the figures beside it. */
 const isolated = (text: string): Html => html`<bdi>${text}</bdi>`;
-
-const withValues = (facts?: Optional<Fact>): (Fact & { value: string })[] =>
-  present(facts).filter((fact): fact is Fact & { value: string } => !!fact.value);
 
 function party({ name, address, phone, taxNumber }: Party, { t, format }: Translator): Html {
   const details = [

@@ -1,0 +1,227 @@
+import type { Page } from "@playwright/test";
+import type { Book } from "@/ledger/book";
+import { addContact } from "@/ledger/contacts/operations";
+import { createDocument } from "@/ledger/documents/operations";
+import { recordSale } from "@/ledger/documents/sale";
+import { addProduct } from "@/ledger/products/operations";
+import { countTaps, expect, expectAccessible, openApp, test } from "./support";
+
+const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
+const shown = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
+const text = (page: Page, wanted: string | RegExp) => page.getByText(wanted).filter({ visible: true });
+const sheet = (page: Page) => page.getByRole("dialog").last();
+
+async function chooseAction(page: Page, name: string) {
+  await button(page, "More actions").click();
+  await sheet(page).getByRole("button", { name }).click();
+}
+
+/** Rice costs 100.00 with 10 in stock, and Oil 5.00 with 1. The lines come to 246.00 with VAT. */
+async function stockShop(book: Book) {
+  const contactId = await addContact(book, { name: "Ann Lee", paymentTermDays: 30 });
+  await addProduct(book, { name: "Rice", salePrice: 100_00, vatRate: 20_000, openingStock: { qty: 10_000 } });
+  await addProduct(book, { name: "Oil", salePrice: 5_00, vatRate: 20_000, openingStock: { qty: 1_000 } });
+  const lines = [
+    { productId: 1, qty: 2_000 },
+    { productId: 2, qty: 1_000 },
+  ];
+  return { contactId, lines, direction: "sale" as const };
+}
+
+const openDocument = (page: Page, prepare: (book: Book) => Promise<number>) =>
+  openApp(page, { prepare, route: (id) => `/documents/${id}` });
+
+async function expectRiceInStock(page: Page, qty: number) {
+  await page.goto("/documents/new?type=quote");
+  await button(page, "Add product").click();
+  await expect(sheet(page).getByRole("button", { name: /Rice/ })).toContainText(`${qty} in stock`);
+}
+
+test("acceptance check 7: a quote becomes an order, an invoice and a delivery note in 3 taps", async ({
+  page,
+}) => {
+  await openDocument(page, async (book) =>
+    createDocument(book, { ...(await stockShop(book)), type: "quote" }),
+  );
+  const taps = await countTaps(page, async () => {
+    for (const next of ["order", "invoice", "delivery note"])
+      await button(page, `Convert to ${next}`).click();
+    await expect(page.getByRole("status")).toContainText("DEL-2026-0001 is issued");
+  });
+  expect(taps).toBe(3);
+
+  for (const [step, status] of [
+    ["Quote: QUO-2026-0001", /Converted/],
+    ["Order: ORD-2026-0001", /Converted/],
+    ["Invoice: INV-2026-0001", /Still due\$246\.00ConvertedUnpaid.*Apr 15, 2026/],
+    ["Delivery note: DEL-2026-0001", /Issued/],
+  ] as const) {
+    await button(page, step).click();
+    await expect(text(page, step.split(": ")[1]!).first()).toBeVisible();
+    await expect(shown(page, "overview")).toContainText(status);
+    await expect(shown(page, "line")).toHaveText(["Rice2 × $100.00$200.00", "Oil1 × $5.00$5.00"]);
+  }
+  await expectAccessible(page);
+  await expectRiceInStock(page, 8);
+});
+
+test("a double tap makes one follower, and short stock is told before the tap", async ({ page }) => {
+  await openDocument(page, async (book) => {
+    const lines = [{ productId: 2, qty: 3_000 }];
+    return createDocument(book, { ...(await stockShop(book)), lines, type: "quote", draft: true });
+  });
+  await button(page, "Convert to order").dblclick();
+  await expect(text(page, "Stock will go below zero: Oil to -2.")).toBeVisible();
+  await expect(shown(page, "line")).toContainText("Short: 1 in stock");
+
+  // A slow one, whose second tap lands on the follower's own button.
+  await button(page, "Convert to invoice").click();
+  await page.waitForFunction(() => document.body.innerText.includes("Convert to delivery note"));
+  await page.mouse.down();
+  await page.mouse.up();
+
+  await page.goto("/documents");
+  await expect(page.getByRole("button", { name: /Ann Lee/ })).toHaveText([
+    /INV-2026-0001/,
+    /ORD-2026-0001/,
+    /QUO-2026-0001/,
+  ]);
+});
+
+test("a quote is typed, survives a restart unfinished, and is revised under its number", async ({ page }) => {
+  await openApp(page, { prepare: stockShop, route: "/documents" });
+  await button(page, "Write a quote").click();
+  await button(page, "Add product").click();
+  await sheet(page).getByRole("button", { name: /Rice/ }).click();
+  await button(page, "Add free text").click();
+  await sheet(page).getByRole("textbox", { name: "Description" }).fill("Carriage");
+  await sheet(page).getByRole("textbox", { name: "Price" }).fill("10,50");
+  await sheet(page).getByRole("button", { name: "Add", exact: true }).click();
+  await button(page, "Issue").click();
+  await expect(page.getByRole("alert")).toContainText("Choose a contact.");
+
+  await page.goto("/documents");
+  await page.getByRole("button", { name: /Not saved yet · 2 lines/ }).click();
+  await button(page, /^Customer:/).click();
+  await sheet(page)
+    .getByRole("button", { name: /Ann Lee/ })
+    .click();
+  await expect(shown(page, "totals")).toContainText("VAT 20% on $100.00$20.00Total$130.50");
+  await expectAccessible(page);
+  await button(page, "Issue").dblclick();
+  await expect(shown(page, "overview")).toContainText("$130.50Sent");
+
+  await button(page, "Edit").click();
+  await button(page, "One more Rice").click();
+  await button(page, "Back").click();
+  await expect(text(page, "Your changes to this document are not saved yet.")).toBeVisible();
+  await button(page, "Edit").last().click();
+  await button(page, "Save").click();
+  await chooseAction(page, "Mark accepted");
+  await expect(shown(page, "overview")).toContainText("$250.50Accepted");
+  await expect(text(page, "not saved yet")).toHaveCount(0);
+
+  await chooseAction(page, "Duplicate");
+  await button(page, "Save draft").click();
+  await expect(shown(page, "overview")).toContainText("$250.50Draft");
+  await chooseAction(page, "Delete");
+  await sheet(page).getByRole("button", { name: "Delete" }).click();
+  await button(page, "Back").click();
+  await expect(page.getByRole("button", { name: /Ann Lee/ })).toHaveText([/QUO-2026-0001/]);
+});
+
+test("last month's invoice offers a return first, which says what it will do", async ({ page }) => {
+  await openDocument(page, async (book) => {
+    const sale = { ...(await stockShop(book)), date: "2026-02-10", accountId: 1, paid: 200_00 };
+    return (await recordSale(book, sale)).id;
+  });
+  await chooseAction(page, "Cancel document");
+  await expect(sheet(page)).toContainText("This invoice is from February 2026.");
+  await button(page, "Make a return instead").click();
+  await page.getByRole("checkbox", { name: /Oil/ }).click();
+  const rice = page.getByRole("textbox", { name: "Quantity of Rice returned" });
+  await rice.fill("3");
+  await button(page, "Review").click();
+  await expect(text(page, "Rice: This is more than the quantity left to return.")).toBeVisible();
+  await rice.fill("1");
+  await button(page, "Review").click();
+  await page.getByRole("radio", { name: "Give it back" }).click();
+  for (const effect of [
+    "$46.00 comes off what is still due on INV-2026-0001.",
+    "The goods go back into Main.",
+    "$74.00 is paid out of Cash.",
+    "The balance with Ann Lee goes from $46.00 to $0.00.",
+  ])
+    await expect(sheet(page)).toContainText(effect);
+  await expectAccessible(page);
+  await button(page, "Issue credit note").click();
+  await expect(page.getByRole("button", { name: /Money out/ })).toContainText("$74.00");
+
+  await button(page, "Invoice: INV-2026-0001").click();
+  await expect(shown(page, "overview")).toContainText("Paid and credited");
+  await chooseAction(page, "Cancel document");
+  await expect(sheet(page)).toContainText("CRN-2026-0001 was made from this document.");
+  await expectRiceInStock(page, 9);
+});
+
+test("a walk-in's sale is cancelled with its money given back, and an amount is credited", async ({
+  page,
+}) => {
+  await openDocument(page, async (book) => {
+    const { lines } = await stockShop(book);
+    return (await recordSale(book, { lines, accountId: 1 })).id;
+  });
+  await expect(shown(page, "overview")).toContainText(/Walk-in.*\$246\.00Paid/);
+  await chooseAction(page, "Cancel document");
+  await expect(sheet(page)).toContainText("$246.00 is paid out of Cash.");
+  await sheet(page).getByRole("button", { name: "Cancel document" }).click();
+  await expect(shown(page, "overview")).toContainText("Cancelled");
+  await expect(page.getByRole("button", { name: /Given back/ })).toContainText("$246.00");
+
+  await page.goto("/documents/credit?contactId=1&side=sale");
+  await button(page, "Credit an amount").click();
+  await sheet(page).getByRole("textbox", { name: "Price" }).fill("15");
+  await sheet(page).getByRole("button", { name: "Add", exact: true }).click();
+  await button(page, "Review").click();
+  await expect(sheet(page)).toContainText(/No stock moves\..*goes from \$0\.00 to -\$15\.00/);
+  await button(page, "Issue credit note").click();
+  await expect(shown(page, "overview")).toContainText("Credit left$15.00");
+  await expectRiceInStock(page, 10);
+});
+
+test("the list filters and searches, and a raised number is carried on from", async ({ page }) => {
+  await openApp(page, {
+    route: "/settings/numbers",
+    prepare: async (book) => {
+      const document = await stockShop(book);
+      await recordSale(book, { ...document, date: "2026-01-05", accountId: 1, paid: 46_00 });
+      await createDocument(book, { ...document, type: "order" });
+      await createDocument(book, { ...document, type: "delivery" });
+    },
+  });
+  await page.getByRole("button", { name: /INV-2026-0002/ }).click();
+  await page.getByRole("textbox", { name: "Next number" }).fill("1");
+  await button(page, "Save").click();
+  await expect(page.getByRole("alert")).toContainText("enter 2 or higher");
+  await page.getByRole("textbox", { name: "Next number" }).fill("500");
+  await button(page, "Save").click();
+  await expect(page.getByRole("button", { name: /INV-2026-0500/ })).toBeVisible();
+
+  const rows = page.getByRole("button", { name: /Ann Lee/ });
+  await page.goto("/documents?status=pending");
+  await expect(rows).toHaveText([/ORD-2026-0001/]);
+  await button(page, "Clear").click();
+  await page.getByRole("button", { name: /^Overdue/ }).click();
+  await expect(rows).toHaveText([/INV-2026-0001Part paid40 days late\$246\.00\$200\.00 due/]);
+  await expectAccessible(page);
+  await button(page, "Status: Overdue").click();
+  await page.getByRole("radio", { name: "Not yet invoiced" }).click();
+  await expect(rows).toHaveText([/DEL-2026-0001/]);
+  await rows.click();
+  await button(page, "Convert to invoice").click();
+  await expect(page.getByRole("status")).toContainText("INV-2026-0500 is issued");
+  await button(page, "Back").click();
+  await button(page, "Show all documents").click();
+  await page.getByRole("searchbox").or(page.getByRole("textbox")).fill("500");
+  await expect(rows).toHaveText([/INV-2026-0500/]);
+});

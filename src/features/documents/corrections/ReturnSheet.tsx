@@ -1,0 +1,77 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { Side } from "@/ledger/contacts/model";
+import { stockSign, type Issued } from "@/ledger/documents/issue";
+import type { LedgerDocument } from "@/ledger/documents/model";
+import { refundable } from "@/ledger/documents/returns";
+import { goodsOf, shortOf, type Load } from "@/ledger/documents/stockEffect";
+import type { Money } from "@/ledger/money/units";
+import { opposite, settlingDirection } from "@/ledger/payments/model";
+import { QueryView, Sheet, toast } from "@/shared/components";
+import { useLedgerQuery } from "@/shared/data";
+import { useFormat } from "@/shared/format/useFormat";
+import { OutcomeReview, type Outcome } from "./OutcomeReview";
+
+interface ReturnSheetProps extends Pick<Outcome, "contact" | "currency"> {
+  direction: Side;
+  total: Money;
+  lines: Load["lines"];
+  warehouse: { id: number; name: string };
+  invoice?: Pick<LedgerDocument, "number" | "open">;
+  /** Where the invoice was paid. */
+  accountId?: number | null;
+  onSave: (refundAccountId: number | null) => Promise<Issued>;
+  onClose: () => void;
+}
+
+/** The last step of any return. It is open while mounted, and opens the credit note once that is issued. */
+export function ReturnSheet(props: ReturnSheetProps): ReactElement {
+  const { direction, total, lines, warehouse, invoice, accountId, contact, currency, onSave, onClose } =
+    props;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const moved = useLedgerQuery(goodsOf, { warehouseId: warehouse.id, lines });
+  const go = stockSign({ type: "return", direction });
+  const amount = refundable(total, invoice?.open ?? 0);
+  const effects = [
+    t("documents.returning.issues", { amount: format.money(total, currency) }),
+    amount < total &&
+      t("documents.returning.reduces", {
+        amount: format.money(total - amount, currency),
+        number: format.code(invoice?.number ?? ""),
+      }),
+  ];
+
+  async function confirm(refundAccountId: number | null): Promise<void> {
+    const { id, number } = await onSave(refundAccountId);
+    onClose();
+    toast(t("documents.view.issued", { number: format.code(number) }));
+    router.replace(`/documents/${id}`);
+  }
+
+  return (
+    <Sheet visible onClose={onClose} title={t("documents.outcome.title")}>
+      <QueryView query={moved}>
+        {(goods) => (
+          <OutcomeReview
+            confirmLabel={t("documents.returning.confirm")}
+            onConfirm={confirm}
+            outcome={{
+              effects,
+              currency,
+              contact,
+              balanceChange: -total,
+              money: { amount, direction: opposite(settlingDirection(direction)), accountId },
+              goods: {
+                go: goods.length > 0 ? go : null,
+                warehouse: warehouse.name,
+                short: go < 0 ? shortOf(goods) : [],
+              },
+            }}
+          />
+        )}
+      </QueryView>
+    </Sheet>
+  );
+}

@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { findDocuments, waitingDocuments } from "@/ledger/documents/list";
+import { unfinishedDocuments } from "@/ledger/documents/unfinished";
+import { Button, EmptyState, PagedList, Screen, SearchBar } from "@/shared/components";
+import { useLedgerPages, useLedgerQuery } from "@/shared/data";
+import { useFormat } from "@/shared/format/useFormat";
+import { openNewDocument } from "../routes";
+import { DocumentRow } from "./DocumentRow";
+import { Filters } from "./Filters";
+import { NewDocumentSheet } from "./NewDocumentSheet";
+import { changeFilter, NO_FILTER, useFilter } from "./useFilter";
+import { UnfinishedRows, WaitingCards } from "./Waiting";
+
+export function DocumentsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const filter = useFilter();
+  const [text, setText] = useState("");
+  const [adding, setAdding] = useState(false);
+  const documents = useLedgerPages(findDocuments, { ...filter, text });
+  const { data: counts } = useLedgerQuery(waitingDocuments);
+  const { data: works = [] } = useLedgerQuery(unfinishedDocuments);
+  const narrowed = text !== "" || Object.values(filter).some(Boolean);
+  const somethingWaits = works.length > 0 || Object.values(counts ?? {}).some(Boolean);
+
+  function showAll(): void {
+    setText("");
+    changeFilter(NO_FILTER);
+  }
+
+  const header = narrowed
+    ? filter.status === "draft" && works.length > 0 && <UnfinishedRows works={works} />
+    : somethingWaits && (
+        <>
+          {counts && <WaitingCards counts={counts} />}
+          <UnfinishedRows works={works} />
+        </>
+      );
+  const empty = narrowed ? (
+    <EmptyState
+      icon="file-search-outline"
+      title={t("documents.list.noMatches")}
+      action={{ label: t("documents.list.showAll"), variant: "secondary", onPress: showAll }}
+    />
+  ) : (
+    <EmptyState
+      icon="file-document-multiple-outline"
+      title={t("documents.list.emptyTitle")}
+      message={t("documents.list.emptyMessage")}
+      action={{
+        label: t("documents.list.firstQuote"),
+        variant: "secondary",
+        onPress: () => openNewDocument({ type: "quote", direction: "sale" }),
+      }}
+    />
+  );
+
+  return (
+    <Screen
+      title={t("shell.tabs.documents")}
+      icon="file-document-outline"
+      scroll={false}
+      actions={narrowed ? [{ icon: "filter-off-outline", label: t("common.clear"), onPress: showAll }] : []}
+      toolbar={
+        <>
+          <SearchBar label={t("documents.list.search")} value={text} onChangeText={setText} />
+          <Filters filter={filter} />
+        </>
+      }
+      footer={<Button icon="plus" label={t("documents.list.new")} onPress={() => setAdding(true)} />}
+    >
+      <PagedList
+        query={documents}
+        keyOf={({ id }) => id}
+        headingOf={({ issueDate }) => format.date(issueDate)}
+        renderRow={(document) => <DocumentRow document={document} />}
+        header={header}
+        empty={empty}
+      />
+      {adding && <NewDocumentSheet side={filter.direction ?? "sale"} onClose={() => setAdding(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { Side } from "@/ledger/contacts/model";
+import { DIRECTIONS, DOCUMENT_TYPES } from "@/ledger/documents/model";
+import { Row, Rows, Segmented, Sheet } from "@/shared/components";
+import { kindName, TYPE_ICONS } from "../labels";
+import { openNewDocument } from "../routes";
+
+/** It is open while mounted. */
+export function NewDocumentSheet({ side, onClose }: { side: Side; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const [direction, setDirection] = useState(side);
+  return (
+    <Sheet visible onClose={onClose} title={t("documents.list.new")}>
+      <Segmented
+        label={t("documents.list.type")}
+        options={DIRECTIONS.map((value) => ({ value, label: t(`documents.directions.${value}`) }))}
+        value={direction}
+        onChange={setDirection}
+      />
+      <Rows>
+        {DOCUMENT_TYPES.map((type) => (
+          <Row
+            key={type}
+            icon={TYPE_ICONS[type]}
+            title={kindName(t, { type, direction })}
+            meta={t(`documents.list.hints.${type}`)}
+            onPress={() => {
+              onClose();
+              openNewDocument({ type, direction });
+            }}
+          />
+        ))}
+      </Rows>
+    </Sheet>
+  );
+}

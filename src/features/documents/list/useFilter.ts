@@ -1,0 +1,28 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { isIsoDate } from "@/ledger/dates/calendar";
+import { LIST_STATUSES, type DocumentFilter } from "@/ledger/documents/list";
+import { DIRECTIONS, DOCUMENT_TYPES } from "@/ledger/documents/model";
+import { oneOf } from "../routes";
+
+export type Filter = Omit<DocumentFilter, "text" | "after">;
+
+export const NO_FILTER: Filter = {
+  status: undefined,
+  type: undefined,
+  direction: undefined,
+  from: undefined,
+  to: undefined,
+};
+
+/** The filters are the route's parameters, so that Today and the reports can open the list filtered. */
+export function useFilter(): Filter {
+  const { status, type, direction, from = "", to = "" } = useLocalSearchParams<Record<string, string>>();
+  return {
+    status: oneOf(LIST_STATUSES, status),
+    type: oneOf(DOCUMENT_TYPES, type),
+    direction: oneOf(DIRECTIONS, direction),
+    ...(isIsoDate(from) && isIsoDate(to) && { from, to }),
+  };
+}
+
+export const changeFilter = (change: Filter): void => router.setParams(change);

@@ -1,0 +1,94 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { nextTypeOf, type DocumentType } from "@/ledger/documents/model";
+import type { DocumentView } from "@/ledger/documents/view";
+import { Icon, Text, Touchable } from "@/shared/components";
+import { makeStyles, radius, space } from "@/shared/theme";
+import { kindName, TYPE_ICONS } from "../labels";
+
+/** The steps that the chain can still take. */
+function stepsAhead({ chain }: DocumentView): DocumentType[] {
+  const last = chain.at(-1);
+  const ahead: DocumentType[] = [];
+  let next = last && last.state !== "cancelled" ? nextTypeOf(last) : null;
+  let previous = last?.type;
+  while (next) {
+    ahead.push(next);
+    [previous, next] = [next, nextTypeOf({ type: next, movesStock: previous === "order" ? 1 : 0 })];
+  }
+  return ahead;
+}
+
+export function ChainStrip({ view }: { view: DocumentView }): ReactElement | null {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { chain, direction } = view;
+  // A sale over the counter is complete in itself.
+  const ahead = view.contact ? stepsAhead(view) : [];
+  const steps = [
+    ...chain.map(({ id, type, number }) => ({ id, type, note: number ?? t("documents.statuses.draft") })),
+    ...ahead.map((type) => ({ id: null, type, note: t("documents.view.notYet") })),
+  ];
+  if (steps.length < 2) return null;
+
+  return (
+    <View role="group" aria-label={t("documents.view.chain")} style={styles.strip}>
+      {steps.map(({ id, type, note }, at) => {
+        const current = id === view.id;
+        const name = kindName(t, { type, direction });
+        return (
+          <Touchable
+            key={type}
+            aria-label={t("form.labelled", { label: name, value: note })}
+            disabled={id === null}
+            onPress={() => router.setParams({ id: String(id) })}
+            style={styles.step}
+          >
+            <View style={styles.track}>
+              <View style={[styles.link, at > 0 && (id === null ? styles.linkAhead : styles.linkMade)]} />
+              <View style={[styles.disc, id !== null && styles.made, current && styles.current]}>
+                <Icon
+                  name={TYPE_ICONS[type]}
+                  size={20}
+                  color={current ? "onGradient" : id ? "accent" : "muted"}
+                />
+              </View>
+              <View
+                style={[
+                  styles.link,
+                  steps[at + 1] && (steps[at + 1]?.id ? styles.linkMade : styles.linkAhead),
+                ]}
+              />
+            </View>
+            <Text variant="caption" align="center" color={current ? "accent" : id ? "text" : "muted"}>
+              {name}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  strip: { flexDirection: "row" },
+  step: { flex: 1, gap: space.xs },
+  track: { flexDirection: "row", alignItems: "center" },
+  link: { flex: 1, height: 2 },
+  linkMade: { backgroundColor: colors.accent },
+  linkAhead: { backgroundColor: colors.line },
+  disc: {
+    width: 40,
+    height: 40,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderStyle: "dashed",
+    borderColor: colors.fieldBorder,
+  },
+  made: { borderStyle: "solid", borderColor: colors.accent, backgroundColor: colors.accentTile },
+  current: { borderColor: colors.gradient[0], backgroundColor: colors.gradient[0] },
+}));

@@ -1,0 +1,114 @@
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { DocumentLine } from "@/ledger/documents/model";
+import { canBeRevised } from "@/ledger/documents/operations";
+import { shortOf } from "@/ledger/documents/stockEffect";
+import { vatByRate } from "@/ledger/documents/totals";
+import { editWorkName } from "@/ledger/documents/unfinished";
+import type { DocumentView } from "@/ledger/documents/view";
+import { keptDraft } from "@/ledger/drafts/drafts";
+import {
+  Amount,
+  Banner,
+  Button,
+  Card,
+  PagedList,
+  Row,
+  Section,
+  Text,
+  type PillProps,
+} from "@/shared/components";
+import { useLedgerQuery } from "@/shared/data";
+import { useFormat } from "@/shared/format/useFormat";
+import { LineTotals } from "@/shared/lines";
+import { lineAmount } from "../paper/documentPage";
+import { lineTerms } from "../paper/documentText";
+import { ChainStrip } from "./ChainStrip";
+import { Overview } from "./Overview";
+import { Settlings } from "./Settlings";
+
+/** A longer document is folded, so that its totals and payments stay within reach. */
+const FOLDED_LINES = 12;
+
+export function DocumentBody({ view }: { view: DocumentView }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { id, lines, currency } = view;
+  const [unfolded, setUnfolded] = useState(false);
+  const { data: unsaved } = useLedgerQuery(keptDraft, editWorkName(id), { enabled: canBeRevised(view) });
+  const shown = unfolded ? lines : lines.slice(0, FOLDED_LINES);
+  const lineCount = t("documents.lineCount", { count: lines.length });
+
+  const awaitsGoods = view.type === "order" && view.direction === "sale" && canBeRevised(view);
+  const goods = new Map(awaitsGoods ? view.goods.map((each) => [each.productId, each]) : []);
+
+  function stockPill({ productId }: DocumentLine): PillProps | null {
+    const product = goods.get(productId ?? 0);
+    if (!product) return null;
+    return shortOf([product]).length > 0
+      ? { tone: "warning", label: t("documents.view.onlyInStock", { qty: format.qty(product.inStock) }) }
+      : { tone: "success", label: t("documents.view.inStock") };
+  }
+
+  const header = (
+    <>
+      <ChainStrip view={view} />
+      {unsaved && canBeRevised(view) && (
+        <Banner
+          kind="warning"
+          message={t("documents.view.unsavedChanges")}
+          action={{ label: t("common.edit"), onPress: () => router.navigate(`/documents/${id}/edit`) }}
+        />
+      )}
+      <Overview view={view} />
+      {goods.size > 0 && shortOf(view.goods).length === 0 && (
+        <Banner kind="success" message={t("documents.view.allInStock")} />
+      )}
+    </>
+  );
+  const footer = (
+    <>
+      {shown.length < lines.length && (
+        <Button
+          variant="secondary"
+          label={t("documents.view.showAllLines", { count: lines.length })}
+          onPress={() => setUnfolded(true)}
+        />
+      )}
+      <LineTotals priced={{ totals: view, bands: vatByRate(lines), pricing: view }} />
+      <Settlings view={view} />
+      {!!view.notes && (
+        <Section title={t("documents.notes")}>
+          <Card>
+            <Text selectable>{view.notes}</Text>
+          </Card>
+        </Section>
+      )}
+    </>
+  );
+
+  return (
+    <PagedList
+      query={{
+        data: shown.map((line, position) => ({ line, position })),
+        error: null,
+        refetch: () => undefined,
+      }}
+      keyOf={({ position }) => position}
+      headingOf={() => lineCount}
+      renderRow={({ line }) => (
+        <Row
+          testID="line"
+          title={line.description}
+          meta={lineTerms(line, view, { t, format })}
+          pill={stockPill(line)}
+          value={<Amount value={lineAmount(line, view)} currency={currency} />}
+        />
+      )}
+      header={header}
+      footer={footer}
+      empty={null}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { convertDocument } from "@/ledger/documents/convert";
+import type { Issued } from "@/ledger/documents/issue";
+import { issueDocument } from "@/ledger/documents/operations";
+import { nextStepOf } from "@/ledger/documents/outlook";
+import type { DocumentView } from "@/ledger/documents/view";
+import { Banner, Button, toast, type SheetAction } from "@/shared/components";
+import { useLedgerOperation } from "@/shared/data";
+import { useFormat } from "@/shared/format/useFormat";
+import { space } from "@/shared/theme";
+import { AfterDoubleTap } from "../AfterDoubleTap";
+import { StockWarning } from "../StockWarning";
+
+interface NextStepBarProps {
+  view: DocumentView;
+  beside: SheetAction | false;
+  onShare: () => void;
+}
+
+/** The main button, under what there is to warn of. At the end of a chain it shares. */
+export function NextStepBar({ view, beside, onShare }: NextStepBarProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const converting = useLedgerOperation(convertDocument, { repeatable: true });
+  const issuing = useLedgerOperation(issueDocument);
+  const step = nextStepOf(view);
+  const share = { label: t("common.share"), onPress: onShare };
+  const second = beside || (step && share);
+
+  function show({ id, number }: Issued): void {
+    toast(t("documents.view.issued", { number: format.code(number) }));
+    router.setParams({ id: String(id) });
+  }
+
+  const main = !step
+    ? share
+    : step.convertsTo === null
+      ? { label: t("documents.view.issue"), onPress: () => issuing.attempt(view.id, show) }
+      : {
+          label: t(`documents.view.convertTo.${step.convertsTo}`),
+          onPress: () => converting.attempt(view.id, show),
+        };
+
+  return (
+    <>
+      {step && <StockWarning short={step.short} />}
+      {!!step?.overLimit && (
+        <Banner
+          kind="warning"
+          message={t("documents.view.overLimit", {
+            name: view.contactName,
+            amount: format.money(step.overLimit, view.currency),
+          })}
+        />
+      )}
+      <AfterDoubleTap key={`${view.id} ${view.state} ${view.converted}`}>
+        <View style={styles.buttons}>
+          {second && (
+            <Button variant="secondary" label={second.label} onPress={second.onPress} style={styles.second} />
+          )}
+          <Button {...main} busy={converting.busy || issuing.busy} style={styles.main} />
+        </View>
+      </AfterDoubleTap>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: "row", gap: space.sm },
+  second: { minWidth: 88, maxWidth: "45%" },
+  main: { flex: 1 },
+});

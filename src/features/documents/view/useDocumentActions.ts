@@ -1,0 +1,130 @@
+import { randomUUID } from "expo-crypto";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { statusOf } from "@/ledger/documents/model";
+import { acceptQuote, canBeRevised, deleteDocument } from "@/ledger/documents/operations";
+import { canBeReturned } from "@/ledger/documents/outlook";
+import { newWorkName } from "@/ledger/documents/unfinished";
+import type { DocumentView } from "@/ledger/documents/view";
+import { keepDraft } from "@/ledger/drafts/drafts";
+import { confirm, toast, type SheetAction } from "@/shared/components";
+import { useBook, useLedgerOperation, useShop } from "@/shared/data";
+import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
+import { useGoBack } from "@/shared/navigation";
+import { useSharing } from "@/shared/print";
+import { copyOf } from "../editor/work";
+import { kindName, TYPE_ICONS } from "../labels";
+import { documentPage } from "../paper/documentPage";
+import { documentText } from "../paper/documentText";
+import { openNewDocument } from "../routes";
+
+type Offered = SheetAction | false;
+
+export interface DocumentActions {
+  sharing: SheetAction[];
+  /** The one most likely wanted, which stands beside the main button. */
+  likely: Offered;
+  all: Offered[];
+}
+
+/** What can be done with a document, apart from its next step. */
+export function useDocumentActions(view: DocumentView, onCancel: () => void): DocumentActions {
+  const { t } = useTranslation();
+  const book = useBook();
+  const shop = useShop();
+  const messageOf = useErrorMessage();
+  const goBack = useGoBack("/documents");
+  const { sharePdf, shareText } = useSharing(view.contact?.language);
+  const accepting = useLedgerOperation(acceptQuote);
+  const deleting = useLedgerOperation(deleteDocument);
+  const { id, contactId, direction, state } = view;
+  const isSale = direction === "sale";
+
+  function duplicate(): void {
+    const token = randomUUID();
+    keepDraft(book, { name: newWorkName(view, token), token, content: copyOf(view) }).then(
+      () => openNewDocument(view, token),
+      (failure: unknown) => toast(messageOf(failure), { tone: "error" }),
+    );
+  }
+
+  async function deleteDraft(): Promise<void> {
+    const sure = await confirm({
+      title: t("documents.view.deleteTitle"),
+      message: t("documents.view.deleteMessage"),
+      confirmLabel: t("common.delete"),
+      destructive: true,
+    });
+    if (!sure) return;
+    deleting.attempt(id, () => {
+      toast(t("documents.view.deleted"));
+      goBack();
+    });
+  }
+
+  const collect: Offered = view.open > 0 && {
+    icon: "cash",
+    label: t(isSale ? "documents.view.collect" : "documents.view.pay"),
+    onPress: () =>
+      router.navigate(`/collect?contactId=${contactId}&side=${direction}&entryId=${view.entryId}`),
+  };
+  const edit: Offered = canBeRevised(view) && {
+    icon: "pencil-outline",
+    label: t("common.edit"),
+    onPress: () => router.navigate(`/documents/${id}/edit`),
+  };
+
+  return {
+    sharing: [
+      {
+        icon: "file-pdf-box",
+        label: t("print.sharePdf"),
+        onPress: () => sharePdf((translator) => documentPage(view, shop, translator)),
+      },
+      {
+        icon: "message-text-outline",
+        label: t("print.shareText"),
+        onPress: () =>
+          shareText((translator) => documentText(view, shop, translator), view.number ?? kindName(t, view)),
+      },
+    ],
+    likely: collect || edit,
+    all: [
+      edit,
+      statusOf(view) === "sent" && {
+        icon: "check-circle-outline",
+        label: t("documents.view.accept"),
+        onPress: () => accepting.attempt(id),
+      },
+      collect,
+      isSale &&
+        view.open > 0 && {
+          icon: "bell-outline",
+          label: t("documents.view.remind"),
+          onPress: () => router.navigate(`/remind/${contactId}`),
+        },
+      canBeReturned(view) && {
+        icon: TYPE_ICONS.return,
+        label: t("documents.returning.title"),
+        onPress: () => router.navigate(`/documents/${id}/return`),
+      },
+      view.type !== "return" && {
+        icon: "content-copy",
+        label: t("documents.view.duplicate"),
+        onPress: duplicate,
+      },
+      state === "issued" && {
+        icon: "close-circle-outline",
+        label: t("documents.cancel.action"),
+        destructive: true,
+        onPress: onCancel,
+      },
+      state === "draft" && {
+        icon: "trash-can-outline",
+        label: t("common.delete"),
+        destructive: true,
+        onPress: () => void deleteDraft(),
+      },
+    ],
+  };
+}
