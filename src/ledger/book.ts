@@ -65,7 +65,10 @@ export function operation<Input = void, Result = void>(
           JSON.stringify({ result }),
         ]);
       }
-      if (business.unsavedSince === null) await sql.run("UPDATE business SET unsaved_since = ?", [today]);
+      // A later date was written by a clock that ran ahead, and would hold back the call for a backup.
+      if (business.unsavedSince === null || business.unsavedSince > today) {
+        await sql.run("UPDATE business SET unsaved_since = ?", [today]);
+      }
       return result;
     }),
   );

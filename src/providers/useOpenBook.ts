@@ -5,6 +5,7 @@ import { expoFiles } from "@/database/expoFiles";
 import { Shelf } from "@/ledger/backup/shelf";
 import { keepStorage } from "@/services/storage";
 import type { Announcement, ShelfAccess } from "@/shared/data/useShelf";
+import { setLastSale } from "@/store/lastSale";
 
 interface OpenBook {
   database: Database;
@@ -32,6 +33,7 @@ export function useOpenBook(): Omit<ShelfAccess, "today"> & { opened: Opened | u
 
   function changeBooks(database: Database, announce?: Announcement): void {
     queries.clear();
+    setLastSale(null);
     setOpened((last) => ({ database, announce, turn: last && "turn" in last ? last.turn + 1 : 1 }));
   }
 

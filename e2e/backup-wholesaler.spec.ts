@@ -1,0 +1,61 @@
+import { execFileSync } from "node:child_process";
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+import { gunzipSync } from "node:zlib";
+import { expect, openFreshInstall, test } from "./support";
+import { chooseBackup, press } from "./support/backups";
+
+const scenarios = process.env.SCENARIOS_DIR;
+
+/** The last value that the scenario expects of each figure. */
+function expectedFigures(file: string) {
+  const lines = gunzipSync(readFileSync(file)).toString().trim().split("\n");
+  return Object.assign({}, ...lines.map((line) => JSON.parse(line).figures));
+}
+
+if (scenarios) {
+  test("the real wholesaler's year, restored through the screens, shows its figures on Today", async ({
+    page,
+  }) => {
+    test.setTimeout(600_000);
+    const year = join(scenarios, "real-wholesaler-year");
+    const backup = test.info().outputPath("wholesaler.json");
+    execFileSync(
+      process.execPath,
+      [
+        "--max-old-space-size=128",
+        "--import",
+        "tsx",
+        "tools/replay/main.ts",
+        `${year}.jsonl.gz`,
+        "--backup",
+        backup,
+      ],
+      { stdio: ["ignore", "ignore", "inherit"] },
+    );
+
+    await openFreshInstall(page, "2011-12-09");
+    await press(page, "Restore a backup");
+    await chooseBackup(page, backup);
+    await press(page, "Cancel");
+    await chooseBackup(page, backup);
+    await expect(page.getByRole("progressbar", { name: "Checking the backup" })).toBeVisible();
+    await expect(page.getByRole("group", { name: "Products. In the backup: 3,827" })).toBeVisible({
+      timeout: 400_000,
+    });
+    await press(page, "Restore");
+
+    const { overdue, lowStock, pendingOrders, trend } = expectedFigures(`${year}.expected.jsonl.gz`);
+    const pounds = (amount: string) =>
+      Number(amount).toLocaleString("en-US", { style: "currency", currency: "GBP" });
+    await expect(page.getByTestId("overdue")).toContainText(pounds(overdue.GBP.total));
+    await expect(page.getByTestId("overdue")).toContainText(
+      new RegExp(overdue.GBP.count.toLocaleString("en-US").replace(",", ",?")),
+    );
+    await expect(page.getByRole("button", { name: `Low stock ${lowStock.length}` })).toBeVisible();
+    await expect(page.getByRole("button", { name: `Pending orders ${pendingOrders}` })).toBeVisible();
+    await expect(
+      page.getByLabel(`from ${pounds(trend.GBP[0])} to ${pounds(trend.GBP.at(-1))}`),
+    ).toBeVisible();
+  });
+}
