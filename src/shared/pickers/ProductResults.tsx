@@ -24,7 +24,6 @@ export function ProductResults(props: ProductChoice & { text: string }): ReactEl
     <Row
       title={product.name}
       meta={product.sku && format.code(product.sku)}
-      icon={product.kind === "service" ? "hand-heart-outline" : "package-variant-closed"}
       pill={[
         ...(product.archived ? [{ label: t("common.archived") }] : []),
         ...(product.stock < 0 ? [{ label: t("pickers.belowZero"), tone: "danger" as const }] : []),

@@ -71,6 +71,7 @@ export function PaymentSheet({ sale, checkout, onClose }: PaymentSheetProps): Re
         label={t(isCash ? "common.amount" : "sale.paidNow")}
         currency={currency}
         value={typed}
+        autoFocus={!isCash && !!customer}
         onChange={type}
         onUnreadable={setUnreadable}
         onSubmitEditing={() => setSubmitted(true)}

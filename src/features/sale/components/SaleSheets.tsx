@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { Product } from "@/ledger/products/model";
 import { PickerSheet } from "@/shared/components";
 import { FreeLineSheet } from "@/shared/lines";
-import { AccountSheet, ContactSheet, ProductSheet } from "@/shared/pickers";
+import { AccountSheet, ContactSheet, NewProductSheet, ProductSheet } from "@/shared/pickers";
 import type { Checkout } from "../hooks/useCheckout";
 import type { Sale, SaleSheet } from "../hooks/useSale";
 import { DateSheet } from "./DateSheet";
@@ -26,6 +26,8 @@ export function SaleSheets({ sheet, open, sale, checkout, onAdd }: SaleSheetsPro
       return null;
     case "products":
       return <ProductSheet {...shown} title={t("shell.tabs.products")} onPick={onAdd} />;
+    case "newProduct":
+      return <NewProductSheet onClose={shown.onClose} onAdded={onAdd} />;
     case "amount":
       return (
         <FreeLineSheet

@@ -19,6 +19,9 @@ export function Scanned({ sale, productId }: { sale: Sale; productId: number | n
           tone="success"
           title={row.line.description}
           meta={t("sale.inCart", { qty: format.qty(row.line.qty) })}
+          pill={
+            row.notes.some(({ kind }) => kind === "short") && { label: t("sale.shortPill"), tone: "warning" }
+          }
           value={sale.priced.totals && <Amount value={sale.total} currency={sale.currency} />}
           valueMeta={t("common.total")}
         />

@@ -1,16 +1,20 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
-import { bestSellers } from "@/ledger/products/bestSellers";
+import { BEST_SELLERS, bestSellers } from "@/ledger/products/bestSellers";
 import type { Product } from "@/ledger/products/model";
 import { FittedText, Icon, Text, Touchable, type IconName } from "@/shared/components";
 import { useLedgerQuery, useShop } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
+import { useFreeLimit } from "@/shared/pickers";
 import { makeStyles, radius, space } from "@/shared/theme";
 import type { Sale, SaleSheet } from "../hooks/useSale";
 
 const TWO_ROWS_FROM = 600;
 const THREE_ROWS_FROM = 880;
+const NARROWEST = 96;
+const WIDEST = 168;
+const WIDTH_PER_LETTER = 5.5;
 
 interface TilesProps {
   sale: Sale;
@@ -23,15 +27,24 @@ export function Tiles({ sale, onAdd, open }: TilesProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
-  const { data: products = [] } = useLedgerQuery(bestSellers);
+  const { data: products } = useLedgerQuery(bestSellers);
   const rows = 1 + [TWO_ROWS_FROM, THREE_ROWS_FROM].filter((least) => height / fontScale >= least).length;
 
-  const columnsOf = (tiles: ReactElement[]): ReactElement[] =>
-    Array.from({ length: Math.ceil(tiles.length / rows) }, (_, at) => (
-      <View key={at} style={styles.column}>
-        {tiles.slice(at * rows, (at + 1) * rows)}
-      </View>
-    ));
+  const withRoom = useFreeLimit("products");
+  const tools = [
+    { icon: "dialpad", label: t("common.amount"), onPress: () => open("amount") },
+    products?.length === BEST_SELLERS
+      ? ({
+          icon: "view-grid-outline",
+          label: t("shell.tabs.products"),
+          onPress: () => open("products"),
+        } as const)
+      : ({
+          icon: "plus",
+          label: t("pickers.new.product"),
+          onPress: () => withRoom(() => open("newProduct")),
+        } as const),
+  ] as const;
 
   return (
     <ScrollView
@@ -40,22 +53,31 @@ export function Tiles({ sale, onAdd, open }: TilesProps): ReactElement {
       style={styles.strip}
       contentContainerStyle={styles.columns}
     >
-      {columnsOf([
-        <ToolTile key="amount" icon="dialpad" label={t("common.amount")} onPress={() => open("amount")} />,
-        <ToolTile
-          key="all"
-          icon="view-grid-outline"
-          label={t("shell.tabs.products")}
-          onPress={() => open("products")}
-        />,
-      ])}
-      {columnsOf(
-        products.map((product) => (
-          <ProductTile key={product.id} product={product} sale={sale} onPress={() => onAdd(product)} />
-        )),
-      )}
+      {columnsOf(tools, rows).map((column, at) => (
+        <View key={at} style={styles.column}>
+          {column.map((tool) => (
+            <ToolTile key={tool.icon} {...tool} />
+          ))}
+        </View>
+      ))}
+      {columnsOf(products ?? [], rows).map((column, at) => (
+        <View key={at} style={[styles.column, { width: widthFor(column) * fontScale }]}>
+          {column.map((product) => (
+            <ProductTile key={product.id} product={product} sale={sale} onPress={() => onAdd(product)} />
+          ))}
+        </View>
+      ))}
     </ScrollView>
   );
+}
+
+const columnsOf = <Tile,>(tiles: readonly Tile[], rows: number): Tile[][] =>
+  Array.from({ length: Math.ceil(tiles.length / rows) }, (_, at) => tiles.slice(at * rows, (at + 1) * rows));
+
+/** Long names often differ only at the end, so their column is wider. */
+function widthFor(column: readonly Product[]): number {
+  const longest = Math.max(...column.map(({ name }) => name.length));
+  return Math.min(Math.max(longest * WIDTH_PER_LETTER, NARROWEST), WIDEST);
 }
 
 function ToolTile({
@@ -71,7 +93,7 @@ function ToolTile({
   return (
     <Touchable onPress={onPress} style={[styles.tile, styles.tool]}>
       <Icon name={icon} size={20} />
-      <Text variant="caption" color="secondary" align="center">
+      <Text variant="caption" color="secondary" align="center" numberOfLines={2}>
         {label}
       </Text>
     </Touchable>
@@ -127,15 +149,15 @@ const useStyles = makeStyles(({ colors }) => ({
   column: { gap: 6 },
   tile: { minHeight: 60, paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radius.field },
   tool: {
-    minWidth: 68,
+    width: 68,
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
     gap: 2,
+    paddingHorizontal: 2,
     backgroundColor: colors.sunken,
   },
   product: {
-    width: 100,
     justifyContent: "space-between",
     borderWidth: 1,
     borderColor: colors.accentTile,

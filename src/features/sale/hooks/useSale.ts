@@ -11,7 +11,8 @@ import { useAccountChoice, useWarehouseChoice } from "@/shared/pickers";
 import type { Cart } from "@/store/cart";
 import { settlementOf, type Settlement } from "../settlement";
 
-export type SaleSheet = "products" | "amount" | "customer" | "account" | "warehouse" | "date" | "payment";
+export type SaleSheet =
+  "products" | "newProduct" | "amount" | "customer" | "account" | "warehouse" | "date" | "payment";
 
 /** The cart, with everything that it refers to as it is now. */
 export interface Sale extends Settlement {

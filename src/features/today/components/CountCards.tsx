@@ -50,12 +50,12 @@ function CountCard({ icon, title, count, href, prompt }: CountCardProps): ReactE
       <View style={styles.top}>
         <IconTile icon={icon} />
         <View style={styles.texts}>
-          <Text variant="caption">{title}</Text>
           {!prompt && (
             <FittedText variant="figure" color={count > 0 ? "accent" : "secondary"}>
               {format.count(count)}
             </FittedText>
           )}
+          <Text variant="caption">{title}</Text>
         </View>
       </View>
       {!!prompt && (
@@ -69,6 +69,6 @@ function CountCard({ icon, title, count, href, prompt }: CountCardProps): ReactE
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: space.sm, padding: space.md },
-  top: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  top: { flexDirection: "row", alignItems: "flex-start", gap: space.sm },
   texts: { flex: 1 },
 });

@@ -18,7 +18,7 @@ export function TakingsHero({ takings }: { takings: readonly Takings[] | undefin
 
   const column = (figure: "sold" | "received", caption: string): ReactElement => (
     <View accessible role="group" testID={figure} style={styles.column}>
-      <Text variant="caption" color="onGradient">
+      <Text variant="caption" color="onGradient" align="center">
         {caption}
       </Text>
       {shown?.map((each, at) => (
@@ -40,12 +40,14 @@ export function TakingsHero({ takings }: { takings: readonly Takings[] | undefin
   return (
     <View style={styles.columns}>
       {column("sold", count > 0 ? t("today.sales", { count }) : t("today.sold"))}
+      <View style={styles.divider} />
       {column("received", t("today.received"))}
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  columns: { flexDirection: "row", gap: space.lg, paddingHorizontal: space.xs },
-  column: { flex: 1, paddingStart: space.md, borderStartWidth: 2, borderStartColor: colors.glass },
+  columns: { flexDirection: "row", gap: space.md },
+  column: { flex: 1, alignItems: "center" },
+  divider: { width: 1, backgroundColor: colors.glass },
 }));
