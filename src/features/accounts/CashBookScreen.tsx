@@ -1,8 +1,10 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { cashBook, cashBookOutline } from "@/ledger/accounts/cashBook";
+import { cashBook, cashBookOutline, type CashBookOutline } from "@/ledger/accounts/cashBook";
 import { isIsoDate } from "@/ledger/dates/calendar";
-import { Banner, Button, Inline, QueryView, Screen } from "@/shared/components";
+import type { Money } from "@/ledger/money/units";
+import type { MoneyDirection } from "@/ledger/payments/model";
+import { Amount, Banner, Button, EmptyState, Inline, PagedList, Row, Screen } from "@/shared/components";
 import { useBook, useLedgerQuery, useShop } from "@/shared/data";
 import { namedPeriod, PeriodPicker } from "@/shared/form";
 import { useSharing } from "@/shared/print";
@@ -22,6 +24,10 @@ export function CashBookScreen(): ReactElement {
   const of = { accountId: Number(id) || 0, ...period };
   const outline = useLedgerQuery(cashBookOutline, of);
   const { sharePdf, shareText, busy } = useSharing();
+  const read = outline.data;
+  const currency = read?.account.currency ?? shop.baseCurrency;
+  const moved = (direction: MoneyDirection, amount: Money): string =>
+    t("form.labelled", { label: t(`accounts.money.${direction}`), value: format.money(amount, currency) });
   const title = t("accounts.cashBook.title");
 
   const asPdf = (): void =>
@@ -35,11 +41,12 @@ export function CashBookScreen(): ReactElement {
   return (
     <Screen
       title={title}
-      subtitle={outline.data?.account.name}
+      subtitle={read?.account.name}
       icon="book-open-outline"
+      scroll={false}
       toolbar={<PeriodPicker value={period} onChange={setPeriod} />}
       footer={
-        outline.data && (
+        read && (
           <Inline>
             <Button variant="secondary" label={t("print.shareText")} disabled={busy} onPress={asText} />
             <Button label={t("print.sharePdf")} busy={busy} onPress={asPdf} />
@@ -47,32 +54,41 @@ export function CashBookScreen(): ReactElement {
         )
       }
     >
-      <QueryView query={outline}>
-        {(read) => (
-          <>
-            <Figures
-              caption={periodText(format, read.period)}
-              figures={flowFigures(t, read)}
-              currency={read.account.currency}
-            />
-            {read.grains.text !== "entry" && (
-              <Banner
-                message={[
-                  t("form.labelled", {
-                    label: t("print.sharePdf"),
-                    value: t(`accounts.cashBook.grains.${read.grains.pdf}`),
-                  }),
-                  t("form.labelled", {
-                    label: t("print.shareText"),
-                    value: t(`accounts.cashBook.grains.${read.grains.text}`),
-                  }),
-                ].join("\n")}
-                title={t("accounts.cashBook.summed")}
-              />
-            )}
-          </>
+      <PagedList
+        query={{ ...outline, data: read?.days }}
+        keyOf={({ date }) => date}
+        header={read && <Totals outline={read} />}
+        renderRow={({ date, moneyIn, moneyOut, closing }) => (
+          <Row
+            title={format.date(date)}
+            meta={[moneyIn && moved("in", moneyIn), moneyOut && moved("out", moneyOut)]
+              .filter(Boolean)
+              .join("\n")}
+            value={<Amount value={closing} currency={currency} />}
+            valueMeta={t("common.balance")}
+          />
         )}
-      </QueryView>
+        empty={<EmptyState icon="book-open-outline" title={t("accounts.cashBook.nothing")} />}
+      />
     </Screen>
+  );
+}
+
+function Totals({ outline }: { outline: CashBookOutline }): ReactElement {
+  const { t, format } = useVoice();
+  const { account, period, grains } = outline;
+  const holds = [
+    t("form.labelled", { label: t("print.sharePdf"), value: t(`accounts.cashBook.grains.${grains.pdf}`) }),
+    t("form.labelled", { label: t("print.shareText"), value: t(`accounts.cashBook.grains.${grains.text}`) }),
+  ];
+  return (
+    <>
+      <Figures
+        caption={periodText(format, period)}
+        figures={flowFigures(t, outline)}
+        currency={account.currency}
+      />
+      {grains.text !== "entry" && <Banner message={[t("accounts.cashBook.summed"), ...holds].join("\n")} />}
+    </>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { closingSummary, countAccount, lastCount, type Closing } from "@/ledger/accounts/count";
 import type { Account } from "@/ledger/accounts/model";
 import { accountDetails } from "@/ledger/accounts/queries";
-import { Banner, Button, Inline, QueryView, Screen } from "@/shared/components";
+import { Banner, Button, Inline, QueryView, Screen, Text } from "@/shared/components";
 import { useBook, useLedgerOperation, useLedgerQuery, useShop } from "@/shared/data";
 import { DateField, FormScreen, MoneyField, TextField, useAppForm } from "@/shared/form";
 import { useGoBack } from "@/shared/navigation";
@@ -68,6 +68,18 @@ function CountForm({
       title={title}
       icon={COUNT_ICONS[kind]}
       saveLabel={title}
+      footer={
+        difference !== null && (
+          <Text
+            aria-live="polite"
+            variant="section"
+            align="center"
+            color={difference === 0 ? "success" : "warning"}
+          >
+            {verdictOf({ t, format }, difference, currency)}
+          </Text>
+        )
+      }
       onSave={save.run}
       onSaved={(closing) => onCounted({ account, closing })}
     >
@@ -92,7 +104,6 @@ function CountForm({
         label={t(`accounts.count.counted.${kind}`)}
         hint={last ? t("accounts.count.last", { date: format.date(last.date) }) : undefined}
       />
-      {difference === 0 && <Banner kind="success" message={t("accounts.count.agrees")} />}
       {summary.data && !!difference && (
         <>
           <WhereToLook account={account} period={summary.data} difference={difference} />

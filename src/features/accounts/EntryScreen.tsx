@@ -2,12 +2,10 @@ import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { z } from "zod";
 import { paymentToCorrect } from "@/ledger/accounts/correction";
 import { contactById } from "@/ledger/contacts/search";
 import { isIsoDate } from "@/ledger/dates/calendar";
-import type { PaymentDetails } from "@/ledger/payments/details";
-import { defaultSide, settlingDirection, type MoneyDirection } from "@/ledger/payments/model";
+import { defaultSide, type MoneyDirection, type Payment } from "@/ledger/payments/model";
 import { correctPayment, recordPayment } from "@/ledger/payments/operations";
 import { useBook, useLedgerOperation, useLedgerQuery, useShop } from "@/shared/data";
 import { DateField, FormScreen, MoneyField, SegmentedField, TextField, useAppForm } from "@/shared/form";
@@ -15,6 +13,7 @@ import { AccountField, ContactField, useAccountChoice } from "@/shared/pickers";
 import { CategoryField } from "./components/CategoryField";
 import { AccountWarnings, ContactOutcome, CorrectionNote } from "./components/Consequences";
 import { Loading } from "./components/Loading";
+import { showCorrected } from "./showCorrected";
 import { entrySchema, type EntryValues } from "./validation";
 
 type EntryParams = Partial<Record<"accountId" | "direction" | "amount" | "date" | "correct", string>>;
@@ -29,20 +28,11 @@ export function EntryScreen(): ReactElement {
 
   if (params.correct) {
     if (!corrected.data) return <Loading title={t("accounts.entry.correct")} query={corrected} />;
-    const { id, kind, direction, amount, accountId, date, category, contactId, side, note } =
-      corrected.data.payment;
-    if (kind === "transfer") return <Redirect href={`/accounts/transfer?correct=${id}`} />;
-    const start = {
-      direction,
-      amount,
-      accountId,
-      date,
-      category,
-      contactId,
-      side: side ?? "sale",
-      note: note ?? "",
-    };
-    return <EntryForm start={start} corrected={corrected.data} />;
+    const { payment } = corrected.data;
+    if (payment.kind === "transfer") return <Redirect href={`/accounts/transfer?correct=${payment.id}`} />;
+    // Collect knows which debts the payment settled.
+    if (payment.contactId !== null) return <Redirect href={`/collect?correct=${payment.id}`} />;
+    return <EntryForm start={{ ...payment, side: "sale", note: payment.note ?? "" }} replaced={payment} />;
   }
   return (
     <EntryForm
@@ -60,15 +50,7 @@ export function EntryScreen(): ReactElement {
   );
 }
 
-type Entered = z.output<typeof entrySchema>;
-
-/** A payment that is only put right goes on settling the debts that were chosen for it. */
-function debtsToKeep({ payment, party }: PaymentDetails, { contactId, side, direction }: Entered): number[] {
-  const isSame = payment.contactId === contactId && payment.side === side && payment.direction === direction;
-  return party && isSame && direction === settlingDirection(side) ? party.settled.map(({ id }) => id) : [];
-}
-
-function EntryForm({ start, corrected }: { start: EntryValues; corrected?: PaymentDetails }): ReactElement {
+function EntryForm({ start, replaced }: { start: EntryValues; replaced?: Payment }): ReactElement {
   const { t } = useTranslation();
   const { today } = useBook();
   const { baseCurrency } = useShop();
@@ -86,7 +68,6 @@ function EntryForm({ start, corrected }: { start: EntryValues; corrected?: Payme
   const contact = found.data ?? undefined;
   const { account } = useAccountChoice(accountId, contact?.currency);
   const move = { direction, amount: amount ?? 0 };
-  const replaced = corrected?.payment;
 
   function turn(to: MoneyDirection): void {
     if (to === direction) return;
@@ -94,17 +75,13 @@ function EntryForm({ start, corrected }: { start: EntryValues; corrected?: Payme
     if (contact) form.setValue("side", defaultSide(contact.type, to));
   }
 
-  const save = (entered: Entered): Promise<number> =>
-    corrected
-      ? correct.run({ ...entered, id: corrected.payment.id, debtIds: debtsToKeep(corrected, entered) })
-      : record.run(entered);
-
   return (
     <FormScreen
       form={form}
-      title={t(corrected ? "accounts.entry.correct" : `accounts.money.${direction}`)}
+      title={t(replaced ? "accounts.entry.correct" : `accounts.money.${direction}`)}
       icon={direction === "in" ? "tray-arrow-down" : "tray-arrow-up"}
-      onSave={save}
+      onSave={(entered) => (replaced ? correct.run({ ...entered, id: replaced.id }) : record.run(entered))}
+      onSaved={replaced && showCorrected}
     >
       {replaced && <CorrectionNote payment={replaced} />}
       <SegmentedField
@@ -144,7 +121,7 @@ function EntryForm({ start, corrected }: { start: EntryValues; corrected?: Payme
           }))}
         />
       )}
-      {contact && <ContactOutcome {...move} contact={contact} side={side} replaced={replaced} />}
+      {contact && <ContactOutcome {...move} contact={contact} side={side} />}
       <DateField form={form} name="date" label={t("common.date")} max={today} />
       <TextField form={form} name="note" label={t("common.note")} multiline />
     </FormScreen>

@@ -33,7 +33,7 @@ export function SpendingScreen(): ReactElement {
       title={t("accounts.spending.title")}
       icon="chart-bar"
       toolbar={
-        <View style={styles.months}>
+        <View style={styles.line}>
           <IconButton
             icon="chevron-left"
             label={t("accounts.spending.previous")}
@@ -45,7 +45,7 @@ export function SpendingScreen(): ReactElement {
             aria-live="polite"
             variant="section"
             align="center"
-            style={styles.month}
+            style={styles.fill}
           >
             {format.month(month)}
           </Text>
@@ -87,8 +87,15 @@ function Shares({ currency, total, shares }: Spending): ReactElement {
         const percent = format.percent(roundedRatio([amount, 100], total) * ONE_PERCENT);
         return (
           <View key={`${purpose} ${category}`} style={styles.share}>
-            <Detail label={`${name} · ${percent}`} value={<Amount value={amount} currency={currency} />} />
-            <ProgressBar label={name} done={amount} total={total} />
+            <Detail label={name} value={<Amount value={amount} currency={currency} />} />
+            <View style={styles.line}>
+              <View style={styles.fill}>
+                <ProgressBar label={name} done={amount} total={total} />
+              </View>
+              <Text variant="meta" align="end" style={styles.percent}>
+                {percent}
+              </Text>
+            </View>
           </View>
         );
       })}
@@ -97,7 +104,8 @@ function Shares({ currency, total, shares }: Spending): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  months: { flexDirection: "row", alignItems: "center" },
-  month: { flex: 1 },
+  line: { flexDirection: "row", alignItems: "center" },
+  fill: { flex: 1 },
+  percent: { minWidth: 48 },
   share: { gap: space.xs },
 });

@@ -15,6 +15,7 @@ import { AccountField } from "@/shared/pickers";
 import { AccountWarnings, CorrectionNote } from "./components/Consequences";
 import { Loading } from "./components/Loading";
 import { useVoice } from "./hooks/useVoice";
+import { showCorrected } from "./showCorrected";
 import { transferSchema } from "./validation";
 
 export function TransferScreen(): ReactElement {
@@ -91,7 +92,13 @@ function TransferForm({ title, accounts, start, sent, got }: TransferFormProps):
 
   // Picking the other side's account swaps the two.
   return (
-    <FormScreen form={form} title={title} icon="swap-horizontal" onSave={save}>
+    <FormScreen
+      form={form}
+      title={title}
+      icon="swap-horizontal"
+      onSave={save}
+      onSaved={sent && showCorrected}
+    >
       {sent && <CorrectionNote payment={sent} />}
       <AccountField
         form={form}

@@ -16,13 +16,11 @@ interface Move {
 }
 
 const intoAccount = ({ direction, amount }: Move): Money => (direction === "in" ? amount : -amount);
-const ontoDebt = ({ direction, amount }: Move, side: Side): Money =>
-  direction === settlingDirection(side) ? -amount : amount;
 
 export function CorrectionNote({ payment }: { payment: Payment }): ReactElement {
   const { t, format } = useVoice();
   const amount = format.money(payment.amount, payment.currency);
-  return <Banner message={t("accounts.entry.correctNote", { amount, date: format.date(payment.date) })} />;
+  return <Banner message={t("payments.correctNote", { amount, date: format.date(payment.date) })} />;
 }
 
 interface AccountWarningsProps extends Move {
@@ -75,15 +73,13 @@ const OUTCOMES = {
 interface ContactOutcomeProps extends Move {
   contact: FoundContact;
   side: Side;
-  replaced?: Payment;
 }
 
 /** What the entry does to its contact's balance. */
-export function ContactOutcome({ contact, side, replaced, ...move }: ContactOutcomeProps): ReactElement {
+export function ContactOutcome({ contact, side, ...move }: ContactOutcomeProps): ReactElement {
   const { t, format } = useVoice();
   const now = side === "sale" ? contact.receivable : contact.payable;
-  const undone = replaced?.contactId === contact.id && replaced.side === side ? ontoDebt(replaced, side) : 0;
-  const after = now - undone + ontoDebt(move, side);
+  const after = now + (move.direction === settlingDirection(side) ? -move.amount : move.amount);
   const outcome = after === 0 ? "settled" : OUTCOMES[side][after > 0 ? "owing" : "credit"];
   const amount = format.money(Math.abs(after), contact.currency);
   return (

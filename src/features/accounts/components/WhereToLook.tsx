@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { accountEntries } from "@/ledger/accounts/entries";
 import type { Account } from "@/ledger/accounts/model";
 import type { Period } from "@/ledger/dates/calendar";
@@ -8,8 +9,6 @@ import { toDecimal } from "@/ledger/money/decimal";
 import type { Money } from "@/ledger/money/units";
 import { Banner, Rows, Section } from "@/shared/components";
 import { useLedgerPages } from "@/shared/data";
-import { useVoice } from "../hooks/useVoice";
-import { verdictOf } from "../wording";
 import { EntryRow } from "./EntryRow";
 
 const MOST_SUSPECTS = 5;
@@ -22,8 +21,7 @@ interface WhereToLookProps {
 
 /** A difference is most often an entry that is missing, or one of just that amount that should not be there. */
 export function WhereToLook({ account, period, difference }: WhereToLookProps): ReactElement {
-  const voice = useVoice();
-  const { t } = voice;
+  const { t } = useTranslation();
   const amount = Math.abs(difference);
   const text = toDecimal(amount, currencyDigits(account.currency));
   const found = useLedgerPages(accountEntries, {
@@ -42,7 +40,6 @@ export function WhereToLook({ account, period, difference }: WhereToLookProps): 
     <>
       <Banner
         kind="warning"
-        title={verdictOf(voice, difference, account.currency)}
         message={t("accounts.count.willRecord")}
         action={{
           label: t("accounts.count.addMissing"),
