@@ -1,0 +1,189 @@
+import type { Page } from "@playwright/test";
+import type { Book } from "@/ledger/book";
+import { addContact } from "@/ledger/contacts/operations";
+import { recordSale } from "@/ledger/documents/sale";
+import { linesFor } from "../tests/support/book";
+import { countTaps, expect, expectAccessible, openApp, setToday, test } from "./support";
+
+const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
+const field = (page: Page, name: string) => page.getByRole("textbox", { name, exact: true });
+const balance = (page: Page) => page.getByTestId("balance").filter({ visible: true });
+const inDialog = (page: Page, name: string | RegExp) =>
+  page.getByRole("dialog").last().getByRole("button", { name, exact: true });
+
+/** Ann has two open invoices of 100, from 1 February and 1 March. */
+async function annOwes(book: Book) {
+  const contactId = await addContact(book, { name: "Ann Lee", phone: "202 555 0143" });
+  for (const date of ["2026-02-01", "2026-03-01"])
+    await recordSale(book, { contactId, date, lines: linesFor(10_000) });
+  return contactId;
+}
+
+test("acceptance check 4: an invoice due 45 days ago is in 30–60, and Today counts it", async ({ page }) => {
+  await openApp(page, {
+    today: "2026-01-30",
+    prepare: async (book) =>
+      recordSale(book, { contactId: await addContact(book, { name: "Ann Lee" }), lines: linesFor(10_000) }),
+  });
+  await expect(page.getByTestId("overdue")).toContainText("Nobody is late");
+  await setToday(page, "2026-03-16");
+  await expect(page.getByTestId("overdue")).toContainText("1 debt");
+  await expect(page.getByTestId("overdue")).toContainText("$100.00");
+
+  await page.getByTestId("overdue").click();
+  await page.getByRole("radio", { name: "0–30 days $0.00" }).click();
+  await expect(page.getByText("Nobody in this group")).toBeVisible();
+  await page.getByRole("radio", { name: "30–60 days $100.00" }).click();
+  await expect(button(page, "Ann Lee $100.00 45 days late")).toBeVisible();
+  await expectAccessible(page);
+  await button(page, "Chase 30–60 days").click();
+  await expect(page).toHaveURL(/\/chase\?bucket=upTo60/);
+});
+
+test("collecting a debt in full takes 3 taps from Today", async ({ page }) => {
+  await openApp(page, { prepare: annOwes });
+  const taps = await countTaps(page, async () => {
+    await button(page, "Collect payment").click();
+    await button(page, /Ann Lee/).click();
+    await button(page, "Collect $200.00").click();
+  });
+  expect(taps).toBe(3);
+  await expect(page.getByRole("status")).toContainText("Collected $200.00 from Ann Lee");
+  await expect(page.getByTestId("overdue")).toContainText("Nobody is late");
+});
+
+test("acceptance check 5: 150 pays the oldest invoice and leaves 50; it can be corrected and voided", async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  await openApp(page, { prepare: annOwes, route: (id) => `/contacts/${id}` });
+  await expect(balance(page)).toContainText("$200.00");
+  await expectAccessible(page);
+  await button(page, "Collect").click();
+  const [first, second] = [1, 2].map((n) => page.getByRole("checkbox", { name: `INV-2026-000${n}` }));
+
+  await first!.click();
+  await expect(field(page, "Amount")).toHaveValue("100.00");
+  await first!.click();
+  await field(page, "Amount").fill("150");
+  await expect(first!).toContainText("Paid in full");
+  await expect(second!).toContainText("$50.00 left");
+  await expectAccessible(page);
+  await button(page, "Collect $150.00").dblclick();
+
+  await expect(balance(page)).toContainText("$50.00");
+  const openItems = page.getByTestId("open-items");
+  await expect(openItems).toContainText(/INV-2026-0002.*\$50\.00of \$100\.00/);
+  await expect(openItems).not.toContainText("INV-2026-0001");
+
+  await button(page, "Receipt").click();
+  await button(page, "Share as text").click();
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toContain("INV-2026-0001: $100.00\nINV-2026-0002: $50.00");
+
+  await button(page, "Correct").click();
+  await first!.click();
+  await field(page, "Amount").fill("120");
+  await expect(first!).toContainText("$80.00 left");
+  await button(page, "Save correction").click();
+  await expect(button(page, /INV-2026-0001.*\$80\.00 left.*\$20\.00/)).toBeVisible();
+
+  await button(page, "Void").click();
+  await expect(page.getByRole("dialog")).toContainText("The balance of Ann Lee becomes $200.00.");
+  await inDialog(page, "Void").click();
+  await expect(page.getByText("Voided: this counts in no figure.")).toBeVisible();
+  await button(page, "Back").click();
+  await expect(balance(page)).toContainText("$200.00");
+});
+
+test("acceptance check 6: with 15 contacts on the free plan, Add opens Upgrade", async ({ page }) => {
+  await openApp(page, {
+    route: "/contacts",
+    prepare: async (book) => {
+      for (let n = 1; n <= 13; n++) await addContact(book, { name: `Customer ${n}` });
+    },
+  });
+  await button(page, "Add customer").click();
+  await field(page, "Name").fill("Ann Lee");
+  await field(page, "Already owes you").fill("40,50");
+  await button(page, "Save and add another").click();
+  await expect(field(page, "Name")).toHaveValue("");
+  await expect(field(page, "Name")).toBeFocused();
+  await expect(field(page, "Already owes you")).toHaveValue("");
+  await field(page, "Name").fill("lee ann");
+  await expect(page.getByText("Ann Lee is already in your contacts.")).toBeVisible();
+  await expectAccessible(page);
+  await field(page, "Name").fill("Bob");
+  await button(page, "Save").click();
+  await expect(button(page, /Ann Lee.*\$40\.50/)).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, "Add customer").click();
+  await expect(page).toHaveURL(/\/upgrade/);
+  await expect(page.getByRole("heading", { name: "Upgrade to Pro" })).toBeVisible();
+  await expect(field(page, "Name")).toHaveCount(0);
+});
+
+test("a write-off and an opening balance can be voided, and a contact with history only archived", async ({
+  page,
+}) => {
+  await openApp(page, {
+    prepare: (book) =>
+      addContact(book, {
+        name: "Ann Lee",
+        openingBalances: [{ side: "sale", amount: 7000, date: "2026-01-05" }],
+      }),
+    route: (id) => `/contacts/${id}`,
+  });
+  async function choose(action: string, warning: string) {
+    await inDialog(page, action).click();
+    await expect(page.getByRole("dialog").last()).toContainText(warning);
+    await inDialog(page, action).click();
+  }
+
+  await button(page, "Actions for Opening balance").click();
+  await choose("Write off", "the balance falls by $70.00");
+  await expect(balance(page)).toContainText("Nothing owed");
+  await button(page, /^Write-off/).click();
+  await choose("Void", "$70.00 will be owed again");
+  await expect(balance(page)).toContainText("$70.00");
+  await button(page, "Actions for Opening balance").click();
+  await choose("Void", "will count in no figure");
+  await expect(balance(page)).toContainText("Nothing owed");
+
+  await button(page, "More actions").click();
+  await inDialog(page, "Delete").click();
+  await expect(page.getByRole("dialog").last()).toContainText("cannot be deleted");
+  await inDialog(page, "Archive").click();
+  await expect(page.getByText(/^Archived: left out/)).toBeVisible();
+});
+
+test("a supplier is overpaid, refunds the credit, and the statement shows both", async ({ page }) => {
+  await openApp(page, {
+    prepare: (book) =>
+      addContact(book, {
+        name: "Mill & Co",
+        type: "both",
+        openingBalances: [{ side: "purchase", amount: 30_000, date: "2026-02-20" }],
+      }),
+    route: "/collections",
+  });
+  await expect(page.getByText("Nobody owes you anything")).toBeVisible();
+  await page.getByRole("radio", { name: "You owe" }).click();
+  await button(page, "Open Mill & Co").click();
+  await button(page, "Pay").click();
+  await field(page, "Amount").fill("320");
+  await expect(page.getByRole("group").filter({ hasText: "Kept as credit" })).toContainText("$20.00");
+  await button(page, "Pay $320.00").click();
+  await expect(balance(page)).toContainText("Owes you$0.00You owe-$20.00");
+
+  await button(page, "Refund credit").click();
+  await button(page, "Refund $20.00").click();
+  await expect(balance(page)).toContainText("You owe$0.00");
+  await button(page, "Statement").click();
+  await expect(button(page, /^Payment.*-\$320\.00 -\$20\.00/)).toBeVisible();
+  await expect(button(page, /^Refund.*\$20\.00 \$0\.00/)).toBeVisible();
+  await expectAccessible(page);
+});
