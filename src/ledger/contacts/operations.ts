@@ -1,5 +1,5 @@
 import { insertRows, updateRow } from "@/database/rows";
-import { first, flag, one, type Sql, type SqlValue } from "@/database/sql";
+import { first, flag, type Sql, type SqlValue } from "@/database/sql";
 import { operation, type Writing } from "../book";
 import { checkRoom } from "../business/plan";
 import { withChanges } from "../changes";
@@ -9,7 +9,7 @@ import { checkNotNegative, type Money } from "../money/units";
 import { refuse } from "../refusal";
 import { LONGEST_NOTE, optionalText, requiredName } from "../text/fields";
 import { searchText } from "../text/search";
-import { CONTACT_COLUMNS, hasSide, SIDES, type Contact, type ContactType, type Side } from "./model";
+import { CONTACT_COLUMNS, hasSide, type Contact, type ContactType, type Side } from "./model";
 
 export const LONGEST_TERM_DAYS = 3650;
 
@@ -111,14 +111,15 @@ export async function loadContact(sql: Sql, id: number): Promise<Contact> {
 
 /** The sides on which a contact has a document, an entry or a stock entry. */
 export async function sidesInUse(sql: Sql, id: number): Promise<Side[]> {
-  const isUsed = (side: Side): string => `
-    EXISTS (SELECT 1 FROM entries WHERE contact_id = $id AND side = '${side}')
-    OR EXISTS (SELECT 1 FROM documents WHERE contact_id = $id AND direction = '${side}')`;
-  const used = await one<Record<Side, number>>(
-    sql,
-    `SELECT ${isUsed("sale")} AS sale,
-       ${isUsed("purchase")} OR EXISTS (SELECT 1 FROM stock_batches WHERE supplier_id = $id) AS purchase`,
-    { id },
+  // Only in a WHERE does SQLite stop at the first answer. A side that the type lacks is never searched.
+  const used = await sql.all<{ side: Side }>(
+    `WITH sides (side, lacking_type) AS (VALUES ('sale', 'supplier'), ('purchase', 'customer'))
+     SELECT side FROM contacts c CROSS JOIN sides WHERE c.id = ? AND (
+       EXISTS (SELECT 1 FROM entries e WHERE contact_id = c.id AND e.side = sides.side)
+       OR (c.type <> lacking_type AND EXISTS (SELECT 1 FROM documents WHERE contact_id = c.id AND direction = side))
+       OR (side = 'purchase' AND EXISTS (SELECT 1 FROM stock_batches WHERE supplier_id = c.id))
+     )`,
+    [id],
   );
-  return SIDES.filter((side) => used[side]);
+  return used.map(({ side }) => side);
 }

@@ -27,12 +27,14 @@ export const BUCKET_SUMS = BUCKETS.map(
   (bucket) => `coalesce(sum(open) FILTER (WHERE ${IN_BUCKET[bucket]}), 0) AS ${bucket}`,
 ).join(", ");
 
+const BY_CURRENCY = "GROUP BY currency ORDER BY currency <> (SELECT base_currency FROM business), currency";
+
 export interface Aging extends Record<Bucket, Money> {
   currency: Currency;
 }
 
 export const agingTotals = query(({ sql, today }, side: Side): Promise<Aging[]> =>
-  sql.all(`SELECT currency, ${BUCKET_SUMS} FROM entries WHERE side = $side AND open > 0 GROUP BY currency`, {
+  sql.all(`SELECT currency, ${BUCKET_SUMS} FROM entries WHERE side = $side AND open > 0 ${BY_CURRENCY}`, {
     side,
     ...bucketEdges(today),
   }),
@@ -50,7 +52,7 @@ export function openTotals(sql: Sql, side: Side, today: IsoDate): Promise<OpenTo
   return sql.all(
     `SELECT currency, sum(open) AS open, coalesce(sum(open) FILTER (WHERE due_date < $today), 0) AS overdue,
        count(*) FILTER (WHERE due_date < $today) AS overdueCount
-     FROM entries WHERE side = $side AND open > 0 GROUP BY currency`,
+     FROM entries WHERE side = $side AND open > 0 ${BY_CURRENCY}`,
     { side, today },
   );
 }
