@@ -65,7 +65,8 @@ test("acceptance check 5: 150 pays the oldest invoice and leaves 50; it can be c
 
   await first!.click();
   await expect(field(page, "Amount")).toHaveValue("100.00");
-  await first!.click();
+  await button(page, "Full amount").click();
+  await expect(first!).toBeChecked();
   await field(page, "Amount").fill("150");
   await expect(first!).toContainText("Paid in full");
   await expect(second!).toContainText("$50.00 left");

@@ -1,6 +1,7 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { allAccounts } from "@/ledger/accounts/queries";
 import { paymentDetails } from "@/ledger/payments/details";
 import { settlingDirection } from "@/ledger/payments/model";
 import { beforePayment } from "@/ledger/payments/preview";
@@ -55,10 +56,12 @@ function LoadedForm({ firstContactId, task }: { firstContactId: number; task: Pa
     side: task.side,
     correctedId: task.corrected?.id ?? null,
   });
-  if (!before.data) {
+  // The account is known before the form shows, so the quickest tap on Collect finds it chosen.
+  const accounts = useLedgerQuery(allAccounts);
+  if (!before.data || !accounts.data) {
     return (
       <Screen title={t(titleKeyOf(task))}>
-        <QueryView query={before} />
+        <QueryView query={before.data ? accounts : before} />
       </Screen>
     );
   }

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Contact } from "@/ledger/contacts/model";
-import { Card, Detail, Section } from "@/shared/components";
+import { Card, Detail, Section, Text } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
 
 export function ContactDetails({ contact }: { contact: Contact }): ReactElement | null {
@@ -12,15 +12,15 @@ export function ContactDetails({ contact }: { contact: Contact }): ReactElement 
     { label: t("contacts.terms"), value: paymentTermDays > 0 && format.count(paymentTermDays) },
     { label: t("contacts.address"), value: address },
     { label: t("contacts.taxNumber"), value: taxNumber && format.code(taxNumber) },
-    { label: t("common.note"), value: note },
   ].filter(({ value }) => value);
-  if (details.length === 0) return null;
+  if (details.length === 0 && note === null) return null;
   return (
     <Section title={t("contacts.details")}>
       <Card>
         {details.map((detail) => (
           <Detail key={detail.label} {...detail} />
         ))}
+        {note !== null && <Text>{note}</Text>}
       </Card>
     </Section>
   );

@@ -55,7 +55,6 @@ export function DebtTicks({ open, amount, ticks, onChange, alwaysShown }: DebtTi
       title={t("contacts.openItems")}
       action={debts.length > 1 ? (ticked.size > 0 ? clear : tickAll) : undefined}
     >
-      {reached.some((id) => !ticked.has(id)) && <Banner message={t("payments.spillsOver")} />}
       <Rows>
         {shown.map((debt) => (
           <CheckboxRow
@@ -69,6 +68,7 @@ export function DebtTicks({ open, amount, ticks, onChange, alwaysShown }: DebtTi
           />
         ))}
       </Rows>
+      {reached.some((id) => !ticked.has(id)) && <Banner message={t("payments.spillsOver")} />}
       {shown.length < debts.length && (
         <Button
           compact

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { PaymentDetails } from "@/ledger/payments/details";
 import { Amount, Banner, Card, Detail, Divider, IconTile, Text } from "@/shared/components";
+import { categoryName } from "@/shared/format/categoryName";
 import { useFormat } from "@/shared/format/useFormat";
 import { space } from "@/shared/theme";
 
@@ -41,7 +42,7 @@ export function PaymentCard({ details: { payment, otherHalf } }: { details: Paym
           value={<Amount value={received.amount} currency={received.currency} />}
         />
       )}
-      {category !== null && <Detail label={t("common.category")} value={category} />}
+      {category !== null && <Detail label={t("common.category")} value={categoryName(t, category)} />}
       {note !== null && <Detail label={t("common.note")} value={note} />}
     </Card>
   );

@@ -8,7 +8,7 @@ import { Amount, Banner, Button, Detail, Inline } from "@/shared/components";
 import { useBook } from "@/shared/data";
 import { DateField, FormScreen, MoneyField, TextField, useAppForm } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
-import { AccountField, ContactPicker } from "@/shared/pickers";
+import { AccountField, ContactPicker, useAccountChoice } from "@/shared/pickers";
 import { useSavePayment } from "../hooks/useSavePayment";
 import { titleKeyOf, type PaymentTask } from "../task";
 import { paymentSchema } from "../validation";
@@ -34,9 +34,10 @@ export function PaymentForm({ task, contact, open, onContactChange }: PaymentFor
   const inFull = Math.max(0, isRefund ? -balance : balance);
   const suggested = (ticks ? sumOf(ticked, (debt) => debt.open) : inFull) || null;
 
+  const { account } = useAccountChoice(corrected?.accountId ?? null, currency);
   const form = useAppForm(paymentSchema, {
     amount: corrected?.amount ?? suggested,
-    accountId: corrected?.accountId ?? null,
+    accountId: account?.id ?? null,
     date: corrected?.date ?? today,
     note: corrected?.note ?? "",
   });
@@ -56,6 +57,11 @@ export function PaymentForm({ task, contact, open, onContactChange }: PaymentFor
     if (next.currency !== currency) form.setValue("amount", null);
     setTicks(null);
     onContactChange(next.id);
+  }
+
+  function takeInFull(): void {
+    setTicks(null);
+    form.setValue("amount", inFull, { shouldValidate: true });
   }
 
   function saveLabel(): string {
@@ -105,18 +111,18 @@ export function PaymentForm({ task, contact, open, onContactChange }: PaymentFor
         />
       )}
       <ContactPicker side={side} withArchived value={contact.id} onChange={changeContact} hint={standing()} />
-      <MoneyField form={form} name="amount" label={t("common.amount")} currency={currency} />
-      {inFull > 0 && amount !== inFull && (
-        <Button
-          compact
-          variant="secondary"
-          label={t("form.labelled", { label: t("payments.fullAmount"), value: money(inFull) })}
-          onPress={() => {
-            setTicks(null);
-            form.setValue("amount", inFull, { shouldValidate: true });
-          }}
-        />
-      )}
+      <MoneyField
+        form={form}
+        name="amount"
+        label={t("common.amount")}
+        currency={currency}
+        trailing={
+          inFull > 0 &&
+          amount !== inFull && (
+            <Button compact variant="plain" label={t("payments.fullAmount")} onPress={takeInFull} />
+          )
+        }
+      />
       {isRefund && balanceAfter > 0 && (
         <Banner kind="warning" message={t("payments.refundAboveCredit", { amount: money(balanceAfter) })} />
       )}
