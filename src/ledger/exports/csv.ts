@@ -1,4 +1,5 @@
 import Papa from "papaparse";
+import type { BuiltInCategory } from "../accounts/categories";
 import type { IsoDate, Period } from "../dates/calendar";
 import type { Bucket } from "../debts/aging";
 import type { Field } from "../import/model";
@@ -49,6 +50,7 @@ export interface CsvTarget {
   write(piece: string): Promise<void>;
   heading(name: Heading): string;
   wording(name: Wording): string;
+  category(key: BuiltInCategory): string;
 }
 
 export type Columns<Row> = Partial<Record<Heading, (row: Row) => string>>;

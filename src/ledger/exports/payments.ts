@@ -1,3 +1,4 @@
+import { isBuiltInCategory } from "../accounts/categories";
 import { query, type Book } from "../book";
 import type { Period } from "../dates/calendar";
 import { PAYMENT_COLUMNS, type Payment } from "../payments/model";
@@ -43,7 +44,8 @@ export async function writePayments(target: CsvTarget, book: Book, period: Perio
     type: (row) => target.wording(`payment.${row.kind}`),
     contact: (row) => text(row.contact),
     documents: (row) => text(row.documents),
-    category: (row) => text(row.category),
+    category: ({ category }) =>
+      text(category && isBuiltInCategory(category) ? target.category(category) : category),
     note: (row) => text(row.note),
     amount: (row) => money(row.direction === "in" ? row.amount : -row.amount, row.currency),
     currency: (row) => row.currency,

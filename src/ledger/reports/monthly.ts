@@ -1,5 +1,5 @@
 import { query } from "../book";
-import type { IsoMonth } from "../dates/calendar";
+import { addMonths, monthOf, startOfMonth, type IsoDate, type IsoMonth } from "../dates/calendar";
 import type { Currency } from "../money/currency";
 import type { Money } from "../money/units";
 
@@ -19,7 +19,8 @@ export const monthlyFigures = query(
       `SELECT month, currency,
          sum(iif(direction = 'sale', net, 0)) AS sales, sum(iif(direction = 'sale', vat, 0)) AS salesVat,
          sum(iif(direction = 'purchase', net, 0)) AS purchases, sum(iif(direction = 'purchase', vat, 0)) AS purchasesVat
-       FROM month_totals WHERE month BETWEEN ? AND ? AND (net <> 0 OR vat <> 0) GROUP BY month, currency`,
+       FROM month_totals WHERE month BETWEEN ? AND ? AND (net <> 0 OR vat <> 0) 
+       GROUP BY month, currency ORDER BY month, currency`,
       [months.from, months.to],
     ),
 );
@@ -31,3 +32,10 @@ export const yearsWithFigures = query(async ({ sql }): Promise<string[]> => {
   );
   return rows.map(({ year }) => year);
 });
+
+/** A year's months up to today's, or with null the last twelve. */
+export function monthsOf(year: string | null, today: IsoDate): IsoMonth[] {
+  const first = year ? `${year}-01-01` : addMonths(startOfMonth(today), -11);
+  const months = Array.from({ length: 12 }, (_, at) => monthOf(addMonths(first, at)));
+  return year === today.slice(0, 4) ? months.filter((month) => month <= monthOf(today)) : months;
+}

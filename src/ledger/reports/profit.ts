@@ -1,7 +1,7 @@
 import { query } from "../book";
 import { addDays, addMonths, endOfMonth, monthOf, startOfMonth, type Period } from "../dates/calendar";
 import type { Currency } from "../money/currency";
-import { roundedRatio, worth, type Money, type Quantity } from "../money/units";
+import { roundedRatio, sumOf, worth, type Money, type Quantity } from "../money/units";
 import type { ProductKind } from "../products/model";
 import { COSTS_AFTER, COUNTED_LINES, SIGN } from "./history";
 
@@ -19,7 +19,7 @@ export function costOf(qty: Quantity, { kind, purchasePrice, costQty, costValue 
   return purchasePrice === 0 && kind === "product" ? null : worth(qty, purchasePrice);
 }
 
-interface ProductSales {
+export interface ProductSales {
   productId: number;
   name: string;
   currency: Currency;
@@ -34,6 +34,18 @@ export interface ProductProfit extends ProductSales {
 
 export const profitOf = ({ revenue, cost }: ProductProfit): Money | null =>
   cost === null ? null : revenue - cost;
+
+/** `uncosted` is the revenue of products whose cost is unknown, which is in `revenue` and not in `profit`. */
+export function profitTotals(
+  products: readonly ProductProfit[],
+): Record<"revenue" | "cost" | "profit" | "uncosted", Money> {
+  return {
+    revenue: sumOf(products, ({ revenue }) => revenue),
+    cost: sumOf(products, ({ cost }) => cost ?? 0),
+    profit: sumOf(products, (product) => profitOf(product) ?? 0),
+    uncosted: sumOf(products, ({ revenue, cost }) => (cost === null ? revenue : 0)),
+  };
+}
 
 export interface ProfitReport {
   inBaseCurrency: ProductProfit[];

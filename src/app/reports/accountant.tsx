@@ -1,0 +1,1 @@
+export { AccountantScreen as default } from "@/features/reports/AccountantScreen";

@@ -1,0 +1,1 @@
+export { DeadStockScreen as default } from "@/features/reports/DeadStockScreen";

@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { DEAD_AFTER_DAYS, deadStock, stockValueOf } from "@/ledger/reports/inventory";
+import { EmptyState, PagedList } from "@/shared/components";
+import { useBook, useLedgerQuery, useShop } from "@/shared/data";
+import { useFormat } from "@/shared/format/useFormat";
+import { ReportScreen } from "./components/ReportScreen";
+import { StockRow } from "./components/StockRow";
+import { StockValueCard } from "./components/StockValueCard";
+
+export function DeadStockScreen(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { today } = useBook();
+  const { baseCurrency } = useShop();
+  const query = useLedgerQuery(deadStock);
+  return (
+    <ReportScreen
+      name="dead"
+      covers={today}
+      query={query}
+      csvOf={(products) => (csv, target) => csv.writeDeadStock(target, products, baseCurrency)}
+    >
+      <PagedList
+        query={query}
+        keyOf={({ productId }) => productId}
+        header={!!query.data?.length && <StockValueCard value={stockValueOf(query.data)} />}
+        headingOf={() => t("reports.dead.hint", { days: DEAD_AFTER_DAYS })}
+        renderRow={(product) => (
+          <StockRow
+            product={product}
+            detail={
+              product.lastSoldOn
+                ? t("reports.dead.lastSold", { date: format.date(product.lastSoldOn) })
+                : t("reports.dead.neverSold")
+            }
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="check-circle-outline"
+            tone="success"
+            title={t("reports.dead.empty")}
+            message={t("reports.dead.emptyHint", { days: DEAD_AFTER_DAYS })}
+          />
+        }
+      />
+    </ReportScreen>
+  );
+}

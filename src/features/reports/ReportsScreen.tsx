@@ -1,0 +1,33 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { DEAD_AFTER_DAYS } from "@/ledger/reports/inventory";
+import { Row, Rows, Screen } from "@/shared/components";
+import { REPORTS, type ReportName } from "./reports";
+
+export function ReportsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t("shell.more.reports")} icon="chart-box-outline">
+      <Rows>
+        {(Object.keys(REPORTS) as ReportName[]).map((name) => (
+          <Row
+            key={name}
+            icon={REPORTS[name].icon}
+            title={t(`reports.${name}.title`)}
+            meta={t(`reports.${name}.hint`, { days: DEAD_AFTER_DAYS })}
+            onPress={() => router.navigate(REPORTS[name].href)}
+          />
+        ))}
+      </Rows>
+      <Rows>
+        <Row
+          icon="file-export-outline"
+          title={t("exports.title")}
+          meta={t("exports.hint")}
+          onPress={() => router.navigate("/reports/accountant")}
+        />
+      </Rows>
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+export { writeAgedBalances } from "./balances";
+export { writeInvoices } from "./invoices";
+export { writePayments } from "./payments";
+export { writeDeadStock, writeInventory, writeMonthly, writeProfit } from "./reports";
