@@ -89,3 +89,9 @@ export function findHeadings(rows: readonly string[][], kind: ImportKind, vocabu
     .sort((a, b) => b.known - a.known || b.width - a.width || a.row - b.row);
   return headingsAt(rows, best?.known ? best.row : null, kind, vocabulary);
 }
+
+/** Reads a field from another column, or with null from none. The field that had the column loses it. */
+export function withColumn({ row, match }: Headings, field: Field, column: number | null): Headings {
+  const others = Object.entries(match).filter(([other, taken]) => other !== field && taken !== column);
+  return { row, match: Object.fromEntries(column === null ? others : [...others, [field, column]]) };
+}

@@ -27,8 +27,16 @@ function textOf(bytes: Uint8Array): string {
   }
 }
 
+const CONTROLS = /[\u0000-\u0008\u000e-\u001f]/g;
+
 /** Also unwraps ="0042", with which programs keep Excel from reading a code as a number. */
-const tidy = (cell: string): string => unguarded(cell.trim().replace(/^="(.*)"$/, "$1"));
+const tidy = (cell: string): string =>
+  unguarded(
+    cell
+      .replace(CONTROLS, "")
+      .trim()
+      .replace(/^="(.*)"$/, "$1"),
+  );
 
 function split(text: string, delimiter: string | undefined, limit: number): Table {
   const { data, errors } = Papa.parse<string[]>(text, {
@@ -76,7 +84,8 @@ export function readTable(
       .replace(/\r\n?/g, "\n")
       .replace(/^"?sep=."?\n/i, ""),
   );
-  if (text.includes("\0")) refuse("csvUnreadable");
+  // A workbook, a PDF or a picture. Old tills leave a few NULs in good files, but never this early.
+  if (text.slice(0, 16).includes("\0") || text.startsWith("%PDF")) refuse("csvUnreadable");
   const table = split(text, separatorOf(text, kind, vocabulary), MOST_ROWS + HEADING_ROWS + 1);
   const headings = findHeadings(table.rows, kind, vocabulary);
   const dataRows = table.rows.slice((headings.row ?? -1) + 1);

@@ -1,0 +1,128 @@
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { FREE_LIMIT, planUsage } from "@/ledger/business/plan";
+import { Banner, Button, Chips, PagedList, ProgressBar, Screen, Text } from "@/shared/components";
+import { useLedgerQuery } from "@/shared/data";
+import { useFormat } from "@/shared/format/useFormat";
+import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
+import { WarehousePicker } from "@/shared/pickers";
+import { ColumnsCard } from "./components/ColumnsCard";
+import { Outcome } from "./components/Outcome";
+import { PreviewRowView } from "./components/PreviewRowView";
+import { SpellingChoices } from "./components/SpellingChoices";
+import { useImport } from "./hooks/useImport";
+import { GROUPS, usePreview, type Group, type Reading } from "./hooks/usePreview";
+import type { OpenedFile } from "./openFile";
+import { kindOf, type Subject } from "./subjects";
+
+interface PreviewScreenProps {
+  file: OpenedFile;
+  subject: Subject;
+  onClose: () => void;
+}
+
+export function PreviewScreen({ file, subject, onClose }: PreviewScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const messageOf = useErrorMessage();
+  const kind = kindOf(subject);
+  const [reading, setReading] = useState<Reading>({ headings: file.headings, chosen: {} });
+  const [warehouseId, setWarehouseId] = useState<number | null>(null);
+  const [tapped, setTapped] = useState<Group>("unreadable");
+  const { start, progress, added, error } = useImport(subject, warehouseId);
+  const { match } = reading.headings;
+  const named = match.name !== undefined;
+  const query = usePreview(file, kind, reading, named && added === undefined);
+  const { data: usage } = useLedgerQuery(planUsage);
+  const preview = query.data;
+
+  if (added !== undefined)
+    return <Outcome kind={kind} added={added} unreadable={preview?.unreadable ?? []} onAnother={onClose} />;
+
+  const groups = GROUPS.filter((each) => preview?.[each].length);
+  const group = groups.includes(tapped) ? tapped : (groups[0] ?? "fresh");
+  const fresh = preview?.fresh ?? [];
+  const room = usage?.isPro === 0 ? Math.max(0, FREE_LIMIT - usage[kind]) : Infinity;
+  const count = Math.min(fresh.length, room);
+  const overLimit = fresh.length > room;
+
+  function confirmLabel(): string {
+    if (count === 0) return t(preview && !overLimit ? "import.nothingNew" : "shell.more.import");
+    return overLimit ? t("import.confirmFirst", { number: count }) : t("import.confirm", { count });
+  }
+
+  return (
+    <Screen
+      title={t(`import.${subject}`)}
+      subtitle={file.name}
+      icon="table-arrow-down"
+      scroll={false}
+      back={progress ? false : onClose}
+      footer={
+        <>
+          {error && <Banner kind="error" message={messageOf(error)} />}
+          {progress && <ProgressBar label={t("import.importing")} {...progress} />}
+          <Button
+            label={progress ? t("import.importing") : confirmLabel()}
+            busy={progress !== null}
+            disabled={count === 0 || !usage}
+            onPress={() => start(fresh.slice(0, count).flatMap(({ item }) => item ?? []))}
+          />
+        </>
+      }
+    >
+      <PagedList
+        query={{ ...query, data: named ? preview?.[group] : [] }}
+        keyOf={({ row }) => row}
+        header={
+          <>
+            {overLimit && (
+              <Banner
+                kind="warning"
+                message={t("import.overLimit", { rows: format.count(fresh.length), room })}
+                action={{
+                  label: t("shell.more.upgrade"),
+                  onPress: () => router.navigate(`/upgrade?reason=${kind}`),
+                }}
+              />
+            )}
+            {!named && <Banner kind="warning" message={t("import.nameNeeded")} />}
+            <ColumnsCard
+              file={file}
+              kind={kind}
+              headings={reading.headings}
+              onChange={(headings) => setReading({ ...reading, headings })}
+            />
+            {preview && (
+              <SpellingChoices
+                spelling={preview.spelling}
+                onChange={(chosen) => setReading({ ...reading, chosen: { ...reading.chosen, ...chosen } })}
+              />
+            )}
+            {match.stock !== undefined && (
+              <WarehousePicker value={warehouseId} onChange={({ id }) => setWarehouseId(id)} />
+            )}
+            {preview && groups.length > 0 && (
+              <Chips
+                label={t("import.rows")}
+                options={groups.map((value) => ({
+                  value,
+                  label: t("form.labelled", {
+                    label: t(`import.${value}`),
+                    value: format.count(preview[value].length),
+                  }),
+                }))}
+                value={group}
+                onChange={setTapped}
+              />
+            )}
+            {group === "known" && <Text variant="meta">{t("import.knownHint")}</Text>}
+          </>
+        }
+        renderRow={(row) => <PreviewRowView row={row} />}
+        empty={null}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { ImportKind, PreviewRow } from "@/ledger/import/model";
+import { Banner, Button, PagedList, Screen } from "@/shared/components";
+import type { Item } from "../hooks/usePreview";
+import { PreviewRowView } from "./PreviewRowView";
+
+interface OutcomeProps {
+  kind: ImportKind;
+  added: number;
+  unreadable: readonly PreviewRow<Item>[];
+  onAnother: () => void;
+}
+
+/** What was imported, above the rows that are still to be corrected. */
+export function Outcome({ kind, added, unreadable, onAnother }: OutcomeProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      title={t("shell.more.import")}
+      icon="table-arrow-down"
+      scroll={false}
+      footer={
+        <>
+          <Button variant="secondary" label={t("import.chooseAnother")} onPress={onAnother} />
+          <Button label={t("common.done")} onPress={() => router.dismissTo(`/${kind}`)} />
+        </>
+      }
+    >
+      <PagedList
+        query={{ data: unreadable, error: null, refetch: onAnother }}
+        keyOf={({ row }) => row}
+        header={
+          <>
+            <Banner kind="success" message={t("import.done", { count: added })} />
+            {unreadable.length > 0 && <Banner kind="warning" message={t("import.leftOut")} />}
+          </>
+        }
+        renderRow={(row) => <PreviewRowView row={row} />}
+        empty={null}
+      />
+    </Screen>
+  );
+}

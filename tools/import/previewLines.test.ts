@@ -1,0 +1,155 @@
+import { createSinglebyteEncoder } from "@exodus/bytes/single-byte.js";
+import fc from "fast-check";
+import { describe, expect, test } from "vitest";
+import { refusalOf } from "../../tests/support/book";
+import { previewLines } from "./previewLines";
+
+const preview = (kind, content, options?) =>
+  previewLines(kind, typeof content === "string" ? Buffer.from(content) : content, options);
+const products = (content, options?) => preview("products", content, options);
+const contacts = (content, options?) => preview("contacts", content, options);
+const withoutRows = (lines) => lines.map(({ row, ...line }) => line);
+
+describe("a file reads the same however it was saved", () => {
+  const EXPECTED = [
+    { name: "Pêches séchées à l’ancienne", salePrice: "1250.50", stock: "2" },
+    { name: "Gelée de mûres, sucrée", salePrice: "3.00", stock: "0.25" },
+  ];
+  const CLEAN = 'Name,Price,Stock\nPêches séchées à l’ancienne,1250.50,2\n"Gelée de mûres, sucrée",3,0.25\n';
+  const EXCEL =
+    "Name;Price;Stock\r\nPêches séchées à l’ancienne;1.250,50 €;2\r\nGelée de mûres, sucrée;3,00 €;0,250\r\n";
+
+  test.each([
+    ["clean", CLEAN],
+    ["semicolons and decimal commas", EXCEL],
+    ["Windows-1252", createSinglebyteEncoder("windows-1252")(EXCEL)],
+    ["UTF-16 with tabs", Buffer.from(`\ufeff${EXCEL.replaceAll(";", "\t")}`, "utf16le")],
+    ["a byte-order mark and a separator line", `\ufeffsep=;\r\n${EXCEL}`],
+    ["old Mac line ends", CLEAN.replaceAll("\n", "\r")],
+    ["a title with commas, and empty rows", `Stock, prices, March\n\n;;\n${EXCEL};;\n \n`],
+    ["a title that is also a heading", `Product\n${CLEAN}`],
+    ["headings repeated on a second page", `${CLEAN}Name,Price,Stock\n`],
+    [
+      "other case, spaces and brackets",
+      CLEAN.replace("Name,Price,Stock", " ITEM_NAME ,price (€),In Stock [Shop]"),
+    ],
+    ["German headings", EXCEL.replace("Name;Price;Stock", "Bezeichnung;VK-Preis;Lagerbestand")],
+    ["a stray NUL", CLEAN.replace("Pêches", "Pêches\0")],
+    ["a spreadsheet's million empty rows", CLEAN + ",,\n".repeat(200_000)],
+  ])("%s", async (_, content) => expect(withoutRows(await products(content))).toEqual(EXPECTED));
+
+  test("an accent far down a plain file is kept", async () => {
+    const plain = Array.from({ length: 4000 }, (_, at) => `Plain item ${at}\n`).join("");
+    expect((await products(`Name\n${plain}Café\n`)).at(-1)).toEqual({ row: 4002, name: "Café" });
+  });
+});
+
+test("the surer heading takes a field, and unknown columns are left alone", async () => {
+  expect(await products("Description,Price,Colour,Name,Sale price\nLoose leaf,1,green,Tea,2")).toEqual([
+    { row: 2, name: "Tea", salePrice: "2.00" },
+  ]);
+});
+
+test("the decimal sign is the file's, and else the country's", async () => {
+  const stockOf = async (content, country) => (await products(content, { country }))[0].stock;
+  expect(await stockOf("Name;Stock;Price\nTea;1.250;\nOil;;4,50", "US")).toBe("1250");
+  expect(await stockOf("Name;Stock;Price\nTea;1.250;\nOil;;4.50", "DE")).toBe("1.25");
+  expect(await stockOf("Name;Stock\nTea;1.250", "DE")).toBe("1250");
+  expect(await stockOf("Name;Stock\nTea;1.250", "GB")).toBe("1.25");
+});
+
+test("the order of day and month is the file's, and else the country's", async () => {
+  const dueOf = async (content, country) =>
+    (await contacts(`Name,Due\nAl,04/05/2026\n${content}`, { country }))[0].due;
+  expect(await dueOf("Bea,25/05/2026", "US")).toBe("2026-05-04");
+  expect(await dueOf("Bea,05/25/2026", "GB")).toBe("2026-04-05");
+  expect([await dueOf("", "US"), await dueOf("", "SA"), await dueOf("", "TH")]).toEqual([
+    "2026-04-05",
+    "2026-05-04",
+    "2026-05-04",
+  ]);
+});
+
+test.each([
+  "2026-03-14",
+  "2026-03-14T23:30:00Z",
+  "2026/3/14 0:00",
+  "14.03.26",
+  "3/14/2026 12:00 AM",
+  "14-Mar-26",
+  "March 14, 2026",
+  "Saturday, 14 March 2026",
+  "14. März 2026",
+  "2026年3月14日",
+  "١٤/٠٣/٢٠٢٦",
+  "20260314",
+  "46095",
+])("%s is the 14th of March", async (date) => {
+  expect(await contacts(`Name;Due\nAl;${date}`, { country: "DE" })).toEqual([
+    { row: 2, name: "Al", due: "2026-03-14" },
+  ]);
+});
+
+test("an accountant's minus and dash, and a contact's own currency, are understood", async () => {
+  const lines = await contacts("Name;Balance;Currency\nAl;(15.00);\nBea;15.00-;\nCai;$ -;\nDan;1.250;kwd");
+  expect(lines.map(({ balance }) => balance)).toEqual(["-15.00", "-15.00", undefined, "1.250"]);
+});
+
+test("codes keep their leading zeros", async () => {
+  const lines = await products(`Name,Barcode\nTea,"=""0012"""\nOil,'0034\nJam,5012345678900.0`);
+  expect(lines.map(({ barcode }) => barcode)).toEqual(["0012", "0034", "5012345678900"]);
+});
+
+test.each([
+  [",,1,,,", "The name is missing"],
+  ["Oil,,ask,,,", "Sale price: “ask” is not a number"],
+  ["Oil,,1.255,,,", "Sale price: “1.255” has too many decimals"],
+  ["Oil,,-1,,,", "Sale price: “-1” is below 0"],
+  ["Oil,,9999999999999,,,", "Sale price: “9999999999999” is too large"],
+  ["Oil,,999999999,,999999999,", "Stock: “999999999” is too large"],
+  ["Oil,,1,120,,", "VAT rate: “120” is not from 0 to 100"],
+  ["Oil,,1,,,USD", "Currency: “USD” is not your base currency"],
+  [`${"x".repeat(201)},,1,,,`, "Name: the text is too long"],
+  ["Oil,5.01235E+12,1,,,", "Barcode: the spreadsheet shortened this"],
+  ["Oil,0123456789012,1,,,", "Barcode: “0123456789012” is also in row 2"],
+  ["JAM,,2,,,", "Name: “JAM” is also in row 3"],
+  ["Total,,99,,,", "row of totals"],
+  ["Oil,,1,50,7,3,EUR", "more cells than there are headings"],
+  ['"Oil,,1,,,\nSalt,,1,,,', "quotation mark is not closed"],
+])("%s is listed with its cause", async (line, cause) => {
+  const lines = await products(
+    `Name,Barcode,Price,VAT,Stock,Currency\nTea,123456789012,1.50,,,\nJam,,1,,,\n${line}`,
+  );
+  expect(lines.slice(2)).toEqual([{ row: 4, problem: expect.stringContaining(cause) }]);
+});
+
+test.each([
+  ["Al,31/02/2026,,", "Due date: “31/02/2026” cannot be read as a date"],
+  ["Al,14/03/2569,,", "Due date: “14/03/2569” cannot be read as a date"],
+  ["Al,,euros,", "Currency: “euros” is not a currency code"],
+  ["Al,,,4.474E+11", "Phone: the spreadsheet shortened this"],
+])("the contact %s is listed with its cause", async (line, cause) => {
+  expect(await contacts(`Name,Due,Currency,Phone\n${line}`)).toEqual([
+    { row: 2, problem: expect.stringContaining(cause) },
+  ]);
+});
+
+test.each([
+  ["csvEmpty", ""],
+  ["csvEmpty", "Name,Price\n,\n"],
+  ["csvUnreadable", "PK\x03\x04\x14\0\x06\0\x08\0\0\0[Content_Types].xml"],
+  ["csvTooManyRows", `Name\n${"a\n".repeat(100_001)}`],
+  ["csvTooLarge", new Uint8Array(20_000_001)],
+])("%s is refused", async (code, content) => expect(await refusalOf(products(content))).toBe(code));
+
+test("no row that holds anything is dropped", () => {
+  const cell = fc.string({ unit: fc.constantFrom(..."019.,;-()€ eE+/x'=é"), maxLength: 8 });
+  return fc.assert(
+    fc.asyncProperty(fc.array(fc.tuple(cell, cell, cell), { minLength: 1, maxLength: 6 }), async (rows) => {
+      const body = rows.map((cells) => `${cells.map((text) => `"${text}"`).join()},kept`).join("\n");
+      const lines = await contacts(`Name,Balance,Due,Other\n${body}`);
+      expect(lines.map(({ row }) => row)).toEqual(rows.map((_, at) => at + 2));
+    }),
+    { seed: 1, numRuns: 100 },
+  );
+});
