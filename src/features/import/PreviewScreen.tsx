@@ -5,7 +5,6 @@ import { FREE_LIMIT, planUsage } from "@/ledger/business/plan";
 import { Banner, Button, Chips, PagedList, ProgressBar, Screen, Text } from "@/shared/components";
 import { useLedgerQuery } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
 import { WarehousePicker } from "@/shared/pickers";
 import { ColumnsCard } from "./components/ColumnsCard";
 import { Outcome } from "./components/Outcome";
@@ -25,15 +24,14 @@ interface PreviewScreenProps {
 export function PreviewScreen({ file, subject, onClose }: PreviewScreenProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const messageOf = useErrorMessage();
   const kind = kindOf(subject);
   const [reading, setReading] = useState<Reading>({ headings: file.headings, chosen: {} });
-  const [warehouseId, setWarehouseId] = useState<number | null>(null);
+  const [warehouseId, setWarehouseId] = useState<number>();
   const [tapped, setTapped] = useState<Group>("unreadable");
-  const { start, progress, added, error } = useImport(subject, warehouseId);
+  const { start, progress, added } = useImport(subject, warehouseId);
   const { match } = reading.headings;
   const named = match.name !== undefined;
-  const query = usePreview(file, kind, reading, named && added === undefined);
+  const query = usePreview(file, kind, reading, named && !progress && added === undefined);
   const { data: usage } = useLedgerQuery(planUsage);
   const preview = query.data;
 
@@ -61,7 +59,6 @@ export function PreviewScreen({ file, subject, onClose }: PreviewScreenProps): R
       back={progress ? false : onClose}
       footer={
         <>
-          {error && <Banner kind="error" message={messageOf(error)} />}
           {progress && <ProgressBar label={t("import.importing")} {...progress} />}
           <Button
             label={progress ? t("import.importing") : confirmLabel()}
@@ -101,7 +98,7 @@ export function PreviewScreen({ file, subject, onClose }: PreviewScreenProps): R
               />
             )}
             {match.stock !== undefined && (
-              <WarehousePicker value={warehouseId} onChange={({ id }) => setWarehouseId(id)} />
+              <WarehousePicker value={warehouseId ?? null} onChange={({ id }) => setWarehouseId(id)} />
             )}
             {preview && groups.length > 0 && (
               <Chips

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ImportKind, PreviewRow } from "@/ledger/import/model";
-import { Banner, Button, PagedList, Screen } from "@/shared/components";
+import { Banner, Button, Inline, PagedList, Screen } from "@/shared/components";
 import type { Item } from "../hooks/usePreview";
 import { PreviewRowView } from "./PreviewRowView";
 
@@ -13,21 +13,11 @@ interface OutcomeProps {
   onAnother: () => void;
 }
 
-/** What was imported, above the rows that are still to be corrected. */
+/** What was imported, above the rows that are still to be corrected. No footer takes a double tap on Import. */
 export function Outcome({ kind, added, unreadable, onAnother }: OutcomeProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen
-      title={t("shell.more.import")}
-      icon="table-arrow-down"
-      scroll={false}
-      footer={
-        <>
-          <Button variant="secondary" label={t("import.chooseAnother")} onPress={onAnother} />
-          <Button label={t("common.done")} onPress={() => router.dismissTo(`/${kind}`)} />
-        </>
-      }
-    >
+    <Screen title={t("shell.more.import")} icon="table-arrow-down" scroll={false}>
       <PagedList
         query={{ data: unreadable, error: null, refetch: onAnother }}
         keyOf={({ row }) => row}
@@ -35,6 +25,10 @@ export function Outcome({ kind, added, unreadable, onAnother }: OutcomeProps): R
           <>
             <Banner kind="success" message={t("import.done", { count: added })} />
             {unreadable.length > 0 && <Banner kind="warning" message={t("import.leftOut")} />}
+            <Inline>
+              <Button variant="secondary" label={t("import.chooseAnother")} onPress={onAnother} />
+              <Button label={t("common.done")} onPress={() => router.dismissTo(`/${kind}`)} />
+            </Inline>
           </>
         }
         renderRow={(row) => <PreviewRowView row={row} />}

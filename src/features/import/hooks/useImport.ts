@@ -1,9 +1,11 @@
-import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
+import type { Operation } from "@/ledger/book";
 import { importContacts, importProducts } from "@/ledger/import/operations";
-import { useBook, useRefreshLedger } from "@/shared/data";
+import { useLedgerOperation } from "@/shared/data";
 import type { Subject } from "../subjects";
 import type { Item } from "./usePreview";
+
+type Input = Parameters<typeof importProducts>[1] & Parameters<typeof importContacts>[1];
 
 interface Import {
   start: (items: Item[]) => void;
@@ -11,22 +13,18 @@ interface Import {
   progress: { done: number; total: number } | null;
   /** How many rows were added, once it has ended. */
   added: number | undefined;
-  error: Error | null;
 }
 
-/** It needs no token, since the ledger skips the rows that the book has. */
-export function useImport(subject: Subject, warehouseId: number | null): Import {
-  const book = useBook();
-  const refresh = useRefreshLedger();
+export function useImport(subject: Subject, warehouseId: number | undefined): Import {
+  const operation: Operation<Input, number> = subject === "products" ? importProducts : importContacts;
+  const { attempt, busy } = useLedgerOperation(operation);
   const [progress, setProgress] = useState({ done: 0, total: 1 });
+  const [added, setAdded] = useState<number>();
   const onProgress = (done: number, total: number): void => setProgress({ done, total });
-  const { mutate, isPending, data, error } = useMutation({
-    gcTime: 0,
-    mutationFn: (items: Item[]) =>
-      subject === "products"
-        ? importProducts(book, { items, onProgress, warehouseId: warehouseId ?? undefined })
-        : importContacts(book, { items, onProgress, side: subject === "customers" ? "sale" : "purchase" }),
-    onSuccess: () => void refresh(),
-  });
-  return { start: mutate, progress: isPending ? progress : null, added: data, error };
+  const side = subject === "suppliers" ? "purchase" : "sale";
+  return {
+    start: (items) => attempt({ items, onProgress, warehouseId, side }, setAdded),
+    progress: busy ? progress : null,
+    added,
+  };
 }
