@@ -4,6 +4,7 @@ import { CONTACTS_SCHEMA } from "./schema/contacts";
 import { DEBTS_SCHEMA } from "./schema/debts";
 import { DOCUMENTS_SCHEMA } from "./schema/documents";
 import { PRODUCTS_SCHEMA } from "./schema/products";
+import { REMINDERS_SCHEMA } from "./schema/reminders";
 import { STOCK_SCHEMA } from "./schema/stock";
 
 const VERSION_1 = [
@@ -14,6 +15,7 @@ const VERSION_1 = [
   DOCUMENTS_SCHEMA,
   ACCOUNTS_SCHEMA,
   DEBTS_SCHEMA,
+  REMINDERS_SCHEMA,
 ].join("\n");
 
 /** Entry n takes a database from format version n to n + 1. A released entry never changes. */

@@ -40,6 +40,12 @@ export type RefusalCode =
   | "alreadyVoided"
   | "cannotVoidAlone"
   | "writtenOff"
+  // Reminders
+  | "nothingOwed"
+  | "amountChanged"
+  | "dateInPast"
+  | "placeholderUnknown"
+  | "placeholderRequired"
   // Accounts
   | "accountRequired"
   | "paidAboveTotal"

@@ -29,6 +29,10 @@ import { discardDraft, keepDraft } from "@/ledger/drafts/drafts";
 import { importContacts, importProducts } from "@/ledger/import/operations";
 import { correctPayment, recordPayment, voidPayment } from "@/ledger/payments/operations";
 import { addProduct, archiveProduct, deleteProduct, updateProduct } from "@/ledger/products/operations";
+import { logReminder, withdrawReminder } from "@/ledger/reminders/log";
+import { reminderFacts } from "@/ledger/reminders/owed";
+import { recordPromise, removePromise } from "@/ledger/reminders/promises";
+import { resetTemplate, saveTemplate } from "@/ledger/reminders/templates";
 import { ADJUSTMENT_REASONS, adjustStock } from "@/ledger/stock/adjust";
 import { undoBatch } from "@/ledger/stock/batches";
 import { countStock } from "@/ledger/stock/count";
@@ -54,6 +58,8 @@ const move = <Input>(
   weight: number,
   input: (world: World) => NoInfer<Input> | Promise<NoInfer<Input>>,
 ) => ({ operation, weight, input }) as Move;
+
+const OWES = "id IN (SELECT contact_id FROM entries WHERE side = 'sale' AND open > 0)";
 
 async function payment(w: World) {
   const side = w.side();
@@ -253,6 +259,23 @@ export const MOVES: Move[] = [
   }),
   move(issueDocument, 1, (w) => w.id("documents", "state = 'draft'")),
   move(deleteDocument, 1, (w) => w.id("documents", "state = 'draft'")),
+  move(logReminder, 1, async (w) => {
+    const contactId = await w.id("contacts", OWES);
+    const facts = await reminderFacts(w.book, contactId).catch(() => null);
+    return { contactId, channel: "sms" as const, tone: "firm" as const, amount: facts?.amount ?? w.money() };
+  }),
+  move(withdrawReminder, 1, (w) => w.id("reminders")),
+  move(recordPromise, 1, async (w) => ({
+    contactId: await w.id("contacts", OWES),
+    date: w.date() ?? w.book.today,
+  })),
+  move(removePromise, 1, (w) => w.id("contacts")),
+  move(saveTemplate, 1, (w) => ({
+    language: "en",
+    tone: "firm" as const,
+    text: w.dice.pick(["Pay {amount}", "Pay"]),
+  })),
+  move(resetTemplate, 1, () => ({ language: "en", tone: "firm" as const })),
   move(acceptQuote, 1, (w) => w.id("documents", "type = 'quote'")),
   move(convertDocument, 6, (w) => w.id("documents", "NOT converted AND state <> 'cancelled'")),
   move(cancelDocument, 5, async (w) => {
