@@ -1,4 +1,3 @@
-import { parseIncompletePhoneNumber } from "libphonenumber-js";
 import { Linking } from "react-native";
 
 export interface Dialler {
@@ -8,6 +7,7 @@ export interface Dialler {
 
 export const dialler: Dialler = {
   async call(phone) {
+    const { parseIncompletePhoneNumber } = await import("libphonenumber-js");
     // After a country code, "(0)" is a note for local callers and must not be dialled.
     const number = parseIncompletePhoneNumber(phone.replace(/(\d\s*)\(0\)/, "$1"));
     if (!/\d/.test(number)) throw new Error("The phone number has no digit");
