@@ -18,6 +18,7 @@ import {
 import { useLedgerPages, useLedgerQuery } from "@/shared/data";
 import { HistoryEntryRow } from "@/shared/debts";
 import { useFormat } from "@/shared/format/useFormat";
+import { FollowUpSection } from "@/shared/reminders";
 import { BalanceCard } from "./components/BalanceCard";
 import { BalanceChart } from "./components/BalanceChart";
 import { ContactDetails } from "./components/ContactDetails";
@@ -91,6 +92,7 @@ function ContactSide({ contact, side }: { contact: ContactProfile; side: Side })
                 </>
               )}
             </QueryView>
+            {side === "sale" && <FollowUpSection contact={contact} />}
             {hasHistory && <BalanceChart of={of} currency={contact.currency} />}
             <ContactDetails contact={contact} />
             <Section title={t("contacts.transactions")} />

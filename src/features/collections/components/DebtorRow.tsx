@@ -7,6 +7,7 @@ import type { Debtor } from "@/ledger/debts/debtors";
 import { Amount, Button, Pill, Text, Touchable } from "@/shared/components";
 import { Avatar, duePill } from "@/shared/debts";
 import { useFormat } from "@/shared/format/useFormat";
+import { FollowUpNotes } from "@/shared/reminders";
 import { space } from "@/shared/theme";
 
 /** The row opens a customer's reminder, and the initial opens the contact. */
@@ -37,6 +38,7 @@ export function DebtorRow({ debtor, side }: { debtor: Debtor; side: Side }): Rea
         </View>
         <View style={styles.wrapping}>
           <Pill {...duePill(t, daysLate)} />
+          {side === "sale" && <FollowUpNotes contactId={contactId} />}
           {archived === 1 && <Pill label={t("common.archived")} />}
         </View>
       </Touchable>

@@ -1,0 +1,1 @@
+export { ChaseScreen as default } from "@/features/reminders/ChaseScreen";

@@ -1,0 +1,1 @@
+export { RemindScreen as default } from "@/features/reminders/RemindScreen";

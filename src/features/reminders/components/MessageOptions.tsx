@@ -1,0 +1,86 @@
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { updateContact } from "@/ledger/contacts/operations";
+import { PickerSheet, Row, Rows, SwitchRow } from "@/shared/components";
+import { useLedgerOperation } from "@/shared/data";
+import { LANGUAGE_OPTIONS } from "@/shared/form/PlaceFields";
+import { LANGUAGE_NAMES } from "@/shared/i18n";
+import { PromiseRow } from "@/shared/reminders";
+import type { Message } from "../hooks/useMessage";
+import { templateOf, wordingOf, type MessageSource } from "../message";
+import { WordingSheet } from "./WordingSheet";
+
+export function MessageOptions({
+  source,
+  message,
+}: {
+  source: MessageSource;
+  message: Message;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { facts, business, translator, templates } = source;
+  const { tone, text, extras, isEdited, isStale } = message;
+  const contactId = facts.contact.id;
+  const update = useLedgerOperation(updateContact, { repeatable: true });
+  const [sheet, setSheet] = useState<"wording" | "language" | null>(null);
+  const close = (): void => setSheet(null);
+  const keepsEdits = isEdited && !isStale;
+  const details = { icon: "bank-outline", title: t("reminders.addPaymentDetails") } as const;
+
+  return (
+    <>
+      <Rows>
+        <SwitchRow
+          icon="format-list-bulleted"
+          title={t("reminders.listInvoices")}
+          checked={extras.invoices}
+          onChange={(invoices) => message.changeExtras({ invoices })}
+        />
+        {business.paymentDetails ? (
+          <SwitchRow
+            {...details}
+            checked={extras.paymentDetails}
+            onChange={(paymentDetails) => message.changeExtras({ paymentDetails })}
+          />
+        ) : (
+          <Row
+            {...details}
+            meta={t("reminders.noPaymentDetails")}
+            onPress={() => router.navigate("/settings/business")}
+          />
+        )}
+        <Row
+          icon="pencil-outline"
+          title={t(keepsEdits ? "reminders.wording.keep" : "reminders.wording.title")}
+          meta={t(templates[tone] && !keepsEdits ? "reminders.wording.own" : "reminders.wording.standard")}
+          onPress={() => setSheet("wording")}
+        />
+        <Row
+          icon="translate"
+          title={t("form.language")}
+          meta={LANGUAGE_NAMES[translator.language]}
+          onPress={() => void message.rewriting(() => setSheet("language"))}
+        />
+        <PromiseRow contactId={contactId} promisedFor={facts.promisedFor} />
+      </Rows>
+      {sheet === "wording" && (
+        <WordingSheet
+          source={source}
+          tone={tone}
+          initial={keepsEdits ? wordingOf(source, text) : templateOf(source, tone)}
+          onChanged={message.dropEdits}
+          onClose={close}
+        />
+      )}
+      <PickerSheet
+        visible={sheet === "language"}
+        onClose={close}
+        title={t("form.language")}
+        options={LANGUAGE_OPTIONS}
+        value={translator.language}
+        onSelect={(language) => update.attempt({ id: contactId, language })}
+      />
+    </>
+  );
+}
