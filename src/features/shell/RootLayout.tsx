@@ -1,6 +1,7 @@
 import { Redirect, Stack } from "expo-router";
 import { useContext, type ReactElement, type ReactNode } from "react";
 import { AppProviders } from "@/providers/AppProviders";
+import { AlertScheduler } from "@/shared/alerts/AlertScheduler";
 import { ShopContext } from "@/shared/data/useBook";
 import { LatePurchaseWatcher } from "@/shared/pro/LatePurchaseWatcher";
 import { AreaContext } from "@/shared/theme";
@@ -16,6 +17,7 @@ export function RootLayout(): ReactElement {
         screenLayout={({ route, children }) => <Gate routeName={route.name}>{children}</Gate>}
       />
       <LatePurchaseWatcher />
+      <AlertScheduler />
     </AppProviders>
   );
 }
