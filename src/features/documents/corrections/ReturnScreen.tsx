@@ -32,6 +32,7 @@ import { DateInput } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
 import { useUnsavedGuard } from "@/shared/navigation";
 import { useWarehouseChoice, WarehousePicker } from "@/shared/pickers";
+import { CountWarning } from "@/shared/stock";
 import { WithDocument } from "../WithDocument";
 import { faultOf, ReturnRow, type Chosen, type OpenLine } from "./ReturnRow";
 import { ReturnSheet } from "./ReturnSheet";
@@ -157,6 +158,7 @@ function ReturnForm({ invoice, sold }: { invoice: DocumentView; sold: Returnable
                 value={head.warehouseId}
                 onChange={({ id }) => setHead({ ...head, warehouseId: id })}
               />
+              <CountWarning date={head.date} lines={ticked} warehouseIds={[warehouse?.id ?? null]} />
               <Section
                 title={t("documents.returning.what")}
                 action={{

@@ -7,6 +7,7 @@ import { useBook } from "@/shared/data";
 import { DateInput } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
 import { ContactPicker, WarehousePicker } from "@/shared/pickers";
+import { CountWarning } from "@/shared/stock";
 import { dueDateLabel } from "../labels";
 import type { Editing } from "./useWork";
 
@@ -51,6 +52,9 @@ export function WorkHead({ editing }: { editing: Editing }): ReactElement {
         )}
       </Inline>
       <WarehousePicker value={work.warehouseId} onChange={({ id }) => change(() => ({ warehouseId: id }))} />
+      {kind.type !== "quote" && kind.type !== "order" && (
+        <CountWarning date={date} lines={work.lines} warehouseIds={[work.warehouseId]} />
+      )}
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Banner } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
+import { CountWarning } from "@/shared/stock";
 import { space } from "@/shared/theme";
 import type { Sale } from "../hooks/useSale";
 import { pastLimit } from "../settlement";
@@ -25,6 +26,11 @@ export function SaleWarnings({ sale }: { sale: Sale }): ReactElement {
           action={{ label: t("shell.dismiss"), onPress: () => sale.set({ [choice]: null }) }}
         />
       ))}
+      <CountWarning
+        date={sale.cart.date}
+        lines={sale.cart.lines}
+        warehouseIds={[sale.warehouse?.id ?? null]}
+      />
       <LimitWarning sale={sale} />
       {short > 0 && rows.length > LINES_IN_SIGHT && (
         <Banner kind="warning" message={t("sale.short", { count: short })} />
