@@ -4,6 +4,9 @@ import { isDiskFull } from "@/database/faults";
 import { openDatabase } from "@/database/open";
 import { auditBooks } from "@/ledger/audit/audit";
 import { allAccounts } from "@/ledger/accounts/queries";
+import { businessDetails } from "@/ledger/business/queries";
+import { contactHistory } from "@/ledger/debts/history";
+import { findDocuments } from "@/ledger/documents/list";
 import { cancelDocument } from "@/ledger/documents/cancel";
 import { recordSale } from "@/ledger/documents/sale";
 import { recordPayment } from "@/ledger/payments/operations";
@@ -54,10 +57,18 @@ test.each([
   await recordPayment(back, { direction: "in", accountId: CASH, contactId: 1, amount: 5_00 });
   expect((await todayFigures(back)).receivables).toMatchObject([{ open: 165_00 }]);
   expect(await allAccounts(back)).toMatchObject([{ balance: 62_00 }]);
+  expect((await findDocuments(back, {})).rows).toHaveLength(5);
+  expect((await contactHistory(back, { contactId: 1, side: "sale" })).rows).toHaveLength(5);
   await cancelDocument(back, { id: first.id });
 
   const third = await recordSale(now, onCredit);
   expect(new Set([first, second, third].map(({ number }) => number)).size).toBe(3);
   expect(third.number).toBe("INV-2026-0003");
   expect(await auditBooks(now)).toEqual([]);
+});
+
+test("a clock that ran ahead does not hold back the call for a backup", async () => {
+  const book = { ...(await shopOn("2031-01-01")), today: "2026-03-16" };
+  await recordSale(book, { lines: linesFor(7_00), accountId: CASH });
+  expect((await businessDetails(book)).unsavedSince).toBe("2026-03-16");
 });

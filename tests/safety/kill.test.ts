@@ -27,7 +27,7 @@ async function killDuring(work, folder, dice) {
   );
   let said = "";
   victim.stdout.on("data", (text) => (said += text));
-  victim.stdout.once("data", () => setTimeout(() => victim.kill("SIGKILL"), dice.between(0, 250)));
+  victim.stdout.once("data", () => setTimeout(() => victim.kill("SIGKILL"), dice.between(0, 500)));
   const [, signal] = await once(victim, "close");
   expect(signal, "the victim ended by itself").toBe("SIGKILL");
   return said

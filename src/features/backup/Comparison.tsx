@@ -27,7 +27,7 @@ export function Comparison({ exportDate, incoming, current }: StagedBackup): Rea
           {label}
         </Text>
         {cells.map(({ heading, value }, at) => (
-          <Text key={heading} variant={at === 0 ? "label" : "body"} align="end" style={styles.cell}>
+          <Text key={heading} variant={at === 0 ? "row" : "body"} align="end" style={styles.cell}>
             {value}
           </Text>
         ))}

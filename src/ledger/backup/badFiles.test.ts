@@ -35,6 +35,11 @@ describe("a small shop's backup", () => {
     ["truncated", "its first bytes", () => good.slice(0, 12)],
     ["reformatted", "re-indented", () => JSON.stringify(JSON.parse(good), null, 2)],
     ["reformatted", "minified", () => JSON.stringify(JSON.parse(good))],
+    [
+      "reformatted",
+      "its keys reversed",
+      () => JSON.stringify(Object.fromEntries(Object.entries(JSON.parse(good)).reverse())),
+    ],
     ["tooDeep", "a nested value", () => good.replace('"Ann Lee"', "[".repeat(1e5) + "]".repeat(1e5))],
     ["tooDeep", "an endless line", () => good.replace("Ann Lee", "x".repeat(2e6))],
     ["missingTable", "no payments table", () => inTable(good, "payments", "")],

@@ -93,10 +93,13 @@ function flatRows(json: string, width: number): SqlValue[][] {
 /** The checksum is judged last, so that a changed file is refused for its most telling fault. */
 async function check(sql: Sql, intact: boolean, report: Progress): Promise<void> {
   if (!(await first(sql, "SELECT 1 FROM business"))) reject("missingTable", "business");
-  const findings = await audit(sql, report);
+  let findings = await audit(sql, report);
+  if (intact && findings.some(({ repairable }) => repairable)) {
+    // These totals were already wrong on the phone that made the file. That must not cost the owner their books.
+    await recomputeTotals(sql);
+    findings = await audit(sql);
+  }
   if (findings.some((finding) => finding.check === "references")) reject("brokenReference");
-  if (findings.some(({ repairable }) => !(repairable && intact))) reject("wrongTotals");
+  if (findings.length > 0) reject("wrongTotals");
   if (!intact) reject("changed");
-  // These totals were already wrong on the phone that made the file. That must not cost the owner their books.
-  if (findings.length > 0) await recomputeTotals(sql);
 }

@@ -44,16 +44,18 @@ export function parseJson(text: string): unknown {
 export async function readHeader(file: BackupSource): Promise<Header> {
   if (file.size > LARGEST_BACKUP_GB * 1e9) reject("tooLarge");
   const start = textOf(await file.read(0, GLANCE_BYTES)).trim();
+  const end = textOf(await file.read(Math.max(0, file.size - GLANCE_BYTES), GLANCE_BYTES)).trim();
   if (!start) reject("empty");
   if (OPENING.startsWith(start)) reject("truncated");
-  if (!OUR_FORMAT.test(start)) reject(/^[[{]/.test(start) ? "otherJson" : "notJson");
+  if (!/^[[{]/.test(start)) reject("notJson");
+  // An editor that sorts keys may have moved the name to the end.
+  if (!OUR_FORMAT.test(start + end)) reject("otherJson");
   if (Number(/"schemaVersion"\s*:\s*(\d+)/.exec(start)?.[1]) > SCHEMA_VERSION) reject("newer");
 
   const [first = ""] = linesOf(start);
-  if (!first.endsWith(HEADER_END)) reject(start.includes('"tables":') ? "reformatted" : "truncated");
-  const end = textOf(await file.read(Math.max(0, file.size - GLANCE_BYTES), GLANCE_BYTES));
+  if (!first.endsWith(HEADER_END)) reject(end.endsWith("}") ? "reformatted" : "truncated");
   if (!LAST_LINE.test(linesOf(end).at(-1) ?? ""))
-    reject(end.includes('"checksum":"') && end.trim().endsWith("}") ? "damaged" : "truncated");
+    reject(/"checksum"[^]*\}/.test(end) ? "damaged" : "truncated");
   return headerShape.safeParse(parseJson(`${first}}}`)).data ?? reject("damaged");
 }
 
