@@ -22,6 +22,9 @@ import { ProductMenu } from "./components/ProductMenu";
 import { ProfitCard } from "./components/ProfitCard";
 import { StockCard } from "./components/StockCard";
 
+/** A longer name would be cut off between the header's buttons, so it heads the page instead. */
+const FITS_HEADER = 20;
+
 export function ProductScreen(): ReactElement {
   const { t } = useTranslation();
   const product = useLedgerQuery(productDetail, Number(useLocalSearchParams<{ id: string }>().id));
@@ -41,10 +44,16 @@ function LoadedProduct({ product }: { product: ProductDetail }): ReactElement {
   const { id, name, unit, levels, archived } = product;
   const movements = useLedgerPages(movementsOf, { productId: id, warehouseId });
   const isGoods = product.kind === "product";
+  const isLong = name.length > FITS_HEADER;
   const manyWarehouses = levels.length > 1;
 
   const header = (
     <>
+      {isLong && (
+        <Text role="heading" aria-level={2} variant="figure">
+          {name}
+        </Text>
+      )}
       {archived === 1 && <Banner title={t("common.archived")} message={t("products.archivedHint")} />}
       {isGoods && <StockCard product={product} />}
       <ProductFacts product={product} />
@@ -69,7 +78,7 @@ function LoadedProduct({ product }: { product: ProductDetail }): ReactElement {
 
   return (
     <Screen
-      title={name}
+      title={isLong ? t(isGoods ? "common.product" : "products.service") : name}
       scroll={false}
       actions={[
         {

@@ -33,13 +33,8 @@ export function ProductsScreen(): ReactElement {
       }
       footer={
         <Inline>
-          <Button
-            variant="secondary"
-            icon="swap-horizontal"
-            label={t("stock.title")}
-            onPress={() => router.navigate("/stock")}
-          />
-          <Button icon="plus" label={t("products.add")} onPress={add} />
+          <Button variant="secondary" label={t("stock.title")} onPress={() => router.navigate("/stock")} />
+          <Button label={t("products.add")} onPress={add} />
         </Inline>
       }
     >

@@ -6,7 +6,7 @@ import { listBatches, type Batch } from "@/ledger/stock/batches";
 import { PagedList, Row, Rows, Screen, Section, Text } from "@/shared/components";
 import { useLedgerPages, useLedgerQuery } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { BATCH_ICONS } from "@/shared/stock";
+import { BATCH_ICONS, useQuantityText } from "@/shared/stock";
 import { COUNT_DRAFT } from "./countDraft";
 import { useBatchPlace } from "./hooks/useBatchPlace";
 
@@ -72,13 +72,15 @@ export function StockScreen(): ReactElement {
 function BatchRow({ batch }: { batch: Batch }): ReactElement {
   const { t } = useTranslation();
   const placeOf = useBatchPlace();
-  const { id, kind, undone, productCount, firstProductName, supplierName } = batch;
+  const { id, kind, undone, productCount, firstProductName, firstQty, supplierName } = batch;
+  const { plain, signed } = useQuantityText();
   return (
     <Row
       icon={BATCH_ICONS[kind]}
       tone={undone ? "neutral" : "accent"}
       title={productCount > 1 ? t("stock.products", { count: productCount }) : firstProductName}
       meta={[t(`stock.kinds.${kind}`), placeOf(batch), supplierName].filter(Boolean).join(" · ")}
+      value={productCount === 1 && (kind === "transfer" ? plain(-firstQty) : signed(firstQty))}
       pill={undone === 1 && { label: t("stock.undone") }}
       onPress={() => router.navigate(`/stock/${id}`)}
     />

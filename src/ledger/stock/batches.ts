@@ -16,6 +16,8 @@ export interface Batch extends DateCursor {
   toWarehouseName: string | null;
   firstProductName: string;
   productCount: number;
+  /** Of its first movement. */
+  firstQty: Quantity;
 }
 
 const OWN_MOVEMENTS = "stock_movements m WHERE m.batch_id = b.id";
@@ -26,6 +28,7 @@ const SELECT_BATCHES = `SELECT b.id, b.kind, b.date, b.note, b.undone,
     (SELECT ${WAREHOUSE} FROM ${OWN_MOVEMENTS} ORDER BY m.id LIMIT 1) AS warehouseName,
     (SELECT ${WAREHOUSE} FROM ${OWN_MOVEMENTS} AND b.kind = 'transfer' AND m.qty > 0 ORDER BY m.id LIMIT 1) AS toWarehouseName,
     (SELECT (SELECT name FROM products WHERE id = m.product_id) FROM ${OWN_MOVEMENTS} ORDER BY m.id LIMIT 1) AS firstProductName,
+    (SELECT m.qty FROM ${OWN_MOVEMENTS} ORDER BY m.id LIMIT 1) AS firstQty,
     (SELECT count(DISTINCT m.product_id) FROM ${OWN_MOVEMENTS}) AS productCount
   FROM stock_batches b`;
 

@@ -1,4 +1,4 @@
-import { lazy, Suspense, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { lazy, Suspense, useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, Platform, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -30,6 +30,10 @@ export function Scanner({ visible, onClose, onCode, continuous, children }: Scan
   const waiting = useRef<string | null>(null);
   const answered = useRef(false);
 
+  useEffect(() => {
+    if (visible) answered.current = false;
+  }, [visible]);
+
   function handOver(): void {
     const code = waiting.current;
     waiting.current = null;
@@ -54,9 +58,6 @@ export function Scanner({ visible, onClose, onCode, continuous, children }: Scan
       supportedOrientations={["portrait", "landscape"]}
       aria-label={t("scanner.title")}
       visible={visible}
-      onShow={() => {
-        answered.current = false;
-      }}
       onRequestClose={onClose}
       onDismiss={handOver}
     >

@@ -13,8 +13,13 @@ export function useCameraAccess(): CameraAccess {
       ({ granted }) => setAccess(granted ? "granted" : "denied"),
       () => setAccess("denied"),
     );
-    const listener = AppState.addEventListener("change", async (state) => {
-      if (state === "active" && (await Camera.getCameraPermissionsAsync()).granted) setAccess("granted");
+    const listener = AppState.addEventListener("change", (state) => {
+      if (state !== "active") return;
+      // Some browsers cannot say, and then the last answer stands.
+      Camera.getCameraPermissionsAsync().then(
+        ({ granted }) => granted && setAccess("granted"),
+        () => undefined,
+      );
     });
     return () => listener.remove();
   }, []);

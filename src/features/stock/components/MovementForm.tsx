@@ -62,6 +62,8 @@ export function MovementForm<Values extends MovementValues, Valid>(
     const at = current.findIndex(({ productId }) => productId === product.id);
     if (at === -1) append(newLine(product), { shouldFocus: false });
     else setQty(at, (current[at]?.qty ?? 0) + ONE_UNIT);
+    // Takes away "Add at least one line".
+    if (current.length === 0) form.setError("root", { message: undefined });
     setLatest({ productId: product.id, byHand });
     setText("");
   }
