@@ -43,7 +43,8 @@ test("midnight moves Today on: takings restart, a debt turns overdue and a backu
     },
   });
   const backUp = page.getByRole("button", { name: /Back up your books/ });
-  await expect(page.getByTestId("sold")).toHaveText("2 sales today$50.00€50.00");
+  await expect(page.getByTestId("sold")).toHaveText("1 sale today$50.00");
+  await expect(page.getByTestId("other-takings")).toContainText("Sold today€50.00");
   await expect(page.getByTestId("overdue")).toContainText("Nobody is late");
   await expect(backUp).toHaveCount(0);
 

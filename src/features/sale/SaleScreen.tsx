@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import type { Product } from "@/ledger/products/model";
 import { haptics } from "@/services/haptics";
@@ -105,6 +105,8 @@ function Till({ draft }: { draft: DraftState<Cart> }): ReactElement {
           </>
         )}
       </Screen>
+      {/* A change made while the sale is being saved would be lost. */}
+      {checkout.busy && <View style={StyleSheet.absoluteFill} />}
       <SaleSheets sheet={sheet} open={setSheet} sale={sale} checkout={checkout} onAdd={add} />
     </>
   );

@@ -11,7 +11,7 @@ import { BackupPrompt } from "./components/BackupPrompt";
 import { CountCards } from "./components/CountCards";
 import { OverdueCard } from "./components/OverdueCard";
 import { SaleConfirmation } from "./components/SaleConfirmation";
-import { TakingsHero } from "./components/TakingsHero";
+import { OtherTakings, TakingsHero } from "./components/Takings";
 import { TrendCard } from "./components/TrendCard";
 import { useWaitingLines } from "./useWaitingLines";
 
@@ -32,6 +32,7 @@ export function TodayScreen(): ReactElement {
       <QueryView query={figures}>
         {(data) => (
           <>
+            <OtherTakings takings={data.takings} />
             <OverdueCard figures={data} />
             <CountCards figures={data} />
             <BackupPrompt />

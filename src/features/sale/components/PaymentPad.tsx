@@ -119,5 +119,5 @@ const ICONS: Partial<Record<SaleSheet, IconName>> = {
 const styles = StyleSheet.create({
   checkout: { flexDirection: "row", alignItems: "center", gap: space.md },
   total: { flex: 1 },
-  save: { flex: 1 },
+  save: { minWidth: "40%", maxWidth: "55%" },
 });

@@ -15,6 +15,8 @@ const THREE_ROWS_FROM = 880;
 const NARROWEST = 96;
 const WIDEST = 168;
 const WIDTH_PER_LETTER = 5.5;
+/** With its share of the currency, the separators and the badge. */
+const WIDTH_PER_DIGIT = 18;
 
 interface TilesProps {
   sale: Sale;
@@ -74,10 +76,13 @@ export function Tiles({ sale, onAdd, open }: TilesProps): ReactElement {
 const columnsOf = <Tile,>(tiles: readonly Tile[], rows: number): Tile[][] =>
   Array.from({ length: Math.ceil(tiles.length / rows) }, (_, at) => tiles.slice(at * rows, (at + 1) * rows));
 
-/** Long names often differ only at the end, so their column is wider. */
+/** Long names often differ only at the end, so their column is wider. So is that of long prices. */
 function widthFor(column: readonly Product[]): number {
-  const longest = Math.max(...column.map(({ name }) => name.length));
-  return Math.min(Math.max(longest * WIDTH_PER_LETTER, NARROWEST), WIDEST);
+  const widths = column.flatMap(({ name, salePrice }) => [
+    name.length * WIDTH_PER_LETTER,
+    String(salePrice).length * WIDTH_PER_DIGIT,
+  ]);
+  return Math.min(Math.max(NARROWEST, ...widths), WIDEST);
 }
 
 function ToolTile({
