@@ -74,11 +74,18 @@ test("a double tap makes one follower, and short stock is told before the tap", 
   await expect(text(page, "Stock will go below zero: Oil to -2.")).toBeVisible();
   await expect(shown(page, "line")).toContainText("Short: 1 in stock");
 
-  // A slow one, whose second tap lands on the follower's own button.
-  await button(page, "Convert to invoice").click();
-  await page.waitForFunction(() => document.body.innerText.includes("Convert to delivery note"));
-  await page.mouse.down();
-  await page.mouse.up();
+  // A slow one, whose second tap comes just as the follower's own button appears under the finger.
+  const main = button(page, "Convert to invoice");
+  await main.evaluate((first) => {
+    const { x, y, width, height } = first.getBoundingClientRect();
+    new MutationObserver((_, observer) => {
+      if (!document.body.innerText.includes("Convert to delivery note")) return;
+      observer.disconnect();
+      (document.elementFromPoint(x + width / 2, y + height / 2) as HTMLElement).click();
+    }).observe(document.body, { childList: true, subtree: true, characterData: true });
+  });
+  await main.click();
+  await button(page, "Convert to delivery note").click({ trial: true });
 
   await page.goto("/documents");
   await expect(page.getByRole("button", { name: /Ann Lee/ })).toHaveText([
@@ -126,6 +133,7 @@ test("a quote is typed, survives a restart unfinished, and is revised under its 
   await expect(shown(page, "overview")).toContainText("$250.50Draft");
   await chooseAction(page, "Delete");
   await sheet(page).getByRole("button", { name: "Delete" }).click();
+  await expect(shown(page, "overview")).toContainText("Accepted");
   await button(page, "Back").click();
   await expect(page.getByRole("button", { name: /Ann Lee/ })).toHaveText([/QUO-2026-0001/]);
 });

@@ -11,6 +11,8 @@ import { createDocument } from "@/ledger/documents/operations";
 import { recordSale } from "@/ledger/documents/sale";
 import { documentView } from "@/ledger/documents/view";
 import { withPageRule } from "@/services/print/page";
+import { createFormat } from "@/shared/format/createFormat";
+import { directionOf, type Language } from "@/shared/i18n/languages";
 import { translatorFor } from "@/shared/i18n/translator";
 import { renderPage } from "@/shared/print/renderPage";
 import { CASH, newBook } from "../tests/support/book";
@@ -51,8 +53,9 @@ async function printed(page: Page, html: string, name: string) {
     .slice(0, -1);
 }
 
-async function htmlOf(book: Book, id: number, { language = "en", splitTables = false } = {}) {
-  const translator = await translatorFor(language, "US");
+async function htmlOf(book: Book, id: number, { language = "en" as Language, splitTables = false } = {}) {
+  // Playwright cannot import a catalogue, so the labels stay English.
+  const translator = { ...(await translatorFor("en")), language, direction: directionOf(language), format: createFormat(language, "US") };
   const content = documentPage(await documentView(book, id), (await businessDetails(book))!, translator);
   return withPageRule(renderPage(content, translator, splitTables), "letter");
 }
@@ -133,7 +136,7 @@ test("awkward names stay text, in any script and direction", async ({ page }) =>
   const lines = names.map((description) => ({ description, qty: 1_000, unitPrice: 10_00, vatRate: 0 }));
   const id = await sellTo(book, AWKWARD, lines, "First line\n<i>second</i>");
 
-  for (const language of ["en", "ar"]) {
+  for (const language of ["en", "ar"] as const) {
     const text = (await printed(page, await htmlOf(book, id, { language }), language)).join("");
     await expect(page.locator("td.text")).toHaveText(names);
     await expect(page.locator("script, b, i")).toHaveCount(0);
