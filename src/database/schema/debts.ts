@@ -45,7 +45,7 @@ CREATE INDEX entries_by_contact ON entries (contact_id, side, date);
 CREATE INDEX entries_by_document ON entries (document_id) WHERE document_id IS NOT NULL;
 CREATE UNIQUE INDEX entries_by_payment ON entries (payment_id) WHERE payment_id IS NOT NULL;
 CREATE INDEX open_entries ON entries (contact_id, side, date) WHERE open <> 0;
-CREATE INDEX open_debts ON entries (side, currency, due_date, contact_id, open) WHERE open > 0;
+CREATE INDEX open_debts ON entries (side, currency, due_date, contact_id, open, kind) WHERE open > 0;
 
 CREATE TABLE allocations (
   debt_id INTEGER NOT NULL REFERENCES entries,

@@ -1,3 +1,4 @@
+import { overCreditLimit } from "../contacts/creditLimit";
 import { monthOf, type IsoDate } from "../dates/calendar";
 import { sumOf, type Money } from "../money/units";
 import { stockSign } from "./issue";
@@ -40,12 +41,12 @@ export function nextStepOf(view: DocumentView): NextStep | null {
   if (!issues && !convertsTo) return null;
 
   const isSale = view.direction === "sale";
-  const { creditLimit = null, balance = 0 } = view.contact ?? {};
-  const limited = isSale && (convertsTo ?? view.type) === "invoice" && creditLimit !== null;
+  const { creditLimit = null, balance: receivable = 0 } = view.contact ?? {};
+  const makesDebt = isSale && (convertsTo ?? view.type) === "invoice";
   return {
     convertsTo,
     short: isSale && (issues || view.type === "order") ? shortOf(view.goods) : [],
-    overLimit: limited ? Math.max(0, balance + view.total - creditLimit) : 0,
+    overLimit: makesDebt ? overCreditLimit({ creditLimit, receivable }, view.total) : 0,
   };
 }
 

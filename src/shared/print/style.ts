@@ -148,6 +148,7 @@ export const styleSheet = (footer: string): Html =>
       white-space: nowrap;
     }
     .figure {
+      padding-inline-start: 18px;
       text-align: end;
       font-variant-numeric: tabular-nums;
     }

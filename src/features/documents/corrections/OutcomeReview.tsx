@@ -11,7 +11,7 @@ import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
 import { AccountPicker, useAccountChoice } from "@/shared/pickers";
 import { space } from "@/shared/theme";
 import { AfterDoubleTap } from "../AfterDoubleTap";
-import { StockWarning } from "../StockWarning";
+import { StockWarning } from "../Warnings";
 
 /** What a cancellation or a return will do. */
 export interface Outcome {

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { overCreditLimit } from "@/ledger/contacts/creditLimit";
 import {
   Amount,
   Banner,
@@ -15,6 +16,7 @@ import {
 import { FreeLineSheet, LineList, LineTotals, withProduct, type ChangeLines } from "@/shared/lines";
 import { useGoBack } from "@/shared/navigation";
 import { ProductSheet } from "@/shared/pickers";
+import { LimitWarning } from "../Warnings";
 import type { Editing } from "./useWork";
 import { WorkDetails, WorkHead } from "./WorkHead";
 
@@ -34,7 +36,7 @@ export function WorkScreen({ editing, children, ...titles }: WorkScreenProps): R
   const { t } = useTranslation();
   const goBack = useGoBack("/documents");
   const [adding, setAdding] = useState<"product" | "text" | null>(null);
-  const { kind, priced, problem, work } = editing;
+  const { kind, contact, priced, problem, work } = editing;
   const { totals, pricing } = priced;
   const isReturn = kind.type === "return";
   const isLong = work.lines.length > SHORT_LIST;
@@ -84,6 +86,13 @@ export function WorkScreen({ editing, children, ...titles }: WorkScreenProps): R
       footer={
         <>
           {!!problem && <Banner kind="error" message={problem} />}
+          {totals && contact && kind.type === "invoice" && kind.direction === "sale" && (
+            <LimitWarning
+              name={contact.name}
+              over={overCreditLimit(contact, totals.total)}
+              currency={pricing.currency}
+            />
+          )}
           {totals && (
             <Detail
               strong

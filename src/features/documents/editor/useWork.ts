@@ -62,6 +62,8 @@ export function useWork(kind: Kind, stored?: DocumentView): Editing {
   const linesProblem = useLinesProblem(priced);
 
   async function submit(save: (content: DocumentContent) => unknown): Promise<void> {
+    // The lines are still priced for the contact before.
+    if (found.isPlaceholderData) return;
     const { inputs: lines } = priced;
     if (!lines) return setProblem(linesProblem ?? t("form.saveFailed"));
     const content = {

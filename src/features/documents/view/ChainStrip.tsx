@@ -38,14 +38,9 @@ export function ChainStrip({ view }: { view: DocumentView }): ReactElement | nul
       {steps.map(({ id, type, note }, at) => {
         const current = id === view.id;
         const name = kindName(t, { type, direction });
-        return (
-          <Touchable
-            key={type}
-            aria-label={t("form.labelled", { label: name, value: note })}
-            disabled={id === null}
-            onPress={() => router.setParams({ id: String(id) })}
-            style={styles.step}
-          >
+        const label = t("form.labelled", { label: name, value: note });
+        const face = (
+          <>
             <View style={styles.track}>
               <View style={[styles.link, at > 0 && (id === null ? styles.linkAhead : styles.linkMade)]} />
               <View style={[styles.disc, id !== null && styles.made, current && styles.current]}>
@@ -65,6 +60,20 @@ export function ChainStrip({ view }: { view: DocumentView }): ReactElement | nul
             <Text variant="caption" align="center" color={current ? "accent" : id ? "text" : "muted"}>
               {name}
             </Text>
+          </>
+        );
+        return id === null ? (
+          <View key={type} accessible role="img" aria-label={label} style={styles.step}>
+            {face}
+          </View>
+        ) : (
+          <Touchable
+            key={type}
+            aria-label={label}
+            onPress={() => router.setParams({ id: String(id) })}
+            style={styles.step}
+          >
+            {face}
           </Touchable>
         );
       })}

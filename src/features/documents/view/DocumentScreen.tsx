@@ -42,7 +42,14 @@ function Document({ view }: { view: DocumentView }): ReactElement {
             ]
           : []),
       ]}
-      footer={<NextStepBar view={view} beside={actions.likely} onShare={share} />}
+      footer={
+        <NextStepBar
+          key={`${view.id} ${view.state} ${view.converted}`}
+          view={view}
+          beside={actions.likely}
+          onShare={share}
+        />
+      }
     >
       <DocumentBody key={view.id} view={view} />
       <ActionSheet

@@ -7,12 +7,12 @@ import type { Issued } from "@/ledger/documents/issue";
 import { issueDocument } from "@/ledger/documents/operations";
 import { nextStepOf } from "@/ledger/documents/outlook";
 import type { DocumentView } from "@/ledger/documents/view";
-import { Banner, Button, toast, type SheetAction } from "@/shared/components";
+import { Button, toast, type SheetAction } from "@/shared/components";
 import { useLedgerOperation } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { space } from "@/shared/theme";
 import { AfterDoubleTap } from "../AfterDoubleTap";
-import { StockWarning } from "../StockWarning";
+import { LimitWarning, StockWarning } from "../Warnings";
 
 interface NextStepBarProps {
   view: DocumentView;
@@ -20,15 +20,18 @@ interface NextStepBarProps {
   onShare: () => void;
 }
 
-/** The main button, under what there is to warn of. At the end of a chain it shares. */
+/**
+ * The main button, under what there is to warn of. At the end of a chain it collects or shares.
+ * Give it a new `key` whenever the next step changes.
+ */
 export function NextStepBar({ view, beside, onShare }: NextStepBarProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const converting = useLedgerOperation(convertDocument, { repeatable: true });
+  const converting = useLedgerOperation(convertDocument);
   const issuing = useLedgerOperation(issueDocument);
   const step = nextStepOf(view);
   const share = { label: t("common.share"), onPress: onShare };
-  const second = beside || (step && share);
+  const second = step ? beside || share : beside && share;
 
   function show({ id, number }: Issued): void {
     toast(t("documents.view.issued", { number: format.code(number) }));
@@ -36,7 +39,7 @@ export function NextStepBar({ view, beside, onShare }: NextStepBarProps): ReactE
   }
 
   const main = !step
-    ? share
+    ? beside || share
     : step.convertsTo === null
       ? { label: t("documents.view.issue"), onPress: () => issuing.attempt(view.id, show) }
       : {
@@ -47,21 +50,20 @@ export function NextStepBar({ view, beside, onShare }: NextStepBarProps): ReactE
   return (
     <>
       {step && <StockWarning short={step.short} />}
-      {!!step?.overLimit && (
-        <Banner
-          kind="warning"
-          message={t("documents.view.overLimit", {
-            name: view.contactName,
-            amount: format.money(step.overLimit, view.currency),
-          })}
-        />
+      {step && view.contact && (
+        <LimitWarning name={view.contact.name} over={step.overLimit} currency={view.currency} />
       )}
-      <AfterDoubleTap key={`${view.id} ${view.state} ${view.converted}`}>
+      <AfterDoubleTap>
         <View style={styles.buttons}>
           {second && (
             <Button variant="secondary" label={second.label} onPress={second.onPress} style={styles.second} />
           )}
-          <Button {...main} busy={converting.busy || issuing.busy} style={styles.main} />
+          <Button
+            label={main.label}
+            onPress={main.onPress}
+            busy={converting.busy || issuing.busy}
+            style={styles.main}
+          />
         </View>
       </AfterDoubleTap>
     </>

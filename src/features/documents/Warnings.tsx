@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Goods } from "@/ledger/documents/stockEffect";
+import type { Currency } from "@/ledger/money/currency";
+import type { Money } from "@/ledger/money/units";
 import { Banner } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
 
@@ -16,4 +18,19 @@ export function StockWarning({ short }: { short: readonly Goods[] }): ReactEleme
       message={values.count > 0 ? t("documents.belowZeroMany", values) : t("documents.belowZero", values)}
     />
   );
+}
+
+interface LimitWarningProps {
+  name: string;
+  /** How far past their credit limit. */
+  over: Money;
+  currency: Currency;
+}
+
+export function LimitWarning({ name, over, currency }: LimitWarningProps): ReactElement | null {
+  const { t } = useTranslation();
+  const amount = useFormat().money(over, currency);
+  return over > 0 ? (
+    <Banner kind="warning" message={t("documents.view.overLimit", { name, amount })} />
+  ) : null;
 }
