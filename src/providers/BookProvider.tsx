@@ -7,6 +7,7 @@ import type { Business } from "@/ledger/business/model";
 import { businessDetails } from "@/ledger/business/queries";
 import { toast } from "@/shared/components";
 import { BookContext, ShopContext } from "@/shared/data/useBook";
+import { SampleContext } from "@/shared/data/useSample";
 import { ShelfContext, type Announcement } from "@/shared/data/useShelf";
 import { phoneLanguage, setLanguage } from "@/shared/i18n";
 import { useOpenBook } from "./useOpenBook";
@@ -15,17 +16,19 @@ import { useToday } from "./useToday";
 /** Holds the splash screen until the book is open and its language is loaded. */
 export function BookProvider({ children }: { children: ReactNode }): ReactElement | null {
   const today = useToday();
-  const { opened, shelf, changeBooks } = useOpenBook();
+  const { opened, shelf, changeBooks, sample } = useOpenBook(today);
   if (!opened) return null;
   return (
     <ShelfContext value={{ shelf, today, changeBooks }}>
       {"error" in opened ? (
         <OpeningFailed error={opened.error} />
       ) : (
-        // The key starts every screen again, so nothing of the last books stays in one.
-        <ShopProvider key={opened.turn} {...opened} today={today}>
-          {children}
-        </ShopProvider>
+        <SampleContext value={sample}>
+          {/* The key starts every screen again, so nothing of the last books stays in one. */}
+          <ShopProvider key={opened.turn} {...opened} today={today}>
+            {children}
+          </ShopProvider>
+        </SampleContext>
       )}
     </ShelfContext>
   );

@@ -3,39 +3,71 @@ import { useEffect, useState } from "react";
 import type { Database } from "@/database/database";
 import { expoFiles } from "@/database/expoFiles";
 import { Shelf } from "@/ledger/backup/shelf";
+import { businessDetails } from "@/ledger/business/queries";
+import { localDateOf, type IsoDate } from "@/ledger/dates/calendar";
+import { SampleFile } from "@/ledger/sample/sampleFile";
 import { keepStorage } from "@/services/storage";
+import type { SampleAccess } from "@/shared/data/useSample";
 import type { Announcement, ShelfAccess } from "@/shared/data/useShelf";
 import { setLastSale } from "@/store/lastSale";
 
-interface OpenBook {
+interface Shown {
   database: Database;
-  /** How often the books have been changed since the app started. */
-  turn: number;
+  /** The owner's books, which have no business yet, while the sample shop is shown in their place. */
+  waiting?: Database;
   announce?: Announcement;
 }
 
-type Opened = OpenBook | { error: unknown };
+/** `turn` counts how often the books have been changed since the app started. */
+type Opened = (Shown & { turn: number }) | { error: unknown };
 
-/** `opened` is undefined while the books are being opened. */
-export function useOpenBook(): Omit<ShelfAccess, "today"> & { opened: Opened | undefined } {
+interface OpenBook extends Omit<ShelfAccess, "today"> {
+  /** Undefined while the books are being opened. */
+  opened: Opened | undefined;
+  sample: SampleAccess;
+}
+
+/** Books with a business always come first, so the sample shop can never hide them. */
+async function firstShown(shelf: Shelf, sampleFile: SampleFile): Promise<Shown> {
+  const own = await shelf.open();
+  const isSetUp = await businessDetails({ database: own, today: localDateOf(new Date()) });
+  const sample = isSetUp ? null : await sampleFile.resume();
+  return sample ? { database: sample, waiting: own } : { database: own };
+}
+
+export function useOpenBook(today: IsoDate): OpenBook {
   const queries = useQueryClient();
   const [shelf] = useState(() => new Shelf(expoFiles));
+  const [sampleFile] = useState(() => new SampleFile(expoFiles));
   const [opened, setOpened] = useState<Opened>();
+  const shown = opened && "database" in opened ? opened : undefined;
 
   useEffect(() => {
     keepStorage();
-    shelf.open().then(
-      (database) => setOpened({ database, turn: 0 }),
+    firstShown(shelf, sampleFile).then(
+      (first) => setOpened({ ...first, turn: 0 }),
       (error: unknown) => setOpened({ error }),
     );
-    return () => void shelf.close().catch(() => undefined);
-  }, [shelf]);
+    return () => void Promise.allSettled([shelf.close(), sampleFile.close()]);
+  }, [shelf, sampleFile]);
 
-  function changeBooks(database: Database, announce?: Announcement): void {
+  function show(next: Shown): void {
     queries.clear();
     setLastSale(null);
-    setOpened((last) => ({ database, announce, turn: last && "turn" in last ? last.turn + 1 : 1 }));
+    setOpened((last) => ({ ...next, turn: last && "turn" in last ? last.turn + 1 : 1 }));
   }
 
-  return { opened, shelf, changeBooks };
+  const sample: SampleAccess = {
+    isOpen: !!shown?.waiting,
+    async open(setting) {
+      show({ database: await sampleFile.create(today, setting), waiting: shown?.database });
+    },
+    leave() {
+      if (!shown?.waiting) return;
+      show({ database: shown.waiting });
+      void sampleFile.discard();
+    },
+  };
+
+  return { opened, shelf, sample, changeBooks: (database, announce) => show({ database, announce }) };
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Row, Rows, Screen, Section, type IconName } from "@/shared/components";
 import { useShop } from "@/shared/data";
+import { useIsSample } from "@/shared/data/useSample";
 import { useFormat } from "@/shared/format/useFormat";
 import { AreaContext, type Area } from "@/shared/theme";
 
@@ -10,6 +11,7 @@ export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { name, lastBackupOn, isPro } = useShop();
+  const isSample = useIsSample();
   return (
     <Screen title={t("shell.tabs.more")} subtitle={name} icon="storefront-outline">
       <Section title={t("shell.more.business")}>
@@ -26,7 +28,7 @@ export function MoreScreen(): ReactElement {
             icon="backup-restore"
             title={t("shell.more.backup")}
             meta={lastBackupOn && t("shell.more.lastBackup", { date: format.date(lastBackupOn) })}
-            pill={!lastBackupOn && { label: t("shell.more.noBackup"), tone: "warning" }}
+            pill={!isSample && !lastBackupOn && { label: t("shell.more.noBackup"), tone: "warning" }}
             onPress={() => router.navigate("/backup")}
           />
           <Destination name="import" href="/import" icon="table-arrow-down" />
@@ -36,13 +38,15 @@ export function MoreScreen(): ReactElement {
       <Section title={t("shell.more.app")}>
         <Rows>
           <Destination name="settings" href="/settings" icon="cog-outline" />
-          <Row
-            icon="star-outline"
-            tone={isPro ? "success" : "warning"}
-            title={t(isPro ? "shell.more.pro" : "shell.more.upgrade")}
-            meta={t("shell.more.upgradeHint")}
-            onPress={() => router.navigate("/upgrade")}
-          />
+          {!isSample && (
+            <Row
+              icon="star-outline"
+              tone={isPro ? "success" : "warning"}
+              title={t(isPro ? "shell.more.pro" : "shell.more.upgrade")}
+              meta={t("shell.more.upgradeHint")}
+              onPress={() => router.navigate("/upgrade")}
+            />
+          )}
         </Rows>
       </Section>
     </Screen>

@@ -5,9 +5,11 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button, Chip, IconTile, PickerSheet, Text } from "@/shared/components";
 import { Gradient } from "@/shared/components/Gradient";
+import { ToastHost } from "@/shared/components/Toast";
 import { LANGUAGE_OPTIONS } from "@/shared/form/PlaceFields";
 import { LANGUAGE_NAMES, setLanguage, useLanguage } from "@/shared/i18n";
 import { AreaContext, makeStyles, space } from "@/shared/theme";
+import { SampleButton } from "./SampleButton";
 import { ShopPicture } from "./ShopPicture";
 
 const PROMISES = [
@@ -17,7 +19,7 @@ const PROMISES = [
 ] as const;
 
 /** The height that the texts and buttons take. The picture has a share of the rest. */
-const TEXT_HEIGHT = 560;
+const TEXT_HEIGHT = 620;
 
 export function WelcomeStep({ onStart }: { onStart: () => void }): ReactElement {
   const styles = useStyles();
@@ -68,8 +70,10 @@ export function WelcomeStep({ onStart }: { onStart: () => void }): ReactElement 
       </ScrollView>
       <View style={[styles.column, styles.actions]}>
         <Button label={t("onboarding.start")} onPress={onStart} />
+        <SampleButton />
         <Button variant="plain" label={t("onboarding.restore")} onPress={() => router.navigate("/restore")} />
       </View>
+      <ToastHost place={{ bottom: insets.bottom }} />
       <PickerSheet
         visible={choosing}
         onClose={() => setChoosing(false)}
@@ -100,5 +104,5 @@ const useStyles = makeStyles(({ colors }) => ({
   promises: { gap: space.md, paddingHorizontal: space.xl, paddingTop: space.xl, paddingBottom: space.lg },
   promise: { flexDirection: "row", alignItems: "center", gap: space.md },
   promiseText: { flex: 1 },
-  actions: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xs },
+  actions: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xs },
 }));

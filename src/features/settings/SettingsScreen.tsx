@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Row, Rows, Screen, Section } from "@/shared/components";
 import { useShop } from "@/shared/data";
+import { useIsSample } from "@/shared/data/useSample";
 import { useFormat } from "@/shared/format/useFormat";
 import { RestorePurchaseRow } from "@/shared/pro/RestorePurchaseRow";
 import { LanguageRow } from "./LanguageRow";
@@ -11,6 +12,7 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const shop = useShop();
+  const isSample = useIsSample();
   const pricing = { currency: shop.baseCurrency, vat: format.percent(shop.defaultVat) };
 
   return (
@@ -47,35 +49,39 @@ export function SettingsScreen(): ReactElement {
           />
         </Rows>
       </Section>
-      <Section title={t("shell.more.data")}>
-        <Rows>
-          <Row
-            icon="content-save-outline"
-            title={t("settings.backUp")}
-            meta={
-              shop.lastBackupOn
-                ? t("shell.more.lastBackup", { date: format.date(shop.lastBackupOn) })
-                : t("shell.more.noBackup")
-            }
-            onPress={() => router.navigate("/backup")}
-          />
-          <Row
-            icon="backup-restore"
-            title={t("onboarding.restore")}
-            onPress={() => router.navigate("/restore")}
-          />
-        </Rows>
-      </Section>
-      <Section title={t("settings.plan")}>
-        <Rows>
-          <Row
-            icon="star-outline"
-            title={t(shop.isPro ? "shell.more.pro" : "shell.more.upgrade")}
-            onPress={() => router.navigate("/upgrade")}
-          />
-          {!shop.isPro && <RestorePurchaseRow />}
-        </Rows>
-      </Section>
+      {!isSample && (
+        <>
+          <Section title={t("shell.more.data")}>
+            <Rows>
+              <Row
+                icon="content-save-outline"
+                title={t("settings.backUp")}
+                meta={
+                  shop.lastBackupOn
+                    ? t("shell.more.lastBackup", { date: format.date(shop.lastBackupOn) })
+                    : t("shell.more.noBackup")
+                }
+                onPress={() => router.navigate("/backup")}
+              />
+              <Row
+                icon="backup-restore"
+                title={t("onboarding.restore")}
+                onPress={() => router.navigate("/restore")}
+              />
+            </Rows>
+          </Section>
+          <Section title={t("settings.plan")}>
+            <Rows>
+              <Row
+                icon="star-outline"
+                title={t(shop.isPro ? "shell.more.pro" : "shell.more.upgrade")}
+                onPress={() => router.navigate("/upgrade")}
+              />
+              {!shop.isPro && <RestorePurchaseRow />}
+            </Rows>
+          </Section>
+        </>
+      )}
     </Screen>
   );
 }

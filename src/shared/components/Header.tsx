@@ -3,11 +3,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, radius, size, space } from "@/shared/theme";
+import { useIsSample } from "../data/useSample";
 import { InTabsContext } from "../navigation/inTabs";
 import { useGoBack } from "../navigation/useGoBack";
 import { Gradient } from "./Gradient";
 import { Icon, type IconName } from "./Icon";
 import { IconButton, type IconButtonProps } from "./IconButton";
+import { SampleBar } from "./SampleBar";
 import { Text } from "./Text";
 
 export interface HeaderProps {
@@ -29,6 +31,7 @@ export function Header({ title, subtitle, icon, actions = [], back, hero }: Head
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const inTabs = useContext(InTabsContext);
+  const isSample = useIsSample();
   const goBack = useGoBack();
   const hasBack = back !== false && !inTabs;
   const long = title.length > LONG_TITLE;
@@ -40,6 +43,7 @@ export function Header({ title, subtitle, icon, actions = [], back, hero }: Head
         { paddingTop: insets.top + space.sm, paddingHorizontal: Math.max(insets.left, insets.right) },
       ]}
     >
+      {isSample && <SampleBar />}
       <View style={styles.bar}>
         <View style={[styles.side, { minWidth: hasBack ? size.target : 0 }]}>
           {hasBack && (

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { daysBetween } from "@/ledger/dates/calendar";
 import { Row, Rows } from "@/shared/components";
 import { useBook, useShop } from "@/shared/data";
+import { useIsSample } from "@/shared/data/useSample";
 
 const PATIENCE_DAYS = 7;
 
@@ -11,8 +12,9 @@ export function BackupPrompt(): ReactElement | null {
   const { t } = useTranslation();
   const { unsavedSince } = useShop();
   const { today } = useBook();
+  const isSample = useIsSample();
   const days = unsavedSince ? daysBetween(unsavedSince, today) : 0;
-  if (days <= PATIENCE_DAYS) return null;
+  if (isSample || days <= PATIENCE_DAYS) return null;
   return (
     <Rows>
       <Row

@@ -1,0 +1,32 @@
+import { useMutation } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, toast } from "@/shared/components";
+import { useSample } from "@/shared/data/useSample";
+import { useLanguage } from "@/shared/i18n";
+import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
+import { suggestedBusiness } from "./validation";
+
+export function SampleButton(): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const messageOf = useErrorMessage();
+  const { mutate, isPending } = useMutation({
+    mutationFn: useSample().open,
+    onError: (error) => toast(messageOf(error), { tone: "error" }),
+  });
+
+  function open(): void {
+    const { country, baseCurrency } = suggestedBusiness();
+    mutate({
+      country: country ?? "US",
+      baseCurrency: baseCurrency ?? "USD",
+      language,
+      warehouseName: t("onboarding.firstWarehouse"),
+      accountName: t("onboarding.firstAccount"),
+      names: t("sample.names", { returnObjects: true }),
+    });
+  }
+
+  return <Button variant="secondary" label={t("sample.open")} busy={isPending} onPress={open} />;
+}
