@@ -62,7 +62,6 @@ export const entrySchema = movementSchema
     }
   });
 
-export type EntryValues = z.input<typeof entrySchema>;
 export type ValidEntry = z.output<typeof entrySchema>;
 
 export const transferSchema = movementSchema.extend({ toWarehouseId: rules.choice() });

@@ -8,7 +8,7 @@ import { costOf, type CostBasis } from "../reports/profit";
 import { daysLeft, PACE_COLUMNS, paceStart, type Pace } from "../stock/pace";
 import { FOUND_PRODUCT_COLUMNS, type FoundProduct } from "./search";
 
-export const CHART_DAYS = 90;
+const CHART_DAYS = 90;
 
 export interface ProductDetail extends FoundProduct, Pace {
   /** Every warehouse, the default first. */

@@ -1,1 +1,2 @@
+export { ScanButton } from "./ScanButton";
 export { Scanner } from "./Scanner";

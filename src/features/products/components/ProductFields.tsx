@@ -1,11 +1,11 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { labelsInUse } from "@/ledger/products/list";
 import { marginOf } from "@/ledger/products/margin";
 import { fold } from "@/ledger/text/search";
-import { Chip, ChipBar, IconButton, Inline, Text } from "@/shared/components";
+import { Chip, ChipBar, Inline, Text } from "@/shared/components";
 import { useLedgerQuery, useShop } from "@/shared/data";
 import {
   MoneyField,
@@ -17,7 +17,7 @@ import {
 } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
 import { WarehouseField } from "@/shared/pickers";
-import { Scanner } from "@/shared/scanner";
+import { ScanButton } from "@/shared/scanner";
 import { productSchema, type ProductValues, type ValidProduct } from "../validation";
 
 interface FormProps {
@@ -81,7 +81,13 @@ export function ProductFields(props: FormProps & { isNew?: boolean; kindFixed?: 
         </Inline>
       )}
       {isGoods && !!openingStock && <WarehouseField form={form} name="warehouseId" />}
-      <BarcodeField form={form} />
+      <TextField
+        form={form}
+        name="barcode"
+        label={t("products.barcode")}
+        {...CODE_INPUT}
+        trailing={<ScanButton onCode={(code) => form.setValue("barcode", code, EDITED)} />}
+      />
       <TextField form={form} name="sku" label={t("products.sku")} {...CODE_INPUT} />
       <LabelField form={form} name="category" label={t("common.category")} />
       <LabelField
@@ -113,34 +119,6 @@ function MarginNote({ form }: FormProps): ReactElement | null {
         ? t("products.loss", { amount })
         : t("products.marginIs", { amount, percent: format.percent(margin.share) })}
     </Text>
-  );
-}
-
-function BarcodeField({ form }: FormProps): ReactElement {
-  const { t } = useTranslation();
-  const [scanning, setScanning] = useState(false);
-  return (
-    <>
-      <TextField
-        form={form}
-        name="barcode"
-        label={t("products.barcode")}
-        {...CODE_INPUT}
-        trailing={
-          <IconButton
-            variant="tinted"
-            icon="barcode-scan"
-            label={t("pickers.scan")}
-            onPress={() => setScanning(true)}
-          />
-        }
-      />
-      <Scanner
-        visible={scanning}
-        onClose={() => setScanning(false)}
-        onCode={(code) => form.setValue("barcode", code, EDITED)}
-      />
-    </>
   );
 }
 

@@ -1,14 +1,14 @@
 import { router } from "expo-router";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { productByCode } from "@/ledger/products/search";
-import { confirm, IconButton, SearchBar, toast } from "@/shared/components";
+import { confirm, SearchBar, toast } from "@/shared/components";
 import { useBook } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { useFreeLimit } from "@/shared/pickers";
 import { seedOf } from "@/shared/pickers/productChoice";
-import { Scanner } from "@/shared/scanner";
+import { ScanButton } from "@/shared/scanner";
 
 interface ProductSearchProps {
   text: string;
@@ -21,7 +21,6 @@ export function ProductSearch({ text, onChangeText }: ProductSearchProps): React
   const format = useFormat();
   const book = useBook();
   const withRoom = useFreeLimit("products");
-  const [scanning, setScanning] = useState(false);
 
   async function open(code: string, offerToCreate: boolean): Promise<void> {
     Keyboard.dismiss();
@@ -41,26 +40,12 @@ export function ProductSearch({ text, onChangeText }: ProductSearchProps): React
 
   const failed = (): void => toast(t("shell.loadFailed"), { tone: "error" });
   return (
-    <>
-      <SearchBar
-        label={t("pickers.searchProducts")}
-        value={text}
-        onChangeText={onChangeText}
-        onSubmit={(typed) => void open(typed.trim(), "barcode" in seedOf(typed.trim())).catch(failed)}
-        action={
-          <IconButton
-            variant="tinted"
-            icon="barcode-scan"
-            label={t("pickers.scan")}
-            onPress={() => setScanning(true)}
-          />
-        }
-      />
-      <Scanner
-        visible={scanning}
-        onClose={() => setScanning(false)}
-        onCode={(code) => void open(code, true).catch(failed)}
-      />
-    </>
+    <SearchBar
+      label={t("pickers.searchProducts")}
+      value={text}
+      onChangeText={onChangeText}
+      onSubmit={(typed) => void open(typed.trim(), "barcode" in seedOf(typed.trim())).catch(failed)}
+      action={<ScanButton onCode={(code) => void open(code, true).catch(failed)} />}
+    />
   );
 }

@@ -65,7 +65,8 @@ export function MovementForm<Values extends MovementValues, Valid>(
     // Takes away "Add at least one line".
     if (current.length === 0) form.setError("root", { message: undefined });
     setLatest({ productId: product.id, byHand });
-    setText("");
+    // After a code, a handheld scanner may already be typing the next one.
+    if (byHand) setText("");
   }
 
   return (
