@@ -24,7 +24,7 @@ export function SampleButton(): ReactElement {
       language,
       warehouseName: t("onboarding.firstWarehouse"),
       accountName: t("onboarding.firstAccount"),
-      names: t("sample.names", { returnObjects: true }),
+      nameOf: (name) => t(`sample.names.${name}`),
     });
   }
 

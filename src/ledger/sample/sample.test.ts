@@ -19,7 +19,7 @@ const setting = {
   language: "en",
   warehouseName: "Main",
   accountName: "Cash",
-  names: i18n.t("sample.names", { returnObjects: true }),
+  nameOf: (name) => i18n.t(`sample.names.${name}`),
 };
 
 test.each(["USD", "JPY", "KWD", "VND", "ISK"])("the sample shop in %s is sound", async (baseCurrency) => {
@@ -62,7 +62,9 @@ test("it survives a restart until it is left, and the shelf never takes it for b
 test("a shop that could not be finished or read is thrown away", async () => {
   const folder = scratchFolder();
   const sample = new SampleFile(nodeFiles(folder));
-  await expect(sample.create(today, { ...setting, names: { ...setting.names, bank: "" } })).rejects.toThrow();
+  await expect(
+    sample.create(today, { ...setting, nameOf: (name) => (name === "bank" ? "" : name) }),
+  ).rejects.toThrow();
   expect(await sample.resume()).toBeNull();
 
   writeFileSync(join(folder, "sample.db"), "not a database, but long enough to be looked at");

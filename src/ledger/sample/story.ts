@@ -36,13 +36,11 @@ const CUSTOMERS = { cafe: 14, bakery: 14, hotel: 30, canteen: 7, kiosk: 7 } as c
 
 type Customer = keyof typeof CUSTOMERS;
 
-export type SampleNames = Record<
-  Good | Customer | "shop" | "storeroom" | "bank" | "wholesaler" | "delivery" | "kilo",
-  string
->;
+type SampleName = Good | Customer | "shop" | "storeroom" | "bank" | "wholesaler" | "delivery" | "kilo";
 
 export interface SampleSetting extends Omit<NewBusiness, "name" | "defaultVat" | "pricesIncludeVat"> {
-  names: SampleNames;
+  /** Gives a name in the chosen language. */
+  nameOf: (name: SampleName) => string;
 }
 
 /** The ids of the warehouse and the account that every new book has. */
@@ -74,30 +72,35 @@ export async function writeSampleShop(book: Book, setting: SampleSetting): Promi
   for (const [days, happen] of eventsOf(shop).sort(([a], [b]) => b - a)) await happen(daysAgo(days));
 }
 
-async function openShop(book: Book, { names, ...business }: SampleSetting): Promise<Shop> {
+async function openShop(book: Book, { nameOf, ...business }: SampleSetting): Promise<Shop> {
   const price = priceScale(business.baseCurrency);
-  await setUpBusiness(book, { ...business, name: names.shop, defaultVat: 10_000, pricesIncludeVat: true });
+  await setUpBusiness(book, {
+    ...business,
+    name: nameOf("shop"),
+    defaultVat: 10_000,
+    pricesIncludeVat: true,
+  });
   const ids: Record<string, number> = {};
   for (const [good, [cost, sale, stock, minimum]] of Object.entries(GOODS)) {
     ids[good] = await addProduct(book, {
-      name: names[good as Good],
-      unit: BY_WEIGHT.includes(good) ? names.kilo : null,
+      name: nameOf(good as Good),
+      unit: BY_WEIGHT.includes(good) ? nameOf("kilo") : null,
       purchasePrice: price(cost),
       salePrice: price(sale),
       minStock: minimum * ONE_UNIT,
       openingStock: { qty: stock * ONE_UNIT },
     });
   }
-  ids.delivery = await addProduct(book, { name: names.delivery, kind: "service", salePrice: price(500) });
+  ids.delivery = await addProduct(book, { name: nameOf("delivery"), kind: "service", salePrice: price(500) });
   for (const [customer, paymentTermDays] of Object.entries(CUSTOMERS)) {
-    ids[customer] = await addContact(book, { name: names[customer as Customer], paymentTermDays });
+    ids[customer] = await addContact(book, { name: nameOf(customer as Customer), paymentTermDays });
   }
   return {
     price,
     ids,
-    bank: await addAccount(book, { name: names.bank, kind: "bank", openingBalance: price(1200_00) }),
-    storeroom: await addWarehouse(book, names.storeroom),
-    supplier: await addContact(book, { name: names.wholesaler, type: "supplier", paymentTermDays: 30 }),
+    bank: await addAccount(book, { name: nameOf("bank"), kind: "bank", openingBalance: price(1200_00) }),
+    storeroom: await addWarehouse(book, nameOf("storeroom")),
+    supplier: await addContact(book, { name: nameOf("wholesaler"), type: "supplier", paymentTermDays: 30 }),
   };
 }
 
