@@ -1,22 +1,16 @@
-const { existsSync, readdirSync, readFileSync } = require("node:fs");
+const { readdirSync, readFileSync } = require("node:fs");
 const path = require("node:path");
 const { withAndroidManifest } = require("expo/config-plugins");
 
-const I18N = path.join(__dirname, "../src/shared/i18n");
+const CATALOGUES = path.join(__dirname, "../src/shared/i18n/locales");
 /** Where Apple's name for a language is not its plain code. */
 const APPLE_CODES = { zh: "zh-Hans" };
 
-const readJson = (file) => JSON.parse(readFileSync(path.join(I18N, file), "utf8"));
-
 function promptsByLanguage() {
-  const prompts = existsSync(path.join(I18N, "en/native.json"))
-    ? { en: readJson("en/native.json").cameraPermission }
-    : {};
-  for (const file of readdirSync(path.join(I18N, "locales")).filter((name) => name.endsWith(".json"))) {
-    const prompt = readJson(`locales/${file}`).native?.cameraPermission;
-    if (prompt) prompts[path.basename(file, ".json")] = prompt;
-  }
-  return prompts;
+  const promptIn = (file) =>
+    JSON.parse(readFileSync(path.join(CATALOGUES, file), "utf8")).native?.cameraPermission;
+  const prompts = readdirSync(CATALOGUES).map((file) => [path.basename(file, ".json"), promptIn(file)]);
+  return Object.fromEntries(prompts.filter(([, prompt]) => prompt));
 }
 
 /** iOS explains the camera in the phone's language, from the app's catalogues. Android words its own prompt. */

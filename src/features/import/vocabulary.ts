@@ -1,7 +1,7 @@
 import { vocabularyOf, type Term, type Vocabulary } from "@/ledger/import/headings";
 import type { Field } from "@/ledger/import/model";
 import { CATALOGUES } from "@/shared/i18n/catalogues";
-import en from "@/shared/i18n/en";
+import en from "@/shared/i18n/locales/en.json";
 
 interface Catalogue {
   import?: { headings?: Partial<Record<Term, string>> };
