@@ -22,17 +22,18 @@ export function promiseState(promisedFor: IsoDate | null | undefined, today: Iso
 const OPEN_DEBTS = `entries e INDEXED BY open_entries
   WHERE e.contact_id = b.contact_id AND e.side = 'sale' AND e.open <> 0 AND e.open > 0`;
 
-/** Those of every customer who owes something and has a reminder or a promise, or those of one. */
+const EVER_CHASED = "SELECT DISTINCT contact_id FROM reminders UNION ALL SELECT contact_id FROM promises";
+
+/** Those of the customers who owe something and were ever chased, or those of one. */
 export function loadFollowUps(sql: Sql, contactId?: number): Promise<FollowUp[]> {
+  const who = contactId === undefined ? EVER_CHASED : "?";
   return sql.all(
     `SELECT b.contact_id AS contactId,
        (SELECT max(date) FROM reminders WHERE contact_id = b.contact_id
           AND date >= (SELECT min(e.date) FROM ${OPEN_DEBTS})) AS remindedOn,
        (SELECT p.date FROM promises p WHERE p.contact_id = b.contact_id AND EXISTS (
           SELECT 1 FROM ${OPEN_DEBTS} AND e.id <= p.last_entry_id AND e.due_date <= p.covers_due_by)) AS promisedFor
-     FROM contact_balances b
-     WHERE b.side = 'sale' AND b.balance > 0 ${contactId === undefined ? "" : "AND b.contact_id = ?"}
-       AND (remindedOn IS NOT NULL OR promisedFor IS NOT NULL)`,
+     FROM contact_balances b WHERE b.side = 'sale' AND b.balance > 0 AND b.contact_id IN (${who})`,
     contactId === undefined ? [] : [contactId],
   );
 }

@@ -1,6 +1,8 @@
 import { insertRow } from "@/database/rows";
 import { operation, query } from "../book";
+import type { IsoDate } from "../dates/calendar";
 import { refuse } from "../refusal";
+import { loadFollowUps } from "./followUps";
 import type { Reminder } from "./model";
 import { loadOwed } from "./owed";
 
@@ -19,17 +21,21 @@ export const withdrawReminder = operation(({ sql }, id: number): Promise<void> =
   sql.run("DELETE FROM reminders WHERE id = ?", [id]),
 );
 
-/** The latest `limit` of them, newest first. */
+interface ReminderHistory {
+  reminders: Reminder[];
+  hasMore: boolean;
+  promisedFor: IsoDate | null;
+}
+
+/** A customer's latest `limit` reminders, newest first, and their promise to pay. */
 export const reminderHistory = query(
-  async (
-    { sql },
-    { contactId, limit }: { contactId: number; limit: number },
-  ): Promise<{ reminders: Reminder[]; hasMore: boolean }> => {
+  async ({ sql }, { contactId, limit }: { contactId: number; limit: number }): Promise<ReminderHistory> => {
     const found = await sql.all<Reminder>(
       `SELECT id, contact_id AS contactId, date, channel, tone, amount FROM reminders
        WHERE contact_id = ? ORDER BY date DESC, id DESC LIMIT ?`,
       [contactId, limit + 1],
     );
-    return { reminders: found.slice(0, limit), hasMore: found.length > limit };
+    const [{ promisedFor = null } = {}] = await loadFollowUps(sql, contactId);
+    return { reminders: found.slice(0, limit), hasMore: found.length > limit, promisedFor };
   },
 );

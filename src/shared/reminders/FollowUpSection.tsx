@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ContactProfile } from "@/ledger/contacts/profile";
-import { followUps } from "@/ledger/reminders/followUps";
 import { reminderHistory, withdrawReminder } from "@/ledger/reminders/log";
 import { Amount, confirm, QueryView, Row, Rows, Section } from "../components";
 import { useLedgerOperation, useLedgerQuery } from "../data";
@@ -19,7 +18,6 @@ export function FollowUpSection({ contact }: { contact: ContactProfile }): React
   const { id: contactId, currency, balances } = contact;
   const [limit, setLimit] = useState(FIRST_SHOWN);
   const history = useLedgerQuery(reminderHistory, { contactId, limit });
-  const promisedFor = useLedgerQuery(followUps).data?.[contactId]?.promisedFor ?? null;
   const withdraw = useLedgerOperation(withdrawReminder);
   const owes = balances.sale > 0;
   if (!owes && !history.data?.reminders.length) return null;
@@ -34,7 +32,7 @@ export function FollowUpSection({ contact }: { contact: ContactProfile }): React
   return (
     <Section title={t("reminders.history")} action={history.data?.hasMore ? showMore : undefined}>
       <QueryView query={history}>
-        {({ reminders }) => (
+        {({ reminders, promisedFor }) => (
           <Rows>
             {owes && <PromiseRow contactId={contactId} promisedFor={promisedFor} />}
             {reminders.map(({ id, channel, date, tone, amount }) => (
