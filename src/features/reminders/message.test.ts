@@ -1,12 +1,19 @@
+import { join } from "node:path";
 import { describe, expect, test } from "vitest";
+import { openDatabase } from "@/database/open";
 import { addContact } from "@/ledger/contacts/operations";
+import { debtors } from "@/ledger/debts/debtors";
 import { addOpeningBalance } from "@/ledger/debts/operations";
 import { reminderHistory } from "@/ledger/reminders/log";
 import { reminderFacts } from "@/ledger/reminders/owed";
+import { roundStep } from "@/ledger/reminders/round";
 import { FakeSender } from "@/services/reminders/fake";
 import { translatorFor } from "@/shared/i18n/translator";
 import { newBook } from "../../../tests/support/book";
 import { addDebtor, invoice, pay } from "../../../tests/support/debtors";
+import { replay } from "../../../tools/replay/replay";
+import { Session } from "../../../tools/replay/session";
+import { nodeDriver } from "../../../tools/sqlite/nodeDriver";
 import { handOver } from "./handOver";
 import { NO_EXTRAS, templateOf, withExtras, wordingOf, writeMessage } from "./message";
 import { phoneResolverFor } from "./phoneNumber";
@@ -137,3 +144,28 @@ test("only what was handed over is logged, and nothing leaves for money that is 
   expect(sender.sent).toEqual([message]);
   expect((await reminderHistory(book, { contactId, limit: 9 })).reminders).toHaveLength(1);
 });
+
+const scenarios = process.env.SCENARIOS_DIR;
+
+if (scenarios) {
+  test("on the real wholesaler's book, every overdue customer is asked for the amount in Collections", async () => {
+    const session = new Session({ database: await openDatabase(nodeDriver()), today: "2010-12-01" });
+    await replay(session, join(scenarios, "real-wholesaler-year.jsonl.gz"), () => {});
+    const { book } = session;
+    let after;
+    let compared = 0;
+    do {
+      const page = await debtors(book, { side: "sale", bucket: "overdue", after });
+      for (const { contactId, amount, currency } of page.rows) {
+        const source = await sourceFor(book, contactId, "en", "GB");
+        expect(messageOf(source)).toContain(
+          ` ${source.translator.format.money(amount, currency)} is overdue`,
+        );
+        compared++;
+      }
+      after = page.next;
+    } while (after);
+    expect(compared).toBeGreaterThan(30);
+    expect((await roundStep(book, { bucket: "overdue", skipped: [] })).counts.waiting).toBe(compared);
+  }, 600_000);
+}
