@@ -8,8 +8,16 @@ export class NewerDatabaseError extends Error {
   }
 }
 
-/** With FULL, a commit has reached the disk before it is confirmed. Apple's disks need `fullfsync` for that. */
+/** A sale changes a few bytes on each of 30 to 90 pages, and every one is written whole. Only a new file takes this. */
+export const PAGE_BYTES = 1024;
+
+/**
+ * With FULL, a commit has reached the disk before it is confirmed. Apple's disks need `fullfsync` for that.
+ * The cache is 2 MB with every driver. A larger one slows a sale, since a commit that split a page walks all of it.
+ */
 const CONNECTION_SETTINGS = `
+  PRAGMA page_size = ${PAGE_BYTES};
+  PRAGMA cache_size = -2000;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA fullfsync = ON;

@@ -34,8 +34,9 @@ CREATE TABLE saved_forms (
   result TEXT NOT NULL CHECK (json_valid(result))
 ) STRICT;
 
+-- At least 40 are kept. Older ones go 20 at a time, so that most saves write one page here.
 CREATE TRIGGER form_saved AFTER INSERT ON saved_forms BEGIN
   DELETE FROM drafts WHERE token = new.token;
-  DELETE FROM saved_forms WHERE id <= new.id - 40;
+  DELETE FROM saved_forms WHERE id <= new.id - new.id % 20 - 40;
 END;
 `;

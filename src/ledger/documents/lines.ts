@@ -42,7 +42,8 @@ export function priceLines(
   references: References,
 ): DocumentLine[] {
   checkLineCount(lines);
-  return lines.map(({ productId = null, ...line }) => {
+  return lines.map((line) => {
+    const { productId = null } = line;
     const product = productId === null ? null : references.product(productId);
     const listed =
       product && head.currency === business.baseCurrency ? listPrice(product, head.direction) : undefined;
@@ -56,12 +57,18 @@ export function priceLines(
       discount: checkPercent(line.discount ?? 0, "discount"),
     };
     const description = optionalText(line.description, "description", LONGEST_NOTE) ?? product?.name;
+    // Named one by one, because spreading objects costs more than all of the arithmetic.
+    const { net, vat } = lineAmounts(terms, head.pricesIncludeVat === 1);
     return {
       productId,
       description: description ?? refuse("descriptionRequired", { field: "description" }),
       sourcePosition: null,
-      ...terms,
-      ...lineAmounts(terms, head.pricesIncludeVat === 1),
+      qty: terms.qty,
+      unitPrice: terms.unitPrice,
+      vatRate: terms.vatRate,
+      discount: terms.discount,
+      net,
+      vat,
     };
   });
 }
