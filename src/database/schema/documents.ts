@@ -50,6 +50,9 @@ CREATE INDEX documents_by_source ON documents (source_id) WHERE source_id IS NOT
 CREATE INDEX pending_orders ON documents (issue_date) WHERE type = 'order' AND state <> 'cancelled' AND NOT converted;
 CREATE INDEX documents_by_stage ON documents (${DOCUMENT_STAGE}, type, direction, issue_date)
   WHERE ${DOCUMENT_STAGE} IS NOT NULL;
+-- A contact's other documents all have an entry, or follow from an invoice that has one.
+CREATE INDEX staged_by_contact ON documents (contact_id, direction)
+  WHERE contact_id IS NOT NULL AND ${DOCUMENT_STAGE} IS NOT NULL;
 CREATE INDEX documents_by_reference ON documents (reference COLLATE NOCASE) WHERE reference IS NOT NULL;
 
 CREATE TABLE document_lines (

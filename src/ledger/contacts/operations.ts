@@ -1,4 +1,5 @@
 import { insertRows, updateRow } from "@/database/rows";
+import { DOCUMENT_STAGE } from "@/database/schema/documents";
 import { first, flag, type Sql, type SqlValue } from "@/database/sql";
 import { operation, type Writing } from "../book";
 import { checkRoom } from "../business/plan";
@@ -111,12 +112,13 @@ export async function loadContact(sql: Sql, id: number): Promise<Contact> {
 
 /** The sides on which a contact has a document, an entry or a stock entry. */
 export async function sidesInUse(sql: Sql, id: number): Promise<Side[]> {
-  // Only in a WHERE does SQLite stop at the first answer. A side that the type lacks is never searched.
+  // Only in a WHERE does SQLite stop at the first answer.
   const used = await sql.all<{ side: Side }>(
-    `WITH sides (side, lacking_type) AS (VALUES ('sale', 'supplier'), ('purchase', 'customer'))
+    `WITH sides (side) AS (VALUES ('sale'), ('purchase'))
      SELECT side FROM contacts c CROSS JOIN sides WHERE c.id = ? AND (
        EXISTS (SELECT 1 FROM entries e WHERE contact_id = c.id AND e.side = sides.side)
-       OR (c.type <> lacking_type AND EXISTS (SELECT 1 FROM documents WHERE contact_id = c.id AND direction = side))
+       OR EXISTS (SELECT 1 FROM documents
+         WHERE contact_id = c.id AND direction = side AND ${DOCUMENT_STAGE} IS NOT NULL)
        OR (side = 'purchase' AND EXISTS (SELECT 1 FROM stock_batches WHERE supplier_id = c.id))
      )`,
     [id],
