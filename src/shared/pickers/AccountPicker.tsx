@@ -1,3 +1,4 @@
+import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -16,15 +17,21 @@ interface AccountChoice {
   accounts: Account[];
   /** The one with that id if it can be used, else the default, else null. Undefined until they are read. */
   account: Account | null | undefined;
+  read: UseQueryResult<Account[]>;
 }
 
 /** The accounts that are not archived: those in `currency`, or all without it. */
 export function useAccountChoice(id: number | null, currency?: Currency): AccountChoice {
-  const { data } = useLedgerQuery(allAccounts);
+  const read = useLedgerQuery(allAccounts);
+  const { data } = read;
   const accounts = (data ?? []).filter(
     (each) => !each.archived && each.currency === (currency ?? each.currency),
   );
-  return { accounts, account: data && (accounts.find((each) => each.id === id) ?? accounts[0] ?? null) };
+  return {
+    read,
+    accounts,
+    account: data && (accounts.find((each) => each.id === id) ?? accounts[0] ?? null),
+  };
 }
 
 interface AccountSheetProps {
@@ -69,16 +76,19 @@ interface AccountPickerProps extends RecordPickerProps<Account> {
 export function AccountPicker(props: AccountPickerProps): ReactElement {
   const { value, onChange, onPreselect, currency, label, ...button } = props;
   const { t } = useTranslation();
-  const { account } = useAccountChoice(value, currency);
-  const { isFetching } = useLedgerQuery(allAccounts);
+  const { account, read } = useAccountChoice(value, currency);
   // An account that was just created is not among those read before it.
-  usePreselection(value, isFetching ? undefined : account && account.id, onPreselect);
+  const mayBeNew = read.isFetching && value !== null && !read.data?.some(({ id }) => id === value);
+  usePreselection(value, mayBeNew ? undefined : account && account.id, onPreselect);
+  // A default is shown only once the form holds it, so that Save always saves what is on screen.
+  const isHeld = !onPreselect || account?.id === value;
   const missing = currency !== undefined && account === null;
   return (
     <RecordButton
       {...button}
       label={label ?? t("common.account")}
-      text={account?.name}
+      text={isHeld ? account?.name : undefined}
+      error={read.isLoadingError ? t("shell.loadFailed") : button.error}
       placeholder={missing ? t("pickers.createAccount", { currency }) : undefined}
       icon={missing ? "plus" : undefined}
       sheet={(sheet) => <AccountSheet {...sheet} currency={currency} value={value} onPick={onChange} />}

@@ -1,3 +1,4 @@
+import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -12,11 +13,13 @@ interface WarehouseChoice {
   warehouses: Warehouse[];
   /** The one with that id while it exists, else the default. Undefined until they are read. */
   warehouse: Warehouse | undefined;
+  read: UseQueryResult<Warehouse[]>;
 }
 
 export function useWarehouseChoice(id: number | null): WarehouseChoice {
-  const { data: warehouses = [] } = useLedgerQuery(allWarehouses);
-  return { warehouses, warehouse: warehouses.find((each) => each.id === id) ?? warehouses[0] };
+  const read = useLedgerQuery(allWarehouses);
+  const warehouses = read.data ?? [];
+  return { read, warehouses, warehouse: warehouses.find((each) => each.id === id) ?? warehouses[0] };
 }
 
 interface WarehousePickerProps extends RecordPickerProps<Warehouse> {
@@ -36,7 +39,7 @@ export function WarehousePicker(props: WarehousePickerProps): ReactElement | nul
       {...button}
       label={label ?? t("common.warehouse")}
       options={warehouses.map(({ id, name }) => ({ value: id, label: name }))}
-      value={warehouse?.id ?? null}
+      value={onPreselect ? value : (warehouse?.id ?? null)}
       onChange={(id) => warehouses.filter((each) => each.id === id).forEach(onChange)}
     />
   );
