@@ -77,3 +77,17 @@ test("a kept cart that cannot be read is dropped, and at the free limit a new pr
   await press("New product");
   expect(app.getPathnameWithParams()).toBe("/upgrade?reason=products");
 });
+
+test("accounts that cannot be read are said to be, and reading them again lets the sale go on", async () => {
+  const { book } = await renderApp("/sale", async (book) => {
+    await fillSmallShop(book);
+    await run(book, "ALTER TABLE accounts RENAME COLUMN archived TO unreadable");
+  });
+  await press("Add Rice");
+  expect(screen.getByRole("button", { name: "Save sale" })).toBeDisabled();
+
+  await run(book, "ALTER TABLE accounts RENAME COLUMN unreadable TO archived");
+  await press("Try again");
+  await press("Save sale");
+  expect(screen.getByText("Sale of $100.00 saved")).toBeTruthy();
+});

@@ -11,13 +11,20 @@ import { pastLimit } from "../settlement";
 /** With more lines than this, a line's own warning may be out of sight. */
 const LINES_IN_SIGHT = 3;
 
-/** Pinned above the cart. None of these stops the sale. */
+/** Pinned above the cart. Only a failed read stops the sale. */
 export function SaleWarnings({ sale }: { sale: Sale }): ReactElement {
   const { t } = useTranslation();
   const { rows } = sale.priced;
   const short = rows.filter(({ notes }) => notes.some(({ kind }) => kind === "short")).length;
   return (
     <View style={styles.warnings}>
+      {sale.retry && (
+        <Banner
+          kind="error"
+          message={t("shell.loadFailed")}
+          action={{ label: t("common.retry"), onPress: sale.retry }}
+        />
+      )}
       {sale.gone.map((choice) => (
         <Banner
           key={choice}

@@ -31,17 +31,22 @@ export interface Sale extends Settlement {
   gone: ("contactId" | "warehouseId")[];
   /** False while any of these is still being read. */
   known: boolean;
+  /** Set when one of them could not be read. It reads them again. */
+  retry: (() => void) | null;
 }
 
 export function useSale({ content: cart, change }: DraftState<Cart>): Sale {
   const { baseCurrency, pricesIncludeVat } = useShop();
   const chosen = cart.contactId !== null;
-  const { data } = useLedgerQuery(contactById, cart.contactId ?? 0, { enabled: chosen, keepPrevious: false });
-  const contact = chosen ? data : null;
+  const contactRead = useLedgerQuery(contactById, cart.contactId ?? 0, {
+    enabled: chosen,
+    keepPrevious: false,
+  });
+  const contact = chosen ? contactRead.data : null;
   const customer = contact && !contact.archived && hasSide(contact.type, "sale") ? contact : null;
   const currency = customer?.currency ?? baseCurrency;
-  const { account } = useAccountChoice(cart.accountId, currency);
-  const { warehouse, warehouses } = useWarehouseChoice(cart.warehouseId);
+  const { account, read: accountsRead } = useAccountChoice(cart.accountId, currency);
+  const { warehouse, warehouses, read: warehousesRead } = useWarehouseChoice(cart.warehouseId);
   const priced = usePricedLines(cart.lines, {
     side: "sale",
     currency,
@@ -51,6 +56,7 @@ export function useSale({ content: cart, change }: DraftState<Cart>): Sale {
   });
   const total = priced.totals?.total ?? 0;
 
+  const failed = [contactRead, accountsRead, warehousesRead].filter((read) => read.isLoadingError);
   const gone: Sale["gone"] = [];
   if (chosen && contact !== undefined && !customer) gone.push("contactId");
   if (warehouse && warehouse.id !== (cart.warehouseId ?? warehouse.id)) gone.push("warehouseId");
@@ -69,5 +75,6 @@ export function useSale({ content: cart, change }: DraftState<Cart>): Sale {
     warehouses,
     gone,
     known: contact !== undefined && account !== undefined && warehouse !== undefined,
+    retry: failed.length > 0 ? () => failed.forEach((read) => void read.refetch()) : null,
   };
 }
