@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
+import { overCreditLimit } from "@/ledger/contacts/creditLimit";
 import { CART, type Cart } from "@/store/cart";
-import { likelyTenders, pastLimit, settlementOf } from "./settlement";
+import { likelyTenders, settlementOf } from "./settlement";
 
 const euros = (amount: number) => ({ amount, currency: "EUR" });
 
@@ -25,11 +26,11 @@ test.each<[Partial<Cart>, object]>([
 });
 
 test("only credit that ends above the limit is past it", () => {
-  expect(pastLimit({ creditLimit: 100, receivable: 60 }, 40)).toBe(0);
-  expect(pastLimit({ creditLimit: 100, receivable: 60 }, 41)).toBe(1);
-  expect(pastLimit({ creditLimit: 100, receivable: 500 }, 0)).toBe(0);
-  expect(pastLimit({ creditLimit: 0, receivable: 0 }, 5)).toBe(5);
-  expect(pastLimit({ creditLimit: null, receivable: 500 }, 500)).toBe(0);
+  expect(overCreditLimit({ creditLimit: 100, receivable: 60 }, 40)).toBe(0);
+  expect(overCreditLimit({ creditLimit: 100, receivable: 60 }, 41)).toBe(1);
+  expect(overCreditLimit({ creditLimit: 100, receivable: 500 }, 0)).toBe(0);
+  expect(overCreditLimit({ creditLimit: 0, receivable: 0 }, 5)).toBe(5);
+  expect(overCreditLimit({ creditLimit: null, receivable: 500 }, 500)).toBe(0);
 });
 
 test("the tenders offered are round amounts above the total, at the scale of its currency", () => {

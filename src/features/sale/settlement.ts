@@ -1,4 +1,3 @@
-import type { FoundContact } from "@/ledger/contacts/search";
 import { currencyDigits, type Currency } from "@/ledger/money/currency";
 import type { Money } from "@/ledger/money/units";
 import type { Cart } from "@/store/cart";
@@ -31,15 +30,6 @@ export function settlementOf(cart: Cart, total: Money, currency: Currency): Sett
   if (typed === null || typed <= 0) return { ...nothing, problem: "paidMissing" };
   if (typed > total) return { ...nothing, problem: "paidAboveTotal" };
   return { ...nothing, paid: typed, onCredit: total - typed };
-}
-
-/** How far past the customer's credit limit a sale takes them, or 0. */
-export function pastLimit(
-  customer: Pick<FoundContact, "creditLimit" | "receivable">,
-  onCredit: Money,
-): Money {
-  const { creditLimit, receivable } = customer;
-  return creditLimit === null || onCredit === 0 ? 0 : Math.max(receivable + onCredit - creditLimit, 0);
 }
 
 const NOTE_STEPS = [1, 5, 10, 20, 50, 100];

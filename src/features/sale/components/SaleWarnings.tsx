@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { overCreditLimit } from "@/ledger/contacts/creditLimit";
 import { StyleSheet, View } from "react-native";
 import { Banner } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
 import { CountWarning } from "@/shared/stock";
 import { space } from "@/shared/theme";
 import type { Sale } from "../hooks/useSale";
-import { pastLimit } from "../settlement";
 
 /** With more lines than this, a line's own warning may be out of sight. */
 const LINES_IN_SIGHT = 3;
@@ -50,7 +50,7 @@ export function LimitWarning({ sale }: { sale: Sale }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const { customer, currency, onCredit } = sale;
-  const over = customer ? pastLimit(customer, onCredit) : 0;
+  const over = customer ? overCreditLimit(customer, onCredit) : 0;
   if (!customer || over === 0) return null;
   const limit = format.money(customer.creditLimit ?? 0, currency);
   return (
