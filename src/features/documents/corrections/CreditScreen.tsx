@@ -29,7 +29,11 @@ export function CreditScreen(): ReactElement {
   return (
     <>
       <WorkScreen editing={editing} title={t("documents.returning.looseTitle")}>
-        <Button label={t("documents.returning.review")} onPress={() => void editing.submit(review)} />
+        <Button
+          disabled={editing.pending}
+          label={t("documents.returning.review")}
+          onPress={() => void editing.submit(review)}
+        />
       </WorkScreen>
       {reviewed && warehouse && priced.totals && (
         <ReturnSheet

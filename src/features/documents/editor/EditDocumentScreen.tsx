@@ -2,12 +2,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { canBeRevised, reviseDocument } from "@/ledger/documents/operations";
 import type { DocumentView } from "@/ledger/documents/view";
-import { Button, EmptyState, Inline, Screen, toast } from "@/shared/components";
+import { EmptyState, Screen, toast } from "@/shared/components";
 import { useLedgerOperation } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { useGoBack } from "@/shared/navigation";
 import { kindName } from "../labels";
 import { WithDocument } from "../WithDocument";
+import { SaveButtons } from "./SaveButtons";
 import { useWork } from "./useWork";
 import { WorkScreen } from "./WorkScreen";
 
@@ -47,19 +48,12 @@ function Revision({ view }: { view: DocumentView }): ReactElement {
       title={kindName(t, view)}
       subtitle={view.number ? format.code(view.number) : t("documents.statuses.draft")}
     >
-      {view.state === "draft" ? (
-        <Inline>
-          <Button
-            variant="secondary"
-            label={t("documents.editor.saveDraft")}
-            busy={revise.busy}
-            onPress={() => save(false)}
-          />
-          <Button label={t("documents.view.issue")} busy={revise.busy} onPress={() => save(true)} />
-        </Inline>
-      ) : (
-        <Button label={t("common.save")} busy={revise.busy} onPress={() => save(false)} />
-      )}
+      <SaveButtons
+        isDraft={view.state === "draft"}
+        busy={revise.busy}
+        disabled={editing.pending}
+        onSave={save}
+      />
     </WorkScreen>
   );
 }

@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { DIRECTIONS } from "@/ledger/documents/model";
 import { createDocument, type NewDocument } from "@/ledger/documents/operations";
-import { Button, Inline } from "@/shared/components";
 import { useLedgerOperation } from "@/shared/data";
 import { kindName } from "../labels";
 import { oneOf } from "../routes";
+import { SaveButtons } from "./SaveButtons";
 import { useWork } from "./useWork";
 import { WorkScreen } from "./WorkScreen";
 
@@ -21,22 +21,14 @@ export function NewDocumentScreen(): ReactElement {
   };
   const editing = useWork(kind);
   const create = useLedgerOperation(createDocument, { token: editing.token });
-  const save = (draft: boolean): void =>
+  const save = (issue: boolean): void =>
     void editing.submit(async (content) =>
-      router.replace(`/documents/${await create.run({ ...content, ...kind, draft })}`),
+      router.replace(`/documents/${await create.run({ ...content, ...kind, draft: !issue })}`),
     );
 
   return (
     <WorkScreen editing={editing} title={kindName(t, kind)} subtitle={t("documents.list.new")}>
-      <Inline>
-        <Button
-          variant="secondary"
-          label={t("documents.editor.saveDraft")}
-          busy={create.busy}
-          onPress={() => save(true)}
-        />
-        <Button label={t("documents.view.issue")} busy={create.busy} onPress={() => save(false)} />
-      </Inline>
+      <SaveButtons isDraft busy={create.busy} disabled={editing.pending} onSave={save} />
     </WorkScreen>
   );
 }

@@ -19,6 +19,8 @@ export interface Editing {
   work: Work;
   ready: boolean;
   resumed: boolean;
+  /** The chosen contact is being read, so the lines are not yet in their currency and cannot be saved. */
+  pending: boolean;
   token: string;
   contact: FoundContact | null;
   warehouse: { id: number; name: string } | undefined;
@@ -62,8 +64,6 @@ export function useWork(kind: Kind, stored?: DocumentView): Editing {
   const linesProblem = useLinesProblem(priced);
 
   async function submit(save: (content: DocumentContent) => unknown): Promise<void> {
-    // The lines are still priced for the contact before.
-    if (found.isPlaceholderData) return;
     const { inputs: lines } = priced;
     if (!lines) return setProblem(linesProblem ?? t("form.saveFailed"));
     const content = {
@@ -91,6 +91,7 @@ export function useWork(kind: Kind, stored?: DocumentView): Editing {
     submit,
     ready: draft.ready,
     resumed: draft.resumed,
+    pending: found.isPending || found.isPlaceholderData,
     token: draft.token,
     discard: draft.discard,
     change(update) {
