@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { canBeRevised, reviseDocument } from "@/ledger/documents/operations";
@@ -5,7 +6,6 @@ import type { DocumentView } from "@/ledger/documents/view";
 import { EmptyState, Screen, toast } from "@/shared/components";
 import { useLedgerOperation } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { useGoBack } from "@/shared/navigation";
 import { kindName } from "../labels";
 import { WithDocument } from "../WithDocument";
 import { SaveButtons } from "./SaveButtons";
@@ -32,14 +32,13 @@ export function EditDocumentScreen(): ReactElement {
 function Revision({ view }: { view: DocumentView }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const goBack = useGoBack(`/documents/${view.id}`);
   const editing = useWork(view, view);
   const revise = useLedgerOperation(reviseDocument, { token: editing.token });
   const save = (issue: boolean): void =>
     void editing.submit(async (content) => {
       await revise.run({ ...content, id: view.id, issue });
       toast(t("common.saved"));
-      goBack();
+      router.dismissTo(`/documents/${view.id}`);
     });
 
   return (
