@@ -6,16 +6,10 @@ import { recordPayment } from "@/ledger/payments/operations";
 import { addProduct } from "@/ledger/products/operations";
 import { CASH, linesFor } from "../tests/support/book";
 import { expect, expectAccessible, openApp, test } from "./support";
+import { button, field, pick, shown, tap } from "./support/steps";
 
 test.use({ permissions: ["clipboard-read", "clipboard-write"] });
 
-const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
-const tap = (page: Page, name: string | RegExp) => button(page, name).last().click();
-const type = (page: Page, name: string, text: string) =>
-  page.getByRole("textbox", { name, exact: true }).fill(text);
-const pick = (page: Page, name: string | RegExp) =>
-  page.getByRole("dialog").getByRole("radio", { name }).click();
-const shown = (page: Page, text: string) => page.getByText(text).filter({ visible: true }).first();
 const figures = (page: Page) => page.getByRole("group");
 const copied = (page: Page) => expect.poll(() => page.evaluate(() => navigator.clipboard.readText()));
 /** Rows are recycled, so only their place on screen gives their order. */
@@ -64,7 +58,7 @@ test("a whole day: sale, collection, expense, deposit, voided mistake, and a clo
   await expect(figures(page)).toHaveText(["Cash and bank$1,250.00"]);
   await expectAccessible(page);
   await tap(page, "Money out");
-  await type(page, "Amount", "30");
+  await field(page, "Amount").fill("30");
   await tap(page, /^Category/);
   await pick(page, "Wages");
   await expectAccessible(page);
@@ -72,16 +66,16 @@ test("a whole day: sale, collection, expense, deposit, voided mistake, and a clo
   await expect(figures(page)).toHaveText(["Cash and bank$1,220.00"]);
 
   await tap(page, /^Transfer/);
-  await type(page, "Amount", "150");
+  await field(page, "Amount").fill("150");
   await tap(page, "Save");
   await expect(button(page, /^Bank/)).toContainText("$1,150.00");
   await expect(figures(page)).toHaveText(["Cash and bank$1,220.00"]);
 
   await tap(page, /^Cash Default/);
   await tap(page, "Money out");
-  await type(page, "Amount", "99");
+  await field(page, "Amount").fill("99");
   await expect(shown(page, "This takes Cash below zero, to -$29.00.")).toBeVisible();
-  await type(page, "Note", "Mistake");
+  await field(page, "Note").fill("Mistake");
   await tap(page, "Save");
   await expect(shown(page, "Below zero")).toBeVisible();
   await tap(page, /^Mistake/);
@@ -91,9 +85,9 @@ test("a whole day: sale, collection, expense, deposit, voided mistake, and a clo
   await tap(page, "Back");
 
   await tap(page, "Close the day");
-  await type(page, "Counted", "70");
+  await field(page, "Counted").fill("70");
   await expect(shown(page, "It agrees.")).toBeVisible();
-  await type(page, "Counted", "67.50");
+  await field(page, "Counted").fill("67.50");
   await expect(shown(page, "$2.50 short")).toBeVisible();
   await expectAccessible(page);
   await tap(page, "Close the day");
@@ -160,16 +154,16 @@ test("a new account takes a transfer in another currency, which is corrected, vo
   await openApp(page, { route: "/accounts" });
   await tap(page, /^Transfer/);
   await tap(page, "Add account");
-  await type(page, "Name", "Tokyo");
+  await field(page, "Name").fill("Tokyo");
   await tap(page, /^Currency/);
   await page.getByRole("searchbox").fill("JPY");
   await pick(page, /JPY/);
   await tap(page, "Save");
 
-  await type(page, "Amount sent", "10");
+  await field(page, "Amount sent").fill("10");
   await tap(page, "Save");
   await expect(page.getByRole("alert")).toContainText("enter the amount received too");
-  await type(page, "Amount received", "1500");
+  await field(page, "Amount received").fill("1500");
   await tap(page, "Save");
   await expect(figures(page)).toHaveText(["Cash and bank-$10.00¥1,500"]);
   await expect(button(page, /^Cash Default/)).toContainText("Below zero");
@@ -181,7 +175,7 @@ test("a new account takes a transfer in another currency, which is corrected, vo
   await expect(shown(page, "Only an account at zero can be archived")).toBeVisible();
   await tap(page, /^Transfer from Cash/);
   await tap(page, "Correct");
-  await type(page, "Amount received", "1450");
+  await field(page, "Amount received").fill("1450");
   await tap(page, "Save");
   await expect(shown(page, "¥1,450")).toBeVisible();
   await tap(page, "Void");
@@ -208,7 +202,7 @@ test("an entry says what it does to a contact, and a count points at the entry t
       }),
   });
   await tap(page, "Money in");
-  await type(page, "Amount", "30");
+  await field(page, "Amount").fill("30");
   await tap(page, /^Contact/);
   await page.getByRole("dialog").getByText("Ann Lee").click();
   await expect(shown(page, "Ann Lee will owe you $50.00.")).toBeVisible();
@@ -218,9 +212,9 @@ test("an entry says what it does to a contact, and a count points at the entry t
   await tap(page, "Save");
 
   await tap(page, "Close the day");
-  await type(page, "Counted", "0");
+  await field(page, "Counted").fill("0");
   await expect(button(page, /^Ann Lee Debt collected/)).toBeVisible();
-  await type(page, "Counted", "26");
+  await field(page, "Counted").fill("26");
   await tap(page, "Add a missing entry");
   await expect(page.getByRole("textbox", { name: "Amount" })).toHaveValue("4.00");
   await tap(page, /^Category/);
@@ -233,7 +227,7 @@ test("an entry says what it does to a contact, and a count points at the entry t
 
   await tap(page, /^Tea & <milk>/);
   await tap(page, "Correct");
-  await type(page, "Amount", "5");
+  await field(page, "Amount").fill("5");
   await tap(page, "Save");
   await expect(page.getByRole("status")).toContainText("corrected");
   await page.goto(`/accounts/${CASH}`);

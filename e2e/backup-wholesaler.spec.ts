@@ -3,7 +3,8 @@ import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { gunzipSync } from "node:zlib";
 import { expect, openFreshInstall, test } from "./support";
-import { chooseBackup, press } from "./support/backups";
+import { chooseBackup } from "./support/backups";
+import { tap } from "./support/steps";
 
 const scenarios = process.env.SCENARIOS_DIR;
 
@@ -35,15 +36,15 @@ if (scenarios) {
     );
 
     await openFreshInstall(page, "2011-12-09");
-    await press(page, "Restore a backup");
+    await tap(page, "Restore a backup");
     await chooseBackup(page, backup);
-    await press(page, "Cancel");
+    await tap(page, "Cancel");
     await chooseBackup(page, backup);
     await expect(page.getByRole("progressbar", { name: "Checking the backup" })).toBeVisible();
     await expect(page.getByRole("group", { name: "Products. In the backup: 3,827" })).toBeVisible({
       timeout: 400_000,
     });
-    await press(page, "Restore");
+    await tap(page, "Restore");
 
     const { overdue, lowStock, pendingOrders, trend } = expectedFigures(`${year}.expected.jsonl.gz`);
     const pounds = (amount: string) =>

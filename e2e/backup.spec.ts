@@ -10,7 +10,8 @@ import { fillSmallShop } from "../tests/support/shops";
 import { newBackupAt, quietJob } from "../tools/backup/files";
 import { nodeDriver } from "../tools/sqlite/nodeDriver";
 import { expect, expectAccessible, openApp, openDamagedBook, openFreshInstall, test, TODAY } from "./support";
-import { backUp, chooseBackup, press } from "./support/backups";
+import { backUp, chooseBackup } from "./support/backups";
+import { tap } from "./support/steps";
 
 async function trade(book: Book) {
   const contactId = await addContact(book, { name: "Zoë 😀" });
@@ -47,10 +48,10 @@ test("acceptance check 10: a backup restores every record and balance in a fresh
 
   const reinstalled = await browser.newPage({ baseURL });
   await openFreshInstall(reinstalled, TODAY);
-  await press(reinstalled, "Restore a backup");
+  await tap(reinstalled, "Restore a backup");
   await chooseBackup(reinstalled, file);
   await expect(reinstalled.getByRole("group", { name: "Documents. In the backup: 1" })).toBeVisible();
-  await press(reinstalled, "Restore");
+  await tap(reinstalled, "Restore");
   await expect(reinstalled.getByRole("status")).toContainText("Backup restored");
   await expectShop(reinstalled, "Corner Shop");
 
@@ -79,17 +80,17 @@ test("a bad file is refused, a good one replaces the books, and that can be undo
     ).toBeVisible();
     await expect(page.getByText("from a different business")).toBeVisible();
     if (round === 0) await expectAccessible(page);
-    await press(page, "Restore");
-    await press(page, "Replace my books");
+    await tap(page, "Restore");
+    await tap(page, "Replace my books");
     await expectShop(page, "Harbour Stores");
 
-    await press(page, /Back up and restore/);
+    await tap(page, /Back up and restore/);
     if (round === 0) await page.reload();
-    await press(page, /Go back to the replaced books/);
-    await press(page, "Go back");
+    await tap(page, /Go back to the replaced books/);
+    await tap(page, "Go back");
     await expectShop(page, "Corner Shop");
-    await press(page, /Back up and restore/);
-    await press(page, /Restore a backup/);
+    await tap(page, /Back up and restore/);
+    await tap(page, /Restore a backup/);
   }
 });
 
@@ -101,10 +102,10 @@ test("Check my books finds a wrong total and repairs it", async ({ page }) => {
       await book.database.write((sql) => sql.run("UPDATE contact_balances SET balance = 1"));
     },
   });
-  await press(page, "Check now");
+  await tap(page, "Check now");
   await expect(page.getByText("1 difference")).toBeVisible();
   await expectAccessible(page);
-  await press(page, "Repair totals");
+  await tap(page, "Repair totals");
   await expect(page.getByText("Everything adds up")).toBeVisible();
 });
 
@@ -113,9 +114,9 @@ test("books from a newer version are explained, and a backup restores over them"
     prepare: ({ database }) => database.write((sql) => sql.script("PRAGMA user_version = 99")),
   });
   await expect(page.getByText("saved by a newer version")).toBeVisible();
-  await press(page, /Restore a backup/);
+  await tap(page, /Restore a backup/);
   await chooseBackup(page, await otherShopsBackup());
-  await press(page, "Restore");
+  await tap(page, "Restore");
   await expectShop(page, "Harbour Stores");
 });
 
@@ -134,7 +135,7 @@ test("damaged books are never replaced unasked, and the browser is asked to keep
   await expectAccessible(page);
   expect(await page.evaluate(() => sessionStorage.asked)).toBe("true");
 
-  await press(page, /Start with empty books/);
+  await tap(page, /Start with empty books/);
   await page.getByRole("dialog").getByRole("button", { name: "Start with empty books" }).click();
   await expect(page.getByRole("button", { name: "Get started" })).toBeVisible();
 });

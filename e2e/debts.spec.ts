@@ -4,12 +4,9 @@ import { addContact } from "@/ledger/contacts/operations";
 import { recordSale } from "@/ledger/documents/sale";
 import { linesFor } from "../tests/support/book";
 import { countTaps, expect, expectAccessible, openApp, setToday, test } from "./support";
+import { button, field, figure, part, sheet, tap } from "./support/steps";
 
-const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole("textbox", { name, exact: true });
-const balance = (page: Page) => page.getByTestId("balance").filter({ visible: true });
-const inDialog = (page: Page, name: string | RegExp) =>
-  page.getByRole("dialog").last().getByRole("button", { name, exact: true });
+const balance = (page: Page) => part(page, "balance");
 
 /** Ann has two open invoices of 100, from 1 February and 1 March. */
 async function annOwes(book: Book) {
@@ -36,16 +33,16 @@ test("acceptance check 4: an invoice due 45 days ago is in 30–60, and Today co
   await page.getByRole("radio", { name: "30–60 days $100.00" }).click();
   await expect(button(page, "Ann Lee $100.00 45 days late")).toBeVisible();
   await expectAccessible(page);
-  await button(page, "Chase 30–60 days").click();
+  await tap(page, "Chase 30–60 days");
   await expect(page).toHaveURL(/\/chase\?bucket=upTo60/);
 });
 
 test("collecting a debt in full takes 3 taps from Today", async ({ page }) => {
   await openApp(page, { prepare: annOwes });
   const taps = await countTaps(page, async () => {
-    await button(page, "Collect payment").click();
-    await button(page, /Ann Lee/).click();
-    await button(page, "Collect $200.00").click();
+    await tap(page, "Collect payment");
+    await tap(page, /Ann Lee/);
+    await tap(page, "Collect $200.00");
   });
   expect(taps).toBe(3);
   await expect(page.getByRole("status")).toContainText("Collected $200.00 from Ann Lee");
@@ -60,12 +57,12 @@ test("acceptance check 5: 150 pays the oldest invoice and leaves 50; it can be c
   await openApp(page, { prepare: annOwes, route: (id) => `/contacts/${id}` });
   await expect(balance(page)).toContainText("$200.00");
   await expectAccessible(page);
-  await button(page, "Collect").click();
+  await tap(page, "Collect");
   const [first, second] = [1, 2].map((n) => page.getByRole("checkbox", { name: `INV-2026-000${n}` }));
 
   await first!.click();
   await expect(field(page, "Amount")).toHaveValue("100.00");
-  await button(page, "Full amount").click();
+  await tap(page, "Full amount");
   await expect(first!).toBeChecked();
   await field(page, "Amount").fill("150");
   await expect(first!).toContainText("Paid in full");
@@ -78,24 +75,24 @@ test("acceptance check 5: 150 pays the oldest invoice and leaves 50; it can be c
   await expect(openItems).toContainText(/INV-2026-0002.*\$50\.00of \$100\.00/);
   await expect(openItems).not.toContainText("INV-2026-0001");
 
-  await button(page, "Receipt").click();
-  await button(page, "Share as text").click();
+  await tap(page, "Receipt");
+  await tap(page, "Share as text");
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toContain("INV-2026-0001: $100.00\nINV-2026-0002: $50.00");
 
-  await button(page, "Correct").click();
+  await tap(page, "Correct");
   await first!.click();
   await field(page, "Amount").fill("120");
   await expect(first!).toContainText("$80.00 left");
-  await button(page, "Save correction").click();
+  await tap(page, "Save correction");
   await expect(button(page, /INV-2026-0001.*\$80\.00 left.*\$20\.00/)).toBeVisible();
 
-  await button(page, "Void").click();
+  await tap(page, "Void");
   await expect(page.getByRole("dialog")).toContainText("The balance of Ann Lee becomes $200.00.");
-  await inDialog(page, "Void").click();
+  await tap(sheet(page), "Void");
   await expect(page.getByText("Voided: this counts in no figure.")).toBeVisible();
-  await button(page, "Back").click();
+  await tap(page, "Back");
   await expect(balance(page)).toContainText("$200.00");
 });
 
@@ -106,10 +103,10 @@ test("acceptance check 6: with 15 contacts on the free plan, Add opens Upgrade",
       for (let n = 1; n <= 13; n++) await addContact(book, { name: `Customer ${n}` });
     },
   });
-  await button(page, "Add customer").click();
+  await tap(page, "Add customer");
   await field(page, "Name").fill("Ann Lee");
   await field(page, "Already owes you").fill("40,50");
-  await button(page, "Save and add another").click();
+  await tap(page, "Save and add another");
   await expect(field(page, "Name")).toHaveValue("");
   await expect(field(page, "Name")).toBeFocused();
   await expect(field(page, "Already owes you")).toHaveValue("");
@@ -117,11 +114,11 @@ test("acceptance check 6: with 15 contacts on the free plan, Add opens Upgrade",
   await expect(page.getByText("Ann Lee is already in your contacts.")).toBeVisible();
   await expectAccessible(page);
   await field(page, "Name").fill("Bob");
-  await button(page, "Save").click();
+  await tap(page, "Save");
   await expect(button(page, /Ann Lee.*\$40\.50/)).toBeVisible();
   await expectAccessible(page);
 
-  await button(page, "Add customer").click();
+  await tap(page, "Add customer");
   await expect(page).toHaveURL(/\/upgrade/);
   await expect(page.getByRole("heading", { name: "Upgrade to Pro" })).toBeVisible();
   await expect(field(page, "Name")).toHaveCount(0);
@@ -139,25 +136,25 @@ test("a write-off and an opening balance can be voided, and a contact with histo
     route: (id) => `/contacts/${id}`,
   });
   async function choose(action: string, warning: string) {
-    await inDialog(page, action).click();
-    await expect(page.getByRole("dialog").last()).toContainText(warning);
-    await inDialog(page, action).click();
+    await tap(sheet(page), action);
+    await expect(sheet(page)).toContainText(warning);
+    await tap(sheet(page), action);
   }
 
-  await button(page, "Actions for Opening balance").click();
+  await tap(page, "Actions for Opening balance");
   await choose("Write off", "the balance falls by $70.00");
   await expect(balance(page)).toContainText("Nothing owed");
-  await button(page, /^Write-off/).click();
+  await tap(page, /^Write-off/);
   await choose("Void", "$70.00 will be owed again");
   await expect(balance(page)).toContainText("$70.00");
-  await button(page, "Actions for Opening balance").click();
+  await tap(page, "Actions for Opening balance");
   await choose("Void", "will count in no figure");
   await expect(balance(page)).toContainText("Nothing owed");
 
-  await button(page, "More actions").click();
-  await inDialog(page, "Delete").click();
-  await expect(page.getByRole("dialog").last()).toContainText("cannot be deleted");
-  await inDialog(page, "Archive").click();
+  await tap(page, "More actions");
+  await tap(sheet(page), "Delete");
+  await expect(sheet(page)).toContainText("cannot be deleted");
+  await tap(sheet(page), "Archive");
   await expect(page.getByText(/^Archived: left out/)).toBeVisible();
 });
 
@@ -173,17 +170,17 @@ test("a supplier is overpaid, refunds the credit, and the statement shows both",
   });
   await expect(page.getByText("Nobody owes you anything")).toBeVisible();
   await page.getByRole("radio", { name: "You owe" }).click();
-  await button(page, "Open Mill & Co").click();
-  await button(page, "Pay").click();
+  await tap(page, "Open Mill & Co");
+  await tap(page, "Pay");
   await field(page, "Amount").fill("320");
-  await expect(page.getByRole("group").filter({ hasText: "Kept as credit" })).toContainText("$20.00");
-  await button(page, "Pay $320.00").click();
+  await expect(figure(page, "Kept as credit")).toContainText("$20.00");
+  await tap(page, "Pay $320.00");
   await expect(balance(page)).toContainText("Owes you$0.00You owe-$20.00");
 
-  await button(page, "Refund credit").click();
-  await button(page, "Refund $20.00").click();
+  await tap(page, "Refund credit");
+  await tap(page, "Refund $20.00");
   await expect(balance(page)).toContainText("You owe$0.00");
-  await button(page, "Statement").click();
+  await tap(page, "Statement");
   await expect(button(page, /^Payment.*-\$320\.00 -\$20\.00/)).toBeVisible();
   await expect(button(page, /^Refund.*\$20\.00 \$0\.00/)).toBeVisible();
   await expectAccessible(page);

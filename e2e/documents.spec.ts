@@ -5,16 +5,7 @@ import { createDocument } from "@/ledger/documents/operations";
 import { recordSale } from "@/ledger/documents/sale";
 import { addProduct } from "@/ledger/products/operations";
 import { countTaps, expect, expectAccessible, openApp, test } from "./support";
-
-const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
-const shown = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
-const text = (page: Page, wanted: string | RegExp) => page.getByText(wanted).filter({ visible: true });
-const sheet = (page: Page) => page.getByRole("dialog").last();
-
-async function chooseAction(page: Page, name: string) {
-  await button(page, "More actions").click();
-  await sheet(page).getByRole("button", { name }).click();
-}
+import { button, chooseAction, part, sheet, shown, tap } from "./support/steps";
 
 /** Rice costs 100.00 with 10 in stock, and Oil 5.00 with 1. The lines come to 246.00 with VAT. */
 async function stockShop(book: Book) {
@@ -33,7 +24,7 @@ const openDocument = (page: Page, prepare: (book: Book) => Promise<number>) =>
 
 async function expectRiceInStock(page: Page, qty: number) {
   await page.goto("/documents/new?type=quote");
-  await button(page, "Add product").click();
+  await tap(page, "Add product");
   await expect(sheet(page).getByRole("button", { name: /Rice/ })).toContainText(`${qty} in stock`);
 }
 
@@ -44,8 +35,7 @@ test("acceptance check 7: a quote becomes an order, an invoice and a delivery no
     createDocument(book, { ...(await stockShop(book)), type: "quote" }),
   );
   const taps = await countTaps(page, async () => {
-    for (const next of ["order", "invoice", "delivery note"])
-      await button(page, `Convert to ${next}`).click();
+    for (const next of ["order", "invoice", "delivery note"]) await tap(page, `Convert to ${next}`);
     await expect(page.getByRole("status")).toContainText("DEL-2026-0001 is issued");
   });
   expect(taps).toBe(3);
@@ -56,10 +46,10 @@ test("acceptance check 7: a quote becomes an order, an invoice and a delivery no
     ["Invoice: INV-2026-0001", /Still due\$246\.00ConvertedUnpaid.*Apr 15, 2026/],
     ["Delivery note: DEL-2026-0001", /Issued/],
   ] as const) {
-    await button(page, step).click();
-    await expect(text(page, step.split(": ")[1]!).first()).toBeVisible();
-    await expect(shown(page, "overview")).toContainText(status);
-    await expect(shown(page, "line")).toHaveText(["Rice2 × $100.00$200.00", "Oil1 × $5.00$5.00"]);
+    await tap(page, step);
+    await expect(shown(page, step.split(": ")[1]!)).toBeVisible();
+    await expect(part(page, "overview")).toContainText(status);
+    await expect(part(page, "line")).toHaveText(["Rice2 × $100.00$200.00", "Oil1 × $5.00$5.00"]);
   }
   await expectAccessible(page);
   await expectRiceInStock(page, 8);
@@ -71,8 +61,8 @@ test("a double tap makes one follower, and short stock is told before the tap", 
     return createDocument(book, { ...(await stockShop(book)), lines, type: "quote", draft: true });
   });
   await button(page, "Convert to order").dblclick();
-  await expect(text(page, "Stock will go below zero: Oil to -2.")).toBeVisible();
-  await expect(shown(page, "line")).toContainText("Short: 1 in stock");
+  await expect(shown(page, "Stock will go below zero: Oil to -2.")).toBeVisible();
+  await expect(part(page, "line")).toContainText("Short: 1 in stock");
 
   // A slow one, whose second tap comes just as the follower's own button appears under the finger.
   const main = button(page, "Convert to invoice");
@@ -97,44 +87,44 @@ test("a double tap makes one follower, and short stock is told before the tap", 
 
 test("a quote is typed, survives a restart unfinished, and is revised under its number", async ({ page }) => {
   await openApp(page, { prepare: stockShop, route: "/documents" });
-  await button(page, "Write a quote").click();
-  await button(page, "Add product").click();
+  await tap(page, "Write a quote");
+  await tap(page, "Add product");
   await sheet(page).getByRole("button", { name: /Rice/ }).click();
-  await button(page, "Add free text").click();
+  await tap(page, "Add free text");
   await sheet(page).getByRole("textbox", { name: "Description" }).fill("Carriage");
   await sheet(page).getByRole("textbox", { name: "Price" }).fill("10,50");
   await sheet(page).getByRole("button", { name: "Add", exact: true }).click();
-  await button(page, "Issue").click();
+  await tap(page, "Issue");
   await expect(page.getByRole("alert")).toContainText("Choose a contact.");
 
   await page.goto("/documents");
   await page.getByRole("button", { name: /Not saved yet · 2 lines/ }).click();
-  await button(page, /^Customer:/).click();
+  await tap(page, /^Customer:/);
   await sheet(page)
     .getByRole("button", { name: /Ann Lee/ })
     .click();
-  await expect(shown(page, "totals")).toContainText("VAT 20% on $100.00$20.00Total$130.50");
+  await expect(part(page, "totals")).toContainText("VAT 20% on $100.00$20.00Total$130.50");
   await expectAccessible(page);
   await button(page, "Issue").dblclick();
-  await expect(shown(page, "overview")).toContainText("$130.50Sent");
+  await expect(part(page, "overview")).toContainText("$130.50Sent");
 
-  await button(page, "Edit").click();
-  await button(page, "One more Rice").click();
-  await button(page, "Back").click();
-  await expect(text(page, "Your changes to this document are not saved yet.")).toBeVisible();
+  await tap(page, "Edit");
+  await tap(page, "One more Rice");
+  await tap(page, "Back");
+  await expect(shown(page, "Your changes to this document are not saved yet.")).toBeVisible();
   await button(page, "Edit").last().click();
-  await button(page, "Save").click();
+  await tap(page, "Save");
   await chooseAction(page, "Mark accepted");
-  await expect(shown(page, "overview")).toContainText("$250.50Accepted");
-  await expect(text(page, "not saved yet")).toHaveCount(0);
+  await expect(part(page, "overview")).toContainText("$250.50Accepted");
+  await expect(shown(page, "not saved yet")).toHaveCount(0);
 
   await chooseAction(page, "Duplicate");
-  await button(page, "Save draft").click();
-  await expect(shown(page, "overview")).toContainText("$250.50Draft");
+  await tap(page, "Save draft");
+  await expect(part(page, "overview")).toContainText("$250.50Draft");
   await chooseAction(page, "Delete");
   await sheet(page).getByRole("button", { name: "Delete" }).click();
-  await expect(shown(page, "overview")).toContainText("Accepted");
-  await button(page, "Back").click();
+  await expect(part(page, "overview")).toContainText("Accepted");
+  await tap(page, "Back");
   await expect(page.getByRole("button", { name: /Ann Lee/ })).toHaveText([/QUO-2026-0001/]);
 });
 
@@ -145,14 +135,14 @@ test("last month's invoice offers a return first, which says what it will do", a
   });
   await chooseAction(page, "Cancel document");
   await expect(sheet(page)).toContainText("This invoice is from February 2026.");
-  await button(page, "Make a return instead").click();
+  await tap(page, "Make a return instead");
   await page.getByRole("checkbox", { name: /Oil/ }).click();
   const rice = page.getByRole("textbox", { name: "Quantity of Rice returned" });
   await rice.fill("3");
-  await button(page, "Review").click();
-  await expect(text(page, "Rice: This is more than the quantity left to return.")).toBeVisible();
+  await tap(page, "Review");
+  await expect(shown(page, "Rice: This is more than the quantity left to return.")).toBeVisible();
   await rice.fill("1");
-  await button(page, "Review").click();
+  await tap(page, "Review");
   await page.getByRole("radio", { name: "Give it back" }).click();
   for (const effect of [
     "$46.00 comes off what is still due on INV-2026-0001.",
@@ -162,11 +152,11 @@ test("last month's invoice offers a return first, which says what it will do", a
   ])
     await expect(sheet(page)).toContainText(effect);
   await expectAccessible(page);
-  await button(page, "Issue credit note").click();
+  await tap(page, "Issue credit note");
   await expect(page.getByRole("button", { name: /Money out/ })).toContainText("$74.00");
 
-  await button(page, "Invoice: INV-2026-0001").click();
-  await expect(shown(page, "overview")).toContainText("Paid and credited");
+  await tap(page, "Invoice: INV-2026-0001");
+  await expect(part(page, "overview")).toContainText("Paid and credited");
   await chooseAction(page, "Cancel document");
   await expect(sheet(page)).toContainText("CRN-2026-0001 was made from this document.");
   await expectRiceInStock(page, 9);
@@ -179,21 +169,21 @@ test("a walk-in's sale is cancelled with its money given back, and an amount is 
     const { lines } = await stockShop(book);
     return (await recordSale(book, { lines, accountId: 1 })).id;
   });
-  await expect(shown(page, "overview")).toContainText(/Walk-in.*\$246\.00Paid/);
+  await expect(part(page, "overview")).toContainText(/Walk-in.*\$246\.00Paid/);
   await chooseAction(page, "Cancel document");
   await expect(sheet(page)).toContainText("$246.00 is paid out of Cash.");
   await sheet(page).getByRole("button", { name: "Cancel document" }).click();
-  await expect(shown(page, "overview")).toContainText("Cancelled");
+  await expect(part(page, "overview")).toContainText("Cancelled");
   await expect(page.getByRole("button", { name: /Given back/ })).toContainText("$246.00");
 
   await page.goto("/documents/credit?contactId=1&side=sale");
-  await button(page, "Credit an amount").click();
+  await tap(page, "Credit an amount");
   await sheet(page).getByRole("textbox", { name: "Price" }).fill("15");
   await sheet(page).getByRole("button", { name: "Add", exact: true }).click();
-  await button(page, "Review").click();
+  await tap(page, "Review");
   await expect(sheet(page)).toContainText(/No stock moves\..*goes from \$0\.00 to -\$15\.00/);
-  await button(page, "Issue credit note").click();
-  await expect(shown(page, "overview")).toContainText("Credit left$15.00");
+  await tap(page, "Issue credit note");
+  await expect(part(page, "overview")).toContainText("Credit left$15.00");
   await expectRiceInStock(page, 10);
 });
 
@@ -209,27 +199,27 @@ test("the list filters and searches, and a raised number is carried on from", as
   });
   await page.getByRole("button", { name: /INV-2026-0002/ }).click();
   await page.getByRole("textbox", { name: "Next number" }).fill("1");
-  await button(page, "Save").click();
+  await tap(page, "Save");
   await expect(page.getByRole("alert")).toContainText("enter 2 or higher");
   await page.getByRole("textbox", { name: "Next number" }).fill("500");
-  await button(page, "Save").click();
+  await tap(page, "Save");
   await expect(page.getByRole("button", { name: /INV-2026-0500/ })).toBeVisible();
 
   const rows = page.getByRole("button", { name: /Ann Lee/ });
   await page.goto("/documents?status=pending");
   await expect(rows).toHaveText([/ORD-2026-0001/]);
-  await button(page, "Clear").click();
+  await tap(page, "Clear");
   await page.getByRole("button", { name: /^Overdue/ }).click();
   await expect(rows).toHaveText([/INV-2026-0001Part paid40 days late\$246\.00\$200\.00 due/]);
   await expectAccessible(page);
-  await button(page, "Status: Overdue").click();
+  await tap(page, "Status: Overdue");
   await page.getByRole("radio", { name: "Not yet invoiced" }).click();
   await expect(rows).toHaveText([/DEL-2026-0001/]);
   await rows.click();
-  await button(page, "Convert to invoice").click();
+  await tap(page, "Convert to invoice");
   await expect(page.getByRole("status")).toContainText("INV-2026-0500 is issued");
-  await button(page, "Back").click();
-  await button(page, "Show all documents").click();
+  await tap(page, "Back");
+  await tap(page, "Show all documents");
   await page.getByRole("searchbox").or(page.getByRole("textbox")).fill("500");
   await expect(rows).toHaveText([/INV-2026-0500/]);
 });

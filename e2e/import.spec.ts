@@ -1,13 +1,8 @@
 import { addProduct } from "@/ledger/products/operations";
 import { expect, expectAccessible, openApp, test } from "./support";
+import { chooseFile, figure } from "./support/steps";
 
-async function choose(page, content) {
-  const chooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: "Choose a CSV file" }).click();
-  await (
-    await chooser
-  ).setFiles({ name: "list.csv", mimeType: "text/csv", buffer: Buffer.from(content, "latin1") });
-}
+const choose = (page, content) => chooseFile(page, "Choose a CSV file", Buffer.from(content, "latin1"));
 
 const PRICE_LIST =
   "Spring list;;\r\n\r\nItem;Shelf;Qty\r\nPurée de pêches;2,50;12\r\nPâte brisée;ask;3\r\nGelée de mûres;4,00;-2\r\n";
@@ -41,7 +36,7 @@ test("a spreadsheet is matched, previewed and imported once", async ({ page }) =
   await expect(page.getByText("1 row imported")).toBeVisible();
 
   await page.goto("/reports/inventory");
-  await expect(page.getByRole("group").filter({ hasText: "At sale price" })).toContainText("$33.00");
+  await expect(figure(page, "At sale price")).toContainText("$33.00");
 });
 
 test("the free limit is said before anything is imported", async ({ page }) => {

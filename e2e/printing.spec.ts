@@ -55,7 +55,12 @@ async function printed(page: Page, html: string, name: string) {
 
 async function htmlOf(book: Book, id: number, { language = "en" as Language, splitTables = false } = {}) {
   // Playwright cannot import a catalogue, so the labels stay English.
-  const translator = { ...(await translatorFor("en")), language, direction: directionOf(language), format: createFormat(language, "US") };
+  const translator = {
+    ...(await translatorFor("en")),
+    language,
+    direction: directionOf(language),
+    format: createFormat(language, "US"),
+  };
   const content = documentPage(await documentView(book, id), (await businessDetails(book))!, translator);
   return withPageRule(renderPage(content, translator, splitTables), "letter");
 }

@@ -1,5 +1,6 @@
 import { addDebtor, pay } from "../tests/support/debtors";
 import { countTaps, expect, expectAccessible, openApp, setToday, test } from "./support";
+import { button, tap } from "./support/steps";
 
 /** Notes the links that the app opens, in place of WhatsApp. */
 async function watchLinks(page) {
@@ -9,7 +10,6 @@ async function watchLinks(page) {
   return links;
 }
 
-const button = (page, name) => page.getByRole("button", { name, exact: typeof name === "string" });
 const message = (page) => page.getByRole("textbox", { name: "Message" });
 
 async function lateCustomers(book) {
@@ -26,10 +26,10 @@ test("a reminder reaches WhatsApp in 3 taps from Today, and Collections remember
   await openApp(page, { prepare: lateCustomers });
   const taps = await countTaps(page, async () => {
     await page.getByTestId("overdue").click();
-    await button(page, /^Ann & Co/).click();
+    await tap(page, /^Ann & Co/);
     await expect(message(page)).toBeVisible();
     await expectAccessible(page);
-    await button(page, "WhatsApp").click();
+    await tap(page, "WhatsApp");
   });
   expect(taps).toBe(3);
   await expect(button(page, /^Ann & Co.*Reminded today/)).toBeVisible();
@@ -56,8 +56,8 @@ test("a round takes 1 tap for each further customer, and keeps its place over a 
   await openApp(page, { prepare: lateCustomers });
   const first = await countTaps(page, async () => {
     await page.getByTestId("overdue").click();
-    await button(page, "Chase all overdue").click();
-    await button(page, "WhatsApp").click();
+    await tap(page, "Chase all overdue");
+    await tap(page, "WhatsApp");
   });
   await expect(message(page)).toHaveValue(/^Hola, José/);
   const further = await countTaps(page, () => button(page, "WhatsApp").click());
@@ -65,21 +65,21 @@ test("a round takes 1 tap for each further customer, and keeps its place over a 
   expect([first, further]).toEqual([3, 1]);
   expect(links.map(({ searchParams }) => searchParams.get("phone"))).toEqual(["12015550123", "34612345678"]);
 
-  await button(page, "Skip").click();
+  await tap(page, "Skip");
   await expect(page.getByText("4 of 5")).toBeVisible();
   await page.reload();
   await expect(message(page)).toHaveValue(/^Hello Di/);
 
-  await button(page, /Promise to pay/).click();
-  await button(page, "In 3 days").click();
-  await button(page, "Save").click();
+  await tap(page, /Promise to pay/);
+  await tap(page, "In 3 days");
+  await tap(page, "Save");
   await expect(message(page)).toHaveValue(/^Hello Ed/);
   await button(page, "Copy").dblclick();
   await expect(page.getByText("Round finished")).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
     /^Hello Ed.*\$100\.00 is overdue/,
   );
-  await button(page, "Go back to those skipped").click();
+  await tap(page, "Go back to those skipped");
   await expect(message(page)).toHaveValue(/^Hello Cy/);
 
   await page.goto("/collections");
@@ -95,20 +95,20 @@ test("an edited message becomes the owner's wording for other customers, until i
   await openApp(page, { prepare: lateCustomers, route: "/remind/4" });
   await message(page).fill("Hi Di, $200.00 please. Corner Shop");
   await page.getByRole("switch", { name: "List open invoices" }).click();
-  await button(page, /Keep as my wording/).click();
+  await tap(page, /Keep as my wording/);
   await expect(page.getByRole("textbox", { name: "My wording" })).toHaveValue(
     "Hi {name}, {amount} please. {business}",
   );
   await expectAccessible(page);
-  await button(page, "Save").click();
+  await tap(page, "Save");
   await expect(button(page, /In use for this tone/)).toBeVisible();
 
   await page.goto("/remind/5");
   await expect(message(page)).toHaveValue(
     "Hi Ed, $100.00 please. Corner Shop\n\nOpen invoices:\nINV-2025-0005: $100.00, due Mar 11, 2026",
   );
-  await button(page, /My wording/).click();
-  await button(page, "Reset").click();
+  await tap(page, /My wording/);
+  await tap(page, "Reset");
   await page
     .getByRole("dialog", { name: /Delete your wording/ })
     .getByRole("button", { name: "Reset" })

@@ -5,12 +5,9 @@ import { recordSale } from "@/ledger/documents/sale";
 import { addProduct } from "@/ledger/products/operations";
 import { addWarehouse } from "@/ledger/stock/warehouses";
 import { countTaps, expect, expectAccessible, openApp, test } from "./support";
+import { button, field, shown, tap } from "./support/steps";
 
-const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
-const tap = (page: Page, name: string | RegExp) => button(page, name).click();
-const field = (page: Page, name: string) => page.getByRole("textbox", { name, exact: true });
 const total = (page: Page) => page.getByTestId("sale-total");
-const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true }).first();
 
 async function search(page: Page, text: string) {
   await page.getByRole("searchbox").fill(text);
