@@ -42,6 +42,14 @@ CREATE INDEX stock_movements_by_product ON stock_movements (product_id, date);
 CREATE INDEX stock_movements_by_document ON stock_movements (document_id) WHERE document_id IS NOT NULL;
 CREATE INDEX stock_movements_by_batch ON stock_movements (batch_id) WHERE batch_id IS NOT NULL;
 
+-- The last day on which a count agreed with the book, since that leaves no movement.
+CREATE TABLE matched_counts (
+  product_id INTEGER NOT NULL REFERENCES products ON DELETE CASCADE,
+  warehouse_id INTEGER NOT NULL REFERENCES warehouses,
+  date TEXT NOT NULL CHECK (${isDate("date")}),
+  PRIMARY KEY (product_id, warehouse_id)
+) STRICT, WITHOUT ROWID;
+
 -- Running totals.
 CREATE TABLE stock_levels (
   product_id INTEGER NOT NULL REFERENCES products ON DELETE CASCADE,

@@ -1,3 +1,4 @@
+import { appendRows } from "@/database/rows";
 import { operation } from "../book";
 import { checkLineCount } from "../documents/lines";
 import { checkNotNegative, checkSigned, type Quantity } from "../money/units";
@@ -28,14 +29,22 @@ export const countStock = operation(async ({ sql, today }, count: StockCount): P
     [JSON.stringify([...lines.keys()]), warehouseId],
   );
   const inBook = new Map(levels.map(({ productId, qty }) => [productId, qty]));
-  const movements = [...lines.values()]
-    .map(({ productId, counted, expected = inBook.get(productId) ?? 0 }) => ({
+  const differences = [...lines.values()].map(
+    ({ productId, counted, expected = inBook.get(productId) ?? 0 }) => ({
       productId,
       warehouseId,
       qty: checkNotNegative(counted, "counted") - checkSigned(expected, "expected"),
       unitCost: stocked(product(productId)).purchasePrice,
-    }))
-    .filter(({ qty }) => qty !== 0);
+    }),
+  );
+  await appendRows(
+    sql,
+    "matched_counts",
+    "product_id, warehouse_id, date",
+    differences.filter(({ qty }) => qty === 0).map(({ productId }) => [productId, warehouseId, today]),
+    "ON CONFLICT DO UPDATE SET date = max(date, excluded.date)",
+  );
+  const movements = differences.filter(({ qty }) => qty !== 0);
   return movements.length > 0
     ? moveTogether(sql, { kind: "count", date: today, note: count.note }, movements)
     : null;

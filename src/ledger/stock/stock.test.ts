@@ -198,3 +198,12 @@ test("only what would end below zero is a shortfall, and a warehouse is valued w
     { name: "Back", inStock: 1, negative: 0, value: 600 },
   ]);
 });
+
+test("a count that agreed with the book warns of back-dating too", async () => {
+  const shop = await newBook("2026-01-15");
+  const productId = await addProduct(shop, { name: "Salt", openingStock: { qty: 4000 } });
+  expect(await countStock(shop, { lines: [{ productId, counted: 4000 }] })).toBeNull();
+  const warningOn = (date) => countAfter(shop, { date, productIds: [productId], warehouseIds: [null] });
+  expect(await warningOn("2026-01-14")).toEqual({ name: "Salt", date: "2026-01-15" });
+  expect(await warningOn("2026-01-15")).toBeNull();
+});

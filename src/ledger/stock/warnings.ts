@@ -45,19 +45,22 @@ export interface LaterCount {
   date: IsoDate;
 }
 
-/** The latest count after a date that corrected one of these products, and so may hold a movement of that date. */
+/** The latest count of one of these products after a date, which may already hold a movement of that date. */
 export const countAfter = query(
   async ({ sql }, { date, productIds, warehouseIds, batchId }: Backdating): Promise<LaterCount | null> =>
     (await first<LaterCount>(
       sql,
-      `SELECT p.name, b.date FROM stock_batches b INDEXED BY stock_batches_by_date
-         CROSS JOIN stock_movements m INDEXED BY stock_movements_by_batch ON m.batch_id = b.id
-         CROSS JOIN products p ON p.id = m.product_id
-       WHERE b.date >= $date AND (b.date > $date OR b.id > $batchId) AND b.kind = 'count' AND NOT b.undone
-         AND m.product_id IN (SELECT value FROM json_each($productIds))
-         AND m.warehouse_id IN (
+      `SELECT p.name, counted.date FROM (
+         SELECT m.product_id, m.warehouse_id, b.date FROM stock_batches b INDEXED BY stock_batches_by_date
+           CROSS JOIN stock_movements m INDEXED BY stock_movements_by_batch ON m.batch_id = b.id
+         WHERE b.date >= $date AND (b.date > $date OR b.id > $batchId) AND b.kind = 'count' AND NOT b.undone
+         UNION ALL
+         SELECT product_id, warehouse_id, date FROM matched_counts WHERE date > $date
+       ) counted CROSS JOIN products p ON p.id = product_id
+       WHERE product_id IN (SELECT value FROM json_each($productIds))
+         AND warehouse_id IN (
            SELECT coalesce(value, (SELECT id FROM warehouses WHERE is_default)) FROM json_each($warehouseIds))
-       ORDER BY b.date DESC LIMIT 1`,
+       ORDER BY counted.date DESC LIMIT 1`,
       {
         date,
         batchId: batchId ?? null,
