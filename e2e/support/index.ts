@@ -28,6 +28,13 @@ export const test = base.extend<{ watchful: void }, { webBuild: string; webServe
   ],
   baseURL: ({ webServer }, provide) => provide(webServer.url),
 
+  // Each test gets a real profile on disk, because an incognito one's storage is many times slower.
+  context: async ({ playwright, launchOptions }, provide) => {
+    const context = await playwright.chromium.launchPersistentContext("", launchOptions);
+    await provide(context);
+    await context.close();
+  },
+
   // Every test runs offline, and fails on a request that leaves localhost or on an uncaught error.
   watchful: [
     async ({ context }, provide) => {

@@ -23,6 +23,7 @@ import {
   issueDocument,
   reviseDocument,
 } from "@/ledger/documents/operations";
+import { raiseNextNumber } from "@/ledger/documents/numbers";
 import { returnInvoiceLines, returnWithoutInvoice } from "@/ledger/documents/returns";
 import { recordSale } from "@/ledger/documents/sale";
 import { discardDraft, keepDraft } from "@/ledger/drafts/drafts";
@@ -276,6 +277,7 @@ export const MOVES: Move[] = [
     text: w.dice.pick(["Pay {amount}", "Pay"]),
   })),
   move(resetTemplate, 1, () => ({ language: "en", tone: "firm" as const })),
+  move(raiseNextNumber, 1, (w) => ({ prefix: w.dice.pick(["INV", "QUO"]), next: w.dice.between(1, 20_000) })),
   move(acceptQuote, 1, (w) => w.id("documents", "type = 'quote'")),
   move(convertDocument, 6, (w) => w.id("documents", "NOT converted AND state <> 'cancelled'")),
   move(cancelDocument, 5, async (w) => {
