@@ -44,7 +44,8 @@ export function SwipeRow({ action, children }: { action: SheetAction; children: 
         onSwipeableClose={() => setSwiped(false)}
         overshootLeft={false}
         overshootRight={false}
-        {...{ [direction === "rtl" ? "renderLeftActions" : "renderRightActions"]: renderAction }}
+        renderLeftActions={direction === "rtl" ? renderAction : undefined}
+        renderRightActions={direction === "rtl" ? undefined : renderAction}
       >
         <DirectionView style={swiped && styles.untouchable}>{children}</DirectionView>
       </Swipeable>

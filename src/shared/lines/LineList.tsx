@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ONE_UNIT } from "@/ledger/money/units";
 import { haptics } from "@/services/haptics";
-import { PagedList, toast } from "../components";
+import { PagedList, SwipeRow, toast } from "../components";
 import { LineRow } from "./LineRow";
 import { LineSheet } from "./LineSheet";
 import { withChange, withLineAt, withoutLine, type ChangeLines } from "./model";
@@ -50,13 +50,24 @@ export function LineList({ priced, onChange, newestFirst, ...ends }: LineListPro
         query={{ data: newestFirst ? [...rows].reverse() : rows, error: null, refetch: () => undefined }}
         keyOf={({ line }) => line.key}
         renderRow={(row) => (
-          <LineRow
-            row={row}
-            pricing={pricing}
-            onEdit={(focus) => setEditing({ row, focus })}
-            onStep={(units) => step(row.line.key, units)}
-            onRemove={() => remove(row)}
-          />
+          // The key keeps a recycled row from showing up swiped.
+          <SwipeRow
+            key={row.line.key}
+            action={{
+              label: t("common.remove"),
+              icon: "trash-can-outline",
+              destructive: true,
+              onPress: () => remove(row),
+            }}
+          >
+            <LineRow
+              row={row}
+              pricing={pricing}
+              onEdit={(focus) => setEditing({ row, focus })}
+              onStep={(units) => step(row.line.key, units)}
+              onRemove={() => remove(row)}
+            />
+          </SwipeRow>
         )}
       />
       {editing && (

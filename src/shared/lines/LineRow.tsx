@@ -95,7 +95,7 @@ function Remark({ tone, message }: { tone: "danger" | "warning"; message: string
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  row: { paddingStart: space.md, paddingEnd: space.xs },
+  row: { paddingStart: space.md, paddingEnd: space.xs, backgroundColor: colors.card },
   // On a narrow phone with large text, the stepper takes a line of its own.
   top: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end" },
   main: { flexGrow: 1, flexBasis: 100, justifyContent: "center", paddingVertical: space.sm },
