@@ -3,14 +3,13 @@ import { DarkTheme, DefaultTheme, LocaleProvider, SplashScreen, ThemeProvider } 
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { Platform, StyleSheet } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 import { files } from "@/services/files";
 import { ConfirmHost } from "@/shared/components/Confirm";
 import { DirectionView } from "@/shared/components/DirectionView";
 import { useDirection, useLanguage } from "@/shared/i18n";
 import { useTheme } from "@/shared/theme";
 import { BookProvider } from "./BookProvider";
+import { DeviceRoot } from "./DeviceRoot";
 
 void SplashScreen.preventAutoHideAsync();
 files.clearLeftovers();
@@ -37,23 +36,21 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
   }, [language]);
 
   return (
-    <GestureHandlerRootView style={styles.fill}>
-      <KeyboardProvider>
-        <QueryClientProvider client={queryClient}>
-          <ThemeProvider
-            value={{ ...navigationTheme, colors: { ...navigationTheme.colors, background: colors.page } }}
-          >
-            <LocaleProvider direction={direction}>
-              <DirectionView style={[styles.fill, { backgroundColor: colors.page }]}>
-                <StatusBar style="light" />
-                <BookProvider>{children}</BookProvider>
-                <ConfirmHost />
-              </DirectionView>
-            </LocaleProvider>
-          </ThemeProvider>
-        </QueryClientProvider>
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+    <DeviceRoot>
+      <QueryClientProvider client={queryClient}>
+        <ThemeProvider
+          value={{ ...navigationTheme, colors: { ...navigationTheme.colors, background: colors.page } }}
+        >
+          <LocaleProvider direction={direction}>
+            <DirectionView style={[styles.fill, { backgroundColor: colors.page }]}>
+              <StatusBar style="light" />
+              <BookProvider>{children}</BookProvider>
+              <ConfirmHost />
+            </DirectionView>
+          </LocaleProvider>
+        </ThemeProvider>
+      </QueryClientProvider>
+    </DeviceRoot>
   );
 }
 

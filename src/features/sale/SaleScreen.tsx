@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import type { Product } from "@/ledger/products/model";
 import { haptics } from "@/services/haptics";
 import { confirm, Screen, Spinner } from "@/shared/components";
 import { useDraft } from "@/shared/data";
 import type { DraftState } from "@/shared/data/draftStore";
 import { useFormat } from "@/shared/format/useFormat";
+import { useKeyboardIsUp } from "@/shared/keyboard";
 import { LineList, LineTotals, withProduct } from "@/shared/lines";
 import { ProductResults, ProductSearchBar } from "@/shared/pickers";
 import { CART, type Cart } from "@/store/cart";
@@ -41,7 +41,7 @@ function Till({ draft }: { draft: DraftState<Cart> }): ReactElement {
   const [sheet, setSheet] = useState<SaleSheet | null>(null);
   const [lastAdded, setLastAdded] = useState<number | null>(null);
   const checkout = useCheckout(sale, draft.token, setSheet);
-  const keyboardIsUp = useKeyboardState(({ isVisible }) => isVisible);
+  const keyboardIsUp = useKeyboardIsUp();
   useLinkedCustomer(sale);
 
   const { cart, priced, warehouse, warehouses } = sale;

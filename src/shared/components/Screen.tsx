@@ -1,11 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { useContext, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
-import {
-  KeyboardAvoidingView,
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-} from "react-native-keyboard-controller";
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from "@/shared/keyboard";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, size, space } from "@/shared/theme";
 import { InTabsContext } from "../navigation/inTabs";

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Animated, Easing, Modal, PanResponder, Platform, ScrollView, StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { KeyboardAvoidingView } from "@/shared/keyboard";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, radius, space } from "@/shared/theme";
 import { DirectionView } from "./DirectionView";

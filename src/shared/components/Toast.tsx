@@ -1,7 +1,7 @@
 import { useEffect, useId, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, View } from "react-native";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { KeyboardStickyView } from "@/shared/keyboard";
 import { create } from "zustand";
 import { makeStyles, radius, shadow, space } from "@/shared/theme";
 import { Button } from "./Button";

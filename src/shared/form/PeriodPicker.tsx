@@ -31,7 +31,8 @@ export function PeriodPicker({ value, onChange, onAllTime }: PeriodPickerProps):
   ];
   const matches = choices.filter(({ period }) => period?.from === value?.from && period?.to === value?.to);
   const chosen = matches.find(({ label }) => label === tapped) ?? matches[0];
-  const shown = chosen?.label ?? (value ? format.period(value) : t("form.allTime"));
+  const unnamed = value ? format.period(value) : t("form.allTime");
+  const shown = chosen ? chosen.label : unnamed;
 
   function choose(period: Period | null, label?: string): void {
     setCustom(null);

@@ -1,7 +1,7 @@
 import { lazy, Suspense, useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, Platform, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { KeyboardAvoidingView } from "@/shared/keyboard";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { haptics } from "@/services/haptics";
 import { makeStyles, size, space } from "@/shared/theme";
@@ -10,8 +10,12 @@ import { DirectionView } from "../components/DirectionView";
 import { Gradient } from "../components/Gradient";
 import { ToastHost } from "../components/Toast";
 import { TypedCode } from "./TypedCode";
+import { prepareDecoder } from "./decoder";
 
-const Viewfinder = lazy(async () => ({ default: (await import("./Viewfinder")).Viewfinder }));
+const Viewfinder = lazy(async () => {
+  await prepareDecoder();
+  return { default: (await import("./Viewfinder")).Viewfinder };
+});
 
 interface ScannerProps {
   visible: boolean;

@@ -4,11 +4,8 @@ import { useTranslation } from "react-i18next";
 import { Linking, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { makeStyles, radius, space } from "@/shared/theme";
 import { EmptyState, IconButton, Spinner, Text } from "../components";
-import { prepareDecoder } from "./decoder";
 import { watchSightings } from "./sightings";
 import { useCameraAccess } from "./useCameraAccess";
-
-prepareDecoder();
 
 const SETTINGS: BarcodeSettings = {
   barcodeTypes: [

@@ -1,2 +1,2 @@
 /** A phone decodes barcodes natively, so there is nothing to prepare. */
-export function prepareDecoder(): void {}
+export async function prepareDecoder(): Promise<void> {}

@@ -1,0 +1,2 @@
+// The web build has no swipes and no keyboard to follow.
+export { Fragment as DeviceRoot } from "react";
