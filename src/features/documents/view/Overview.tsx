@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { isOverdue } from "@/ledger/documents/listed";
+import { canBeRevised } from "@/ledger/documents/operations";
 import type { DocumentView } from "@/ledger/documents/view";
 import { Amount, Detail, Pill, Row, Rows, Summary } from "@/shared/components";
 import { useBook } from "@/shared/data";
@@ -19,6 +20,8 @@ export function Overview({ view }: { view: DocumentView }): ReactElement {
   const { warehouses } = useWarehouseChoice(null);
   const { contact, currency, dueDate, open, creditLeft } = view;
   const dueLabel = dueDateLabel(t, view.type);
+  // Until there is an invoice for it to settle, a deposit shows only as the contact's credit.
+  const deposit = contact && canBeRevised(view) ? -contact.balance : 0;
   const figures = [
     {
       caption: t("common.total"),
@@ -41,6 +44,12 @@ export function Overview({ view }: { view: DocumentView }): ReactElement {
         icon={contact ? "account-outline" : "storefront-outline"}
         title={contact?.name ?? t("documents.walkIn")}
         meta={contactLabel(t, view)}
+        pill={
+          deposit > 0 && {
+            label: t("payments.holdsCredit", { amount: format.money(deposit, currency) }),
+            tone: "success",
+          }
+        }
         onPress={contact ? () => router.navigate(`/contacts/${view.contactId}`) : undefined}
       />
       <View style={styles.body}>

@@ -39,6 +39,7 @@ export function useDocumentActions(view: DocumentView, onCancel: () => void): Do
   const deleting = useLedgerOperation(deleteDocument);
   const { id, contactId, direction, state } = view;
   const isSale = direction === "sale";
+  const takesDeposit = isSale && state === "issued" && canBeRevised(view);
 
   function duplicate(): void {
     const token = randomUUID();
@@ -97,6 +98,12 @@ export function useDocumentActions(view: DocumentView, onCancel: () => void): Do
         onPress: () => accepting.attempt(id),
       },
       collect,
+      takesDeposit && {
+        icon: "hand-coin-outline",
+        label: t("documents.view.deposit"),
+        hint: t("payments.depositHint"),
+        onPress: () => router.navigate(`/collect?contactId=${contactId}&side=sale`),
+      },
       isSale &&
         view.open > 0 && {
           icon: "bell-outline",
