@@ -47,11 +47,13 @@ export function TodayScreen(): ReactElement {
 function Actions(): ReactElement {
   const { t } = useTranslation();
   const { sale } = useLastSale();
+  const { today } = useBook();
   const waiting = useWaitingLines();
   const saleLabel = waiting > 0 ? t("today.continueSale", { count: waiting }) : t("sale.title");
   return (
     <>
-      {sale && <SaleConfirmation sale={sale} />}
+      {/* A confirmation forgets its sale when it goes, so the key keeps yesterday's from greeting a new day. */}
+      {sale && <SaleConfirmation key={today} sale={sale} />}
       <Inline>
         <AreaContext value="money">
           <Button
