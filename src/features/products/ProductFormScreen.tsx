@@ -64,13 +64,17 @@ function NewProductForm({ start, onAnother }: NewProductFormProps): ReactElement
         });
         goBack();
       }}
+      footer={
+        <Button
+          compact
+          variant="secondary"
+          label={t("common.saveAndAddAnother")}
+          busy={form.busy}
+          onPress={form.submit(saveAndAddAnother)}
+        />
+      }
     >
       <ProductFields form={form} isNew />
-      <Button
-        variant="secondary"
-        label={t("common.saveAndAddAnother")}
-        onPress={form.submit(saveAndAddAnother)}
-      />
     </FormScreen>
   );
 }
