@@ -4,7 +4,7 @@ import { addContact } from "@/ledger/contacts/operations";
 import { recordSale } from "@/ledger/documents/sale";
 import { linesFor } from "../tests/support/book";
 import { countTaps, expect, expectAccessible, openApp, setToday, test } from "./support";
-import { button, field, figure, part, sheet, tap } from "./support/steps";
+import { button, field, figure, part, sheet, shown, tap } from "./support/steps";
 
 const balance = (page: Page) => part(page, "balance");
 
@@ -76,6 +76,12 @@ test("acceptance check 5: 150 pays the oldest invoice and leaves 50; it can be c
   await expect(openItems).not.toContainText("INV-2026-0001");
 
   await tap(page, "Receipt");
+  await tap(page, /^INV-2026-0001/);
+  await expect(part(page, "overview")).toContainText("Total$100.00Paid");
+  await tap(page, "Back");
+  await tap(page, /^INV-2026-0002/);
+  await expect(part(page, "overview")).toContainText("Still due$50.00Part paid");
+  await tap(page, "Back");
   await tap(page, "Share as text");
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
@@ -122,6 +128,7 @@ test("acceptance check 6: with 15 contacts on the free plan, Add opens Upgrade",
   await expect(page).toHaveURL(/\/upgrade/);
   await expect(page.getByRole("heading", { name: "Upgrade to Pro" })).toBeVisible();
   await expect(field(page, "Name")).toHaveCount(0);
+  await expect(shown(page, "15 of 15")).toBeVisible();
 });
 
 test("a write-off and an opening balance can be voided, and a contact with history only archived", async ({
