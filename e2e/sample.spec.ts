@@ -1,0 +1,45 @@
+import { expect, expectAccessible, openFreshInstall, test } from "./support";
+import { Owner } from "./support/owner";
+import { button, shown, tap } from "./support/steps";
+
+test.use({ locale: "en-GB" });
+
+test("the sample shop is marked, outlasts a restart, and leaves nothing in the owner's books", async ({
+  page,
+}) => {
+  const owner = new Owner(page);
+  const mark = shown(page, "Sample shop. Nothing here is kept.");
+  await openFreshInstall(page);
+  await tap(page, "Try a sample shop");
+  await expect(page.getByTestId("overdue")).toContainText("4 debts£668.60", { timeout: 30_000 });
+  await expect(mark).toBeVisible();
+  await expect(button(page, /Back up/)).toHaveCount(0);
+  await expectAccessible(page);
+
+  await owner.ringUp({ Rice: "2" });
+  await expect(mark).toBeVisible();
+  await owner.save("Save sale");
+  await page.reload();
+  await expect(page.getByTestId("sold")).toContainText("2 sales today");
+  await owner.go("More", "Collections");
+  await owner.seesAging("£330.80", "£432.80", "£129.00", "£106.80");
+
+  await owner.go("More", "Reports", "Inventory value", "Export CSV");
+  await expect(shown(page, "This needs your own books")).toBeVisible();
+  for (const route of ["/backup", "/restore", "/import", "/settings/alerts"]) {
+    await page.goto(route);
+    await expect(shown(page, "This needs your own books")).toBeVisible();
+  }
+
+  await tap(page, "Leave the sample shop");
+  await tap(page, "Try a sample shop");
+  await expect(page.getByTestId("sold")).toContainText("1 sale today", { timeout: 30_000 });
+  await tap(page, "Leave the sample shop");
+  await expect(button(page, "Try a sample shop")).toBeVisible();
+  await page.reload();
+  await owner.setUp("Corner Shop", "0");
+  await page.reload();
+  await expect(button(page, /Add your first product/)).toBeVisible();
+  await expect(button(page, /Add your first customer/)).toBeVisible();
+  await expect(mark).toHaveCount(0);
+});
