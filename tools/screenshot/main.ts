@@ -1,4 +1,3 @@
-import { chromium } from "@playwright/test";
 import { join } from "node:path";
 import { parseArgs } from "node:util";
 import type { Book } from "@/ledger/book";
@@ -7,8 +6,7 @@ import { withBookFile } from "../browser/buildBook";
 import { setToday } from "../browser/clock";
 import { placeBook } from "../browser/placeBook";
 import { screenIsReady } from "../browser/ready";
-import { serveWebBuild } from "../browser/server";
-import { findChromium } from "../chromium";
+import { photograph, withAppPage } from "./camera";
 
 const USAGE =
   "npm run screenshot -- ROUTE... [--file BOOK.db] [--today 2026-03-16] [--language ar] [--dark] [--out DIR]";
@@ -16,8 +14,6 @@ const SIZES = [
   { width: 390, height: 844 },
   { width: 320, height: 640 },
 ];
-/** For lists and charts, which measure themselves before they draw. */
-const SETTLE_MS = 500;
 
 const { values, positionals: routes } = parseArgs({
   allowPositionals: true,
@@ -39,32 +35,18 @@ async function chooseLanguage({ database }: Book): Promise<void> {
 async function main(): Promise<void> {
   if (routes.length === 0) throw new Error(`Usage: ${USAGE}`);
   const { file, today, dark, out } = values;
-  const server = await serveWebBuild();
-  const browser = await chromium.launch({ executablePath: findChromium() });
-  try {
-    const page = await browser.newPage({
-      timezoneId: "UTC",
-      locale: "en-US",
-      colorScheme: dark ? "dark" : "light",
-    });
-    page.on("pageerror", (error) => console.error(error));
+  await withAppPage({ colorScheme: dark ? "dark" : "light" }, async (page, server) => {
     await withBookFile({ file, today, prepare: chooseLanguage }, (book) => placeBook(page, server, book));
     await setToday(page, today);
     for (const route of routes) {
-      await page.goto(new URL(route, server.url).href);
+      await page.goto(route);
       await screenIsReady(page);
       for (const size of SIZES) {
         await page.setViewportSize(size);
-        await page.waitForTimeout(SETTLE_MS);
-        const path = join(out, `${route.match(/\w+/g)?.join("-") ?? "today"}-${size.width}.png`);
-        await page.screenshot({ path });
-        console.log(path);
+        await photograph(page, join(out, `${route.match(/\w+/g)?.join("-") ?? "today"}-${size.width}.png`));
       }
     }
-  } finally {
-    await browser.close();
-    await server.close();
-  }
+  });
 }
 
 main().catch((error: Error) => {
