@@ -1,3 +1,4 @@
+import { one } from "@/database/sql";
 import { query } from "../book";
 import { addMonths, monthOf, startOfMonth, type IsoDate, type IsoMonth } from "../dates/calendar";
 import type { Currency } from "../money/currency";
@@ -27,10 +28,16 @@ export const monthlyFigures = query(
 
 /** The years that have an invoice or a return, latest first. */
 export const yearsWithFigures = query(async ({ sql }): Promise<string[]> => {
-  const rows = await sql.all<{ year: string }>(
-    "SELECT DISTINCT substr(month, 1, 4) AS year FROM month_totals WHERE net <> 0 OR vat <> 0 ORDER BY year DESC",
+  // Each step jumps to the year before, past the rest of this one's months.
+  const { found } = await one<{ found: string }>(
+    sql,
+    `WITH RECURSIVE years (year) AS (
+       VALUES ('9999') UNION ALL
+       SELECT (SELECT substr(max(month), 1, 4) FROM month_totals WHERE month < year AND (net <> 0 OR vat <> 0))
+       FROM years WHERE year NOTNULL
+     ) SELECT json_group_array(year) AS found FROM years WHERE year < '9999'`,
   );
-  return rows.map(({ year }) => year);
+  return JSON.parse(found) as string[];
 });
 
 /** A year's months up to today's, or with null the last twelve. */
