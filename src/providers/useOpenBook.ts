@@ -27,8 +27,12 @@ interface OpenBook extends Omit<ShelfAccess, "today"> {
   sample: SampleAccess;
 }
 
+// They outlive the root, so that a root which is mounted again opens the files only once they have been closed.
+const shelf = new Shelf(expoFiles);
+const sampleFile = new SampleFile(expoFiles);
+
 /** Books with a business always come first, so the sample shop can never hide them. */
-async function firstShown(shelf: Shelf, sampleFile: SampleFile): Promise<Shown> {
+async function firstShown(): Promise<Shown> {
   const own = await shelf.open();
   const isSetUp = await businessDetails({ database: own, today: localDateOf(new Date()) });
   const sample = isSetUp ? null : await sampleFile.resume();
@@ -37,19 +41,17 @@ async function firstShown(shelf: Shelf, sampleFile: SampleFile): Promise<Shown> 
 
 export function useOpenBook(today: IsoDate): OpenBook {
   const queries = useQueryClient();
-  const [shelf] = useState(() => new Shelf(expoFiles));
-  const [sampleFile] = useState(() => new SampleFile(expoFiles));
   const [opened, setOpened] = useState<Opened>();
   const shown = opened && "database" in opened ? opened : undefined;
 
   useEffect(() => {
     keepStorage();
-    firstShown(shelf, sampleFile).then(
+    firstShown().then(
       (first) => setOpened({ ...first, turn: 0 }),
       (error: unknown) => setOpened({ error }),
     );
     return () => void Promise.allSettled([shelf.close(), sampleFile.close()]);
-  }, [shelf, sampleFile]);
+  }, []);
 
   function show(next: Shown): void {
     queries.clear();
