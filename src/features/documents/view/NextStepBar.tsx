@@ -32,6 +32,8 @@ export function NextStepBar({ view, beside, onShare }: NextStepBarProps): ReactE
   const step = nextStepOf(view);
   const share = { label: t("common.share"), onPress: onShare };
   const second = step ? beside || share : beside && share;
+  // An invoice for services has nothing to deliver, so its conversion is there but does not lead.
+  const secondLeads = step?.convertsTo === "delivery" && view.goods.length === 0;
 
   function show({ id, number }: Issued): void {
     toast(t("documents.view.issued", { number: format.code(number) }));
@@ -56,9 +58,15 @@ export function NextStepBar({ view, beside, onShare }: NextStepBarProps): ReactE
       <AfterDoubleTap>
         <View style={styles.buttons}>
           {second && (
-            <Button variant="secondary" label={second.label} onPress={second.onPress} style={styles.second} />
+            <Button
+              variant={secondLeads ? "primary" : "secondary"}
+              label={second.label}
+              onPress={second.onPress}
+              style={styles.second}
+            />
           )}
           <Button
+            variant={secondLeads ? "secondary" : "primary"}
             label={main.label}
             onPress={main.onPress}
             busy={converting.busy || issuing.busy}
