@@ -11,7 +11,7 @@ test("the sample shop is marked, outlasts a restart, and leaves nothing in the o
   const mark = shown(page, "Sample shop. Nothing here is kept.");
   await openFreshInstall(page);
   await tap(page, "Try a sample shop");
-  await expect(page.getByTestId("overdue")).toContainText("4 debts£668.60", { timeout: 30_000 });
+  await expect(page.getByTestId("overdue")).toContainText("4 debts£668.60");
   await expect(mark).toBeVisible();
   await expect(button(page, /Back up/)).toHaveCount(0);
   await expectAccessible(page);
@@ -33,7 +33,7 @@ test("the sample shop is marked, outlasts a restart, and leaves nothing in the o
 
   await tap(page, "Leave the sample shop");
   await tap(page, "Try a sample shop");
-  await expect(page.getByTestId("sold")).toContainText("1 sale today", { timeout: 30_000 });
+  await expect(page.getByTestId("sold")).toContainText("1 sale today");
   await tap(page, "Leave the sample shop");
   await expect(button(page, "Try a sample shop")).toBeVisible();
   await page.reload();

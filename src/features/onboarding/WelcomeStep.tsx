@@ -9,8 +9,8 @@ import { ToastHost } from "@/shared/components/Toast";
 import { LANGUAGE_OPTIONS } from "@/shared/form/PlaceFields";
 import { LANGUAGE_NAMES, setLanguage, useLanguage } from "@/shared/i18n";
 import { AreaContext, makeStyles, space } from "@/shared/theme";
-import { SampleButton } from "./SampleButton";
 import { ShopPicture } from "./ShopPicture";
+import { useOpenSample } from "./useOpenSample";
 
 const PROMISES = [
   { key: "sell", icon: "cash-register", area: "money" },
@@ -25,6 +25,7 @@ export function WelcomeStep({ onStart }: { onStart: () => void }): ReactElement 
   const styles = useStyles();
   const { t } = useTranslation();
   const language = useLanguage();
+  const sample = useOpenSample();
   const insets = useSafeAreaInsets();
   const spare = useWindowDimensions().height - insets.top - insets.bottom - TEXT_HEIGHT;
   const [choosing, setChoosing] = useState(false);
@@ -46,7 +47,7 @@ export function WelcomeStep({ onStart }: { onStart: () => void }): ReactElement 
             />
           </View>
           <View style={styles.pitch}>
-            <ShopPicture height={Math.min(200, Math.max(112, spare * 0.75))} />
+            <ShopPicture height={Math.min(200, Math.max(96, spare * 0.75))} />
             <Text role="heading" variant="title" color="onGradient" align="center">
               {t("onboarding.headline")}
             </Text>
@@ -69,9 +70,21 @@ export function WelcomeStep({ onStart }: { onStart: () => void }): ReactElement 
         </View>
       </ScrollView>
       <View style={[styles.column, styles.actions]}>
-        <Button label={t("onboarding.start")} onPress={onStart} />
-        <SampleButton />
-        <Button variant="plain" label={t("onboarding.restore")} onPress={() => router.navigate("/restore")} />
+        <Button label={t("onboarding.start")} disabled={sample.busy} onPress={onStart} />
+        <Button
+          compact
+          variant="secondary"
+          label={t("sample.open")}
+          busy={sample.busy}
+          onPress={sample.open}
+        />
+        <Button
+          compact
+          variant="plain"
+          disabled={sample.busy}
+          label={t("onboarding.restore")}
+          onPress={() => router.navigate("/restore")}
+        />
       </View>
       <ToastHost place={{ bottom: insets.bottom }} />
       <PickerSheet

@@ -2,12 +2,16 @@ import type { Database } from "@/database/database";
 import { SAMPLE_FILE } from "@/database/fileName";
 import { openDatabase } from "@/database/open";
 import { createQueue } from "@/database/queue";
-import { one, type DatabaseFiles } from "@/database/sql";
+import { first, type DatabaseFiles, type Sql } from "@/database/sql";
 import type { IsoDate } from "../dates/calendar";
 import { writeSampleShop, type SampleSetting } from "./story";
 
-/** Written into the header of the file once the shop is complete. */
-const IN_USE = 1;
+/** Runs operations inside a transaction that is already open. One commit is quicker, and leaves no half-made shop. */
+const within = (sql: Sql, database: Database): Database => ({
+  ...database,
+  read: (work) => work(sql),
+  write: (work) => work(sql),
+});
 
 /** The sample shop's own database. The `Shelf` never sees it, so no restore, undo or recovery can pick it up. */
 export class SampleFile {
@@ -21,8 +25,7 @@ export class SampleFile {
       await this.remove();
       try {
         const database = await this.open();
-        await writeSampleShop({ database, today }, setting);
-        await database.write((sql) => sql.script(`PRAGMA application_id = ${IN_USE}`));
+        await database.write((sql) => writeSampleShop({ database: within(sql, database), today }, setting));
         return database;
       } catch (error) {
         await this.remove();
@@ -31,15 +34,13 @@ export class SampleFile {
     });
   }
 
-  /** The shop that was open when the app last closed. One that is half made or unreadable is thrown away. */
+  /** The shop that was open when the app last closed. One that is empty or unreadable is thrown away. */
   resume(): Promise<Database | null> {
     return this.queue(async () => {
-      const header = await this.open()
-        .then((database) =>
-          database.read((sql) => one<{ application_id: number }>(sql, "PRAGMA application_id")),
-        )
-        .catch(() => null);
-      if (header?.application_id !== IN_USE) await this.remove();
+      const business = await this.open()
+        .then((database) => database.read((sql) => first(sql, "SELECT 1 FROM business")))
+        .catch(() => undefined);
+      if (!business) await this.remove();
       return this.database ?? null;
     });
   }

@@ -1,13 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
-import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, toast } from "@/shared/components";
+import { toast } from "@/shared/components";
 import { useSample } from "@/shared/data/useSample";
 import { useLanguage } from "@/shared/i18n";
 import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
 import { suggestedBusiness } from "./validation";
 
-export function SampleButton(): ReactElement {
+export function useOpenSample(): { open: () => void; busy: boolean } {
   const { t } = useTranslation();
   const language = useLanguage();
   const messageOf = useErrorMessage();
@@ -28,5 +27,5 @@ export function SampleButton(): ReactElement {
     });
   }
 
-  return <Button variant="secondary" label={t("sample.open")} busy={isPending} onPress={open} />;
+  return { open, busy: isPending };
 }
