@@ -40,9 +40,11 @@ const WORDS = "/[A-Za-z]{2}/";
 const BARE_LABELS = {
   selector: [
     `${LABEL_PROP} > Literal[value=${WORDS}]`,
-    `${LABEL_PROP} > JSXExpressionContainer > Literal[raw=/^"/][value=${WORDS}]`,
-    `${LABEL_PROP} > JSXExpressionContainer > :matches(ConditionalExpression, LogicalExpression) > Literal[raw=/^"/][value=${WORDS}]`,
-    `${LABEL_PROP} > JSXExpressionContainer > TemplateLiteral > TemplateElement[value.raw=${WORDS}]`,
+    ...[LABEL_PROP, "JSXElement"].flatMap((holder) => [
+      `${holder} > JSXExpressionContainer > Literal[raw=/^"/][value=${WORDS}]`,
+      `${holder} > JSXExpressionContainer > :matches(ConditionalExpression, LogicalExpression) > Literal[raw=/^"/][value=${WORDS}]`,
+      `${holder} > JSXExpressionContainer > TemplateLiteral > TemplateElement[value.raw=${WORDS}]`,
+    ]),
   ].join(", "),
   message: "Text that a user reads or hears comes from t().",
 };

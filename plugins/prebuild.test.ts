@@ -1,8 +1,9 @@
 import { execFileSync } from "node:child_process";
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from "node:fs";
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { LANGUAGES } from "@/shared/i18n/languages";
 
 const INPUTS = [
   "app.json",
@@ -110,7 +111,12 @@ describe.runIf(PLATFORMS.includes("ios"))("the generated iOS project", () => {
 
   test("explains the camera in the words of the catalogues", () => {
     expect(read(`${IOS}/Info.plist`)).toMatch(/NSCameraUsageDescription<\/key>\s*<string>[^<]*barcodes/);
-    expect(existsSync(path.join(project, IOS, "Supporting/en.lproj/InfoPlist.strings"))).toBe(true);
+    for (const language of LANGUAGES.filter((each) => each !== "zh")) {
+      const { native } = JSON.parse(read(`src/shared/i18n/locales/${language}.json`));
+      expect(read(`${IOS}/Supporting/${language}.lproj/InfoPlist.strings`)).toBe(
+        `NSCameraUsageDescription = "${native.cameraPermission}";`,
+      );
+    }
     expect(read(`${IOS}/Supporting/zh-Hans.lproj/InfoPlist.strings`)).toBe(
       'NSCameraUsageDescription = "扫描\\"条码\\"";',
     );

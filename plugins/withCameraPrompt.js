@@ -8,9 +8,9 @@ const APPLE_CODES = { zh: "zh-Hans" };
 
 function promptsByLanguage() {
   const promptIn = (file) =>
-    JSON.parse(readFileSync(path.join(CATALOGUES, file), "utf8")).native?.cameraPermission;
+    JSON.parse(readFileSync(path.join(CATALOGUES, file), "utf8")).native.cameraPermission;
   const prompts = readdirSync(CATALOGUES).map((file) => [path.basename(file, ".json"), promptIn(file)]);
-  return Object.fromEntries(prompts.filter(([, prompt]) => prompt));
+  return Object.fromEntries(prompts);
 }
 
 /** iOS explains the camera in the phone's language, from the app's catalogues. Android words its own prompt. */
