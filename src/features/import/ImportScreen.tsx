@@ -70,15 +70,13 @@ export function ImportScreen(): ReactElement {
       />
       {usage?.isPro === 0 && (
         <Banner
-          message={t("import.room", { used: format.count(usage[kind]), limit: FREE_LIMIT })}
+          message={t("import.room", { used: format.count(usage[kind]), count: FREE_LIMIT })}
           action={{ label: t("shell.more.upgrade"), onPress: () => router.navigate("/upgrade") }}
         />
       )}
       <Card>
         <Text>{t(`import.${subject}Help`)}</Text>
-        <Text color="secondary">
-          {t("import.howTo", { rows: format.count(MOST_ROWS), size: MOST_MEGABYTES })}
-        </Text>
+        <Text color="secondary">{t("import.howTo", { count: MOST_ROWS, size: MOST_MEGABYTES })}</Text>
       </Card>
     </Screen>
   );

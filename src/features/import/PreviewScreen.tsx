@@ -47,7 +47,7 @@ export function PreviewScreen({ file, subject, onClose }: PreviewScreenProps): R
 
   function confirmLabel(): string {
     if (count === 0) return t(preview && !overLimit ? "import.nothingNew" : "shell.more.import");
-    return overLimit ? t("import.confirmFirst", { number: count }) : t("import.confirm", { count });
+    return t(overLimit ? "import.confirmFirst" : "import.confirm", { count });
   }
 
   return (

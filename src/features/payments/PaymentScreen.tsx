@@ -39,11 +39,12 @@ function ShareReceipt({ details }: { details: PaymentDetails }): ReactElement {
   const shop = useShop();
   const { today } = useBook();
   const { shareText, sharePdf, busy } = useSharing(details.party?.contact.language);
+  const title = t(`payments.receipt.${details.payment.direction}`);
   const receipt = { ...details, shop, today };
   return (
     <ShareButtons
       busy={busy}
-      onText={() => shareText((translator) => receiptText(translator, receipt), t("payments.receipt"))}
+      onText={() => shareText((translator) => receiptText(translator, receipt), title)}
       onPdf={() => sharePdf((translator) => receiptPage(translator, receipt))}
     />
   );

@@ -55,7 +55,7 @@ export function receiptText(translator: Translator, receipt: Receipt): string {
   const { facts, settled, totals } = linesOf(translator, receipt);
   const write = ({ label, value }: Line): string => labelled(t, label, value);
   return paragraphs(
-    [shop.name, labelled(t, t("payments.receipt"), numberOf(translator, receipt))],
+    [shop.name, labelled(t, t(`payments.receipt.${payment.direction}`), numberOf(translator, receipt))],
     [
       !!party && labelled(t, t(`payments.party.${payment.direction}`), party.contact.name),
       ...facts.map(write),
@@ -71,7 +71,7 @@ export function receiptPage(translator: Translator, receipt: Receipt): PrintedPa
   const { shop, payment, party } = receipt;
   const { facts, settled, totals } = linesOf(translator, receipt);
   return {
-    title: t("payments.receipt"),
+    title: t(`payments.receipt.${payment.direction}`),
     subtitle: numberOf(translator, receipt),
     from: shop,
     to: party && { ...party.contact, label: t(`payments.party.${payment.direction}`) },

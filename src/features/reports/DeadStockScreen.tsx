@@ -25,7 +25,7 @@ export function DeadStockScreen(): ReactElement {
         query={query}
         keyOf={({ productId }) => productId}
         header={!!query.data?.length && <StockValueCard value={stockValueOf(query.data)} />}
-        headingOf={() => t("reports.dead.hint", { days: DEAD_AFTER_DAYS })}
+        headingOf={() => t("reports.dead.hint", { count: DEAD_AFTER_DAYS })}
         renderRow={(product) => (
           <StockRow
             product={product}
@@ -41,7 +41,7 @@ export function DeadStockScreen(): ReactElement {
             icon="check-circle-outline"
             tone="success"
             title={t("reports.dead.empty")}
-            message={t("reports.dead.emptyHint", { days: DEAD_AFTER_DAYS })}
+            message={t("reports.dead.emptyHint", { count: DEAD_AFTER_DAYS })}
           />
         }
       />

@@ -35,7 +35,7 @@ export function ReturnSheet(props: ReturnSheetProps): ReactElement {
   const go = stockSign({ type: "return", direction });
   const amount = refundable(total, invoice?.open ?? 0);
   const effects = [
-    t("documents.returning.issues", { amount: format.money(total, currency) }),
+    t(`documents.returning.issues.${direction}`, { amount: format.money(total, currency) }),
     amount < total &&
       t("documents.returning.reduces", {
         amount: format.money(total - amount, currency),
@@ -55,7 +55,7 @@ export function ReturnSheet(props: ReturnSheetProps): ReactElement {
       <QueryView query={moved}>
         {(goods) => (
           <OutcomeReview
-            confirmLabel={t("documents.returning.confirm")}
+            confirmLabel={t(`documents.returning.confirm.${direction}`)}
             onConfirm={confirm}
             outcome={{
               effects,

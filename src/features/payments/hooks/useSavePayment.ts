@@ -48,7 +48,10 @@ export function useSavePayment({ side, isRefund, corrected }: PaymentTask, conta
       }
       const words = { amount: format.money(amount, contact.currency), name: contact.name };
       toast(t(isRefund ? "payments.refunded" : `payments.settledNote.${side}`, words), {
-        action: { label: t("payments.receipt"), onPress: () => router.navigate(`/payments/${paymentId}`) },
+        action: {
+          label: t(`payments.receipt.${direction}`),
+          onPress: () => router.navigate(`/payments/${paymentId}`),
+        },
       });
       goBack();
     },

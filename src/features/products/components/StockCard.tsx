@@ -52,7 +52,7 @@ export function StockCard({ product }: { product: ProductDetail }): ReactElement
               })}
             />
             <Text variant="meta">
-              {t("products.recentlySold", { days: PACE_DAYS, qty: plain(Math.max(0, recentlySold), unit) })}
+              {t("products.recentlySold", { count: PACE_DAYS, qty: plain(Math.max(0, recentlySold), unit) })}
             </Text>
           </>
         )}
