@@ -1,7 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactElement, ReactNode } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, View } from "react-native";
 import { InTabsContext } from "@/shared/navigation/inTabs";
 import { AreaContext } from "@/shared/theme";
 import { areaOf } from "./areas";
@@ -25,12 +25,13 @@ export function TabsLayout(): ReactElement {
 
 function Tab({ routeName, children }: { routeName: string; children: ReactNode }): ReactElement {
   // A browser only stacks the tabs, and would let the keyboard reach the covered ones.
+  // They are hidden as the stack hides its screens, inline, which is what coveredScreens.css looks for.
   const covered = !useIsFocused() && Platform.OS === "web";
   return (
     <AreaContext value={areaOf(routeName)}>
-      <View style={covered ? styles.covered : styles.shown}>{children}</View>
+      <View aria-hidden={covered} style={{ flex: 1, display: covered ? "none" : "flex" }}>
+        {children}
+      </View>
     </AreaContext>
   );
 }
-
-const styles = StyleSheet.create({ shown: { flex: 1 }, covered: { display: "none" } });
