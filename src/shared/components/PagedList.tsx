@@ -21,6 +21,8 @@ interface PagedListProps<Item> {
 }
 
 const KEEP_OFFSET = { disabled: true };
+/** FlashList's own distance on a phone. In a browser it would draw twice as far. */
+const DRAWN_AHEAD = 250;
 
 /** The body of a `<Screen scroll={false}>`: any number of rows on a shared card. */
 export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
@@ -65,6 +67,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
       renderItem={renderItem}
       onEndReached={query.loadMore}
       onEndReachedThreshold={1}
+      drawDistance={DRAWN_AHEAD}
       // Otherwise a row added at the top would arrive out of sight.
       maintainVisibleContentPosition={KEEP_OFFSET}
       keyboardShouldPersistTaps="handled"

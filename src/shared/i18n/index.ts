@@ -1,4 +1,5 @@
-import { setI18n, useTranslation } from "react-i18next";
+import { useSyncExternalStore } from "react";
+import { setI18n } from "react-i18next";
 import { directionOf, firstSpoken, type Direction, type Language } from "./languages";
 import { i18n } from "./translator";
 
@@ -8,6 +9,14 @@ export { LANGUAGES, LANGUAGE_NAMES, type Direction, type Language } from "./lang
 export { phoneLanguage } from "./phone";
 export { i18n, setLanguage, translatorFor, type Translator } from "./translator";
 
-export const useLanguage = (): Language => firstSpoken([useTranslation().i18n.language]);
+function watchLanguage(onChange: () => void): () => void {
+  i18n.on("languageChanged", onChange);
+  return () => i18n.off("languageChanged", onChange);
+}
+
+const languageTag = (): string => i18n.language;
+
+/** Every icon and amount asks, so this does without `useTranslation`, which builds a translator for each. */
+export const useLanguage = (): Language => firstSpoken([useSyncExternalStore(watchLanguage, languageTag)]);
 
 export const useDirection = (): Direction => directionOf(useLanguage());
