@@ -23,6 +23,11 @@ export async function emptyShop() {
 /** Record 1 of every kind exists: Ann owes 150.00 on invoice 1 for Rice, 45 days late. Oil is low. */
 export async function fillSmallShop(book) {
   await fillEmptyShop(book);
+  await tradeALittle(book);
+}
+
+/** What `fillSmallShop` adds to a book that is set up. */
+export async function tradeALittle(book) {
   const date = addDays(book.today, -45);
   const contactId = await addContact(book, { name: "Ann Lee", phone: "+44 7400 123456" });
   await addContact(book, { name: "Mill & Sons", type: "supplier" });

@@ -20,7 +20,7 @@ function useNumberField<Values extends FieldValues>({
     error,
     ref: focusRef,
     submitted: submitCount > 0,
-    onUnreadable: (unreadable) => void form.shownFields.set(name, { unreadable }),
+    onUnreadable: (unreadable) => form.setUnreadable(name, unreadable),
   };
 }
 

@@ -26,6 +26,8 @@ export interface AppForm<Values extends FieldValues, Valid = Values> extends Pic
   error: string | undefined;
   /** The fields on screen, by name. One that holds unreadable text stops the save. */
   shownFields: Map<string, { unreadable: boolean }>;
+  /** Unreadable text leaves a field's value empty, but is still work that leaving would lose. */
+  setUnreadable(name: string, unreadable: boolean): void;
 }
 
 export function useAppForm<Values extends FieldValues, Valid>(
@@ -39,7 +41,13 @@ export function useAppForm<Values extends FieldValues, Valid>(
   });
   const { control, getValues, setValue, setError, setFocus, reset, formState } = form;
   const [shownFields] = useState(() => new Map<string, { unreadable: boolean }>());
+  const [hasUnreadable, setHasUnreadable] = useState(false);
   const messageOf = useErrorMessage();
+
+  function setUnreadable(name: string, unreadable: boolean): void {
+    shownFields.set(name, { unreadable });
+    setHasUnreadable([...shownFields.values()].some((field) => field.unreadable));
+  }
 
   function showFailure(error: unknown): void {
     const field = error instanceof Refusal ? String(error.details.field) : "";
@@ -72,8 +80,9 @@ export function useAppForm<Values extends FieldValues, Valid>(
     reset,
     submit,
     shownFields,
+    setUnreadable,
     busy: formState.isSubmitting,
-    isDirty: formState.isDirty,
+    isDirty: formState.isDirty || hasUnreadable,
     error: formState.errors.root?.message,
   };
 }

@@ -6,7 +6,7 @@ import type { AppForm } from "./useAppForm";
 export interface Binding<Values extends FieldValues, Value> {
   form: { control: Control<Values, unknown, never> | Control<Values, unknown, unknown> } & Pick<
     AppForm<Values>,
-    "shownFields"
+    "shownFields" | "setUnreadable"
   >;
   name: FieldPathByValue<Values, Value>;
 }

@@ -4,6 +4,7 @@ import type { TFunction } from "i18next";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { confirm } from "../components/Confirm";
+import { useBrowserGuard } from "./useBrowserGuard";
 
 export const confirmLeaving = (t: TFunction): Promise<boolean> =>
   confirm({
@@ -28,6 +29,8 @@ export function useUnsavedGuard(unsaved: boolean): () => void {
     const leave = saved.current || (await confirmLeaving(t));
     if (leave) navigation.dispatch(data.action);
   });
+
+  useBrowserGuard(() => unsaved && !saved.current && navigation.isFocused());
 
   return () => {
     saved.current = true;

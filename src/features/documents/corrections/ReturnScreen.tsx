@@ -74,7 +74,8 @@ function ReturnForm({ invoice, sold }: { invoice: DocumentView; sold: Returnable
   const open = sold
     .map((line, position) => ({ ...line, position, remaining: line.qty - line.returned.qty }))
     .filter(({ remaining }) => remaining > 0);
-  const [chosen, setChosen] = useState(() => allOf(all ? open : []));
+  const [start] = useState(() => allOf(all ? open : []));
+  const [chosen, setChosen] = useState(start);
   const [head, setHead] = useState({ date: today, warehouseId: invoice.warehouseId, notes: "" });
   const [text, setText] = useState("");
   const [stage, setStage] = useState<"choosing" | "refused" | "reviewing">("choosing");
@@ -88,7 +89,7 @@ function ReturnForm({ invoice, sold }: { invoice: DocumentView; sold: Returnable
     .map(({ position }) => ({ position, qty: chosen[position] ?? 0 }));
   const lines = returnLinesOf(sold, pieces, invoice.pricesIncludeVat === 1);
   const { total } = totalsOf(lines);
-  const allowLeaving = useUnsavedGuard(ticked.length > 0 || head.notes !== "");
+  const allowLeaving = useUnsavedGuard((chosen !== start && ticked.length > 0) || head.notes !== "");
   const [first] = faulty;
   const fault = first && faultOf(chosen[first.position], first);
   const problem = fault
@@ -137,7 +138,7 @@ function ReturnForm({ invoice, sold }: { invoice: DocumentView; sold: Returnable
           open.length > 0 &&
           words.length === 0 && (
             <>
-              <Inline>
+              <Inline minWidth={160}>
                 <DateInput
                   label={t("common.date")}
                   value={head.date}
