@@ -52,9 +52,7 @@ function Entries({ account }: { account: AccountDetails }): ReactElement {
       title={account.name}
       icon={KIND_ICONS[account.kind]}
       scroll={false}
-      actions={[
-        { icon: "dots-horizontal", label: t("common.moreActions"), onPress: () => setMenuOpen(true) },
-      ]}
+      actions={[{ icon: "dots-vertical", label: t("common.moreActions"), onPress: () => setMenuOpen(true) }]}
       toolbar={
         !!account.isUsed && (
           <SearchBar label={t("accounts.searchEntries")} value={typed} onChangeText={setTyped} />

@@ -48,8 +48,8 @@ export function CashBookScreen(): ReactElement {
       footer={
         read && (
           <Inline>
-            <Button variant="secondary" label={t("print.shareText")} disabled={busy} onPress={asText} />
-            <Button label={t("print.sharePdf")} busy={busy} onPress={asPdf} />
+            <Button variant="secondary" label={t("print.sharePdf")} busy={busy} onPress={asPdf} />
+            <Button label={t("print.shareText")} disabled={busy} onPress={asText} />
           </Inline>
         )
       }

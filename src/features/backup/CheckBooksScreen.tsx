@@ -40,7 +40,7 @@ export function CheckBooksScreen(): ReactElement {
   }
 
   return (
-    <Screen title={t("shell.more.checkBooks")} footer={footer()}>
+    <Screen title={t("shell.more.checkBooks")} icon="shield-check-outline" footer={footer()}>
       {error !== undefined && <Banner kind="error" message={t("safety.check.failed")} />}
       {result ? (
         <Report result={result} />

@@ -40,7 +40,7 @@ export function RestoreScreen({ onBack }: { onBack?: () => void }): ReactElement
   }
 
   return (
-    <Screen title={t("backup.restore.title")} back={onBack} footer={footer()}>
+    <Screen title={t("backup.restore.title")} icon="backup-restore" back={onBack} footer={footer()}>
       {error !== undefined && <Failure error={error} />}
       {staged?.current && staged.current.businessId !== staged.incoming.businessId && (
         <Banner kind="warning" message={t("backup.restore.otherBusiness")} />

@@ -120,4 +120,4 @@ export function ContactsScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: space.xs, marginVertical: -space.sm } });
+const styles = StyleSheet.create({ header: { gap: space.xs, marginBottom: -space.sm } });

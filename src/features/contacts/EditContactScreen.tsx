@@ -23,6 +23,7 @@ function EditContact({ contact }: { contact: ContactProfile }): ReactElement {
     <FormScreen
       form={form}
       title={t("contacts.edit")}
+      icon="account-edit-outline"
       onSave={(values) => update.run({ ...contactOf(values), id: contact.id })}
     >
       <ContactFields form={form} stored={contact} />

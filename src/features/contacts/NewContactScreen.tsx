@@ -42,6 +42,7 @@ export function NewContactScreen(): ReactElement {
     <FormScreen
       form={form}
       title={t("contacts.new")}
+      icon="account-plus-outline"
       onSave={(values) => add.run(contactOf(values))}
       footer={
         <Button

@@ -41,7 +41,13 @@ export function ImportScreen(): ReactElement {
 
   if (file) {
     return (
-      <Suspense fallback={<Spinner />}>
+      <Suspense
+        fallback={
+          <Screen title={t("shell.more.import")} icon="table-arrow-down">
+            <Spinner />
+          </Screen>
+        }
+      >
         <PreviewScreen file={file} subject={subject} onClose={reset} />
       </Suspense>
     );

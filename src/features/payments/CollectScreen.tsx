@@ -34,7 +34,7 @@ function Correction({ paymentId }: { paymentId: number }): ReactElement {
   const details = useLedgerQuery(paymentDetails, paymentId);
   if (!details.data) {
     return (
-      <Screen title={t("payments.correctTitle")}>
+      <Screen title={t("payments.correctTitle")} icon="hand-coin-outline">
         <QueryView query={details} />
       </Screen>
     );
@@ -60,7 +60,7 @@ function LoadedForm({ firstContactId, task }: { firstContactId: number; task: Pa
   const accounts = useLedgerQuery(allAccounts);
   if (!before.data || !accounts.data) {
     return (
-      <Screen title={t(titleKeyOf(task))}>
+      <Screen title={t(titleKeyOf(task))} icon="hand-coin-outline">
         <QueryView query={before.data ? accounts : before} />
       </Screen>
     );

@@ -57,6 +57,7 @@ function NewProductForm({ start, onAnother }: NewProductFormProps): ReactElement
     <FormScreen
       form={form}
       title={t("pickers.new.product")}
+      icon="tag-outline"
       onSave={save}
       onSaved={(id) => {
         toast(t("products.added", { name: form.getValues("name").trim() }), {
@@ -84,7 +85,7 @@ export function EditProductScreen(): ReactElement {
   const product = useLedgerQuery(productDetail, Number(useLocalSearchParams<{ id: string }>().id));
   if (product.data) return <EditProductForm product={product.data} />;
   return (
-    <Screen title={t("products.edit")}>
+    <Screen title={t("products.edit")} icon="tag-outline">
       <QueryView query={product} />
     </Screen>
   );
@@ -98,6 +99,7 @@ function EditProductForm({ product }: { product: ProductDetail }): ReactElement 
     <FormScreen
       form={form}
       title={t("products.edit")}
+      icon="tag-outline"
       onSave={(fields) => update.run({ ...fields, id: product.id })}
     >
       <ProductFields form={form} kindFixed={product.firstMovedOn !== null} />

@@ -86,7 +86,7 @@ function LoadedProduct({ product }: { product: ProductDetail }): ReactElement {
           label: t("common.edit"),
           onPress: () => router.navigate(`/products/${id}/edit`),
         },
-        { icon: "dots-horizontal", label: t("common.moreActions"), onPress: () => setMenuOpen(true) },
+        { icon: "dots-vertical", label: t("common.moreActions"), onPress: () => setMenuOpen(true) },
       ]}
       footer={
         isGoods && (

@@ -71,6 +71,7 @@ export function ReorderScreen(): ReactElement {
   return (
     <Screen
       title={t("stock.reorder.title")}
+      icon="cart-arrow-down"
       scroll={false}
       footer={
         <Button

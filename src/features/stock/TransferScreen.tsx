@@ -73,7 +73,7 @@ function TransferForm({
       warehouseIds={[from, to]}
       short={shortLines(lines, from, levelOf)}
       above={
-        <Inline>
+        <Inline minWidth={160}>
           {/* Choosing the other side's warehouse swaps the two. */}
           <WarehouseField
             form={form}

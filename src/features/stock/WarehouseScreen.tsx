@@ -80,7 +80,7 @@ function LoadedWarehouse({ holding }: { holding: Holding }): ReactElement {
       title={name}
       subtitle={isDefault ? t("stock.warehouses.default") : undefined}
       scroll={false}
-      actions={[{ icon: "dots-horizontal", label: t("common.moreActions"), onPress: () => setSheet("menu") }]}
+      actions={[{ icon: "dots-vertical", label: t("common.moreActions"), onPress: () => setSheet("menu") }]}
       toolbar={
         !isEmpty && <SearchBar label={t("pickers.searchProducts")} value={text} onChangeText={setText} />
       }

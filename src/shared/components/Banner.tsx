@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     padding: space.md,
     borderRadius: radius.field,
   },
-  texts: { flex: 1, gap: 2 },
+  texts: { flex: 1, alignSelf: "center", gap: 2 },
   message: { fontSize: 14 },
   action: { alignSelf: "flex-start", marginStart: -space.md, marginBottom: -space.md },
 });

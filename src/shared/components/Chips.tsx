@@ -13,6 +13,8 @@ interface ChipProps {
   icon?: IconName;
   /** A `checkbox` is a filter that is on or off, and a `picker` opens a sheet. */
   kind?: "button" | "checkbox" | "radio" | "picker";
+  /** Shows the icon alone. The label is still read aloud. */
+  iconOnly?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -22,6 +24,7 @@ export function Chip({
   selected = false,
   icon,
   kind = "button",
+  iconOnly,
   accessibilityLabel,
 }: ChipProps): ReactElement {
   const styles = useStyles();
@@ -32,16 +35,18 @@ export function Chip({
     <Touchable
       role={checkable ? kind : "button"}
       aria-checked={checkable ? selected : undefined}
-      aria-label={accessibilityLabel}
+      aria-label={accessibilityLabel ?? (iconOnly ? label : undefined)}
       onPress={() => onPress()}
       style={styles.target}
     >
       <View style={[styles.chip, selected && styles.selected]}>
-        {mark && <Icon name={mark} size={16} color={ink} />}
-        <Text variant="label" color={ink} numberOfLines={1} style={styles.label}>
-          {label}
-        </Text>
-        {kind === "picker" && <Icon name="chevron-down" size={16} color={ink} />}
+        {mark && <Icon name={mark} size={iconOnly ? 20 : 16} color={ink} />}
+        {!iconOnly && (
+          <Text variant="label" color={ink} numberOfLines={1} style={styles.label}>
+            {label}
+          </Text>
+        )}
+        {kind === "picker" && !iconOnly && <Icon name="chevron-down" size={16} color={ink} />}
       </View>
     </Touchable>
   );

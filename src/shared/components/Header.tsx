@@ -1,6 +1,6 @@
 import { useContext, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, radius, size, space } from "@/shared/theme";
 import { useIsSample } from "../data/useSample";
@@ -25,6 +25,8 @@ export interface HeaderProps {
 }
 
 const LONG_TITLE = 18;
+/** On a narrower screen, the title needs the room that a badge and the back button would both take. */
+const BADGE_WIDTH = 360;
 
 export function Header({ title, subtitle, icon, actions = [], back, hero }: HeaderProps): ReactElement {
   const styles = useStyles();
@@ -34,7 +36,9 @@ export function Header({ title, subtitle, icon, actions = [], back, hero }: Head
   const isSample = useIsSample();
   const goBack = useGoBack();
   const hasBack = back !== false && !inTabs;
+  const { width } = useWindowDimensions();
   const long = title.length > LONG_TITLE;
+  const badge = !long && (inTabs || width >= BADGE_WIDTH) && icon;
   // The sides grow alike, which centres the title until it needs their room.
   return (
     <Gradient
@@ -51,9 +55,9 @@ export function Header({ title, subtitle, icon, actions = [], back, hero }: Head
           )}
         </View>
         <View style={styles.middle}>
-          {icon && !long && (
+          {badge && (
             <View style={styles.badge}>
-              <Icon name={icon} size={20} color="onGradient" />
+              <Icon name={badge} size={20} color="onGradient" />
             </View>
           )}
           <View style={styles.titles}>
@@ -61,7 +65,7 @@ export function Header({ title, subtitle, icon, actions = [], back, hero }: Head
               role="heading"
               variant="title"
               color="onGradient"
-              align={icon && !long ? "start" : "center"}
+              align={badge ? "start" : "center"}
               numberOfLines={2}
               maxFontSizeMultiplier={1.4}
               style={long ? styles.longTitle : !inTabs && styles.workingTitle}
@@ -69,12 +73,7 @@ export function Header({ title, subtitle, icon, actions = [], back, hero }: Head
               {title}
             </Text>
             {!!subtitle && (
-              <Text
-                variant="meta"
-                color="onGradient"
-                align={icon && !long ? "start" : "center"}
-                numberOfLines={2}
-              >
+              <Text variant="meta" color="onGradient" align={badge ? "start" : "center"} numberOfLines={2}>
                 {subtitle}
               </Text>
             )}

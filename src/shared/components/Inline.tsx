@@ -21,4 +21,6 @@ export function Inline({ minWidth = 130, children }: InlineProps): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ line: { flexDirection: "row", flexWrap: "wrap", gap: space.sm } });
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm, rowGap: space.md },
+});

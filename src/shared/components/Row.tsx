@@ -102,7 +102,7 @@ const useStyles = makeStyles(({ colors }) => ({
     justifyContent: "flex-end",
     columnGap: space.sm,
   },
-  texts: { flexGrow: 1, flexBasis: "45%", gap: 2 },
+  texts: { flexGrow: 1, flexBasis: "50%", gap: 2 },
   pills: { flexDirection: "row", flexWrap: "wrap", gap: space.xs, paddingTop: 2 },
   value: { maxWidth: "100%", alignItems: "flex-end", gap: 2 },
   action: { maxWidth: "45%", flexDirection: "row", alignItems: "center", paddingEnd: space.sm },

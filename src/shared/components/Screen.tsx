@@ -76,7 +76,7 @@ const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   column: { width: "100%", maxWidth: size.content, alignSelf: "center" },
-  toolbar: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+  toolbar: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
   body: { gap: space.lg, padding: space.lg },
   bottom: { backgroundColor: colors.page },
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.line },

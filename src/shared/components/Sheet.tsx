@@ -26,6 +26,8 @@ export interface SheetProps {
 
 const RISE = 240;
 const DRAG_TO_CLOSE = 80;
+/** The second tap of a double tap lands on the backdrop, and must not close what the first one opened. */
+const DOUBLE_TAP_MS = 350;
 
 export function Sheet(props: SheetProps): ReactElement {
   return (
@@ -49,6 +51,7 @@ function Panel({ onClose, title, children, footer, fill }: SheetProps): ReactEle
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [offset] = useState(() => new Animated.Value(RISE));
+  const [openedAt] = useState(() => performance.now());
   useEffect(() => settle(offset), [offset]);
 
   const drag = PanResponder.create({
@@ -72,7 +75,7 @@ function Panel({ onClose, title, children, footer, fill }: SheetProps): ReactEle
           aria-hidden
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={() => performance.now() - openedAt > DOUBLE_TAP_MS && onClose()}
         />
         <Animated.View
           onAccessibilityEscape={onClose}

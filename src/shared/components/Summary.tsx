@@ -41,7 +41,7 @@ export function Detail({ label, value, strong }: DetailProps): ReactElement {
       </Text>
       <View style={styles.value}>
         {typeof value === "string" ? (
-          <Text variant={strong ? "section" : "row"} align="end">
+          <Text variant={strong ? "section" : "row"} align="end" style={styles.text}>
             {value}
           </Text>
         ) : (
@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     justifyContent: "flex-end",
     columnGap: space.md,
   },
+  text: { maxWidth: "100%" },
   label: { flexGrow: 1, flexBasis: "35%" },
   value: { maxWidth: "100%", alignItems: "flex-end" },
 });

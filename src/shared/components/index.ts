@@ -1,4 +1,5 @@
 export { ActionSheet, type SheetAction } from "./ActionSheet";
+export { ActionTiles } from "./ActionTiles";
 export { Amount } from "./Amount";
 export { Banner } from "./Banner";
 export { Button } from "./Button";

@@ -1,5 +1,6 @@
-import { useEffect, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { currencyDigits, type Currency } from "@/ledger/money/currency";
 import { PERCENT_DIGITS, QUANTITY_DIGITS } from "@/ledger/money/units";
 import { Field } from "../components/Field";
@@ -30,12 +31,24 @@ export interface NumberInputProps
   submitted?: boolean;
 }
 
+const TYPE_SIZE = { usual: 16, smallest: 10 };
+/** A digit's width in the system font, as a share of the type size. */
+const DIGIT_WIDTH = 0.6;
+
+/** The type size at which every digit shows in a narrow field. */
+function fittingSize(text: string, width: number): number {
+  const fitting = Math.floor(width / (text.length * DIGIT_WIDTH));
+  return Math.max(TYPE_SIZE.smallest, Math.min(TYPE_SIZE.usual, fitting));
+}
+
 function NumberInput(props: NumberInputProps & NumberShape): ReactElement {
   const { value, onChange, digits, padded, label, hint, style, unit, signed, hideLabel, trailing, ...rest } =
     props;
   const { error: givenError, onUnreadable, submitted, ...input } = rest;
   const { t } = useTranslation();
   const { text, problem, finished, type, finish } = useTypedNumber(value, onChange, { digits, padded });
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(Infinity);
   useEffect(() => onUnreadable?.(problem !== undefined), [onUnreadable, problem]);
 
   const error = ((finished || submitted) && problem) || givenError;
@@ -52,6 +65,8 @@ function NumberInput(props: NumberInputProps & NumberShape): ReactElement {
         onChangeText={type}
         onBlur={finish}
         invalid={!!error}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || Infinity)}
+        style={{ fontSize: fittingSize(text, width / fontScale) }}
         trailing={
           <>
             {!!unit && <Text color="muted">{unit}</Text>}

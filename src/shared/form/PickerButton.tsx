@@ -43,7 +43,7 @@ export function PickerButton(props: PickerButtonProps): ReactElement {
   const clearable = !!onClear && !!text && !disabled;
   const face = (
     <>
-      <Text color={text ? "text" : "muted"} style={styles.text}>
+      <Text color={text ? "text" : "muted"} numberOfLines={3} style={styles.text}>
         {shown}
       </Text>
       {!clearable && <Icon name={disabled ? "lock-outline" : icon} size={20} />}
@@ -91,5 +91,5 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: space.xs,
     paddingHorizontal: space.md,
   },
-  text: { flex: 1, fontSize: 16, paddingVertical: space.xs },
+  text: { flex: 1, fontSize: 16, marginVertical: 6 },
 }));

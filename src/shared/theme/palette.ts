@@ -84,10 +84,15 @@ const DARK: typeof LIGHT = {
   scrim: "rgba(0, 0, 0, 0.65)",
 };
 
-export type Colors = typeof LIGHT & Hue["light"] & Pick<Hue, "gradient">;
+export type Colors = typeof LIGHT & Hue["light"] & Pick<Hue, "gradient"> & { focus: string };
+
+/** Around a field, these hues would be taken for an error. */
+const NEAR_RED: readonly Area[] = ["contacts", "documents"];
 
 export function colorsOf(area: Area, scheme: Scheme): Colors {
-  return { ...(scheme === "dark" ? DARK : LIGHT), ...HUES[area][scheme], gradient: HUES[area].gradient };
+  const colors = { ...(scheme === "dark" ? DARK : LIGHT), ...HUES[area][scheme] };
+  const focus = NEAR_RED.includes(area) ? colors.secondary : colors.accent;
+  return { ...colors, focus, gradient: HUES[area].gradient };
 }
 
 /** What a colour says. `accent` is the hue of the area. */

@@ -7,7 +7,7 @@ import { accountFlow } from "@/ledger/accounts/period";
 import type { Period } from "@/ledger/dates/calendar";
 import type { Money } from "@/ledger/money/units";
 import { LineChart } from "@/shared/charts";
-import { Amount, Banner, Card, Chip, ChipBar, QueryView, Summary, Text } from "@/shared/components";
+import { ActionTiles, Amount, Banner, Card, QueryView, Summary, Text } from "@/shared/components";
 import { useLedgerQuery } from "@/shared/data";
 import { PeriodPicker } from "@/shared/form";
 import { useVoice } from "../hooks/useVoice";
@@ -67,27 +67,25 @@ export function AccountOverview({ account, period, onPeriodChange }: AccountOver
           )}
         </QueryView>
       </Card>
-      <ChipBar>
-        {!archived && (
-          <>
-            <Chip
-              icon={COUNT_ICONS[kind]}
-              label={t(`accounts.count.title.${kind}`)}
-              onPress={() => router.navigate(`/accounts/close?accountId=${id}`)}
-            />
-            <Chip
-              icon="swap-horizontal"
-              label={t("accounts.transfer.title")}
-              onPress={() => router.navigate(`/accounts/transfer?accountId=${id}`)}
-            />
-          </>
-        )}
-        <Chip
-          icon="book-open-outline"
-          label={t("accounts.cashBook.title")}
-          onPress={() => router.navigate(`/accounts/${id}/cash-book?from=${period.from}&to=${period.to}`)}
-        />
-      </ChipBar>
+      <ActionTiles
+        actions={[
+          !archived && {
+            icon: COUNT_ICONS[kind],
+            label: t(`accounts.count.title.${kind}`),
+            onPress: () => router.navigate(`/accounts/close?accountId=${id}`),
+          },
+          !archived && {
+            icon: "swap-horizontal",
+            label: t("accounts.transfer.title"),
+            onPress: () => router.navigate(`/accounts/transfer?accountId=${id}`),
+          },
+          {
+            icon: "book-open-outline",
+            label: t("accounts.cashBook.title"),
+            onPress: () => router.navigate(`/accounts/${id}/cash-book?from=${period.from}&to=${period.to}`),
+          },
+        ]}
+      />
     </>
   );
 }

@@ -34,15 +34,17 @@ export function ContactFields({ form, stored }: ContactFieldsProps): ReactElemen
   const currencyFixed = usedSides.length > 0;
   return (
     <>
-      <SegmentedField
-        form={form}
-        name="type"
-        label={t("contacts.type")}
-        options={types.map((value) => ({
-          value,
-          label: t(value === "both" ? "contacts.both" : `common.${value}`),
-        }))}
-      />
+      {types.length > 1 && (
+        <SegmentedField
+          form={form}
+          name="type"
+          label={t("contacts.type")}
+          options={types.map((value) => ({
+            value,
+            label: t(value === "both" ? "contacts.both" : `common.${value}`),
+          }))}
+        />
+      )}
       <TextField
         form={form}
         name="name"

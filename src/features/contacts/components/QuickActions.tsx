@@ -1,12 +1,10 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import type { Side } from "@/ledger/contacts/model";
 import type { ContactProfile } from "@/ledger/contacts/profile";
 import { dialler } from "@/services/phone";
-import { IconTile, Text, toast, Touchable, type SheetAction } from "@/shared/components";
-import { space } from "@/shared/theme";
+import { ActionTiles, toast, type SheetAction } from "@/shared/components";
 
 export function QuickActions({ contact, side }: { contact: ContactProfile; side: Side }): ReactElement {
   const { t } = useTranslation();
@@ -39,24 +37,5 @@ export function QuickActions({ contact, side }: { contact: ContactProfile; side:
       onPress: () => router.navigate(`/contacts/${id}/edit`),
     },
   ];
-  return (
-    <View style={styles.line}>
-      {actions.map(
-        (action) =>
-          action && (
-            <Touchable key={action.icon} onPress={() => action.onPress()} style={styles.action}>
-              <IconTile icon={action.icon} size={44} />
-              <Text variant="caption" color="accent" align="center">
-                {action.label}
-              </Text>
-            </Touchable>
-          ),
-      )}
-    </View>
-  );
+  return <ActionTiles actions={actions} />;
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: "row", gap: space.xs },
-  action: { flex: 1, alignItems: "center", gap: space.xs },
-});

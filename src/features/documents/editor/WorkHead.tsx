@@ -33,7 +33,7 @@ export function WorkHead({ editing }: { editing: Editing }): ReactElement {
         onChange={({ id }) => change(() => ({ contactId: id }))}
         onClear={takesWalkIn ? () => change(() => ({ contactId: null })) : undefined}
       />
-      <Inline>
+      <Inline minWidth={160}>
         <DateInput
           label={t("common.date")}
           value={date}

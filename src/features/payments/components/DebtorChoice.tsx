@@ -22,6 +22,7 @@ export function DebtorChoice({
   return (
     <Screen
       title={t(`payments.settleTitle.${side}`)}
+      icon="hand-coin-outline"
       scroll={false}
       toolbar={<SearchBar value={text} onChangeText={setText} label={t("contacts.searchHint")} />}
       footer={

@@ -81,6 +81,7 @@ export function PaymentForm({ task, contact, open, onContactChange }: PaymentFor
     <FormScreen
       form={form}
       title={t(titleKeyOf(task))}
+      icon="hand-coin-outline"
       saveLabel={saveLabel()}
       onSave={(values) =>
         save(
@@ -126,7 +127,7 @@ export function PaymentForm({ task, contact, open, onContactChange }: PaymentFor
       {isRefund && balanceAfter > 0 && (
         <Banner kind="warning" message={t("payments.refundAboveCredit", { amount: money(balanceAfter) })} />
       )}
-      <Inline>
+      <Inline minWidth={160}>
         <AccountField form={form} name="accountId" currency={currency} />
         <DateField form={form} name="date" label={t("common.date")} max={today} />
       </Inline>

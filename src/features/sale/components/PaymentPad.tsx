@@ -79,6 +79,8 @@ function Choices({ sale, open }: PadProps): ReactElement {
       label={value ?? label}
       accessibilityLabel={value && t("form.labelled", { label, value })}
       selected={selected}
+      // What is rarely changed takes little room until it is.
+      iconOnly={!selected && sheet !== "customer"}
       onPress={() => open(sheet)}
     />
   );

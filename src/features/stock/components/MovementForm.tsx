@@ -73,6 +73,7 @@ export function MovementForm<Values extends MovementValues, Valid>(
     <FormScreen
       form={props.form}
       title={title}
+      icon="package-variant-closed"
       onSave={props.onSave}
       onSaved={(href) => {
         toast(savedMessage, { action: { label: t("stock.view"), onPress: () => router.navigate(href) } });

@@ -31,7 +31,7 @@ export function WithStart({ title, children }: WithStartProps): ReactElement {
   const [byDefault] = all.data ?? [];
   if (!all.data || !byDefault || !products.data || !levels.data) {
     return (
-      <Screen title={title}>
+      <Screen title={title} icon="package-variant-closed">
         <QueryView<unknown> query={[products, levels].find(({ data }) => !data) ?? all} />
       </Screen>
     );
