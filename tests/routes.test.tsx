@@ -1,16 +1,11 @@
-import { readdirSync } from "node:fs";
 import { screen } from "expo-router/testing-library";
 import { i18n } from "@/shared/i18n";
-import { renderApp, ROUTES_FOLDER } from "./support/renderApp";
+import { renderApp } from "./support/renderApp";
+import { everyRoute } from "./support/routes";
 
 const FAILURES = ["crashed", "loadFailed", "reloadFailed", "openFailed", "notFound"];
 
-const urls = readdirSync(ROUTES_FOLDER, { recursive: true })
-  .map((file) => `/${file.replaceAll("\\", "/")}`)
-  .filter((file) => file.endsWith(".tsx") && !/\/[_+]/.test(file))
-  .map((file) => file.replace(/\/\(\w+\)|(\/index)?\.tsx$/g, "").replace(/\[\w+\]/g, "1") || "/");
-
-test.each(urls)("%s renders on a small book", async (url) => {
+test.each(everyRoute())("%s renders on a small book", async (url) => {
   const errors = jest.spyOn(console, "error");
   await renderApp(url, url === "/onboarding" ? async () => {} : undefined);
 

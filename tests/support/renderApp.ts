@@ -6,7 +6,7 @@ import { Shelf } from "@/ledger/backup/shelf";
 import { eraseDatabases } from "./expoSqlite";
 import { fillSmallShop } from "./shops";
 
-export const ROUTES_FOLDER = path.join(__dirname, "../../src/app");
+const ROUTES_FOLDER = path.join(__dirname, "../../src/app");
 
 /** Lets queries, effects and short timers run. Timers are fake, so `ms` costs no time. */
 export async function settle(ms = 0) {

@@ -1,0 +1,17 @@
+import { fillHugeShop, HUGE_SHOP_VIEWS } from "../tests/support/hugeShop";
+import { everyRoute } from "../tests/support/routes";
+import { expectAccessible, openApp, test } from "./support";
+import { expectNothingCutOff, visit } from "./support/layout";
+
+test("every screen holds billions and long names at 320 wide, and is accessible", async ({ page }) => {
+  test.slow();
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openApp(page, { prepare: fillHugeShop });
+  for (const route of [...everyRoute(), ...HUGE_SHOP_VIEWS]) {
+    await test.step(route, async () => {
+      await visit(page, route);
+      await expectNothingCutOff(page);
+      await expectAccessible(page);
+    });
+  }
+});
