@@ -51,16 +51,21 @@ export interface DeadProduct extends ValuedProduct {
   lastSoldOn: IsoDate | null;
 }
 
+/** Movements that were sales, as `m`. Add conditions with AND. */
+const SALES = `stock_movements m CROSS JOIN documents d ON d.id = m.document_id
+  WHERE m.reason IN ('sale', 'delivery') AND m.qty < 0 AND d.state = 'issued'`;
+
+/** The latest movements lie together on the disk, and clear most products without a look into each one's history. */
+const JUST_SOLD = `SELECT m.product_id FROM ${SALES} AND m.date >= $since
+  AND m.id > (SELECT max(id) FROM stock_movements) - 4 * (SELECT count(*) FROM products)`;
+
 export const deadStock = query(async ({ sql, today }): Promise<DeadProduct[]> =>
   valued(
     await sql.all<InStock & Pick<DeadProduct, "lastSoldOn">>(
-      `SELECT ${IN_STOCK_COLUMNS}, (
-           SELECT m.date FROM stock_movements m CROSS JOIN documents d ON d.id = m.document_id
-           WHERE m.product_id = p.id AND m.reason IN ('sale', 'delivery') AND m.qty < 0 AND d.state = 'issued'
-           ORDER BY m.date DESC LIMIT 1
-         ) AS lastSoldOn
-         FROM products p WHERE stock > 0 AND coalesce(lastSoldOn, '') < ?`,
-      [addDays(today, -DEAD_AFTER_DAYS)],
+      `SELECT ${IN_STOCK_COLUMNS},
+         (SELECT m.date FROM ${SALES} AND m.product_id = p.id ORDER BY m.date DESC LIMIT 1) AS lastSoldOn
+       FROM products p WHERE p.id NOT IN (${JUST_SOLD}) AND stock > 0 AND coalesce(lastSoldOn, '') < $since`,
+      { since: addDays(today, -DEAD_AFTER_DAYS) },
     ),
   ),
 );
