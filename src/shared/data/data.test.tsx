@@ -2,6 +2,7 @@ import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { router, Stack } from "expo-router";
 import { act, renderRouter, screen, waitFor } from "expo-router/testing-library";
 import { Text } from "react-native";
+import { create } from "zustand";
 import { openDatabase } from "@/database/open";
 import { operation, query } from "@/ledger/book";
 import { setUpBusiness } from "@/ledger/business/setUp";
@@ -89,4 +90,36 @@ test("a covered screen reads nothing after a save, and shows it on coming back",
   expect(readList).toHaveBeenCalledTimes(1);
   act(() => router.back());
   await shows("list", "Shopa");
+});
+
+test("a read that drops its data for a new input keeps it over midnight", async () => {
+  const database = await openDatabase(nodeDriver());
+  const echo = query(async ({ today }, input) => `${input} ${today}`);
+  const client = new QueryClient();
+  const useSetting = create(() => ({ today: "2026-03-16", input: "Ann" }));
+  const seen = new Set();
+  renderRouter({
+    _layout: function Layout() {
+      return (
+        <QueryClientProvider client={client}>
+          <BookContext value={{ database, today: useSetting().today }}>
+            <Stack />
+          </BookContext>
+        </QueryClientProvider>
+      );
+    },
+    index: function Read() {
+      const { data } = useLedgerQuery(echo, useSetting().input, { keepPrevious: false });
+      seen.add(data);
+      return <Text testID="read">{data}</Text>;
+    },
+  });
+  await shows("read", "Ann 2026-03-16");
+  seen.clear();
+  act(() => useSetting.setState({ today: "2026-03-17" }));
+  await shows("read", "Ann 2026-03-17");
+  expect(seen).not.toContain(undefined);
+  act(() => useSetting.setState({ input: "Bob" }));
+  await shows("read", "Bob 2026-03-17");
+  expect(seen).toContain(undefined);
 });

@@ -1,5 +1,5 @@
 import {
-  keepPreviousData,
+  hashKey,
   useInfiniteQuery,
   useQuery,
   type QueryKey,
@@ -40,7 +40,7 @@ function numberOf(query: unknown): number {
 interface SharedOptions {
   queryKey: QueryKey;
   enabled: boolean;
-  placeholderData: typeof keepPreviousData | undefined;
+  placeholderData: <Data>(last: Data | undefined, lastRead?: { queryKey: QueryKey }) => Data | undefined;
 }
 
 /**
@@ -54,10 +54,13 @@ function useSharedOptions(
   const { today } = useBook();
   const screen = useRoute().key;
   const focused = useIsFocused();
+  // Midnight is no new input. Without its data for a moment, a form would unmount and lose what was typed.
+  const isSameInput = (other: QueryKey = []): boolean => hashKey(other.slice(2)) === hashKey(key);
   return {
     queryKey: [screen, today, ...key],
     enabled: enabled && focused,
-    placeholderData: enabled && keepPrevious ? keepPreviousData : undefined,
+    placeholderData: (last, lastRead) =>
+      enabled && (keepPrevious || isSameInput(lastRead?.queryKey)) ? last : undefined,
   };
 }
 
@@ -77,7 +80,7 @@ export function useLedgerQuery<Input, Result>(
   const shared = useSharedOptions(["one", numberOf(query), input], options);
   return useQuery<Result, Error, Result>({
     ...shared,
-    placeholderData: shared.placeholderData as undefined,
+    placeholderData: shared.placeholderData as unknown as undefined,
     queryFn: () => query(book, input as Input),
   });
 }
