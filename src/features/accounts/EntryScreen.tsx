@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { paymentToCorrect } from "@/ledger/accounts/correction";
+import { allAccounts } from "@/ledger/accounts/queries";
 import { contactById } from "@/ledger/contacts/search";
 import { isIsoDate } from "@/ledger/dates/calendar";
 import { defaultSide, type MoneyDirection, type Payment } from "@/ledger/payments/model";
@@ -25,6 +26,10 @@ export function EntryScreen(): ReactElement {
   const corrected = useLedgerQuery(paymentToCorrect, Number(params.correct) || 0, {
     enabled: !!params.correct,
   });
+
+  // The amount that the form starts with is in its account's currency, which must be known by then.
+  const accounts = useLedgerQuery(allAccounts);
+  if (!accounts.data) return <Loading title={t("common.account")} query={accounts} />;
 
   if (params.correct) {
     if (!corrected.data) return <Loading title={t("accounts.entry.correct")} query={corrected} />;

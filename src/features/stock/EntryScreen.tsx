@@ -44,11 +44,11 @@ function EntryForm({ product, warehouse, warehouses }: Start): ReactElement {
   const inBase = currency === baseCurrency;
 
   // A purchase price is in the base currency, so it is no cost in another. Typed costs stay.
+  // They are told apart here, before each field has read its text again in the new currency.
+  const untyped = lines.map((line) => line.unitCost === (inBase ? null : lineOf(line.product).unitCost));
   const followCurrency = useEffectEvent(() => {
-    for (const [at, line] of form.getValues("lines").entries()) {
-      const listed = lineOf(line.product).unitCost;
-      if (line.unitCost === (inBase ? null : listed))
-        form.setValue(`lines.${at}.unitCost`, inBase ? listed : null);
+    for (const [at, line] of lines.entries()) {
+      if (untyped[at]) form.setValue(`lines.${at}.unitCost`, inBase ? lineOf(line.product).unitCost : null);
     }
   });
   useEffect(() => followCurrency(), [inBase]);

@@ -115,3 +115,18 @@ test("iOS's calendar sets the date on Done", async () => {
   await press("Done");
   expect(screen.getByText("Jan 9, 2026")).toBeTruthy();
 });
+
+test("an amount that was filled in keeps its meaning when the currency changes", async () => {
+  const save = jest.fn();
+  render(<Payment save={save} />);
+  await press("All");
+  for (const [currency, text, amount] of [
+    ["JPY", "50", 50],
+    ["KWD", "50.000", 50_000],
+    ["EUR", "50.00", 5000],
+  ]) {
+    await act(async () => screen.rerender(<Payment save={save} currency={currency} />));
+    await press("Save");
+    expect([shown("Amount"), save.mock.lastCall[0].amount]).toEqual([text, amount]);
+  }
+});

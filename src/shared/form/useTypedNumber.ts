@@ -43,16 +43,20 @@ export function useTypedNumber(
   const { t } = useTranslation();
   const [sign] = useState(phoneDecimalSign);
   const [typing, setTyping] = useState<Typing | null>(null);
-  const [lastValue, setLastValue] = useState(value);
   const { digits } = shape;
+  const [last, setLast] = useState({ value, digits });
 
-  if (value !== lastValue) {
-    setLastValue(value);
+  if (value !== last.value || digits !== last.digits) setLast({ value, digits });
+  if (value !== last.value) {
     // A value set from outside replaces the text. An owner that stores 0 for "empty" has not set one.
     if (typing && value !== typing.units && value !== (typing.units ?? 0)) setTyping(null);
   } else if (typing && typing.digits !== digits) {
     // 12.50 typed as euros is not 1250 yen: when the currency changes, the text is read again.
     setTyping({ ...read(typing.text, digits, sign), finished: true });
+  } else if (!typing && value !== null && digits !== last.digits) {
+    // So is an amount that the form started with.
+    const text = fieldText(value, { ...shape, digits: last.digits }, sign);
+    setTyping({ ...read(text, digits, sign), finished: true });
   }
   const reportReading = useEffectEvent(() => typing && onChange(typing.units));
   useEffect(() => void reportReading(), [digits]);
@@ -75,6 +79,6 @@ export function useTypedNumber(
     finished: typing?.finished ?? false,
     type,
     finish: () =>
-      setTyping((last) => last && { ...last, text: last.refusal ? last.text : understood, finished: true }),
+      setTyping((was) => was && { ...was, text: was.refusal ? was.text : understood, finished: true }),
   };
 }
