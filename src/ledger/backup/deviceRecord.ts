@@ -4,6 +4,7 @@ import { DEVICE_FILE } from "@/database/fileName";
 import { appendRows } from "@/database/rows";
 import { first, type DatabaseFiles, type Flag, type Sql } from "@/database/sql";
 import type { IsoDate } from "../dates/calendar";
+import { IS_DEVICE_NOTE } from "../drafts/drafts";
 
 // A tiny database beside the books, for what must outlive any one of them.
 const SCHEMA = `
@@ -111,4 +112,20 @@ export async function inherit(book: Sql, { isPro, numbers }: Legacy): Promise<vo
     .filter(({ businessId }) => businessId === business?.id)
     .map(({ prefix, year, lastUsed }) => [prefix, year, lastUsed]);
   await appendRows(book, "number_sequences", "prefix, year, last_used", rows, KEEP_HIGHER);
+}
+
+type Note = Record<"name" | "token" | "content", string>;
+
+export const deviceNotesOf = (book: Sql): Promise<Note[]> =>
+  book.all(`SELECT name, token, content FROM drafts WHERE ${IS_DEVICE_NOTE}`);
+
+export function keepDeviceNotes(book: Sql, notes: readonly Note[]): Promise<void> {
+  const rows = notes.map(({ name, token, content }) => [name, token, content]);
+  return appendRows(
+    book,
+    "drafts",
+    "name, token, content",
+    rows,
+    "ON CONFLICT DO UPDATE SET content = excluded.content",
+  );
 }

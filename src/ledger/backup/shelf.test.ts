@@ -6,10 +6,11 @@ import { CASH, linesFor, newBook, refusalOf } from "../../../tests/support/book"
 import { fillEmptyShop } from "../../../tests/support/shops";
 import { quietJob } from "../../../tools/backup/files";
 import { nodeFiles } from "../../../tools/sqlite/nodeFiles";
-import { setPro } from "../business/operations";
+import { setPro, updateBusiness } from "../business/operations";
 import { businessDetails } from "../business/queries";
 import { addContact } from "../contacts/operations";
 import { recordSale } from "../documents/sale";
+import { deviceNote, keepDraft, keptDraft } from "../drafts/drafts";
 import { Shelf } from "./shelf";
 import { troubleOf } from "./trouble";
 
@@ -107,6 +108,20 @@ describe("restoring", () => {
     await setPro(phone, true);
     await phone.restore(free);
     expect(await isPro(phone)).toBe(1);
+  });
+
+  test("keeps the note of an unfinished purchase, as a change of currency does, and drops the cart", async () => {
+    const phone = await newPhone();
+    const names = [deviceNote("purchase"), "cart"];
+    const keepBoth = () =>
+      Promise.all(names.map((name) => keepDraft(phone, { name, token: name, content: today })));
+    const kept = () => Promise.all(names.map(async (name) => (await keptDraft(phone, name))?.content));
+    await keepBoth();
+    await phone.restore(await backupOf(await newBook()));
+    expect(await kept()).toEqual([today, undefined]);
+    await keepBoth();
+    await updateBusiness(phone, { baseCurrency: "JPY" });
+    expect(await kept()).toEqual([today, undefined]);
   });
 
   test("a refused or cancelled file leaves the books and the undo as they were", async () => {

@@ -7,7 +7,9 @@ import type { DatabaseFiles } from "@/database/sql";
 import type { IsoDate } from "../dates/calendar";
 import { refuse } from "../refusal";
 import {
+  deviceNotesOf,
   inherit,
+  keepDeviceNotes,
   legacyOf,
   readPointer,
   recall,
@@ -179,6 +181,7 @@ export class Shelf {
     const before = this.knownPointer();
     const replaced = this.current;
     const legacy = replaced ? await replaced.read(legacyOf).catch(unlessDamaged) : null;
+    const notes = (await replaced?.read(deviceNotesOf).catch(unlessDamaged)) ?? [];
     // Books without a business hold nothing, so they are not kept, and do not push out older ones that do.
     const kept =
       legacy === undefined
@@ -193,6 +196,7 @@ export class Shelf {
     });
     await next.write(async (sql) => {
       await inherit(sql, inherited);
+      await keepDeviceNotes(sql, notes);
       await stamp(sql, after.switches);
     });
     await withDeviceRecord(this.files, (device) => writePointer(device, after)).catch(

@@ -1,6 +1,7 @@
 import { first, flag, type Sql } from "@/database/sql";
 import { housekeeping, operation } from "../book";
 import { withChanges } from "../changes";
+import { IS_DEVICE_NOTE } from "../drafts/drafts";
 import { checkCurrency, type Currency } from "../money/currency";
 import { checkPercent, type Percent } from "../money/units";
 import { refuse } from "../refusal";
@@ -58,7 +59,7 @@ async function rebase(sql: Sql, from: Currency, to: Currency): Promise<void> {
   await sql.run("UPDATE accounts SET currency = ? WHERE currency = ?", [checkCurrency(to), from]);
   await sql.run("UPDATE contacts SET currency = ? WHERE currency = ?", [to, from]);
   // A kept cart holds prices in the old currency's minor units.
-  await sql.run("DELETE FROM drafts");
+  await sql.run(`DELETE FROM drafts WHERE NOT ${IS_DEVICE_NOTE}`);
 }
 
 /** Pro belongs to the device, so changing it is no work that a backup would miss. */

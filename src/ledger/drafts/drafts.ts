@@ -8,6 +8,12 @@ export interface Draft {
   content: unknown;
 }
 
+/** Names a draft that is about the phone and not about these books, so it passes to those that replace them. */
+export const deviceNote = (subject: string): string => `device ${subject}`;
+
+/** For `drafts`. */
+export const IS_DEVICE_NOTE = `name GLOB '${deviceNote("*")}'`;
+
 export const keptDraft = query(async ({ sql }, name: string): Promise<Draft | null> => {
   const row = await first<{ token: string; content: string }>(
     sql,

@@ -1,10 +1,10 @@
 import type { Book } from "@/ledger/book";
-import { keepDraft, keptDraft } from "@/ledger/drafts/drafts";
+import { deviceNote, keepDraft, keptDraft } from "@/ledger/drafts/drafts";
 import type { AlertPermission, Notifier } from "@/services/notifications/types";
 import { dailyAlertOf } from "./dailyAlert";
 
 /** A draft, because drafts stay on the phone: a backup restored on another one must ask again. */
-const ASKED = "alertsAsked";
+const ASKED = deviceNote("alertsAsked");
 /** Long enough for a save and the screen that follows it to be over. */
 export const QUIET_MS = 3000;
 

@@ -1,7 +1,7 @@
 import type { Book } from "@/ledger/book";
 import { setPro } from "@/ledger/business/operations";
 import { daysBetween, type IsoDate } from "@/ledger/dates/calendar";
-import { discardDraft, keepDraft, keptDraft } from "@/ledger/drafts/drafts";
+import { deviceNote, discardDraft, keepDraft, keptDraft } from "@/ledger/drafts/drafts";
 import { BillingError, type Billing } from "@/services/billing/types";
 
 export type StoreOutcome = "unlocked" | "cancelled" | "notOwned" | BillingError["code"];
@@ -9,7 +9,7 @@ export type StoreOutcome = "unlocked" | "cancelled" | "notOwned" | BillingError[
 export type StoreErrand = (book: Book, billing: Billing) => Promise<StoreOutcome>;
 
 /** The draft that holds the day of the last purchase with no final answer. */
-const UNFINISHED = "pro-purchase";
+const UNFINISHED = deviceNote("purchase");
 const DAYS_TO_WAIT = 30;
 
 export const buyPro: StoreErrand = async (book, billing) => {
