@@ -40,6 +40,7 @@ export function Input({ invalid, leading, trailing, frameStyle, style, ...rest }
         style={[
           styles.text,
           direction === "rtl" && styles.rightToLeft,
+          direction === "rtl" && !rest.value && styles.emptyRightToLeft,
           rest.multiline && styles.multiline,
           style,
         ]}
@@ -74,5 +75,7 @@ const useStyles = makeStyles(({ colors }) => ({
     outlineWidth: 0,
   },
   rightToLeft: { textAlign: "right" },
+  // Typed text takes its own direction, but a placeholder would be left to right.
+  emptyRightToLeft: { writingDirection: "rtl" },
   multiline: { minHeight: 96, paddingVertical: space.md, textAlignVertical: "top" },
 }));

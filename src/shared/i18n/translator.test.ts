@@ -34,6 +34,13 @@ test("a count picks its language's plural and is grouped", async () => {
   expect([1, 22, 12000].map((count) => t("unit", { count }))).toEqual(["1 a", "22 b", "12\u00a0000 c"]);
 });
 
+test("a right-to-left sentence that opens with a Latin name or amount is marked as right to left", async () => {
+  const { t } = await translatorFor("ur");
+  expect(t("refusals.archived", { name: "Ann" })).toMatch(/^\u200fAnn /);
+  expect(t("shell.tabs.today")).not.toContain("\u200f");
+  expect(i18n.t("refusals.archived", { name: "Ann" })).toMatch(/^Ann /);
+});
+
 test("a failed save names its cause", () => {
   expect(errorMessage(i18n.t, new Refusal("barcodeTaken", { name: "Tea" }))).toBe(
     "This barcode already belongs to Tea.",

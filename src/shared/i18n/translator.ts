@@ -12,6 +12,12 @@ declare module "i18next" {
   }
 }
 
+const OPENS_LEFT_TO_RIGHT = /^(\{\{|[A-Za-z].*[\u0600-\u06ff])/;
+
+/** A line runs the way of its first letter, on screen and in a chat, and that may be a Latin name or amount. */
+const anchored = (text: string, language: string): string =>
+  directionOf(language) === "rtl" && OPENS_LEFT_TO_RIGHT.test(text) ? `\u200f${text}` : text;
+
 /**
  * Fills placeholders in one pass. i18next's own interpolation searches the text again after each value,
  * so a contact named "{{amount}}" would be rewritten.
@@ -19,7 +25,7 @@ declare module "i18next" {
 const onePassPlaceholders = {
   type: "i18nFormat" as const,
   parse: (text: string, values: Record<string, unknown>, language: string): string =>
-    text.replace(/\{\{(\w+)\}\}/g, (placeholder: string, name: string) => {
+    anchored(text, language).replace(/\{\{(\w+)\}\}/g, (placeholder: string, name: string) => {
       const value = values[name];
       if (name === "count" && typeof value === "number") return createFormat(language).count(value);
       return value === undefined ? placeholder : String(value);
