@@ -33,12 +33,16 @@ export const currencyOptions = cached((language): PickerOption<Currency>[] =>
   SPENDABLE.map(({ code }) => ({ value: code, label: code, detail: currencyName(code, language) })),
 );
 
+/** countries-list has these only in Latin letters, which Bengali and Urdu are not typed in. */
+const OWN_NAMES: Record<string, string | undefined> = { BD: "বাংলাদেশ", PK: "پاکستان" };
+
 /** A country goes by its English name in English, and else by its own. Either finds it. */
 export const countryOptions = cached((language): PickerOption<string>[] =>
   Object.entries(countries)
     .sort(([, one], [, other]) => (one.name < other.name ? -1 : 1))
     .map(([value, { name, native }]) => {
-      const [label, detail] = language === "en" ? [name, native] : [native, name];
+      const own = OWN_NAMES[value] ?? native;
+      const [label, detail] = language === "en" ? [name, own] : [own, name];
       return { value, label, detail: detail === label ? undefined : detail };
     }),
 );

@@ -17,7 +17,7 @@ export function DocumentRow({ document }: { document: ListedDocument }): ReactEl
       icon={TYPE_ICONS[type]}
       tone={document.direction === "sale" ? "accent" : "neutral"}
       title={document.contactName ?? t("documents.walkIn")}
-      meta={[kindName(t, document), number && format.code(number)].filter(Boolean).join(" · ")}
+      meta={[number && format.code(number), kindName(t, document)].filter(Boolean).join(" · ")}
       pill={statusPills(t, document, today)}
       value={<Amount value={total} currency={currency} struck={state === "cancelled"} />}
       valueMeta={
