@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { Side } from "@/ledger/contacts/model";
 import type { Debtor } from "@/ledger/debts/debtors";
-import { Amount, Button, Pill, Text, Touchable } from "@/shared/components";
+import { Amount, Button, Pill, SwipeRow, Text, Touchable } from "@/shared/components";
 import { Avatar, duePill } from "@/shared/debts";
 import { useFormat } from "@/shared/format/useFormat";
 import { FollowUpNotes } from "@/shared/reminders";
@@ -16,41 +16,51 @@ export function DebtorRow({ debtor, side }: { debtor: Debtor; side: Side }): Rea
   const format = useFormat();
   const { contactId, name, amount, balance, currency, daysLate, archived } = debtor;
   const openContact = (): void => router.navigate(`/contacts/${contactId}?side=${side}`);
+  const settle = {
+    label: t(`payments.settle.${side}`),
+    onPress: () => router.navigate(`/collect?contactId=${contactId}&side=${side}`),
+  };
+  // The key keeps a recycled row from showing up swiped.
   return (
-    <View style={styles.row}>
-      <Touchable aria-label={t("contacts.openContact", { name })} onPress={openContact} style={styles.avatar}>
-        <Avatar name={name} />
-      </Touchable>
-      <Touchable
-        onPress={side === "sale" ? () => router.navigate(`/remind/${contactId}`) : openContact}
-        style={styles.main}
-      >
-        <Text variant="row" numberOfLines={2}>
-          {name}
-        </Text>
-        <View style={styles.wrapping}>
-          <Amount value={amount} currency={currency} variant="section" />
-          {balance > amount && (
-            <Text variant="meta">
-              {t("collections.ofTotal", { amount: format.money(balance, currency) })}
-            </Text>
-          )}
-        </View>
-        <View style={styles.wrapping}>
-          <Pill {...duePill(t, daysLate)} />
-          {side === "sale" && <FollowUpNotes contactId={contactId} />}
-          {archived === 1 && <Pill label={t("common.archived")} />}
-        </View>
-      </Touchable>
-      <Button
-        compact
-        variant="secondary"
-        label={t(`payments.settle.${side}`)}
-        accessibilityLabel={t(`collections.settleWith.${side}`, { name })}
-        onPress={() => router.navigate(`/collect?contactId=${contactId}&side=${side}`)}
-        style={styles.settle}
-      />
-    </View>
+    <SwipeRow key={contactId} action={{ ...settle, icon: "cash" }}>
+      <View style={styles.row}>
+        <Touchable
+          aria-label={t("contacts.openContact", { name })}
+          onPress={openContact}
+          style={styles.avatar}
+        >
+          <Avatar name={name} />
+        </Touchable>
+        <Touchable
+          onPress={side === "sale" ? () => router.navigate(`/remind/${contactId}`) : openContact}
+          style={styles.main}
+        >
+          <Text variant="row" numberOfLines={2}>
+            {name}
+          </Text>
+          <View style={styles.wrapping}>
+            <Amount value={amount} currency={currency} variant="section" />
+            {balance > amount && (
+              <Text variant="meta">
+                {t("collections.ofTotal", { amount: format.money(balance, currency) })}
+              </Text>
+            )}
+          </View>
+          <View style={styles.wrapping}>
+            <Pill {...duePill(t, daysLate)} />
+            {side === "sale" && <FollowUpNotes contactId={contactId} />}
+            {archived === 1 && <Pill label={t("common.archived")} />}
+          </View>
+        </Touchable>
+        <Button
+          compact
+          variant="secondary"
+          {...settle}
+          accessibilityLabel={t(`collections.settleWith.${side}`, { name })}
+          style={styles.settle}
+        />
+      </View>
+    </SwipeRow>
   );
 }
 
