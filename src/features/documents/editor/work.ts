@@ -1,6 +1,10 @@
 import { z } from "zod";
+import type { Business } from "@/ledger/business/model";
+import type { DocumentLine } from "@/ledger/documents/model";
+import { lineAmounts } from "@/ledger/documents/totals";
 import type { DocumentView } from "@/ledger/documents/view";
-import { linesFromDocument, linesSchema } from "@/shared/lines";
+import { ONE_UNIT, type Money } from "@/ledger/money/units";
+import { linesFromDocument, linesSchema } from "@/shared/lines/model";
 
 export const workSchema = z.object({
   contactId: z.int().nullable(),
@@ -26,19 +30,34 @@ export const BLANK_WORK: Work = {
   lines: [],
 };
 
+/** The price that comes to the same once "my prices include VAT" has been switched. */
+function switchedPrice(line: DocumentLine, includedVat: boolean): Money {
+  const { net, vat } = lineAmounts({ ...line, qty: ONE_UNIT, discount: 0 }, includedVat);
+  return includedVat ? net : net + vat;
+}
+
 /** The same lines for the same contact, with new dates and no reference. */
-export const copyOf = ({ contactId, warehouseId, notes, lines, currency }: DocumentView): Work => ({
-  ...BLANK_WORK,
-  contactId,
-  warehouseId,
-  notes: notes ?? "",
-  lines: linesFromDocument(lines, currency, false),
-});
+export function copyOf(view: DocumentView, shop: Pick<Business, "pricesIncludeVat">): Work {
+  const { contactId, warehouseId, notes, currency, direction, pricesIncludeVat } = view;
+  const lines =
+    direction === "sale" && pricesIncludeVat !== shop.pricesIncludeVat
+      ? view.lines.map((line) => ({ ...line, unitPrice: switchedPrice(line, pricesIncludeVat === 1) }))
+      : view.lines;
+  return {
+    ...BLANK_WORK,
+    contactId,
+    warehouseId,
+    notes: notes ?? "",
+    lines: linesFromDocument(lines, currency, false),
+  };
+}
 
 export const workOf = (view: DocumentView): Work => ({
-  ...copyOf(view),
+  contactId: view.contactId,
+  warehouseId: view.warehouseId,
   date: view.issueDate,
   dueDate: view.dueDate,
   reference: view.reference ?? "",
+  notes: view.notes ?? "",
   lines: linesFromDocument(view.lines, view.currency, true),
 });

@@ -43,7 +43,7 @@ export function useDocumentActions(view: DocumentView, onCancel: () => void): Do
 
   function duplicate(): void {
     const token = randomUUID();
-    keepDraft(book, { name: newWorkName(view, token), token, content: copyOf(view) }).then(
+    keepDraft(book, { name: newWorkName(view, token), token, content: copyOf(view, shop) }).then(
       () => openNewDocument(view, token),
       (failure: unknown) => toast(messageOf(failure), { tone: "error" }),
     );
