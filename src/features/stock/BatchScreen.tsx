@@ -2,25 +2,12 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { sumOf, worth } from "@/ledger/money/units";
-import { batchDetail, undoBatch, type BatchDetail, type BatchMovement } from "@/ledger/stock/batches";
-import { countAfter, shortfallsAfter } from "@/ledger/stock/warnings";
-import {
-  Amount,
-  Banner,
-  Button,
-  Card,
-  confirm,
-  Detail,
-  PagedList,
-  QueryView,
-  Row,
-  Screen,
-  Text,
-  toast,
-} from "@/shared/components";
-import { useBook, useLedgerOperation, useLedgerQuery, useShop } from "@/shared/data";
+import { batchDetail, type BatchDetail, type BatchMovement } from "@/ledger/stock/batches";
+import { Amount, Banner, Card, Detail, PagedList, QueryView, Row, Screen, Text } from "@/shared/components";
+import { useLedgerQuery, useShop } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { useQuantityText } from "@/shared/stock";
+import { UndoButton } from "./components/UndoButton";
 import { useBatchPlace } from "./hooks/useBatchPlace";
 import { wholeList } from "./wholeList";
 
@@ -87,42 +74,5 @@ function LoadedBatch({ batch }: { batch: BatchDetail }): ReactElement {
         empty={null}
       />
     </Screen>
-  );
-}
-
-function UndoButton({ batch: { id, date, movements } }: { batch: BatchDetail }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const book = useBook();
-  const undo = useLedgerOperation(undoBatch);
-
-  async function ask(): Promise<void> {
-    const short = await shortfallsAfter(
-      book,
-      movements.map((movement) => ({ ...movement, qty: -movement.qty })),
-    );
-    const count = await countAfter(book, {
-      date,
-      batchId: id,
-      productIds: movements.map(({ productId }) => productId),
-      warehouseIds: [...new Set(movements.map(({ warehouseId }) => warehouseId))],
-    });
-    const paragraphs = [
-      t("stock.undo.hint"),
-      short.length > 0 && t("stock.goesNegative", { count: short.length }),
-      count && t("stock.undo.counted", { name: count.name, date: format.date(count.date) }),
-    ];
-    const question = { title: t("stock.undo.question"), message: paragraphs.filter(Boolean).join("\n\n") };
-    if (await confirm({ ...question, confirmLabel: t("common.undo"), destructive: true })) undo.attempt(id);
-  }
-
-  return (
-    <Button
-      variant="danger"
-      icon="undo"
-      label={t("common.undo")}
-      busy={undo.busy}
-      onPress={() => void ask().catch(() => toast(t("shell.loadFailed"), { tone: "error" }))}
-    />
   );
 }

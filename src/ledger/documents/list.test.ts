@@ -63,6 +63,7 @@ const HAS_STATUS = {
   unpaid: (row) => row.open > 0,
   partial: (row) => isPosted(row) && paymentStateOf(row) === "partial",
   paid: (row) => isPosted(row) && paymentStateOf(row) === "paid",
+  booked: (row) => ["invoice", "return"].includes(row.type) && row.state === "issued",
   pending: (row) => row.type === "order" && ["draft", "accepted"].includes(statusOf(row)),
   uninvoiced: (row) => row.type === "delivery" && statusOf(row) === "posted" && row.sourceId === null,
 };

@@ -4,7 +4,7 @@ import { PAGE_SIZE, pageOf, query, type Page } from "../book";
 import type { IsoDate, Period } from "../dates/calendar";
 import { matchingWords } from "../text/search";
 import { LISTED_COLUMNS, type ListedDocument } from "./listed";
-import { IS_PENDING_ORDER, OPEN_AMOUNT } from "./model";
+import { IS_PENDING_ORDER, OPEN_AMOUNT, type DocumentType } from "./model";
 import { KINDS, type Kind } from "./numbers";
 import { matchNumbers } from "./numberSearch";
 
@@ -16,6 +16,7 @@ export const LIST_STATUSES = [
   "accepted",
   "partial",
   "paid",
+  "booked",
   "converted",
   "cancelled",
 ] as const;
@@ -39,6 +40,8 @@ interface Source {
   from: string;
   /** The index is in order of date only within one type and direction. */
   byKind?: boolean;
+  /** The only types that can meet it. */
+  types?: readonly DocumentType[];
 }
 
 const indexed = (index: string): string => `documents d INDEXED BY ${index}`;
@@ -61,7 +64,17 @@ const SOURCES: Record<ListStatus, Source> = {
   overdue: owed(`d.due_date < $today AND ${OPEN_AMOUNT} > 0`),
   unpaid: owed(`${OPEN_AMOUNT} > 0`),
   partial: owed(`${OPEN_AMOUNT} BETWEEN 1 AND d.total - 1`),
-  paid: { ...ANY, where: `d.type = 'invoice' AND d.state = 'issued' AND ${OPEN_AMOUNT} = 0` },
+  paid: {
+    ...ANY,
+    where: `d.type = 'invoice' AND d.state = 'issued' AND ${OPEN_AMOUNT} = 0`,
+    types: ["invoice"],
+  },
+  // What the monthly report adds up.
+  booked: {
+    ...ANY,
+    where: "d.type IN ('invoice', 'return') AND d.state = 'issued'",
+    types: ["invoice", "return"],
+  },
   pending: { where: IS_PENDING_ORDER, from: indexed("pending_orders") },
   uninvoiced: stage("uninvoiced"),
   draft: stage("draft"),
@@ -87,7 +100,7 @@ export const findDocuments = query(
       (kind) =>
         kind.type === (type ?? kind.type) &&
         kind.direction === (direction ?? kind.direction) &&
-        (status !== "paid" || kind.type === "invoice"),
+        (source.types?.includes(kind.type) ?? true),
     );
     const text = filter.text?.trim() ?? "";
     const found = text ? await search(sql, text, source, kinds) : { runs: runsOf(source, kinds), params: {} };

@@ -56,6 +56,8 @@ export interface BatchMovement {
   warehouseId: number;
   qty: Quantity;
   unitCost: Money | null;
+  /** The product's, as it is now. */
+  purchasePrice: Money;
 }
 
 export interface BatchDetail extends Batch {
@@ -66,7 +68,8 @@ export interface BatchDetail extends Batch {
 export const batchDetail = query(async ({ sql }, id: number): Promise<BatchDetail> => ({
   ...(await loadBatch(sql, id)),
   movements: await sql.all<BatchMovement>(
-    `SELECT m.id, p.id AS productId, p.name, p.unit, m.warehouse_id AS warehouseId, m.qty, m.unit_cost AS unitCost
+    `SELECT m.id, p.id AS productId, p.name, p.unit, m.warehouse_id AS warehouseId, m.qty, m.unit_cost AS unitCost,
+       p.purchase_price AS purchasePrice
      FROM stock_movements m CROSS JOIN products p ON p.id = m.product_id
      WHERE m.batch_id = ? AND m.reason <> 'reversal' ORDER BY m.id`,
     [id],
