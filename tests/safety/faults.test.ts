@@ -2,14 +2,18 @@ import { join } from "node:path";
 import { expect, test } from "vitest";
 import { isDiskFull } from "@/database/faults";
 import { openDatabase } from "@/database/open";
+import { accountFlow } from "@/ledger/accounts/period";
 import { auditBooks } from "@/ledger/audit/audit";
 import { allAccounts } from "@/ledger/accounts/queries";
 import { businessDetails } from "@/ledger/business/queries";
 import { contactHistory } from "@/ledger/debts/history";
+import { statementOf } from "@/ledger/debts/statement";
 import { findDocuments } from "@/ledger/documents/list";
 import { cancelDocument } from "@/ledger/documents/cancel";
 import { recordSale } from "@/ledger/documents/sale";
 import { recordPayment } from "@/ledger/payments/operations";
+import { monthsOf } from "@/ledger/reports/monthly";
+import { lastDay } from "@/ledger/today/lastDay";
 import { todayFigures } from "@/ledger/today/queries";
 import { nodeDriver } from "../../tools/sqlite/nodeDriver";
 import { contentsOf, rowsOf, scratchFolder } from "../support/backups";
@@ -59,6 +63,13 @@ test.each([
   expect(await allAccounts(back)).toMatchObject([{ balance: 62_00 }]);
   expect((await findDocuments(back, {})).rows).toHaveLength(5);
   expect((await contactHistory(back, { contactId: 1, side: "sale" })).rows).toHaveLength(5);
+  expect([await lastDay(back), await lastDay(now)]).toEqual([now.today, now.today]);
+  const period = { from: earlier, to: await lastDay(back) };
+  expect(await statementOf(back, { contactId: 1, side: "sale", period })).toMatchObject({
+    closing: 165_00,
+    agedOn: earlier,
+  });
+  expect((await accountFlow(back, { accountId: CASH, ...period })).closing).toBe(62_00);
   await cancelDocument(back, { id: first.id });
 
   const third = await recordSale(now, onCredit);
@@ -71,4 +82,10 @@ test("a clock that ran ahead does not hold back the call for a backup", async ()
   const book = { ...(await shopOn("2031-01-01")), today: "2026-03-16" };
   await recordSale(book, { lines: linesFor(7_00), accountId: CASH });
   expect((await businessDetails(book)).unsavedSince).toBe("2026-03-16");
+});
+
+test("the monthly report reaches the months that a clock set back has left ahead", () => {
+  expect(monthsOf(null, "2026-01-01", "2026-01-01")).toHaveLength(12);
+  expect(monthsOf(null, "2025-12-31", "2026-01-01").slice(-2)).toEqual(["2025-12", "2026-01"]);
+  expect(monthsOf("2026", "2026-01-31", "2026-02-01")).toEqual(["2026-01", "2026-02"]);
 });

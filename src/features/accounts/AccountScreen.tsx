@@ -6,7 +6,7 @@ import { accountDetails, type AccountDetails } from "@/ledger/accounts/queries";
 import { addMonths, type Period } from "@/ledger/dates/calendar";
 import { Banner, EmptyState, PagedList, Screen, SearchBar, Section } from "@/shared/components";
 import { useBook, useLedgerPages, useLedgerQuery } from "@/shared/data";
-import { namedPeriod } from "@/shared/form";
+import { useRunningPeriod } from "@/shared/form";
 import { phoneDecimalSign } from "@/shared/i18n/phone";
 import { AccountMenu } from "./components/AccountMenu";
 import { AccountOverview } from "./components/AccountOverview";
@@ -39,7 +39,8 @@ function Entries({ account }: { account: AccountDetails }): ReactElement {
   const [searchesAll, setSearchesAll] = useState(false);
   const [menuOpen, setMenuOpen] = useState(false);
 
-  const period = chosenPeriod ?? namedPeriod("thisMonth", today);
+  const thisMonth = useRunningPeriod("thisMonth");
+  const period = chosenPeriod ?? thisMonth;
   const to = period.to < today ? period.to : null;
   const text = useDeferredValue(typed.trim());
   const yearAgo = addMonths(to ?? today, -MONTHS_SEARCHED);

@@ -6,7 +6,7 @@ import type { Money } from "@/ledger/money/units";
 import type { MoneyDirection } from "@/ledger/payments/model";
 import { Amount, Banner, Button, EmptyState, Inline, PagedList, Row, Screen } from "@/shared/components";
 import { useBook, useLedgerQuery, useShop } from "@/shared/data";
-import { namedPeriod, PeriodPicker } from "@/shared/form";
+import { PeriodPicker, useRunningPeriod } from "@/shared/form";
 import { useSharing } from "@/shared/print";
 import { cashBookPage, cashBookText } from "./cashBookPages";
 import { Figures } from "./components/Figures";
@@ -18,9 +18,9 @@ export function CashBookScreen(): ReactElement {
   const book = useBook();
   const shop = useShop();
   const { id, from = "", to = "" } = useLocalSearchParams<{ id: string; from?: string; to?: string }>();
-  const [period, setPeriod] = useState(
-    isIsoDate(from) && isIsoDate(to) && from <= to ? { from, to } : namedPeriod("thisMonth", book.today),
-  );
+  const [chosen, setPeriod] = useState(isIsoDate(from) && isIsoDate(to) && from <= to ? { from, to } : null);
+  const thisMonth = useRunningPeriod("thisMonth");
+  const period = chosen ?? thisMonth;
   const of = { accountId: Number(id) || 0, ...period };
   const outline = useLedgerQuery(cashBookOutline, of);
   const { sharePdf, shareText, busy } = useSharing();

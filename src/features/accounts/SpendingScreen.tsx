@@ -16,6 +16,7 @@ import {
   Text,
 } from "@/shared/components";
 import { useBook, useLedgerQuery } from "@/shared/data";
+import { useLastDay } from "@/shared/form";
 import { categoryName } from "@/shared/format/categoryName";
 import { space } from "@/shared/theme";
 import { useVoice } from "./hooks/useVoice";
@@ -27,6 +28,7 @@ export function SpendingScreen(): ReactElement {
   const { today } = useBook();
   const [monthsBack, setMonthsBack] = useState(0);
   const month = monthOf(addMonths(today, -monthsBack));
+  const lastMonth = monthOf(useLastDay());
   const spending = useLedgerQuery(monthSpending, month);
   return (
     <Screen
@@ -52,7 +54,7 @@ export function SpendingScreen(): ReactElement {
           <IconButton
             icon="chevron-right"
             label={t("accounts.spending.next")}
-            disabled={monthsBack === 0}
+            disabled={month >= lastMonth}
             onPress={() => setMonthsBack(monthsBack - 1)}
           />
         </View>

@@ -1,19 +1,18 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Side } from "@/ledger/contacts/model";
+import { SIDES, type Side } from "@/ledger/contacts/model";
 import { endOfMonth, monthOf, type IsoMonth } from "@/ledger/dates/calendar";
 import type { Currency } from "@/ledger/money/currency";
 import { monthlyFigures, monthsOf, yearsWithFigures, type MonthFigures } from "@/ledger/reports/monthly";
 import { Amount, Chips, PagedList, Row } from "@/shared/components";
 import { useBook, useLedgerQuery, useShop } from "@/shared/data";
+import { useLastDay } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
 import { MonthlyOverview } from "./components/MonthlyOverview";
 import { NothingInPeriod } from "./components/NothingInPeriod";
 import { ReportScreen } from "./components/ReportScreen";
 import { periodLabel } from "./reports";
-
-const SIDES = ["sale", "purchase"] as const;
 
 export function MonthlyScreen(): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +21,7 @@ export function MonthlyScreen(): ReactElement {
   const { baseCurrency } = useShop();
   const [year, setYear] = useState<string | null>(null);
   const [chosenCurrency, setCurrency] = useState<Currency>(baseCurrency);
-  const months: IsoMonth[] = monthsOf(year, today);
+  const months: IsoMonth[] = monthsOf(year, today, useLastDay());
   const range = { from: months[0] ?? monthOf(today), to: months[months.length - 1] ?? monthOf(today) };
   const query = useLedgerQuery(monthlyFigures, range, { keepPrevious: false });
   const { data: years = [] } = useLedgerQuery(yearsWithFigures);
@@ -88,7 +87,7 @@ function SideRow({ figures, side }: { figures: MonthFigures; side: Side }): Reac
       value={<Amount value={figures[name]} currency={figures.currency} />}
       valueMeta={t("reports.monthly.vat", { amount: format.money(figures[`${name}Vat`], figures.currency) })}
       onPress={() =>
-        router.navigate(`/documents?type=invoice&direction=${side}&from=${from}&to=${endOfMonth(from)}`)
+        router.navigate(`/documents?status=booked&direction=${side}&from=${from}&to=${endOfMonth(from)}`)
       }
     />
   );

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import type { Period } from "@/ledger/dates/calendar";
 import {
   profitByProduct,
   profitOf,
@@ -9,8 +10,8 @@ import {
   type ProductSales,
 } from "@/ledger/reports/profit";
 import { Amount, Banner, Card, PagedList, Row, Summary } from "@/shared/components";
-import { useBook, useLedgerQuery, useShop } from "@/shared/data";
-import { namedPeriod, PeriodPicker } from "@/shared/form";
+import { useLedgerQuery, useShop } from "@/shared/data";
+import { PeriodPicker, useRunningPeriod } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
 import { NothingInPeriod } from "./components/NothingInPeriod";
 import { ReportScreen } from "./components/ReportScreen";
@@ -18,8 +19,9 @@ import { periodLabel } from "./reports";
 
 export function ProfitScreen(): ReactElement {
   const { t } = useTranslation();
-  const { today } = useBook();
-  const [period, setPeriod] = useState(() => namedPeriod("thisMonth", today));
+  const [chosen, setPeriod] = useState<Period>();
+  const thisMonth = useRunningPeriod("thisMonth");
+  const period = chosen ?? thisMonth;
   const query = useLedgerQuery(profitByProduct, period);
   const { data } = query;
   const rows: (ProductProfit | ProductSales)[] | undefined = data && [

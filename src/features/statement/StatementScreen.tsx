@@ -15,17 +15,19 @@ import {
   Text,
   toast,
 } from "@/shared/components";
-import { useBook, useLedgerQuery, useShop } from "@/shared/data";
+import { useLedgerQuery, useShop } from "@/shared/data";
 import { AgingBar, HistoryEntryRow, ShareButtons, useContactRoute } from "@/shared/debts";
-import { namedPeriod, PeriodPicker } from "@/shared/form";
+import { PeriodPicker, useRunningPeriod } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
 import { useSharing } from "@/shared/print";
 import { MOST_LINES_AS_TEXT, statementPage, statementText } from "./writing";
 
 export function StatementScreen(): ReactElement {
   const { t } = useTranslation();
-  const { today } = useBook();
-  const [period, setPeriod] = useState<Period | null>(namedPeriod("last90Days", today));
+  // Null is all time.
+  const [chosen, setPeriod] = useState<Period | null>();
+  const recent = useRunningPeriod("last90Days");
+  const period = chosen === undefined ? recent : chosen;
   const read = useLedgerQuery(statementOf, { ...useContactRoute(), period });
   const statement = read.data;
   return (
@@ -68,7 +70,7 @@ function Totals({ statement }: { statement: Statement }): ReactElement {
       {closing > 0 && (
         <>
           <Divider />
-          <Text variant="caption">{t("statement.agingOn", { date: format.date(period.to) })}</Text>
+          <Text variant="caption">{t("statement.agingOn", { date: format.date(statement.agedOn) })}</Text>
           <AgingBar aging={aging} />
           {BUCKETS.map((bucket) => (
             <Detail

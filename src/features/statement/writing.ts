@@ -28,7 +28,7 @@ export function statementText(translator: Translator, shop: Business, statement:
     ),
     [labelled(t, t("statement.closing"), money(closing))],
     closing > 0 && [
-      t("statement.agingOn", { date: format.date(period.to) }),
+      t("statement.agingOn", { date: format.date(statement.agedOn) }),
       ...BUCKETS.map((bucket) => labelled(t, t(`collections.buckets.${bucket}`), money(aging[bucket]))),
     ],
     !!paymentDetails && [t("print.paymentDetails"), paymentDetails],
@@ -70,7 +70,7 @@ export function statementPage(translator: Translator, shop: Business, statement:
         sums: [format.date(period.to), t("statement.closing"), "", "", figure(closing)],
       },
       closing > 0 && {
-        heading: t("statement.agingOn", { date: format.date(period.to) }),
+        heading: t("statement.agingOn", { date: format.date(statement.agedOn) }),
         columns: BUCKETS.map((bucket) => ({ label: t(`collections.buckets.${bucket}`), kind: "figure" })),
         rows: [BUCKETS.map((bucket) => figure(aging[bucket]))],
       },

@@ -16,11 +16,13 @@ export interface Statement extends OneSide {
   /** Oldest first, without what was voided. */
   lines: HistoryLine[];
   closing: Money;
-  /** As it stood on the period's last day, so it adds up to a closing balance above zero. */
+  /** Of what was open on the period's last day, so it adds up to a closing balance above zero. */
   aging: Record<Bucket, Money>;
+  /** That day, or today if it is later, since nothing is late before its day. */
+  agedOn: IsoDate;
 }
 
-/** A null period is all time. One that ends after today ends today, since nothing is late before its day. */
+/** A null period is all time. One that ends after today ends today, or with an entry from before the clock was set back. */
 export const statementOf = query(
   async (
     { sql, today },
@@ -28,7 +30,14 @@ export const statementOf = query(
   ): Promise<Statement> => {
     const of = { contactId, side };
     const contact = await loadContact(sql, contactId);
-    const to = period && period.to < today ? period.to : today;
+    const { lastDay } = await one<{ lastDay: IsoDate }>(
+      sql,
+      `SELECT coalesce(max(date), $today) AS lastDay FROM entries
+       WHERE contact_id = $contactId AND side = $side AND date > $today AND NOT voided`,
+      { ...of, today },
+    );
+    const to = period && period.to < lastDay ? period.to : lastDay;
+    const agedOn = to < today ? to : today;
     const rows = await sql.all<HistoryRow>(
       `${HISTORY_ROWS} AND e.date BETWEEN $from AND $to AND NOT e.voided ORDER BY e.date, e.id`,
       { ...of, from: period?.from ?? "", to },
@@ -44,12 +53,18 @@ export const statementOf = query(
       opening,
       lines,
       closing,
-      aging: await agingOn(sql, of, to),
+      aging: await agingOn(sql, of, to, agedOn),
+      agedOn,
     };
   },
 );
 
-async function agingOn(sql: Sql, of: OneSide, date: IsoDate): Promise<Record<Bucket, Money>> {
+async function agingOn(
+  sql: Sql,
+  of: OneSide,
+  date: IsoDate,
+  agedOn: IsoDate,
+): Promise<Record<Bucket, Money>> {
   const openThen = await loadOpenWithout(sql, date, of, {
     where: "contact_id = $contactId AND side = $side AND date > $today",
     params: {},
@@ -59,6 +74,6 @@ async function agingOn(sql: Sql, of: OneSide, date: IsoDate): Promise<Record<Buc
   return one(
     sql,
     `SELECT ${BUCKET_SUMS} FROM (SELECT value ->> 0 AS due_date, value ->> 1 AS open FROM json_each($debts))`,
-    { ...bucketEdges(date), debts: JSON.stringify(debts.map(({ dueDate, open }) => [dueDate, open])) },
+    { ...bucketEdges(agedOn), debts: JSON.stringify(debts.map(({ dueDate, open }) => [dueDate, open])) },
   );
 }

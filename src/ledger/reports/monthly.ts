@@ -40,9 +40,9 @@ export const yearsWithFigures = query(async ({ sql }): Promise<string[]> => {
   return JSON.parse(found) as string[];
 });
 
-/** A year's months up to today's, or with null the last twelve. */
-export function monthsOf(year: string | null, today: IsoDate): IsoMonth[] {
+/** A year's months, or with null the last twelve. They stop at the month of `lastDay`, a year ahead at the most. */
+export function monthsOf(year: string | null, today: IsoDate, lastDay: IsoDate): IsoMonth[] {
   const first = year ? `${year}-01-01` : addMonths(startOfMonth(today), -11);
-  const months = Array.from({ length: 12 }, (_, at) => monthOf(addMonths(first, at)));
-  return year === today.slice(0, 4) ? months.filter((month) => month <= monthOf(today)) : months;
+  const months = Array.from({ length: year ? 12 : 24 }, (_, at) => monthOf(addMonths(first, at)));
+  return months.filter((month) => month <= monthOf(lastDay));
 }

@@ -13,3 +13,4 @@ export { TextField } from "./TextField";
 export { SegmentedField, SwitchField } from "./ToggleFields";
 export { useAppForm, type AppForm } from "./useAppForm";
 export { useField, type Binding } from "./useField";
+export { useLastDay, useRunningPeriod } from "./useRunningPeriod";
