@@ -1,6 +1,6 @@
 import { Camera } from "expo-camera";
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { AppState, Linking, Modal } from "react-native";
+import { AppState, Linking } from "react-native";
 import { renderApp, settle } from "../../../tests/support/renderApp";
 
 jest.mock("expo-camera", () => ({
@@ -26,8 +26,6 @@ test("a denied camera links to the settings, and scans once it is allowed there"
   const { enableTorch, onBarcodeScanned } = screen.getByTestId("camera").props;
   expect(enableTorch).toBe(true);
 
-  const { onDismiss } = screen.UNSAFE_getAllByType(Modal).find(({ props }) => props.visible).props;
   await act(async () => ["96385074", "another in view"].forEach((data) => onBarcodeScanned({ data })));
-  await act(async () => onDismiss());
   expect(screen.getByLabelText("Barcode").props.value).toBe("96385074");
 });

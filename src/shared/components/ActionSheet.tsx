@@ -1,5 +1,4 @@
-import { useRef, type ReactElement } from "react";
-import { Platform } from "react-native";
+import type { ReactElement } from "react";
 import { Rows } from "./Card";
 import type { IconName } from "./Icon";
 import { Row } from "./Row";
@@ -23,23 +22,13 @@ interface ActionSheetProps {
 
 /** A menu. It closes before the action runs, so the action may navigate, share or open another sheet. */
 export function ActionSheet({ actions, ...sheet }: ActionSheetProps): ReactElement {
-  const waiting = useRef<SheetAction | null>(null);
-
-  function runWaiting(): void {
-    const action = waiting.current;
-    waiting.current = null;
-    action?.onPress();
-  }
-
   function choose(action: SheetAction): void {
-    waiting.current = action;
     sheet.onClose();
-    // iOS presents nothing until the sheet has gone.
-    if (Platform.OS !== "ios") runWaiting();
+    action.onPress();
   }
 
   return (
-    <Sheet {...sheet} onDismiss={runWaiting}>
+    <Sheet {...sheet}>
       <Rows>
         {actions.map(
           (action) =>

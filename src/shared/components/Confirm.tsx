@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Modal, Platform, ScrollView, View } from "react-native";
-import { FullWindowOverlay } from "react-native-screens";
+import { Keyboard, ScrollView, View } from "react-native";
 import { create } from "zustand";
 import { AreaContext, makeStyles, radius, shadow, space } from "@/shared/theme";
 import { Button } from "./Button";
 import { DirectionView } from "./DirectionView";
+import { Overlay } from "./Overlay";
 import { Text } from "./Text";
 
 interface Question {
@@ -38,23 +38,12 @@ export function confirm(question: Question): Promise<boolean> {
 export function ConfirmHost(): ReactElement | null {
   const { asked } = useAsked();
   if (!asked) return null;
-  const dialog = (
-    <AreaContext value="more">
-      <Dialog {...asked} />
-    </AreaContext>
-  );
-  // iOS will not present a modal beside an open sheet.
-  if (Platform.OS === "ios") return <FullWindowOverlay>{dialog}</FullWindowOverlay>;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={asked.title}
-      onRequestClose={() => asked.answer(false)}
-    >
-      {dialog}
-    </Modal>
+    <Overlay label={asked.title} onClose={() => asked.answer(false)}>
+      <AreaContext value="more">
+        <Dialog {...asked} />
+      </AreaContext>
+    </Overlay>
   );
 }
 
@@ -63,7 +52,7 @@ function Dialog({ title, message, confirmLabel, cancelLabel, destructive, answer
   const { t } = useTranslation();
   return (
     <DirectionView style={styles.scrim}>
-      <View style={styles.dialog} onAccessibilityEscape={() => answer(false)}>
+      <View style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.texts}>
           <Text role="heading" variant="figure">
             {title}

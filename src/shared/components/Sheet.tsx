@@ -1,11 +1,13 @@
+import { useIsFocused } from "expo-router";
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Animated, Easing, Modal, PanResponder, Platform, ScrollView, StyleSheet, View } from "react-native";
+import { Animated, Easing, PanResponder, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "@/shared/keyboard";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, radius, space } from "@/shared/theme";
 import { DirectionView } from "./DirectionView";
 import { IconButton } from "./IconButton";
+import { Overlay } from "./Overlay";
 import { Text } from "./Text";
 import { ToastHost } from "./Toast";
 
@@ -20,8 +22,6 @@ export interface SheetProps {
   footer?: ReactNode;
   /** For content that scrolls by itself: the sheet is tall, and has no padding. */
   fill?: boolean;
-  /** On iOS, once the sheet has gone and another can be shown. */
-  onDismiss?: () => void;
 }
 
 const RISE = 240;
@@ -29,20 +29,14 @@ const DRAG_TO_CLOSE = 80;
 /** The second tap of a double tap lands on the backdrop, and must not close what the first one opened. */
 const DOUBLE_TAP_MS = 350;
 
-export function Sheet(props: SheetProps): ReactElement {
+/** It steps aside while another screen is in front, as after a tap on a notification. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  const focused = useIsFocused();
+  if (!props.visible || !focused) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={props.title}
-      visible={props.visible}
-      onRequestClose={props.onClose}
-      onDismiss={props.onDismiss}
-    >
+    <Overlay label={props.title} onClose={props.onClose}>
       <Panel {...props} />
-    </Modal>
+    </Overlay>
   );
 }
 
@@ -78,7 +72,6 @@ function Panel({ onClose, title, children, footer, fill }: SheetProps): ReactEle
           onResponderRelease={() => performance.now() - openedAt > DOUBLE_TAP_MS && onClose()}
         />
         <Animated.View
-          onAccessibilityEscape={onClose}
           style={[
             styles.panel,
             fill && styles.tall,

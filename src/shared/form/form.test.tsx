@@ -13,6 +13,8 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
+jest.mock("expo-router", () => ({ useIsFocused: () => true }));
+
 const schema = z.object({
   amount: rules.money("positive"),
   fee: rules.money("signed").nullable(),

@@ -1,6 +1,7 @@
+import { useIsFocused } from "expo-router";
 import { lazy, Suspense, useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Platform, View } from "react-native";
+import { View } from "react-native";
 import { KeyboardAvoidingView } from "@/shared/keyboard";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { haptics } from "@/services/haptics";
@@ -8,6 +9,7 @@ import { makeStyles, size, space } from "@/shared/theme";
 import { Button, IconButton, Spinner, Text } from "../components";
 import { DirectionView } from "../components/DirectionView";
 import { Gradient } from "../components/Gradient";
+import { Overlay } from "../components/Overlay";
 import { ToastHost } from "../components/Toast";
 import { TypedCode } from "./TypedCode";
 import { prepareDecoder } from "./decoder";
@@ -20,7 +22,7 @@ const Viewfinder = lazy(async () => {
 interface ScannerProps {
   visible: boolean;
   onClose: () => void;
-  /** Unless `continuous`, it is called once the scanner has closed, so it may navigate or open a sheet. */
+  /** Unless `continuous`, the scanner closes first, so it may navigate or open a sheet. */
   onCode: (code: string) => void;
   /** Stays open for item after item. A code held in view counts once. */
   continuous?: boolean;
@@ -29,46 +31,37 @@ interface ScannerProps {
 }
 
 /** Reads barcodes and QR codes on the whole screen, or takes a code by hand. */
-export function Scanner({ visible, onClose, onCode, continuous, children }: ScannerProps): ReactElement {
+export function Scanner({
+  visible,
+  onClose,
+  onCode,
+  continuous,
+  children,
+}: ScannerProps): ReactElement | null {
   const { t } = useTranslation();
-  const waiting = useRef<string | null>(null);
+  const focused = useIsFocused();
   const answered = useRef(false);
 
   useEffect(() => {
     if (visible) answered.current = false;
   }, [visible]);
 
-  function handOver(): void {
-    const code = waiting.current;
-    waiting.current = null;
-    if (code !== null) onCode(code);
-  }
-
   function take(code: string): void {
     if (answered.current) return;
     haptics.tick();
     if (continuous) return onCode(code);
     answered.current = true;
-    waiting.current = code;
     onClose();
-    // iOS presents nothing until the modal has gone.
-    if (Platform.OS !== "ios") handOver();
+    onCode(code);
   }
 
+  if (!visible || !focused) return null;
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      aria-label={t("scanner.title")}
-      visible={visible}
-      onRequestClose={onClose}
-      onDismiss={handOver}
-    >
+    <Overlay label={t("scanner.title")} onClose={onClose}>
       <Panel onCode={take} onClose={onClose} continuous={continuous}>
         {children}
       </Panel>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -18,9 +18,7 @@ interface EntryMenu {
 export function useEntryMenu(): EntryMenu {
   const { t } = useTranslation();
   const format = useFormat();
-  // The entry outlives the sheet, whose action runs on iOS only once it has closed.
   const [entry, setEntry] = useState<NumberedEntry | null>(null);
-  const [visible, setVisible] = useState(false);
   const writeOff = useLedgerOperation(writeOffDebt, { repeatable: true });
   const withdraw = useLedgerOperation(voidEntry);
 
@@ -49,14 +47,11 @@ export function useEntryMenu(): EntryMenu {
   }
 
   return {
-    open: (chosen) => {
-      setEntry(chosen);
-      setVisible(true);
-    },
+    open: setEntry,
     sheet: entry && (
       <ActionSheet
-        visible={visible}
-        onClose={() => setVisible(false)}
+        visible
+        onClose={() => setEntry(null)}
         title={entryTitle({ t, format }, entry)}
         actions={[
           entry.open > 0 && {

@@ -75,7 +75,6 @@ export function CancelSheet({ view, onClose }: { view: DocumentView; onClose: ()
     toast(t("documents.cancel.done", naming(view)));
   }
 
-  // One sheet with changing content, since iOS cannot show a second while the first is leaving.
   return (
     <Sheet visible onClose={onClose} title={title}>
       {asking ? (

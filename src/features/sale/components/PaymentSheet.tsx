@@ -31,7 +31,7 @@ export function PaymentSheet({ sale, checkout, onClose }: PaymentSheetProps): Re
     set(isCash ? { tendered: kept } : { paid: kept });
   }
 
-  // What is missing is asked for here, since iOS cannot swap one sheet for another.
+  // What is missing is asked for here, so that the amount stays in view.
   function save(): void {
     setSubmitted(true);
     if (!unreadable && !problem && !lacksCustomer && account) checkout.save();
