@@ -1,5 +1,6 @@
 import { addDays, isIsoDate, type IsoDate } from "../dates/calendar";
 import { latinDigits } from "../text/digits";
+import { dateFormat } from "../text/intl";
 import { fold } from "../text/search";
 
 export type DateOrder = "dayFirst" | "monthFirst";
@@ -19,11 +20,7 @@ export function monthWords(locales: readonly string[]): Map<string, number> {
   const shared = new Set<string>();
   for (const locale of locales) {
     for (const month of ["long", "short"] as const) {
-      const dates = new Intl.DateTimeFormat(`${locale}-u-ca-gregory`, {
-        day: "numeric",
-        month,
-        timeZone: "UTC",
-      });
+      const dates = dateFormat(`${locale}-u-ca-gregory`, { day: "numeric", month });
       for (let number = 1; number <= 12; number++) {
         for (const word of wordsOf(fold(dates.format(Date.UTC(2001, number - 1, 15))))) {
           if ((months.get(word) ?? number) !== number) shared.add(word);

@@ -1,4 +1,5 @@
 import { countries, type TCountryCode } from "countries-list";
+import { dateFormat, numberFormat } from "../text/intl";
 import { revealedDecimalSign, type DecimalSign } from "../text/typedNumber";
 import { revealedDateOrder, type DateOrder } from "./dates";
 
@@ -13,9 +14,9 @@ export const localeOf = (country: string): string =>
 
 export function spellingIn(country: string): Spelling {
   const locale = `${localeOf(country)}-u-ca-gregory-nu-latn`;
-  const date = new Intl.DateTimeFormat(locale, { timeZone: "UTC" }).format(Date.UTC(2003, 10, 25));
+  const date = dateFormat(locale).format(Date.UTC(2003, 10, 25));
   return {
-    decimalSign: new Intl.NumberFormat(locale).format(1.5).includes(",") ? "," : ".",
+    decimalSign: numberFormat(locale).format(1.5).includes(",") ? "," : ".",
     dateOrder: date.indexOf("11") < date.indexOf("25") ? "monthFirst" : "dayFirst",
   };
 }

@@ -1,6 +1,7 @@
 import { countries, type ICountry } from "countries-list";
 import { CURRENCIES, type Currency } from "@/ledger/money/currency";
 import { latinDigits } from "@/ledger/text/digits";
+import { numberFormat } from "@/ledger/text/intl";
 import type { PickerOption } from "../components/PickerSheet";
 import { cached } from "../format/cached";
 
@@ -18,7 +19,7 @@ export function currencyOfCountry(country: string): Currency | undefined {
 
 /** Hermes has no Intl.DisplayNames, but a number format spells a currency out. */
 export function currencyName(currency: Currency, language: string): string {
-  const one = new Intl.NumberFormat(language, {
+  const one = numberFormat(language, {
     style: "currency",
     currency,
     currencyDisplay: "name",

@@ -9,6 +9,7 @@ import {
   type Quantity,
 } from "@/ledger/money/units";
 import { latinDigits } from "@/ledger/text/digits";
+import { dateFormat, numberFormat } from "@/ledger/text/intl";
 import { directionOf } from "../i18n/languages";
 import { cached } from "./cached";
 import { numberWriter } from "./numberWriter";
@@ -58,7 +59,7 @@ const formatOf = cached((tag: string): Format => {
   /** Where the locale puts a sign such as € or %, with "1" standing for the number. */
   const patternOf = (options: Intl.NumberFormatOptions, one: number): string =>
     latinDigits(
-      new Intl.NumberFormat(locale, {
+      numberFormat(locale, {
         ...options,
         minimumFractionDigits: 0,
         maximumFractionDigits: 0,
@@ -76,7 +77,7 @@ const formatOf = cached((tag: string): Format => {
   function dateWriter(options: Intl.DateTimeFormatOptions): (iso: string) => string {
     let dates: Intl.DateTimeFormat | undefined;
     return (iso) => {
-      dates ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: "UTC" });
+      dates ??= dateFormat(locale, options);
       return latinDigits(dates.format(new Date(iso)));
     };
   }
