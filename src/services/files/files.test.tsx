@@ -64,10 +64,15 @@ describe("a file for sharing", () => {
 
   test("reports a full disk", async () => {
     const file = await files.create("Shop", "json");
-    jest.spyOn(File.prototype, "write").mockImplementationOnce(() => {
-      throw new Error("No space left on device");
+    const close = jest.fn();
+    jest.spyOn(File.prototype, "open").mockReturnValueOnce({
+      writeBytes() {
+        throw new Error("No space left on device");
+      },
+      close,
     });
     await expect(file.write("x")).rejects.toThrow("No space");
+    expect(close).toHaveBeenCalled();
   });
 
   test("leaves only the last two in the cache, and none after a restart", async () => {

@@ -21,6 +21,16 @@ async function readPiece(file: File, offset: number, length: number): Promise<Ui
   }
 }
 
+/** On a full iPhone, `File.write` raises an exception that ends the app. A handle throws an ordinary error. */
+async function appendPiece(file: File, piece: string | Uint8Array): Promise<void> {
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(typeof piece === "string" ? new TextEncoder().encode(piece) : piece);
+  } finally {
+    handle.close();
+  }
+}
+
 export const files: Files = {
   async create(title, kind) {
     const file = placeInOutbox(title, kind);
@@ -31,7 +41,7 @@ export const files: Files = {
       get size() {
         return file.size;
       },
-      write: async (piece) => file.write(piece, { append: true }),
+      write: (piece) => appendPiece(file, piece),
       read: (offset, length) => readPiece(file, offset, length),
       async offer() {
         await shareFile(file, kind);
