@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
+import { useFieldInView } from "@/shared/keyboard/useFieldInView";
 import { makeStyles, radius, space } from "@/shared/theme";
 import type { Loadable } from "../data/useLedgerQuery";
 import { QueryView } from "./QueryView";
@@ -31,6 +32,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
   const items = query.data ?? [];
   const headings = items.map((item) => headingOf?.(item) ?? "");
   const list = useRef<FlashListRef<Item>>(null);
+  const fieldInView = useFieldInView(() => list.current?.getNativeScrollRef());
 
   // A new search or filter starts from the top.
   useEffect(() => {
@@ -62,6 +64,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
   return (
     <FlashList
       ref={list}
+      {...fieldInView}
       data={items}
       keyExtractor={(item) => String(keyOf(item))}
       renderItem={renderItem}

@@ -2,6 +2,7 @@ import { useIsFocused } from "expo-router";
 import { useContext, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from "@/shared/keyboard";
+import { FIELD_CLEARANCE } from "@/shared/keyboard/useFieldInView";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, size, space } from "@/shared/theme";
 import { InTabsContext } from "../navigation/inTabs";
@@ -17,9 +18,6 @@ interface ScreenProps extends HeaderProps {
   scroll?: boolean;
   children?: ReactNode;
 }
-
-/** Room for the error beneath the focused field. */
-const FIELD_CLEARANCE = 40;
 
 export function Screen({ toolbar, footer, scroll = true, children, ...header }: ScreenProps): ReactElement {
   const styles = useStyles();

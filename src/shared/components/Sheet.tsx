@@ -1,8 +1,9 @@
 import { useIsFocused } from "expo-router";
-import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Animated, Easing, PanResponder, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "@/shared/keyboard";
+import { useFieldInView } from "@/shared/keyboard/useFieldInView";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, radius, space } from "@/shared/theme";
 import { DirectionView } from "./DirectionView";
@@ -48,6 +49,9 @@ function Panel({ onClose, title, children, footer, fill }: SheetProps): ReactEle
   const [openedAt] = useState(() => performance.now());
   useEffect(() => settle(offset), [offset]);
 
+  const scroll = useRef<ScrollView>(null);
+  const fieldInView = useFieldInView(() => scroll.current);
+
   const drag = PanResponder.create({
     onMoveShouldSetPanResponder: (_, { dy }) => dy > space.sm,
     onPanResponderMove: (_, { dy }) => offset.setValue(Math.max(0, dy)),
@@ -90,7 +94,12 @@ function Panel({ onClose, title, children, footer, fill }: SheetProps): ReactEle
           {fill ? (
             children
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              ref={scroll}
+              {...fieldInView}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           )}

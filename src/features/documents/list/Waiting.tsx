@@ -20,6 +20,7 @@ export function WaitingCards({ counts }: { counts: WaitingCounts }): ReactElemen
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
       style={styles.bar}
       contentContainerStyle={styles.line}
     >

@@ -52,6 +52,7 @@ export function Tiles({ sale, onAdd, open }: TilesProps): ReactElement {
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
       style={styles.strip}
       contentContainerStyle={styles.columns}
     >
