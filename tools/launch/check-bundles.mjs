@@ -1,4 +1,4 @@
-// Fails unless each release bundle holds the real billing and none of the fake store.
+// Fails unless each release bundle holds the real billing and none of the fake store, and a phone's has one font.
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
@@ -15,3 +15,13 @@ for (const folder of BUNDLES.map((bundle) => path.join("dist", bundle))) {
   }
 }
 console.log("No release bundle contains the fake store.");
+
+const { fileMetadata } = JSON.parse(readFileSync("dist/native/metadata.json", "utf8"));
+for (const [platform, { assets }] of Object.entries(fileMetadata)) {
+  const fonts = assets.filter(({ ext }) => /^[ot]tf$/.test(ext));
+  if (fonts.length !== 1) {
+    console.error(`The ${platform} bundle holds ${fonts.length} fonts. See UNUSED in metro.config.js.`);
+    process.exit(1);
+  }
+}
+console.log("Each phone bundle holds one font.");
