@@ -3,6 +3,10 @@ import "react-native-gesture-handler/jestSetup";
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
+// In the CommonJS build the worklets plugin does not recognise the gestures, as it does in what a phone is given.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
+  require("react-native-gesture-handler/lib/module/components/ReanimatedSwipeable"),
+);
 jest.mock("expo-sqlite", () => require("./expoSqlite"));
 jest.mock("expo-notifications", () => require("./expoNotifications"));
 jest.mock("expo-crypto", () => ({
