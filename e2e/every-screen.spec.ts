@@ -1,5 +1,6 @@
 import { fillHugeShop, HUGE_SHOP_VIEWS } from "../tests/support/hugeShop";
 import { everyRoute } from "../tests/support/routes";
+import { tradeALittle } from "../tests/support/shops";
 import { expectAccessible, openApp, test } from "./support";
 import { expectNothingCutOff, visit } from "./support/layout";
 
@@ -14,4 +15,14 @@ test("every screen holds billions and long names at 320 wide, and is accessible"
       await expectAccessible(page);
     });
   }
+});
+
+test("the everyday screens hold together at 200 % zoom", async ({ page }) => {
+  await page.setViewportSize({ width: 390 / 2, height: 844 / 2 });
+  await openApp(page, { prepare: tradeALittle });
+  for (const route of ["/", "/sale", "/contacts/1", "/products/1", "/documents/1", "/more"]) {
+    await visit(page, route);
+    await expectNothingCutOff(page);
+  }
+  await expectAccessible(page);
 });

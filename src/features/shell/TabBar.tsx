@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { FittedText, Icon, Touchable } from "@/shared/components";
-import { AreaContext, makeStyles, radius, shadow, space } from "@/shared/theme";
+import { AreaContext, makeStyles, radius, shadow, space, useIsCramped } from "@/shared/theme";
 import { areaOf } from "./areas";
 
 export const TABS = [
@@ -27,6 +27,7 @@ export function TabBar(props: BottomTabBarProps): ReactElement {
 function Bar({ navigation, insets, current }: BottomTabBarProps & { current: string }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const cramped = useIsCramped();
   return (
     <View style={[styles.ground, { paddingBottom: Math.max(insets.bottom, space.sm) }]}>
       <View role="tablist" style={styles.bar}>
@@ -37,16 +38,19 @@ function Bar({ navigation, insets, current }: BottomTabBarProps & { current: str
             <Touchable
               key={routeName}
               role="tab"
+              aria-label={cramped ? t(`shell.tabs.${label}`) : undefined}
               aria-selected={active}
               onPress={() => navigation.navigate(routeName)}
-              style={styles.tab}
+              style={[styles.tab, cramped && styles.iconOnly]}
             >
               <View style={[styles.patch, active && styles.activePatch]}>
                 <Icon name={active ? icon : `${icon}-outline`} color={ink} />
               </View>
-              <FittedText variant="caption" color={ink} align="center" maxFontSizeMultiplier={1.2}>
-                {t(`shell.tabs.${label}`)}
-              </FittedText>
+              {!cramped && (
+                <FittedText variant="caption" color={ink} align="center" maxFontSizeMultiplier={1.2}>
+                  {t(`shell.tabs.${label}`)}
+                </FittedText>
+              )}
             </Touchable>
           );
         })}
@@ -69,8 +73,10 @@ const useStyles = makeStyles(({ colors }) => ({
     boxShadow: shadow.floating,
   },
   tab: { flexGrow: 1, flexShrink: 1, alignItems: "center", gap: 2, paddingHorizontal: 2, paddingVertical: 7 },
+  iconOnly: { flexBasis: 0, minWidth: 0, justifyContent: "center" },
   patch: {
     width: 44,
+    maxWidth: "100%",
     height: 30,
     alignItems: "center",
     justifyContent: "center",

@@ -26,7 +26,7 @@ export function ActionTiles({ actions }: { actions: readonly (SheetAction | fals
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", gap: space.xs },
-  action: { flex: 1, alignItems: "center", gap: space.xs },
+  line: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
+  action: { flexGrow: 1, flexBasis: 64, alignItems: "center", gap: space.xs },
   label: { maxWidth: "100%" },
 });

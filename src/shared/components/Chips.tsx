@@ -37,9 +37,9 @@ export function Chip({
       aria-checked={checkable ? selected : undefined}
       aria-label={accessibilityLabel ?? (iconOnly ? label : undefined)}
       onPress={() => onPress()}
-      style={styles.target}
+      style={[styles.target, iconOnly && styles.narrow]}
     >
-      <View style={[styles.chip, selected && styles.selected]}>
+      <View style={[styles.chip, iconOnly && styles.round, selected && styles.selected]}>
         {mark && <Icon name={mark} size={iconOnly ? 20 : 16} color={ink} />}
         {!iconOnly && (
           <Text variant="label" color={ink} numberOfLines={1} style={styles.label}>
@@ -106,6 +106,8 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
+  narrow: { alignItems: "center", marginHorizontal: -space.xs },
+  round: { width: 40, paddingHorizontal: 0 },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTile },
   label: { flexShrink: 1 },
 }));

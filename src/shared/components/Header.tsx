@@ -2,7 +2,7 @@ import { useContext, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { makeStyles, radius, size, space } from "@/shared/theme";
+import { makeStyles, radius, size, space, useIsCramped } from "@/shared/theme";
 import { useIsSample } from "../data/useSample";
 import { InTabsContext } from "../navigation/inTabs";
 import { useGoBack } from "../navigation/useGoBack";
@@ -38,7 +38,8 @@ export function Header({ title, subtitle, icon, actions = [], back, hero }: Head
   const hasBack = back !== false && !inTabs;
   const { width } = useWindowDimensions();
   const long = title.length > LONG_TITLE;
-  const badge = !long && (inTabs || width >= BADGE_WIDTH) && icon;
+  const cramped = useIsCramped();
+  const badge = !long && !cramped && (inTabs || width >= BADGE_WIDTH) && icon;
   // The sides grow alike, which centres the title until it needs their room.
   return (
     <Gradient
@@ -48,13 +49,13 @@ export function Header({ title, subtitle, icon, actions = [], back, hero }: Head
       ]}
     >
       {isSample && <SampleBar />}
-      <View style={styles.bar}>
+      <View style={[styles.bar, cramped && styles.stacked]}>
         <View style={[styles.side, { minWidth: hasBack ? size.target : 0 }]}>
           {hasBack && (
             <IconButton variant="glass" icon="arrow-left" label={t("common.back")} onPress={back || goBack} />
           )}
         </View>
-        <View style={styles.middle}>
+        <View style={[styles.middle, cramped && styles.ownLine]}>
           {badge && (
             <View style={styles.badge}>
               <Icon name={badge} size={20} color="onGradient" />
@@ -107,6 +108,8 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: space.xs,
     paddingHorizontal: space.md,
   },
+  stacked: { flexWrap: "wrap", alignContent: "center", justifyContent: "center" },
+  ownLine: { minWidth: 100, justifyContent: "center" },
   side: { flexGrow: 1, flexBasis: 0, flexDirection: "row" },
   end: { justifyContent: "flex-end" },
   middle: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 10 },

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-import { makeStyles, space, type Tone } from "@/shared/theme";
+import { makeStyles, space, useIsCramped, type Tone } from "@/shared/theme";
 import { FittedText } from "./FittedText";
 import { Icon, type IconName } from "./Icon";
 import { IconTile } from "./IconTile";
@@ -35,12 +35,13 @@ export function Row(props: RowProps): ReactElement {
   const { title, meta, icon, tone, pill, value, valueMeta, action, onPress, leading, control, testID } =
     props;
   const styles = useStyles();
+  const cramped = useIsCramped();
   const pills = pill ? [pill].flat() : [];
   const hasValue = !!value || !!valueMeta;
 
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ?? (icon && !cramped && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.content}>
         <View style={styles.texts}>
           <Text variant="row" numberOfLines={3}>

@@ -1,10 +1,10 @@
 import { useIsFocused } from "expo-router";
 import { useContext, useState, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from "@/shared/keyboard";
 import { FIELD_CLEARANCE } from "@/shared/keyboard/useFieldInView";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { makeStyles, size, space } from "@/shared/theme";
+import { makeStyles, size, space, useIsCramped } from "@/shared/theme";
 import { InTabsContext } from "../navigation/inTabs";
 import { Header, type HeaderProps } from "./Header";
 import { ToastHost } from "./Toast";
@@ -19,7 +19,23 @@ interface ScreenProps extends HeaderProps {
   children?: ReactNode;
 }
 
-export function Screen({ toolbar, footer, scroll = true, children, ...header }: ScreenProps): ReactElement {
+/** The height of the smallest phone, in which every screen's pinned parts leave room for its body. */
+const LEAST_HEIGHT = 640;
+
+export function Screen(props: ScreenProps): ReactElement {
+  const cramped = useIsCramped();
+  if (!cramped) return <PinnedScreen {...props} />;
+  return (
+    <ScrollView
+      contentContainerStyle={{ flexGrow: 1, height: LEAST_HEIGHT }}
+      keyboardShouldPersistTaps="handled"
+    >
+      <PinnedScreen {...props} />
+    </ScrollView>
+  );
+}
+
+function PinnedScreen({ toolbar, footer, scroll = true, children, ...header }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();

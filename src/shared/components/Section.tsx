@@ -28,6 +28,6 @@ export function Section({ title, action, children }: SectionProps): ReactElement
 const styles = StyleSheet.create({
   section: { gap: space.sm },
   heading: { flexDirection: "row", alignItems: "center", paddingStart: space.xs },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   action: { maxWidth: "50%", marginVertical: -space.sm },
 });

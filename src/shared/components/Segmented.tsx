@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { makeStyles, radius, shadow, space } from "@/shared/theme";
+import { makeStyles, radius, shadow, space, useIsCramped } from "@/shared/theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -16,8 +16,9 @@ export interface ChoiceProps<Value> {
 /** One of two to four short choices. */
 export function Segmented<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
+  const cramped = useIsCramped();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, cramped && styles.wrapped]}>
       {options.map((option) => {
         const chosen = option.value === value;
         const ink = chosen ? "accent" : "secondary";
@@ -44,6 +45,7 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
 
 const useStyles = makeStyles(({ colors }) => ({
   track: { flexDirection: "row", borderRadius: radius.field + 2, backgroundColor: colors.line },
+  wrapped: { flexWrap: "wrap" },
   target: { flexGrow: 1, flexShrink: 1, padding: 3 },
   segment: {
     flexGrow: 1,

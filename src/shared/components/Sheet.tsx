@@ -85,7 +85,7 @@ function Panel({ onClose, title, children, footer, fill }: SheetProps): ReactEle
           <View {...drag.panHandlers}>
             <View style={styles.handle} />
             <View style={styles.heading}>
-              <Text role="heading" variant="section" style={styles.title}>
+              <Text role="heading" variant="section" numberOfLines={2} style={styles.title}>
                 {title}
               </Text>
               <IconButton icon="close" label={t("common.close")} onPress={onClose} />
@@ -141,7 +141,7 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.line,
   },
   heading: { flexDirection: "row", alignItems: "center", paddingStart: space.lg, paddingEnd: space.xs },
-  title: { flex: 1, fontSize: 18 },
+  title: { flex: 1, fontSize: 18, marginVertical: space.sm },
   content: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
   footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
 }));

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { addDays, type IsoDate } from "@/ledger/dates/calendar";
 import { recordPromise, removePromise } from "@/ledger/reminders/promises";
-import { Button, Chip, ChipBar, Row, Text } from "../components";
+import { Button, Chip, Inline, Row, Text } from "../components";
 import { useBook, useLedgerOperation } from "../data";
 import { DateField, FormSheet, rules, useAppForm } from "../form";
 import { usePromisePill } from "./usePromisePill";
@@ -64,7 +64,7 @@ function PromiseSheet({
       }
     >
       <Text color="secondary">{t("reminders.promise.hint")}</Text>
-      <ChipBar>
+      <Inline minWidth={110}>
         {USUAL_DAYS.map((count) => (
           <Chip
             key={count}
@@ -74,7 +74,7 @@ function PromiseSheet({
             }
           />
         ))}
-      </ChipBar>
+      </Inline>
       <DateField form={form} name="date" label={t("common.date")} min={today} />
     </FormSheet>
   );
