@@ -9,7 +9,15 @@ import { isIsoDate } from "@/ledger/dates/calendar";
 import { defaultSide, type MoneyDirection, type Payment } from "@/ledger/payments/model";
 import { correctPayment, recordPayment } from "@/ledger/payments/operations";
 import { useBook, useLedgerOperation, useLedgerQuery, useShop } from "@/shared/data";
-import { DateField, FormScreen, MoneyField, SegmentedField, TextField, useAppForm } from "@/shared/form";
+import {
+  DateField,
+  FormScreen,
+  MoneyField,
+  SegmentedField,
+  TextField,
+  useAppForm,
+  useDateFollowsToday,
+} from "@/shared/form";
 import { AccountField, ContactField, useAccountChoice } from "@/shared/pickers";
 import { CategoryField } from "./components/CategoryField";
 import { AccountWarnings, ContactOutcome, CorrectionNote } from "./components/Consequences";
@@ -62,6 +70,7 @@ function EntryForm({ start, replaced }: { start: EntryValues; replaced?: Payment
   const record = useLedgerOperation(recordPayment);
   const correct = useLedgerOperation(correctPayment);
   const form = useAppForm(entrySchema, start);
+  useDateFollowsToday(form, !replaced && start.amount === null);
   const [direction, amount, accountId, contactId, side, date] = useWatch({
     control: form.control,
     name: ["direction", "amount", "accountId", "contactId", "side", "date"],

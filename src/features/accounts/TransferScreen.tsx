@@ -10,7 +10,7 @@ import { correctTransfer, transferMoney } from "@/ledger/accounts/transfer";
 import type { Payment } from "@/ledger/payments/model";
 import { EmptyState, Screen } from "@/shared/components";
 import { useBook, useLedgerOperation, useLedgerQuery } from "@/shared/data";
-import { DateField, FormScreen, MoneyField, TextField, useAppForm } from "@/shared/form";
+import { DateField, FormScreen, MoneyField, TextField, useAppForm, useDateFollowsToday } from "@/shared/form";
 import { AccountField } from "@/shared/pickers";
 import { AccountWarnings, CorrectionNote } from "./components/Consequences";
 import { Loading } from "./components/Loading";
@@ -75,6 +75,7 @@ function TransferForm({ title, accounts, start, sent, got }: TransferFormProps):
     date: sent?.date ?? today,
     note: sent?.note ?? "",
   });
+  useDateFollowsToday(form, !sent);
   const [fromId, toId, amount, date] = useWatch({
     control: form.control,
     name: ["fromAccountId", "toAccountId", "amount", "date"],

@@ -12,5 +12,6 @@ export { Select, SelectField } from "./SelectField";
 export { TextField } from "./TextField";
 export { SegmentedField, SwitchField } from "./ToggleFields";
 export { useAppForm, type AppForm } from "./useAppForm";
+export { useDateFollowsToday } from "./useDateFollowsToday";
 export { useField, type Binding } from "./useField";
 export { useLastDay, useRunningPeriod } from "./useRunningPeriod";

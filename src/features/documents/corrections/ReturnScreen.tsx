@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import type { IsoDate } from "@/ledger/dates/calendar";
 import { canBeReturned, hasWriteOff, paidInto } from "@/ledger/documents/outlook";
 import {
   returnableLines,
@@ -76,7 +77,9 @@ function ReturnForm({ invoice, sold }: { invoice: DocumentView; sold: Returnable
     .filter(({ remaining }) => remaining > 0);
   const [start] = useState(() => allOf(all ? open : []));
   const [chosen, setChosen] = useState(start);
-  const [head, setHead] = useState({ date: today, warehouseId: invoice.warehouseId, notes: "" });
+  const [chosenDate, setDate] = useState<IsoDate>();
+  const date = chosenDate ?? today;
+  const [head, setHead] = useState({ warehouseId: invoice.warehouseId, notes: "" });
   const [text, setText] = useState("");
   const [stage, setStage] = useState<"choosing" | "refused" | "reviewing">("choosing");
   const { warehouse } = useWarehouseChoice(head.warehouseId);
@@ -141,10 +144,10 @@ function ReturnForm({ invoice, sold }: { invoice: DocumentView; sold: Returnable
               <Inline minWidth={160}>
                 <DateInput
                   label={t("common.date")}
-                  value={head.date}
+                  value={date}
                   min={invoice.issueDate}
                   max={today}
-                  onChange={(date) => setHead({ ...head, date })}
+                  onChange={setDate}
                 />
                 <Field label={t("common.note")}>
                   <Input
@@ -159,7 +162,7 @@ function ReturnForm({ invoice, sold }: { invoice: DocumentView; sold: Returnable
                 value={head.warehouseId}
                 onChange={({ id }) => setHead({ ...head, warehouseId: id })}
               />
-              <CountWarning date={head.date} lines={ticked} warehouseIds={[warehouse?.id ?? null]} />
+              <CountWarning date={date} lines={ticked} warehouseIds={[warehouse?.id ?? null]} />
               <Section
                 title={t("documents.returning.what")}
                 action={{
@@ -188,6 +191,7 @@ function ReturnForm({ invoice, sold }: { invoice: DocumentView; sold: Returnable
           onSave={async (refundAccountId) => {
             const issued = await save.run({
               ...head,
+              date,
               warehouseId: warehouse.id,
               invoiceId: invoice.id,
               lines: pieces,

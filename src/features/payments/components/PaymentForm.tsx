@@ -6,7 +6,7 @@ import { sumOf, type Money } from "@/ledger/money/units";
 import type { BeforePayment } from "@/ledger/payments/preview";
 import { Amount, Banner, Button, Detail, Inline } from "@/shared/components";
 import { useBook } from "@/shared/data";
-import { DateField, FormScreen, MoneyField, TextField, useAppForm } from "@/shared/form";
+import { DateField, FormScreen, MoneyField, TextField, useAppForm, useDateFollowsToday } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
 import { AccountField, ContactPicker, useAccountChoice } from "@/shared/pickers";
 import { useSavePayment } from "../hooks/useSavePayment";
@@ -41,6 +41,7 @@ export function PaymentForm({ task, contact, open, onContactChange }: PaymentFor
     date: corrected?.date ?? today,
     note: corrected?.note ?? "",
   });
+  useDateFollowsToday(form, !corrected);
   const amount = useWatch({ control: form.control, name: "amount" });
   const balanceAfter = balance + (isRefund ? 1 : -1) * Math.max(0, amount ?? 0);
 

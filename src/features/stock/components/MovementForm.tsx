@@ -7,7 +7,14 @@ import { ONE_UNIT } from "@/ledger/money/units";
 import type { Product } from "@/ledger/products/model";
 import { Banner, Button, Card, IconButton, Inline, Text, toast } from "@/shared/components";
 import { useBook } from "@/shared/data";
-import { DateField, FormScreen, QuantityField, TextField, type AppForm } from "@/shared/form";
+import {
+  DateField,
+  FormScreen,
+  QuantityField,
+  TextField,
+  useDateFollowsToday,
+  type AppForm,
+} from "@/shared/form";
 import { useGoBack } from "@/shared/navigation";
 import { ProductResults, ProductSearchBar, ProductSheet } from "@/shared/pickers";
 import { CountWarning } from "@/shared/stock";
@@ -45,6 +52,7 @@ export function MovementForm<Values extends MovementValues, Valid>(
   const { today } = useBook();
   const goBack = useGoBack("/stock");
   const { fields, append, remove } = useFieldArray({ control: form.control, name: "lines" });
+  useDateFollowsToday(form);
   const [lines, date] = useWatch({ control: form.control, name: ["lines", "date"] });
   const [text, setText] = useState("");
   const [browsing, setBrowsing] = useState(false);
