@@ -4,9 +4,9 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { addAccount, updateAccount } from "@/ledger/accounts/operations";
 import { accountDetails, type AccountDetails } from "@/ledger/accounts/queries";
+import { LoadingScreen } from "@/shared/components";
 import { useLedgerOperation, useLedgerQuery, useShop } from "@/shared/data";
 import { CurrencyField, FormScreen, MoneyField, SegmentedField, TextField, useAppForm } from "@/shared/form";
-import { Loading } from "./components/Loading";
 import { KIND_ICONS } from "./components/look";
 import { accountSchema } from "./validation";
 
@@ -14,7 +14,7 @@ export function AccountFormScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id?: string }>();
   const account = useLedgerQuery(accountDetails, Number(id) || 0, { enabled: !!id });
-  if (id && !account.data) return <Loading title={t("accounts.edit")} query={account} />;
+  if (id && !account.data) return <LoadingScreen title={t("accounts.edit")} query={account} />;
   return <AccountForm account={account.data} />;
 }
 

@@ -4,7 +4,15 @@ import { useTranslation } from "react-i18next";
 import { accountEntries } from "@/ledger/accounts/entries";
 import { accountDetails, type AccountDetails } from "@/ledger/accounts/queries";
 import { addMonths, type Period } from "@/ledger/dates/calendar";
-import { Banner, EmptyState, PagedList, Screen, SearchBar, Section } from "@/shared/components";
+import {
+  Banner,
+  EmptyState,
+  LoadingScreen,
+  PagedList,
+  Screen,
+  SearchBar,
+  Section,
+} from "@/shared/components";
 import { useBook, useLedgerPages, useLedgerQuery } from "@/shared/data";
 import { useRunningPeriod } from "@/shared/form";
 import { phoneDecimalSign } from "@/shared/i18n/phone";
@@ -12,7 +20,6 @@ import { AccountMenu } from "./components/AccountMenu";
 import { AccountOverview } from "./components/AccountOverview";
 import { EntryButtons } from "./components/EntryButtons";
 import { EntryRow } from "./components/EntryRow";
-import { Loading } from "./components/Loading";
 import { KIND_ICONS } from "./components/look";
 import { useVoice } from "./hooks/useVoice";
 import { searchLabels } from "./wording";
@@ -27,7 +34,7 @@ export function AccountScreen(): ReactElement {
   return account.data ? (
     <Entries account={account.data} />
   ) : (
-    <Loading title={t("common.account")} query={account} />
+    <LoadingScreen title={t("common.account")} query={account} />
   );
 }
 

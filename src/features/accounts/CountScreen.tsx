@@ -2,28 +2,21 @@ import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { closingSummary, countAccount, lastCount, type Closing } from "@/ledger/accounts/count";
+import { closingSummary, countAccount, lastCount } from "@/ledger/accounts/count";
 import type { Account } from "@/ledger/accounts/model";
 import { accountDetails } from "@/ledger/accounts/queries";
-import { Banner, Button, Inline, QueryView, Screen, Text } from "@/shared/components";
-import { useBook, useLedgerOperation, useLedgerQuery, useShop } from "@/shared/data";
+import { Inline, LoadingScreen, QueryView, Text } from "@/shared/components";
+import { useBook, useLedgerOperation, useLedgerQuery } from "@/shared/data";
 import { DateField, FormScreen, MoneyField, TextField, useAppForm } from "@/shared/form";
-import { useGoBack } from "@/shared/navigation";
 import { AccountField, useAccountChoice } from "@/shared/pickers";
-import { useSharing } from "@/shared/print";
+import { CountResult, type Counted } from "./components/CountResult";
 import { Figures } from "./components/Figures";
-import { Loading } from "./components/Loading";
 import { COUNT_ICONS } from "./components/look";
 import { WhereToLook } from "./components/WhereToLook";
-import { closingFigures, closingText, periodText } from "./figures";
+import { closingFigures, periodText } from "./figures";
 import { useVoice } from "./hooks/useVoice";
 import { countSchema } from "./validation";
 import { verdictOf } from "./wording";
-
-interface Counted {
-  account: Account;
-  closing: Closing;
-}
 
 /** Closes the day of a cash account, or checks a bank account against its statement. */
 export function CountScreen(): ReactElement {
@@ -32,7 +25,7 @@ export function CountScreen(): ReactElement {
   const account = useLedgerQuery(accountDetails, Number(accountId) || null);
   const [counted, setCounted] = useState<Counted>();
   if (counted) return <CountResult {...counted} />;
-  if (!account.data) return <Loading title={t("accounts.count.title.cash")} query={account} />;
+  if (!account.data) return <LoadingScreen title={t("accounts.count.title.cash")} query={account} />;
   return <CountForm start={account.data} onCounted={setCounted} />;
 }
 
@@ -111,45 +104,5 @@ function CountForm({
         </>
       )}
     </FormScreen>
-  );
-}
-
-function CountResult({ account, closing }: Counted): ReactElement {
-  const voice = useVoice();
-  const { t, format } = voice;
-  const shop = useShop();
-  const goBack = useGoBack("/accounts");
-  const { shareText, busy } = useSharing();
-  const title = t(`accounts.count.title.${account.kind}`);
-  const verdict = verdictOf(voice, closing.difference, account.currency);
-  const share = (): void => shareText((reader) => closingText(reader, shop.name, account, closing), title);
-  return (
-    <Screen
-      title={title}
-      icon={COUNT_ICONS[account.kind]}
-      footer={
-        <Inline>
-          <Button
-            variant="secondary"
-            icon="share-variant-outline"
-            label={t("common.share")}
-            busy={busy}
-            onPress={share}
-          />
-          <Button label={t("common.done")} onPress={goBack} />
-        </Inline>
-      }
-    >
-      {closing.difference === 0 ? (
-        <Banner kind="success" title={t("common.saved")} message={verdict} />
-      ) : (
-        <Banner kind="warning" title={verdict} message={t("accounts.count.recorded")} />
-      )}
-      <Figures
-        caption={`${account.name} · ${periodText(format, closing)}`}
-        figures={closingFigures(t, account, closing)}
-        currency={account.currency}
-      />
-    </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { contactById } from "@/ledger/contacts/search";
 import { isIsoDate } from "@/ledger/dates/calendar";
 import { defaultSide, type MoneyDirection, type Payment } from "@/ledger/payments/model";
 import { correctPayment, recordPayment } from "@/ledger/payments/operations";
+import { LoadingScreen } from "@/shared/components";
 import { useBook, useLedgerOperation, useLedgerQuery, useShop } from "@/shared/data";
 import {
   DateField,
@@ -21,7 +22,6 @@ import {
 import { AccountField, ContactField, useAccountChoice } from "@/shared/pickers";
 import { CategoryField } from "./components/CategoryField";
 import { AccountWarnings, ContactOutcome, CorrectionNote } from "./components/Consequences";
-import { Loading } from "./components/Loading";
 import { showCorrected } from "./showCorrected";
 import { entrySchema, type EntryValues } from "./validation";
 
@@ -37,10 +37,10 @@ export function EntryScreen(): ReactElement {
 
   // The amount that the form starts with is in its account's currency, which must be known by then.
   const accounts = useLedgerQuery(allAccounts);
-  if (!accounts.data) return <Loading title={t("common.account")} query={accounts} />;
+  if (!accounts.data) return <LoadingScreen title={t("common.account")} query={accounts} />;
 
   if (params.correct) {
-    if (!corrected.data) return <Loading title={t("accounts.entry.correct")} query={corrected} />;
+    if (!corrected.data) return <LoadingScreen title={t("accounts.entry.correct")} query={corrected} />;
     const { payment } = corrected.data;
     if (payment.kind === "transfer") return <Redirect href={`/accounts/transfer?correct=${payment.id}`} />;
     // Collect knows which debts the payment settled.

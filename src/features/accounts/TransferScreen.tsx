@@ -8,12 +8,11 @@ import type { Account } from "@/ledger/accounts/model";
 import { allAccounts } from "@/ledger/accounts/queries";
 import { correctTransfer, transferMoney } from "@/ledger/accounts/transfer";
 import type { Payment } from "@/ledger/payments/model";
-import { EmptyState, Screen } from "@/shared/components";
+import { EmptyState, LoadingScreen, Screen } from "@/shared/components";
 import { useBook, useLedgerOperation, useLedgerQuery } from "@/shared/data";
 import { DateField, FormScreen, MoneyField, TextField, useAppForm, useDateFollowsToday } from "@/shared/form";
 import { AccountField } from "@/shared/pickers";
 import { AccountWarnings, CorrectionNote } from "./components/Consequences";
-import { Loading } from "./components/Loading";
 import { useVoice } from "./hooks/useVoice";
 import { showCorrected } from "./showCorrected";
 import { transferSchema } from "./validation";
@@ -26,8 +25,8 @@ export function TransferScreen(): ReactElement {
     enabled: !!params.correct,
   });
   const title = t(params.correct ? "accounts.transfer.correct" : "accounts.transfer.title");
-  if (!all.data) return <Loading title={title} query={all} />;
-  if (params.correct && !corrected.data) return <Loading title={title} query={corrected} />;
+  if (!all.data) return <LoadingScreen title={title} query={all} />;
+  if (params.correct && !corrected.data) return <LoadingScreen title={title} query={corrected} />;
 
   const accounts = all.data.filter(({ archived }) => !archived);
   const { payment, otherHalf } = corrected.data ?? {};

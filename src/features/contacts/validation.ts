@@ -1,14 +1,27 @@
 import { z } from "zod";
-import { sidesOf, type ContactType } from "@/ledger/contacts/model";
+import { sidesOf, type ContactType, type Side } from "@/ledger/contacts/model";
 import { LONGEST_TERM_DAYS, type ContactFields, type NewContact } from "@/ledger/contacts/operations";
 import { LONGEST_NOTE } from "@/ledger/text/fields";
 import { rules } from "@/shared/form";
 
 export const CONTACT_TYPES = ["customer", "supplier", "both"] as const satisfies ContactType[];
 
-const openingDates = { date: rules.date(), dueDate: rules.date().nullable() };
+const openingSchema = z.object({
+  sale: rules.money("signed").nullable(),
+  purchase: rules.money("signed").nullable(),
+  date: rules.date(),
+  dueDate: rules.date().nullable(),
+});
 
-export const openingSchema = z.object({ amount: rules.money("notZero"), ...openingDates });
+export type OpeningValues = z.input<typeof openingSchema>;
+
+/** For a form that is there only to add this side's balance. */
+export function requiredOpening(side: Side): z.ZodType<z.output<typeof openingSchema>, OpeningValues> {
+  const amount = rules.money("notZero");
+  return side === "sale"
+    ? openingSchema.extend({ sale: amount })
+    : openingSchema.extend({ purchase: amount });
+}
 
 export const contactSchema = z.object({
   type: z.enum(CONTACT_TYPES),
@@ -21,10 +34,8 @@ export const contactSchema = z.object({
   address: rules.optionalText(LONGEST_NOTE),
   taxNumber: rules.optionalText(),
   note: rules.optionalText(LONGEST_NOTE),
-  // The opening balance of each side, which only a new contact's form shows.
-  sale: rules.money("signed").nullable(),
-  purchase: rules.money("signed").nullable(),
-  ...openingDates,
+  // Only a new contact's form shows these.
+  ...openingSchema.shape,
 });
 
 export type ContactValues = z.input<typeof contactSchema>;

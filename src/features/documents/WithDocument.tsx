@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { documentView, type DocumentView } from "@/ledger/documents/view";
-import { QueryView, Screen } from "@/shared/components";
+import { LoadingScreen } from "@/shared/components";
 import { useLedgerQuery } from "@/shared/data";
 import { useDocumentId } from "./routes";
 
@@ -10,9 +10,5 @@ export function WithDocument({ children }: { children: (view: DocumentView) => R
   const { t } = useTranslation();
   const view = useLedgerQuery(documentView, useDocumentId());
   if (view.data && !view.error) return children(view.data);
-  return (
-    <Screen title={t("documents.view.title")}>
-      <QueryView query={view} />
-    </Screen>
-  );
+  return <LoadingScreen title={t("documents.view.title")} query={view} />;
 }

@@ -5,7 +5,7 @@ import { allAccounts } from "@/ledger/accounts/queries";
 import { paymentDetails } from "@/ledger/payments/details";
 import { settlingDirection } from "@/ledger/payments/model";
 import { beforePayment } from "@/ledger/payments/preview";
-import { QueryView, Screen } from "@/shared/components";
+import { LoadingScreen } from "@/shared/components";
 import { useLedgerQuery } from "@/shared/data";
 import { useRouteSide } from "@/shared/debts";
 import { DebtorChoice } from "./components/DebtorChoice";
@@ -32,13 +32,8 @@ export function CollectScreen(): ReactElement {
 function Correction({ paymentId }: { paymentId: number }): ReactElement {
   const { t } = useTranslation();
   const details = useLedgerQuery(paymentDetails, paymentId);
-  if (!details.data) {
-    return (
-      <Screen title={t("payments.correctTitle")} icon="hand-coin-outline">
-        <QueryView query={details} />
-      </Screen>
-    );
-  }
+  if (!details.data)
+    return <LoadingScreen title={t("payments.correctTitle")} icon="hand-coin-outline" query={details} />;
   const { payment, party } = details.data;
   if (!party) return <Redirect href={`/payments/${paymentId}`} />;
   const { side, contact, settled } = party;
@@ -58,12 +53,13 @@ function LoadedForm({ firstContactId, task }: { firstContactId: number; task: Pa
   });
   // The account is known before the form shows, so the quickest tap on Collect finds it chosen.
   const accounts = useLedgerQuery(allAccounts);
-  if (!before.data || !accounts.data) {
+  if (!before.data || !accounts.data)
     return (
-      <Screen title={t(titleKeyOf(task))} icon="hand-coin-outline">
-        <QueryView query={before.data ? accounts : before} />
-      </Screen>
+      <LoadingScreen
+        title={t(titleKeyOf(task))}
+        icon="hand-coin-outline"
+        query={before.data ? accounts : before}
+      />
     );
-  }
   return <PaymentForm task={task} {...before.data} onContactChange={setContactId} />;
 }

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { productDetail, type ProductDetail } from "@/ledger/products/detail";
 import { addProduct, updateProduct } from "@/ledger/products/operations";
-import { Button, QueryView, Screen, toast } from "@/shared/components";
+import { Button, LoadingScreen, toast } from "@/shared/components";
 import { useLedgerOperation, useLedgerQuery, useShop } from "@/shared/data";
 import { FormScreen, useAppForm } from "@/shared/form";
 import { useGoBack } from "@/shared/navigation";
@@ -84,11 +84,7 @@ export function EditProductScreen(): ReactElement {
   const { t } = useTranslation();
   const product = useLedgerQuery(productDetail, Number(useLocalSearchParams<{ id: string }>().id));
   if (product.data) return <EditProductForm product={product.data} />;
-  return (
-    <Screen title={t("products.edit")} icon="tag-outline">
-      <QueryView query={product} />
-    </Screen>
-  );
+  return <LoadingScreen title={t("products.edit")} icon="tag-outline" query={product} />;
 }
 
 function EditProductForm({ product }: { product: ProductDetail }): ReactElement {

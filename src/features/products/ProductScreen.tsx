@@ -8,8 +8,8 @@ import {
   Button,
   Chips,
   Inline,
+  LoadingScreen,
   PagedList,
-  QueryView,
   Screen,
   Section,
   Text,
@@ -29,11 +29,7 @@ export function ProductScreen(): ReactElement {
   const { t } = useTranslation();
   const product = useLedgerQuery(productDetail, Number(useLocalSearchParams<{ id: string }>().id));
   if (product.data && !product.error) return <LoadedProduct product={product.data} />;
-  return (
-    <Screen title={t("common.product")}>
-      <QueryView query={{ ...product, data: undefined }} />
-    </Screen>
-  );
+  return <LoadingScreen title={t("common.product")} query={{ ...product, data: undefined }} />;
 }
 
 function LoadedProduct({ product }: { product: ProductDetail }): ReactElement {

@@ -39,7 +39,7 @@ const plainSpaces = (text: string): string => text.replace(/[\u00a0\u202f]/g, " 
 const moneyOf = ({ translator, facts }: MessageSource, amount: Money): string =>
   plainSpaces(translator.format.money(amount, facts.contact.currency));
 
-export function valuesOf(source: MessageSource): TemplateValues {
+function valuesOf(source: MessageSource): TemplateValues {
   const { facts, business, translator } = source;
   return {
     name: facts.contact.name,

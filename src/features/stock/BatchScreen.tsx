@@ -3,23 +3,28 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { sumOf, worth } from "@/ledger/money/units";
 import { batchDetail, type BatchDetail, type BatchMovement } from "@/ledger/stock/batches";
-import { Amount, Banner, Card, Detail, PagedList, QueryView, Row, Screen, Text } from "@/shared/components";
-import { useLedgerQuery, useShop } from "@/shared/data";
+import {
+  Amount,
+  Banner,
+  Card,
+  Detail,
+  LoadingScreen,
+  PagedList,
+  Row,
+  Screen,
+  Text,
+} from "@/shared/components";
+import { useLedgerQuery, useShop, wholeList } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { useQuantityText } from "@/shared/stock";
 import { UndoButton } from "./components/UndoButton";
 import { useBatchPlace } from "./hooks/useBatchPlace";
-import { wholeList } from "./wholeList";
 
 export function BatchScreen(): ReactElement {
   const { t } = useTranslation();
   const batch = useLedgerQuery(batchDetail, Number(useLocalSearchParams<{ id: string }>().id));
   if (batch.data) return <LoadedBatch batch={batch.data} />;
-  return (
-    <Screen title={t("stock.title")}>
-      <QueryView query={batch} />
-    </Screen>
-  );
+  return <LoadingScreen title={t("stock.title")} query={batch} />;
 }
 
 const valueOf = ({ qty, unitCost }: BatchMovement): number => worth(qty, unitCost ?? 0);

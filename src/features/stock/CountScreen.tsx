@@ -1,6 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { listProducts } from "@/ledger/products/list";
 import {
   Banner,
   Button,
@@ -11,18 +10,17 @@ import {
   Segmented,
   Spinner,
 } from "@/shared/components";
-import { useLedgerPages } from "@/shared/data";
+import { wholeList } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { ProductResults, ProductSearchBar, WarehousePicker } from "@/shared/pickers";
-import { ProductRow } from "@/shared/stock";
 import { CountedRow } from "./components/CountedRow";
 import { CountReview } from "./components/CountReview";
 import { CountSheet } from "./components/CountSheet";
 import { LastScanned } from "./components/LastScanned";
+import { Uncounted } from "./components/Uncounted";
 import { WithStart, type Start } from "./components/WithStart";
 import type { CountedProduct } from "./countDraft";
 import { useCount, type CountInProgress } from "./hooks/useCount";
-import { wholeList } from "./wholeList";
 
 const GOODS = { side: "purchase", goodsOnly: true, withArchived: true } as const;
 
@@ -153,34 +151,5 @@ function Counting({
         />
       )}
     </Screen>
-  );
-}
-
-interface UncountedProps {
-  count: CountInProgress;
-  header: ReactNode;
-  onPick: (product: CountedProduct) => void;
-}
-
-function Uncounted({ count: { warehouse, lines }, header, onPick }: UncountedProps): ReactElement {
-  const { t } = useTranslation();
-  // The read leaves out only what was counted before the list opened, so that the list keeps its place.
-  const [exceptIds] = useState(() => lines.map(({ id }) => id));
-  const products = useLedgerPages(listProducts, { warehouseId: warehouse.id, exceptIds });
-  const counted = new Set(lines.map(({ id }) => id));
-  return (
-    <PagedList
-      query={{ ...products, data: products.data?.filter(({ id }) => !counted.has(id)) }}
-      keyOf={({ id }) => id}
-      renderRow={(product) => <ProductRow product={product} onPress={() => onPick(product)} />}
-      header={header}
-      empty={
-        <EmptyState
-          icon="clipboard-check-outline"
-          title={t("stock.count.nothingLeft")}
-          message={t("stock.count.how")}
-        />
-      }
-    />
   );
 }

@@ -10,7 +10,7 @@ import { loadAccount } from "./queries";
 export type Grain = "entry" | "day" | "month";
 
 /** About 150 printed pages, and a message that WhatsApp takes whole. Either holds a year of days. */
-export const MOST_LINES = { pdf: 5000, text: 400 } as const;
+const MOST_LINES = { pdf: 5000, text: 400 } as const;
 export type CashBookForm = keyof typeof MOST_LINES;
 
 export interface CashBookOutline extends PeriodFlow {

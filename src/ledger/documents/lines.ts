@@ -14,7 +14,7 @@ import { LONGEST_NOTE, optionalText } from "../text/fields";
 import type { DocumentHead, DocumentLine } from "./model";
 import { lineAmounts } from "./totals";
 
-export const MOST_LINES = 10_000;
+const MOST_LINES = 10_000;
 
 /** What is left out comes from the product, or for the rate of free text from the business. */
 export interface LineInput {

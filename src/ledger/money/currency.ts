@@ -4,9 +4,6 @@ import { refuse } from "../refusal";
 /** An ISO 4217 code. */
 export type Currency = string;
 
-/** A total is kept per currency, because amounts in different currencies are never added. */
-export type PerCurrency<Value> = Record<Currency, Value>;
-
 const DIGITS = new Map(iso4217.map(({ code, digits }) => [code, digits]));
 
 export const CURRENCIES: readonly { code: Currency; name: string }[] = iso4217.map(({ code, currency }) => ({

@@ -126,7 +126,7 @@ export const deleteProduct = operation(async ({ sql }, id: number): Promise<void
   await sql.run("DELETE FROM products WHERE id = ?", [id]);
 });
 
-export async function loadProduct(sql: Sql, id: number): Promise<Product> {
+async function loadProduct(sql: Sql, id: number): Promise<Product> {
   return (
     (await first<Product>(sql, `SELECT ${PRODUCT_COLUMNS} FROM products p WHERE id = ?`, [id])) ??
     refuse("notFound")

@@ -2,3 +2,4 @@ export { useBook, useShop } from "./useBook";
 export { useDraft } from "./useDraft";
 export { useLedgerOperation, useRefreshLedger } from "./useLedgerOperation";
 export { useLedgerPages, useLedgerQuery } from "./useLedgerQuery";
+export { wholeList } from "./wholeList";

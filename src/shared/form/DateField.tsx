@@ -4,7 +4,7 @@ import type { IsoDate } from "@/ledger/dates/calendar";
 import { useFormat } from "../format/useFormat";
 import { DateButton } from "./DateButton";
 import type { DateButtonProps } from "./dateButtonProps";
-import { useChoice, type ChoiceProps } from "./SelectField";
+import { useChoice, type ChoiceProps } from "./Select";
 import type { Binding } from "./useField";
 
 type DateInputProps = Omit<DateButtonProps, "text" | "icon">;

@@ -3,7 +3,7 @@ import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { LANGUAGE_NAMES, LANGUAGES, useLanguage } from "../i18n";
 import { countryOptions, currencyName, currencyOptions } from "./places";
-import { Select, useChoice, type ChoiceProps, type SelectProps } from "./SelectField";
+import { Select, useChoice, type ChoiceProps, type SelectProps } from "./Select";
 import type { Binding } from "./useField";
 
 type CodeFieldProps<Values extends FieldValues> = Binding<Values, string | null> &

@@ -3,7 +3,7 @@ import type { FieldValues } from "react-hook-form";
 import { Field, Rows, Segmented, SwitchRow } from "../components";
 import type { ChoiceProps as SegmentedProps } from "../components/Segmented";
 import type { Labelled } from "./labelled";
-import { useChoice, type ChoiceProps } from "./SelectField";
+import { useChoice, type ChoiceProps } from "./Select";
 import { useField, type Binding } from "./useField";
 
 export function SwitchField<Values extends FieldValues>(

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ONE_UNIT } from "@/ledger/money/units";
 import { haptics } from "@/services/haptics";
 import { PagedList, SwipeRow, toast } from "../components";
+import { wholeList } from "../data";
 import { LineRow } from "./LineRow";
 import { LineSheet } from "./LineSheet";
 import { withChange, withLineAt, withoutLine, type ChangeLines } from "./model";
@@ -47,7 +48,7 @@ export function LineList({ priced, onChange, newestFirst, ...ends }: LineListPro
     <>
       <PagedList
         {...ends}
-        query={{ data: newestFirst ? [...rows].reverse() : rows, error: null, refetch: () => undefined }}
+        query={wholeList(newestFirst ? [...rows].reverse() : rows)}
         keyOf={({ line }) => line.key}
         renderRow={(row) => (
           // The key keeps a recycled row from showing up swiped.

@@ -6,17 +6,9 @@ import { addProduct } from "@/ledger/products/operations";
 import { productsByIds, type FoundProduct } from "@/ledger/products/search";
 import { Banner, Inline } from "../components";
 import { useBook, useLedgerOperation, useShop } from "../data";
-import {
-  FormSheet,
-  MoneyField,
-  PercentField,
-  QuantityField,
-  rules,
-  SegmentedField,
-  TextField,
-  useAppForm,
-} from "../form";
+import { FormSheet, PercentField, QuantityField, rules, TextField, useAppForm } from "../form";
 import { useFormat } from "../format/useFormat";
+import { ProductKindField, SalePriceField } from "./ProductBasics";
 import type { ProductSeed } from "./productChoice";
 
 const schema = z.object({
@@ -40,7 +32,7 @@ export function NewProductSheet(props: NewProductSheetProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const book = useBook();
-  const { baseCurrency, defaultVat } = useShop();
+  const { defaultVat } = useShop();
   const add = useLedgerOperation(addProduct);
   const form = useAppForm(schema, {
     name,
@@ -69,20 +61,10 @@ export function NewProductSheet(props: NewProductSheetProps): ReactElement {
       {!!barcode && <Banner message={t("pickers.unknownCode", { code: format.code(barcode) })} />}
       <TextField form={form} name="name" label={t("common.name")} autoFocus={!barcode} />
       <Inline>
-        <MoneyField form={form} name="salePrice" label={t("pickers.salePrice")} currency={baseCurrency} />
+        <SalePriceField form={form} name="salePrice" />
         <PercentField form={form} name="vatRate" label={t("common.vat")} />
       </Inline>
-      {!goodsOnly && !barcode && (
-        <SegmentedField
-          form={form}
-          name="kind"
-          label={t("pickers.productKind")}
-          options={[
-            { value: "product", label: t("common.product") },
-            { value: "service", label: t("pickers.service") },
-          ]}
-        />
-      )}
+      {!goodsOnly && !barcode && <ProductKindField form={form} name="kind" />}
       {!goodsOnly && kind === "product" && (
         <QuantityField form={form} name="stock" label={t("pickers.stockNow")} />
       )}

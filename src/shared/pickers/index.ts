@@ -2,8 +2,9 @@ export { AccountField, AccountPicker, AccountSheet, useAccountChoice } from "./A
 export { ContactField, ContactPicker } from "./ContactPicker";
 export { ContactSheet } from "./ContactSheet";
 export { NewProductSheet } from "./NewProductSheet";
-export { ProductField, ProductPicker, ProductSheet } from "./ProductPicker";
+export { ProductKindField, SalePriceField } from "./ProductBasics";
 export { ProductResults } from "./ProductResults";
 export { ProductSearchBar } from "./ProductSearchBar";
+export { ProductSheet } from "./ProductSheet";
 export { useFreeLimit } from "./useFreeLimit";
 export { useWarehouseChoice, WarehouseField, WarehousePicker } from "./WarehousePicker";

@@ -4,10 +4,9 @@ import { useTranslation } from "react-i18next";
 import { hasSide, sidesOf } from "@/ledger/contacts/model";
 import type { ContactProfile } from "@/ledger/contacts/profile";
 import { Inline, Section } from "@/shared/components";
-import { useBook, useShop } from "@/shared/data";
+import { useShop } from "@/shared/data";
 import {
   CurrencyField,
-  DateField,
   IntegerField,
   LanguageField,
   MoneyField,
@@ -17,6 +16,7 @@ import {
 } from "@/shared/form";
 import { CONTACT_TYPES, type ContactValues, type ValidContact } from "../validation";
 import { DuplicateWarning } from "./DuplicateWarning";
+import { OpeningFields } from "./OpeningFields";
 
 interface ContactFieldsProps {
   form: AppForm<ContactValues, ValidContact>;
@@ -54,7 +54,7 @@ export function ContactFields({ form, stored }: ContactFieldsProps): ReactElemen
       />
       <TextField form={form} name="phone" label={t("common.phone")} inputMode="tel" />
       <DuplicateWarning form={form} stored={stored} />
-      {!stored && <OpeningFields form={form} currency={currency} />}
+      {!stored && <OpeningFields form={form} sides={sidesOf(type)} currency={currency} />}
       <Inline>
         <IntegerField
           form={form}
@@ -95,47 +95,6 @@ export function ContactFields({ form, stored }: ContactFieldsProps): ReactElemen
         autoCorrect={false}
       />
       <TextField form={form} name="note" label={t("common.note")} multiline />
-    </>
-  );
-}
-
-function OpeningFields({
-  form,
-  currency,
-}: Pick<ContactFieldsProps, "form"> & { currency: string }): ReactElement {
-  const { t } = useTranslation();
-  const { today } = useBook();
-  const [type, sale, purchase, date] = useWatch({
-    control: form.control,
-    name: ["type", "sale", "purchase", "date"],
-  });
-  const sides = sidesOf(type);
-  return (
-    <>
-      {sides.map((side) => (
-        <MoneyField
-          key={side}
-          form={form}
-          name={side}
-          signed
-          label={t(`contacts.opening.amount.${side}`)}
-          hint={t("contacts.opening.hint")}
-          currency={currency}
-        />
-      ))}
-      {sides.some((side) => ({ sale, purchase })[side]) && (
-        <Inline minWidth={160}>
-          <DateField form={form} name="date" label={t("contacts.opening.date")} max={today} />
-          <DateField
-            form={form}
-            name="dueDate"
-            optional
-            label={t("collections.dueDate")}
-            hint={t("contacts.opening.dueHint")}
-            min={date ?? undefined}
-          />
-        </Inline>
-      )}
     </>
   );
 }

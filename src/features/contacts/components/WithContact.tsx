@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { hasSide, type Side } from "@/ledger/contacts/model";
 import { contactProfile, type ContactProfile } from "@/ledger/contacts/profile";
-import { QueryView, Screen } from "@/shared/components";
+import { LoadingScreen } from "@/shared/components";
 import { useLedgerQuery } from "@/shared/data";
 import { useContactRoute } from "@/shared/debts";
 
@@ -15,13 +15,7 @@ interface WithContactProps {
 export function WithContact({ title, children }: WithContactProps): ReactElement {
   const { contactId, side } = useContactRoute();
   const profile = useLedgerQuery(contactProfile, contactId, { keepPrevious: false });
-  if (!profile.data) {
-    return (
-      <Screen title={title}>
-        <QueryView query={profile} />
-      </Screen>
-    );
-  }
+  if (!profile.data) return <LoadingScreen title={title} query={profile} />;
   const otherSide = side === "sale" ? "purchase" : "sale";
   return children(profile.data, hasSide(profile.data.type, side) ? side : otherSide);
 }

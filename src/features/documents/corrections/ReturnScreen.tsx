@@ -28,7 +28,7 @@ import {
   SearchBar,
   Section,
 } from "@/shared/components";
-import { useBook, useLedgerOperation, useLedgerQuery } from "@/shared/data";
+import { useBook, useLedgerOperation, useLedgerQuery, wholeList } from "@/shared/data";
 import { DateInput } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
 import { useUnsavedGuard } from "@/shared/navigation";
@@ -127,7 +127,7 @@ function ReturnForm({ invoice, sold }: { invoice: DocumentView; sold: Returnable
       }
     >
       <PagedList
-        query={{ data: shown, error: null, refetch: () => undefined }}
+        query={wholeList(shown)}
         keyOf={({ position }) => position}
         renderRow={(line) => (
           <ReturnRow

@@ -1,8 +1,8 @@
-import { useState, type ReactElement } from "react";
+import { type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { LIST_STATUSES } from "@/ledger/documents/list";
 import { DIRECTIONS, DOCUMENT_TYPES } from "@/ledger/documents/model";
-import { Chip, ChipBar, PickerSheet } from "@/shared/components";
+import { Chip, ChipBar, FilterChip } from "@/shared/components";
 import { PeriodPicker } from "@/shared/form";
 import { kindName } from "../labels";
 import { changeFilter, type Filter } from "./useFilter";
@@ -12,19 +12,20 @@ export function Filters({ filter }: { filter: Filter }): ReactElement {
   const { from, to } = filter;
   return (
     <ChipBar>
-      <ChoiceChip
+      <FilterChip
         label={t("documents.list.status")}
-        values={LIST_STATUSES}
-        value={filter.status}
-        nameOf={(status) => t(`documents.statuses.${status}`)}
-        onChange={(status) => changeFilter({ status })}
+        options={LIST_STATUSES.map((value) => ({ value, label: t(`documents.statuses.${value}`) }))}
+        value={filter.status ?? null}
+        onChange={(status) => changeFilter({ status: status ?? undefined })}
       />
-      <ChoiceChip
+      <FilterChip
         label={t("documents.list.type")}
-        values={DOCUMENT_TYPES}
-        value={filter.type}
-        nameOf={(type) => kindName(t, { type, direction: filter.direction ?? "sale" })}
-        onChange={(type) => changeFilter({ type })}
+        options={DOCUMENT_TYPES.map((type) => ({
+          value: type,
+          label: kindName(t, { type, direction: filter.direction ?? "sale" }),
+        }))}
+        value={filter.type ?? null}
+        onChange={(type) => changeFilter({ type: type ?? undefined })}
       />
       <PeriodPicker
         value={from && to ? { from, to } : null}
@@ -41,38 +42,5 @@ export function Filters({ filter }: { filter: Filter }): ReactElement {
         />
       ))}
     </ChipBar>
-  );
-}
-
-interface ChoiceChipProps<Value> {
-  label: string;
-  values: readonly Value[];
-  value: Value | undefined;
-  nameOf: (value: Value) => string;
-  onChange: (value: Value | undefined) => void;
-}
-
-function ChoiceChip<Value>({ label, values, value, nameOf, onChange }: ChoiceChipProps<Value>): ReactElement {
-  const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
-  const shown = (choice: Value | undefined): string => (choice ? nameOf(choice) : t("common.all"));
-  return (
-    <>
-      <Chip
-        kind="picker"
-        selected={!!value}
-        label={value ? nameOf(value) : label}
-        accessibilityLabel={t("form.labelled", { label, value: shown(value) })}
-        onPress={() => setOpen(true)}
-      />
-      <PickerSheet
-        visible={open}
-        onClose={() => setOpen(false)}
-        title={label}
-        options={[null, ...values].map((choice) => ({ value: choice, label: shown(choice ?? undefined) }))}
-        value={value ?? null}
-        onSelect={(choice) => onChange(choice ?? undefined)}
-      />
-    </>
   );
 }

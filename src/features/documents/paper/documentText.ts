@@ -1,6 +1,7 @@
 import type { Business } from "@/ledger/business/model";
 import type { DocumentLine } from "@/ledger/documents/model";
 import type { DocumentView } from "@/ledger/documents/view";
+import { paragraphs } from "@/shared/debts/plainText";
 import type { Translator } from "@/shared/i18n/translator";
 import { withValues } from "@/shared/print/model";
 import { documentPage, lineAmount } from "./documentPage";
@@ -31,7 +32,7 @@ export function documentText(view: DocumentView, shop: Business, translator: Tra
       ? labelled({ label: t("common.quantity"), value: format.qty(line.qty) })
       : `${lineTerms(line, view, translator)} = ${format.money(lineAmount(line, view), view.currency)}`;
 
-  const paragraphs = [
+  return paragraphs(
     [
       `*${[title, subtitle].filter(Boolean).join(" ")}*`,
       stamp && `*${stamp}*`,
@@ -42,9 +43,5 @@ export function documentText(view: DocumentView, shop: Business, translator: Tra
     view.lines.map((line, at) => `${at + 1}. ${line.description}\n    ${figuresOf(line)}`),
     withValues(page.totals).map(labelled),
     ...withValues(page.notes).map(({ label, value }) => [`*${label}*`, value]),
-  ];
-  return paragraphs
-    .map((lines) => lines.filter(Boolean).join("\n"))
-    .filter(Boolean)
-    .join("\n\n");
+  );
 }

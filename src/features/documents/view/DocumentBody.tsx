@@ -19,7 +19,7 @@ import {
   Text,
   type PillProps,
 } from "@/shared/components";
-import { useLedgerQuery } from "@/shared/data";
+import { useLedgerQuery, wholeList } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { LineTotals } from "@/shared/lines";
 import { lineAmount } from "../paper/documentPage";
@@ -90,11 +90,7 @@ export function DocumentBody({ view }: { view: DocumentView }): ReactElement {
 
   return (
     <PagedList
-      query={{
-        data: shown.map((line, position) => ({ line, position })),
-        error: null,
-        refetch: () => undefined,
-      }}
+      query={wholeList(shown.map((line, position) => ({ line, position })))}
       keyOf={({ position }) => position}
       headingOf={() => lineCount}
       renderRow={({ line }) => (

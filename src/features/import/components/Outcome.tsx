@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ImportKind, PreviewRow } from "@/ledger/import/model";
 import { Banner, Button, Inline, PagedList, Screen } from "@/shared/components";
+import { wholeList } from "@/shared/data";
 import type { Item } from "../hooks/usePreview";
 import { PreviewRowView } from "./PreviewRowView";
 
@@ -19,7 +20,7 @@ export function Outcome({ kind, added, unreadable, onAnother }: OutcomeProps): R
   return (
     <Screen title={t("shell.more.import")} icon="table-arrow-down" scroll={false}>
       <PagedList
-        query={{ data: unreadable, error: null, refetch: onAnother }}
+        query={wholeList(unreadable)}
         keyOf={({ row }) => row}
         header={
           <>

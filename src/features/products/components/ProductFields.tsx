@@ -7,16 +7,9 @@ import { marginOf } from "@/ledger/products/margin";
 import { fold } from "@/ledger/text/search";
 import { Chip, ChipBar, Inline, Text } from "@/shared/components";
 import { useLedgerQuery, useShop } from "@/shared/data";
-import {
-  MoneyField,
-  PercentField,
-  QuantityField,
-  SegmentedField,
-  TextField,
-  type AppForm,
-} from "@/shared/form";
+import { MoneyField, PercentField, QuantityField, TextField, type AppForm } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
-import { WarehouseField } from "@/shared/pickers";
+import { ProductKindField, SalePriceField, WarehouseField } from "@/shared/pickers";
 import { ScanButton } from "@/shared/scanner";
 import { productSchema, type ProductValues, type ValidProduct } from "../validation";
 
@@ -30,7 +23,7 @@ const CODE_INPUT = { autoCapitalize: "none", autoCorrect: false } as const;
 export function ProductFields(props: FormProps & { isNew?: boolean; kindFixed?: boolean }): ReactElement {
   const { form, isNew, kindFixed } = props;
   const { t } = useTranslation();
-  const { baseCurrency, pricesIncludeVat } = useShop();
+  const { baseCurrency } = useShop();
   const [kind, unit, openingStock] = useWatch({
     control: form.control,
     name: ["kind", "unit", "openingStock"],
@@ -39,24 +32,9 @@ export function ProductFields(props: FormProps & { isNew?: boolean; kindFixed?: 
   return (
     <>
       <TextField form={form} name="name" label={t("common.name")} />
-      {!kindFixed && (
-        <SegmentedField
-          form={form}
-          name="kind"
-          label={t("pickers.productKind")}
-          options={[
-            { value: "product", label: t("common.product") },
-            { value: "service", label: t("products.service") },
-          ]}
-        />
-      )}
+      {!kindFixed && <ProductKindField form={form} name="kind" />}
       <Inline>
-        <MoneyField
-          form={form}
-          name="salePrice"
-          label={t(pricesIncludeVat ? "lines.priceWithVat" : "pickers.salePrice")}
-          currency={baseCurrency}
-        />
+        <SalePriceField form={form} name="salePrice" />
         <MoneyField
           form={form}
           name="purchasePrice"

@@ -1,8 +1,8 @@
-import { useState, type ReactElement } from "react";
+import { type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { labelsInUse, type ProductFilter } from "@/ledger/products/list";
 import { allWarehouses } from "@/ledger/stock/warehouses";
-import { Chip, ChipBar, PickerSheet, type PickerOption } from "@/shared/components";
+import { Chip, ChipBar, FilterChip } from "@/shared/components";
 import { useLedgerQuery } from "@/shared/data";
 
 export const VIEWS = ["low", "negative", "archived"] as const;
@@ -34,53 +34,21 @@ export function ProductFilters({ view, category, warehouseId, onChange }: Produc
       {low}
       {(categories.length > 0 || !!category) && (
         <FilterChip
-          title={t("common.category")}
+          label={t("common.category")}
           options={categories.map((each) => ({ value: each, label: each }))}
-          value={category ?? ""}
-          onChange={(value) => onChange({ category: value })}
+          value={category ?? null}
+          onChange={(value) => onChange({ category: value ?? "" })}
         />
       )}
       {(warehouses.length > 1 || !!warehouseId) && (
         <FilterChip
-          title={t("common.warehouse")}
-          options={warehouses.map(({ id, name }) => ({ value: String(id), label: name }))}
-          value={String(warehouseId ?? "")}
-          onChange={(value) => onChange({ warehouseId: value })}
+          label={t("common.warehouse")}
+          options={warehouses.map(({ id, name }) => ({ value: id, label: name }))}
+          value={warehouseId ?? null}
+          onChange={(value) => onChange({ warehouseId: String(value ?? "") })}
         />
       )}
       {otherViews}
     </ChipBar>
-  );
-}
-
-interface FilterChipProps {
-  title: string;
-  options: readonly PickerOption<string>[];
-  value: string;
-  onChange: (value: string) => void;
-}
-
-function FilterChip({ title, options, value, onChange }: FilterChipProps): ReactElement {
-  const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
-  const chosen = options.find((option) => option.value === value)?.label;
-  return (
-    <>
-      <Chip
-        kind="picker"
-        label={chosen ?? title}
-        accessibilityLabel={t("form.labelled", { label: title, value: chosen ?? t("common.all") })}
-        selected={value !== ""}
-        onPress={() => setOpen(true)}
-      />
-      <PickerSheet
-        visible={open}
-        onClose={() => setOpen(false)}
-        title={title}
-        options={[{ value: "", label: t("common.all") }, ...options]}
-        value={value}
-        onSelect={onChange}
-      />
-    </>
   );
 }

@@ -12,12 +12,11 @@ import {
   Text,
   toast,
 } from "@/shared/components";
-import { useShop } from "@/shared/data";
+import { useShop, wholeList } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { useGoBack } from "@/shared/navigation";
 import { differenceOf, differenceValue } from "../countDraft";
 import type { CountInProgress } from "../hooks/useCount";
-import { wholeList } from "../wholeList";
 import { CountedRow } from "./CountedRow";
 
 /** The differences, the costliest first, and the button that applies them together. */

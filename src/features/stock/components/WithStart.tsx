@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { productsByIds, type FoundProduct } from "@/ledger/products/search";
 import { stockLevelsOf, type StockLevel } from "@/ledger/stock/levels";
 import { allWarehouses, type Warehouse } from "@/ledger/stock/warehouses";
-import { QueryView, Screen } from "@/shared/components";
+import { LoadingScreen } from "@/shared/components";
 import { useLedgerQuery } from "@/shared/data";
 
 /** What a stock form opens with, from the route's `productId` and `warehouseId`. */
@@ -29,13 +29,14 @@ export function WithStart({ title, children }: WithStartProps): ReactElement {
   const all = useLedgerQuery(allWarehouses);
 
   const [byDefault] = all.data ?? [];
-  if (!all.data || !byDefault || !products.data || !levels.data) {
+  if (!all.data || !byDefault || !products.data || !levels.data)
     return (
-      <Screen title={title} icon="package-variant-closed">
-        <QueryView<unknown> query={[products, levels].find(({ data }) => !data) ?? all} />
-      </Screen>
+      <LoadingScreen
+        title={title}
+        icon="package-variant-closed"
+        query={[products, levels].find(({ data }) => !data) ?? all}
+      />
     );
-  }
   const withId = (id: number | undefined): Warehouse | undefined => all.data.find((each) => each.id === id);
   const named = withId(Number(params.warehouseId));
   return children({

@@ -1,4 +1,4 @@
-import type { Loadable } from "@/shared/data/useLedgerQuery";
+import type { Loadable } from "./useLedgerQuery";
 
 /** For a `PagedList` of rows that are already at hand. */
 export const wholeList = <Row>(data: readonly Row[]): Loadable<readonly Row[]> => ({

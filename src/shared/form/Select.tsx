@@ -67,9 +67,3 @@ export function useChoice<Values extends FieldValues, Value>(
     onClear: props.optional ? () => onChange(null) : undefined,
   };
 }
-
-export function SelectField<Values extends FieldValues, Value>(
-  props: Binding<Values, NoInfer<Value> | null> & SelectProps<Value> & ChoiceProps<Value>,
-): ReactElement {
-  return <Select<Value> {...props} {...useChoice<Values, Value>(props)} />;
-}
