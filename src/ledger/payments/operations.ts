@@ -23,7 +23,21 @@ export interface PaymentInput {
   note?: string | null;
 }
 
-async function enterPayment({ sql, today }: Writing, input: PaymentInput): Promise<number> {
+/** Paid with its invoice, and corrected in no way that says otherwise, such as from Cash to Bank. */
+function paidWithInvoice(
+  was: Payment | undefined,
+  now: Pick<Payment, "contactId" | "side" | "direction" | "date" | "amount">,
+): { kind: "invoice"; documentId: number } | null {
+  if (was?.kind !== "invoice" || was.documentId === null || now.amount > was.amount) return null;
+  const isSame = (["contactId", "side", "direction", "date"] as const).every((key) => now[key] === was[key]);
+  return isSame ? { kind: was.kind, documentId: was.documentId } : null;
+}
+
+async function enterPayment(
+  { sql, today }: Writing,
+  input: PaymentInput,
+  replaced?: Payment,
+): Promise<number> {
   const { contact, account } = await lookUp(sql, input);
   const { direction, category, note, debtIds = [] } = input;
   const amount = checkPositive(input.amount, "amount");
@@ -48,6 +62,7 @@ async function enterPayment({ sql, today }: Writing, input: PaymentInput): Promi
   const { paymentId, entryId } = await insertTradePayment(sql, {
     ...payment,
     ...of,
+    ...paidWithInvoice(replaced, { ...payment, ...of }),
     account: accountIn(account, contact.currency),
   });
   const open = await openEntriesOf(sql, of);
@@ -87,7 +102,7 @@ export const voidPayment = operation(async ({ sql }, id: number): Promise<void> 
 export const correctPayment = operation(
   async (writing, { id, ...corrected }: PaymentInput & { id: number }): Promise<number> => {
     const entry = await withdrawPayment(writing.sql, id);
-    const paymentId = await enterPayment(writing, corrected);
+    const paymentId = await enterPayment(writing, corrected, await loadPayment(writing.sql, id));
     if (entry) await settle(writing.sql, entry);
     return paymentId;
   },
