@@ -105,7 +105,7 @@ describe.runIf(PLATFORMS.includes("ios"))("the generated iOS project", () => {
   test("declares WhatsApp, right-to-left layout and the short name", () => {
     const info = read(`${IOS}/Info.plist`).replace(/>\s+</g, "><");
     expect(info).toContain("<key>LSApplicationQueriesSchemes</key><array><string>whatsapp</string></array>");
-    expect(info).toContain("<key>ExpoLocalization_supportsRTL</key><true/>");
+    expect(info).toContain("<key>ExpoLocalization_supportsRTL</key><false/>");
     expect(info).toContain("<key>CFBundleDisplayName</key><string>Ledger</string>");
   });
 

@@ -39,7 +39,7 @@ export function Input({ invalid, leading, trailing, frameStyle, style, ...rest }
         // Unlike Text, a TextInput is not mirrored by the layout.
         style={[
           styles.text,
-          direction === "rtl" && styles.rightToLeft,
+          styles[direction],
           direction === "rtl" && !rest.value && styles.emptyRightToLeft,
           rest.multiline && styles.multiline,
           style,
@@ -74,7 +74,8 @@ const useStyles = makeStyles(({ colors }) => ({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
-  rightToLeft: { textAlign: "right" },
+  ltr: { textAlign: "left" },
+  rtl: { textAlign: "right" },
   // Typed text takes its own direction, but a placeholder would be left to right.
   emptyRightToLeft: { writingDirection: "rtl" },
   multiline: { minHeight: 96, paddingVertical: space.md, textAlignVertical: "top" },
