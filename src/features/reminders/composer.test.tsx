@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
+import { AppState } from "react-native";
 import { updateBusiness } from "@/ledger/business/operations";
 import { contactProfile } from "@/ledger/contacts/profile";
 import { reminderHistory } from "@/ledger/reminders/log";
@@ -58,6 +59,19 @@ test.each([
   await press("WhatsApp");
   expect(sender.sent).toEqual([{ channel: "whatsapp", phone: "+447400123456", text }]);
   expect(await logOf(book)).toMatchObject([{ date: "2026-03-16", channel: "whatsapp", amount: 150_00 }]);
+});
+
+test("a reminder can still be undone after minutes in WhatsApp", async () => {
+  const { book } = await open("+447400123456");
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  const earlier = calls.length;
+  await press("WhatsApp");
+  const become = (state) => act(() => calls.slice(earlier).forEach(([, listener]) => listener(state)));
+  become("background");
+  await settle(120_000);
+  become("active");
+  await press("Undo");
+  expect(await logOf(book)).toEqual([]);
 });
 
 test("without WhatsApp or a number: asks for one, keeps the text through failures, and logs only what opened", async () => {

@@ -1,6 +1,6 @@
 import { useEffect, useId, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo, AppState, View, type AppStateStatus } from "react-native";
 import { KeyboardStickyView } from "@/shared/keyboard";
 import { create } from "zustand";
 import { makeStyles, radius, shadow, space } from "@/shared/theme";
@@ -49,8 +49,19 @@ export function ToastHost({ place }: { place: { top: number } | { bottom: number
 
   useEffect(() => {
     if (!shown) return;
-    const timer = setTimeout(dismiss, shown.action || shown.tone === "error" ? LONG_MS : BRIEF_MS);
-    return () => clearTimeout(timer);
+    const ms = shown.action || shown.tone === "error" ? LONG_MS : BRIEF_MS;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    // Its time starts again on coming back, or the Undo of a reminder would pass while WhatsApp is in front.
+    function follow(state: AppStateStatus): void {
+      clearTimeout(timer);
+      if (state !== "background") timer = setTimeout(dismiss, ms);
+    }
+    follow(AppState.currentState);
+    const subscription = AppState.addEventListener("change", follow);
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
   }, [shown]);
 
   if (!shown) return null;
