@@ -1,7 +1,8 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from "react-native";
 import { makeStyles, radius, size, space, useTheme } from "@/shared/theme";
 import { useDirection } from "../i18n";
+import { useAutoFocus } from "../keyboard/useAutoFocus";
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -13,11 +14,22 @@ export interface InputProps extends TextInputProps {
 }
 
 /** Give it an `aria-label`: a phone does not tie the label of a `Field` to its input. */
-export function Input({ invalid, leading, trailing, frameStyle, style, ...rest }: InputProps): ReactElement {
+export function Input({
+  ref,
+  invalid,
+  leading,
+  trailing,
+  frameStyle,
+  style,
+  ...rest
+}: InputProps): ReactElement {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const direction = useDirection();
   const [focused, setFocused] = useState(false);
+  const field = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => field.current, []);
+  const autoFocus = useAutoFocus(field, rest.autoFocus);
   return (
     <View style={[styles.frame, focused && styles.focused, invalid && styles.invalid, frameStyle]}>
       {leading}
@@ -28,6 +40,8 @@ export function Input({ invalid, leading, trailing, frameStyle, style, ...rest }
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={2}
         {...rest}
+        ref={field}
+        autoFocus={autoFocus}
         onFocus={(event) => {
           setFocused(true);
           rest.onFocus?.(event);
