@@ -57,6 +57,15 @@ const DIRECT_SQL = {
   selector: "MemberExpression[object.property.name='database'][property.name=/^(read|write)$/]",
   message: "SQL belongs in src/ledger.",
 };
+/** Node and browsers have these, so no test would miss them. */
+const NOT_IN_HERMES = [
+  { property: "toSorted" },
+  { object: "Array", property: "fromAsync" },
+  ...["DisplayNames", "ListFormat", "Locale", "RelativeTimeFormat", "Segmenter"].map((property) => ({
+    object: "Intl",
+    property,
+  })),
+].map((name) => ({ ...name, message: "Hermes, which runs the app on a phone, lacks it." }));
 
 module.exports = defineConfig([
   globalIgnores([
@@ -96,6 +105,7 @@ module.exports = defineConfig([
     files: ["src/**/*.{ts,tsx}"],
     ignores: TESTS,
     rules: {
+      "no-restricted-properties": ["error", ...NOT_IN_HERMES],
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": ["error", { basePath: __dirname, zones: LAYERS }],
     },
