@@ -57,7 +57,10 @@ async function simulate(seed) {
     // The clock mostly moves on, and is now and then set back.
     if (dice.chance(0.1))
       world.book = { ...world.book, today: addDays(world.book.today, dice.between(-3, 9)) };
-    const { operation, input: draw } = step === 0 ? SET_UP : dice.pick(DECK);
+    // Those that have not succeeded yet get extra turns, so that covering them all does not rest on luck.
+    const waiting = DECK.filter((move) => !succeeded.has(move.operation));
+    const deck = waiting.length > 0 && dice.chance(0.2) ? waiting : DECK;
+    const { operation, input: draw } = step === 0 ? SET_UP : dice.pick(deck);
     const input = await draw(world);
     const context = `seed ${seed}, step ${step}: ${JSON.stringify(input)}`;
     const attempt = () =>
