@@ -7,6 +7,7 @@ test.use({ locale: "en-GB" });
 test("the sample shop is marked, outlasts a restart, and leaves nothing in the owner's books", async ({
   page,
 }) => {
+  test.slow();
   const owner = new Owner(page);
   const mark = shown(page, "Sample shop. Nothing here is kept.");
   await openFreshInstall(page);

@@ -65,9 +65,9 @@ export function useOpenBook(today: IsoDate): OpenBook {
       show({ database: await sampleFile.create(today, setting), waiting: shown?.database });
     },
     leave() {
-      if (!shown?.waiting) return;
-      show({ database: shown.waiting });
-      void sampleFile.discard();
+      const own = shown?.waiting;
+      // The file goes first, or a restart right after leaving would open the sample again.
+      if (own) void sampleFile.discard().finally(() => show({ database: own }));
     },
   };
 
