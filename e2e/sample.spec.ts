@@ -20,6 +20,7 @@ test("the sample shop is marked, outlasts a restart, and leaves nothing in the o
   await owner.ringUp({ Rice: "2" });
   await expect(mark).toBeVisible();
   await owner.save("Save sale");
+  await expect(page).toHaveURL("/");
   await page.reload();
   await expect(page.getByTestId("sold")).toContainText("2 sales today");
   await owner.go("More", "Collections");
