@@ -21,6 +21,10 @@ export interface StockCount {
 /** Gives the batch's id, or null when the shelves matched the book. */
 export const countStock = operation(async ({ sql, today }, count: StockCount): Promise<number | null> => {
   checkLineCount(count.lines);
+  // A count that was made earlier can outlast its warehouse, which then comes back as for any later movement.
+  if (count.lines.some(({ expected }) => expected !== undefined)) {
+    await sql.run("UPDATE warehouses SET deleted = 0 WHERE id = ? AND deleted", [count.warehouseId ?? null]);
+  }
   const { warehouseId, product } = await lookUp(sql, count);
   const lines = new Map(count.lines.map((line) => [line.productId, line]));
   const levels = await sql.all<{ productId: number; qty: Quantity }>(

@@ -207,3 +207,12 @@ test("a count that agreed with the book warns of back-dating too", async () => {
   expect(await warningOn("2026-01-14")).toEqual({ name: "Salt", date: "2026-01-15" });
   expect(await warningOn("2026-01-15")).toBeNull();
 });
+
+test("an unfinished count brings back its deleted warehouse, where a new one is refused", async () => {
+  const { book, productId, back: warehouseId, detail } = await shop();
+  await deleteWarehouse(book, warehouseId);
+  const line = { productId, counted: 4000 };
+  expect(await refusalOf(countStock(book, { warehouseId, lines: [line] }))).toBe("notFound");
+  await countStock(book, { warehouseId, lines: [{ ...line, expected: 0 }] });
+  expect((await detail()).levels).toMatchObject([{ qty: 0 }, { name: "Back", qty: 4000 }]);
+});
