@@ -9,7 +9,6 @@ import {
   Amount,
   Button,
   Card,
-  confirm,
   EmptyState,
   Inline,
   PagedList,
@@ -19,9 +18,8 @@ import {
   Summary,
   toast,
 } from "@/shared/components";
-import { useLedgerOperation, useLedgerPages, useLedgerQuery, useShop } from "@/shared/data";
+import { useDeletion, useLedgerOperation, useLedgerPages, useLedgerQuery, useShop } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { useGoBack } from "@/shared/navigation";
 import { ProductRow } from "@/shared/stock";
 import { WarehouseSheet } from "./components/WarehouseSheet";
 
@@ -44,25 +42,20 @@ function LoadedWarehouse({ holding }: { holding: Holding }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { baseCurrency } = useShop();
-  const goBack = useGoBack("/warehouses");
   const { id, name, isDefault, inStock, negative, value } = holding;
   const [text, setText] = useState("");
   const [sheet, setSheet] = useState<"menu" | "rename" | null>(null);
   const products = useLedgerPages(listProducts, { warehouseId: id, text });
   const makeDefault = useLedgerOperation(setDefaultWarehouse);
-  const remove = useLedgerOperation(deleteWarehouse);
+  const remove = useDeletion(deleteWarehouse, "/warehouses");
   const isEmpty = inStock + negative === 0;
 
   async function askToDelete(): Promise<void> {
     if (!isEmpty) return toast(t("refusals.warehouseNotEmpty"), { tone: "error" });
-    const question = {
+    await remove(id, {
       title: t("products.deleteQuestion", { name }),
       message: t("stock.warehouses.deleteHint"),
-    };
-    if (!(await confirm({ ...question, confirmLabel: t("common.delete"), destructive: true }))) return;
-    remove.attempt(id, () => {
-      toast(t("products.deleted", { name }));
-      goBack();
+      done: t("products.deleted", { name }),
     });
   }
 

@@ -2,9 +2,8 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { archiveAccount, deleteAccount, setDefaultAccount } from "@/ledger/accounts/operations";
 import type { AccountDetails } from "@/ledger/accounts/queries";
-import { ActionSheet, confirm, toast } from "@/shared/components";
-import { useLedgerOperation } from "@/shared/data";
-import { useGoBack } from "@/shared/navigation";
+import { ActionSheet, toast } from "@/shared/components";
+import { useDeletion, useLedgerOperation } from "@/shared/data";
 import { useVoice } from "../hooks/useVoice";
 
 interface AccountMenuProps {
@@ -15,26 +14,18 @@ interface AccountMenuProps {
 
 export function AccountMenu({ account, ...sheet }: AccountMenuProps): ReactElement {
   const { t, format } = useVoice();
-  const goBack = useGoBack("/accounts");
   const makeDefault = useLedgerOperation(setDefaultAccount, { repeatable: true });
   const archive = useLedgerOperation(archiveAccount, { repeatable: true });
-  const remove = useLedgerOperation(deleteAccount);
+  const remove = useDeletion(deleteAccount, "/accounts");
   const { id, name, archived, isDefault, isUsed } = account;
   const saved = (): void => toast(t("common.saved"));
 
-  async function askToDelete(): Promise<void> {
-    const agreed = await confirm({
+  const askToDelete = (): Promise<void> =>
+    remove(id, {
       title: t("accounts.deleteTitle", { name }),
       message: t("accounts.deleteMessage", { amount: format.money(account.balance, account.currency) }),
-      confirmLabel: t("common.delete"),
-      destructive: true,
+      done: t("accounts.deleted"),
     });
-    if (!agreed) return;
-    remove.attempt(id, () => {
-      toast(t("accounts.deleted"));
-      goBack();
-    });
-  }
 
   return (
     <ActionSheet

@@ -5,8 +5,7 @@ import type { Side } from "@/ledger/contacts/model";
 import { archiveContact, deleteContact } from "@/ledger/contacts/operations";
 import type { ContactProfile } from "@/ledger/contacts/profile";
 import { ActionSheet, confirm, toast } from "@/shared/components";
-import { useLedgerOperation } from "@/shared/data";
-import { useGoBack } from "@/shared/navigation";
+import { useDeletion, useLedgerOperation } from "@/shared/data";
 
 interface ContactMenuProps {
   contact: ContactProfile;
@@ -17,9 +16,8 @@ interface ContactMenuProps {
 
 export function ContactMenu({ contact, side, ...sheet }: ContactMenuProps): ReactElement {
   const { t } = useTranslation();
-  const goBack = useGoBack("/contacts");
   const archive = useLedgerOperation(archiveContact, { repeatable: true });
-  const remove = useLedgerOperation(deleteContact);
+  const remove = useDeletion(deleteContact, "/contacts");
   const { id, name, archived } = contact;
   const toggleArchived = (): void =>
     archive.attempt({ id, archived: !archived }, () => toast(t("common.saved")));
@@ -34,19 +32,12 @@ export function ContactMenu({ contact, side, ...sheet }: ContactMenuProps): Reac
     if (agreed) toggleArchived();
   }
 
-  async function askToDelete(): Promise<void> {
-    const agreed = await confirm({
+  const askToDelete = (): Promise<void> =>
+    remove(id, {
       title: t("contacts.deleteTitle", { name }),
       message: t("contacts.deleteMessage"),
-      confirmLabel: t("common.delete"),
-      destructive: true,
+      done: t("contacts.deleted", { name }),
     });
-    if (!agreed) return;
-    remove.attempt(id, () => {
-      toast(t("contacts.deleted", { name }));
-      goBack();
-    });
-  }
 
   return (
     <ActionSheet

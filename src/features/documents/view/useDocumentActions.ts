@@ -7,10 +7,9 @@ import { canBeReturned } from "@/ledger/documents/outlook";
 import { newWorkName } from "@/ledger/documents/unfinished";
 import type { DocumentView } from "@/ledger/documents/view";
 import { keepDraft } from "@/ledger/drafts/drafts";
-import { confirm, toast, type SheetAction } from "@/shared/components";
-import { useBook, useLedgerOperation, useShop } from "@/shared/data";
+import { toast, type SheetAction } from "@/shared/components";
+import { useBook, useDeletion, useLedgerOperation, useShop } from "@/shared/data";
 import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
-import { useGoBack } from "@/shared/navigation";
 import { useSharing } from "@/shared/print";
 import { copyOf } from "../editor/work";
 import { kindName, TYPE_ICONS } from "../labels";
@@ -33,10 +32,9 @@ export function useDocumentActions(view: DocumentView, onCancel: () => void): Do
   const book = useBook();
   const shop = useShop();
   const messageOf = useErrorMessage();
-  const goBack = useGoBack("/documents");
   const { sharePdf, shareText } = useSharing(view.contact?.language);
   const accepting = useLedgerOperation(acceptQuote);
-  const deleting = useLedgerOperation(deleteDocument);
+  const remove = useDeletion(deleteDocument, "/documents");
   const { id, contactId, direction, state } = view;
   const isSale = direction === "sale";
   const takesDeposit = isSale && state === "issued" && canBeRevised(view);
@@ -49,19 +47,12 @@ export function useDocumentActions(view: DocumentView, onCancel: () => void): Do
     );
   }
 
-  async function deleteDraft(): Promise<void> {
-    const sure = await confirm({
+  const deleteDraft = (): Promise<void> =>
+    remove(id, {
       title: t("documents.view.deleteTitle"),
       message: t("documents.view.deleteMessage"),
-      confirmLabel: t("common.delete"),
-      destructive: true,
+      done: t("documents.view.deleted"),
     });
-    if (!sure) return;
-    deleting.attempt(id, () => {
-      toast(t("documents.view.deleted"));
-      goBack();
-    });
-  }
 
   const collect: Offered = view.open > 0 && {
     icon: "cash",
