@@ -5,12 +5,13 @@ import { StyleSheet, View } from "react-native";
 import type { TodayFigures } from "@/ledger/today/queries";
 import { Amount, Card, Icon, IconTile, Text } from "@/shared/components";
 import { useShop } from "@/shared/data";
-import { AreaContext, space } from "@/shared/theme";
+import { AreaContext, space, useIsCramped } from "@/shared/theme";
 import { baseFirst } from "../baseFirst";
 
 export function OverdueCard({ figures }: { figures: TodayFigures }): ReactElement {
   const { t } = useTranslation();
   const { baseCurrency } = useShop();
+  const cramped = useIsCramped();
   const { receivables, hasContacts } = figures;
   const overdue = baseFirst(receivables, baseCurrency).filter(({ overdueCount }) => overdueCount > 0);
   const count = overdue.reduce((sum, { overdueCount }) => sum + overdueCount, 0);
@@ -22,11 +23,13 @@ export function OverdueCard({ figures }: { figures: TodayFigures }): ReactElemen
         style={styles.card}
         onPress={() => router.navigate(hasContacts ? "/collections" : "/contacts/new?type=customer")}
       >
-        <IconTile
-          size={44}
-          icon={allClear ? "check" : "clock-alert-outline"}
-          tone={allClear ? "success" : "accent"}
-        />
+        {!cramped && (
+          <IconTile
+            size={44}
+            icon={allClear ? "check" : "clock-alert-outline"}
+            tone={allClear ? "success" : "accent"}
+          />
+        )}
         <View style={styles.texts}>
           <Text variant="caption">{count > 0 ? t("today.overdueDebts", { count }) : t("today.overdue")}</Text>
           {overdue.map(({ currency, overdue: amount }, at) => (
