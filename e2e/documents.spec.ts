@@ -210,7 +210,7 @@ test("the list filters and searches, and a raised number is carried on from", as
   await expect(rows).toHaveText([/ORD-2026-0001/]);
   await tap(page, "Clear");
   await page.getByRole("button", { name: /^Overdue/ }).click();
-  await expect(rows).toHaveText([/INV-2026-0001Part paid40 days late\$246\.00\$200\.00 due/]);
+  await expect(rows).toHaveText([/INV-2026-0001 · InvoicePart paid40 days late\$246\.00\$200\.00 due/]);
   await expectAccessible(page);
   await tap(page, "Status: Overdue");
   await page.getByRole("radio", { name: "Not yet invoiced" }).click();
