@@ -29,7 +29,7 @@ export function PeriodPicker({ value, onChange, onAllTime }: PeriodPickerProps):
     ...PERIOD_NAMES.map((name) => ({ label: t(`form.periods.${name}`), period: namedPeriod(name, today) })),
     ...(onAllTime ? [{ label: t("form.allTime"), period: null }] : []),
   ];
-  const matches = choices.filter(({ period }) => period?.from === value?.from && period?.to === value?.to);
+  const matches = choices.filter(({ period }) => isSame(period, value));
   const chosen = matches.find(({ label }) => label === tapped) ?? matches[0];
   const unnamed = value ? format.period(value) : t("form.allTime");
   const shown = chosen ? chosen.label : unnamed;
@@ -85,3 +85,6 @@ export function PeriodPicker({ value, onChange, onAllTime }: PeriodPickerProps):
 }
 
 const styles = StyleSheet.create({ picker: { flexDirection: "row" } });
+
+const isSame = (one: Period | null, other: Period | null): boolean =>
+  one?.from === other?.from && one?.to === other?.to;
