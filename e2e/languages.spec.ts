@@ -20,7 +20,7 @@ async function switchLanguage(page: Page, from: Language, to: Language) {
 }
 
 test("a sale is made in each of the twenty languages, with nothing cut off at 320 wide", async ({ page }) => {
-  test.setTimeout(360_000);
+  test.slow();
   await openApp(page, {
     route: "/more",
     prepare: (book) =>

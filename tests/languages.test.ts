@@ -15,6 +15,13 @@ import { addDebtor } from "./support/debtors";
 describe.each(LANGUAGES)("in %s", (language) => {
   const written = (key) => i18n.getResource(language, "translation", key);
 
+  test("the sample shop has no name twice, which the ledger would refuse", async () => {
+    await translatorFor(language);
+    const { firstWarehouse, firstAccount } = written("onboarding");
+    const names = [firstWarehouse, firstAccount, ...Object.values(written("sample.names"))];
+    expect(new Set(names.map((name) => name.toLowerCase())).size).toBe(names.length);
+  });
+
   test("a refusal follows the screens", async () => {
     const book = await newBook();
     await addProduct(book, { name: "Tea", barcode: "1" });
