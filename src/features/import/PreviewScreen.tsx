@@ -31,7 +31,7 @@ export function PreviewScreen({ file, subject, onClose }: PreviewScreenProps): R
   const { start, progress, added } = useImport(subject, warehouseId);
   const { match } = reading.headings;
   const named = match.name !== undefined;
-  const query = usePreview(file, kind, reading, named && !progress && added === undefined);
+  const query = usePreview(file, subject, reading, named && !progress && added === undefined);
   const { data: usage } = useLedgerQuery(planUsage);
   const preview = query.data;
 

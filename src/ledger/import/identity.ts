@@ -1,8 +1,8 @@
 import type { Sql } from "@/database/sql";
 import { query } from "../book";
 import { phoneKey } from "../contacts/duplicates";
+import { typeOf, type Side } from "../contacts/model";
 import { barcodeKey } from "../text/barcode";
-import type { ImportKind } from "./model";
 
 /** What tells one product or contact from another. */
 export interface Identity {
@@ -48,9 +48,15 @@ export function recogniser(book: readonly Identity[]): (row: Identity) => boolea
     filed.size > 0 && spreadKeys(row, (code) => (code ? [code, ""] : [ANY])).some((key) => filed.has(key));
 }
 
-export const loadIdentities = (sql: Sql, kind: ImportKind): Promise<Identity[]> =>
-  sql.all(`SELECT name, ${kind === "products" ? "sku, barcode" : "phone"} FROM ${kind}`);
+/** What is being imported: products, or the contacts of one side. */
+export type ImportTarget = "products" | Side;
 
-export const identitiesInBook = query(({ sql }, kind: ImportKind): Promise<Identity[]> =>
-  loadIdentities(sql, kind),
+/** A customer is no match for a supplier of that name, whose balance would be skipped with the row. */
+export const loadIdentities = (sql: Sql, target: ImportTarget): Promise<Identity[]> =>
+  target === "products"
+    ? sql.all("SELECT name, sku, barcode FROM products")
+    : sql.all("SELECT name, phone FROM contacts WHERE type IN (?, 'both')", [typeOf(target)]);
+
+export const identitiesInBook = query(({ sql }, target: ImportTarget): Promise<Identity[]> =>
+  loadIdentities(sql, target),
 );

@@ -3,6 +3,7 @@ import { newBook, refusalOf } from "../../../tests/support/book";
 import { auditBooks } from "../audit/audit";
 import { setPro } from "../business/operations";
 import { planUsage } from "../business/plan";
+import { contactById } from "../contacts/search";
 import { agingTotals } from "../debts/aging";
 import { addProduct } from "../products/operations";
 import { inventoryValue } from "../reports/inventory";
@@ -99,4 +100,14 @@ test("it reports progress, and a failure in the last piece saves nothing", async
     [2000, 2401],
   ]);
   expect((await planUsage(book)).products).toBe(0);
+});
+
+test("a supplier who shares a customer's name comes in with their balance, once", async () => {
+  const book = await newBook();
+  const items = [{ name: "Town bakery", balance: 70_00 }];
+  const imported = [];
+  for (const side of ["sale", "purchase", "purchase"])
+    imported.push(await importContacts(book, { items, side }));
+  expect(imported).toEqual([1, 1, 0]);
+  expect(await contactById(book, 2)).toMatchObject({ type: "supplier", payable: 70_00 });
 });

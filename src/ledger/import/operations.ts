@@ -8,8 +8,8 @@ import { checkSigned } from "../money/units";
 import { insertProducts } from "../products/operations";
 import { lookUp } from "../references";
 import { moveTogether } from "../stock/movements";
-import { loadIdentities, recogniser, type Identity } from "./identity";
-import type { ImportedContact, ImportedProduct, ImportKind } from "./model";
+import { loadIdentities, recogniser, type Identity, type ImportTarget } from "./identity";
+import type { ImportedContact, ImportedProduct } from "./model";
 
 interface Importing<Item> {
   items: readonly Item[];
@@ -21,13 +21,13 @@ const ROWS_AT_ONCE = 1000;
 /** Adds, piece by piece, the items that the book does not have yet, and gives their count. */
 async function addNew<Item extends Identity>(
   writing: Writing,
-  kind: ImportKind,
+  target: ImportTarget,
   { items, onProgress }: Importing<Item>,
   add: (piece: Item[]) => Promise<void>,
 ): Promise<number> {
-  const isKnown = recogniser(await loadIdentities(writing.sql, kind));
+  const isKnown = recogniser(await loadIdentities(writing.sql, target));
   const fresh = items.filter((item) => !isKnown(item));
-  await checkRoom(writing, kind, fresh.length);
+  await checkRoom(writing, target === "products" ? target : "contacts", fresh.length);
   for (let done = 0; done < fresh.length; done += ROWS_AT_ONCE) {
     onProgress?.(done, fresh.length);
     await add(fresh.slice(done, done + ROWS_AT_ONCE));
@@ -61,7 +61,7 @@ export const importProducts = operation(
 export const importContacts = operation(
   (writing, input: Importing<ImportedContact> & { side: Side }): Promise<number> => {
     const { sql, today, business } = writing;
-    return addNew(writing, "contacts", input, async (contacts) => {
+    return addNew(writing, input.side, input, async (contacts) => {
       const ids = await insertContacts(
         writing,
         contacts.map((contact) => ({ ...contact, type: typeOf(input.side) })),

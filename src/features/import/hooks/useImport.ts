@@ -2,7 +2,7 @@ import { useState } from "react";
 import type { Operation } from "@/ledger/book";
 import { importContacts, importProducts } from "@/ledger/import/operations";
 import { useLedgerOperation } from "@/shared/data";
-import type { Subject } from "../subjects";
+import { sideOf, type Subject } from "../subjects";
 import type { Item } from "./usePreview";
 
 type Input = Parameters<typeof importProducts>[1] & Parameters<typeof importContacts>[1];
@@ -21,9 +21,8 @@ export function useImport(subject: Subject, warehouseId: number | undefined): Im
   const [progress, setProgress] = useState({ done: 0, total: 1 });
   const [added, setAdded] = useState<number>();
   const onProgress = (done: number, total: number): void => setProgress({ done, total });
-  const side = subject === "suppliers" ? "purchase" : "sale";
   return {
-    start: (items) => attempt({ items, onProgress, warehouseId, side }, setAdded),
+    start: (items) => attempt({ items, onProgress, warehouseId, side: sideOf(subject) }, setAdded),
     progress: busy ? progress : null,
     added,
   };

@@ -2,11 +2,12 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useId } from "react";
 import type { Headings } from "@/ledger/import/headings";
 import { identitiesInBook, recogniser } from "@/ledger/import/identity";
-import type { ImportedContact, ImportedProduct, ImportKind, PreviewRow } from "@/ledger/import/model";
+import type { ImportedContact, ImportedProduct, PreviewRow } from "@/ledger/import/model";
 import { previewOf } from "@/ledger/import/preview";
 import type { FileSpelling, Spelling } from "@/ledger/import/spelling";
 import { useBook, useShop } from "@/shared/data";
 import type { OpenedFile } from "../openFile";
+import { kindOf, sideOf, type Subject } from "../subjects";
 
 export type Item = ImportedProduct & ImportedContact;
 
@@ -25,12 +26,13 @@ export interface Reading {
 
 export function usePreview(
   file: OpenedFile,
-  kind: ImportKind,
+  subject: Subject,
   reading: Reading,
   enabled: boolean,
 ): UseQueryResult<SortedPreview> {
   const book = useBook();
   const business = useShop();
+  const kind = kindOf(subject);
   return useQuery({
     queryKey: [useId(), reading],
     enabled,
@@ -39,7 +41,7 @@ export function usePreview(
     structuralSharing: false,
     queryFn: async () => {
       const { rows, spelling } = await previewOf({ ...file, ...reading, kind, business });
-      const isKnown = recogniser(await identitiesInBook(book, kind));
+      const isKnown = recogniser(await identitiesInBook(book, kind === "products" ? kind : sideOf(subject)));
       const sorted: SortedPreview = { spelling, unreadable: [], fresh: [], known: [] };
       for (const row of rows)
         sorted[!row.item ? "unreadable" : isKnown(row.item) ? "known" : "fresh"].push(row);
