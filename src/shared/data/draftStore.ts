@@ -24,6 +24,7 @@ export interface DraftState<Content> {
   change: (update: (content: Content) => Content) => void;
   /** Back to blank, with a new token. */
   discard: () => void;
+  /** Reads what is kept, which another screen may have changed or saved meanwhile. */
   load: () => Promise<void>;
 }
 
@@ -36,6 +37,8 @@ export function createDraftStore<Content>(
     let writing = false;
     let behind = false;
     let failing = false;
+
+    const isKept = (content: Content): boolean => content !== blank && isWorthKeeping(content);
 
     function report(): void {
       if (!failing) onFailed();
@@ -50,10 +53,12 @@ export function createDraftStore<Content>(
       while (behind) {
         behind = false;
         const { content, token } = get();
-        const kept = content !== blank && isWorthKeeping(content);
-        await (kept ? keepDraft(book, { name, token, content }) : discardDraft(book, name)).then(() => {
-          failing = false;
-        }, report);
+        await (isKept(content) ? keepDraft(book, { name, token, content }) : discardDraft(book, name)).then(
+          () => {
+            failing = false;
+          },
+          report,
+        );
       }
       writing = false;
       onWritten();
@@ -73,9 +78,20 @@ export function createDraftStore<Content>(
         void write();
       },
       async load() {
+        const { content, token } = get();
         const kept = await keptDraft(book, name).catch(report);
+        // What is not written yet is newer than what was read.
+        if (kept === undefined || writing || failing || content !== get().content)
+          return set({ ready: true });
         const read = schema.safeParse(kept?.content);
-        if (kept && read.success) set({ content: read.data, token: kept.token, resumed: true });
+        if (kept && read.success) {
+          const isSame = kept.token === token && JSON.stringify(kept.content) === JSON.stringify(content);
+          if (!isSame) set({ content: read.data, token: kept.token, resumed: true });
+        } else if (isKept(content)) {
+          set({ content: blank, token: randomUUID(), resumed: false });
+        } else {
+          set({ token: randomUUID() });
+        }
         set({ ready: true });
       },
     };

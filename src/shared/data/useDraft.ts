@@ -1,4 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { toast } from "../components/Toast";
@@ -21,6 +22,7 @@ export function useDraft<Content>(kind: DraftKind<Content>): DraftState<Content>
       onFailed: () => toast(i18n.t("lines.notKept"), { tone: "error" }),
     }),
   );
-  useEffect(() => void store.getState().load(), [store]);
+  const focused = useIsFocused();
+  useEffect(() => void (focused && store.getState().load()), [store, focused]);
   return useStore(store);
 }
