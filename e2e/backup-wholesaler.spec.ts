@@ -53,8 +53,12 @@ if (scenarios) {
     await expect(page.getByTestId("overdue")).toContainText(
       new RegExp(overdue.GBP.count.toLocaleString("en-US").replace(",", ",?")),
     );
-    await expect(page.getByRole("button", { name: `Low stock ${lowStock.length}` })).toBeVisible();
-    await expect(page.getByRole("button", { name: `Pending orders ${pendingOrders}` })).toBeVisible();
+    await expect(
+      page.getByRole("button", { name: `${lowStock.length} Low stock`, exact: true }),
+    ).toBeVisible();
+    await expect(
+      page.getByRole("button", { name: `${pendingOrders} Pending orders`, exact: true }),
+    ).toBeVisible();
     await expect(
       page.getByLabel(`from ${pounds(trend.GBP[0])} to ${pounds(trend.GBP.at(-1))}`),
     ).toBeVisible();

@@ -54,7 +54,8 @@ test("a freelancer's first month: a quote, a deposit and a client who pays late"
     await owner.save("Issue");
 
     await setToday(page, "2026-03-16");
-    await owner.go("Today", "Pending orders");
+    await owner.go("Today");
+    await tap(page, "1 Pending orders");
     await expect(button(page, /^(Harbour|Northside)/)).toHaveText([/ORD-2026-0001/]);
     await tap(page, /^Harbour Café/);
     await tap(page, "Convert to invoice");

@@ -29,7 +29,9 @@ export async function newBook(today = "2026-01-15", business: Partial<NewBusines
 }
 
 /** Lines that come to exactly this amount. */
-export const linesFor = (amount: number): LineInput[] => [{ description: "Item", qty: 1000, unitPrice: amount, vatRate: 0 }];
+export const linesFor = (amount: number): LineInput[] => [
+  { description: "Item", qty: 1000, unitPrice: amount, vatRate: 0 },
+];
 
 /** The code that a call is refused with, or undefined when it succeeds. */
 export const refusalOf = (call: Promise<unknown>): Promise<RefusalCode | undefined> =>
