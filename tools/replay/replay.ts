@@ -2,6 +2,7 @@ import { createReadStream } from "node:fs";
 import { createInterface } from "node:readline";
 import { pipeline } from "node:stream";
 import { createGunzip } from "node:zlib";
+import { isIsoDate } from "@/ledger/dates/calendar";
 import { Refusal } from "@/ledger/refusal";
 import { FIGURES } from "./figures";
 import type { Session } from "./session";
@@ -38,6 +39,9 @@ export async function replay(
     line += 1;
     if (!text.trim()) continue;
     const step = parse(text.trim(), line);
+    const clock = { setup: step.today, today: step.date ?? "" }[step.op];
+    if (clock !== undefined && !isIsoDate(clock))
+      throw new Error(`Line ${line}: "${clock}" is not a date such as 2026-01-05`);
     if (step.op === "figures") {
       const figures: Record<string, unknown> = {};
       for (const name of step.of) figures[name] = await known(FIGURES, name, line)(session);
