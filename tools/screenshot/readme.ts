@@ -12,7 +12,7 @@ const tap = (page: Page, name: string | RegExp): Promise<void> => page.getByRole
 const PICTURES: Record<string, [route: string, ...taps: (string | RegExp)[]]> = {
   today: ["/"],
   collections: ["/collections"],
-  invoice: ["/documents", /^Station hotel Invoice/],
+  invoice: ["/documents?type=invoice&status=converted", /^Station hotel INV-/],
   product: ["/products", /^Flour/],
   sale: ["/sale", "Add Coffee", "Add Rice", "One more Rice", "Add Tea"],
 };
