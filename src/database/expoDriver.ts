@@ -26,11 +26,11 @@ export async function expoDriver(fileName: string): Promise<Driver> {
   }
 
   /** Always reads to the last row, since a statement left half read would block the commit. */
-  async function all<Row>(text: string, params: SqlParams = []): Promise<Row[]> {
+  async function execute<Row>(text: string, params: SqlParams = []): Promise<{ rows: Row[]; id: number }> {
     const statement = await prepare(text);
     try {
       const result = await statement.executeAsync<Row>(bindings(params));
-      return await result.getAllAsync();
+      return { rows: await result.getAllAsync(), id: result.lastInsertRowId };
     } catch (error) {
       await discard(text);
       throw error;
@@ -38,8 +38,9 @@ export async function expoDriver(fileName: string): Promise<Driver> {
   }
 
   return {
-    all,
-    run: async (text, params) => void (await all(text, params)),
+    all: async <Row>(text: string, params?: SqlParams) => (await execute<Row>(text, params)).rows,
+    run: async (text, params) => void (await execute(text, params)),
+    insert: async (text, params) => (await execute(text, params)).id,
     script: (text) => connection.execAsync(text),
     close: async () => {
       for (const text of [...prepared.keys()]) await discard(text);

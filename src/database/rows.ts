@@ -1,4 +1,4 @@
-import { one, type Sql, type SqlValue } from "./sql";
+import type { Sql, SqlValue } from "./sql";
 
 type Rows = readonly (readonly SqlValue[])[];
 
@@ -30,15 +30,15 @@ export async function insertRows(sql: Sql, table: string, columns: string, rows:
   return added.map(({ id }) => id).sort((a, b) => a - b);
 }
 
+const placeholders = ({ length }: readonly SqlValue[]): string => `?${",?".repeat(length - 1)}`;
+
 /** Adds one row, given by column name, and gives its id. */
-export async function insertRow(sql: Sql, table: string, row: Record<string, SqlValue>): Promise<number> {
-  const columns = Object.keys(row);
-  const { id } = await one<{ id: number }>(
-    sql,
-    `INSERT INTO ${table} (${columns.join(", ")}) VALUES (${columns.map(() => "?").join(", ")}) RETURNING id`,
-    Object.values(row),
+export function insertRow(sql: Sql, table: string, row: Record<string, SqlValue>): Promise<number> {
+  const values = Object.values(row);
+  return sql.insert(
+    `INSERT INTO ${table} (${Object.keys(row).join()}) VALUES (${placeholders(values)})`,
+    values,
   );
-  return id;
 }
 
 export function updateRow(
@@ -48,7 +48,7 @@ export function updateRow(
   columns: string,
   values: SqlValue[],
 ): Promise<void> {
-  return sql.run(`UPDATE ${table} SET (${columns}) = (${values.map(() => "?").join(", ")}) WHERE id = ?`, [
+  return sql.run(`UPDATE ${table} SET (${columns}) = (${placeholders(values)}) WHERE id = ?`, [
     ...values,
     id,
   ]);

@@ -5,6 +5,8 @@ export type SqlParams = readonly SqlValue[] | Readonly<Record<string, SqlValue>>
 export interface Sql {
   all<Row>(statement: string, params?: SqlParams): Promise<Row[]>;
   run(statement: string, params?: SqlParams): Promise<void>;
+  /** Runs an INSERT of one row, and gives its id. `RETURNING` would cost a phone two more round trips. */
+  insert(statement: string, params: SqlParams): Promise<number>;
   /** Runs several statements that take no parameters. */
   script(statements: string): Promise<void>;
 }
@@ -26,7 +28,7 @@ export async function first<Row>(sql: Sql, statement: string, params?: SqlParams
   return (await sql.all<Row>(statement, params))[0];
 }
 
-/** For statements that always give a row: an aggregate, or an `INSERT … RETURNING`. */
+/** For statements that always give a row: an aggregate, or an `UPDATE … RETURNING`. */
 export async function one<Row>(sql: Sql, statement: string, params?: SqlParams): Promise<Row> {
   const row = await first<Row>(sql, statement, params);
   if (!row) throw new Error(`No row from: ${statement}`);

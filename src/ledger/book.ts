@@ -1,6 +1,6 @@
 import type { Database } from "@/database/database";
 import { first, type Sql } from "@/database/sql";
-import { BUSINESS_COLUMNS, type Business } from "./business/model";
+import { TERMS_COLUMNS, type Terms } from "./business/model";
 import type { IsoDate } from "./dates/calendar";
 import { refuse } from "./refusal";
 
@@ -16,7 +16,7 @@ export interface Reading {
 }
 
 export interface Writing extends Reading {
-  business: Business;
+  business: Terms;
 }
 
 export type Query<Input, Result> = (book: Book, input: Input) => Promise<Result>;
@@ -43,20 +43,19 @@ export function query<Input = void, Result = unknown>(
   );
 }
 
+const OPENING = `SELECT ${TERMS_COLUMNS}, (SELECT result FROM saved_forms WHERE token = ?) AS earlierResult FROM business`;
+
 /** Makes one transaction of `write`. Its result must survive JSON, since a retry is answered from a copy. */
 export function operation<Input = void, Result = void>(
   write: (writing: Writing, input: Input) => Promise<Result>,
 ): Operation<Input, Result> {
   return registered<Operation<Input, Result>>("operation", ({ database, today }, input, token) =>
     database.write(async (sql) => {
-      const { earlierResult, ...business } =
-        (await first<Business & { earlierResult: string | null }>(
-          sql,
-          `SELECT ${BUSINESS_COLUMNS}, (SELECT result FROM saved_forms WHERE token = ?) AS earlierResult
-           FROM business`,
-          [token ?? null],
-        )) ?? refuse("notSetUp");
-      if (earlierResult !== null) return (JSON.parse(earlierResult) as { result: Result }).result;
+      const business =
+        (await first<Terms & { earlierResult: string | null }>(sql, OPENING, [token ?? null])) ??
+        refuse("notSetUp");
+      if (business.earlierResult !== null)
+        return (JSON.parse(business.earlierResult) as { result: Result }).result;
 
       const result = await write({ sql, today, business }, input).catch(refuseInexactTotal);
       if (token) {

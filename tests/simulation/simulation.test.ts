@@ -28,7 +28,13 @@ function faultyDriver() {
   return {
     fault,
     real,
-    driver: { ...real, all: counted(real.all), run: counted(real.run), script: counted(real.script) },
+    driver: {
+      ...real,
+      all: counted(real.all),
+      run: counted(real.run),
+      insert: counted(real.insert),
+      script: counted(real.script),
+    },
   };
 }
 

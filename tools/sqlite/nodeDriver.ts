@@ -14,6 +14,7 @@ export function nodeDriver(path: string = ":memory:"): Driver {
   return {
     all: async <Row>(text: string, params: SqlParams = []) => prepared(text).all(params) as Row[],
     run: async (text, params = []) => void prepared(text).run(params),
+    insert: async (text, params) => Number(prepared(text).run(params).lastInsertRowid),
     script: async (text) => void connection.exec(text),
     close: async () => void connection.close(),
   };

@@ -155,6 +155,7 @@ describe("restoring", () => {
         ...driver,
         all: failing(driver.all),
         run: failing(driver.run),
+        insert: failing(driver.insert),
         script: failing(driver.script),
       }));
       const file = await backupOf(await newBook("2026-01-15", { name: "Other" }));

@@ -23,7 +23,15 @@ export interface Business {
   lastBackupOn: IsoDate | null;
 }
 
-export const BUSINESS_COLUMNS = `id, name, base_currency AS baseCurrency, country, default_vat AS defaultVat,
-  prices_include_vat AS pricesIncludeVat, language, is_pro AS isPro, alert_hour AS alertHour,
+/** The part of it that every operation reads. */
+export type Terms = Pick<
+  Business,
+  "baseCurrency" | "defaultVat" | "pricesIncludeVat" | "isPro" | "unsavedSince"
+>;
+
+export const TERMS_COLUMNS = `base_currency AS baseCurrency, default_vat AS defaultVat,
+  prices_include_vat AS pricesIncludeVat, is_pro AS isPro, unsaved_since AS unsavedSince`;
+
+export const BUSINESS_COLUMNS = `${TERMS_COLUMNS}, id, name, country, language, alert_hour AS alertHour,
   low_stock_alerts AS lowStockAlerts, address, phone, tax_number AS taxNumber,
-  payment_details AS paymentDetails, unsaved_since AS unsavedSince, last_backup_on AS lastBackupOn`;
+  payment_details AS paymentDetails, last_backup_on AS lastBackupOn`;

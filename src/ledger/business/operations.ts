@@ -1,4 +1,4 @@
-import { first, flag, type Sql } from "@/database/sql";
+import { first, flag, one, type Sql } from "@/database/sql";
 import { housekeeping, operation } from "../book";
 import { withChanges } from "../changes";
 import { IS_DEVICE_NOTE } from "../drafts/drafts";
@@ -6,7 +6,8 @@ import { checkCurrency, type Currency } from "../money/currency";
 import { checkPercent, type Percent } from "../money/units";
 import { refuse } from "../refusal";
 import { LONGEST_NOTE, optionalText, requiredName } from "../text/fields";
-import { holdsAmounts } from "./queries";
+import type { Business } from "./model";
+import { holdsAmounts, THE_BUSINESS } from "./queries";
 
 /** What is left out stays as it is. */
 export interface BusinessChanges {
@@ -26,7 +27,7 @@ export interface BusinessChanges {
 
 export const updateBusiness = operation(
   async ({ sql, business }, changes: BusinessChanges): Promise<void> => {
-    const next = withChanges(business, changes);
+    const next = withChanges(await one<Business>(sql, THE_BUSINESS), changes);
     if (!Number.isInteger(next.alertHour) || next.alertHour < 0 || next.alertHour > 23) {
       refuse("settingInvalid", { field: "alertHour" });
     }

@@ -2,10 +2,11 @@ import { first, type Sql } from "@/database/sql";
 import { query } from "../book";
 import { BUSINESS_COLUMNS, type Business } from "./model";
 
+export const THE_BUSINESS = `SELECT ${BUSINESS_COLUMNS} FROM business`;
+
 /** Null until onboarding is done. */
 export const businessDetails = query(
-  async ({ sql }): Promise<Business | null> =>
-    (await first<Business>(sql, `SELECT ${BUSINESS_COLUMNS} FROM business`)) ?? null,
+  async ({ sql }): Promise<Business | null> => (await first<Business>(sql, THE_BUSINESS)) ?? null,
 );
 
 export const baseCurrencyIsFixed = query(({ sql }): Promise<boolean> => holdsAmounts(sql));

@@ -1,11 +1,12 @@
 import { flag } from "@/database/sql";
 import type { Writing } from "../book";
-import { onSide, type Side } from "../contacts/model";
+import { onSide } from "../contacts/model";
 import { checkDate, checkDueDate, type IsoDate } from "../dates/calendar";
 import { lookUp, notArchived, type AccountRef } from "../references";
 import { LONGEST_NOTE, optionalText } from "../text/fields";
 import { priceLines, type LineInput } from "./lines";
-import type { DocumentHead, DocumentLine, DocumentType } from "./model";
+import type { DocumentHead, DocumentLine } from "./model";
+import type { Kind } from "./numbers";
 
 export interface DocumentContent {
   contactId?: number | null;
@@ -19,8 +20,6 @@ export interface DocumentContent {
 }
 
 export interface DocumentInput extends DocumentContent {
-  type: DocumentType;
-  direction: Side;
   accountId?: number | null;
 }
 
@@ -36,10 +35,11 @@ export interface Composed {
  */
 export async function compose(
   { sql, today, business }: Writing,
+  { type, direction }: Kind,
   input: DocumentInput,
   stored?: Omit<Composed, "account">,
 ): Promise<Composed> {
-  const { type, direction, dueDate } = input;
+  const { dueDate } = input;
   const references = await lookUp(sql, input);
   const contact =
     references.contact || direction === "purchase" ? onSide(references.contact, direction) : null;

@@ -51,7 +51,7 @@ export async function issue(
     },
   );
   if (draft.movesStock) await moveStock(sql, draft);
-  if (draft.type === "invoice" || draft.type === "return") await post(sql, { ...draft, dueDate }, settlement);
+  if (draft.type === "invoice" || draft.type === "return") await post(sql, draft, dueDate, settlement);
   return { id, number, total, currency };
 }
 
@@ -72,6 +72,7 @@ function moveStock(sql: Sql, document: StoredDocument): Promise<void> {
 async function post(
   sql: Sql,
   document: StoredDocument,
+  dueDate: IsoDate | null,
   { money, againstEntryId }: Settlement,
 ): Promise<void> {
   const { id: documentId, contactId, direction: side, issueDate: date, currency, total } = document;
@@ -80,7 +81,7 @@ async function post(
     if (!money?.amount) return null;
     const direction = isInvoice ? settlingDirection(side) : opposite(settlingDirection(side));
     const kind = isInvoice ? "invoice" : "refund";
-    return (await insertTradePayment(sql, { ...money, kind, direction, date, contactId, side, documentId }))
+    return (await insertTradePayment(sql, { kind, direction, date, contactId, side, documentId, ...money }))
       .entryId;
   };
   if (contactId === null) return void (await pay());
@@ -90,7 +91,7 @@ async function post(
     kind: isInvoice ? "invoice" : "return",
     amount: isInvoice ? total : 0 - total,
     date,
-    dueDate: document.dueDate ?? date,
+    dueDate: dueDate ?? date,
     documentId,
   });
   const partners = [againstEntryId, await pay()];

@@ -1,4 +1,4 @@
-import type { Business } from "../business/model";
+import type { Terms } from "../business/model";
 import type { Side } from "../contacts/model";
 import {
   checkNotNegative,
@@ -36,7 +36,7 @@ export const listPrice = (product: Pick<ProductRef, "salePrice" | "purchasePrice
   side === "sale" ? product.salePrice : product.purchasePrice;
 
 export function priceLines(
-  business: Business,
+  business: Terms,
   head: DocumentHead,
   lines: readonly LineInput[],
   references: References,

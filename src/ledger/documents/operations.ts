@@ -17,7 +17,7 @@ export interface NewDocument extends DocumentContent {
 
 export const createDocument = operation(async (writing, input: NewDocument): Promise<number> => {
   if (!input.contactId) refuse("contactRequired", { field: "contactId" });
-  const { head, lines } = await compose(writing, input);
+  const { head, lines } = await compose(writing, input, input);
   const draft = await insertDraft(writing.sql, head, lines);
   if (!input.draft) await issue(writing, draft);
   return draft.id;
@@ -39,10 +39,11 @@ export const reviseDocument = operation(async (writing, revision: Revision): Pro
   const stored = await loadDocument(sql, revision.id);
   if (!canBeRevised(stored)) refuse("notRevisable");
   if (!revision.contactId) refuse("contactRequired", { field: "contactId" });
-  const { id, type, direction, sourceId } = stored;
+  const { id, sourceId } = stored;
   const { head, lines } = await compose(
     writing,
-    { ...revision, type, direction, date: revision.date ?? stored.issueDate },
+    stored,
+    { ...revision, date: revision.date ?? stored.issueDate },
     { head: stored, lines: await loadLines(sql, id) },
   );
   const revised = await rewrite(sql, id, { ...head, sourceId }, lines);

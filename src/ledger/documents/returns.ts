@@ -118,7 +118,14 @@ export interface LooseReturn extends Omit<DocumentContent, "dueDate"> {
 
 /** A return with its own lines. A free-text line credits an amount and moves no goods. */
 export const returnWithoutInvoice = operation(async (writing, input: LooseReturn): Promise<Issued> =>
-  postReturn(writing, await compose(writing, { ...input, type: "return", accountId: input.refundAccountId })),
+  postReturn(
+    writing,
+    await compose(
+      writing,
+      { type: "return", direction: input.direction },
+      { ...input, accountId: input.refundAccountId },
+    ),
+  ),
 );
 
 /** What is left of a return after what is open on its own invoice. */

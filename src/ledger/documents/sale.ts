@@ -15,7 +15,7 @@ export interface InvoiceInput extends DocumentContent {
 
 /** Writes and issues an invoice, with whatever is paid on the spot. */
 export async function postInvoice(writing: Writing, direction: Side, input: InvoiceInput): Promise<Issued> {
-  const { head, lines, account } = await compose(writing, { ...input, type: "invoice", direction });
+  const { head, lines, account } = await compose(writing, { type: "invoice", direction }, input);
   const draft = await insertDraft(writing.sql, head, lines);
   const paid = checkNotNegative(input.paid ?? (account ? draft.total : 0), "paid");
   if (paid > draft.total) refuse("paidAboveTotal", { field: "paid" });

@@ -37,7 +37,7 @@ export async function insertDraft(
   const totals = totalsOf(lines);
   const id = await insertRow(sql, "documents", rowOf(head, totals));
   await insertLines(sql, id, lines);
-  return { ...head, ...totals, id };
+  return Object.assign({}, head, totals, { id });
 }
 
 export async function rewrite(
@@ -51,7 +51,7 @@ export async function rewrite(
   await updateRow(sql, "documents", id, Object.keys(row).join(", "), Object.values(row));
   await sql.run("DELETE FROM document_lines WHERE document_id = ?", [id]);
   await insertLines(sql, id, lines);
-  return { ...head, ...totals, id };
+  return Object.assign({}, head, totals, { id });
 }
 
 function rowOf(head: DocumentHead, totals: Totals): Record<string, SqlValue> {
