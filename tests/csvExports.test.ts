@@ -64,7 +64,7 @@ test("invoices have a row for each VAT rate, and add up to the monthly report", 
     "2026-01,105.00,19.35,0.00,0.00,EUR",
   );
   const profit = await profitByProduct(book, JANUARY);
-  expect((await written((target) => csv.writeProfit(target, profit))).lines[1]).toBe(
+  expect((await written((target) => csv.writeProfit(target, profit.rows))).lines[1]).toBe(
     "Tea,1,5.00,3.00,2.00,EUR",
   );
 });
@@ -123,7 +123,7 @@ test.each(LANGUAGES)("what is exported in %s can be imported again", async (lang
     phone: "+84 91 234 5678",
     openingBalances: [{ side: "sale", amount: -500 }],
   });
-  const { products } = await inventoryValue(book);
+  const { rows: products } = await inventoryValue(book, { whole: true });
   const again = async (kind, write) =>
     previewLines(kind, (await written(write, language)).bytes, { currency: "VND", country: "VN" });
 

@@ -8,17 +8,19 @@ export class NewerDatabaseError extends Error {
   }
 }
 
-/** A sale changes a few bytes on each of 30 to 90 pages, and every one is written whole. Only a new file takes this. */
+/** A sale changes a few bytes on each of 30 to 80 pages, and every one is written whole. Only a new file takes this. */
 export const PAGE_BYTES = 1024;
 
 /**
  * With FULL, a commit has reached the disk before it is confirmed. Apple's disks need `fullfsync` for that.
- * The 8 MB cache holds the names of 40,000 products. The log grows to 4 MB, as it would with SQLite's usual pages.
+ * The 8 MB cache holds the names of 40,000 products. The log grows to 4 MB, as it would with SQLite's usual pages,
+ * and is cut back after a migration or an import has made it much longer.
  */
 const CONNECTION_SETTINGS = `
   PRAGMA page_size = ${PAGE_BYTES};
   PRAGMA cache_size = -8000;
   PRAGMA wal_autocheckpoint = 4000;
+  PRAGMA journal_size_limit = 8000000;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA fullfsync = ON;

@@ -1,5 +1,6 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { expect, test } from "vitest";
 import { Shelf } from "@/ledger/backup/shelf";
@@ -12,7 +13,7 @@ import { nodeFiles } from "../../tools/sqlite/nodeFiles";
 import { rowsOf, scratchFolder } from "../support/backups";
 import { fillSmallShop } from "../support/shops";
 
-/** For each of the three kinds of work. */
+/** For each of the four kinds of work. */
 const KILLS = Number(process.env.KILLS ?? 3);
 const TIME_LIMIT = KILLS * 30_000;
 /** The small shop's documents. */
@@ -73,16 +74,34 @@ test.each(["sales", "restores"])(
 );
 
 test(
-  "killed during a migration, the books open at the next start",
+  "killed during the first start, the books open at the next start",
   async () => {
     const dice = new Dice(1);
     const folder = scratchFolder();
     for (let kill = 0; kill < KILLS; kill++) {
-      const said = await killDuring("migrations", folder, dice);
+      const said = await killDuring("installs", folder, dice);
       const { phone } = said.findLast((news) => news.phone);
       await withBooks(phone, async (book) => {
         if (said.at(-1).filled) expect(await rowsOf(book, "SELECT id FROM business")).toHaveLength(1);
       });
+    }
+  },
+  TIME_LIMIT,
+);
+
+test(
+  "killed during a migration, the books of the first release open whole at the next start",
+  async () => {
+    const { tables } = JSON.parse(readFileSync("tests/formats/version-1.backup.json", "utf8"));
+    const dice = new Dice(2);
+    const folder = scratchFolder();
+    for (let kill = 0; kill < KILLS; kill++) {
+      const { phone } = (await killDuring("updates", folder, dice)).at(-1);
+      await withBooks(phone, async (book) =>
+        expect(await rowsOf(book, "SELECT id FROM stock_movements")).toHaveLength(
+          tables.stock_movements.rows.length,
+        ),
+      );
     }
   },
   TIME_LIMIT,

@@ -1,6 +1,7 @@
 // The process that kill.test.ts starts and kills. It says what it is about to do, and again once that is confirmed.
-import { mkdirSync, writeSync } from "node:fs";
+import { copyFileSync, mkdirSync, writeSync } from "node:fs";
 import { join } from "node:path";
+import { BOOK_FILE } from "@/database/fileName";
 import { Shelf } from "@/ledger/backup/shelf";
 import { recordSale } from "@/ledger/documents/sale";
 import { backupAt, quietJob } from "../../tools/backup/files";
@@ -40,11 +41,16 @@ async function trade(restores) {
   }
 }
 
+function newPhone(count) {
+  const phone = join(folder, `${process.pid}-${count}`);
+  mkdirSync(phone);
+  return phone;
+}
+
 /** Each install migrates a new file from nothing. */
 async function install() {
   for (let count = 0; ; count++) {
-    const phone = join(folder, `${process.pid}-${count}`);
-    mkdirSync(phone);
+    const phone = newPhone(count);
     say({ phone });
     const shelf = new Shelf(nodeFiles(phone));
     await fillEmptyShop({ database: await shelf.open(), today });
@@ -53,4 +59,17 @@ async function install() {
   }
 }
 
-void (work === "migrations" ? install() : trade(work === "restores"));
+/** Each update opens the books of the first release. */
+async function update() {
+  for (let count = 0; ; count++) {
+    const phone = newPhone(count);
+    copyFileSync("tests/formats/version-1.db", join(phone, BOOK_FILE));
+    say({ phone });
+    const shelf = new Shelf(nodeFiles(phone));
+    await shelf.open();
+    await shelf.close();
+  }
+}
+
+const WORK = { installs: install, updates: update, sales: () => trade(false), restores: () => trade(true) };
+void WORK[work]();

@@ -82,7 +82,7 @@ export const FIGURES: Record<string, (session: Session) => Promise<unknown>> = {
       .map(({ id }) => id)
       .map(keyFinder(products)),
   deadStock: async ({ book, products }) =>
-    (await deadStock(book)).map(({ productId }) => productId).map(keyFinder(products)),
+    (await deadStock(book, { whole: true })).rows.map(({ productId }) => productId).map(keyFinder(products)),
   async documents({ book, documents }) {
     const all: Record<string, object> = {};
     for (const [key, id] of documents) {
@@ -101,16 +101,18 @@ export const FIGURES: Record<string, (session: Session) => Promise<unknown>> = {
     ),
   async profit({ book, products }) {
     const keyOf = keyFinder(products);
-    const { inBaseCurrency } = await profitByProduct(book, { from: "1000-01-01", to: "2999-12-31" });
+    const { rows } = await profitByProduct(book, { from: "1000-01-01", to: "2999-12-31", whole: true });
     return Object.fromEntries(
-      inBaseCurrency.map((row) => [
-        keyOf(row.productId),
-        { qty: qty(row.qty), ...amounts({ revenue: row.revenue, cost: row.cost ?? 0 }, row.currency) },
-      ]),
+      rows
+        .filter(({ isBase }) => isBase)
+        .map((row) => [
+          keyOf(row.productId),
+          { qty: qty(row.qty), ...amounts({ revenue: row.revenue, cost: row.cost ?? 0 }, row.currency) },
+        ]),
     );
   },
   async inventory({ book, baseCurrency }) {
-    const { atPurchase, atSale } = await inventoryValue(book);
+    const { atPurchase, atSale } = (await inventoryValue(book, {})).ranking;
     return amounts({ atPurchase, atSale }, baseCurrency);
   },
 };

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { DEAD_AFTER_DAYS, deadStock, stockValueOf } from "@/ledger/reports/inventory";
+import { DEAD_AFTER_DAYS, deadStock } from "@/ledger/reports/inventory";
 import { EmptyState, PagedList } from "@/shared/components";
-import { useBook, useLedgerQuery, useShop } from "@/shared/data";
+import { useBook, useLedgerPages, useShop } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { ReportScreen } from "./components/ReportScreen";
 import { StockRow } from "./components/StockRow";
@@ -11,20 +11,23 @@ import { StockValueCard } from "./components/StockValueCard";
 export function DeadStockScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { today } = useBook();
+  const book = useBook();
   const { baseCurrency } = useShop();
-  const query = useLedgerQuery(deadStock);
+  const query = useLedgerPages(deadStock, {});
+  const value = query.firstPage?.ranking;
   return (
     <ReportScreen
       name="dead"
-      covers={today}
+      covers={book.today}
       query={query}
-      csvOf={(products) => (csv, target) => csv.writeDeadStock(target, products, baseCurrency)}
+      csvOf={() => async (csv, target) =>
+        csv.writeDeadStock(target, (await deadStock(book, { whole: true })).rows, baseCurrency)
+      }
     >
       <PagedList
         query={query}
         keyOf={({ productId }) => productId}
-        header={!!query.data?.length && <StockValueCard value={stockValueOf(query.data)} />}
+        header={!!value?.products.length && <StockValueCard value={value} />}
         headingOf={() => t("reports.dead.hint", { count: DEAD_AFTER_DAYS })}
         renderRow={(product) => (
           <StockRow

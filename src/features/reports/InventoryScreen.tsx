@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { inventoryValue } from "@/ledger/reports/inventory";
 import { Banner, EmptyState, PagedList } from "@/shared/components";
-import { useBook, useLedgerQuery, useShop } from "@/shared/data";
+import { useBook, useLedgerPages, useShop } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { ReportScreen } from "./components/ReportScreen";
 import { StockRow } from "./components/StockRow";
@@ -13,36 +13,34 @@ import { REPORTS } from "./reports";
 export function InventoryScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { today } = useBook();
+  const book = useBook();
   const { baseCurrency } = useShop();
-  const query = useLedgerQuery(inventoryValue);
-  const [onlyUnpriced, setOnlyUnpriced] = useState(false);
-  const { data } = query;
-  const unpriced = data?.products.filter(({ purchasePrice }) => purchasePrice === 0) ?? [];
+  const [unpricedOnly, setUnpricedOnly] = useState(false);
+  const query = useLedgerPages(inventoryValue, { unpricedOnly });
+  const value = query.firstPage?.ranking;
   return (
     <ReportScreen
       name="inventory"
-      covers={today}
+      covers={book.today}
       query={query}
-      csvOf={({ products }) =>
-        (csv, target) =>
-          csv.writeInventory(target, products, baseCurrency)
-        }
+      csvOf={() => async (csv, target) =>
+        csv.writeInventory(target, (await inventoryValue(book, { whole: true })).rows, baseCurrency)
+      }
     >
       <PagedList
-        query={{ ...query, data: onlyUnpriced && unpriced.length > 0 ? unpriced : data?.products }}
+        query={query}
         keyOf={({ productId }) => productId}
         header={
-          !!data?.products.length && (
+          !!value?.products.length && (
             <>
-              <StockValueCard value={data} />
-              {unpriced.length > 0 && (
+              <StockValueCard value={value} />
+              {value.unpriced > 0 && (
                 <Banner
                   kind="warning"
-                  message={t("reports.inventory.noCostCount", { count: unpriced.length })}
+                  message={t("reports.inventory.noCostCount", { count: value.unpriced })}
                   action={{
-                    label: t(onlyUnpriced ? "reports.inventory.showAll" : "reports.inventory.showThem"),
-                    onPress: () => setOnlyUnpriced(!onlyUnpriced),
+                    label: t(unpricedOnly ? "reports.inventory.showAll" : "reports.inventory.showThem"),
+                    onPress: () => setUnpricedOnly(!unpricedOnly),
                   }}
                 />
               )}

@@ -2,15 +2,9 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Period } from "@/ledger/dates/calendar";
-import {
-  profitByProduct,
-  profitOf,
-  profitTotals,
-  type ProductProfit,
-  type ProductSales,
-} from "@/ledger/reports/profit";
+import { profitByProduct, profitOf, type ProductProfit, type ProfitTotals } from "@/ledger/reports/profit";
 import { Amount, Banner, Card, PagedList, Row, Summary } from "@/shared/components";
-import { useLedgerQuery, useShop } from "@/shared/data";
+import { useBook, useLedgerPages, useShop } from "@/shared/data";
 import { PeriodPicker, useRunningPeriod } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
 import { NothingInPeriod } from "./components/NothingInPeriod";
@@ -19,28 +13,27 @@ import { periodLabel } from "./reports";
 
 export function ProfitScreen(): ReactElement {
   const { t } = useTranslation();
+  const book = useBook();
   const [chosen, setPeriod] = useState<Period>();
   const thisMonth = useRunningPeriod("thisMonth");
   const period = chosen ?? thisMonth;
-  const query = useLedgerQuery(profitByProduct, period);
-  const { data } = query;
-  const rows: (ProductProfit | ProductSales)[] | undefined = data && [
-    ...data.inBaseCurrency,
-    ...data.inOtherCurrencies,
-  ];
+  const query = useLedgerPages(profitByProduct, period);
+  const totals = query.firstPage?.ranking.totals;
   return (
     <ReportScreen
       name="profit"
       covers={periodLabel(period)}
       query={query}
-      csvOf={(report) => (csv, target) => csv.writeProfit(target, report)}
+      csvOf={() => async (csv, target) =>
+        csv.writeProfit(target, (await profitByProduct(book, { ...period, whole: true })).rows)
+      }
       toolbar={<PeriodPicker value={period} onChange={setPeriod} />}
     >
       <PagedList
-        query={{ ...query, data: rows }}
+        query={query}
         keyOf={({ productId, currency }) => `${productId} ${currency}`}
-        header={!!data?.inBaseCurrency.length && <Totals products={data.inBaseCurrency} />}
-        headingOf={(row) => ("cost" in row ? "" : t("reports.profit.otherCurrencies"))}
+        header={totals && <Totals totals={totals} />}
+        headingOf={({ isBase }) => (isBase ? "" : t("reports.profit.otherCurrencies"))}
         renderRow={(row) => <ProductRow row={row} />}
         empty={<NothingInPeriod name="profit" />}
       />
@@ -48,11 +41,10 @@ export function ProfitScreen(): ReactElement {
   );
 }
 
-function Totals({ products }: { products: readonly ProductProfit[] }): ReactElement {
+function Totals({ totals }: { totals: ProfitTotals }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { baseCurrency } = useShop();
-  const totals = profitTotals(products);
   return (
     <>
       <Card>
@@ -73,10 +65,10 @@ function Totals({ products }: { products: readonly ProductProfit[] }): ReactElem
   );
 }
 
-function ProductRow({ row }: { row: ProductProfit | ProductSales }): ReactElement {
+function ProductRow({ row }: { row: ProductProfit }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const profit = "cost" in row ? profitOf(row) : undefined;
+  const profit = row.isBase ? profitOf(row) : undefined;
   return (
     <Row
       title={row.name}

@@ -2,7 +2,13 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Period } from "@/ledger/dates/calendar";
 import { BUCKETS } from "@/ledger/debts/aging";
-import { statementOf, type Statement } from "@/ledger/debts/statement";
+import {
+  statementLines,
+  statementOf,
+  statementSummary,
+  type StatementRequest,
+  type StatementSummary,
+} from "@/ledger/debts/statement";
 import {
   Amount,
   Card,
@@ -11,11 +17,12 @@ import {
   Divider,
   EmptyState,
   PagedList,
+  QueryView,
   Screen,
   Text,
   toast,
 } from "@/shared/components";
-import { useLedgerQuery, useShop } from "@/shared/data";
+import { useBook, useLedgerPages, useLedgerQuery, useShop } from "@/shared/data";
 import { AgingBar, HistoryEntryRow, ShareButtons, useContactRoute } from "@/shared/debts";
 import { PeriodPicker, useRunningPeriod } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
@@ -28,8 +35,10 @@ export function StatementScreen(): ReactElement {
   const [chosen, setPeriod] = useState<Period | null>();
   const recent = useRunningPeriod("last90Days");
   const period = chosen === undefined ? recent : chosen;
-  const read = useLedgerQuery(statementOf, { ...useContactRoute(), period });
-  const statement = read.data;
+  const request = { ...useContactRoute(), period };
+  const summary = useLedgerQuery(statementSummary, request);
+  const lines = useLedgerPages(statementLines, request);
+  const statement = summary.data;
   return (
     <Screen
       title={t("statement.title")}
@@ -40,20 +49,26 @@ export function StatementScreen(): ReactElement {
           <PeriodPicker value={period} onChange={setPeriod} onAllTime={() => setPeriod(null)} />
         </ChipBar>
       }
-      footer={statement && <ShareStatement statement={statement} />}
+      footer={statement && <ShareStatement request={request} statement={statement} />}
     >
-      <PagedList
-        query={{ ...read, data: statement?.lines }}
-        keyOf={({ id }) => id}
-        renderRow={(line) => <HistoryEntryRow line={line} />}
-        header={statement && <Totals statement={statement} />}
-        empty={<EmptyState icon="calendar-blank-outline" tone="neutral" title={t("statement.noEntries")} />}
-      />
+      <QueryView query={summary}>
+        {(totals) => (
+          <PagedList
+            query={lines}
+            keyOf={({ id }) => id}
+            renderRow={(line) => <HistoryEntryRow line={line} />}
+            header={<Totals statement={totals} />}
+            empty={
+              <EmptyState icon="calendar-blank-outline" tone="neutral" title={t("statement.noEntries")} />
+            }
+          />
+        )}
+      </QueryView>
     </Screen>
   );
 }
 
-function Totals({ statement }: { statement: Statement }): ReactElement {
+function Totals({ statement }: { statement: StatementSummary }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { period, opening, closing, aging, contact } = statement;
@@ -85,18 +100,30 @@ function Totals({ statement }: { statement: Statement }): ReactElement {
   );
 }
 
-function ShareStatement({ statement }: { statement: Statement }): ReactElement {
+function ShareStatement({
+  request,
+  statement,
+}: {
+  request: StatementRequest;
+  statement: StatementSummary;
+}): ReactElement {
   const { t } = useTranslation();
+  const book = useBook();
   const shop = useShop();
   const { shareText, sharePdf, busy } = useSharing(statement.contact.language);
   return (
     <ShareButtons
       busy={busy}
-      onPdf={() => sharePdf((translator) => statementPage(translator, shop, statement))}
+      onPdf={() =>
+        sharePdf(async (translator) => statementPage(translator, shop, await statementOf(book, request)))
+      }
       onText={() =>
-        statement.lines.length > MOST_LINES_AS_TEXT
+        statement.lineCount > MOST_LINES_AS_TEXT
           ? toast(t("statement.tooLongForText"), { tone: "error" })
-          : shareText((translator) => statementText(translator, shop, statement), t("statement.title"))
+          : shareText(
+              async (translator) => statementText(translator, shop, await statementOf(book, request)),
+              t("statement.title"),
+            )
       }
     />
   );

@@ -5,7 +5,7 @@ import type { FoundContact } from "@/ledger/contacts/search";
 import { lineFacts } from "@/ledger/documents/lineFacts";
 import { createDocument } from "@/ledger/documents/operations";
 import { ONE_UNIT, type Quantity } from "@/ledger/money/units";
-import { lowStock, type LowProduct } from "@/ledger/stock/low";
+import { lowStock, type Urgency } from "@/ledger/stock/low";
 import {
   Button,
   CheckboxRow,
@@ -16,12 +16,12 @@ import {
   Text,
   toast,
 } from "@/shared/components";
-import { useBook, useLedgerOperation, useLedgerQuery, useShop } from "@/shared/data";
+import { useBook, useLedgerOperation, useLedgerPages, useShop } from "@/shared/data";
 import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
 import { ContactSheet } from "@/shared/pickers";
 import { useQuantityText } from "@/shared/stock";
 
-const qtyOf = ({ reorderQty }: LowProduct): Quantity => reorderQty || ONE_UNIT;
+const qtyOf = ({ reorderQty }: Urgency): Quantity => reorderQty || ONE_UNIT;
 
 /** Turns the low-stock list, as it was filtered, into a draft purchase order. */
 export function ReorderScreen(): ReactElement {
@@ -32,28 +32,28 @@ export function ReorderScreen(): ReactElement {
   const { baseCurrency } = useShop();
   const params = useLocalSearchParams<{ text?: string; category?: string; warehouseId?: string }>();
   const warehouseId = Number(params.warehouseId) || undefined;
-  const low = useLedgerQuery(lowStock, { text: params.text, category: params.category || null, warehouseId });
+  const low = useLedgerPages(lowStock, { text: params.text, category: params.category || null, warehouseId });
   const create = useLedgerOperation(createDocument);
   const [ticks, setTicks] = useState<Record<number, boolean>>({});
   const [choosingSupplier, setChoosingSupplier] = useState(false);
 
-  const products = low.data ?? [];
-  const isTicked = ({ id, reorderQty }: LowProduct): boolean => ticks[id] ?? reorderQty > 0;
+  const products = low.firstPage?.ranking.products ?? [];
+  const isTicked = ({ productId, reorderQty }: Urgency): boolean => ticks[productId] ?? reorderQty > 0;
   const chosen = products.filter(isTicked);
   const tickAll = (ticked: boolean): void =>
-    setTicks(Object.fromEntries(products.map(({ id }) => [id, ticked])));
+    setTicks(Object.fromEntries(products.map(({ productId }) => [productId, ticked])));
 
   async function order({ id: contactId, currency }: FoundContact): Promise<void> {
     // Product prices are in the base currency. In another, the last price with this supplier stands in.
     const abroad = currency !== baseCurrency;
     const { products: facts } = await lineFacts(book, {
-      productIds: abroad ? chosen.map(({ id }) => id) : [],
-      lastWith: { contactId, side: "purchase", pricesIncludeVat: 0 },
+      productIds: chosen.map(({ productId }) => productId),
+      lastWith: abroad ? { contactId, side: "purchase", pricesIncludeVat: 0 } : null,
     });
     const lines = chosen.map((product) => ({
-      productId: product.id,
+      productId: product.productId,
       qty: qtyOf(product),
-      unitPrice: abroad ? (facts[product.id]?.lastPrice ?? 0) : product.purchasePrice,
+      unitPrice: facts[product.productId]?.[abroad ? "lastPrice" : "purchasePrice"] ?? 0,
     }));
     const id = await create.run({
       type: "order",

@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { appendRows } from "@/database/rows";
 import { CASH, linesFor, newBook } from "../../../tests/support/book";
+import { allRows } from "../../../tests/support/pages";
 import { addContact } from "../contacts/operations";
 import { addDays } from "../dates/calendar";
 import { recordSale } from "../documents/sale";
@@ -23,15 +24,7 @@ const searchFor = (text, from = null) => ({
 });
 const sum = (numbers) => numbers.reduce((all, each) => all + each, 0);
 
-async function allLines(book, input) {
-  const lines = [];
-  for (let after; after !== null;) {
-    const page = await accountEntries(book, { ...input, after });
-    lines.push(...page.rows);
-    after = page.next;
-  }
-  return lines;
-}
+const allLines = (book, input) => allRows(book, accountEntries, input);
 
 const day = fc.integer({ min: -12, max: 0 }).map((days) => addDays(TODAY, days));
 const move = fc.record({

@@ -27,8 +27,11 @@ const TOTALS = {
     table: "product_sales",
     keys: ["month", "currency", "product_id"],
     values: ["qty", "revenue", "times_sold"],
-    fromHistory: `SELECT substr(d.issue_date, 1, 7), d.currency, l.product_id, sum(${SIGN} * l.qty), sum(${SIGN} * l.net),
-      sum(${SIGN}) FROM ${COUNTED_LINES} AND d.direction = 'sale' GROUP BY 1, 2, 3`,
+    fromHistory: `SELECT month, currency, product_id, sum(qty), sum(revenue), sum(times_sold) FROM (
+        SELECT month, currency, product_id, -qty AS qty, -revenue AS revenue, -times_sold AS times_sold FROM uncounted_lines
+        UNION ALL SELECT substr(d.issue_date, 1, 7), d.currency, l.product_id, ${SIGN} * l.qty, ${SIGN} * l.net, ${SIGN}
+        FROM ${COUNTED_LINES} AND d.direction = 'sale'
+      ) GROUP BY 1, 2, 3`,
   },
   monthTotals: {
     table: "month_totals",

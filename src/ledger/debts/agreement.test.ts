@@ -20,7 +20,7 @@ import { balanceHistory, contactHistory } from "./history";
 import { openDebts, type OneSide } from "./open";
 import { addOpeningBalance, voidEntry, writeOffDebt } from "./operations";
 import { standingOf } from "./standing";
-import { statementOf } from "./statement";
+import { statementLines, statementOf } from "./statement";
 
 const TODAY = "2026-06-30";
 
@@ -149,16 +149,23 @@ async function expectAgreement(book: Book, of: OneSide, pastDay: string) {
     expect(points.at(-1)).toEqual({ date: TODAY, value: balance });
     expect(points.map(({ value }) => value)).toEqual(points.map(({ date }) => balanceOn(date)));
   }
-  expect(await statementOf(book, { ...of, period: null })).toMatchObject({
-    opening: 0,
-    closing: balance,
-    aging,
-  });
+  const whole = await statementOf(book, { ...of, period: null });
+  expect(whole).toMatchObject({ opening: 0, closing: balance, aging });
 
   const from = addDays(pastDay, -20);
   const past = await statementOf(book, { ...of, period: { from, to: pastDay } });
   expect(past).toMatchObject({ opening: balanceOn(addDays(from, -1)), closing: balanceOn(pastDay) });
   expect(sumOf(BUCKETS, (bucket) => past.aging[bucket])).toBe(Math.max(0, past.closing));
+
+  for (const [statement, period] of [
+    [whole, null],
+    [past, past.period],
+  ]) {
+    const shown = await allRows(book, statementLines, { ...of, period });
+    expect(shown).toEqual(statement.lines);
+    expect(shown).toHaveLength(statement.lineCount);
+    expect(shown.at(-1)?.balance ?? statement.opening).toBe(statement.closing);
+  }
 }
 
 test("balance, open items, aging, statement, chart and payment preview agree for every contact", async () => {

@@ -1,4 +1,5 @@
-import type { Flag, Sql } from "@/database/sql";
+import { packed } from "@/database/packed";
+import type { Flag, Sql, SqlParams } from "@/database/sql";
 import { PAGE_SIZE, pageOf, query, type Page } from "../book";
 import type { Side } from "../contacts/model";
 import type { IsoDate } from "../dates/calendar";
@@ -44,16 +45,14 @@ export interface DebtorSearch {
   after?: DebtorCursor;
 }
 
-/** Largest first within each currency, archived contacts included. Without a `limit` it gives them all. */
-export function loadDebtors(
-  sql: Sql,
+/** Largest first within each currency, archived contacts included. */
+function selectDebtors(
   today: IsoDate,
   { side, bucket, text = "", after }: DebtorSearch,
-  limit: number = -1,
-): Promise<(Debtor & DebtorCursor)[]> {
+): [string, SqlParams] {
   const words = matchingWords("c.search", text);
   const matching = `FILTER (WHERE ${MATCHES[bucket]})`;
-  return sql.all(
+  return [
     `WITH owing AS (
        SELECT contact_id AS contactId, sum(open) ${matching} AS amount, count(*) ${matching} AS debtCount,
          min(due_date) ${matching} AS oldestDueDate, sum(open) AS balance,
@@ -64,16 +63,23 @@ export function loadDebtors(
        iif(c.currency = (SELECT base_currency FROM business), '', c.currency) AS currencyRank
      FROM owing CROSS JOIN contacts c ON c.id = contactId
      WHERE ${words.where} ${after ? "AND (currencyRank, -amount, contactId) > ($currencyRank, -$amount, $contactId)" : ""}
-     ORDER BY currencyRank, amount DESC, contactId LIMIT ${limit}`,
+     ORDER BY currencyRank, amount DESC, contactId`,
     { side, ...bucketEdges(today), ...words.params, ...after },
-  );
+  ];
 }
 
+/** All of them, in the list's order. */
+export const loadDebtorIds = (
+  sql: Sql,
+  today: IsoDate,
+  search: DebtorSearch,
+): Promise<Pick<Debtor, "contactId">[]> =>
+  packed<Pick<Debtor, "contactId">>(sql, ["contactId"], ...selectDebtors(today, search));
+
 export const debtors = query(
-  async ({ sql, today }, search: DebtorSearch): Promise<Page<Debtor, DebtorCursor>> =>
-    pageOf(await loadDebtors(sql, today, search, PAGE_SIZE), ({ currencyRank, amount, contactId }) => ({
-      currencyRank,
-      amount,
-      contactId,
-    })),
+  async ({ sql, today }, search: DebtorSearch): Promise<Page<Debtor, DebtorCursor>> => {
+    const [statement, params] = selectDebtors(today, search);
+    const rows = await sql.all<Debtor & DebtorCursor>(`${statement} LIMIT ${PAGE_SIZE}`, params);
+    return pageOf(rows, ({ currencyRank, amount, contactId }) => ({ currencyRank, amount, contactId }));
+  },
 );

@@ -38,10 +38,10 @@ export async function balanceBefore(sql: Sql, { contactId, side }: OneSide, date
   return balance;
 }
 
-interface HistoryCursor {
+export interface HistoryCursor {
   date: IsoDate;
   id: number;
-  /** The balance before that entry. */
+  /** The balance between that entry and the next of the list. */
   balance: Money;
 }
 

@@ -1,20 +1,30 @@
 import { one, type Sql } from "@/database/sql";
-import { query } from "../book";
+import { PAGE_SIZE, pageOf, query, type Page, type Reading } from "../book";
 import type { Contact } from "../contacts/model";
 import { loadContact } from "../contacts/operations";
 import { addDays, type IsoDate, type Period } from "../dates/calendar";
 import type { Money } from "../money/units";
 import { BUCKET_SUMS, bucketEdges, type Bucket } from "./aging";
 import { openAfterAllocating } from "./allocation";
-import { balanceBefore, HISTORY_ROWS, type HistoryLine, type HistoryRow } from "./history";
+import {
+  balanceBefore,
+  HISTORY_ROWS,
+  type HistoryCursor,
+  type HistoryLine,
+  type HistoryRow,
+} from "./history";
 import { loadOpenWithout, type OneSide } from "./open";
 
-export interface Statement extends OneSide {
+export interface StatementRequest extends OneSide {
+  /** Null is all time. */
+  period: Period | null;
+}
+
+export interface StatementSummary extends OneSide {
   contact: Contact;
   period: Period;
   opening: Money;
-  /** Oldest first, without what was voided. */
-  lines: HistoryLine[];
+  lineCount: number;
   closing: Money;
   /** Of what was open on the period's last day, so it adds up to a closing balance above zero. */
   aging: Record<Bucket, Money>;
@@ -22,42 +32,77 @@ export interface Statement extends OneSide {
   agedOn: IsoDate;
 }
 
-/** A null period is all time. One that ends after today ends today, or with an entry from before the clock was set back. */
-export const statementOf = query(
-  async (
-    { sql, today },
-    { contactId, side, period }: OneSide & { period: Period | null },
-  ): Promise<Statement> => {
-    const of = { contactId, side };
-    const contact = await loadContact(sql, contactId);
-    const { lastDay } = await one<{ lastDay: IsoDate }>(
-      sql,
-      `SELECT coalesce(max(date), $today) AS lastDay FROM entries
-       WHERE contact_id = $contactId AND side = $side AND date > $today AND NOT voided`,
-      { ...of, today },
-    );
-    const to = period && period.to < lastDay ? period.to : lastDay;
-    const agedOn = to < today ? to : today;
-    const rows = await sql.all<HistoryRow>(
-      `${HISTORY_ROWS} AND e.date BETWEEN $from AND $to AND NOT e.voided ORDER BY e.date, e.id`,
-      { ...of, from: period?.from ?? "", to },
-    );
-    const from = period && period.from <= to ? period.from : (rows[0]?.date ?? to);
-    const opening = await balanceBefore(sql, of, rows.length > 0 ? from : addDays(to, 1));
-    let closing = opening;
-    const lines = rows.map((row) => ({ ...row, balance: (closing += row.amount) }));
-    return {
-      ...of,
-      contact,
-      period: { from, to },
-      opening,
-      lines,
-      closing,
-      aging: await agingOn(sql, of, to, agedOn),
-      agedOn,
-    };
-  },
+export interface Statement extends StatementSummary {
+  lines: HistoryLine[];
+}
+
+/** A period that ends after today ends today, or with an entry from before the clock was set back. */
+async function loadSummary(
+  { sql, today }: Reading,
+  { contactId, side, period }: StatementRequest,
+): Promise<StatementSummary> {
+  const of = { contactId, side };
+  const contact = await loadContact(sql, contactId);
+  const entries = "entries WHERE contact_id = $contactId AND side = $side AND NOT voided";
+  const { lastDay } = await one<{ lastDay: IsoDate }>(
+    sql,
+    `SELECT coalesce(max(date), $today) AS lastDay FROM ${entries} AND date > $today`,
+    { ...of, today },
+  );
+  const to = period && period.to < lastDay ? period.to : lastDay;
+  const agedOn = to < today ? to : today;
+  const { firstDay, lineCount, change } = await one<{ firstDay: IsoDate; lineCount: number; change: Money }>(
+    sql,
+    `SELECT coalesce(min(date), $to) AS firstDay, count(*) AS lineCount, coalesce(sum(amount), 0) AS change
+     FROM ${entries} AND date BETWEEN $from AND $to`,
+    { ...of, from: period?.from ?? "", to },
+  );
+  const closing = await balanceBefore(sql, of, addDays(to, 1));
+  return {
+    ...of,
+    contact,
+    period: { from: period && period.from <= to ? period.from : firstDay, to },
+    opening: closing - change,
+    lineCount,
+    closing,
+    aging: await agingOn(sql, of, to, agedOn),
+    agedOn,
+  };
+}
+
+type LineListing = StatementRequest & { after?: HistoryCursor };
+
+/** Oldest first, without what was voided. */
+async function loadLines(sql: Sql, listing: LineListing, limit: number = -1): Promise<HistoryLine[]> {
+  const { contactId, side, period } = listing;
+  const from = period?.from ?? "";
+  const { date, id, ...start } = listing.after ?? {
+    date: from,
+    id: 0,
+    balance: await balanceBefore(sql, listing, from),
+  };
+  const rows = await sql.all<HistoryRow>(
+    `${HISTORY_ROWS} AND (e.date, e.id) > ($date, $id) AND e.date <= $to AND NOT e.voided
+     ORDER BY e.date, e.id LIMIT ${limit}`,
+    { contactId, side, date, id, to: period?.to ?? "9999" },
+  );
+  let { balance } = start;
+  return rows.map((row) => ({ ...row, balance: (balance += row.amount) }));
+}
+
+/** The screen shows these two. */
+export const statementSummary = query(loadSummary);
+
+export const statementLines = query(
+  async ({ sql }, listing: LineListing): Promise<Page<HistoryLine, HistoryCursor>> =>
+    pageOf(await loadLines(sql, listing, PAGE_SIZE), ({ date, id, balance }) => ({ date, id, balance })),
 );
+
+/** All of it, to be shared. */
+export const statementOf = query(async (reading, request: StatementRequest): Promise<Statement> => ({
+  ...(await loadSummary(reading, request)),
+  lines: await loadLines(reading.sql, request),
+}));
 
 async function agingOn(
   sql: Sql,

@@ -1,5 +1,6 @@
 import { beforeAll, describe, expect, test } from "vitest";
 import { CASH, linesFor, newBook } from "../../../tests/support/book";
+import { allRows } from "../../../tests/support/pages";
 import { addContact } from "../contacts/operations";
 import { addDays } from "../dates/calendar";
 import { cancelDocument } from "./cancel";
@@ -15,16 +16,7 @@ const TODAY = "2026-01-15";
 let book;
 let everything;
 
-async function allPages(filter) {
-  const rows = [];
-  let after;
-  do {
-    const page = await findDocuments(book, { ...filter, after });
-    rows.push(...page.rows);
-    after = page.next;
-  } while (after);
-  return rows;
-}
+const allPages = (filter) => allRows(book, findDocuments, filter);
 const numbersFound = async (text, filter = {}) =>
   (await allPages({ ...filter, text })).map(({ number }) => number);
 

@@ -1,5 +1,6 @@
 import { DOCUMENT_STAGE } from "@/database/schema/documents";
 import { one, type Sql, type SqlValue } from "@/database/sql";
+import { IS_RARER_KIND } from "@/database/upgrades/documentsOfContact";
 import { PAGE_SIZE, pageOf, query, type Page } from "../book";
 import type { IsoDate, Period } from "../dates/calendar";
 import { matchingWords } from "../text/search";
@@ -40,17 +41,21 @@ interface Source {
   from: string;
   /** The index is in order of date only within one type and direction. */
   byKind?: boolean;
+  /** Where to look for one contact's. Without it, `from` holds only what is still open, and is read whole. */
+  byContact?: string;
   /** The only types that can meet it. */
   types?: readonly DocumentType[];
 }
 
 const indexed = (index: string): string => `documents d INDEXED BY ${index}`;
-const ANY: Source = { where: "1", from: indexed("documents_by_type"), byKind: true };
+const BY_CONTACT = indexed("documents_by_contact");
+const ANY: Source = { where: "1", from: indexed("documents_by_type"), byKind: true, byContact: BY_CONTACT };
 
 const stage = (name: ListStatus): Source => ({
   where: `${DOCUMENT_STAGE} = '${name}' AND ${DOCUMENT_STAGE} IS NOT NULL`,
   from: indexed("documents_by_stage"),
   byKind: true,
+  byContact: indexed("staged_by_contact"),
 });
 
 const OPEN_INVOICES = "entries INDEXED BY open_debts WHERE open > 0 AND kind = 'invoice'";
@@ -134,13 +139,27 @@ function within(source: Source, years: Period = { from: "", to: "9" }): string {
 const run = (from: string, where: string): string =>
   `SELECT d.id, d.issue_date FROM ${from} WHERE ${where} ${NEWEST_PAGE}`;
 
+const isOfKind = ({ type, direction }: Kind): string => `d.type = '${type}' AND d.direction = '${direction}'`;
+
 function runsOf(source: Source, kinds: readonly Kind[], also: string = "1", years?: Period): string[] {
   const where = `${within(source, years)} AND ${also}`;
   if (!source.byKind) return [run(source.from, where)];
   if (source === ANY && kinds.length === KINDS.length) return [run(indexed("documents_by_date"), where)];
-  return kinds.map(({ type, direction }) =>
-    run(source.from, `d.type = '${type}' AND d.direction = '${direction}' AND ${where}`),
-  );
+  return kinds.map((kind) => run(source.from, `${isOfKind(kind)} AND ${where}`));
+}
+
+/** For the ids in `$contacts`, each read from the narrowest index that holds all that the filter lets through. */
+function runsOfContacts(source: Source, kinds: readonly Kind[]): string[] {
+  const contacts = "(SELECT value FROM json_each($contacts))";
+  if (!source.byContact) return runsOf(source, kinds, `d.contact_id IN ${contacts}`);
+  const ofEach = (from: string, also: string): string =>
+    `SELECT id, issue_date FROM ${contacts} CROSS JOIN documents WHERE id IN (
+       SELECT d.id FROM ${from} WHERE d.contact_id = value AND ${within(source)} AND ${also} ${NEWEST_PAGE})`;
+  const byKind = (from: string, also: string): string[] =>
+    kinds.map((kind) => ofEach(from, `${isOfKind(kind)} AND ${also}`));
+  if (source.byContact !== BY_CONTACT) return byKind(source.byContact, "1");
+  const hasSalesInvoices = kinds.some(({ type, direction }) => type === "invoice" && direction === "sale");
+  return hasSalesInvoices ? [ofEach(BY_CONTACT, "1")] : byKind(indexed("rarer_by_contact"), IS_RARER_KIND);
 }
 
 async function search(
@@ -162,8 +181,7 @@ async function search(
   if (contacts.length > FEW_CONTACTS) {
     runs.push(...runsOf(source, kinds, `(SELECT ${words.where} FROM contacts WHERE id = d.contact_id)`));
   } else if (contacts.length > 0) {
-    runs.push(`SELECT id, issue_date FROM (SELECT value FROM json_each($contacts)) CROSS JOIN documents WHERE id IN (
-      SELECT d.id FROM ${indexed("documents_by_contact")} WHERE d.contact_id = value AND ${where} ${NEWEST_PAGE})`);
+    runs.push(...runsOfContacts(source, kinds));
   }
   if (whole.length > 0)
     runs.push(

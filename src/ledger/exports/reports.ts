@@ -1,7 +1,7 @@
 import type { Currency } from "../money/currency";
 import type { DeadProduct, ValuedProduct } from "../reports/inventory";
 import type { MonthFigures } from "../reports/monthly";
-import { profitOf, type ProfitReport } from "../reports/profit";
+import { profitOf, type ProductProfit } from "../reports/profit";
 import { money, text, thousandths, writeCsv, type Columns, type CsvTarget } from "./csv";
 
 const stockColumns = (currency: Currency): Columns<ValuedProduct> => ({
@@ -44,16 +44,12 @@ export const writeMonthly = (target: CsvTarget, months: readonly MonthFigures[])
   });
 
 /** Cost and profit are empty where they are unknown. */
-export const writeProfit = (target: CsvTarget, report: ProfitReport): Promise<void> =>
-  writeCsv(
-    target,
-    [...report.inBaseCurrency, ...report.inOtherCurrencies.map((sales) => ({ ...sales, cost: null }))],
-    {
-      name: (row) => text(row.name),
-      sold: (row) => thousandths(row.qty),
-      revenue: (row) => money(row.revenue, row.currency),
-      cost: (row) => money(row.cost, row.currency),
-      profit: (row) => money(profitOf(row), row.currency),
-      currency: (row) => row.currency,
-    },
-  );
+export const writeProfit = (target: CsvTarget, products: readonly ProductProfit[]): Promise<void> =>
+  writeCsv(target, products, {
+    name: (row) => text(row.name),
+    sold: (row) => thousandths(row.qty),
+    revenue: (row) => money(row.revenue, row.currency),
+    cost: (row) => money(row.cost, row.currency),
+    profit: (row) => money(profitOf(row), row.currency),
+    currency: (row) => row.currency,
+  });

@@ -39,7 +39,7 @@ test("the same products twice double nothing, with codes or without", async () =
     }),
   );
   expect([await importProducts(book, { items }), await importProducts(book, { items })]).toEqual([3, 0]);
-  expect((await inventoryValue(book)).atPurchase).toBe(3_00);
+  expect((await inventoryValue(book, {})).ranking.atPurchase).toBe(3_00);
 });
 
 test.each([

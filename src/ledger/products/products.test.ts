@@ -65,7 +65,7 @@ test("low stock is most urgent first, with what to reorder beyond what is on ord
   const lines = [{ productId: slow, qty: 4000 }];
   await createDocument(book, { type: "order", direction: "purchase", draft: true, contactId, lines });
 
-  const low = await lowStock(book, {});
+  const { rows: low } = await lowStock(book, {});
   expect(low.map(({ name, daysLeft, reorderQty }) => [name, daysLeft, reorderQty])).toEqual([
     ["Oversold", 0, 4000],
     ["Fast", 3, 64_000],

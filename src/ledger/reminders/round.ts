@@ -1,6 +1,6 @@
 import { query } from "../book";
 import { addDays, type IsoDate } from "../dates/calendar";
-import { loadDebtors, type DebtFilter } from "../debts/debtors";
+import { loadDebtorIds, type DebtFilter } from "../debts/debtors";
 import { loadFollowUps, promiseState, type FollowUp } from "./followUps";
 import { loadReminderFacts, type ReminderFacts } from "./owed";
 
@@ -36,7 +36,7 @@ export const roundStep = query(async ({ sql, today }, { bucket, skipped }: Round
   const followUps = new Map((await loadFollowUps(sql)).map((followUp) => [followUp.contactId, followUp]));
   const counts = { waiting: 0, remindedToday: 0, skipped: 0, resting: 0, remindedLately: 0 };
   let nextId: number | undefined;
-  for (const { contactId } of await loadDebtors(sql, today, { side: "sale", bucket })) {
+  for (const { contactId } of await loadDebtorIds(sql, today, { side: "sale", bucket })) {
     const place = placeOf(followUps.get(contactId), skipped.includes(contactId), today);
     counts[place]++;
     if (place === "waiting") nextId ??= contactId;

@@ -1,71 +1,94 @@
-import { query } from "../book";
+import { packed } from "@/database/packed";
+import type { Sql, SqlParams } from "@/database/sql";
 import { addDays, type IsoDate } from "../dates/calendar";
 import { sumOf, worth, type Money, type Quantity } from "../money/units";
 import { PRODUCT_COLUMNS, TOTAL_STOCK, type Product } from "../products/model";
+import { rankedQuery } from "../products/ranking";
+import { IS_OF_SALE, movementsOfProduct, NEWEST_FIRST } from "../stock/ofProduct";
 
-interface InStock extends Product {
+interface InStock extends Pick<Product, "purchasePrice" | "salePrice"> {
   productId: number;
   stock: Quantity;
 }
-
-const IN_STOCK_COLUMNS = `${PRODUCT_COLUMNS}, p.id AS productId, ${TOTAL_STOCK} AS stock`;
 
 export interface StockValue {
   atPurchase: Money;
   atSale: Money;
 }
 
-export type ValuedProduct = InStock & StockValue;
+export type ValuedProduct = Product & InStock & StockValue;
 
-export interface InventoryValue extends StockValue {
+export interface ValuedStock extends StockValue {
   /** Highest value at purchase price first. */
-  products: ValuedProduct[];
+  products: (InStock & StockValue)[];
 }
 
-function valued<Row extends InStock>(rows: readonly Row[]): (Row & StockValue)[] {
-  return rows
-    .map((row) => ({
-      ...row,
-      atPurchase: worth(row.stock, row.purchasePrice),
-      atSale: worth(row.stock, row.salePrice),
-    }))
-    .sort((a, b) => b.atPurchase - a.atPurchase);
-}
-
-export const stockValueOf = (products: readonly StockValue[]): StockValue => ({
-  atPurchase: sumOf(products, ({ atPurchase }) => atPurchase),
-  atSale: sumOf(products, ({ atSale }) => atSale),
-});
-
-export const inventoryValue = query(async ({ sql }): Promise<InventoryValue> => {
-  const products = valued(
-    await sql.all<InStock>(`SELECT ${IN_STOCK_COLUMNS} FROM products p WHERE stock > 0`),
+/** The products in stock that meet a condition on `products p`. */
+async function valueStock(sql: Sql, where: string, params?: SqlParams): Promise<ValuedStock> {
+  const inStock = await packed<InStock>(
+    sql,
+    ["productId", "stock", "purchasePrice", "salePrice"],
+    `SELECT p.id AS productId, ${TOTAL_STOCK} AS stock, purchase_price AS purchasePrice, sale_price AS salePrice
+     FROM products p WHERE ${where} AND stock > 0`,
+    params,
   );
-  return { products, ...stockValueOf(products) };
+  const products = inStock
+    .map((row) =>
+      Object.assign(row, {
+        atPurchase: worth(row.stock, row.purchasePrice),
+        atSale: worth(row.stock, row.salePrice),
+      }),
+    )
+    .sort((a, b) => b.atPurchase - a.atPurchase);
+  return {
+    products,
+    atPurchase: sumOf(products, ({ atPurchase }) => atPurchase),
+    atSale: sumOf(products, ({ atSale }) => atSale),
+  };
+}
+
+export interface InventoryValue extends ValuedStock {
+  /** How many have no purchase price. */
+  unpriced: number;
+}
+
+/** `unpricedOnly` narrows the list while there are such products, and leaves the totals whole. */
+export const inventoryValue = rankedQuery<{ unpricedOnly?: boolean }, InventoryValue, Product>({
+  columns: PRODUCT_COLUMNS,
+  async rank({ sql }, { unpricedOnly }) {
+    const { products, ...totals } = await valueStock(sql, "1");
+    const unpriced = products.filter(({ purchasePrice }) => purchasePrice === 0);
+    return {
+      ...totals,
+      products: unpricedOnly && unpriced.length > 0 ? unpriced : products,
+      unpriced: unpriced.length,
+    };
+  },
 });
 
 export const DEAD_AFTER_DAYS = 90;
 
-export interface DeadProduct extends ValuedProduct {
+interface LastSold {
   /** Null when it was never sold. */
   lastSoldOn: IsoDate | null;
 }
 
-/** Movements that were sales, as `m`. Add conditions with AND. */
-const SALES = `stock_movements m CROSS JOIN documents d ON d.id = m.document_id
-  WHERE m.reason IN ('sale', 'delivery') AND m.qty < 0 AND d.state = 'issued'`;
+export type DeadProduct = ValuedProduct & LastSold;
+
+const IS_SALE = `m.reason IN ('sale', 'delivery') AND m.qty < 0 AND ${IS_OF_SALE}`;
 
 /** The latest movements lie together on the disk, and clear most products without a look into each one's history. */
-const JUST_SOLD = `SELECT m.product_id FROM ${SALES} AND m.date >= $since
+const JUST_SOLD = `SELECT m.product_id FROM stock_movements m WHERE m.date >= $since AND ${IS_SALE}
   AND m.id > (SELECT max(id) FROM stock_movements) - 4 * (SELECT count(*) FROM products)`;
 
-export const deadStock = query(async ({ sql, today }): Promise<DeadProduct[]> =>
-  valued(
-    await sql.all<InStock & Pick<DeadProduct, "lastSoldOn">>(
-      `SELECT ${IN_STOCK_COLUMNS},
-         (SELECT m.date FROM ${SALES} AND m.product_id = p.id ORDER BY m.date DESC LIMIT 1) AS lastSoldOn
-       FROM products p WHERE p.id NOT IN (${JUST_SOLD}) AND stock > 0 AND coalesce(lastSoldOn, '') < $since`,
+export const deadStock = rankedQuery<object, ValuedStock, Product & LastSold>({
+  columns: `${PRODUCT_COLUMNS},
+    (SELECT m.date FROM ${movementsOfProduct("p.id")} AND ${IS_SALE} ${NEWEST_FIRST} LIMIT 1) AS lastSoldOn`,
+  rank: ({ sql, today }) =>
+    valueStock(
+      sql,
+      `p.id NOT IN (${JUST_SOLD})
+       AND NOT EXISTS (SELECT 1 FROM ${movementsOfProduct("p.id", { from: "$since" })} AND ${IS_SALE})`,
       { since: addDays(today, -DEAD_AFTER_DAYS) },
     ),
-  ),
-);
+});

@@ -51,8 +51,8 @@ test("any period, with part months at either end, equals the plain sum of its da
     const cost = bought.length
       ? Math.round((units * sum(bought, "value")) / sum(bought, "units"))
       : units * 50;
-    const { inBaseCurrency } = await profitByProduct(book, { from, to });
-    expect(inBaseCurrency, `${from} to ${to}`).toMatchObject(
+    const { rows } = await profitByProduct(book, { from, to });
+    expect(rows, `${from} to ${to}`).toMatchObject(
       sold.length ? [{ qty: units * 1000, revenue: sum(sold, "revenue"), cost }] : [],
     );
   }

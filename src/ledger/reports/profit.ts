@@ -1,9 +1,12 @@
-import { query } from "../book";
+import { packed } from "@/database/packed";
+import type { Flag } from "@/database/sql";
 import { addDays, addMonths, endOfMonth, monthOf, startOfMonth, type Period } from "../dates/calendar";
 import type { Currency } from "../money/currency";
 import { roundedRatio, sumOf, worth, type Money, type Quantity } from "../money/units";
-import type { ProductKind } from "../products/model";
+import type { Product, ProductKind } from "../products/model";
+import { rankedQuery } from "../products/ranking";
 import { COSTS_AFTER, COUNTED_LINES, SIGN } from "./history";
+import { productSales } from "./productSales";
 
 /** What a product's average cost is worked out from. */
 export interface CostBasis {
@@ -19,26 +22,28 @@ export function costOf(qty: Quantity, { kind, purchasePrice, costQty, costValue 
   return purchasePrice === 0 && kind === "product" ? null : worth(qty, purchasePrice);
 }
 
-export interface ProductSales {
+interface ProductSales {
   productId: number;
-  name: string;
   currency: Currency;
+  isBase: Flag;
   qty: Quantity;
   revenue: Money;
 }
 
-export interface ProductProfit extends ProductSales {
-  /** Null when it is unknown. */
+interface CostedSales extends ProductSales {
+  /** Null when it is unknown, and in another currency, because nothing is converted. */
   cost: Money | null;
 }
 
-export const profitOf = ({ revenue, cost }: ProductProfit): Money | null =>
+export type ProductProfit = CostedSales & Pick<Product, "name">;
+
+export const profitOf = ({ revenue, cost }: CostedSales): Money | null =>
   cost === null ? null : revenue - cost;
 
 /** `uncosted` is the revenue of products whose cost is unknown, which is in `revenue` and not in `profit`. */
-export function profitTotals(
-  products: readonly ProductProfit[],
-): Record<"revenue" | "cost" | "profit" | "uncosted", Money> {
+export type ProfitTotals = Record<"revenue" | "cost" | "profit" | "uncosted", Money>;
+
+export function profitTotals(products: readonly CostedSales[]): ProfitTotals {
   return {
     revenue: sumOf(products, ({ revenue }) => revenue),
     cost: sumOf(products, ({ cost }) => cost ?? 0),
@@ -47,10 +52,10 @@ export function profitTotals(
   };
 }
 
-export interface ProfitReport {
-  inBaseCurrency: ProductProfit[];
-  /** These have no profit, because nothing is converted. */
-  inOtherCurrencies: ProductSales[];
+interface ProfitReport {
+  products: CostedSales[];
+  /** Of the base currency, and null when nothing was sold in it. */
+  totals: ProfitTotals | null;
 }
 
 const salesBetween = (from: string, to: string): string =>
@@ -72,29 +77,32 @@ function splitByMonth({ from, to }: Period): Record<string, string> {
   };
 }
 
-/** Highest revenue first. */
-export const profitByProduct = query(async ({ sql }, period: Period): Promise<ProfitReport> => {
-  const rows = await sql.all<ProductSales & CostBasis & { isBase: number }>(
-    `WITH sold AS (
-       SELECT product_id, currency, sum(qty) AS qty, sum(revenue) AS revenue FROM (
-         SELECT product_id, currency, qty, revenue FROM product_sales WHERE month BETWEEN $firstMonth AND $lastMonth
-         UNION ALL ${salesBetween("$from", "$headEnd")}
-         UNION ALL ${salesBetween("$tailStart", "$after")}
-       ) GROUP BY product_id, currency
-     ), later AS (SELECT product_id, sum(qty) AS qty, sum(value) AS value FROM (${COSTS_AFTER}) GROUP BY product_id)
-     SELECT p.id AS productId, p.name, p.kind, p.purchase_price AS purchasePrice, sold.currency, sold.qty, sold.revenue,
-       sold.currency = (SELECT base_currency FROM business) AS isBase,
-       coalesce(c.qty, 0) - coalesce(later.qty, 0) AS costQty, coalesce(c.value, 0) - coalesce(later.value, 0) AS costValue
-     FROM sold JOIN products p ON p.id = sold.product_id
-       LEFT JOIN product_costs c ON c.product_id = p.id LEFT JOIN later ON later.product_id = p.id
-     WHERE sold.qty <> 0 OR sold.revenue <> 0 ORDER BY sold.revenue DESC, p.id`,
-    splitByMonth(period),
-  );
-  const report: ProfitReport = { inBaseCurrency: [], inOtherCurrencies: [] };
-  for (const { productId, name, currency, qty, revenue, isBase, ...basis } of rows) {
-    const sales = { productId, name, currency, qty, revenue };
-    if (isBase) report.inBaseCurrency.push({ ...sales, cost: costOf(qty, basis) });
-    else report.inOtherCurrencies.push(sales);
-  }
-  return report;
+/** Highest revenue first, within the base currency and then within the others. */
+export const profitByProduct = rankedQuery<Period, ProfitReport, Pick<Product, "name">>({
+  columns: "p.name",
+  async rank({ sql }, period) {
+    const rows = await packed<ProductSales & CostBasis>(
+      sql,
+      ["productId", "currency", "isBase", "qty", "revenue", "kind", "purchasePrice", "costQty", "costValue"],
+      `WITH sold AS (
+         SELECT product_id, currency, sum(qty) AS qty, sum(revenue) AS revenue FROM (
+           SELECT product_id, currency, qty, revenue FROM (${productSales("month BETWEEN $firstMonth AND $lastMonth")})
+           UNION ALL ${salesBetween("$from", "$headEnd")}
+           UNION ALL ${salesBetween("$tailStart", "$after")}
+         ) GROUP BY product_id, currency
+       ), later AS (SELECT product_id, sum(qty) AS qty, sum(value) AS value FROM (${COSTS_AFTER}) GROUP BY product_id)
+       SELECT p.id AS productId, p.kind, p.purchase_price AS purchasePrice, sold.currency, sold.qty, sold.revenue,
+         sold.currency = (SELECT base_currency FROM business) AS isBase,
+         coalesce(c.qty, 0) - coalesce(later.qty, 0) AS costQty, coalesce(c.value, 0) - coalesce(later.value, 0) AS costValue
+       FROM sold JOIN products p ON p.id = sold.product_id
+         LEFT JOIN product_costs c ON c.product_id = p.id LEFT JOIN later ON later.product_id = p.id
+       WHERE sold.qty <> 0 OR sold.revenue <> 0 ORDER BY isBase DESC, sold.revenue DESC, p.id`,
+      splitByMonth(period),
+    );
+    const products = rows.map((row) =>
+      Object.assign(row, { cost: row.isBase ? costOf(row.qty, row) : null }),
+    );
+    const inBaseCurrency = products.filter(({ isBase }) => isBase);
+    return { products, totals: inBaseCurrency.length > 0 ? profitTotals(inBaseCurrency) : null };
+  },
 });

@@ -3,6 +3,7 @@ import { PAGE_SIZE, pageOf, query, type Page } from "../book";
 import type { IsoDate } from "../dates/calendar";
 import type { Quantity } from "../money/units";
 import type { BatchKind, MovementReason } from "./movements";
+import { movementsOfProduct, NEWEST_FIRST } from "./ofProduct";
 
 /** Where a list that is sorted by date, newest first, goes on from. */
 export interface DateCursor {
@@ -10,7 +11,7 @@ export interface DateCursor {
   id: number;
 }
 
-export const AFTER_ALL_DATES: DateCursor = { date: "9999", id: 0 };
+export const AFTER_ALL_DATES: DateCursor = { date: "9999-12-31", id: 0 };
 
 interface MovementRow extends DateCursor {
   qty: Quantity;
@@ -53,14 +54,17 @@ export const movementsOf = query(
       )),
     };
     const rows = await sql.all<MovementRow>(
-      `SELECT m.id, m.date, m.qty, m.reason, w.name AS warehouseName, m.document_id AS documentId, d.number,
-         m.batch_id AS batchId, b.kind AS batchKind, coalesce(d.contact_name, c.name) AS contactName,
+      `SELECT listed.id, listed.date, listed.qty, listed.reason, w.name AS warehouseName, listed.document_id AS documentId, d.number,
+         listed.batch_id AS batchId, b.kind AS batchKind, coalesce(d.contact_name, c.name) AS contactName,
          coalesce(b.undone, d.state = 'cancelled') AS reversed
-       FROM stock_movements m CROSS JOIN warehouses w ON w.id = m.warehouse_id
-         LEFT JOIN documents d ON d.id = m.document_id LEFT JOIN stock_batches b ON b.id = m.batch_id
+       FROM (
+         SELECT * FROM ${movementsOfProduct("$productId", { to: "$date" })}
+           AND (m.date, m.id) < ($date, $id) AND coalesce(m.warehouse_id = $warehouseId, 1)
+         ${NEWEST_FIRST} LIMIT ${PAGE_SIZE}
+       ) listed CROSS JOIN warehouses w ON w.id = listed.warehouse_id
+         LEFT JOIN documents d ON d.id = listed.document_id LEFT JOIN stock_batches b ON b.id = listed.batch_id
          LEFT JOIN contacts c ON c.id = b.supplier_id
-       WHERE m.product_id = $productId AND (m.date, m.id) < ($date, $id) AND coalesce(m.warehouse_id = $warehouseId, 1)
-       ORDER BY m.date DESC, m.id DESC LIMIT ${PAGE_SIZE}`,
+       ORDER BY listed.date DESC, listed.id DESC`,
       { productId, warehouseId, date, id },
     );
     let { balance } = start;

@@ -1,3 +1,4 @@
+import { packed } from "@/database/packed";
 import { query } from "../book";
 import { sumOf, worth, type Money, type Quantity } from "../money/units";
 import { loadWarehouses, type Warehouse } from "./warehouses";
@@ -12,7 +13,9 @@ export interface Holding extends Warehouse {
 
 /** The default comes first. */
 export const warehouseHoldings = query(async ({ sql }): Promise<Holding[]> => {
-  const levels = await sql.all<{ warehouseId: number; qty: Quantity; price: Money }>(
+  const levels = await packed<{ warehouseId: number; qty: Quantity; price: Money }>(
+    sql,
+    ["warehouseId", "qty", "price"],
     `SELECT warehouse_id AS warehouseId, qty, purchase_price AS price
      FROM stock_levels CROSS JOIN products p ON p.id = product_id WHERE qty <> 0`,
   );

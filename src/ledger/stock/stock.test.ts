@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { CASH, MAIN, newBook, refusalOf } from "../../../tests/support/book";
+import { allRows } from "../../../tests/support/pages";
 import { auditBooks } from "../audit/audit";
 import { addContact } from "../contacts/operations";
 import { addDays } from "../dates/calendar";
@@ -32,15 +33,7 @@ async function shop(fields = {}) {
   };
 }
 
-async function allMovements(book, listing) {
-  const rows = [];
-  for (let after; after !== null;) {
-    const page = await movementsOf(book, { ...listing, after });
-    rows.push(...page.rows);
-    after = page.next;
-  }
-  return rows;
-}
+const allMovements = (book, listing) => allRows(book, movementsOf, listing);
 
 const sum = (rows) => rows.reduce((all, { qty }) => all + qty, 0);
 
@@ -106,7 +99,7 @@ describe("undoing", () => {
     expect(await profit()).toMatchObject({ averageCost: 200, revenue: 500, profit: 300 });
     expect((await detail()).stock).toBe(9000);
     const december = await profitByProduct(book, { from: "2025-12-01", to: "2025-12-31" });
-    expect(december.inBaseCurrency[0].cost).toBe(200);
+    expect(december.rows[0].cost).toBe(200);
     expect(await refusalOf(undoBatch(book, batchId))).toBe("alreadyUndone");
     expect(await batchDetail(book, batchId)).toMatchObject({ undone: 1, movements: [{ qty: 10_000 }] });
   });

@@ -23,7 +23,9 @@ export interface Loadable<Data> {
   refetch: () => unknown;
 }
 
-export interface Pages<Row> extends Loadable<Row[]> {
+export interface Pages<Row, Extras = unknown> extends Loadable<Row[]> {
+  /** For what it holds besides rows, such as totals. */
+  firstPage: Extras | undefined;
   loadMore: () => void;
   /** True while the rows are still those of the last input. */
   isPlaceholderData: boolean;
@@ -86,21 +88,22 @@ export function useLedgerQuery<Input, Result>(
 }
 
 /** Reads a list page by page, for `PagedList`. Its `data` is all the rows read so far. */
-export function useLedgerPages<Input extends { after?: unknown }, Row, Cursor>(
-  query: Query<Input, Page<Row, Cursor>>,
+export function useLedgerPages<Input extends { after?: unknown }, Read extends Page<unknown, unknown>>(
+  query: Query<Input, Read>,
   input: NoInfer<Omit<Input, "after">>,
   options: ReadOptions = {},
-): Pages<Row> {
+): Pages<Read["rows"][number], Read> {
   const book = useBook();
   const shared = useSharedOptions(["pages", numberOf(query), input], options);
   const { data, error, refetch, isPlaceholderData, hasNextPage, fetchNextPage } = useInfiniteQuery({
     ...shared,
-    initialPageParam: undefined as Cursor | undefined,
+    initialPageParam: undefined as unknown,
     queryFn: ({ pageParam }) => query(book, { ...input, after: pageParam } as Input),
-    getNextPageParam: (last: Page<Row, Cursor>) => last.next,
+    getNextPageParam: (last: Read) => last.next,
   });
   return {
     data: data?.pages.flatMap((page) => page.rows),
+    firstPage: data?.pages[0],
     error,
     refetch,
     isPlaceholderData,

@@ -4,12 +4,13 @@ import { useTranslation } from "react-i18next";
 import type { ProductFilter } from "@/ledger/products/list";
 import { lowStock, type LowProduct } from "@/ledger/stock/low";
 import { Button, EmptyState, FittedText, PagedList, Row, type PillProps } from "@/shared/components";
-import { useLedgerQuery } from "@/shared/data";
+import { useLedgerPages } from "@/shared/data";
 import { useQuantityText } from "@/shared/stock";
 
 export function LowStockList({ filter }: { filter: ProductFilter }): ReactElement {
   const { t } = useTranslation();
-  const low = useLedgerQuery(lowStock, filter);
+  const low = useLedgerPages(lowStock, filter);
+  const count = low.firstPage?.ranking.products.length ?? 0;
   const { text = "", category, warehouseId } = filter;
   const narrowed = !!(text.trim() || category || warehouseId);
   const params = { text, category: category ?? "", warehouseId: warehouseId ?? "" };
@@ -19,12 +20,12 @@ export function LowStockList({ filter }: { filter: ProductFilter }): ReactElemen
       keyOf={({ id }) => id}
       renderRow={(product) => <LowRow product={product} />}
       header={
-        !!low.data?.length && (
+        count > 0 && (
           <Button
             compact
             variant="secondary"
             icon="cart-arrow-down"
-            label={t("stock.reorder.start", { count: low.data.length })}
+            label={t("stock.reorder.start", { count })}
             onPress={() => router.navigate({ pathname: "/stock/reorder", params })}
           />
         )
