@@ -2,12 +2,12 @@ import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { DarkTheme, DefaultTheme, LocaleProvider, SplashScreen, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { Platform, StyleSheet, useColorScheme } from "react-native";
 import { files } from "@/services/files";
 import { ConfirmHost } from "@/shared/components/Confirm";
 import { DirectionView } from "@/shared/components/DirectionView";
 import { useDirection, useLanguage } from "@/shared/i18n";
-import { useTheme } from "@/shared/theme";
+import { SchemeContext, useTheme } from "@/shared/theme";
 import { BookProvider } from "./BookProvider";
 import { DeviceRoot } from "./DeviceRoot";
 
@@ -25,6 +25,14 @@ function createQueryClient(): QueryClient {
 }
 
 export function AppProviders({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <SchemeContext value={useColorScheme() === "dark" ? "dark" : "light"}>
+      <ThemedProviders>{children}</ThemedProviders>
+    </SchemeContext>
+  );
+}
+
+function ThemedProviders({ children }: { children: ReactNode }): ReactElement {
   const [queryClient] = useState(createQueryClient);
   const { scheme, colors } = useTheme();
   const language = useLanguage();

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { useFieldInView } from "@/shared/keyboard/useFieldInView";
 import { makeStyles, radius, space } from "@/shared/theme";
@@ -22,8 +22,8 @@ interface PagedListProps<Item> {
 }
 
 const KEEP_OFFSET = { disabled: true };
-/** FlashList's own distance on a phone. In a browser it would draw twice as far. */
-const DRAWN_AHEAD = 250;
+/** Rows beyond the screen's edge would nearly double the cost of opening and searching, so they wait for a scroll. */
+const DRAWN_AHEAD = { atTop: 30, scrolled: 250 };
 
 /** The body of a `<Screen scroll={false}>`: any number of rows on a shared card. */
 export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
@@ -33,6 +33,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
   const headings = items.map((item) => headingOf?.(item) ?? "");
   const list = useRef<FlashListRef<Item>>(null);
   const fieldInView = useFieldInView(() => list.current?.getNativeScrollRef());
+  const [scrolled, setScrolled] = useState(false);
 
   // A new search or filter starts from the top.
   useEffect(() => {
@@ -70,7 +71,11 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
       renderItem={renderItem}
       onEndReached={query.loadMore}
       onEndReachedThreshold={1}
-      drawDistance={DRAWN_AHEAD}
+      drawDistance={scrolled ? DRAWN_AHEAD.scrolled : DRAWN_AHEAD.atTop}
+      onScroll={(event) => {
+        fieldInView.onScroll?.(event);
+        setScrolled(event.nativeEvent.contentOffset.y > 0);
+      }}
       // Otherwise a row added at the top would arrive out of sight.
       maintainVisibleContentPosition={KEEP_OFFSET}
       keyboardShouldPersistTaps="handled"

@@ -1,8 +1,15 @@
 import type { ReactElement, Ref } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
-import { textAlign, typeScale, useTheme, type Tone } from "@/shared/theme";
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from "react-native";
+import { makeStyles, textAlign, typeScale, type Tone } from "@/shared/theme";
 
-export type Ink = "text" | "secondary" | "muted" | "accent" | "success" | "warning" | "danger" | "onGradient";
+const INKS = ["text", "secondary", "muted", "accent", "success", "warning", "danger", "onGradient"] as const;
+
+export type Ink = (typeof INKS)[number];
 
 export const inkOf = (tone: Tone): Ink => (tone === "neutral" ? "secondary" : tone);
 
@@ -15,13 +22,27 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = "body", color, align = "start", style, ...rest }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const inks = useInks();
   const ink = color ?? (variant === "meta" || variant === "caption" ? "muted" : "text");
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...rest}
-      style={[typeScale[variant], { color: colors[ink], textAlign: textAlign[align] }, style]}
+      style={[variants[variant], inks[ink], alignments[align], style]}
     />
   );
 }
+
+// Every row of every list holds several texts, so their styles are made once.
+const variants = StyleSheet.create(typeScale);
+
+const alignments = StyleSheet.create({
+  start: { textAlign: textAlign.start },
+  center: { textAlign: textAlign.center },
+  end: { textAlign: textAlign.end },
+});
+
+const useInks = makeStyles(
+  ({ colors }) =>
+    Object.fromEntries(INKS.map((ink) => [ink, { color: colors[ink] }])) as Record<Ink, TextStyle>,
+);

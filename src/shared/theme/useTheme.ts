@@ -1,5 +1,5 @@
 import { createContext, useContext } from "react";
-import { StyleSheet, useColorScheme } from "react-native";
+import { StyleSheet } from "react-native";
 import { colorsOf, type Area, type Colors, type Scheme } from "./palette";
 
 export interface Theme {
@@ -11,6 +11,9 @@ export interface Theme {
 /** Every route is given its area. `<AreaContext value="stock">` lends another hue to a part of a screen. */
 export const AreaContext = createContext<Area>("today");
 
+/** The root follows the phone's setting, so that not every text and icon has to subscribe to it. */
+export const SchemeContext = createContext<Scheme>("light");
+
 const themes = new Map<string, Theme>();
 
 function themeOf(area: Area, scheme: Scheme): Theme {
@@ -21,7 +24,7 @@ function themeOf(area: Area, scheme: Scheme): Theme {
 }
 
 export function useTheme(): Theme {
-  return themeOf(useContext(AreaContext), useColorScheme() === "dark" ? "dark" : "light");
+  return themeOf(useContext(AreaContext), useContext(SchemeContext));
 }
 
 /** Gives a hook for styles that depend on the theme. They are built once for each theme. */
