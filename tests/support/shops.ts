@@ -12,7 +12,7 @@ import { CORNER_SHOP } from "../../tools/browser/buildBook";
 import { nodeDriver } from "../../tools/sqlite/nodeDriver";
 
 /** Just past onboarding. */
-export const fillEmptyShop = (book) => setUpBusiness(book, CORNER_SHOP);
+export const fillEmptyShop = (book, changes = {}) => setUpBusiness(book, { ...CORNER_SHOP, ...changes });
 
 export async function emptyShop() {
   const book = { database: await openDatabase(nodeDriver()), today: "2026-03-16" };

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { setUpBusiness } from "@/ledger/business/setUp";
 import { Button, Screen, Text } from "@/shared/components";
 import { useLedgerOperation } from "@/shared/data";
+import { useShelf } from "@/shared/data/useShelf";
 import {
   CountryField,
   CurrencyField,
@@ -24,6 +25,7 @@ interface BusinessStepProps {
 export function BusinessStep({ form, onBack }: BusinessStepProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { shelf } = useShelf();
   const setUp = useLedgerOperation(setUpBusiness);
   const [currencyChosen, setCurrencyChosen] = useState(false);
 
@@ -33,10 +35,11 @@ export function BusinessStep({ form, onBack }: BusinessStepProps): ReactElement 
   }
 
   // Once there is a business, the root layout leaves onboarding by itself.
-  const finish = form.submit((business) =>
+  const finish = form.submit(async (business) =>
     setUp.run({
       ...business,
       language,
+      isPro: await shelf.deviceIsPro(),
       warehouseName: t("onboarding.firstWarehouse"),
       accountName: t("onboarding.firstAccount"),
     }),

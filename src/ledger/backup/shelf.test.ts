@@ -233,6 +233,22 @@ describe("books that will not open", () => {
     await phone.restore(file);
     expect(readFileSync(phone.path("book.db"), "utf8")).toBe("damaged".repeat(999));
   });
+
+  test.each([true, false])("leave Pro as it was (%s) for the business that starts empty", async (bought) => {
+    const phone = await newPhone();
+    await setPro(phone, bought);
+    await phone.start();
+    await phone.shelf.close();
+    writeFileSync(phone.path("book.db"), "damaged".repeat(999));
+    await expect(phone.start()).rejects.toThrow();
+
+    await phone.shelf.startEmpty(today);
+    await phone.start();
+    expect(await phone.shelf.deviceIsPro()).toBe(bought);
+    await fillEmptyShop(phone, { isPro: bought });
+    await phone.start();
+    expect(await isPro(phone)).toBe(Number(bought));
+  });
 });
 
 test.each([

@@ -128,6 +128,11 @@ export class Shelf {
     });
   }
 
+  /** For onboarding after `startEmpty`, whose books had no business to pass Pro on to. */
+  deviceIsPro(): Promise<boolean> {
+    return this.queue(async () => (await withDeviceRecord(this.files, recall)).isPro === 1);
+  }
+
   close(): Promise<void> {
     return this.queue(async () => {
       await this.staged?.close();

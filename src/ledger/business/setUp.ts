@@ -12,6 +12,7 @@ export interface NewBusiness {
   defaultVat: Percent;
   pricesIncludeVat: boolean;
   language: string;
+  isPro?: boolean;
   /** "Main" and "Cash", in the owner's language. */
   warehouseName: string;
   accountName: string;
@@ -21,8 +22,8 @@ export interface NewBusiness {
 export const setUpBusiness = housekeeping(async ({ sql }, input: NewBusiness): Promise<void> => {
   if (await first(sql, "SELECT 1 FROM business")) refuse("alreadySetUp");
   await sql.run(
-    `INSERT INTO business (id, name, base_currency, country, default_vat, prices_include_vat, language)
-       VALUES (lower(hex(randomblob(16))), ?, ?, ?, ?, ?, ?)`,
+    `INSERT INTO business (id, name, base_currency, country, default_vat, prices_include_vat, language, is_pro)
+       VALUES (lower(hex(randomblob(16))), ?, ?, ?, ?, ?, ?, ?)`,
     [
       requiredName(input.name),
       checkCurrency(input.baseCurrency),
@@ -30,6 +31,7 @@ export const setUpBusiness = housekeeping(async ({ sql }, input: NewBusiness): P
       checkPercent(input.defaultVat, "defaultVat"),
       flag(input.pricesIncludeVat),
       input.language,
+      flag(input.isPro),
     ],
   );
   await sql.run("INSERT INTO warehouses (name, is_default) VALUES (?, 1)", [
