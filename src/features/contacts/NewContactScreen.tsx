@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FREE_LIMIT, hasRoom, planUsage } from "@/ledger/business/plan";
 import { addContact } from "@/ledger/contacts/operations";
-import { Banner, Button, toast } from "@/shared/components";
+import { Banner, toast } from "@/shared/components";
 import { useBook, useLedgerOperation, useLedgerQuery, useShop } from "@/shared/data";
 import { FormScreen, useAppForm } from "@/shared/form";
 import { ContactFields } from "./components/ContactFields";
@@ -44,15 +44,7 @@ export function NewContactScreen(): ReactElement {
       title={t("contacts.new")}
       icon="account-plus-outline"
       onSave={(values) => add.run(contactOf(values))}
-      footer={
-        <Button
-          compact
-          variant="secondary"
-          label={t("common.saveAndAddAnother")}
-          busy={form.busy}
-          onPress={form.submit(addAndGoOn)}
-        />
-      }
+      onSaveAndAddAnother={addAndGoOn}
     >
       {usage && !hasRoom(usage, "contacts") && (
         <Banner

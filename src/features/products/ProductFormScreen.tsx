@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { productDetail, type ProductDetail } from "@/ledger/products/detail";
 import { addProduct, updateProduct } from "@/ledger/products/operations";
-import { Button, LoadingScreen, toast } from "@/shared/components";
+import { LoadingScreen, toast } from "@/shared/components";
 import { useLedgerOperation, useLedgerQuery, useShop } from "@/shared/data";
 import { FormScreen, useAppForm } from "@/shared/form";
 import { useGoBack } from "@/shared/navigation";
@@ -65,15 +65,7 @@ function NewProductForm({ start, onAnother }: NewProductFormProps): ReactElement
         });
         goBack();
       }}
-      footer={
-        <Button
-          compact
-          variant="secondary"
-          label={t("common.saveAndAddAnother")}
-          busy={form.busy}
-          onPress={form.submit(saveAndAddAnother)}
-        />
-      }
+      onSaveAndAddAnother={saveAndAddAnother}
     >
       <ProductFields form={form} isNew />
     </FormScreen>

@@ -52,7 +52,7 @@ export function Chip({
   );
 }
 
-/** A line of `Chip`s that scrolls sideways, out to the edges of the screen. */
+/** A line of `Chip`s or small cards that scrolls sideways, out to the edges of the screen. */
 export function ChipBar({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
@@ -91,7 +91,7 @@ export function Chips<Value>({ label, options, value, onChange }: ChoiceProps<Va
 
 const useStyles = makeStyles(({ colors }) => ({
   bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
-  line: { gap: space.sm, paddingHorizontal: space.lg },
+  line: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg },
   group: { flexDirection: "row", gap: space.sm },
   target: { maxWidth: 260, justifyContent: "center" },
   chip: {

@@ -16,13 +16,15 @@ interface FormScreenProps<Values extends FieldValues, Valid, Result> extends Com
   /** By default it says "Saved" and goes back. */
   onSaved?: (result: Result) => void;
   saveLabel?: string;
+  /** Adds a second button, for saving without leaving. */
+  onSaveAndAddAnother?: (values: Valid) => Promise<void>;
 }
 
 /** A screen with a save button, which asks before typed changes are left. `footer` goes above the button. */
 export function FormScreen<Values extends FieldValues, Valid, Result>(
   props: FormScreenProps<Values, Valid, Result>,
 ): ReactElement {
-  const { form, onSave, onSaved, saveLabel, footer, ...screen } = props;
+  const { form, onSave, onSaved, saveLabel, onSaveAndAddAnother, footer, ...screen } = props;
   const { t } = useTranslation();
   const goBack = useGoBack();
   const allowLeaving = useUnsavedGuard(form.isDirty);
@@ -42,6 +44,15 @@ export function FormScreen<Values extends FieldValues, Valid, Result>(
         <>
           <FormError form={form} />
           {footer}
+          {onSaveAndAddAnother && (
+            <Button
+              compact
+              variant="secondary"
+              label={t("common.saveAndAddAnother")}
+              busy={form.busy}
+              onPress={form.submit(onSaveAndAddAnother)}
+            />
+          )}
           <Button label={saveLabel ?? t("common.save")} busy={form.busy} onPress={form.submit(save)} />
         </>
       }

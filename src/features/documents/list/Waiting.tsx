@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { WAITING_STATUSES, type WaitingCounts } from "@/ledger/documents/list";
 import type { Unfinished } from "@/ledger/documents/unfinished";
-import { Card, Row, Rows, Text } from "@/shared/components";
+import { Card, ChipBar, Row, Rows, Text } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
 import { space } from "@/shared/theme";
 import { kindName } from "../labels";
@@ -17,13 +17,7 @@ export function WaitingCards({ counts }: { counts: WaitingCounts }): ReactElemen
   const statuses = WAITING_STATUSES.filter((status) => counts[status] > 0);
   if (statuses.length === 0) return null;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bar}
-      contentContainerStyle={styles.line}
-    >
+    <ChipBar>
       {statuses.map((status) => (
         <Card key={status} style={styles.card} onPress={() => changeFilter({ status })}>
           <Text variant="caption">{t(`documents.statuses.${status}`)}</Text>
@@ -32,7 +26,7 @@ export function WaitingCards({ counts }: { counts: WaitingCounts }): ReactElemen
           </Text>
         </Card>
       ))}
-    </ScrollView>
+    </ChipBar>
   );
 }
 
@@ -58,7 +52,5 @@ export function UnfinishedRows({ works }: { works: readonly Unfinished[] }): Rea
 }
 
 const styles = StyleSheet.create({
-  bar: { marginHorizontal: -space.lg },
-  line: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg },
   card: { flexGrow: 1, gap: 0, paddingHorizontal: space.md, paddingVertical: space.sm },
 });
