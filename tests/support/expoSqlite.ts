@@ -20,8 +20,8 @@ export async function openDatabaseAsync(name) {
       const statement = database.prepare(text);
       return {
         async executeAsync(params) {
-          const rows = execute(statement, bindings(params));
-          return { getAllAsync: async () => rows };
+          const { rows = [], lastInsertRowid } = execute(statement, bindings(params));
+          return { getAllAsync: async () => rows, lastInsertRowId: lastInsertRowid };
         },
         finalizeAsync: async () => {},
       };
@@ -37,9 +37,8 @@ function bindings(params) {
 
 function execute(statement, params) {
   try {
-    if (statement.reader) return statement.all(params).map((row) => ({ ...row }));
-    statement.run(params);
-    return [];
+    if (statement.reader) return { rows: statement.all(params).map((row) => ({ ...row })) };
+    return statement.run(params);
   } catch (error) {
     // better-sqlite3 keeps the error class of the first test file that loaded it, which later ones do not know.
     throw new Error(error.message);
