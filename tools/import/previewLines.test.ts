@@ -38,6 +38,14 @@ describe("a file reads the same however it was saved", () => {
     ["a spreadsheet's million empty rows", CLEAN + ",,\n".repeat(200_000)],
   ])("%s", async (_, content) => expect(withoutRows(await products(content))).toEqual(EXPECTED));
 
+  test.each(["Café", "Baker’s", "米"])(
+    "%s is kept among plain English in UTF-8 without a mark",
+    async (name) => {
+      const plain = Array.from({ length: 40 }, (_, at) => `Item number ${at} of the shop,1.50\n`).join("");
+      expect((await products(`Name,Price\n${name},1\n${plain}`))[0].name).toBe(name);
+    },
+  );
+
   test("an accent far down a plain file is kept", async () => {
     const plain = Array.from({ length: 4000 }, (_, at) => `Plain item ${at}\n`).join("");
     expect((await products(`Name\n${plain}Café\n`)).at(-1)).toEqual({ row: 4002, name: "Café" });
@@ -48,6 +56,55 @@ test("the surer heading takes a field, and unknown columns are left alone", asyn
   expect(await products("Description,Price,Colour,Name,Sale price\nLoose leaf,1,green,Tea,2")).toEqual([
     { row: 2, name: "Tea", salePrice: "2.00" },
   ]);
+});
+
+test.each([
+  ["Name,Sale price,Regular price\nTea,,9.50", { salePrice: "9.50" }],
+  ["Name,Price (USD),Price (EUR)\nTea,11,10", { salePrice: "10.00" }],
+  ["Name,Qty,Stock (€)\nTea,12,120.00", { stock: "12" }],
+  ["Name,Stock [EUR],Qty\nTea,120.00,12", { stock: "12" }],
+])("of two likely columns in %j, the right one is read", async (content, read) => {
+  expect(await products(content)).toEqual([{ row: 2, name: "Tea", ...read }]);
+});
+
+test("a currency code beside a balance is that contact's currency", async () => {
+  expect(
+    await contacts("Name,Balance,Currency\nAl,100 USD,\nBea,JPY 5000,\nCai,7 eur,\nDan,9 USD,EUR"),
+  ).toEqual([
+    { row: 2, name: "Al", balance: "100.00", currency: "USD" },
+    { row: 3, name: "Bea", balance: "5000", currency: "JPY" },
+    { row: 4, name: "Cai", balance: "7.00" },
+    { row: 5, problem: expect.stringContaining("9 USD") },
+  ]);
+});
+
+test("a row of totals may say what it sums, and a name may start as one does", async () => {
+  const totals = ["Total due", "Total owed", "TOTAL OUTSTANDING", "Balance total", "Grand total balance"];
+  const lines = await contacts(
+    `Name,Balance\nTotal Energies,1\n${totals.map((name) => `${name},3\n`).join("")}`,
+  );
+  expect(lines.map(({ name, problem }) => name ?? problem)).toEqual([
+    "Total Energies",
+    ...totals.map(() => "This looks like a row of totals"),
+  ]);
+});
+
+test("a currency without decimals has none in its prices, whichever sign groups them", async () => {
+  for (const [price, country] of [
+    ["15,000", "VN"],
+    ["15.000", "US"],
+  ]) {
+    const [tea] = await products(`Name;Price;Stock\nTea;${price};2.5`, { currency: "VND", country });
+    expect(tea).toMatchObject({ salePrice: "15000", stock: "2.5" });
+  }
+});
+
+test("a short date starts with the year where it is written so, and South Africa's with the day", async () => {
+  const dueOf = async (date, country) => (await contacts(`Name,Due\nAl,${date}`, { country }))[0].due;
+  expect(await dueOf("26/02/13", "JP")).toBe("2026-02-13");
+  expect(await dueOf("26.02.13", "KR")).toBe("2026-02-13");
+  expect(await dueOf("13/02/2026", "JP")).toBe("2026-02-13");
+  expect(await dueOf("01/03/2026", "ZA")).toBe("2026-03-01");
 });
 
 test("the decimal sign is the file's, and else the country's", async () => {
@@ -108,6 +165,7 @@ test.each([
   ["Oil,,9999999999999,,,", "Sale price: “9999999999999” is too large"],
   ["Oil,,999999999,,999999999,", "Stock: “999999999” is too large"],
   ["Oil,,1,120,,", "VAT rate: “120” is not from 0 to 100"],
+  ["Oil,,1 USD,,,", "Sale price: “1 USD” is not your base currency"],
   ["Oil,,1,,,USD", "Currency: “USD” is not your base currency"],
   [`${"x".repeat(201)},,1,,,`, "Name: the text is too long"],
   ["Oil,5.01235E+12,1,,,", "Barcode: the spreadsheet shortened this"],

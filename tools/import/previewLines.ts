@@ -37,7 +37,7 @@ export async function previewLines(
   bytes: Uint8Array,
   { currency = "EUR", country = "US" }: { currency?: string; country?: string } = {},
 ): Promise<object[]> {
-  const vocabulary = await loadVocabulary();
+  const vocabulary = await loadVocabulary(currency);
   const { table, headings } = readTable(bytes, kind, vocabulary);
   if (headings.match.name === undefined)
     throw new Error(`No column is headed as the name of ${kind}. Head one "Name".`);

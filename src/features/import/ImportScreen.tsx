@@ -4,10 +4,11 @@ import { lazy, Suspense, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FREE_LIMIT, planUsage } from "@/ledger/business/plan";
 import { MOST_MEGABYTES, MOST_ROWS, type ImportKind } from "@/ledger/import/model";
+import type { Currency } from "@/ledger/money/currency";
 import { Refusal } from "@/ledger/refusal";
 import { files } from "@/services/files";
 import { Banner, Button, Card, Screen, Segmented, Spinner, Text } from "@/shared/components";
-import { useLedgerQuery } from "@/shared/data";
+import { useLedgerQuery, useShop } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
 import type { OpenedFile } from "./openFile";
@@ -15,11 +16,11 @@ import { kindOf, SUBJECTS, type Subject } from "./subjects";
 
 const PreviewScreen = lazy(async () => ({ default: (await import("./review")).PreviewScreen }));
 
-async function pickFile(kind: ImportKind): Promise<OpenedFile | null> {
+async function pickFile(kind: ImportKind, baseCurrency: Currency): Promise<OpenedFile | null> {
   const file = await files.pick();
   if (!file) return null;
   try {
-    return await (await import("./review")).openFile(file, kind);
+    return await (await import("./review")).openFile(file, kind, baseCurrency);
   } finally {
     file.discard();
   }
@@ -28,10 +29,17 @@ async function pickFile(kind: ImportKind): Promise<OpenedFile | null> {
 export function ImportScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { baseCurrency } = useShop();
   const messageOf = useErrorMessage();
   const [subject, setSubject] = useState<Subject>("products");
   const { data: usage } = useLedgerQuery(planUsage);
-  const { data: file, error, isPending, mutate, reset } = useMutation({ mutationFn: pickFile, gcTime: 0 });
+  const {
+    data: file,
+    error,
+    isPending,
+    mutate,
+    reset,
+  } = useMutation({ mutationFn: (of: ImportKind) => pickFile(of, baseCurrency), gcTime: 0 });
   const kind = kindOf(subject);
 
   function choose(next: Subject): void {

@@ -5,7 +5,7 @@ import { LANGUAGES } from "@/shared/i18n/languages";
 import { translatorFor } from "@/shared/i18n/translator";
 import { loadVocabulary } from "./vocabulary";
 
-const vocabulary = await loadVocabulary();
+const vocabulary = await loadVocabulary("EUR");
 const NAME_TERMS = { products: "productName", contacts: "contactName" };
 
 test.each(LANGUAGES)("no other language takes a %s heading for another field", async (language) => {

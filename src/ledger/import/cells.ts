@@ -1,5 +1,5 @@
 import type { IsoDate } from "../dates/calendar";
-import { checkCurrency, currencyDigits, type Currency } from "../money/currency";
+import { checkCurrency, currencyDigits, isCurrency, type Currency } from "../money/currency";
 import {
   checkNotNegative,
   checkPercent,
@@ -7,19 +7,19 @@ import {
   PERCENT_DIGITS,
   QUANTITY_DIGITS,
   worth,
+  type Money,
 } from "../money/units";
 import { LONGEST_BARCODE } from "../products/operations";
 import { Refusal, refuse, type RefusalCode } from "../refusal";
 import { LONGEST_NAME, LONGEST_NOTE } from "../text/fields";
 import { parseTypedNumber } from "../text/typedNumber";
-import { readDate } from "./dates";
+import { readDate, type DateWriting } from "./dates";
 import type { Cause, ColumnMatch, Field, ImportedContact, ImportedProduct, Problem } from "./model";
 import type { Spelling } from "./spelling";
 
-export interface Conventions extends Spelling {
+export interface Conventions extends Spelling, DateWriting {
   match: ColumnMatch;
   currency: Currency;
-  months: ReadonlyMap<string, number>;
 }
 
 const CAUSES: Partial<Record<RefusalCode, Cause>> = {
@@ -41,6 +41,8 @@ const DASH = /^[$€£\s]*[-–—][$€£\s]*$/;
 /** An accountant's minus: (15.00), $ (15.00) or 15.00-. */
 const withLeadingMinus = (text: string): string =>
   text.replace(/^([^\d(]*)\((.+)\)(\D*)$/, "-$1$2$3").replace(/^(.*\d)-$/, "-$1");
+
+type Check = (value: number, field: string) => number;
 
 /** Reads one row's cells as typed values. One that cannot be read gives undefined, and the first is `problem`. */
 export class RowReader {
@@ -84,7 +86,7 @@ export class RowReader {
     return this.text(field, limit)?.replace(/^(\d{8,})[.,]00?$/, "$1");
   }
 
-  number(field: Field, digits: number, check: (value: number, field: string) => number): number | undefined {
+  number(field: Field, digits: number, check: Check): number | undefined {
     return this.read(field, (text) =>
       check(
         parseTypedNumber(
@@ -97,23 +99,34 @@ export class RowReader {
     );
   }
 
+  /** The currency whose code stands beside an amount, as in "100 USD". */
+  currencyIn(field: Field): Currency | undefined {
+    return this.cell(field)
+      .toUpperCase()
+      .match(/[A-Z]+/g)
+      ?.find(isCurrency);
+  }
+
+  money(field: Field, currency: Currency, check: Check): Money | undefined {
+    if ((this.currencyIn(field) ?? currency) !== currency) return this.report("otherCurrency", field);
+    return this.number(field, currencyDigits(currency), check);
+  }
+
   date(field: Field): IsoDate | undefined {
-    const { dateOrder, months } = this.conventions;
-    return this.read(field, (text) => readDate(text, dateOrder, months) ?? refuse("dateInvalid"));
+    return this.read(field, (text) => readDate(text, this.conventions) ?? refuse("dateInvalid"));
   }
 }
 
 export function readProduct(row: RowReader): ImportedProduct {
   const { currency } = row.conventions;
-  const digits = currencyDigits(currency);
   const product: ImportedProduct = {
     name: row.name(),
     sku: row.code("sku"),
     barcode: row.code("barcode", LONGEST_BARCODE),
     category: row.text("category"),
     unit: row.text("unit"),
-    purchasePrice: row.number("purchasePrice", digits, checkNotNegative),
-    salePrice: row.number("salePrice", digits, checkNotNegative),
+    purchasePrice: row.money("purchasePrice", currency, checkNotNegative),
+    salePrice: row.money("salePrice", currency, checkNotNegative),
     vatRate: row.number("vatRate", PERCENT_DIGITS, checkPercent),
     stock: row.number("stock", QUANTITY_DIGITS, checkSigned),
     minStock: row.number("minStock", QUANTITY_DIGITS, checkNotNegative),
@@ -129,11 +142,12 @@ export function readProduct(row: RowReader): ImportedProduct {
 
 export function readContact(row: RowReader): ImportedContact {
   const name = row.name();
-  const currency = row.read("currency", (code) => checkCurrency(code.toUpperCase()));
+  const currency =
+    row.read("currency", (code) => checkCurrency(code.toUpperCase())) ?? row.currencyIn("balance");
   return {
     name,
     phone: row.code("phone"),
-    balance: row.number("balance", currencyDigits(currency ?? row.conventions.currency), checkSigned),
+    balance: row.money("balance", currency ?? row.conventions.currency, checkSigned),
     due: row.date("due"),
     currency,
     address: row.text("address", LONGEST_NOTE),

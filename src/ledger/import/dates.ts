@@ -5,6 +5,16 @@ import { fold } from "../text/search";
 
 export type DateOrder = "dayFirst" | "monthFirst";
 
+export interface DateWriting {
+  dateOrder: DateOrder;
+  /** A date of three short numbers starts with its year. */
+  yearFirst: boolean;
+  months: ReadonlyMap<string, number>;
+}
+
+/** Such as 26/02/13, which gives no order away where the year may come first. */
+export const isShortDate = (text: string): boolean => /^\d\d\D+\d\d?\D+\d\d?(?!\d)/.test(latinDigits(text));
+
 const LONGEST_DATE = 60;
 const TIME = /(t|,?\s+)\d{1,2}:\d\d.*$/;
 /** Day 0 of a spreadsheet, whose unformatted dates are counts of days. */
@@ -42,7 +52,7 @@ export function revealedDateOrder(text: string): DateOrder | "either" | null {
   return other > 12 ? "monthFirst" : "either";
 }
 
-function yearMonthDay(text: string, order: DateOrder, months: ReadonlyMap<string, number>): unknown[] {
+function yearMonthDay(text: string, { dateOrder, yearFirst, months }: DateWriting): unknown[] {
   const numbers = numbersOf(text);
   const [first = "", second = "", third] = numbers;
   if (/^\d{8}$/.test(text)) return [text.slice(0, 4), text.slice(4, 6), text.slice(6)];
@@ -55,18 +65,14 @@ function yearMonthDay(text: string, order: DateOrder, months: ReadonlyMap<string
     return first.length === 4 ? [first, month, second] : [second, month, first];
   }
   if (numbers.length !== 3) return [];
-  if (first.length === 4) return numbers;
-  return order === "dayFirst" ? [third, second, first] : [third, first, second];
+  if (first.length === 4 || (yearFirst && isShortDate(text))) return numbers;
+  return dateOrder === "dayFirst" ? [third, second, first] : [third, first, second];
 }
 
 /** Null for what is no date, and for a year such as the Buddhist 2569, which would never fall due. */
-export function readDate(
-  text: string,
-  order: DateOrder,
-  months: ReadonlyMap<string, number>,
-): IsoDate | null {
+export function readDate(text: string, writing: DateWriting): IsoDate | null {
   if (text.length > LONGEST_DATE) return null;
-  const [year = "", month = "", day = ""] = yearMonthDay(tidied(text), order, months).map(String);
+  const [year = "", month = "", day = ""] = yearMonthDay(tidied(text), writing).map(String);
   const fullYear = year.length === 2 ? `${year < "70" ? 20 : 19}${year}` : year;
   const date = `${fullYear}-${month.padStart(2, "0")}-${day.padStart(2, "0")}`;
   return isIsoDate(date) && date >= "1970" && date < "2100" ? date : null;

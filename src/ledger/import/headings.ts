@@ -1,8 +1,8 @@
 import { fold } from "../text/search";
 import { FIELDS, type ColumnMatch, type Field, type ImportKind } from "./model";
 
-/** "name" is headed differently in each kind of file, and "total" is what a row of sums is called. */
-export type Term = Field | "productName" | "contactName" | "total";
+/** "name" is headed differently in each kind of file, "total" names a row of sums, and "baseCurrency" is its code. */
+export type Term = Field | "productName" | "contactName" | "total" | "baseCurrency";
 
 /** For each term, the keys of its headings with their rank. The lower rank is the surer heading. */
 export type Vocabulary = ReadonlyMap<Term, ReadonlyMap<string, number>>;
@@ -33,8 +33,23 @@ export function vocabularyOf(languages: readonly Partial<Record<Term, string>>[]
   return vocabulary;
 }
 
-export const namesATotal = (name: string, vocabulary: Vocabulary): boolean =>
-  name.length < 20 && vocabulary.get("total")?.has(keyOf(name)) === true;
+const SUMMED: Term[] = ["balance", "due", "stock"];
+
+/** "Total", alone or with what it sums, as in "Total due". "Total Energies" is a name. */
+export function namesATotal(name: string, vocabulary: Vocabulary): boolean {
+  if (name.length > 40) return false;
+  const means = (term: Term, text: string): boolean => vocabulary.get(term)?.has(text) === true;
+  const key = keyOf(name);
+  for (const total of vocabulary.get("total")?.keys() ?? []) {
+    if (!key.startsWith(total) && !key.endsWith(total)) continue;
+    const rest = key.replace(total, "");
+    if (rest === "" || SUMMED.some((term) => means(term, rest))) return true;
+  }
+  return false;
+}
+
+const CURRENCY_SIGN = /[$£¥\u0e3f\u20a0-\u20c0]/;
+const QUANTITIES: Field[] = ["stock", "minStock"];
 
 interface Candidate {
   field: Field;
@@ -47,12 +62,17 @@ function pairsOf(cells: readonly string[], kind: ImportKind, vocabulary: Vocabul
   const candidates = cells.flatMap((cell, column) => {
     if (!cell || cell.length > LONGEST_HEADING) return [];
     const [whole, bare] = [keyOf(cell), keyOf(fold(cell).replace(BRACKETED, ""))];
+    const inBaseCurrency = !!cell
+      .match(BRACKETED)
+      ?.some((note) => vocabulary.get("baseCurrency")?.has(keyOf(note)));
     return FIELDS[kind].flatMap((field) => {
+      // "Stock (€)" is what the stock is worth.
+      if (QUANTITIES.includes(field) && (inBaseCurrency || CURRENCY_SIGN.test(cell))) return [];
       const ranks = vocabulary.get(
         field !== "name" ? field : kind === "products" ? "productName" : "contactName",
       );
       const rank = ranks?.get(whole) ?? ranks?.get(bare);
-      return rank === undefined ? [] : [{ field, column, rank }];
+      return rank === undefined ? [] : [{ field, column, rank: inBaseCurrency ? rank - 0.5 : rank }];
     });
   });
   const pairs: Candidate[] = [];

@@ -1,10 +1,18 @@
 import type { Business } from "../business/model";
+import { currencyDigits } from "../money/currency";
 import { readContact, readProduct, RowReader } from "./cells";
-import { monthWords } from "./dates";
+import { isShortDate, monthWords } from "./dates";
 import { namesATotal, type Headings, type Vocabulary } from "./headings";
 import { keysOf, type Identity } from "./identity";
 import type { Field, Imported, ImportKind, PreviewRow } from "./model";
-import { localeOf, spellingIn, spellingOf, type FileSpelling, type Spelling } from "./spelling";
+import {
+  localeOf,
+  spellingIn,
+  spellingOf,
+  writesYearFirst,
+  type FileSpelling,
+  type Spelling,
+} from "./spelling";
 import type { Table } from "./table";
 
 export interface PreviewRequest<Kind extends ImportKind> {
@@ -26,7 +34,8 @@ const READERS: { [Kind in ImportKind]: (row: RowReader) => Imported[Kind] } = {
   products: readProduct,
   contacts: readContact,
 };
-const NUMBER_FIELDS: Field[] = ["purchasePrice", "salePrice", "vatRate", "stock", "minStock", "balance"];
+const AMOUNTS: Field[] = ["purchasePrice", "salePrice", "balance"];
+const OTHER_NUMBERS: Field[] = ["vatRate", "stock", "minStock"];
 
 /** The screen gets a turn after this many rows. */
 const ROWS_AT_ONCE = 2000;
@@ -60,14 +69,18 @@ export async function previewOf<Kind extends ImportKind>(
     const column = match[field];
     return column === undefined ? [] : body.map(({ cells }) => cells[column] ?? "").filter(Boolean);
   };
-  const spelling = spellingOf(NUMBER_FIELDS.flatMap(valuesOf), valuesOf("due"), {
-    ...spellingIn(business.country),
-    ...chosen,
-  });
+  const yearFirst = writesYearFirst(business.country);
+  const evidence = {
+    amounts: AMOUNTS.flatMap(valuesOf),
+    amountsAreWhole: match.currency === undefined && currencyDigits(business.baseCurrency) === 0,
+    otherNumbers: OTHER_NUMBERS.flatMap(valuesOf),
+    dates: valuesOf("due").filter((date) => !(yearFirst && isShortDate(date))),
+  };
+  const spelling = spellingOf(evidence, spellingIn(business.country), chosen);
   const months = monthWords(
     match.due === undefined ? [] : ["en", business.language, localeOf(business.country)],
   );
-  const conventions = { ...spelling, match, months, currency: business.baseCurrency };
+  const conventions = { ...spelling, match, months, yearFirst, currency: business.baseCurrency };
   const reportRepeat = repeatFinder();
 
   const rows: PreviewRow<Imported[Kind]>[] = [];

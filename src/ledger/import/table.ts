@@ -1,5 +1,5 @@
 import { legacyHookDecode } from "@exodus/bytes/encoding.js";
-import { detect } from "chardet";
+import { analyse, type Match } from "chardet";
 import Papa from "papaparse";
 import { unguarded } from "../exports/guard";
 import { refuse } from "../refusal";
@@ -19,9 +19,13 @@ function sampleOf(bytes: Uint8Array): Uint8Array {
   return bytes.subarray(start, start + 32_000);
 }
 
+/** Valid UTF-8 with up to three accents scores 80, and English around them scores higher as Latin-1. */
+const isValidUtf8 = ({ name, confidence }: Match): boolean => name === "UTF-8" && confidence >= 80;
+
 function textOf(bytes: Uint8Array): string {
   try {
-    return legacyHookDecode(bytes, detect(sampleOf(bytes)) ?? undefined);
+    const matches = analyse(sampleOf(bytes));
+    return legacyHookDecode(bytes, (matches.find(isValidUtf8) ?? matches[0])?.name);
   } catch {
     return refuse("csvUnreadable");
   }

@@ -11,6 +11,8 @@ export const CURRENCIES: readonly { code: Currency; name: string }[] = iso4217.m
   name: currency,
 }));
 
+export const isCurrency = (code: string): boolean => DIGITS.has(code);
+
 export function currencyDigits(currency: Currency): number {
   return DIGITS.get(currency) ?? refuse("currencyUnknown", { currency });
 }

@@ -1,4 +1,4 @@
-import { CURRENCIES } from "../money/currency";
+import { isCurrency } from "../money/currency";
 import { fromDecimal } from "../money/decimal";
 import { refuse } from "../refusal";
 import { latinDigits } from "./digits";
@@ -9,7 +9,6 @@ const LONGEST_NUMBER = 60;
 
 const INVISIBLE = /[\u200b-\u200f\u061c\u202a-\u202e\u2066-\u2069]/g;
 
-const CURRENCY_CODES = new Set(CURRENCIES.map(({ code }) => code));
 /** A percent or currency sign, with the letters of "R$" or "$US"; or an Arabic abbreviation such as "ر.س.". */
 const UNIT_SIGN =
   /^([%٪]|[A-Z]{0,3}[$£¥¢֏؋৳฿៛\u20a0-\u20c0] ?[A-Z]{0,2}|([\u0621-\u064a]{1,2}\.){1,2}[\u0621-\u064a]?)$/;
@@ -17,7 +16,7 @@ const UNIT_WORD =
   /^(zł|kr|kč|ft|lei|fr|rs|rp|rm|tk|tl|[ktu]?sh|r|s\/|f ?cfa|руб|р|грн|лв|रु|रू|नेरू|টাকা|บาท|đ|円|元|ریال|ريال)\.?$/i;
 
 const isUnit = (text: string): boolean =>
-  text === "" || UNIT_SIGN.test(text) || UNIT_WORD.test(text) || CURRENCY_CODES.has(text.toUpperCase());
+  text === "" || UNIT_SIGN.test(text) || UNIT_WORD.test(text) || isCurrency(text.toUpperCase());
 
 /** The digits and separators of what was typed, without its sign of currency or percent. */
 function bareNumber(typed: string): { minus: string; body: string } {
