@@ -1,6 +1,14 @@
 import { packed } from "@/database/packed";
-import type { Flag } from "@/database/sql";
-import { addDays, addMonths, endOfMonth, monthOf, startOfMonth, type Period } from "../dates/calendar";
+import { first, type Flag, type Sql } from "@/database/sql";
+import {
+  addDays,
+  addMonths,
+  endOfMonth,
+  monthOf,
+  startOfMonth,
+  type IsoDate,
+  type Period,
+} from "../dates/calendar";
 import type { Currency } from "../money/currency";
 import { roundedRatio, sumOf, worth, type Money, type Quantity } from "../money/units";
 import type { Product, ProductKind } from "../products/model";
@@ -62,10 +70,16 @@ const salesBetween = (from: string, to: string): string =>
   `SELECT l.product_id, d.currency, ${SIGN} * l.qty, ${SIGN} * l.net FROM ${COUNTED_LINES}
    AND d.direction = 'sale' AND d.issue_date BETWEEN ${from} AND ${to}`;
 
+/** A period that ends today has all of its last month's sales, unless the clock was set back. */
+async function hasRestOfMonth(sql: Sql, to: IsoDate): Promise<boolean> {
+  const rest = { after: addDays(to, 1), end: endOfMonth(to) };
+  return !(await first(sql, `${salesBetween("$after", "$end")} LIMIT 1`, rest));
+}
+
 /** Whole months come from the running totals, and only the days at either end from the documents. */
-function splitByMonth({ from, to }: Period): Record<string, string> {
+async function splitByMonth(sql: Sql, { from, to }: Period): Promise<Record<string, string>> {
   const wholeFrom = from === startOfMonth(from) ? from : addMonths(startOfMonth(from), 1);
-  const wholeTo = to === endOfMonth(to) ? to : addDays(startOfMonth(to), -1);
+  const wholeTo = (await hasRestOfMonth(sql, to)) ? endOfMonth(to) : addDays(startOfMonth(to), -1);
   const hasWhole = wholeFrom < wholeTo;
   return {
     from,
@@ -97,7 +111,7 @@ export const profitByProduct = rankedQuery<Period, ProfitReport, Pick<Product, "
        FROM sold JOIN products p ON p.id = sold.product_id
          LEFT JOIN product_costs c ON c.product_id = p.id LEFT JOIN later ON later.product_id = p.id
        WHERE sold.qty <> 0 OR sold.revenue <> 0 ORDER BY isBase DESC, sold.revenue DESC, p.id`,
-      splitByMonth(period),
+      await splitByMonth(sql, period),
     );
     const products = rows.map((row) =>
       Object.assign(row, { cost: row.isBase ? costOf(row.qty, row) : null }),

@@ -25,6 +25,9 @@ const KEEP_OFFSET = { disabled: true };
 /** Rows beyond the screen's edge would nearly double the cost of opening and searching, so they wait for a scroll. */
 const DRAWN_AHEAD = { atTop: 30, scrolled: 250 };
 
+/** FlashList would fill the screen two rows at a time, and lay the list out after each pair. */
+const FILL_AT_ONCE = { initialDrawBatchSize: 12 };
+
 /** The body of a `<Screen scroll={false}>`: any number of rows on a shared card. */
 export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
   const { query, keyOf, renderRow, headingOf, header, footer, empty } = props;
@@ -72,6 +75,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
       onEndReached={query.loadMore}
       onEndReachedThreshold={1}
       drawDistance={scrolled ? DRAWN_AHEAD.scrolled : DRAWN_AHEAD.atTop}
+      overrideProps={FILL_AT_ONCE}
       onScroll={(event) => {
         fieldInView.onScroll?.(event);
         setScrolled(event.nativeEvent.contentOffset.y > 0);
