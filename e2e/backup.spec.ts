@@ -1,4 +1,4 @@
-import { readFileSync, writeFileSync } from "node:fs";
+import { copyFileSync, readFileSync, writeFileSync } from "node:fs";
 import type { Page } from "@playwright/test";
 import { openDatabase } from "@/database/open";
 import { writeBackup } from "@/ledger/backup/write";
@@ -9,7 +9,7 @@ import { addProduct } from "@/ledger/products/operations";
 import { fillSmallShop } from "../tests/support/shops";
 import { newBackupAt, quietJob } from "../tools/backup/files";
 import { nodeDriver } from "../tools/sqlite/nodeDriver";
-import { expect, expectAccessible, openApp, openDamagedBook, openFreshInstall, test, TODAY } from "./support";
+import { expect, expectAccessible, openApp, openFileAsItIs, openFreshInstall, test, TODAY } from "./support";
 import { backUp, chooseBackup } from "./support/backups";
 import { tap } from "./support/steps";
 
@@ -120,6 +120,20 @@ test("books from a newer version are explained, and a backup restores over them"
   await expectShop(page, "Harbour Stores");
 });
 
+test("the first release's books open in the app's own SQLite, and pass the check", async ({ page }) => {
+  const file = test.info().outputPath("version-1.db");
+  copyFileSync("tests/formats/version-1.db", file);
+  const driver = nodeDriver(file);
+  await driver.script("PRAGMA journal_mode = DELETE");
+  await driver.close();
+
+  await openFileAsItIs(page, file);
+  await expectShop(page, "Shop 79");
+  await tap(page, /^Check my books/);
+  await tap(page, "Check now");
+  await expect(page.getByText("Everything adds up")).toBeVisible();
+});
+
 test("damaged books are never replaced unasked, and the browser is asked to keep its storage", async ({
   page,
 }) => {
@@ -128,7 +142,7 @@ test("damaged books are never replaced unasked, and the browser is asked to keep
   });
   const file = test.info().outputPath("damaged.db");
   writeFileSync(file, "damaged".repeat(999));
-  await openDamagedBook(page, file);
+  await openFileAsItIs(page, file);
   await expect(page.getByText("damaged or missing")).toBeVisible();
   await page.reload();
   await expect(page.getByText("damaged or missing")).toBeVisible();

@@ -76,7 +76,7 @@ export function openFreshInstall(page: Page, today = TODAY): Promise<void> {
 }
 
 /** Starts the app on a file that is placed as it is, whatever it holds. */
-export async function openDamagedBook(page: Page, file: string): Promise<void> {
+export async function openFileAsItIs(page: Page, file: string): Promise<void> {
   await placeBook(page, server, file);
   await start(page, TODAY, "/");
 }
