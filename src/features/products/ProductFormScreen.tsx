@@ -90,7 +90,7 @@ function EditProductForm({ product }: { product: ProductDetail }): ReactElement 
       icon="tag-outline"
       onSave={(fields) => update.run({ ...fields, id: product.id })}
     >
-      <ProductFields form={form} kindFixed={product.hasMoved === 1} />
+      <ProductFields form={form} kindFixed={product.firstMovedOn !== null} />
     </FormScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { dayOf } from "@/database/upgrades/movementsBySpan";
 import { COSTS_AFTER, COUNTED_LINES, SIGN } from "../reports/history";
 
 export interface RunningTotal {
@@ -14,8 +15,9 @@ const TOTALS = {
   stockLevels: {
     table: "stock_levels",
     keys: ["product_id", "warehouse_id"],
-    values: ["qty"],
-    fromHistory: "SELECT product_id, warehouse_id, sum(qty) FROM stock_movements NOT INDEXED GROUP BY 1, 2",
+    values: ["qty", "first_day", "last_day"],
+    fromHistory: `SELECT product_id, warehouse_id, sum(qty), ${dayOf("min(date)")}, ${dayOf("max(date)")}
+      FROM stock_movements NOT INDEXED GROUP BY 1, 2`,
   },
   productCosts: {
     table: "product_costs",

@@ -1,25 +1,18 @@
-import { first, type Flag, type Sql } from "@/database/sql";
+import { first, type Sql } from "@/database/sql";
 import { query } from "../book";
-import { addDays, laterOf, type IsoDate, type IsoMonth, type Period } from "../dates/calendar";
+import { addDays, laterOf, type IsoDate, type IsoMonth } from "../dates/calendar";
 import type { Currency } from "../money/currency";
 import { ONE_UNIT, sumOf, type Money, type Quantity } from "../money/units";
 import { refuse } from "../refusal";
 import { costOf, type CostBasis } from "../reports/profit";
 import { productSales } from "../reports/productSales";
-import { movementsOfProduct } from "../stock/ofProduct";
-import { daysLeft, movingSince, PACE_COLUMNS, paceStart, type Pace } from "../stock/pace";
-import { HAS_MOVED } from "./model";
+import { movementsSince } from "../stock/ofProduct";
+import { daysLeft, PACE_COLUMNS, paceStart, type Pace } from "../stock/pace";
 import { FOUND_PRODUCT_COLUMNS, type FoundProduct } from "./search";
 
 const CHART_DAYS = 90;
 
-interface ProductRow extends FoundProduct, Pace {
-  hasMoved: Flag;
-  /** `movingSince`, from the start of the chart. */
-  chartedSince: IsoDate | null;
-}
-
-export interface ProductDetail extends ProductRow {
+export interface ProductDetail extends FoundProduct, Pace {
   /** Every warehouse, the default first. */
   levels: { warehouseId: number; name: string; qty: Quantity }[];
   /** The total stock at the end of each day on which it changed. The last point is the stock now. */
@@ -28,14 +21,11 @@ export interface ProductDetail extends ProductRow {
 }
 
 export const productDetail = query(async ({ sql, today }, id: number): Promise<ProductDetail> => {
-  const chartStart = addDays(today, -CHART_DAYS);
   const product =
-    (await first<ProductRow>(
+    (await first<FoundProduct & Pace>(
       sql,
-      `SELECT ${FOUND_PRODUCT_COLUMNS}, ${PACE_COLUMNS}, ${HAS_MOVED} AS hasMoved,
-         ${movingSince("$chartStart")} AS chartedSince
-       FROM products p WHERE id = $id`,
-      { id, chartStart, paceStart: paceStart(today) },
+      `SELECT ${FOUND_PRODUCT_COLUMNS}, ${PACE_COLUMNS} FROM products p WHERE id = $id`,
+      { id, paceStart: paceStart(today) },
     )) ?? refuse("notFound");
   const levels = await sql.all<ProductDetail["levels"][number]>(
     `SELECT w.id AS warehouseId, w.name, coalesce(s.qty, 0) AS qty
@@ -46,7 +36,7 @@ export const productDetail = query(async ({ sql, today }, id: number): Promise<P
   return {
     ...product,
     levels,
-    chart: await chartOf(sql, product, { from: chartStart, to: today }),
+    chart: await chartOf(sql, product, today),
     daysLeft: daysLeft(product, today),
   };
 });
@@ -54,13 +44,13 @@ export const productDetail = query(async ({ sql, today }, id: number): Promise<P
 /** Worked backwards from the stock now, so older history is never read. */
 async function chartOf(
   sql: Sql,
-  product: ProductRow,
-  { from, to: today }: Period,
+  product: FoundProduct & Pace,
+  today: IsoDate,
 ): Promise<ProductDetail["chart"]> {
-  if (!product.hasMoved) return [];
-  const start = laterOf(from, addDays(product.chartedSince ?? from, -1));
+  if (product.firstMovedOn === null) return [];
+  const start = laterOf(addDays(today, -CHART_DAYS), addDays(product.firstMovedOn, -1));
   const days = await sql.all<{ date: IsoDate; change: Quantity }>(
-    `SELECT date, sum(qty) AS change FROM ${movementsOfProduct("$id", { from: "$from" })} GROUP BY date ORDER BY date`,
+    `SELECT date, sum(qty) AS change FROM ${movementsSince("$id", "$from")} GROUP BY date ORDER BY date`,
     { id: product.id, from: addDays(start, 1) },
   );
   let value = product.stock - sumOf(days, ({ change }) => change);
@@ -98,11 +88,10 @@ export const productProfit = query(
         [id],
       )) ?? refuse("notFound");
     // The monthly totals name the months and currencies, which lead the key of the product's own totals.
+    const months = "SELECT month, currency FROM month_totals WHERE month >= $since AND direction = 'sale'";
     const sales = await sql.all<Sales>(
-      `SELECT currency, sum(qty) AS qty, sum(revenue) AS revenue FROM (${productSales(
-        `product_id = $id AND (month, currency) IN (
-            SELECT month, currency FROM month_totals WHERE month >= $since AND direction = 'sale')`,
-      )})
+      `SELECT currency, sum(qty) AS qty, sum(revenue) AS revenue
+       FROM (${productSales(`product_id = $id AND (month, currency) IN (${months})`)})
        GROUP BY currency HAVING sum(qty) <> 0 OR sum(revenue) <> 0`,
       { id, since: since ?? "" },
     );

@@ -19,13 +19,11 @@ export interface Product {
   archived: Flag;
 }
 
-/** These four are for `products p`. */
+/** These three are for `products p`. */
 export const PRODUCT_COLUMNS = `p.id, p.kind, p.name, p.sku, p.barcode, p.category, p.unit, p.vat_rate AS vatRate,
   p.purchase_price AS purchasePrice, p.sale_price AS salePrice, p.min_stock AS minStock, p.archived`;
 
 export const TOTAL_STOCK = "(SELECT coalesce(sum(qty), 0) FROM stock_levels WHERE product_id = p.id)";
-
-export const HAS_MOVED = "EXISTS (SELECT 1 FROM stock_levels WHERE product_id = p.id)";
 
 export const IS_LOW = `(p.kind = 'product' AND NOT p.archived AND ${TOTAL_STOCK} <= p.min_stock)`;
 

@@ -9,7 +9,7 @@ import { receiveStock } from "../stock/receive";
 import { barcodeKey } from "../text/barcode";
 import { optionalText, requiredName } from "../text/fields";
 import { searchText } from "../text/search";
-import { HAS_MOVED, PRODUCT_COLUMNS, type Product, type ProductKind } from "./model";
+import { PRODUCT_COLUMNS, type Product, type ProductKind } from "./model";
 
 /** A QR code can hold a long link. */
 export const LONGEST_BARCODE = 1000;
@@ -137,8 +137,8 @@ async function loadProduct(sql: Sql, id: number): Promise<Product> {
 async function isInUse(sql: Sql, id: number): Promise<boolean> {
   const found = await first(
     sql,
-    `SELECT 1 FROM products p
-     WHERE id = $id AND (${HAS_MOVED} OR EXISTS (SELECT 1 FROM document_lines WHERE product_id = $id))`,
+    `SELECT 1 WHERE EXISTS (SELECT 1 FROM stock_levels WHERE product_id = $id)
+       OR EXISTS (SELECT 1 FROM document_lines WHERE product_id = $id)`,
     { id },
   );
   return found !== undefined;

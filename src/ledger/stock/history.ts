@@ -3,7 +3,7 @@ import { PAGE_SIZE, pageOf, query, type Page } from "../book";
 import type { IsoDate } from "../dates/calendar";
 import type { Quantity } from "../money/units";
 import type { BatchKind, MovementReason } from "./movements";
-import { movementsOfProduct, NEWEST_FIRST } from "./ofProduct";
+import { movementsUpTo, NEWEST_FIRST } from "./ofProduct";
 
 /** Where a list that is sorted by date, newest first, goes on from. */
 export interface DateCursor {
@@ -58,7 +58,7 @@ export const movementsOf = query(
          listed.batch_id AS batchId, b.kind AS batchKind, coalesce(d.contact_name, c.name) AS contactName,
          coalesce(b.undone, d.state = 'cancelled') AS reversed
        FROM (
-         SELECT * FROM ${movementsOfProduct("$productId", { to: "$date" })}
+         SELECT * FROM ${movementsUpTo("$productId", "$date")}
            AND (m.date, m.id) < ($date, $id) AND coalesce(m.warehouse_id = $warehouseId, 1)
          ${NEWEST_FIRST} LIMIT ${PAGE_SIZE}
        ) listed CROSS JOIN warehouses w ON w.id = listed.warehouse_id

@@ -37,7 +37,7 @@ export const lowStock = rankedQuery<ProductFilter, { products: Urgency[] }, List
     const { where, params } = filtering(filter);
     const shortages = await packed<Shortage>(
       sql,
-      ["productId", "stock", "minStock", "onOrder", "recentlySold", "movingSince"],
+      ["productId", "stock", "minStock", "onOrder", "recentlySold", "firstMovedOn"],
       `WITH ordered AS MATERIALIZED (
          SELECT l.product_id, sum(l.qty) AS qty
          FROM documents d INDEXED BY pending_orders CROSS JOIN document_lines l ON l.document_id = d.id

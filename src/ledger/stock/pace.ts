@@ -1,6 +1,6 @@
 import { addDays, daysBetween, type IsoDate } from "../dates/calendar";
 import { ONE_UNIT, roundedRatio, type Quantity } from "../money/units";
-import { IS_OF_SALE, movementsOfProduct, NEWEST_FIRST, OLDEST_FIRST } from "./ofProduct";
+import { FIRST_MOVED_ON, IS_OF_SALE, movementsSince } from "./ofProduct";
 
 /** How far back "recent" sales reach, and how many days of them a reorder should cover. */
 export const PACE_DAYS = 30;
@@ -9,33 +9,22 @@ export const PACE_DAYS = 30;
 export interface Pace {
   /** Sold less returned, in the last `PACE_DAYS`. */
   recentlySold: Quantity;
-  /** See `movingSince`. */
-  movingSince: IsoDate | null;
+  /** Null when it has never moved. */
+  firstMovedOn: IsoDate | null;
 }
-
-/**
- * For `products p`. Null when it has not moved from `start` on. Otherwise the day of its first movement, or of
- * any that came before `start`: the very first could be years of spans away.
- */
-export const movingSince = (start: string): string => `(
-  SELECT coalesce(
-    (SELECT m.date FROM ${movementsOfProduct("p.id", { to: `date(${start}, '-1 day')` })} ${NEWEST_FIRST} LIMIT 1),
-    m.date)
-  FROM ${movementsOfProduct("p.id", { from: start })} ${OLDEST_FIRST} LIMIT 1)`;
 
 /** For `products p`, with `paceStart(today)` in `$paceStart`. */
 export const PACE_COLUMNS = `
-  (SELECT coalesce(-sum(m.qty), 0) FROM ${movementsOfProduct("p.id", { from: "$paceStart" })} AND ${IS_OF_SALE})
-    AS recentlySold,
-  ${movingSince("$paceStart")} AS movingSince`;
+  (SELECT coalesce(-sum(m.qty), 0) FROM ${movementsSince("p.id", "$paceStart")} AND ${IS_OF_SALE}) AS recentlySold,
+  ${FIRST_MOVED_ON} AS firstMovedOn`;
 
 export const paceStart = (today: IsoDate): IsoDate => addDays(today, 1 - PACE_DAYS);
 
 /** A new product is judged by the days that it has had, but by a week at the least. */
 const FEWEST_DAYS = 7;
 
-function daysOnSale(pace: Pace, today: IsoDate): number {
-  return Math.min(PACE_DAYS, Math.max(FEWEST_DAYS, daysBetween(pace.movingSince ?? today, today) + 1));
+function daysOnSale({ firstMovedOn }: Pace, today: IsoDate): number {
+  return Math.min(PACE_DAYS, Math.max(FEWEST_DAYS, daysBetween(firstMovedOn ?? today, today) + 1));
 }
 
 /** Whole days until the stock runs out, and null when it is not selling. */

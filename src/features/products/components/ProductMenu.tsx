@@ -69,7 +69,7 @@ export function ProductMenu({ product, ...sheet }: ProductMenuProps): ReactEleme
           hint: archived ? undefined : t("products.archivedHint"),
           onPress: toggleArchived,
         },
-        !product.hasMoved && {
+        product.firstMovedOn === null && {
           icon: "delete-outline",
           label: t("common.delete"),
           destructive: true,
