@@ -89,22 +89,36 @@ test("a row of totals may say what it sums, and a name may start as one does", a
   ]);
 });
 
-test("a currency without decimals has none in its prices, whichever sign groups them", async () => {
-  for (const [price, country] of [
-    ["15,000", "VN"],
-    ["15.000", "US"],
-  ]) {
-    const [tea] = await products(`Name;Price;Stock\nTea;${price};2.5`, { currency: "VND", country });
-    expect(tea).toMatchObject({ salePrice: "15000", stock: "2.5" });
-  }
+test("a comma groups the prices of a currency without decimals, unless the file shows otherwise", async () => {
+  const first = async (rows) =>
+    (await products(`Name;Price;Stock\n${rows}`, { currency: "VND", country: "VN" }))[0];
+  expect(await first("Tea;15,000;2")).toMatchObject({ salePrice: "15000" });
+  expect(await first("Tea;15.000;2")).toMatchObject({ salePrice: "15000" });
+  expect(await first("Tea;120,000;5,000\nWine;1500,000;2,000")).toMatchObject({
+    salePrice: "120",
+    stock: "5",
+  });
 });
 
-test("a short date starts with the year where it is written so, and South Africa's with the day", async () => {
-  const dueOf = async (date, country) => (await contacts(`Name,Due\nAl,${date}`, { country }))[0].due;
-  expect(await dueOf("26/02/13", "JP")).toBe("2026-02-13");
-  expect(await dueOf("26.02.13", "KR")).toBe("2026-02-13");
-  expect(await dueOf("13/02/2026", "JP")).toBe("2026-02-13");
-  expect(await dueOf("01/03/2026", "ZA")).toBe("2026-03-01");
+test("a short date starts with the year where it is written so, unless the file shows otherwise", async () => {
+  const dueOf = async (dates, country) =>
+    (await contacts(`Name,Due\n${dates.map((date, at) => `No ${at},${date}\n`).join("")}`, { country }))[0]
+      .due;
+  expect(await dueOf(["26/02/13"], "JP")).toBe("2026-02-13");
+  expect(await dueOf(["26.02.13", "2026-01-05"], "KR")).toBe("2026-02-13");
+  expect(await dueOf(["13/02/2026"], "JP")).toBe("2026-02-13");
+  expect(await dueOf(["03/01/26", "02/13/26"], "TW")).toBe("2026-03-01");
+  expect(await dueOf(["12/1/26", "4/1/26"], "TW")).toBe("2026-12-01");
+  expect([await dueOf(["01/03/2026"], "ZA"), await dueOf(["03/01/2026"], "CA")]).toEqual([
+    "2026-03-01",
+    "2026-03-01",
+  ]);
+});
+
+test("a unit in brackets is not taken for the currency that is spelled like it", async () => {
+  expect(await products("Name,Qty (kgs)\nTea,5", { currency: "KGS" })).toEqual([
+    { row: 2, name: "Tea", stock: "5" },
+  ]);
 });
 
 test("the decimal sign is the file's, and else the country's", async () => {

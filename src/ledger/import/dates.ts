@@ -3,17 +3,16 @@ import { latinDigits } from "../text/digits";
 import { dateFormat } from "../text/intl";
 import { fold } from "../text/search";
 
-export type DateOrder = "dayFirst" | "monthFirst";
+export type DateOrder = "dayFirst" | "monthFirst" | "yearFirst";
 
 export interface DateWriting {
   dateOrder: DateOrder;
-  /** A date of three short numbers starts with its year. */
-  yearFirst: boolean;
   months: ReadonlyMap<string, number>;
 }
 
-/** Such as 26/02/13, which gives no order away where the year may come first. */
-export const isShortDate = (text: string): boolean => /^\d\d\D+\d\d?\D+\d\d?(?!\d)/.test(latinDigits(text));
+/** Such as 26/02/13. */
+export const mayStartWithYear = (text: string): boolean =>
+  /^\d\d\D+(0?[1-9]|1[0-2])\D+(0?[1-9]|[12]\d|3[01])(?!\d)/.test(latinDigits(text));
 
 const LONGEST_DATE = 60;
 const TIME = /(t|,?\s+)\d{1,2}:\d\d.*$/;
@@ -52,7 +51,7 @@ export function revealedDateOrder(text: string): DateOrder | "either" | null {
   return other > 12 ? "monthFirst" : "either";
 }
 
-function yearMonthDay(text: string, { dateOrder, yearFirst, months }: DateWriting): unknown[] {
+function yearMonthDay(text: string, { dateOrder, months }: DateWriting): unknown[] {
   const numbers = numbersOf(text);
   const [first = "", second = "", third] = numbers;
   if (/^\d{8}$/.test(text)) return [text.slice(0, 4), text.slice(4, 6), text.slice(6)];
@@ -65,7 +64,7 @@ function yearMonthDay(text: string, { dateOrder, yearFirst, months }: DateWritin
     return first.length === 4 ? [first, month, second] : [second, month, first];
   }
   if (numbers.length !== 3) return [];
-  if (first.length === 4 || (yearFirst && isShortDate(text))) return numbers;
+  if (first.length === 4 || (dateOrder === "yearFirst" && mayStartWithYear(text))) return numbers;
   return dateOrder === "dayFirst" ? [third, second, first] : [third, first, second];
 }
 

@@ -64,7 +64,7 @@ function pairsOf(cells: readonly string[], kind: ImportKind, vocabulary: Vocabul
     const [whole, bare] = [keyOf(cell), keyOf(fold(cell).replace(BRACKETED, ""))];
     const inBaseCurrency = !!cell
       .match(BRACKETED)
-      ?.some((note) => vocabulary.get("baseCurrency")?.has(keyOf(note)));
+      ?.some((note) => note === note.toUpperCase() && vocabulary.get("baseCurrency")?.has(keyOf(note)));
     return FIELDS[kind].flatMap((field) => {
       // "Stock (€)" is what the stock is worth.
       if (QUANTITIES.includes(field) && (inBaseCurrency || CURRENCY_SIGN.test(cell))) return [];

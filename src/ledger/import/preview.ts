@@ -1,18 +1,11 @@
 import type { Business } from "../business/model";
 import { currencyDigits } from "../money/currency";
 import { readContact, readProduct, RowReader } from "./cells";
-import { isShortDate, monthWords } from "./dates";
+import { monthWords } from "./dates";
 import { namesATotal, type Headings, type Vocabulary } from "./headings";
 import { keysOf, type Identity } from "./identity";
 import type { Field, Imported, ImportKind, PreviewRow } from "./model";
-import {
-  localeOf,
-  spellingIn,
-  spellingOf,
-  writesYearFirst,
-  type FileSpelling,
-  type Spelling,
-} from "./spelling";
+import { localeOf, spellingIn, spellingOf, type FileSpelling, type Spelling } from "./spelling";
 import type { Table } from "./table";
 
 export interface PreviewRequest<Kind extends ImportKind> {
@@ -69,18 +62,17 @@ export async function previewOf<Kind extends ImportKind>(
     const column = match[field];
     return column === undefined ? [] : body.map(({ cells }) => cells[column] ?? "").filter(Boolean);
   };
-  const yearFirst = writesYearFirst(business.country);
   const evidence = {
     amounts: AMOUNTS.flatMap(valuesOf),
     amountsAreWhole: match.currency === undefined && currencyDigits(business.baseCurrency) === 0,
     otherNumbers: OTHER_NUMBERS.flatMap(valuesOf),
-    dates: valuesOf("due").filter((date) => !(yearFirst && isShortDate(date))),
+    dates: valuesOf("due"),
   };
   const spelling = spellingOf(evidence, spellingIn(business.country), chosen);
   const months = monthWords(
     match.due === undefined ? [] : ["en", business.language, localeOf(business.country)],
   );
-  const conventions = { ...spelling, match, months, yearFirst, currency: business.baseCurrency };
+  const conventions = { ...spelling, match, months, currency: business.baseCurrency };
   const reportRepeat = repeatFinder();
 
   const rows: PreviewRow<Imported[Kind]>[] = [];

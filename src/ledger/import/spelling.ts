@@ -1,7 +1,7 @@
 import { countries, type TCountryCode } from "countries-list";
 import { dateFormat, numberFormat } from "../text/intl";
 import { revealedDecimalSign, type DecimalSign } from "../text/typedNumber";
-import { revealedDateOrder, type DateOrder } from "./dates";
+import { mayStartWithYear, revealedDateOrder, type DateOrder } from "./dates";
 
 /** How one file writes its numbers and dates. */
 export interface Spelling {
@@ -12,15 +12,18 @@ export interface Spelling {
 export const localeOf = (country: string): string =>
   country in countries ? `${countries[country as TCountryCode].languages[0] ?? "en"}-${country}` : "en";
 
-/** Other countries whose standard puts the year first, such as South Africa, write short dates day first. */
-export const writesYearFirst = (country: string): boolean => /^(CN|HU|JP|KP|KR|LT|MN|TW)$/.test(country);
+/** Where the standard form of a date does not show how people write a short one. */
+const DATE_ORDERS: Record<string, DateOrder> = {
+  ...Object.fromEntries(["CN", "HU", "JP", "KR", "LT", "MN", "TW"].map((country) => [country, "yearFirst"])),
+  ZA: "dayFirst",
+};
 
 export function spellingIn(country: string): Spelling {
   const locale = `${localeOf(country)}-u-ca-gregory-nu-latn`;
   const date = dateFormat(locale).format(Date.UTC(2003, 10, 25));
   return {
     decimalSign: numberFormat(locale).format(1.5).includes(",") ? "," : ".",
-    dateOrder: date.startsWith("11") || writesYearFirst(country) ? "monthFirst" : "dayFirst",
+    dateOrder: DATE_ORDERS[country] ?? (date.indexOf("11") < date.indexOf("25") ? "monthFirst" : "dayFirst"),
   };
 }
 
@@ -33,58 +36,57 @@ function commoner<Answer>(answers: readonly unknown[], one: Answer, other: Answe
   return lead === 0 ? null : lead > 0 ? one : other;
 }
 
-export interface FileSpelling extends Spelling {
-  /** What some value depends on and no value gives away, so that the owner should check it. */
-  assumed: (keyof Spelling)[];
-}
-
 /** The cells that may show how a file is written. */
 export interface Evidence {
   amounts: readonly string[];
-  /** No amount can have decimals, as in yen. */
+  /** The currency has no decimals, as the yen has none. */
   amountsAreWhole: boolean;
   otherNumbers: readonly string[];
   dates: readonly string[];
 }
 
-const MAY_BE_GROUPED = /\d([.,])\d{3}/;
+/** The first is the likeliest, and the only one when the file leaves no doubt. */
+type Readings<Answer> = [Answer, ...Answer[]];
 
-/** Among whole amounts, the comma of 15,000 can only group. */
-function signOfWholeAmount(amount: string): DecimalSign | null {
-  const grouping = MAY_BE_GROUPED.exec(amount)?.[1];
-  return revealedDecimalSign(amount) ?? (grouping ? (grouping === "," ? "." : ",") : null);
+function decimalSignsOf(
+  { amounts, amountsAreWhole, otherNumbers }: Evidence,
+  usual: DecimalSign,
+): Readings<DecimalSign> {
+  const numbers = [...amounts, ...otherNumbers];
+  const revealed = commoner<DecimalSign>(numbers.map(revealedDecimalSign), ".", ",");
+  const commasGroup = amountsAreWhole && amounts.some((amount) => /\d,\d{3}/.test(amount));
+  const sign = revealed ?? (commasGroup ? "." : usual);
+  // A stock of 2.5 is too little to go by for prices such as 15.000, which would come out 1,000 times too small.
+  const doubtful = !revealed ? numbers : amounts.some(revealedDecimalSign) ? [] : amounts;
+  return doubtful.some((number) => /\d[.,]\d{3}/.test(number)) ? [sign, sign === "." ? "," : "."] : [sign];
 }
 
-/**
- * Decides each once for the whole file: from its unambiguous values, and else as `usual` has it. What is only
- * assumed gives way to `chosen`.
- */
+function dateOrdersOf({ dates }: Evidence, usual: DateOrder): Readings<DateOrder> {
+  const doubtful = dates.filter((date) => revealedDateOrder(date) || mayStartWithYear(date));
+  if (usual === "yearFirst" && doubtful.length > 0 && doubtful.every(mayStartWithYear))
+    return ["yearFirst", "dayFirst", "monthFirst"];
+  const orders = dates.map(revealedDateOrder);
+  const revealed = commoner<DateOrder>(orders, "dayFirst", "monthFirst");
+  if (revealed || !orders.some(Boolean)) return [revealed ?? "dayFirst"];
+  return usual === "dayFirst" ? ["dayFirst", "monthFirst"] : ["monthFirst", "dayFirst"];
+}
+
+export interface FileSpelling extends Spelling {
+  /** Where there are several, the owner should check which is right. */
+  possible: { decimalSigns: DecimalSign[]; dateOrders: DateOrder[] };
+}
+
+/** Decides each once for the whole file: from its unambiguous values, else as `chosen`, else as `usual` has it. */
 export function spellingOf(
-  { amounts, amountsAreWhole, otherNumbers, dates }: Evidence,
+  evidence: Evidence,
   usual: Spelling,
   chosen: Partial<Spelling> = {},
 ): FileSpelling {
-  const signOf = (signs: (DecimalSign | null)[]): DecimalSign | null =>
-    commoner<DecimalSign>(signs, ".", ",");
-  const ofAmounts = signOf(amounts.map(amountsAreWhole ? signOfWholeAmount : revealedDecimalSign));
-  const decimalSign = ofAmounts ?? signOf(otherNumbers.map(revealedDecimalSign));
-  const orders = dates.map(revealedDateOrder);
-  const dateOrder = commoner<DateOrder>(orders, "dayFirst", "monthFirst");
-
-  // A stock of 2.5 is too little to go by for prices such as 15.000, which would come out 1,000 times too small.
-  const doubtful = ofAmounts ? [] : decimalSign ? amounts : [...amounts, ...otherNumbers];
-  const spelling: FileSpelling = {
-    decimalSign: decimalSign ?? usual.decimalSign,
-    dateOrder: dateOrder ?? usual.dateOrder,
-    assumed: [],
+  const decimalSigns = decimalSignsOf(evidence, usual.decimalSign);
+  const dateOrders = dateOrdersOf(evidence, usual.dateOrder);
+  return {
+    decimalSign: decimalSigns.find((sign) => sign === chosen.decimalSign) ?? decimalSigns[0],
+    dateOrder: dateOrders.find((order) => order === chosen.dateOrder) ?? dateOrders[0],
+    possible: { decimalSigns, dateOrders },
   };
-  if (doubtful.some((number) => MAY_BE_GROUPED.test(number))) {
-    spelling.assumed.push("decimalSign");
-    spelling.decimalSign = chosen.decimalSign ?? spelling.decimalSign;
-  }
-  if (!dateOrder && orders.some(Boolean)) {
-    spelling.assumed.push("dateOrder");
-    spelling.dateOrder = chosen.dateOrder ?? spelling.dateOrder;
-  }
-  return spelling;
 }

@@ -16,9 +16,10 @@ interface SpellingChoicesProps {
 /** Shows only what the file leaves open, such as whether 01/03 is in March. */
 export function SpellingChoices({ spelling, onChange }: SpellingChoicesProps): ReactElement {
   const { t } = useTranslation();
+  const { decimalSigns, dateOrders } = spelling.possible;
   return (
     <>
-      {spelling.assumed.includes("decimalSign") && (
+      {decimalSigns.length > 1 && (
         <Section title={t("import.decimalSign")}>
           <Segmented
             label={t("import.decimalSign")}
@@ -28,11 +29,11 @@ export function SpellingChoices({ spelling, onChange }: SpellingChoicesProps): R
           />
         </Section>
       )}
-      {spelling.assumed.includes("dateOrder") && (
+      {dateOrders.length > 1 && (
         <Section title={t("import.dateOrder")}>
           <Segmented
             label={t("import.dateOrder")}
-            options={(["dayFirst", "monthFirst"] as const).map((value) => ({
+            options={dateOrders.map((value) => ({
               value,
               label: t(`import.${value}`),
             }))}
