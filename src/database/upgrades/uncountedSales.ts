@@ -18,7 +18,10 @@ CREATE VIEW uncounted_lines (month, currency, product_id, qty, revenue, times_so
     CROSS JOIN document_lines l ON l.document_id = d.id
   WHERE product_id IS NOT NULL;
 
-CREATE TRIGGER sales_counted AFTER INSERT ON uncounted_sales WHEN new.place >= 32 BEGIN
+-- A million units are counted at once, so that a total which grows too large refuses that sale and no later one.
+CREATE TRIGGER sales_counted AFTER INSERT ON uncounted_sales
+WHEN new.place >= 32 OR EXISTS (SELECT 1 FROM document_lines WHERE document_id = new.document_id AND qty >= 1000000000)
+BEGIN
   INSERT INTO product_sales
     SELECT month, currency, product_id, sum(qty), sum(revenue), sum(times_sold) FROM uncounted_lines GROUP BY 1, 2, 3
     ON CONFLICT DO UPDATE SET

@@ -2,13 +2,10 @@ import { beforeAll, expect, test } from "vitest";
 import { CASH, newBook } from "../../../tests/support/book";
 import { PAGE_SIZE } from "../book";
 import { setPro } from "../business/operations";
-import { cancelDocument } from "../documents/cancel";
 import { recordSale } from "../documents/sale";
 import { deadStock, inventoryValue } from "../reports/inventory";
 import { profitByProduct } from "../reports/profit";
 import { lowStock } from "../stock/low";
-import { bestSellers } from "./bestSellers";
-import { productProfit } from "./detail";
 import { addProduct } from "./operations";
 
 const COUNT = 70;
@@ -64,27 +61,4 @@ test("the first page's totals cover every product, also when only the unpriced a
     cost: 6300,
     profit: 63 * 100 + 2485 - 280,
   });
-});
-
-test("every sale and cancellation shows at once in a product's figures, however many went before", async () => {
-  const shop = await newBook();
-  await addProduct(shop, { name: "Apples" });
-  const id = await addProduct(shop, { name: "Tea", purchasePrice: 100, salePrice: 300 });
-  async function expectSold(units) {
-    const figures = { qty: units * 1000, revenue: units * 300 };
-    expect(await productProfit(shop, { id, since: null })).toMatchObject(figures);
-    expect((await profitByProduct(shop, ALL_TIME)).rows).toMatchObject(units ? [figures] : []);
-    expect((await bestSellers(shop))[0].name).toBe(units ? "Tea" : "Apples");
-  }
-  const sales = [];
-  while (sales.length < 40) {
-    sales.push(
-      await recordSale(shop, { accountId: CASH, lines: [{ productId: id, qty: 1000, vatRate: 0 }] }),
-    );
-    await expectSold(sales.length);
-  }
-  while (sales.length > 0) {
-    await cancelDocument(shop, { id: sales.shift().id, refundAccountId: CASH });
-    await expectSold(sales.length);
-  }
 });

@@ -97,6 +97,8 @@ export function useLedgerPages<Input extends { after?: unknown }, Read extends P
   const shared = useSharedOptions(["pages", numberOf(query), input], options);
   const { data, error, refetch, isPlaceholderData, hasNextPage, fetchNextPage } = useInfiniteQuery({
     ...shared,
+    // Every page of a ranked list refers to its whole ranking, which would be compared and copied for each.
+    structuralSharing: false,
     initialPageParam: undefined as unknown,
     queryFn: ({ pageParam }) => query(book, { ...input, after: pageParam } as Input),
     getNextPageParam: (last: Read) => last.next,
