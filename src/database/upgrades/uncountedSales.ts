@@ -1,6 +1,8 @@
 /** In a trigger: +1 when an invoice starts to count or a return stops, and -1 the other way round. */
 const SIGN = `iif((new.state = 'issued') = (new.type = 'invoice'), 1, -1)`;
 
+export const QUEUE_LENGTH = 32;
+
 /**
  * Adding a sale to `product_sales` changes a page for each product, and 32 sales together change few more. So
  * sales wait in a queue, and what a product has sold is its row there plus its rows in `uncounted_lines`.
@@ -20,7 +22,7 @@ CREATE VIEW uncounted_lines (month, currency, product_id, qty, revenue, times_so
 
 -- A million units are counted at once, so that a total which grows too large refuses that sale and no later one.
 CREATE TRIGGER sales_counted AFTER INSERT ON uncounted_sales
-WHEN new.place >= 32 OR EXISTS (SELECT 1 FROM document_lines WHERE document_id = new.document_id AND qty >= 1000000000)
+WHEN new.place >= ${QUEUE_LENGTH} OR EXISTS (SELECT 1 FROM document_lines WHERE document_id = new.document_id AND qty >= 1000000000)
 BEGIN
   INSERT INTO product_sales
     SELECT month, currency, product_id, sum(qty), sum(revenue), sum(times_sold) FROM uncounted_lines GROUP BY 1, 2, 3
