@@ -29,6 +29,13 @@ export const COPY_PARTIES = `
     (SELECT name, address, tax_number FROM contacts WHERE id = contact_id),
   (business_name, business_address, business_tax_number) = (SELECT name, address, tax_number FROM business)`;
 
+const NUMBER_AND_ISSUE = `UPDATE documents SET state = 'issued', ${COPY_PARTIES},
+    number = printf('%s-%s-%04d', $prefix, $year,
+      1 + coalesce((SELECT last_used FROM number_sequences WHERE prefix = $prefix AND year = $year), 0)),
+    due_date = iif(type = 'invoice' AND due_date IS NULL,
+      date(issue_date, coalesce((SELECT payment_term_days FROM contacts WHERE id = contact_id), 0) || ' days'), due_date)
+  WHERE id = $id RETURNING number, due_date AS dueDate`;
+
 /** The one step by which any draft takes effect: its number, its stock, its debt or credit, and its money. */
 export async function issue(
   { sql, today }: Writing,
@@ -36,20 +43,11 @@ export async function issue(
   settlement: Settlement = {},
 ): Promise<Issued> {
   const { id, total, currency } = draft;
-  const { number, dueDate } = await one<{ number: string; dueDate: IsoDate | null }>(
-    sql,
-    `UPDATE documents SET state = 'issued', ${COPY_PARTIES},
-       number = printf('%s-%s-%04d', $prefix, $year,
-         1 + coalesce((SELECT last_used FROM number_sequences WHERE prefix = $prefix AND year = $year), 0)),
-       due_date = iif(type = 'invoice' AND due_date IS NULL,
-         date(issue_date, coalesce((SELECT payment_term_days FROM contacts WHERE id = contact_id), 0) || ' days'), due_date)
-     WHERE id = $id RETURNING number, due_date AS dueDate`,
-    {
-      id,
-      prefix: NUMBER_PREFIXES[draft.direction][draft.type],
-      year: postingDate(draft.issueDate, today).slice(0, 4),
-    },
-  );
+  const { number, dueDate } = await one<{ number: string; dueDate: IsoDate | null }>(sql, NUMBER_AND_ISSUE, {
+    id,
+    prefix: NUMBER_PREFIXES[draft.direction][draft.type],
+    year: postingDate(draft.issueDate, today).slice(0, 4),
+  });
   if (draft.movesStock) await moveStock(sql, draft);
   if (draft.type === "invoice" || draft.type === "return") await post(sql, draft, dueDate, settlement);
   return { id, number, total, currency };
