@@ -2,6 +2,7 @@ import { DOCUMENT_STAGE } from "@/database/schema/documents";
 import { one, type Sql, type SqlValue } from "@/database/sql";
 import { IS_RARER_KIND } from "@/database/upgrades/documentsOfContact";
 import { PAGE_SIZE, pageOf, query, type Page } from "../book";
+import { typeOf, type Side } from "../contacts/model";
 import type { IsoDate, Period } from "../dates/calendar";
 import { matchingWords } from "../text/search";
 import { LISTED_COLUMNS, type ListedDocument } from "./listed";
@@ -108,7 +109,9 @@ export const findDocuments = query(
         (source.types?.includes(kind.type) ?? true),
     );
     const text = filter.text?.trim() ?? "";
-    const found = text ? await search(sql, text, source, kinds) : { runs: runsOf(source, kinds), params: {} };
+    const found = text
+      ? await search(sql, { text, direction }, source, kinds)
+      : { runs: runsOf(source, kinds), params: {} };
     if (found.runs.length === 0) return { rows: [], next: null };
 
     const rows = await sql.all<ListedDocument>(
@@ -164,15 +167,16 @@ function runsOfContacts(source: Source, kinds: readonly Kind[]): string[] {
 
 async function search(
   sql: Sql,
-  text: string,
+  { text, direction }: { text: string; direction?: Side },
   source: Source,
   kinds: readonly (Kind & { prefix: string })[],
 ): Promise<{ runs: string[]; params: Record<string, SqlValue> }> {
   const where = within(source);
   const words = matchingWords("search", text);
   const contacts = await sql.all<{ id: number }>(
-    `SELECT id FROM contacts WHERE ${words.where} LIMIT ${FEW_CONTACTS + 1}`,
-    words.params,
+    // However many customers match, going back in time would meet no purchase from them.
+    `SELECT id FROM contacts WHERE ${words.where} AND coalesce(type IN ($type, 'both'), 1) LIMIT ${FEW_CONTACTS + 1}`,
+    { ...words.params, type: direction ? typeOf(direction) : null },
   );
   const { whole, start, sequences } = await matchNumbers(sql, text);
   const byNumber = indexed("documents_by_number");
