@@ -1,4 +1,4 @@
-const { existsSync, readdirSync } = require("node:fs");
+const { readdirSync } = require("node:fs");
 const path = require("node:path");
 const { defineConfig, globalIgnores } = require("eslint/config");
 const expo = require("eslint-config-expo/flat");
@@ -7,8 +7,7 @@ const i18next = require("eslint-plugin-i18next");
 const TESTS = ["**/*.test.{ts,tsx}"];
 const INTERFACE = ["src/app", "src/features", "src/providers", "src/shared", "src/store"];
 
-const featuresFolder = path.join(__dirname, "src/features");
-const features = existsSync(featuresFolder) ? readdirSync(featuresFolder) : [];
+const foldersOf = (parent) => readdirSync(path.join(__dirname, parent));
 
 const LAYERS = [
   {
@@ -26,7 +25,14 @@ const LAYERS = [
     from: ["src/app", "src/features"],
     message: "Shared code cannot depend on a feature.",
   },
-  ...features.map((feature) => ({
+  {
+    target: foldersOf("src/shared")
+      .filter((folder) => folder !== "business")
+      .map((folder) => `src/shared/${folder}`),
+    from: "src/shared/business",
+    message: "The UI kit and the data hooks know nothing of the business parts.",
+  },
+  ...foldersOf("src/features").map((feature) => ({
     target: `src/features/${feature}`,
     from: "src/features",
     except: [feature],

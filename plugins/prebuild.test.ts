@@ -4,6 +4,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { LANGUAGES } from "@/shared/i18n/languages";
+import { readCatalogue } from "../tests/support/catalogue";
 
 const INPUTS = [
   "app.json",
@@ -112,7 +113,7 @@ describe.runIf(PLATFORMS.includes("ios"))("the generated iOS project", () => {
   test("explains the camera in the words of the catalogues", () => {
     expect(read(`${IOS}/Info.plist`)).toMatch(/NSCameraUsageDescription<\/key>\s*<string>[^<]*barcodes/);
     for (const language of LANGUAGES.filter((each) => each !== "zh")) {
-      const { native } = JSON.parse(read(`src/shared/i18n/locales/${language}.json`));
+      const { native } = readCatalogue(language);
       expect(read(`${IOS}/Supporting/${language}.lproj/InfoPlist.strings`)).toBe(
         `NSCameraUsageDescription = "${native.cameraPermission}";`,
       );

@@ -9,8 +9,11 @@ const APPLE_CODES = { zh: "zh-Hans" };
 function promptsByLanguage() {
   const promptIn = (file) =>
     JSON.parse(readFileSync(path.join(CATALOGUES, file), "utf8")).native.cameraPermission;
-  const prompts = readdirSync(CATALOGUES).map((file) => [path.basename(file, ".json"), promptIn(file)]);
-  return Object.fromEntries(prompts);
+  const translations = readdirSync(CATALOGUES).filter((file) => file.endsWith(".json"));
+  return {
+    en: require(path.join(CATALOGUES, "en/native.json")).cameraPermission,
+    ...Object.fromEntries(translations.map((file) => [path.basename(file, ".json"), promptIn(file)])),
+  };
 }
 
 /** iOS explains the camera in the phone's language, from the app's catalogues. Android words its own prompt. */

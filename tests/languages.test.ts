@@ -4,7 +4,7 @@ import { documentText } from "@/features/documents/paper/documentText";
 import { businessDetails } from "@/ledger/business/queries";
 import { documentView } from "@/ledger/documents/view";
 import { addProduct } from "@/ledger/products/operations";
-import { dailyAlertOf } from "@/shared/alerts/dailyAlert";
+import { dailyAlertOf } from "@/shared/business/alerts/dailyAlert";
 import { errorMessage } from "@/shared/i18n/errorMessage";
 import { LANGUAGES } from "@/shared/i18n/languages";
 import { i18n, setLanguage, translatorFor } from "@/shared/i18n/translator";

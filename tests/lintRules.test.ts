@@ -25,3 +25,9 @@ test.each([
 test("the linter accepts a translated screen", async () => {
   expect(await rulesBrokenBy('<Text aria-label={t("sale.save")}>{t("sale.save")} · </Text>')).toEqual([]);
 });
+
+test("the linter keeps the business parts out of the UI kit", async () => {
+  const source = 'export { Avatar } from "@/shared/business/debts";';
+  const [{ messages }] = await eslint.lintText(source, { filePath: "src/shared/components/Card.tsx" });
+  expect(messages.map(({ ruleId }) => ruleId)).toEqual(["import/no-restricted-paths"]);
+});

@@ -1,9 +1,9 @@
-import { readFileSync } from "node:fs";
 import type { Language } from "@/shared/i18n/languages";
+import { readCatalogue } from "../../tests/support/catalogue";
 
-/** Gives a language's text for a key. The file is read because Playwright cannot import a catalogue. */
+/** Gives a language's text for a key. */
 export function wordsIn(language: Language) {
-  const catalogue = JSON.parse(readFileSync(`src/shared/i18n/locales/${language}.json`, "utf8"));
+  const catalogue = readCatalogue(language);
   return (key: string, values: Record<string, string> = {}): string =>
     key
       .split(".")

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { DraftKind } from "@/shared/data/draftStore";
-import { linesSchema } from "@/shared/lines/model";
+import { linesSchema } from "@/shared/business/lines/model";
 
 /** It counts only while the sale is in that currency. */
 const typedAmount = z.object({ amount: z.int(), currency: z.string() }).nullable();

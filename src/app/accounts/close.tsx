@@ -1,1 +1,1 @@
-export { CountScreen as default } from "@/features/accounts/CountScreen";
+export { CloseDayScreen as default } from "@/features/accounts/CloseDayScreen";

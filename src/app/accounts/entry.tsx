@@ -1,1 +1,1 @@
-export { EntryScreen as default } from "@/features/accounts/EntryScreen";
+export { MoneyInOutScreen as default } from "@/features/accounts/MoneyInOutScreen";

@@ -1,1 +1,1 @@
-export { TransferScreen as default } from "@/features/accounts/TransferScreen";
+export { MoveMoneyScreen as default } from "@/features/accounts/MoveMoneyScreen";

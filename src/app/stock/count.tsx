@@ -1,1 +1,1 @@
-export { CountScreen as default } from "@/features/stock/CountScreen";
+export { StockCountScreen as default } from "@/features/stock/StockCountScreen";

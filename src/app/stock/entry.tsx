@@ -1,1 +1,1 @@
-export { EntryScreen as default } from "@/features/stock/EntryScreen";
+export { DeliveryScreen as default } from "@/features/stock/DeliveryScreen";

@@ -1,1 +1,1 @@
-export { TransferScreen as default } from "@/features/stock/TransferScreen";
+export { StockTransferScreen as default } from "@/features/stock/StockTransferScreen";

@@ -4,7 +4,7 @@ import { updateBusiness } from "@/ledger/business/operations";
 import { PickerSheet, QueryView, Row, Rows, Screen, Section, SwitchRow, Text } from "@/shared/components";
 import { useLedgerOperation, useLedgerQuery, useShop } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { dailyAlertOf } from "@/shared/alerts/dailyAlert";
+import { dailyAlertOf } from "@/shared/business/alerts/dailyAlert";
 import { PermissionBanner } from "./PermissionBanner";
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);

@@ -6,7 +6,7 @@ import { notifier } from "@/services/notifications";
 import type { AlertPermission } from "@/services/notifications/types";
 import { Banner, QueryView, toast } from "@/shared/components";
 import { useBook, useRefreshLedger } from "@/shared/data";
-import { askForAlerts } from "@/shared/alerts/alertKeeper";
+import { askForAlerts } from "@/shared/business/alerts/alertKeeper";
 
 const KINDS = { granted: "success", askable: "warning", blocked: "warning", unsupported: "info" } as const;
 

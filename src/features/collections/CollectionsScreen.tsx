@@ -6,7 +6,7 @@ import { agingTotals, overdueOf } from "@/ledger/debts/aging";
 import { debtors, type DebtFilter } from "@/ledger/debts/debtors";
 import { Button, Chips, EmptyState, PagedList, QueryView, Screen, Segmented } from "@/shared/components";
 import { useLedgerPages, useLedgerQuery } from "@/shared/data";
-import { useRouteSide } from "@/shared/debts";
+import { useRouteSide } from "@/shared/business/debts";
 import { AgingCard } from "./components/AgingCard";
 import { DebtorRow } from "./components/DebtorRow";
 

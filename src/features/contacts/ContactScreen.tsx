@@ -16,9 +16,9 @@ import {
   Section,
 } from "@/shared/components";
 import { useLedgerPages, useLedgerQuery } from "@/shared/data";
-import { HistoryEntryRow } from "@/shared/debts";
+import { HistoryEntryRow } from "@/shared/business/debts";
 import { useFormat } from "@/shared/format/useFormat";
-import { FollowUpSection } from "@/shared/reminders";
+import { FollowUpSection } from "@/shared/business/reminders";
 import { BalanceCard } from "./components/BalanceCard";
 import { BalanceChart } from "./components/BalanceChart";
 import { ContactDetails } from "./components/ContactDetails";

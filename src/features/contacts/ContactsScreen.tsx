@@ -16,8 +16,8 @@ import {
   Segmented,
 } from "@/shared/components";
 import { useLedgerPages } from "@/shared/data";
-import { useRouteSide } from "@/shared/debts";
-import { useFreeLimit } from "@/shared/pickers";
+import { useRouteSide } from "@/shared/business/debts";
+import { useFreeLimit } from "@/shared/business/pickers";
 import { space } from "@/shared/theme";
 import { ContactRow } from "./components/ContactRow";
 import { SideTotals } from "./components/SideTotals";

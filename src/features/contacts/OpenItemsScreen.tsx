@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { openDebts } from "@/ledger/debts/open";
 import { EmptyState, PagedList, Screen } from "@/shared/components";
 import { useLedgerPages } from "@/shared/data";
-import { useContactRoute } from "@/shared/debts";
+import { useContactRoute } from "@/shared/business/debts";
 import { OpenItemRow } from "./components/OpenItems";
 import { WithContact } from "./components/WithContact";
 import { useEntryMenu } from "./hooks/useEntryMenu";

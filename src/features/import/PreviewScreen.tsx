@@ -5,7 +5,7 @@ import { FREE_LIMIT, planUsage } from "@/ledger/business/plan";
 import { Banner, Button, Chips, PagedList, ProgressBar, Screen, Text } from "@/shared/components";
 import { useLedgerQuery } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { WarehousePicker } from "@/shared/pickers";
+import { WarehousePicker } from "@/shared/business/pickers";
 import { ColumnsCard } from "./components/ColumnsCard";
 import { Outcome } from "./components/Outcome";
 import { PreviewRowView } from "./components/PreviewRowView";

@@ -2,7 +2,7 @@ import { vocabularyOf, type Term, type Vocabulary } from "@/ledger/import/headin
 import type { Field } from "@/ledger/import/model";
 import type { Currency } from "@/ledger/money/currency";
 import { CATALOGUES } from "@/shared/i18n/catalogues";
-import en from "@/shared/i18n/locales/en.json";
+import { en } from "@/shared/i18n/locales/en";
 
 interface Catalogue {
   import?: { headings?: Partial<Record<Term, string>> };

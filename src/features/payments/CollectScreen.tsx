@@ -7,7 +7,7 @@ import { settlingDirection } from "@/ledger/payments/model";
 import { beforePayment } from "@/ledger/payments/preview";
 import { LoadingScreen } from "@/shared/components";
 import { useLedgerQuery } from "@/shared/data";
-import { useRouteSide } from "@/shared/debts";
+import { useRouteSide } from "@/shared/business/debts";
 import { DebtorChoice } from "./components/DebtorChoice";
 import { PaymentForm } from "./components/PaymentForm";
 import { titleKeyOf, type PaymentTask } from "./task";

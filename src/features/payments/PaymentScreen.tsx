@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { paymentDetails, type PaymentDetails } from "@/ledger/payments/details";
 import { QueryView, Screen } from "@/shared/components";
 import { useBook, useLedgerQuery, useShop } from "@/shared/data";
-import { ShareButtons } from "@/shared/debts";
+import { ShareButtons } from "@/shared/business/debts";
 import { useSharing } from "@/shared/print";
 import { PaymentActions } from "./components/PaymentActions";
 import { PaymentCard } from "./components/PaymentCard";

@@ -2,8 +2,8 @@ import type { Business } from "@/ledger/business/model";
 import type { IsoDate } from "@/ledger/dates/calendar";
 import type { PaymentDetails } from "@/ledger/payments/details";
 import { settlingDirection } from "@/ledger/payments/model";
-import { labelled, paragraphs } from "@/shared/debts/plainText";
-import { entryTitle } from "@/shared/debts/wording";
+import { labelled, paragraphs } from "@/shared/business/debts/plainText";
+import { entryTitle } from "@/shared/business/debts/wording";
 import type { Translator } from "@/shared/i18n/translator";
 import type { PrintedPage } from "@/shared/print/model";
 

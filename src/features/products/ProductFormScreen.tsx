@@ -7,7 +7,7 @@ import { LoadingScreen, toast } from "@/shared/components";
 import { useLedgerOperation, useLedgerQuery, useShop } from "@/shared/data";
 import { FormScreen, useAppForm } from "@/shared/form";
 import { useGoBack } from "@/shared/navigation";
-import { useFreeLimit } from "@/shared/pickers";
+import { useFreeLimit } from "@/shared/business/pickers";
 import { ProductFields } from "./components/ProductFields";
 import { productSchema, valuesOf, type ProductValues, type ValidProduct } from "./validation";
 

@@ -6,7 +6,7 @@ import { contactProfile } from "@/ledger/contacts/profile";
 import { reminderHistory } from "@/ledger/reminders/log";
 import { notifier } from "@/services/notifications";
 import { reminderSender as sender } from "@/services/reminders";
-import { QUIET_MS } from "@/shared/alerts/alertKeeper";
+import { QUIET_MS } from "@/shared/business/alerts/alertKeeper";
 import { addDebtor, pay } from "../../../tests/support/debtors";
 import { renderApp, settle } from "../../../tests/support/renderApp";
 import { fillEmptyShop } from "../../../tests/support/shops";

@@ -5,7 +5,7 @@ import { Row, Rows, Screen, Section } from "@/shared/components";
 import { useShop } from "@/shared/data";
 import { useIsSample } from "@/shared/data/useSample";
 import { useFormat } from "@/shared/format/useFormat";
-import { RestorePurchaseRow } from "@/shared/pro/RestorePurchaseRow";
+import { RestorePurchaseRow } from "@/shared/business/pro/RestorePurchaseRow";
 import { LanguageRow } from "./LanguageRow";
 
 export function SettingsScreen(): ReactElement {

@@ -1,10 +1,10 @@
 import { Redirect, Stack } from "expo-router";
 import { useContext, type ReactElement, type ReactNode } from "react";
 import { AppProviders } from "@/providers/AppProviders";
-import { AlertScheduler } from "@/shared/alerts/AlertScheduler";
+import { AlertScheduler } from "@/shared/business/alerts/AlertScheduler";
 import { ShopContext } from "@/shared/data/useBook";
 import { useIsSample } from "@/shared/data/useSample";
-import { LatePurchaseWatcher } from "@/shared/pro/LatePurchaseWatcher";
+import { LatePurchaseWatcher } from "@/shared/business/pro/LatePurchaseWatcher";
 import { AreaContext } from "@/shared/theme";
 import { areaOf } from "./areas";
 import { NotInSampleScreen } from "./NotInSampleScreen";

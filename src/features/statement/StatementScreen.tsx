@@ -23,7 +23,7 @@ import {
   toast,
 } from "@/shared/components";
 import { useBook, useLedgerPages, useLedgerQuery, useShop } from "@/shared/data";
-import { AgingBar, HistoryEntryRow, ShareButtons, useContactRoute } from "@/shared/debts";
+import { AgingBar, HistoryEntryRow, ShareButtons, useContactRoute } from "@/shared/business/debts";
 import { PeriodPicker, useRunningPeriod } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
 import { useSharing } from "@/shared/print";

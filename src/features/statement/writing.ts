@@ -3,8 +3,8 @@ import { typeOf } from "@/ledger/contacts/model";
 import { BUCKETS } from "@/ledger/debts/aging";
 import type { Statement } from "@/ledger/debts/statement";
 import type { Money } from "@/ledger/money/units";
-import { labelled, paragraphs } from "@/shared/debts/plainText";
-import { entryTitle } from "@/shared/debts/wording";
+import { labelled, paragraphs } from "@/shared/business/debts/plainText";
+import { entryTitle } from "@/shared/business/debts/wording";
 import type { Translator } from "@/shared/i18n/translator";
 import type { PrintedPage } from "@/shared/print/model";
 

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ADJUSTMENT_REASONS, adjustStock } from "@/ledger/stock/adjust";
 import { useBook, useLedgerOperation } from "@/shared/data";
 import { SegmentedField, useAppForm } from "@/shared/form";
-import { WarehouseField } from "@/shared/pickers";
+import { WarehouseField } from "@/shared/business/pickers";
 import { MovementForm } from "./components/MovementForm";
 import { StockChange } from "./components/StockChange";
 import { WithStart, type Start } from "./components/WithStart";

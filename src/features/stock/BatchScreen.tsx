@@ -16,7 +16,7 @@ import {
 } from "@/shared/components";
 import { useLedgerQuery, useShop, wholeList } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { useQuantityText } from "@/shared/stock";
+import { useQuantityText } from "@/shared/business/stock";
 import { UndoButton } from "./components/UndoButton";
 import { useBatchPlace } from "./hooks/useBatchPlace";
 

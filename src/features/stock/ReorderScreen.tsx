@@ -18,8 +18,8 @@ import {
 } from "@/shared/components";
 import { useBook, useLedgerOperation, useLedgerPages, useShop } from "@/shared/data";
 import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
-import { ContactSheet } from "@/shared/pickers";
-import { useQuantityText } from "@/shared/stock";
+import { ContactSheet } from "@/shared/business/pickers";
+import { useQuantityText } from "@/shared/business/stock";
 
 const qtyOf = ({ reorderQty }: Urgency): Quantity => reorderQty || ONE_UNIT;
 

@@ -6,7 +6,7 @@ import { listBatches, type Batch } from "@/ledger/stock/batches";
 import { PagedList, Row, Rows, Screen, Section, Text } from "@/shared/components";
 import { useLedgerPages, useLedgerQuery } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { BATCH_ICONS, useQuantityText } from "@/shared/stock";
+import { BATCH_ICONS, useQuantityText } from "@/shared/business/stock";
 import { COUNT_DRAFT } from "./countDraft";
 import { useBatchPlace } from "./hooks/useBatchPlace";
 

@@ -20,7 +20,7 @@ import {
 } from "@/shared/components";
 import { useDeletion, useLedgerOperation, useLedgerPages, useLedgerQuery, useShop } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { ProductRow } from "@/shared/stock";
+import { ProductRow } from "@/shared/business/stock";
 import { WarehouseSheet } from "./components/WarehouseSheet";
 
 export function WarehouseScreen(): ReactElement {

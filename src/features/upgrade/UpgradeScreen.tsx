@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Banner, Button, Row, Rows, Screen, Section } from "@/shared/components";
 import { useShop } from "@/shared/data";
 import { useGoBack } from "@/shared/navigation";
-import { RestorePurchaseRow } from "@/shared/pro/RestorePurchaseRow";
+import { RestorePurchaseRow } from "@/shared/business/pro/RestorePurchaseRow";
 import { BuyButton } from "./components/BuyButton";
 import { FreePlan } from "./components/FreePlan";
 

@@ -1,6 +1,6 @@
-import { readFileSync } from "node:fs";
 import ts from "typescript";
 import { describe, expect, test } from "vitest";
+import { readCatalogue } from "../../../tests/support/catalogue";
 import { LANGUAGES } from "./languages";
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
@@ -9,8 +9,7 @@ const flatten = (node, prefix = "") =>
   Object.entries(node).flatMap(([key, value]) =>
     typeof value === "string" ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
   );
-const catalogueOf = (language) =>
-  new Map(flatten(JSON.parse(readFileSync(`src/shared/i18n/locales/${language}.json`, "utf8"))));
+const catalogueOf = (language) => new Map(flatten(readCatalogue(language)));
 const placeholdersOf = (text) => [...new Set(text.match(/\{\{.*?\}\}/g))].sort();
 const wordsOf = (text) => text.replace(/\{\{.*?\}\}/g, "").trim();
 

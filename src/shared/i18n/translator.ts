@@ -3,7 +3,7 @@ import "intl-pluralrules";
 import { createInstance, type TFunction } from "i18next";
 import { createFormat, type Format } from "../format/createFormat";
 import { CATALOGUES } from "./catalogues";
-import en from "./locales/en.json";
+import { en } from "./locales/en";
 import { directionOf, firstSpoken, type Direction, type Language } from "./languages";
 
 declare module "i18next" {

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { BUCKETS, overdueOf, type Aging, type Bucket } from "@/ledger/debts/aging";
 import type { DebtFilter } from "@/ledger/debts/debtors";
 import { Amount, Card, Summary, Text, Touchable } from "@/shared/components";
-import { AgingBar, BucketMark } from "@/shared/debts";
+import { AgingBar, BucketMark } from "@/shared/business/debts";
 import { makeStyles, radius, space } from "@/shared/theme";
 
 interface AgingCardProps {

@@ -5,9 +5,9 @@ import { StyleSheet, View } from "react-native";
 import type { Side } from "@/ledger/contacts/model";
 import type { Debtor } from "@/ledger/debts/debtors";
 import { Amount, Button, Pill, SwipeRow, Text, Touchable } from "@/shared/components";
-import { Avatar, duePill } from "@/shared/debts";
+import { Avatar, duePill } from "@/shared/business/debts";
 import { useFormat } from "@/shared/format/useFormat";
-import { FollowUpNotes } from "@/shared/reminders";
+import { FollowUpNotes } from "@/shared/business/reminders";
 import { space } from "@/shared/theme";
 
 /** The row opens a customer's reminder, and the initial opens the contact. */

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { ListedContact } from "@/ledger/contacts/list";
 import type { Side } from "@/ledger/contacts/model";
 import { Amount, Row } from "@/shared/components";
-import { Avatar, duePill } from "@/shared/debts";
+import { Avatar, duePill } from "@/shared/business/debts";
 import { useFormat } from "@/shared/format/useFormat";
 
 export function ContactRow({ contact, side }: { contact: ListedContact; side: Side }): ReactElement {

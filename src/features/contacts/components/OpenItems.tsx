@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { openDebts, type OneSide, type OpenDebt } from "@/ledger/debts/open";
 import { Amount, IconButton, QueryView, Row, Rows, Section } from "@/shared/components";
 import { useLedgerQuery } from "@/shared/data";
-import { duePill, entryTitle, recordRoute } from "@/shared/debts";
+import { duePill, entryTitle, recordRoute } from "@/shared/business/debts";
 import { useFormat } from "@/shared/format/useFormat";
 
 type OnActions = (debt: OpenDebt) => void;

@@ -3,7 +3,7 @@ import { hasSide, type Side } from "@/ledger/contacts/model";
 import { contactProfile, type ContactProfile } from "@/ledger/contacts/profile";
 import { LoadingScreen } from "@/shared/components";
 import { useLedgerQuery } from "@/shared/data";
-import { useContactRoute } from "@/shared/debts";
+import { useContactRoute } from "@/shared/business/debts";
 
 interface WithContactProps {
   /** Shown until the contact has loaded. */

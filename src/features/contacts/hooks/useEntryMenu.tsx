@@ -5,7 +5,7 @@ import type { NumberedEntry } from "@/ledger/debts/open";
 import { voidEntry, writeOffDebt } from "@/ledger/debts/operations";
 import { ActionSheet, confirm, toast } from "@/shared/components";
 import { useLedgerOperation } from "@/shared/data";
-import { entryTitle } from "@/shared/debts";
+import { entryTitle } from "@/shared/business/debts";
 import { useFormat } from "@/shared/format/useFormat";
 
 interface EntryMenu {

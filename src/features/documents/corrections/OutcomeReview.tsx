@@ -8,7 +8,7 @@ import type { MoneyDirection } from "@/ledger/payments/model";
 import { Banner, Button, Icon, Segmented, Text } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
 import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
-import { AccountPicker, useAccountChoice } from "@/shared/pickers";
+import { AccountPicker, useAccountChoice } from "@/shared/business/pickers";
 import { space } from "@/shared/theme";
 import { AfterDoubleTap } from "../AfterDoubleTap";
 import { StockWarning } from "../Warnings";

@@ -32,8 +32,8 @@ import { useBook, useLedgerOperation, useLedgerQuery, wholeList } from "@/shared
 import { DateInput } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
 import { useUnsavedGuard } from "@/shared/navigation";
-import { useWarehouseChoice, WarehousePicker } from "@/shared/pickers";
-import { CountWarning } from "@/shared/stock";
+import { useWarehouseChoice, WarehousePicker } from "@/shared/business/pickers";
+import { CountWarning } from "@/shared/business/stock";
 import { WithDocument } from "../WithDocument";
 import { faultOf, ReturnRow, type Chosen, type OpenLine } from "./ReturnRow";
 import { ReturnSheet } from "./ReturnSheet";

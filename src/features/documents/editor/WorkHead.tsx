@@ -6,8 +6,8 @@ import { Button, Field, Inline, Input, Row, Rows, Sheet } from "@/shared/compone
 import { useBook } from "@/shared/data";
 import { DateInput } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
-import { ContactPicker, WarehousePicker } from "@/shared/pickers";
-import { CountWarning } from "@/shared/stock";
+import { ContactPicker, WarehousePicker } from "@/shared/business/pickers";
+import { CountWarning } from "@/shared/business/stock";
 import { dueDateLabel } from "../labels";
 import type { Editing } from "./useWork";
 

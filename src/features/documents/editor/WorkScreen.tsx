@@ -13,9 +13,9 @@ import {
   Text,
   toast,
 } from "@/shared/components";
-import { FreeLineSheet, LineList, LineTotals, withProduct, type ChangeLines } from "@/shared/lines";
+import { FreeLineSheet, LineList, LineTotals, withProduct, type ChangeLines } from "@/shared/business/lines";
 import { useGoBack } from "@/shared/navigation";
-import { ProductSheet } from "@/shared/pickers";
+import { ProductSheet } from "@/shared/business/pickers";
 import { LimitWarning } from "../Warnings";
 import type { Editing } from "./useWork";
 import { WorkDetails, WorkHead } from "./WorkHead";

@@ -10,8 +10,8 @@ import { editWorkName, newWorkName } from "@/ledger/documents/unfinished";
 import type { DocumentView } from "@/ledger/documents/view";
 import { useDraft, useLedgerQuery, useShop } from "@/shared/data";
 import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
-import { useLinesProblem, usePricedLines, type PricedLines } from "@/shared/lines";
-import { useWarehouseChoice } from "@/shared/pickers";
+import { useLinesProblem, usePricedLines, type PricedLines } from "@/shared/business/lines";
+import { useWarehouseChoice } from "@/shared/business/pickers";
 import { BLANK_WORK, workOf, workSchema, type Work } from "./work";
 
 export interface Editing {

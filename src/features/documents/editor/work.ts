@@ -4,7 +4,7 @@ import type { DocumentLine } from "@/ledger/documents/model";
 import { lineAmounts } from "@/ledger/documents/totals";
 import type { DocumentView } from "@/ledger/documents/view";
 import { ONE_UNIT, type Money } from "@/ledger/money/units";
-import { linesFromDocument, linesSchema } from "@/shared/lines/model";
+import { linesFromDocument, linesSchema } from "@/shared/business/lines/model";
 
 export const workSchema = z.object({
   contactId: z.int().nullable(),

@@ -1,7 +1,7 @@
 import type { Business } from "@/ledger/business/model";
 import type { DocumentLine } from "@/ledger/documents/model";
 import type { DocumentView } from "@/ledger/documents/view";
-import { paragraphs } from "@/shared/debts/plainText";
+import { paragraphs } from "@/shared/business/debts/plainText";
 import type { Translator } from "@/shared/i18n/translator";
 import { withValues } from "@/shared/print/model";
 import { documentPage, lineAmount } from "./documentPage";

@@ -21,7 +21,7 @@ import {
 } from "@/shared/components";
 import { useLedgerQuery, wholeList } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { LineTotals } from "@/shared/lines";
+import { LineTotals } from "@/shared/business/lines";
 import { lineAmount } from "../paper/documentPage";
 import { lineTerms } from "../paper/documentText";
 import { ChainStrip } from "./ChainStrip";

@@ -8,7 +8,7 @@ import type { DocumentView } from "@/ledger/documents/view";
 import { Amount, Detail, Pill, Row, Rows, Summary } from "@/shared/components";
 import { useBook } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { useWarehouseChoice } from "@/shared/pickers";
+import { useWarehouseChoice } from "@/shared/business/pickers";
 import { space } from "@/shared/theme";
 import { contactLabel, dueDateLabel, statusPills } from "../labels";
 

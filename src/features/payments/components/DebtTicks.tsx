@@ -4,7 +4,7 @@ import type { OpenDebt } from "@/ledger/debts/open";
 import type { Money } from "@/ledger/money/units";
 import { previewPayment } from "@/ledger/payments/preview";
 import { Amount, Banner, Button, CheckboxRow, Rows, Section, type PillProps } from "@/shared/components";
-import { duePill, entryTitle } from "@/shared/debts";
+import { duePill, entryTitle } from "@/shared/business/debts";
 import { useFormat } from "@/shared/format/useFormat";
 
 interface DebtTicksProps {

@@ -4,8 +4,8 @@ import { typeOf, type Side } from "@/ledger/contacts/model";
 import { debtors } from "@/ledger/debts/debtors";
 import { Amount, Button, EmptyState, PagedList, Row, Screen, SearchBar } from "@/shared/components";
 import { useLedgerPages } from "@/shared/data";
-import { Avatar, duePill } from "@/shared/debts";
-import { ContactSheet } from "@/shared/pickers";
+import { Avatar, duePill } from "@/shared/business/debts";
+import { ContactSheet } from "@/shared/business/pickers";
 
 /** Those who owe, largest first, and a way to anyone else. */
 export function DebtorChoice({

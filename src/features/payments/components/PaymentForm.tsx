@@ -8,7 +8,7 @@ import { Amount, Banner, Button, Detail, Inline } from "@/shared/components";
 import { useBook } from "@/shared/data";
 import { DateField, FormScreen, MoneyField, TextField, useAppForm, useDateFollowsToday } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
-import { AccountField, ContactPicker, useAccountChoice } from "@/shared/pickers";
+import { AccountField, ContactPicker, useAccountChoice } from "@/shared/business/pickers";
 import { useSavePayment } from "../hooks/useSavePayment";
 import { titleKeyOf, type PaymentTask } from "../task";
 import { paymentSchema } from "../validation";

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { PaymentDetails, Settled } from "@/ledger/payments/details";
 import { settlingDirection } from "@/ledger/payments/model";
 import { Amount, Button, Row, Rows, Section } from "@/shared/components";
-import { Avatar, entryIcon, entryTitle, recordRoute } from "@/shared/debts";
+import { Avatar, entryIcon, entryTitle, recordRoute } from "@/shared/business/debts";
 import { useFormat } from "@/shared/format/useFormat";
 
 const AT_A_TIME = 20;

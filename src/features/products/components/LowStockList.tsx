@@ -5,7 +5,7 @@ import type { ProductFilter } from "@/ledger/products/list";
 import { lowStock, type LowProduct } from "@/ledger/stock/low";
 import { Button, EmptyState, FittedText, PagedList, Row, type PillProps } from "@/shared/components";
 import { useLedgerPages } from "@/shared/data";
-import { useQuantityText } from "@/shared/stock";
+import { useQuantityText } from "@/shared/business/stock";
 
 export function LowStockList({ filter }: { filter: ProductFilter }): ReactElement {
   const { t } = useTranslation();

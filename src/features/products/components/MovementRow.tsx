@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { Movement } from "@/ledger/stock/history";
 import { FittedText, Row, type IconName, type PillProps } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
-import { BATCH_ICONS, useQuantityText } from "@/shared/stock";
+import { BATCH_ICONS, useQuantityText } from "@/shared/business/stock";
 
 const DOCUMENT_ICONS = {
   sale: "cart-outline",

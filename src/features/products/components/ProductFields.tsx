@@ -9,7 +9,7 @@ import { Chip, ChipBar, Inline, Text } from "@/shared/components";
 import { useLedgerQuery, useShop } from "@/shared/data";
 import { MoneyField, PercentField, QuantityField, TextField, type AppForm } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
-import { ProductKindField, SalePriceField, WarehouseField } from "@/shared/pickers";
+import { ProductKindField, SalePriceField, WarehouseField } from "@/shared/business/pickers";
 import { ScanButton } from "@/shared/scanner";
 import { productSchema, type ProductValues, type ValidProduct } from "../validation";
 

@@ -8,7 +8,7 @@ import { ActionSheet, confirm, toast } from "@/shared/components";
 import { useLedgerOperation } from "@/shared/data";
 import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
 import { useGoBack } from "@/shared/navigation";
-import { BATCH_ICONS } from "@/shared/stock";
+import { BATCH_ICONS } from "@/shared/business/stock";
 
 interface ProductMenuProps {
   product: ProductDetail;

@@ -6,8 +6,8 @@ import { productByCode } from "@/ledger/products/search";
 import { confirm, SearchBar, toast } from "@/shared/components";
 import { useBook } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { useFreeLimit } from "@/shared/pickers";
-import { seedOf } from "@/shared/pickers/productChoice";
+import { useFreeLimit } from "@/shared/business/pickers";
+import { seedOf } from "@/shared/business/pickers/productChoice";
 import { ScanButton } from "@/shared/scanner";
 
 interface ProductSearchProps {

@@ -6,7 +6,7 @@ import type { Product } from "@/ledger/products/model";
 import { Amount, Card, Detail, QueryView, Section, Segmented, Summary, Text } from "@/shared/components";
 import { useBook, useLedgerQuery, useShop } from "@/shared/data";
 import { namedPeriod } from "@/shared/form";
-import { useQuantityText } from "@/shared/stock";
+import { useQuantityText } from "@/shared/business/stock";
 
 type Span = "thisMonth" | "thisYear" | "allTime";
 

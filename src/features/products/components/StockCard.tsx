@@ -7,7 +7,7 @@ import { PACE_DAYS } from "@/ledger/stock/pace";
 import { LineChart } from "@/shared/charts";
 import { Banner, Card, FittedText, Row, Rows, Section, Summary, Text } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
-import { useQuantityText } from "@/shared/stock";
+import { useQuantityText } from "@/shared/business/stock";
 
 export function StockCard({ product }: { product: ProductDetail }): ReactElement {
   const { t } = useTranslation();

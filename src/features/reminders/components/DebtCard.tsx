@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { ReminderFacts } from "@/ledger/reminders/owed";
 import { Amount, Card, Icon, Pill, Text } from "@/shared/components";
-import { Avatar, duePill } from "@/shared/debts";
+import { Avatar, duePill } from "@/shared/business/debts";
 import { useFormat } from "@/shared/format/useFormat";
-import { FollowUpPills } from "@/shared/reminders";
+import { FollowUpPills } from "@/shared/business/reminders";
 import { space } from "@/shared/theme";
 
 /** Who is reminded and of what. It opens the contact. */

@@ -6,7 +6,7 @@ import { PickerSheet, Row, Rows, SwitchRow } from "@/shared/components";
 import { useLedgerOperation } from "@/shared/data";
 import { LANGUAGE_OPTIONS } from "@/shared/form/PlaceFields";
 import { LANGUAGE_NAMES } from "@/shared/i18n";
-import { PromiseRow } from "@/shared/reminders";
+import { PromiseRow } from "@/shared/business/reminders";
 import type { Message } from "../hooks/useMessage";
 import { templateOf, wordingOf, type MessageSource } from "../message";
 import { WordingSheet } from "./WordingSheet";

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Channel } from "@/ledger/reminders/model";
 import { Banner, Button, Inline } from "@/shared/components";
-import { CHANNEL_ICONS } from "@/shared/reminders";
+import { CHANNEL_ICONS } from "@/shared/business/reminders";
 import type { Sending } from "../hooks/useSending";
 
 /** In a round the next customer's buttons appear under the finger, so they sit out the rest of a double tap. */

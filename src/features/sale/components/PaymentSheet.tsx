@@ -4,7 +4,7 @@ import type { Money } from "@/ledger/money/units";
 import { Amount, Button, Chip, ChipBar, Detail, Inline, Sheet } from "@/shared/components";
 import { MoneyInput } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
-import { AccountPicker, ContactPicker } from "@/shared/pickers";
+import { AccountPicker, ContactPicker } from "@/shared/business/pickers";
 import type { Checkout } from "../hooks/useCheckout";
 import type { Sale } from "../hooks/useSale";
 import { likelyTenders } from "../settlement";

@@ -4,7 +4,7 @@ import { overCreditLimit } from "@/ledger/contacts/creditLimit";
 import { StyleSheet, View } from "react-native";
 import { Banner } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
-import { CountWarning } from "@/shared/stock";
+import { CountWarning } from "@/shared/business/stock";
 import { space } from "@/shared/theme";
 import type { Sale } from "../hooks/useSale";
 

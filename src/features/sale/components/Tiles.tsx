@@ -6,7 +6,7 @@ import type { Product } from "@/ledger/products/model";
 import { FittedText, Icon, Text, Touchable, type IconName } from "@/shared/components";
 import { useLedgerQuery, useShop } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { useFreeLimit } from "@/shared/pickers";
+import { useFreeLimit } from "@/shared/business/pickers";
 import { makeStyles, radius, space } from "@/shared/theme";
 import type { Sale, SaleSheet } from "../hooks/useSale";
 

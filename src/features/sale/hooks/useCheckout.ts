@@ -3,7 +3,7 @@ import { recordSale } from "@/ledger/documents/sale";
 import { haptics } from "@/services/haptics";
 import { toast } from "@/shared/components";
 import { useLedgerOperation } from "@/shared/data";
-import { useLinesProblem } from "@/shared/lines";
+import { useLinesProblem } from "@/shared/business/lines";
 import { setLastSale } from "@/store/lastSale";
 import type { Sale, SaleSheet } from "./useSale";
 

@@ -6,8 +6,8 @@ import type { Money } from "@/ledger/money/units";
 import type { Warehouse } from "@/ledger/stock/warehouses";
 import { useLedgerQuery, useShop } from "@/shared/data";
 import type { DraftState } from "@/shared/data/draftStore";
-import { usePricedLines, type ChangeLines, type PricedLines } from "@/shared/lines";
-import { useAccountChoice, useWarehouseChoice } from "@/shared/pickers";
+import { usePricedLines, type ChangeLines, type PricedLines } from "@/shared/business/lines";
+import { useAccountChoice, useWarehouseChoice } from "@/shared/business/pickers";
 import type { Cart } from "@/store/cart";
 import { settlementOf, type Settlement } from "../settlement";
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { FittedText, Row } from "@/shared/components";
 import { useShop } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { useQuantityText } from "@/shared/stock";
+import { useQuantityText } from "@/shared/business/stock";
 import { differenceOf, differenceValue, type Counted } from "../countDraft";
 
 export function CountedRow({ line, onPress }: { line: Counted; onPress?: () => void }): ReactElement {

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { Currency } from "@/ledger/money/currency";
 import { LARGEST } from "@/ledger/money/units";
 import { Amount, Banner, Card, Detail } from "@/shared/components";
-import { amountsWithin } from "@/shared/lines/pricing";
+import { amountsWithin } from "@/shared/business/lines/pricing";
 import type { MovementLine } from "../validation";
 
 interface EntryTotalsProps {

@@ -16,8 +16,8 @@ import {
   type AppForm,
 } from "@/shared/form";
 import { useGoBack } from "@/shared/navigation";
-import { ProductResults, ProductSearchBar, ProductSheet } from "@/shared/pickers";
-import { CountWarning } from "@/shared/stock";
+import { ProductResults, ProductSearchBar, ProductSheet } from "@/shared/business/pickers";
+import { CountWarning } from "@/shared/business/stock";
 import { space } from "@/shared/theme";
 import { lineOf, type MovementLine, type MovementValues } from "../validation";
 import { LastScanned } from "./LastScanned";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Quantity } from "@/ledger/money/units";
 import { Detail, Text } from "@/shared/components";
-import { useQuantityText } from "@/shared/stock";
+import { useQuantityText } from "@/shared/business/stock";
 
 interface StockChangeProps {
   warehouseName: string | undefined;

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { listProducts } from "@/ledger/products/list";
 import { EmptyState, PagedList } from "@/shared/components";
 import { useLedgerPages } from "@/shared/data";
-import { ProductRow } from "@/shared/stock";
+import { ProductRow } from "@/shared/business/stock";
 import type { CountedProduct } from "../countDraft";
 import { type CountInProgress } from "../hooks/useCount";
 

@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { billing } from "@/services/billing";
 import { Banner, Button, Text } from "@/shared/components";
-import { inTime } from "@/shared/pro/inTime";
-import { buyPro } from "@/shared/pro/unlock";
-import { useStoreErrand } from "@/shared/pro/useStoreErrand";
+import { inTime } from "@/shared/business/pro/inTime";
+import { buyPro } from "@/shared/business/pro/unlock";
+import { useStoreErrand } from "@/shared/business/pro/useStoreErrand";
 
 /** Nothing is sold until the store has named its price. */
 export function BuyButton(): ReactElement {

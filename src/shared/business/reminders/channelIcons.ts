@@ -1,0 +1,8 @@
+import type { Channel } from "@/ledger/reminders/model";
+import type { IconName } from "@/shared/components";
+
+export const CHANNEL_ICONS: Record<Channel, IconName> = {
+  whatsapp: "whatsapp",
+  sms: "message-text-outline",
+  copy: "content-copy",
+};

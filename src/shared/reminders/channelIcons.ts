@@ -1,8 +1,0 @@
-import type { Channel } from "@/ledger/reminders/model";
-import type { IconName } from "../components";
-
-export const CHANNEL_ICONS: Record<Channel, IconName> = {
-  whatsapp: "whatsapp",
-  sms: "message-text-outline",
-  copy: "content-copy",
-};
