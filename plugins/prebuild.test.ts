@@ -24,8 +24,8 @@ let project;
 const read = (file) => readFileSync(path.join(project, file), "utf8");
 const node = (...args) =>
   execFileSync(process.execPath, args, { cwd: project, encoding: "utf8", env: { ...process.env, CI: "1" } });
-const autolinked = (platform) =>
-  JSON.parse(node("node_modules/expo/bin/autolinking", "resolve", "--platform", platform, "--json")).modules;
+const autolinking = (platform) =>
+  JSON.parse(node("node_modules/expo/bin/autolinking", "resolve", "--platform", platform, "--json"));
 
 function permissions(manifest, { removed }) {
   return [...manifest.matchAll(/<uses-permission [^>]*?android:name="[\w.]+\.(\w+)"[^>]*>/g)]
@@ -89,13 +89,34 @@ describe("the generated Android project", () => {
     expect(read(`${MAIN}/res/values/strings.xml`)).toContain('<string name="app_name">Ledger</string>');
   });
 
+  test("reads barcodes without ML Kit, from a copy of expo-camera", () => {
+    expect(autolinking("android").configuration.buildFromSource).toEqual(["expo-camera"]);
+    expect(read("android/settings.gradle")).toMatch(/useExpoModules.*':expo-camera'.*file\('expo-camera'\)/s);
+    const build = read("android/expo-camera/build.gradle");
+    expect(build).toContain('def barcodeScannerEnabled = "false"');
+    expect(build).toContain('isBarcodeScannerEnabled ? "implementation" : "compileOnly"');
+    expect(build).toMatch(/implementation "io.github.zxing-cpp/);
+    expect(build).not.toMatch(/(api|implementation) ".*(mlkit|gms)/);
+    expect(read("android/expo-camera/src/main/AndroidManifest.xml")).not.toContain("mlkit");
+    const view = read("android/expo-camera/src/main/java/expo/modules/camera/ExpoCameraView.kt");
+    expect(view).toContain("ZxingAnalyzer(barcodeFormats)");
+    expect(view).not.toMatch(/mlkit/i);
+  });
+
   test("links the billing module", () => {
-    const billing = autolinked("android").find(({ packageName }) => packageName === "store-billing");
+    const billing = autolinking("android").modules.find(({ packageName }) => packageName === "store-billing");
     expect(JSON.stringify(billing)).toContain("app.offlineledger.billing.StoreBillingModule");
   });
 });
 
 describe.runIf(PLATFORMS.includes("ios"))("the generated iOS project", () => {
+  test("starts through a scene, without which iOS 27 stops the app at launch", () => {
+    expect(read(`${IOS}/Info.plist`)).toMatch(/UIApplicationSceneManifest.*EXExpoAppSceneDelegate/s);
+    const delegate = read(`${IOS}/AppDelegate.swift`);
+    expect(delegate).toContain("ExpoReactNativeFactoryProvider");
+    expect(delegate).not.toContain("startReactNative");
+  });
+
   test("asks only for the camera, and has no entitlement or background mode", () => {
     const info = read(`${IOS}/Info.plist`);
     expect(info.match(/NS\w+UsageDescription/g)).toEqual(["NSCameraUsageDescription"]);
@@ -124,7 +145,9 @@ describe.runIf(PLATFORMS.includes("ios"))("the generated iOS project", () => {
   });
 
   test("links the billing module, and the code that keeps the database out of iCloud", () => {
-    const modules = Object.fromEntries(autolinked("apple").map((module) => [module.packageName, module]));
+    const modules = Object.fromEntries(
+      autolinking("apple").modules.map((module) => [module.packageName, module]),
+    );
     expect(JSON.stringify(modules["store-billing"].modules)).toContain("StoreBillingModule");
     expect(modules["no-cloud-backup"].appDelegateSubscribers).toEqual(["NoCloudBackupSubscriber"]);
   });
