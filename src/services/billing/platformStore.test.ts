@@ -19,6 +19,20 @@ test("asks the store about the Pro product", async () => {
   for (const call of Object.values(store)) expect(call).toHaveBeenCalledExactlyOnceWith(PRO);
 });
 
+test("an iPhone that knows of no purchase fetches them afresh, but only where it may prompt", async () => {
+  const store = { ...workingStore(), sync: vi.fn(), owns: async () => store.sync.mock.calls.length > 0 };
+  const billing = platformBilling(store);
+  expect(await billing.restore()).toEqual({ isPro: false });
+  expect(await billing.restore({ mayPrompt: true })).toEqual({ isPro: true });
+  expect(await billing.restore({ mayPrompt: true })).toEqual({ isPro: true });
+  expect(store.sync).toHaveBeenCalledOnce();
+
+  const unsynced = { ...workingStore(), owns: async () => false };
+  expect(await platformBilling(unsynced).restore({ mayPrompt: true })).toEqual({ isPro: false });
+  const declined = platformBilling({ ...unsynced, sync: () => Promise.reject(new Error("Cancelled")) });
+  await expect(declined.restore({ mayPrompt: true })).rejects.toMatchObject({ code: "unavailable" });
+});
+
 test("a cancelled or pending purchase is not a bought one", async () => {
   expect(await platformBilling(workingStore("cancelled")).purchase()).toEqual({ cancelled: true });
   await expect(platformBilling(workingStore("pending")).purchase()).rejects.toMatchObject({
@@ -35,11 +49,11 @@ test.each(CALLS)("%s is unavailable when the store refuses or the module is abse
 });
 
 test.each([
-  "ios/StoreBillingModule.swift",
-  "android/src/main/java/app/offlineledger/billing/StoreBillingModule.kt",
-])("%s declares the functions that are called", (file) => {
+  ["ios/StoreBillingModule.swift", ["sync"]],
+  ["android/src/main/java/app/offlineledger/billing/StoreBillingModule.kt", []],
+])("%s declares the functions that are called", (file, itsOwn) => {
   const source = readFileSync(`modules/store-billing/${file}`, "utf8");
   expect(source).toContain('Name("StoreBilling")');
   const declared = [...source.matchAll(/AsyncFunction\("(\w+)"\)/g)].map(([, name]) => name);
-  expect(declared).toEqual(Object.keys(workingStore()));
+  expect(declared).toEqual([...Object.keys(workingStore()), ...itsOwn]);
 });

@@ -9,6 +9,15 @@ export interface StoreBillingModule {
   /** "purchased" means verified, and finished or acknowledged. */
   buy(productId: string): Promise<"purchased" | "cancelled" | "pending">;
   owns(productId: string): Promise<boolean>;
+  /** Only on iOS, where it asks for the account's password and then fetches its purchases afresh. */
+  sync?(): Promise<void>;
+}
+
+async function ownsPro(store: StoreBillingModule, mayPrompt: boolean): Promise<boolean> {
+  if (await store.owns(PRO_PRODUCT_ID)) return true;
+  if (!mayPrompt || !store.sync) return false;
+  await store.sync();
+  return store.owns(PRO_PRODUCT_ID);
 }
 
 /** `store` is null in a browser and in Expo Go. */
@@ -24,7 +33,9 @@ export function platformBilling(store: StoreBillingModule | null): Billing {
 
   return {
     getProduct: async () => ({ price: await ask((store) => store.priceOf(PRO_PRODUCT_ID)) }),
-    restore: async () => ({ isPro: await ask((store) => store.owns(PRO_PRODUCT_ID)) }),
+    restore: async ({ mayPrompt = false } = {}) => ({
+      isPro: await ask((store) => ownsPro(store, mayPrompt)),
+    }),
     async purchase() {
       const outcome = await ask((store) => store.buy(PRO_PRODUCT_ID));
       if (outcome === "pending") throw new BillingError("pending");

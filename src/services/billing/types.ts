@@ -5,8 +5,8 @@ export interface Billing {
   /** The price as the store words it, in the buyer's currency. */
   getProduct(): Promise<{ price: string }>;
   purchase(): Promise<PurchaseResult>;
-  /** Never prompts, so it can run when the app comes forward. */
-  restore(): Promise<{ isPro: boolean }>;
+  /** `mayPrompt` is for the owner's own tap: the store may then ask for a password. */
+  restore(options?: { mayPrompt?: boolean }): Promise<{ isPro: boolean }>;
 }
 
 /** A "pending" purchase awaits a parent's approval or a payment in cash, and may complete days later. */

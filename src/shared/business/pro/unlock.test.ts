@@ -61,6 +61,14 @@ test("a purchase that the app did not live to see end is found at the next start
   );
 });
 
+test("only the owner's own Restore purchase lets the store ask for a password", async () => {
+  goPending();
+  await buyPro(book, store);
+  await finishLatePurchase(book, store);
+  await restorePro(book, store);
+  expect(store.restore.mock.calls).toEqual([[{ mayPrompt: false }], [{ mayPrompt: true }]]);
+});
+
 test("a purchase that never completes is asked about for 30 days", async () => {
   goPending();
   await buyPro(book, store);

@@ -26,19 +26,21 @@ export const buyPro: StoreErrand = async (book, billing) => {
   return "cancelled";
 };
 
-export const restorePro: StoreErrand = async (book, billing) => {
+async function lookForPro(book: Book, billing: Billing, mayPrompt: boolean): Promise<StoreOutcome> {
   try {
-    return (await billing.restore()).isPro ? await unlock(book) : "notOwned";
+    return (await billing.restore({ mayPrompt })).isPro ? await unlock(book) : "notOwned";
   } catch (error) {
     return outcomeOf(error);
   }
-};
+}
+
+export const restorePro: StoreErrand = (book, billing) => lookForPro(book, billing, true);
 
 /** Leaves the store alone unless a purchase is unfinished. */
 export const finishLatePurchase: StoreErrand = async (book, billing) => {
   const unfinished = await keptDraft(book, UNFINISHED);
   if (!unfinished) return "notOwned";
-  const outcome = await restorePro(book, billing);
+  const outcome = await lookForPro(book, billing, false);
   if (daysBetween(unfinished.content as IsoDate, book.today) >= DAYS_TO_WAIT)
     await discardDraft(book, UNFINISHED);
   return outcome;
