@@ -31,3 +31,5 @@ for (const dialog of ["Date", "Time", "MaterialDate", "MaterialTime"]) {
     dismiss: jest.fn(async () => true),
   }));
 }
+// React Native's own stand-in for a text input lacks this method.
+require("react-native").TextInput.prototype.setSelection = jest.fn();

@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from "react";
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from "react-native";
+import { Platform, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from "react-native";
 import { makeStyles, radius, size, space, useTheme } from "@/shared/theme";
 import { useDirection } from "../i18n";
 import { useAutoFocus } from "../keyboard/useAutoFocus";
@@ -21,6 +21,7 @@ export function Input({
   trailing,
   frameStyle,
   style,
+  selectTextOnFocus,
   ...rest
 }: InputProps): ReactElement {
   const styles = useStyles();
@@ -42,8 +43,13 @@ export function Input({
         {...rest}
         ref={field}
         autoFocus={autoFocus}
+        // Android would select at the field's next layout, which may come after the first key.
+        selectTextOnFocus={selectTextOnFocus && Platform.OS !== "android"}
         onFocus={(event) => {
           setFocused(true);
+          // iOS selects only when told to focus: not after `autoFocus`, nor when its own tap comes first.
+          if (selectTextOnFocus && Platform.OS !== "web")
+            field.current?.setSelection(0, rest.value?.length ?? 0);
           rest.onFocus?.(event);
         }}
         onBlur={(event) => {
