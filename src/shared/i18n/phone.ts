@@ -2,7 +2,9 @@ import { getLocales } from "expo-localization";
 import type { DecimalSign } from "@/ledger/text/typedNumber";
 import { firstSpoken, type Language } from "./languages";
 
-export const phoneLanguage = (): Language => firstSpoken(getLocales().map((locale) => locale.languageCode));
+/** By the tag, since Android's `languageCode` for Indonesian is the retired "in". */
+export const phoneLanguage = (): Language =>
+  firstSpoken(getLocales().map(({ languageTag }) => languageTag.split("-")[0]));
 
 export const phoneRegion = (): string | undefined => getLocales()[0].regionCode ?? undefined;
 
