@@ -18,6 +18,7 @@ export type RefusalCode =
   | "csvEmpty"
   // Numbers and dates
   | "notANumber"
+  | "looksLikeBarcode"
   | "tooManyDecimals"
   | "tooLarge"
   | "mustBePositive"

@@ -15,7 +15,6 @@ import {
 } from "@/shared/components";
 import { useBook, useLedgerPages, useLedgerQuery } from "@/shared/data";
 import { useRunningPeriod } from "@/shared/form";
-import { phoneDecimalSign } from "@/shared/i18n/phone";
 import { AccountMenu } from "./components/AccountMenu";
 import { AccountOverview } from "./components/AccountOverview";
 import { EntryButtons } from "./components/EntryButtons";
@@ -52,7 +51,7 @@ function Entries({ account }: { account: AccountDetails }): ReactElement {
   const text = useDeferredValue(typed.trim());
   const yearAgo = addMonths(to ?? today, -MONTHS_SEARCHED);
   const from = !searchesAll && (account.firstEntryOn ?? today) < yearAgo ? yearAgo : null;
-  const search = text ? { text, from, labels: searchLabels(t), decimalSign: phoneDecimalSign() } : null;
+  const search = text ? { text, from, labels: searchLabels(t), decimalSign: format.decimalSign } : null;
   const entries = useLedgerPages(accountEntries, { accountId: account.id, to, search });
 
   return (

@@ -7,7 +7,12 @@ test("a country that the language has no data for is dropped, and the language k
 });
 
 test("both ask for the matcher with which Hermes on Android does that too", () => {
-  const constructors = [vi.spyOn(Intl, "DateTimeFormat"), vi.spyOn(Intl, "NumberFormat")];
+  const constructors = ["DateTimeFormat", "NumberFormat"].map((name) => {
+    const Real = Intl[name];
+    return vi.spyOn(Intl, name).mockImplementation(function (locale, options) {
+      return new Real(locale, options);
+    });
+  });
   dateFormat("ne-QA");
   numberFormat("ne-QA");
   expect(constructors.map(({ mock }) => mock.lastCall[1].localeMatcher)).toEqual(["lookup", "lookup"]);

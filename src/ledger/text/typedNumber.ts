@@ -1,5 +1,6 @@
 import { isCurrency } from "../money/currency";
 import { fromDecimal } from "../money/decimal";
+import { QUANTITY_DIGITS, type Quantity } from "../money/units";
 import { refuse } from "../refusal";
 import { latinDigits } from "./digits";
 
@@ -18,10 +19,9 @@ const UNIT_WORD =
 const isUnit = (text: string): boolean =>
   text === "" || UNIT_SIGN.test(text) || UNIT_WORD.test(text) || isCurrency(text.toUpperCase());
 
-/** The digits and separators of what was typed, without its sign of currency or percent. */
-function bareNumber(typed: string): { minus: string; body: string } {
-  if (typed.length > LONGEST_NUMBER) refuse("notANumber");
-  const text = latinDigits(typed)
+/** The same text with one form of each digit, sign and space. */
+export const tidyNumber = (typed: string): string =>
+  latinDigits(typed)
     .normalize("NFKC")
     .replace(INVISIBLE, "")
     .replace(/[−–]/g, "-")
@@ -29,6 +29,11 @@ function bareNumber(typed: string): { minus: string; body: string } {
     .replace(/。/g, ".")
     .replace(/\s+/g, " ")
     .trim();
+
+/** The digits and separators of what was typed, without its sign of currency or percent. */
+function bareNumber(typed: string): { minus: string; body: string } {
+  if (typed.length > LONGEST_NUMBER) refuse("notANumber");
+  const text = tidyNumber(typed);
   // A point straight after letters ends an abbreviation, as in "Rs.50", and is not part of the number.
   const [, before = "", body = "", after = ""] =
     /^(\D*?[a-z\u0400-\u04ff\u0621-\u064a\u0900-\u0963]\.[ +-]*|\D*?)([.,٫]?\d(?:[\d.,٫٬'’ ]*\d)?[.,٫]?)(\D*)$/i.exec(
@@ -50,16 +55,38 @@ function decimalMark(body: string): string | null {
 const WHOLE_PART = /^(\d*|[1-9]\d{0,2}([., ])(\d{3}\2)*\d{3}|[1-9]\d?([., ])(\d\d\4)+\d{3})$/;
 
 /**
- * Reads a number as people type it, as whole units with `digits` decimals. `decimalSign` settles only what
- * could be read both ways. Anything doubtful is refused, and nothing is rounded.
+ * Reads a number as people type it, as a plain decimal such as "-1234.5". `decimalSign` settles only what
+ * could be read both ways. Anything doubtful is refused.
  */
-export function parseTypedNumber(typed: string, digits: number, decimalSign: DecimalSign): number {
+function plainDecimal(typed: string, decimalSign: DecimalSign): string {
   const { minus, body } = bareNumber(typed);
   const mark = decimalMark(body);
   const [whole = "", decimals] = mark ? body.split(mark === "either" ? decimalSign : mark) : [body];
   if (!WHOLE_PART.test(whole)) refuse("notANumber");
-  return fromDecimal(`${minus}${whole.replace(/\D/g, "") || "0"}.${decimals || "0"}`, digits);
+  return `${minus}${whole.replace(/\D/g, "") || "0"}${decimals ? `.${decimals}` : ""}`;
 }
+
+/** As whole units with `digits` decimals. Nothing is rounded. */
+export function parseTypedNumber(typed: string, digits: number, decimalSign: DecimalSign): number {
+  return fromDecimal(plainDecimal(typed, decimalSign), digits);
+}
+
+/** The digits of a retail barcode: EAN-8 is the shortest, and UPC-A the shortest that no price reaches. */
+const BARCODE_DIGITS = { quantity: 8, price: 12 };
+
+/** A handheld scanner types into whichever field has the focus. A round number is no barcode. */
+function notABarcode(typed: string, shortest: number): string {
+  const { body } = bareNumber(typed);
+  const couldBe = /^\d{8,}$/.test(body) && !body.endsWith("0000");
+  return couldBe && (body.length >= shortest || body.startsWith("0")) ? refuse("looksLikeBarcode") : typed;
+}
+
+export const parseTypedQuantity = (typed: string, decimalSign: DecimalSign): Quantity =>
+  parseTypedNumber(notABarcode(typed, BARCODE_DIGITS.quantity), QUANTITY_DIGITS, decimalSign);
+
+/** A price or amount as a plain decimal, with as many decimals as were typed. */
+export const typedDecimal = (typed: string, decimalSign: DecimalSign): string =>
+  plainDecimal(notABarcode(typed, BARCODE_DIGITS.price), decimalSign);
 
 /** The decimal sign that a number gives away, as "4,50" and "1,234,567" do and "1,250" does not. */
 export function revealedDecimalSign(typed: string): DecimalSign | null {

@@ -12,9 +12,11 @@ export interface FieldProps {
   hint?: string;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
+  /** Beneath the error, such as the answers to it. */
+  below?: ReactNode;
 }
 
-export function Field({ label, error, hint, style, children }: FieldProps): ReactElement {
+export function Field({ label, error, hint, style, children, below }: FieldProps): ReactElement {
   return (
     <View style={[styles.field, style]}>
       {!!label && (
@@ -33,6 +35,7 @@ export function Field({ label, error, hint, style, children }: FieldProps): Reac
       ) : (
         !!hint && <Text variant="meta">{hint}</Text>
       )}
+      {below}
     </View>
   );
 }

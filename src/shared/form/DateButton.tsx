@@ -51,7 +51,8 @@ export function DateButton({ value, onChange, min, max, ...button }: DateButtonP
           <DateTimePicker
             {...limits}
             display="inline"
-            locale={language}
+            // Thai and Saudi Arabic would otherwise bring their own calendars.
+            locale={`${language}@calendar=gregorian;numbers=latn`}
             themeVariant={scheme}
             accentColor={colors.accent}
             style={styles.calendar}

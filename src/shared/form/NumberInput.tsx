@@ -1,20 +1,21 @@
 import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
-import { currencyDigits, type Currency } from "@/ledger/money/currency";
-import { PERCENT_DIGITS, QUANTITY_DIGITS } from "@/ledger/money/units";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import type { Currency } from "@/ledger/money/currency";
+import { Button } from "../components/Button";
 import { Field } from "../components/Field";
 import { IconButton } from "../components/IconButton";
 import { Input, type InputProps } from "../components/Input";
 import { Text } from "../components/Text";
-import type { NumberShape } from "../format/fieldText";
 import { useFormat } from "../format/useFormat";
+import { space } from "../theme";
 import type { Controlled } from "./labelled";
+import { INTEGER, moneyKind, PERCENT, QUANTITY, type NumberKind } from "./numberKinds";
 import { useTypedNumber } from "./useTypedNumber";
 
-export interface NumberInputProps
+export interface NumberInputProps<Value = number>
   extends
-    Controlled<number | null>,
+    Controlled<Value | null>,
     Pick<
       InputProps,
       "ref" | "placeholder" | "autoFocus" | "editable" | "onSubmitEditing" | "trailing" | "testID"
@@ -41,29 +42,50 @@ function fittingSize(text: string, width: number): number {
   return Math.max(TYPE_SIZE.smallest, Math.min(TYPE_SIZE.usual, fitting));
 }
 
-function NumberInput(props: NumberInputProps & NumberShape): ReactElement {
-  const { value, onChange, digits, padded, label, hint, style, unit, signed, hideLabel, trailing, ...rest } =
-    props;
+function NumberInput<Value>(props: NumberInputProps<Value> & { kind: NumberKind<Value> }): ReactElement {
+  const { value, onChange, kind, label, hint, style, unit, signed, hideLabel, trailing, ...rest } = props;
   const { error: givenError, onUnreadable, submitted, ...input } = rest;
   const { t } = useTranslation();
-  const { text, problem, finished, type, finish } = useTypedNumber(value, onChange, { digits, padded });
+  const format = useFormat();
+  const typed = useTypedNumber(value, onChange, kind);
+  const { text, problem, choices, result } = typed;
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(Infinity);
   useEffect(() => onUnreadable?.(problem !== undefined), [onUnreadable, problem]);
 
-  const error = ((finished || submitted) && problem) || givenError;
-  const flipSign = (): void => type(text.startsWith("-") ? text.slice(1) : `-${text}`);
+  const error = ((typed.finished || submitted || choices) && problem) || givenError;
   return (
-    <Field label={hideLabel ? "" : label} hint={hint} error={error} style={style}>
+    <Field
+      label={hideLabel ? "" : label}
+      hint={result ? format.code(`= ${result}`) : hint}
+      error={error}
+      style={style}
+      below={
+        choices && (
+          <View style={styles.choices}>
+            {choices.map(({ label: number, choose }) => (
+              <Button
+                key={number}
+                compact
+                variant="secondary"
+                label={format.code(number)}
+                onPress={choose}
+                style={styles.choice}
+              />
+            ))}
+          </View>
+        )
+      }
+    >
       <Input
         aria-label={label}
-        inputMode={digits ? "decimal" : "numeric"}
+        inputMode={kind.digits ? "decimal" : "numeric"}
         autoComplete="off"
         selectTextOnFocus={text !== "-"}
         {...input}
         value={text}
-        onChangeText={type}
-        onBlur={finish}
+        onChangeText={typed.type}
+        onBlur={typed.finish}
         invalid={!!error}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || Infinity)}
         style={{ fontSize: fittingSize(text, width / fontScale) }}
@@ -71,7 +93,7 @@ function NumberInput(props: NumberInputProps & NumberShape): ReactElement {
           <>
             {!!unit && <Text color="muted">{unit}</Text>}
             {signed && (
-              <IconButton icon="plus-minus-variant" label={t("form.changeSign")} onPress={flipSign} />
+              <IconButton icon="plus-minus-variant" label={t("form.changeSign")} onPress={typed.flipSign} />
             )}
             {trailing}
           </>
@@ -82,19 +104,22 @@ function NumberInput(props: NumberInputProps & NumberShape): ReactElement {
 }
 
 export function MoneyInput({ currency, ...props }: NumberInputProps & { currency: Currency }): ReactElement {
-  return (
-    <NumberInput unit={useFormat().symbol(currency)} {...props} digits={currencyDigits(currency)} padded />
-  );
+  return <NumberInput unit={useFormat().symbol(currency)} {...props} kind={moneyKind(currency)} />;
 }
 
 export function QuantityInput(props: NumberInputProps): ReactElement {
-  return <NumberInput {...props} digits={QUANTITY_DIGITS} padded={false} />;
+  return <NumberInput {...props} kind={QUANTITY} />;
 }
 
 export function PercentInput(props: NumberInputProps): ReactElement {
-  return <NumberInput unit="%" {...props} digits={PERCENT_DIGITS} padded={false} />;
+  return <NumberInput unit="%" {...props} kind={PERCENT} />;
 }
 
 export function IntegerInput(props: NumberInputProps): ReactElement {
-  return <NumberInput {...props} digits={0} padded={false} />;
+  return <NumberInput {...props} kind={INTEGER} />;
 }
+
+const styles = StyleSheet.create({
+  choices: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  choice: { flexGrow: 1 },
+});

@@ -5,7 +5,8 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { z } from "zod";
 import { Refusal } from "@/ledger/refusal";
 import { Button } from "../components";
-import { DateField, FormError, MoneyField, rules, useAppForm } from ".";
+import { setLanguage } from "../i18n";
+import { DateField, FormError, MoneyField, QuantityInput, rules, useAppForm } from ".";
 
 jest.mock("@react-native-community/datetimepicker", () => ({
   __esModule: true,
@@ -74,6 +75,58 @@ test("unreadable text in an optional field stops the save, and is not taken for 
   expect(save).not.toHaveBeenCalled();
 });
 
+test("a sum shows its result while it is typed, and gives way to it", async () => {
+  const save = jest.fn();
+  render(<Payment save={save} />);
+  await act(async () => fireEvent.changeText(screen.getByLabelText("Amount"), "3×12.50+4"));
+  expect(screen.getByText("= 41.50")).toBeTruthy();
+  await act(async () => fireEvent.changeText(screen.getByLabelText("Fee"), "120+85"));
+  await press("Switch between plus and minus");
+  await act(async () => fireEvent(screen.getByLabelText("Amount"), "blur"));
+  await press("Save");
+  expect([shown("Amount"), shown("Fee")]).toEqual(["41.50", "-205.00"]);
+  expect(save).toHaveBeenCalledWith(expect.objectContaining({ amount: 4150, fee: -20_500 }));
+});
+
+test("a barcode is no quantity", async () => {
+  const onChange = jest.fn();
+  render(<QuantityInput label="Stock" value={null} onChange={onChange} />);
+  await type("Stock", "042563008123");
+  expect(screen.getByText(/looks like a barcode/)).toBeTruthy();
+  expect(onChange).toHaveBeenLastCalledWith(null);
+});
+
+describe("in German on an English phone", () => {
+  beforeAll(() => setLanguage("de"));
+  afterAll(() => act(() => setLanguage("en")));
+
+  test("1.250 is not saved until the owner says which number it is", async () => {
+    const save = jest.fn();
+    render(<Payment save={save} />);
+    await type("Amount", "9.99");
+    await type("Fee", "1.250");
+    await press("Save");
+    expect(save).not.toHaveBeenCalled();
+    expect(screen.getByRole("button", { name: "1,25" })).toBeTruthy();
+    await press("1250,00");
+    await press("Save");
+    expect([shown("Amount"), shown("Fee")]).toEqual(["9,99", "1250,00"]);
+    expect(save).toHaveBeenCalledWith(expect.objectContaining({ amount: 999, fee: 125_000 }));
+  });
+
+  test("what the field wrote itself is not asked about", async () => {
+    const save = jest.fn();
+    render(<Payment save={save} currency="KWD" />);
+    await type("Amount", "1.25");
+    await type("Fee", "1.25");
+    await press(/Plus und Minus/);
+    expect(shown("Fee")).toBe("-1,250");
+    await act(async () => screen.rerender(<Payment save={save} currency="EUR" />));
+    await press("Save");
+    expect(save).toHaveBeenCalledWith(expect.objectContaining({ amount: 125, fee: -125 }));
+  });
+});
+
 test("a typed amount keeps its meaning when the currency changes", async () => {
   const save = jest.fn();
   render(<Payment save={save} />);
@@ -113,6 +166,7 @@ test("iOS's calendar sets the date on Done", async () => {
   jest.replaceProperty(Platform, "OS", "ios");
   render(<Payment save={jest.fn()} />);
   await press("Date: Jan 5, 2026");
+  expect(screen.getByTestId("calendar").props.locale).toContain("calendar=gregorian");
   fireEvent(screen.getByTestId("calendar"), "valueChange", {}, new Date(2026, 0, 9, 0, 1));
   await press("Done");
   expect(screen.getByText("Jan 9, 2026")).toBeTruthy();

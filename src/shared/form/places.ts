@@ -1,6 +1,5 @@
 import { countries, type ICountry } from "countries-list";
 import { CURRENCIES, type Currency } from "@/ledger/money/currency";
-import { latinDigits } from "@/ledger/text/digits";
 import { numberFormat } from "@/ledger/text/intl";
 import type { PickerOption } from "../components/PickerSheet";
 import { cached } from "../format/cached";
@@ -26,7 +25,7 @@ export function currencyName(currency: Currency, language: string): string {
     minimumFractionDigits: 0,
     maximumFractionDigits: 0,
   }).format(1);
-  const name = latinDigits(one).replace("1", "").trim();
+  const name = one.replace("1", "").trim();
   return name.charAt(0).toUpperCase() + name.slice(1);
 }
 

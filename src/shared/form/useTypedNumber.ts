@@ -1,70 +1,69 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Refusal } from "@/ledger/refusal";
-import { parseTypedNumber, type DecimalSign } from "@/ledger/text/typedNumber";
-import { fieldText, type NumberShape } from "../format/fieldText";
+import type { Refusal } from "@/ledger/refusal";
+import { isSum } from "@/ledger/text/typedSum";
+import { useFormat } from "../format/useFormat";
 import { errorMessage } from "../i18n/errorMessage";
 import { phoneDecimalSign } from "../i18n/phone";
+import type { NumberKind } from "./numberKinds";
+import { fieldText, readField, type Reading } from "./reading";
 
-interface Typing {
+interface Typing<Value> extends Reading<Value> {
   text: string;
-  digits: number;
-  /** Null when the text is empty or cannot be read. */
-  units: number | null;
-  refusal?: Refusal;
   /** The owner has left the field. */
   finished?: boolean;
+  /** The field wrote this text itself, so it has one meaning. */
+  rewritten?: boolean;
 }
 
 export interface TypedNumber {
   text: string;
   /** Why the text cannot be read. */
   problem: string | undefined;
+  /** The meanings to choose from, of a text such as 1,250. */
+  choices: { label: string; choose: () => void }[] | undefined;
+  /** What a sum that is being typed comes to. */
+  result: string | undefined;
   finished: boolean;
   type: (text: string) => void;
+  flipSign: () => void;
   finish: () => void;
 }
 
-function read(text: string, digits: number, sign: DecimalSign): Typing {
-  try {
-    return { text, digits, units: text.trim() ? parseTypedNumber(text, digits, sign) : null };
-  } catch (error) {
-    if (error instanceof Refusal) return { text, digits, units: null, refusal: error };
-    throw error;
-  }
-}
-
-/** Keeps the text of a number while it is typed, and hands its owner whole units. */
-export function useTypedNumber(
-  value: number | null,
-  onChange: (value: number | null) => void,
-  shape: NumberShape,
+/** Keeps the text of a number while it is typed, and hands its owner the value. */
+export function useTypedNumber<Value>(
+  value: Value | null,
+  onChange: (value: Value | null) => void,
+  kind: NumberKind<Value>,
 ): TypedNumber {
   const { t } = useTranslation();
-  const [sign] = useState(phoneDecimalSign);
-  const [typing, setTyping] = useState<Typing | null>(null);
-  const { digits } = shape;
-  const [last, setLast] = useState({ value, digits });
+  const { decimalSign: sign } = useFormat();
+  const [keypadSign] = useState(phoneDecimalSign);
+  const [typing, setTyping] = useState<Typing<Value> | null>(null);
+  const { digits } = kind;
+  const [last, setLast] = useState({ value, kind });
 
-  if (value !== last.value || digits !== last.digits) setLast({ value, digits });
+  const read = (text: string, rewritten?: boolean): Typing<Value> => ({
+    ...readField(text, kind, sign, rewritten ? sign : keypadSign),
+    text,
+    rewritten,
+  });
+
+  if (value !== last.value || digits !== last.kind.digits) setLast({ value, kind });
   if (value !== last.value) {
     // A value set from outside replaces the text. An owner that stores 0 for "empty" has not set one.
-    if (typing && value !== typing.units && value !== (typing.units ?? 0)) setTyping(null);
-  } else if (typing && typing.digits !== digits) {
+    if (typing && value !== typing.value && value !== (typing.value ?? 0)) setTyping(null);
+  } else if (digits !== last.kind.digits) {
     // 12.50 typed as euros is not 1250 yen: when the currency changes, the text is read again.
-    setTyping({ ...read(typing.text, digits, sign), finished: true });
-  } else if (!typing && value !== null && digits !== last.digits) {
-    // So is an amount that the form started with.
-    const text = fieldText(value, { ...shape, digits: last.digits }, sign);
-    setTyping({ ...read(text, digits, sign), finished: true });
+    if (typing) setTyping({ ...read(typing.text, typing.rewritten), finished: true });
+    else if (value !== null) setTyping({ ...read(fieldText(value, last.kind, sign), true), finished: true });
   }
-  const reportReading = useEffectEvent(() => typing && onChange(typing.units));
+  const reportReading = useEffectEvent(() => typing && onChange(typing.value));
   useEffect(() => void reportReading(), [digits]);
 
-  function type(text: string): void {
-    const next = read(text, digits, sign);
+  function take(next: Typing<Value>): void {
     setTyping(next);
-    onChange(next.units);
+    onChange(next.value);
   }
 
   function problemOf(refusal: Refusal): string {
@@ -72,13 +71,34 @@ export function useTypedNumber(
     return digits === 0 ? t("form.wholeNumber") : t("form.mostDecimals", { digits });
   }
 
-  const understood = value === null ? "" : fieldText(value, shape, sign);
+  const understood = value === null ? "" : fieldText(value, kind, sign);
+  const isUnread = !!(typing?.refusal ?? typing?.choices);
+  const showsTyping = !!typing && (isUnread || !typing.finished);
+  const text = showsTyping ? typing.text : understood;
+  const result = showsTyping && !isUnread && isSum(text) ? understood : undefined;
+
+  function flipSign(): void {
+    const whole = result ?? text;
+    const flipped = whole.startsWith("-") ? whole.slice(1) : `-${whole}`;
+    take(read(flipped, !showsTyping || !!result || typing.rewritten));
+  }
+
   return {
-    text: typing && (typing.refusal || !typing.finished) ? typing.text : understood,
-    problem: typing?.refusal && problemOf(typing.refusal),
+    text,
+    problem: typing?.choices ? t("form.whichNumber") : typing?.refusal && problemOf(typing.refusal),
+    choices: typing?.choices?.map((choice) => {
+      const label = fieldText(choice, kind, sign);
+      return { label, choose: () => take({ ...read(label, true), finished: true }) };
+    }),
+    result,
     finished: typing?.finished ?? false,
-    type,
+    type: (typed) => take(read(typed)),
+    flipSign,
     finish: () =>
-      setTyping((was) => was && { ...was, text: was.refusal ? was.text : understood, finished: true }),
+      setTyping((was) => {
+        if (!was) return null;
+        const kept = was.refusal || was.choices ? was : { ...was, text: understood, rewritten: true };
+        return { ...kept, finished: true };
+      }),
   };
 }

@@ -8,13 +8,14 @@ import {
   type Percent,
   type Quantity,
 } from "@/ledger/money/units";
-import { latinDigits } from "@/ledger/text/digits";
-import { dateFormat, numberFormat } from "@/ledger/text/intl";
+import { dateFormat, numberFormat, type Writer } from "@/ledger/text/intl";
+import type { DecimalSign } from "@/ledger/text/typedNumber";
 import { directionOf } from "../i18n/languages";
 import { cached } from "./cached";
 import { numberWriter } from "./numberWriter";
 
 export interface Format {
+  decimalSign: DecimalSign;
   /** €1,234.50 */
   money(amount: Money, currency: Currency): string;
   /** 1,234.50 */
@@ -48,23 +49,16 @@ const ARABIC_SCRIPT = /[\u0600-\u06ff]/;
 const leftToRight = (text: string): string => `\u2066${text}\u2069`;
 const rightToLeft = (text: string): string => `\u2067${text}\u2069`;
 
-const formatOf = cached((tag: string): Format => {
-  // Digits and years read as they are stored, whatever the language's own numerals and calendar.
-  // Not every engine heeds "nu", so Intl's output also goes through latinDigits.
-  const locale = `${tag}-u-ca-gregory-nu-latn`;
-  const isRtl = directionOf(tag.slice(0, 2)) === "rtl";
+const formatOf = cached((locale: string): Format => {
+  const isRtl = directionOf(locale.slice(0, 2)) === "rtl";
   const code = (text: string): string => (isRtl ? leftToRight(text) : text);
   const write = numberWriter(locale);
 
   /** Where the locale puts a sign such as € or %, with "1" standing for the number. */
   const patternOf = (options: Intl.NumberFormatOptions, one: number): string =>
-    latinDigits(
-      numberFormat(locale, {
-        ...options,
-        minimumFractionDigits: 0,
-        maximumFractionDigits: 0,
-      }).format(one),
-    ).replace(DIRECTION_MARKS, "");
+    numberFormat(locale, { ...options, minimumFractionDigits: 0, maximumFractionDigits: 0 })
+      .format(one)
+      .replace(DIRECTION_MARKS, "");
   const moneyPattern = cached((currency: Currency) => patternOf({ style: "currency", currency }, 1));
   const percentPattern = patternOf({ style: "percent" }, 0.01);
 
@@ -75,16 +69,17 @@ const formatOf = cached((tag: string): Format => {
   }
 
   function dateWriter(options: Intl.DateTimeFormatOptions): (iso: string) => string {
-    let dates: Intl.DateTimeFormat | undefined;
+    let dates: Writer<Date> | undefined;
     return (iso) => {
       dates ??= dateFormat(locale, options);
-      return latinDigits(dates.format(new Date(iso)));
+      return dates.format(new Date(iso));
     };
   }
   const date = dateWriter({ day: "numeric", month: "short", year: "numeric" });
   const time = dateWriter({ hour: "numeric", minute: "2-digit" });
 
   return {
+    decimalSign: write("1.5").includes(",") ? "," : ".",
     money: (amount, currency) => fill(moneyPattern(currency), toDecimal(amount, currencyDigits(currency))),
     amount: (amount, currency) => code(write(toDecimal(amount, currencyDigits(currency)))),
     symbol: (currency) => moneyPattern(currency).replace("1", "").trim(),
