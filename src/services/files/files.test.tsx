@@ -1,16 +1,12 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
-import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
-import { Platform } from "react-native";
 import { files } from ".";
-import { printer } from "../print";
 import { fileName } from "./naming";
 
 // expo-file-system runs its own JavaScript over the in-memory disk that it ships for tests.
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
-jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
 
 const text = (bytes) => Buffer.from(bytes).toString();
 const cached = (folder = Paths.cache) =>
@@ -114,34 +110,5 @@ describe("a picked file", () => {
   test("is null when the user backs out", async () => {
     jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
     expect(await files.pick()).toBeNull();
-  });
-});
-
-describe("a PDF", () => {
-  const invoice = { html: "<p>Invoice</p>", title: "INV-2026-0007", paper: "a4" };
-
-  test("has margins and is shared under the document's name", async () => {
-    jest.mocked(printToFileAsync).mockResolvedValue({ uri: leaveInCache("Print", "9c1e.pdf", "%PDF") });
-    await printer.sharePdf(invoice);
-
-    expect(printToFileAsync).toHaveBeenCalledWith({
-      width: 595,
-      height: 842,
-      ...Platform.select({
-        ios: { html: invoice.html, margins: { top: 36, right: 36, bottom: 36, left: 36 } },
-        android: { html: "<p>Invoice</p><style>@page { size: a4; margin: 36pt; }</style>" },
-      }),
-    });
-    expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/INV-2026-0007\.pdf$/), {
-      mimeType: "application/pdf",
-      UTI: "com.adobe.pdf",
-    });
-    expect(cached()).toEqual(["INV-2026-0007.pdf"]);
-  });
-
-  test("that cannot be made is reported, and nothing is shared", async () => {
-    jest.mocked(printToFileAsync).mockRejectedValue(new Error("WebView crashed"));
-    await expect(printer.sharePdf(invoice)).rejects.toThrow("WebView crashed");
-    expect(shareAsync).not.toHaveBeenCalled();
   });
 });

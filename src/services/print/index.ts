@@ -11,7 +11,11 @@ const IOS_MARGINS = { top: MARGIN_POINTS, right: MARGIN_POINTS, bottom: MARGIN_P
 
 export const printer: Printer = {
   async sharePdf({ html, title, paper }) {
-    const page = Platform.OS === "ios" ? { html, margins: IOS_MARGINS } : { html: withPageRule(html, paper) };
+    const page =
+      Platform.OS === "ios"
+        ? { html, margins: IOS_MARGINS }
+        : // Without a zoom of its own, the page's type follows the phone's text size.
+          { html: withPageRule(html, paper), textZoom: 100 };
     const { uri } = await printToFileAsync({ ...page, ...PAPER_SIZES[paper] });
     // expo-print names its file at random, and the customer sees the name.
     const named = placeInOutbox(title, "pdf");
