@@ -1,5 +1,6 @@
 import AxeBuilder from "@axe-core/playwright";
 import { test as base, expect, type Page } from "@playwright/test";
+import { MISSING_STRING } from "../../tests/support/missingStrings";
 import { withBookFile, type BookRecipe } from "../../tools/browser/buildBook";
 import { setToday } from "../../tools/browser/clock";
 import { placeBook } from "../../tools/browser/placeBook";
@@ -35,7 +36,7 @@ export const test = base.extend<{ watchful: void }, { webBuild: string; webServe
     await context.close();
   },
 
-  // Every test runs offline, and fails on a request that leaves localhost or on an uncaught error.
+  // Every test runs offline, and fails on a request that leaves localhost, an uncaught error or a missing string.
   watchful: [
     async ({ context }, provide) => {
       const faults: string[] = [];
@@ -50,8 +51,9 @@ export const test = base.extend<{ watchful: void }, { webBuild: string; webServe
         },
       );
       context.on("weberror", (failure) => faults.push(failure.error().stack ?? failure.error().message));
+      context.on("console", (message) => MISSING_STRING.test(message.text()) && faults.push(message.text()));
       await provide();
-      expect(faults, "requests that left localhost, and uncaught errors").toEqual([]);
+      expect(faults, "requests that left localhost, uncaught errors and missing strings").toEqual([]);
     },
     { auto: true },
   ],

@@ -1,5 +1,6 @@
 // Stands in for the native code that jest-expo does not already cover. Everything above it is the real app.
 import "react-native-gesture-handler/jestSetup";
+import { failOnMissingStrings } from "./missingStrings";
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
@@ -33,3 +34,5 @@ for (const dialog of ["Date", "Time", "MaterialDate", "MaterialTime"]) {
 }
 // React Native's own stand-in for a text input lacks this method.
 require("react-native").TextInput.prototype.setSelection = jest.fn();
+
+failOnMissingStrings(afterEach);

@@ -15,7 +15,7 @@ export function ReportsScreen(): ReactElement {
             key={name}
             icon={REPORTS[name].icon}
             title={t(`reports.${name}.title`)}
-            meta={t(`reports.${name}.hint`, { days: DEAD_AFTER_DAYS })}
+            meta={t(`reports.${name}.hint`, { count: DEAD_AFTER_DAYS })}
             onPress={() => router.navigate(REPORTS[name].href)}
           />
         ))}

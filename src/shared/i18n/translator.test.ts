@@ -1,5 +1,6 @@
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { Refusal } from "@/ledger/refusal";
+import { MISSING_STRING } from "../../../tests/support/missingStrings";
 import { errorMessage } from "./errorMessage";
 import { i18n, setLanguage, translatorFor } from "./translator";
 
@@ -47,4 +48,12 @@ test("a failed save names its cause", () => {
   );
   expect(errorMessage(i18n.t, new Error("database or disk is full"))).toContain("storage is full");
   expect(errorMessage(i18n.t, new Error("I/O error"))).toContain("Nothing was lost");
+});
+
+test("a missing string or value is logged in the words that fail a test", () => {
+  const log = vi.spyOn(console, "error").mockImplementation(() => {});
+  expect(i18n.t("reports.dead.hint")).toBe("reports.dead.hint");
+  expect(i18n.t("refusals.archived", { name: null })).toContain("{{name}}");
+  expect(log.mock.calls).toEqual(Array(2).fill([expect.stringMatching(MISSING_STRING)]));
+  log.mockRestore();
 });

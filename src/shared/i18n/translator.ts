@@ -18,6 +18,12 @@ const OPENS_LEFT_TO_RIGHT = /^(\{\{|[A-Za-z].*[\u0600-\u06ff])/;
 const anchored = (text: string, language: string): string =>
   directionOf(language) === "rtl" && OPENS_LEFT_TO_RIGHT.test(text) ? `\u200f${text}` : text;
 
+/** The owner sees `shown`, and any test that comes by fails on what is logged. */
+function missing(what: string, shown: string): string {
+  console.error(`Missing ${what}: ${shown}`);
+  return shown;
+}
+
 /**
  * Fills placeholders in one pass. i18next's own interpolation searches the text again after each value,
  * so a contact named "{{amount}}" would be rewritten.
@@ -28,13 +34,21 @@ const onePassPlaceholders = {
     anchored(text, language).replace(/\{\{(\w+)\}\}/g, (placeholder: string, name: string) => {
       const value = values[name];
       if (name === "count" && typeof value === "number") return createFormat(language).count(value);
-      return value === undefined ? placeholder : String(value);
+      return value === undefined || value === null
+        ? missing(`value in "${text}"`, placeholder)
+        : String(value);
     }),
 };
 
 export const i18n = createInstance().use(onePassPlaceholders);
 
-void i18n.init({ lng: "en", fallbackLng: "en", initAsync: false, resources: { en: { translation: en } } });
+void i18n.init({
+  lng: "en",
+  fallbackLng: "en",
+  initAsync: false,
+  parseMissingKeyHandler: (key, given) => given ?? missing("string", key),
+  resources: { en: { translation: en } },
+});
 
 async function load(code: string): Promise<Language> {
   const language = firstSpoken([code]);

@@ -1,0 +1,4 @@
+import { afterEach } from "vitest";
+import { failOnMissingStrings } from "./missingStrings";
+
+failOnMissingStrings(afterEach);
