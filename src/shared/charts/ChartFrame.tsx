@@ -1,5 +1,6 @@
 import { Suspense, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
+import { DirectionView } from "../components/DirectionView";
 import { Text } from "../components/Text";
 import { makeStyles, radius, space } from "../theme";
 import { PLOT_INSET } from "./look";
@@ -43,7 +44,8 @@ export function ChartFrame(props: ChartFrameProps): ReactElement {
           </Text>
         ))}
       </View>
-      <View {...LEFT_TO_RIGHT} style={styles.timeline}>
+      {/* Time runs left to right in every language. */}
+      <DirectionView direction="ltr">
         <View
           style={[styles.plot, { height: height + 2 * PLOT_INSET }]}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
@@ -63,7 +65,7 @@ export function ChartFrame(props: ChartFrameProps): ReactElement {
           )}
         </View>
         <View style={styles.axis}>{axis}</View>
-      </View>
+      </DirectionView>
       {legend.length > 0 && (
         <View style={styles.legend}>
           {legend.map(({ label, color }) => (
@@ -78,13 +80,9 @@ export function ChartFrame(props: ChartFrameProps): ReactElement {
   );
 }
 
-/** Time runs left to right in every language. A browser takes `dir`, and a phone the `direction` style. */
-const LEFT_TO_RIGHT: object = { dir: "ltr" };
-
 const useStyles = makeStyles(({ colors }) => ({
   chart: { gap: space.xs },
   captions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: space.md },
-  timeline: { direction: "ltr" },
   plot: { overflow: "hidden" },
   marks: { pointerEvents: "none" },
   marker: { position: "absolute", top: 0, bottom: 0, width: 1, backgroundColor: colors.fieldBorder },

@@ -1,6 +1,8 @@
 // The only file that imports the chart library, so that it is loaded when a chart is first shown.
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { BarChart, LineChart } from "react-native-gifted-charts";
+import Svg, { Path } from "react-native-svg";
 import { useTheme, type Colors } from "../theme";
 import { PLOT_INSET, seriesColors } from "./look";
 import { scaleOf, type Scale } from "./scale";
@@ -45,30 +47,40 @@ export function LinePlot({
 }: PlotSize & { values: number[]; reference?: number }): ReactElement {
   const { colors } = useTheme();
   const scale = scaleOf([...values, reference ?? 0]);
+  const spacing = (size.width - 2 * PLOT_INSET) / (values.length - 1);
+  const heightOf = (value: number): number =>
+    PLOT_INSET + ((scale.above - value / scale.step) * size.height) / (scale.above + scale.below);
+  // The library makes each of its dots a touch target, which a browser logs as an error.
+  const dots = values.map((value, at) => `M${PLOT_INSET + at * spacing} ${heightOf(value)}h0.01`).join("");
   return (
-    <LineChart
-      {...grid(scale, size, colors)}
-      data={values.map((value) => ({ value: value / scale.step }))}
-      initialSpacing={PLOT_INSET}
-      spacing={(size.width - 2 * PLOT_INSET) / (values.length - 1)}
-      color={colors.accent}
-      thickness={2}
-      hideDataPoints={values.length > MOST_DOTS}
-      dataPointsColor={colors.accent}
-      dataPointsRadius={2.5}
-      areaChart
-      startFillColor={colors.gradient[0]}
-      endFillColor={colors.gradient[0]}
-      startOpacity={0.22}
-      endOpacity={0.04}
-      // The library's own reference line is misplaced on a chart that goes below zero.
-      data2={reference === undefined ? undefined : values.map(() => ({ value: reference / scale.step }))}
-      color2={colors.warning}
-      strokeDashArray2={[6, 4]}
-      hideDataPoints2
-      startOpacity2={0}
-      endOpacity2={0}
-    />
+    <>
+      <LineChart
+        {...grid(scale, size, colors)}
+        data={values.map((value) => ({ value: value / scale.step }))}
+        initialSpacing={PLOT_INSET}
+        spacing={spacing}
+        color={colors.accent}
+        thickness={2}
+        hideDataPoints
+        areaChart
+        startFillColor={colors.gradient[0]}
+        endFillColor={colors.gradient[0]}
+        startOpacity={0.22}
+        endOpacity={0.04}
+        // The library's own reference line is misplaced on a chart that goes below zero.
+        data2={reference === undefined ? undefined : values.map(() => ({ value: reference / scale.step }))}
+        color2={colors.warning}
+        strokeDashArray2={[6, 4]}
+        hideDataPoints2
+        startOpacity2={0}
+        endOpacity2={0}
+      />
+      {values.length <= MOST_DOTS && (
+        <Svg width={size.width} height={size.height + 2 * PLOT_INSET} style={StyleSheet.absoluteFill}>
+          <Path d={dots} stroke={colors.accent} strokeWidth={5} strokeLinecap="round" />
+        </Svg>
+      )}
+    </>
   );
 }
 
