@@ -53,3 +53,16 @@ test("a sale is made in each of the twenty languages, with nothing cut off at 32
   await openTab(page, "Today");
   await expect(page.getByRole("group").filter({ hasText: "20 sales today" })).toContainText("$300.00");
 });
+
+test("in Arabic a Latin name keeps apart from the date beside it", async ({ page }) => {
+  await openApp(page, { business: { language: "ar" } });
+  const lefts = await page.getByText(/Corner Shop/).evaluate(({ firstChild: text }) =>
+    ["Corner Shop", "·", "16", "مارس"].map((word) => {
+      const range = new Range();
+      range.setStart(text, text.textContent.indexOf(word));
+      range.setEnd(text, range.startOffset + word.length);
+      return range.getBoundingClientRect().left;
+    }),
+  );
+  expect(lefts).toEqual(lefts.toSorted((a, b) => b - a));
+});

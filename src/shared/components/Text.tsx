@@ -6,6 +6,7 @@ import {
   type TextStyle,
 } from "react-native";
 import { makeStyles, textAlign, typeScale, type Tone } from "@/shared/theme";
+import { hasMixedParts, Parts } from "./Parts";
 
 const INKS = ["text", "secondary", "muted", "accent", "success", "warning", "danger", "onGradient"] as const;
 
@@ -21,7 +22,8 @@ export interface TextProps extends NativeTextProps {
   align?: keyof typeof textAlign;
 }
 
-export function Text({ variant = "body", color, align = "start", style, ...rest }: TextProps): ReactElement {
+export function Text(props: TextProps): ReactElement {
+  const { variant = "body", color, align = "start", style, children, ...rest } = props;
   const inks = useInks();
   const ink = color ?? (variant === "meta" || variant === "caption" ? "muted" : "text");
   return (
@@ -29,7 +31,9 @@ export function Text({ variant = "body", color, align = "start", style, ...rest 
       maxFontSizeMultiplier={2}
       {...rest}
       style={[variants[variant], inks[ink], alignments[align], style]}
-    />
+    >
+      {hasMixedParts(children) ? <Parts text={children} /> : children}
+    </NativeText>
   );
 }
 
