@@ -1,6 +1,7 @@
 import { expect, expectAccessible, openFreshInstall, test } from "./support";
+import { readCatalogue } from "../tests/support/catalogue";
 import { Owner } from "./support/owner";
-import { button, shown, tap } from "./support/steps";
+import { button, pick, shown, tap } from "./support/steps";
 
 test.use({ locale: "en-GB" });
 
@@ -44,4 +45,21 @@ test("the sample shop is marked, outlasts a restart, and leaves nothing in the o
   await expect(button(page, /Add your first product/)).toBeVisible();
   await expect(button(page, /Add your first customer/)).toBeVisible();
   await expect(mark).toHaveCount(0);
+});
+
+test("leaving the sample shop keeps the language, and drops the sample's Undo", async ({ page }) => {
+  const { common, lines, sale, sample } = readCatalogue("de");
+  const named = (text: string) => new RegExp(`^${text.replace(/\{\{\w+\}\}/, ".+")}$`);
+  await openFreshInstall(page);
+  await tap(page, /^Language/);
+  await pick(page, "Deutsch");
+  await tap(page, sample.open);
+  await tap(page, sale.title);
+  await button(page, named(sale.addProduct)).first().click();
+  await tap(page, named(lines.remove));
+  await expect(button(page, common.undo)).toBeVisible();
+
+  await tap(page, sample.leaveLabel);
+  await expect(button(page, sample.open)).toBeVisible();
+  expect(await button(page, common.undo).count()).toBe(0);
 });

@@ -1,6 +1,7 @@
-import { expect, type Page } from "@playwright/test";
+import { errors, expect, type Page } from "@playwright/test";
 import { Dice } from "../../tools/ledger/dice";
 import { everyRoute } from "../../tests/support/routes";
+import { booksOf, doubleTap, watchDatabase } from "./doubleTap";
 import { settle } from "./layout";
 
 const WORDS = [
@@ -101,16 +102,26 @@ async function act(page: Page, dice: Dice, used: Map<string, number>): Promise<s
   const { name, kind, locator } = control;
   used.set(name, usesOf(control) + 1);
 
-  const text = textFor(dice, kind);
-  const clickCount = dice.chance(0.2) ? 2 : 1;
-  const options = { timeout: 1_000, force: true, noWaitAfter: true };
-  const done = kind === "tap" ? locator.click({ ...options, clickCount }) : locator.fill(text, options);
-  const did = kind === "tap" ? `tap ×${clickCount} "${name}"` : `type "${text.slice(0, 30)}" in "${name}"`;
   // A control can go between being chosen and being touched, as a toast does.
-  return done.then(
-    () => did,
-    () => `missed: ${did}`,
-  );
+  if (kind !== "tap") {
+    const text = textFor(dice, kind);
+    const did = `type "${text.slice(0, 30)}" in "${name}"`;
+    return locator.fill(text, { timeout: 1_000, force: true }).then(
+      () => did,
+      () => `missed: ${did}`,
+    );
+  }
+
+  const from = page.url();
+  const afterOne = await doubleTap(page, locator, () => booksOf(page)).catch(missed);
+  if (!afterOne) return `missed: tap "${name}"`;
+  await settle(page);
+  expect(await booksOf(page), `the books after a second tap on "${name}" at ${from}`).toEqual(afterOne);
+  return `double tap "${name}"`;
+}
+
+function missed(error: unknown): undefined {
+  if (!(error instanceof errors.TimeoutError)) throw error;
 }
 
 /** Walks over the screens, and checks each. A failure lists the steps that led to it. */
@@ -122,6 +133,7 @@ export async function wander(page: Page, seed: number, steps: number): Promise<v
   page.on("filechooser", (chooser) => void chooser.setFiles("package.json"));
   // WhatsApp is another app.
   await page.addInitScript(() => (window.open = () => null));
+  await watchDatabase(page);
   await page.reload();
   await settle(page);
 

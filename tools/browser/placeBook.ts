@@ -11,10 +11,11 @@ const FLAGS_AT = 512;
 const DIGEST_AT = 516;
 const SQLITE_OPEN_MAIN_DB = 0x100;
 
+/** A spare file has no path. */
 function poolHeader(path: string): number[] {
   const header = Buffer.alloc(HEADER_BYTES);
   header.write(path);
-  header.writeUInt32BE(SQLITE_OPEN_MAIN_DB, FLAGS_AT);
+  header.writeUInt32BE(path ? SQLITE_OPEN_MAIN_DB : 0, FLAGS_AT);
 
   // The digest is cyrb53, a public-domain hash.
   const signed = header.subarray(0, DIGEST_AT);
@@ -33,12 +34,15 @@ function poolHeader(path: string): number[] {
 export async function placeBook(page: Page, server: WebServer, file: string): Promise<void> {
   await page.goto(server.url + BLANK_PAGE);
   await page.evaluate(
-    async ({ url, header, folder, spares }) => {
+    async ({ url, header, spareHeader, folder, spares }) => {
       const root = await navigator.storage.getDirectory();
       const pool = await root.getDirectoryHandle(folder, { create: true });
       // The pool never grows, and journals need files too.
-      for (let spare = 0; spare < spares; spare++)
-        await pool.getFileHandle(`spare${spare}`, { create: true });
+      for (let spare = 0; spare < spares; spare++) {
+        const file = await (await pool.getFileHandle(`spare${spare}`, { create: true })).createWritable();
+        await file.write(new Uint8Array(spareHeader));
+        await file.close();
+      }
       const book = await (await pool.getFileHandle("book", { create: true })).createWritable();
       await book.write(new Uint8Array(header));
       await (await fetch(url)).body?.pipeTo(book);
@@ -46,8 +50,24 @@ export async function placeBook(page: Page, server: WebServer, file: string): Pr
     {
       url: server.share(file),
       header: poolHeader(`/${BOOK_FILE}`),
+      spareHeader: poolHeader(""),
       folder: POOL_FOLDER,
       spares: SPARE_FILES,
     },
   );
+}
+
+/** The book that `placeBook` placed, as the app has left it. */
+export async function readBook(page: Page): Promise<Buffer> {
+  const base64 = await page.evaluate(
+    async ({ folder, from }) => {
+      const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle(folder);
+      const file = await (await pool.getFileHandle("book")).getFile();
+      const reader = new FileReader();
+      await new Promise((done) => Object.assign(reader, { onloadend: done }).readAsDataURL(file.slice(from)));
+      return String(reader.result).replace(/.*,/, "");
+    },
+    { folder: POOL_FOLDER, from: HEADER_BYTES },
+  );
+  return Buffer.from(base64, "base64");
 }

@@ -37,6 +37,7 @@ export function SpendingScreen(): ReactElement {
       toolbar={
         <View style={styles.line}>
           <IconButton
+            repeatable
             icon="chevron-left"
             label={t("accounts.spending.previous")}
             onPress={() => setMonthsBack(monthsBack + 1)}
@@ -52,6 +53,7 @@ export function SpendingScreen(): ReactElement {
             {format.month(month)}
           </Text>
           <IconButton
+            repeatable
             icon="chevron-right"
             label={t("accounts.spending.next")}
             disabled={month >= lastMonth}

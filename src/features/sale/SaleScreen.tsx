@@ -96,6 +96,8 @@ function Till({ draft }: { draft: DraftState<Cart> }): ReactElement {
           <>
             <SaleWarnings sale={sale} />
             <LineList
+              // A cleared cart takes its Undo with it.
+              key={draft.token}
               newestFirst
               priced={priced}
               onChange={sale.changeLines}

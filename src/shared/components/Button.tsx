@@ -19,6 +19,7 @@ export interface ButtonProps {
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
   disabled?: boolean;
+  repeatable?: boolean;
   /** When the label alone does not say which record it acts on. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -42,6 +43,7 @@ export function Button(props: ButtonProps): ReactElement {
       aria-label={props.accessibilityLabel ?? label}
       aria-busy={busy}
       disabled={disabled}
+      repeatable={props.repeatable}
       testID={props.testID}
       onPress={() => busy || onPress()}
       style={[styles.button, styles[variant], compact && styles.compact, style]}

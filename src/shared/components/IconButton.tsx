@@ -12,6 +12,7 @@ export interface IconButtonProps {
   /** `glass` is for the header's gradient. */
   variant?: "plain" | "tinted" | "glass";
   disabled?: boolean;
+  repeatable?: boolean;
 }
 
 const INKS = { plain: "secondary", tinted: "accent", glass: "onGradient" } as const;
@@ -22,10 +23,17 @@ export function IconButton({
   onPress,
   variant = "plain",
   disabled,
+  repeatable,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.target}>
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      repeatable={repeatable}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
       <View style={[styles.disc, styles[variant]]}>
         <Icon name={icon} color={INKS[variant]} />
       </View>

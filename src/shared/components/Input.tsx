@@ -3,6 +3,7 @@ import { Platform, TextInput, View, type StyleProp, type TextInputProps, type Vi
 import { makeStyles, radius, size, space, useTheme } from "@/shared/theme";
 import { useDirection } from "../i18n";
 import { useAutoFocus } from "../keyboard/useAutoFocus";
+import { noteOutsideTap } from "./secondTap";
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -55,6 +56,11 @@ export function Input({
         onBlur={(event) => {
           setFocused(false);
           rest.onBlur?.(event);
+        }}
+        onSubmitEditing={(event) => {
+          // The keyboard's Done key lies where Save is once the keyboard has gone.
+          if (Platform.OS !== "web") noteOutsideTap();
+          rest.onSubmitEditing?.(event);
         }}
         // Unlike Text, a TextInput is not mirrored by the layout.
         style={[

@@ -27,7 +27,7 @@ export interface RowProps {
   /** Takes the icon tile's place. */
   leading?: ReactNode;
   /** The role and state of a row that is not a plain button. */
-  control?: Pick<TouchableProps, "role" | "aria-checked" | "disabled">;
+  control?: Pick<TouchableProps, "role" | "aria-checked" | "disabled" | "repeatable">;
   testID?: string;
 }
 

@@ -9,6 +9,7 @@ import { makeStyles, radius, space } from "@/shared/theme";
 import { DirectionView } from "./DirectionView";
 import { IconButton } from "./IconButton";
 import { Overlay } from "./Overlay";
+import { takesTap } from "./secondTap";
 import { Text } from "./Text";
 import { ToastHost } from "./Toast";
 
@@ -27,8 +28,6 @@ export interface SheetProps {
 
 const RISE = 240;
 const DRAG_TO_CLOSE = 80;
-/** The second tap of a double tap lands on the backdrop, and must not close what the first one opened. */
-const DOUBLE_TAP_MS = 350;
 
 /** It steps aside while another screen is in front, as after a tap on a notification. */
 export function Sheet(props: SheetProps): ReactElement | null {
@@ -46,7 +45,6 @@ function Panel({ onClose, title, children, footer, fill }: SheetProps): ReactEle
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [offset] = useState(() => new Animated.Value(RISE));
-  const [openedAt] = useState(() => performance.now());
   useEffect(() => settle(offset), [offset]);
 
   const scroll = useRef<ScrollView>(null);
@@ -73,7 +71,7 @@ function Panel({ onClose, title, children, footer, fill }: SheetProps): ReactEle
           aria-hidden
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={() => performance.now() - openedAt > DOUBLE_TAP_MS && onClose()}
+          onResponderRelease={(event) => takesTap(event) && onClose()}
         />
         <Animated.View
           style={[

@@ -1,4 +1,5 @@
-import { useEffect, useId, type ReactElement } from "react";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useEffect, useId, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, AppState, View, type AppStateStatus } from "react-native";
 import { KeyboardStickyView } from "@/shared/keyboard";
@@ -14,8 +15,10 @@ interface ToastOptions {
   action?: { label: string; onPress: () => void };
 }
 
+type ShowToast = (message: string, options?: ToastOptions) => void;
+
 interface Toasts {
-  shown: (ToastOptions & { message: string; followed?: boolean }) | null;
+  shown: (ToastOptions & { message: string; followed?: boolean; owner?: string }) | null;
   /** The focused screen and the sheets over it. The last one shows the toast. */
   hosts: string[];
 }
@@ -25,12 +28,23 @@ const useToasts = create<Toasts>(() => ({ shown: null, hosts: [] }));
 const BRIEF_MS = 4000;
 const LONG_MS = 9000;
 
-const dismiss = (): void => useToasts.setState({ shown: null });
+export const dismissToast = (): void => useToasts.setState({ shown: null });
+
+function show(shown: NonNullable<Toasts["shown"]>): void {
+  useToasts.setState({ shown });
+  AccessibilityInfo.announceForAccessibility(shown.message);
+}
 
 /** A short confirmation above the footer. It follows the user to one more screen, as after a save. */
-export function toast(message: string, options: ToastOptions = {}): void {
-  useToasts.setState({ shown: { message, ...options } });
-  AccessibilityInfo.announceForAccessibility(message);
+export const toast: ShowToast = (message, options) => show({ message, ...options });
+
+/** For a toast whose action changes what the caller shows: it goes when the caller does, or is covered. */
+export function useOwnToast(): ShowToast {
+  const owner = useId();
+  useFocusEffect(
+    useCallback(() => () => void (useToasts.getState().shown?.owner === owner && dismissToast()), [owner]),
+  );
+  return (message, options) => show({ message, ...options, owner });
 }
 
 export function ToastHost({ place }: { place: { top: number } | { bottom: number } }): ReactElement | null {
@@ -54,7 +68,7 @@ export function ToastHost({ place }: { place: { top: number } | { bottom: number
     // Its time starts again on coming back, or the Undo of a reminder would pass while WhatsApp is in front.
     function follow(state: AppStateStatus): void {
       clearTimeout(timer);
-      if (state !== "background") timer = setTimeout(dismiss, ms);
+      if (state !== "background") timer = setTimeout(dismissToast, ms);
     }
     follow(AppState.currentState);
     const subscription = AppState.addEventListener("change", follow);
@@ -81,13 +95,13 @@ export function ToastHost({ place }: { place: { top: number } | { bottom: number
               variant="secondary"
               label={action.label}
               onPress={() => {
-                dismiss();
+                dismissToast();
                 action.onPress();
               }}
             />
           )}
         </View>
-        <IconButton icon="close" label={t("shell.dismiss")} onPress={dismiss} />
+        <IconButton icon="close" label={t("shell.dismiss")} onPress={dismissToast} />
       </View>
     </KeyboardStickyView>
   );

@@ -30,6 +30,6 @@ export { Sheet } from "./Sheet";
 export { Detail, Summary } from "./Summary";
 export { SwipeRow } from "./SwipeRow";
 export { Text } from "./Text";
-export { toast } from "./Toast";
+export { toast, useOwnToast } from "./Toast";
 export { CheckboxRow, SwitchRow } from "./ToggleRows";
 export { Touchable } from "./Touchable";

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, Platform, StyleSheet } from "react-native";
 import { localDateOf, localNoonOf, type IsoDate } from "@/ledger/dates/calendar";
 import { Button } from "../components/Button";
+import { noteOutsideTap } from "../components/secondTap";
 import { Sheet } from "../components/Sheet";
 import { useLanguage } from "../i18n";
 import { useTheme } from "../theme";
@@ -29,7 +30,11 @@ export function DateButton({ value, onChange, min, max, ...button }: DateButtonP
     DateTimePickerAndroid.open({
       ...limits,
       value: localNoonOf(start),
-      onValueChange: (_, instant) => onChange(localDateOf(instant)),
+      onValueChange(_, instant) {
+        noteOutsideTap();
+        onChange(localDateOf(instant));
+      },
+      onDismiss: noteOutsideTap,
     });
   }
 

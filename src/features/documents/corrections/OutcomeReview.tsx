@@ -10,7 +10,6 @@ import { useFormat } from "@/shared/format/useFormat";
 import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
 import { AccountPicker, useAccountChoice } from "@/shared/business/pickers";
 import { space } from "@/shared/theme";
-import { AfterDoubleTap } from "../AfterDoubleTap";
 import { StockWarning } from "../Warnings";
 
 /** What a cancellation or a return will do. */
@@ -115,14 +114,12 @@ export function OutcomeReview({
       </View>
       {!!saving.problem && <Banner kind="error" message={saving.problem} />}
       <StockWarning short={goods.short} />
-      <AfterDoubleTap>
-        <Button
-          variant={destructive ? "danger" : "primary"}
-          label={confirmLabel}
-          busy={saving.busy}
-          onPress={save}
-        />
-      </AfterDoubleTap>
+      <Button
+        variant={destructive ? "danger" : "primary"}
+        label={confirmLabel}
+        busy={saving.busy}
+        onPress={save}
+      />
     </>
   );
 }

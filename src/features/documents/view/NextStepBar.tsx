@@ -11,7 +11,6 @@ import { Button, toast, type SheetAction } from "@/shared/components";
 import { useLedgerOperation } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { space } from "@/shared/theme";
-import { AfterDoubleTap } from "../AfterDoubleTap";
 import { LimitWarning, StockWarning } from "../Warnings";
 
 interface NextStepBarProps {
@@ -20,10 +19,7 @@ interface NextStepBarProps {
   onShare: () => void;
 }
 
-/**
- * The main button, under what there is to warn of. At the end of a chain it collects or shares.
- * Give it a new `key` whenever the next step changes.
- */
+/** The main button, under what there is to warn of. At the end of a chain it collects or shares. */
 export function NextStepBar({ view, beside, onShare }: NextStepBarProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -55,25 +51,23 @@ export function NextStepBar({ view, beside, onShare }: NextStepBarProps): ReactE
       {step && view.contact && (
         <LimitWarning name={view.contact.name} over={step.overLimit} currency={view.currency} />
       )}
-      <AfterDoubleTap>
-        <View style={styles.buttons}>
-          {second && (
-            <Button
-              variant={secondLeads ? "primary" : "secondary"}
-              label={second.label}
-              onPress={second.onPress}
-              style={styles.second}
-            />
-          )}
+      <View style={styles.buttons}>
+        {second && (
           <Button
-            variant={secondLeads ? "secondary" : "primary"}
-            label={main.label}
-            onPress={main.onPress}
-            busy={converting.busy || issuing.busy}
-            style={styles.main}
+            variant={secondLeads ? "primary" : "secondary"}
+            label={second.label}
+            onPress={second.onPress}
+            style={styles.second}
           />
-        </View>
-      </AfterDoubleTap>
+        )}
+        <Button
+          variant={secondLeads ? "secondary" : "primary"}
+          label={main.label}
+          onPress={main.onPress}
+          busy={converting.busy || issuing.busy}
+          style={styles.main}
+        />
+      </View>
     </>
   );
 }

@@ -1,12 +1,9 @@
-import { useEffect, useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Channel } from "@/ledger/reminders/model";
 import { Banner, Button, Inline } from "@/shared/components";
 import { CHANNEL_ICONS } from "@/shared/business/reminders";
 import type { Sending } from "../hooks/useSending";
-
-/** In a round the next customer's buttons appear under the finger, so they sit out the rest of a double tap. */
-const DOUBLE_TAP_MS = 400;
 
 interface SendButtonsProps {
   channels: Channel[];
@@ -17,13 +14,7 @@ interface SendButtonsProps {
 export function SendButtons({ channels, sending, onSkip }: SendButtonsProps): ReactElement {
   const { t } = useTranslation();
   const { send, busyWith, problem } = sending;
-  const [ready, setReady] = useState(!onSkip);
   const [main = "copy", ...others] = channels;
-
-  useEffect(() => {
-    const timer = setTimeout(() => setReady(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   const buttonFor = (channel: Channel): ReactElement => (
     <Button
@@ -33,7 +24,6 @@ export function SendButtons({ channels, sending, onSkip }: SendButtonsProps): Re
       icon={CHANNEL_ICONS[channel]}
       label={t(`reminders.channels.${channel}`)}
       busy={busyWith === channel}
-      disabled={!ready}
       onPress={() => send(channel)}
     />
   );
@@ -48,7 +38,7 @@ export function SendButtons({ channels, sending, onSkip }: SendButtonsProps): Re
               compact
               variant="secondary"
               label={t("reminders.round.skip")}
-              disabled={!ready || busyWith !== null}
+              disabled={busyWith !== null}
               onPress={onSkip}
             />
           )}

@@ -122,6 +122,7 @@ function ProductTile({
   const inCart = sale.cart.lines.findLast(({ productId }) => productId === product.id);
   return (
     <Touchable
+      repeatable
       aria-label={t("sale.addProduct", { name: product.name })}
       onPress={onPress}
       style={[styles.tile, styles.product, inCart && styles.inCart]}

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ONE_UNIT } from "@/ledger/money/units";
 import { haptics } from "@/services/haptics";
-import { PagedList, SwipeRow, toast } from "@/shared/components";
+import { PagedList, SwipeRow, useOwnToast } from "@/shared/components";
 import { wholeList } from "@/shared/data";
 import { LineRow } from "./LineRow";
 import { LineSheet } from "./LineSheet";
@@ -23,6 +23,7 @@ interface LineListProps {
 /** The body of a `<Screen scroll={false}>`: any number of lines, each with a stepper and a sheet that edits it. */
 export function LineList({ priced, onChange, newestFirst, ...ends }: LineListProps): ReactElement {
   const { t } = useTranslation();
+  const toast = useOwnToast();
   const { rows, pricing } = priced;
   const [editing, setEditing] = useState<{ row: PricedLine; focus?: "qty" } | null>(null);
 

@@ -48,6 +48,7 @@ export function LineRow({ row, pricing, onEdit, onStep, onRemove }: LineRowProps
           {line.qty > ONE_UNIT ? (
             <IconButton
               variant="tinted"
+              repeatable
               icon="minus"
               label={t("lines.fewer", { name })}
               onPress={() => onStep(-1)}
@@ -68,6 +69,7 @@ export function LineRow({ row, pricing, onEdit, onStep, onRemove }: LineRowProps
           </Touchable>
           <IconButton
             variant="tinted"
+            repeatable
             icon="plus"
             label={t("lines.more", { name })}
             onPress={() => onStep(1)}
