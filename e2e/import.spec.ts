@@ -2,7 +2,7 @@ import { addProduct } from "@/ledger/products/operations";
 import { expect, expectAccessible, openApp, test } from "./support";
 import { chooseFile, figure } from "./support/steps";
 
-const choose = (page, content) => chooseFile(page, "Choose a CSV file", Buffer.from(content, "latin1"));
+const choose = (page, content) => chooseFile(page, "Choose a file", Buffer.from(content, "latin1"));
 
 const PRICE_LIST =
   "Spring list;;\r\n\r\nItem;Shelf;Qty\r\nPurée de pêches;2,50;12\r\nPâte brisée;ask;3\r\nGelée de mûres;4,00;-2\r\n";
@@ -13,10 +13,11 @@ test("a spreadsheet is matched, previewed and imported once", async ({ page }) =
   await expect(page.getByText("Free plan: 0 of 15 places are used.")).toBeVisible();
 
   await choose(page, "PK\x03\x04\x14\0\x06\0");
-  await expect(page.getByRole("alert")).toContainText("This is not a CSV file");
+  await expect(page.getByRole("alert")).toContainText("This file cannot be read");
+  await button("Choose another file").click();
 
   await choose(page, PRICE_LIST);
-  await expect(page.getByText("Not imported: Shelf")).toBeVisible();
+  await expect(page.getByText("Numbers that are not imported: Shelf")).toBeVisible();
   await button("Change").click();
   await button(/^Sale price/).click();
   await page.getByRole("radio", { name: /Shelf/ }).click();

@@ -35,7 +35,8 @@ test("charts, the scanner, printing, import and phone numbers are not loaded at 
     charts: "noOfSectionsBelowXAxis",
     scanner: "ZXingModuleOverrides",
     printing: "@page",
-    import: "ISO-2022-JP",
+    import: "xl/workbook.xml",
+    csv: "UndetectableDelimiter",
     phones: "country_calling_codes",
   };
   expect(Object.keys(marks).filter((part) => code.includes(marks[part]))).toEqual(["app"]);

@@ -19,7 +19,7 @@ test("a wholesaler's first month: an import, two warehouses, euros, a supplier a
     await openFreshInstall(page, "2026-03-02");
     await owner.setUp("Quayside Wholesale", "10");
     await owner.go("Products", "Import from a file");
-    await chooseFile(page, "Choose a CSV file", Buffer.from(PRICE_LIST));
+    await chooseFile(page, "Choose a file", Buffer.from(PRICE_LIST));
     await owner.save("Import 3 rows");
 
     await owner.go("More", "Warehouses", "Add warehouse");

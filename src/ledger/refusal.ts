@@ -14,6 +14,8 @@ export type RefusalCode =
   // Files to import
   | "csvTooLarge"
   | "csvTooManyRows"
+  | "csvTooManyColumns"
+  | "workbookTooLarge"
   | "csvUnreadable"
   | "csvEmpty"
   // Numbers and dates

@@ -1,7 +1,7 @@
-// Compares the preview of each KIND-*.csv in a folder with the *.expected.jsonl beside it.
+// Compares the preview of each KIND-*.csv in a folder, or beneath it, with the *.expected.jsonl beside it.
 import { deepStrictEqual, ok } from "node:assert";
 import { readdirSync, readFileSync } from "node:fs";
-import { join } from "node:path";
+import { basename, join } from "node:path";
 import { previewLines } from "./previewLines";
 
 /** An expected `"problem": true` stands for any message. */
@@ -10,13 +10,15 @@ const comparable = (line: string): unknown =>
 
 async function main(folder: string | undefined): Promise<void> {
   ok(folder, "Usage: tsx tools/import/check.ts FOLDER");
-  const names = readdirSync(folder).filter((name) => name.endsWith(".csv"));
+  const names = readdirSync(folder, { recursive: true, encoding: "utf8" }).filter((name) =>
+    name.endsWith(".csv"),
+  );
   ok(names.length > 0, `${folder} has no CSV files`);
   for (const name of names) {
     console.log(name);
     const file = join(folder, name);
     const lines = await previewLines(
-      name.startsWith("contacts") ? "contacts" : "products",
+      basename(name).startsWith("contacts") ? "contacts" : "products",
       readFileSync(file),
     );
     const expected = readFileSync(file.replace(/csv$/, "expected.jsonl"), "utf8").trim().split("\n");

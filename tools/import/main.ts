@@ -1,6 +1,7 @@
 import { readFileSync, statSync } from "node:fs";
 import { parseArgs } from "node:util";
 import { countries } from "countries-list";
+import { ENCODINGS } from "@/ledger/import/encoding";
 import { checkFileSize } from "@/ledger/import/model";
 import { checkCurrency } from "@/ledger/money/currency";
 import { Refusal } from "@/ledger/refusal";
@@ -8,18 +9,35 @@ import { errorMessage } from "@/shared/i18n/errorMessage";
 import { i18n } from "@/shared/i18n/translator";
 import { previewLines } from "./previewLines";
 
+const USAGE =
+  "Usage: npm run import -- products|contacts|suppliers FILE [--currency EUR] [--country US] [--encoding NAME] [--sheet NUMBER]";
+
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { currency: { type: "string", default: "EUR" }, country: { type: "string", default: "US" } },
+    options: {
+      currency: { type: "string", default: "EUR" },
+      country: { type: "string", default: "US" },
+      encoding: { type: "string" },
+      sheet: { type: "string" },
+    },
   });
   const [kind, file] = positionals;
-  if ((kind !== "products" && kind !== "contacts") || !file)
-    throw new Error("Usage: npm run import -- products|contacts FILE [--currency EUR] [--country US]");
+  if ((kind !== "products" && kind !== "contacts" && kind !== "suppliers") || !file) throw new Error(USAGE);
   const [currency, country] = [checkCurrency(values.currency.toUpperCase()), values.country.toUpperCase()];
   if (!(country in countries)) throw new Error(`${country} is not a two-letter country code.`);
+  const codePage = values.encoding?.toLowerCase();
+  if (codePage && !ENCODINGS.includes(codePage))
+    throw new Error(`--encoding is one of ${ENCODINGS.join(", ")}.`);
+  const sheet = values.sheet === undefined ? undefined : Number(values.sheet) - 1;
   checkFileSize(statSync(file).size);
-  const lines = await previewLines(kind, readFileSync(file), { currency, country });
+  const lines = await previewLines(kind, readFileSync(file), {
+    currency,
+    country,
+    codePage,
+    sheet,
+    onDoubt: console.error,
+  });
   console.log(lines.map((line) => JSON.stringify(line)).join("\n"));
 }
 

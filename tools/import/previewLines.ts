@@ -1,21 +1,25 @@
-import { problemMessage } from "@/features/import/problemMessage";
-import { loadVocabulary } from "@/features/import/vocabulary";
-import type { ImportedContact, ImportedProduct, ImportKind } from "@/ledger/import/model";
+import { loadWordlists } from "@/features/import/vocabulary";
+import { problemMessage } from "@/features/import/wording";
+import { loadCsvParser } from "@/ledger/import/csv";
+import { hasName, kindOf, type ImportTarget, type Item } from "@/ledger/import/model";
+import { openTable, type Source } from "@/ledger/import/open";
 import { previewOf } from "@/ledger/import/preview";
-import { readTable } from "@/ledger/import/table";
+import { vocabularyOf, type Vocabulary } from "@/ledger/import/vocabulary";
+import { finish } from "@/ledger/import/work";
 import { currencyDigits, type Currency } from "@/ledger/money/currency";
 import { toDecimal, toShortDecimal } from "@/ledger/money/decimal";
 import { QUANTITY_DIGITS } from "@/ledger/money/units";
 import { i18n } from "@/shared/i18n/translator";
 
-function lineOf(item: ImportedProduct & ImportedContact, baseCurrency: Currency): object {
-  const { name, sku, barcode, category, phone, due, currency = baseCurrency } = item;
+function lineOf(item: Item, baseCurrency: Currency): object {
+  const { name, kind, archived, sku, barcode, category, phone, due, currency = baseCurrency } = item;
   const money = (amount?: number) =>
     amount === undefined ? undefined : toDecimal(amount, currencyDigits(currency));
   const short = (value?: number) =>
     value === undefined ? undefined : toShortDecimal(value, QUANTITY_DIGITS);
   return {
     name,
+    kind,
     sku,
     barcode,
     category,
@@ -24,6 +28,7 @@ function lineOf(item: ImportedProduct & ImportedContact, baseCurrency: Currency)
     vat: short(item.vatRate),
     stock: short(item.stock),
     minStock: short(item.minStock),
+    archived,
     phone,
     balance: money(item.balance),
     currency: currency === baseCurrency ? undefined : currency,
@@ -31,19 +36,46 @@ function lineOf(item: ImportedProduct & ImportedContact, baseCurrency: Currency)
   };
 }
 
+const TARGETS = { products: "products", contacts: "sale", suppliers: "purchase" } as const;
+
+interface Options extends Source {
+  currency?: string;
+  country?: string;
+  /** Hears what the app would ask the owner to check. */
+  onDoubt?: (doubt: string) => void;
+}
+
+let loaded: Vocabulary | undefined;
+
 /** The app's preview with its automatic column match, as one object a data row. */
 export async function previewLines(
-  kind: ImportKind,
+  what: keyof typeof TARGETS,
   bytes: Uint8Array,
-  { currency = "EUR", country = "US" }: { currency?: string; country?: string } = {},
+  { currency: baseCurrency = "EUR", country = "US", onDoubt, ...source }: Options = {},
 ): Promise<object[]> {
-  const vocabulary = await loadVocabulary(currency);
-  const { table, headings } = readTable(bytes, kind, vocabulary);
-  if (headings.match.name === undefined)
-    throw new Error(`No column is headed as the name of ${kind}. Head one "Name".`);
-  const business = { baseCurrency: currency, country, language: "en" };
-  const { rows } = await previewOf({ kind, table, headings, vocabulary, business });
+  const target: ImportTarget = TARGETS[what];
+  const vocabulary = (loaded ??= finish(vocabularyOf(await loadWordlists())));
+  const opened = finish(
+    openTable(
+      bytes,
+      { kind: kindOf(target), vocabulary, baseCurrency, country, parser: await loadCsvParser() },
+      source,
+    ),
+  );
+  if (!hasName(opened.headings.match))
+    throw new Error(`No column is headed as the name of ${what}. Head one "Name".`);
+  const business = { baseCurrency, country, language: "en" };
+  const { rows, spelling } = finish(previewOf({ ...opened, target, vocabulary, business }));
+
+  if (opened.codePage && !source.codePage)
+    onDoubt?.(`The file is not Unicode, so it is read as ${opened.codePage}. --encoding names another.`);
+  if (opened.sheetNames.length > 1 && source.sheet === undefined)
+    onDoubt?.(`Reading the sheet "${opened.sheetNames[opened.sheet ?? 0]}". --sheet numbers another.`);
+  if (spelling.possible.decimalSigns.length > 1)
+    onDoubt?.(`Taking "${spelling.decimalSign}" as the decimal sign.`);
+  if (spelling.possible.dateOrders.length > 1)
+    onDoubt?.(`${i18n.t("import.dateOrder")}: ${i18n.t(`import.${spelling.dateOrder}`)}.`);
   return rows.map(({ row, item, problem }) =>
-    item ? { row, ...lineOf(item, currency) } : { row, problem: problemMessage(i18n.t, problem) },
+    item ? { row, ...lineOf(item, baseCurrency) } : { row, problem: problemMessage(i18n.t, problem) },
   );
 }

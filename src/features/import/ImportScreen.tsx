@@ -3,24 +3,24 @@ import { router } from "expo-router";
 import { lazy, Suspense, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FREE_LIMIT, planUsage } from "@/ledger/business/plan";
-import { MOST_MEGABYTES, MOST_ROWS, type ImportKind } from "@/ledger/import/model";
-import type { Currency } from "@/ledger/money/currency";
+import { checkFileSize, kindOf, MOST_MEGABYTES, MOST_ROWS, type ImportTarget } from "@/ledger/import/model";
 import { Refusal } from "@/ledger/refusal";
 import { files } from "@/services/files";
 import { Banner, Button, Card, Screen, Segmented, Spinner, Text } from "@/shared/components";
-import { useLedgerQuery, useShop } from "@/shared/data";
+import { useLedgerQuery } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
-import type { OpenedFile } from "./openFile";
-import { kindOf, SUBJECTS, type Subject } from "./subjects";
+import { SUBJECTS, TARGETS, type PickedFile } from "./subjects";
 
-const PreviewScreen = lazy(async () => ({ default: (await import("./review")).PreviewScreen }));
+// It brings the libraries that read files, so it is loaded only once one is picked.
+const FileScreen = lazy(async () => ({ default: (await import("./FileScreen")).FileScreen }));
 
-async function pickFile(kind: ImportKind, baseCurrency: Currency): Promise<OpenedFile | null> {
+async function pickFile(): Promise<PickedFile | null> {
   const file = await files.pick();
   if (!file) return null;
   try {
-    return await (await import("./review")).openFile(file, kind, baseCurrency);
+    checkFileSize(file.size);
+    return { name: file.name, bytes: await file.read(0, file.size) };
   } finally {
     file.discard();
   }
@@ -29,22 +29,15 @@ async function pickFile(kind: ImportKind, baseCurrency: Currency): Promise<Opene
 export function ImportScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { baseCurrency } = useShop();
   const messageOf = useErrorMessage();
-  const [subject, setSubject] = useState<Subject>("products");
+  const [target, setTarget] = useState<ImportTarget>("products");
   const { data: usage } = useLedgerQuery(planUsage);
-  const {
-    data: file,
-    error,
-    isPending,
-    mutate,
-    reset,
-  } = useMutation({ mutationFn: (of: ImportKind) => pickFile(of, baseCurrency), gcTime: 0 });
-  const kind = kindOf(subject);
+  const { data: file, error, isPending, mutate, reset } = useMutation({ mutationFn: pickFile, gcTime: 0 });
+  const kind = kindOf(target);
 
-  function choose(next: Subject): void {
+  function choose(next: ImportTarget): void {
     reset();
-    setSubject(next);
+    setTarget(next);
   }
 
   if (file) {
@@ -56,7 +49,7 @@ export function ImportScreen(): ReactElement {
           </Screen>
         }
       >
-        <PreviewScreen file={file} subject={subject} onClose={reset} />
+        <FileScreen file={file} target={target} onClose={reset} />
       </Suspense>
     );
   }
@@ -66,10 +59,10 @@ export function ImportScreen(): ReactElement {
       icon="table-arrow-down"
       footer={
         <Button
-          icon="file-delimited-outline"
+          icon="file-table-outline"
           label={t("import.choose")}
           busy={isPending}
-          onPress={() => mutate(kind)}
+          onPress={() => mutate()}
         />
       }
     >
@@ -78,8 +71,8 @@ export function ImportScreen(): ReactElement {
       )}
       <Segmented
         label={t("import.what")}
-        options={SUBJECTS.map((value) => ({ value, label: t(`import.${value}`) }))}
-        value={subject}
+        options={TARGETS.map((value) => ({ value, label: t(`import.${SUBJECTS[value]}`) }))}
+        value={target}
         onChange={choose}
       />
       {usage?.isPro === 0 && (
@@ -89,7 +82,7 @@ export function ImportScreen(): ReactElement {
         />
       )}
       <Card>
-        <Text>{t(`import.${subject}Help`)}</Text>
+        <Text>{t(`import.${SUBJECTS[target]}Help`)}</Text>
         <Text color="secondary">{t("import.howTo", { count: MOST_ROWS, size: MOST_MEGABYTES })}</Text>
       </Card>
     </Screen>

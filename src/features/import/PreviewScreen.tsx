@@ -2,6 +2,8 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FREE_LIMIT, planUsage } from "@/ledger/business/plan";
+import { hasName, type ImportTarget } from "@/ledger/import/model";
+import type { Source } from "@/ledger/import/open";
 import { Banner, Button, Chips, PagedList, ProgressBar, Screen, Text } from "@/shared/components";
 import { useLedgerQuery } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
@@ -9,34 +11,46 @@ import { WarehousePicker } from "@/shared/business/pickers";
 import { ColumnsCard } from "./components/ColumnsCard";
 import { Outcome } from "./components/Outcome";
 import { PreviewRowView } from "./components/PreviewRowView";
+import { ReadingBar } from "./components/ReadingBar";
+import { SourceChoices } from "./components/SourceChoices";
 import { SpellingChoices } from "./components/SpellingChoices";
+import { TotalsCard } from "./components/TotalsCard";
 import { useImport } from "./hooks/useImport";
 import { GROUPS, usePreview, type Group, type Reading } from "./hooks/usePreview";
-import type { OpenedFile } from "./openFile";
-import { kindOf, type Subject } from "./subjects";
+import type { OpenedFile } from "./hooks/useOpenedFile";
+import { SUBJECTS } from "./subjects";
 
 interface PreviewScreenProps {
   file: OpenedFile;
-  subject: Subject;
+  target: ImportTarget;
+  onSource: (source: Source) => void;
   onClose: () => void;
 }
 
-export function PreviewScreen({ file, subject, onClose }: PreviewScreenProps): ReactElement {
+export function PreviewScreen({ file, target, onSource, onClose }: PreviewScreenProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const kind = kindOf(subject);
+  const { kind } = file;
   const [reading, setReading] = useState<Reading>({ headings: file.headings, chosen: {} });
   const [warehouseId, setWarehouseId] = useState<number>();
-  const [tapped, setTapped] = useState<Group>("unreadable");
-  const { start, progress, added } = useImport(subject, warehouseId);
+  const [tapped, setTapped] = useState<Group>("leftOut");
+  const { start, progress, added } = useImport(target, warehouseId);
   const { match } = reading.headings;
-  const named = match.name !== undefined;
-  const query = usePreview(file, subject, reading, named && !progress && added === undefined);
+  const named = hasName(match);
+  const query = usePreview(file, target, reading);
   const { data: usage } = useLedgerQuery(planUsage);
   const preview = query.data;
 
   if (added !== undefined)
-    return <Outcome kind={kind} added={added} unreadable={preview?.unreadable ?? []} onAnother={onClose} />;
+    return (
+      <Outcome
+        target={target}
+        added={added}
+        withoutRoom={(preview?.fresh.length ?? added) - added}
+        leftOut={preview?.leftOut ?? []}
+        onAnother={onClose}
+      />
+    );
 
   const groups = GROUPS.filter((each) => preview?.[each].length);
   const group = groups.includes(tapped) ? tapped : (groups[0] ?? "fresh");
@@ -52,7 +66,7 @@ export function PreviewScreen({ file, subject, onClose }: PreviewScreenProps): R
 
   return (
     <Screen
-      title={t(`import.${subject}`)}
+      title={t(`import.${SUBJECTS[target]}`)}
       subtitle={file.name}
       icon="table-arrow-down"
       scroll={false}
@@ -70,7 +84,7 @@ export function PreviewScreen({ file, subject, onClose }: PreviewScreenProps): R
       }
     >
       <PagedList
-        query={{ ...query, data: named ? preview?.[group] : [] }}
+        query={{ ...query, data: preview?.[group] ?? (query.error ? undefined : []) }}
         keyOf={({ row }) => row}
         header={
           <>
@@ -85,9 +99,12 @@ export function PreviewScreen({ file, subject, onClose }: PreviewScreenProps): R
               />
             )}
             {!named && <Banner kind="warning" message={t("import.nameNeeded")} />}
+            <SourceChoices file={file} onChange={onSource} />
+            {!preview && !query.error && <ReadingBar percent={query.percent} />}
+            {preview && named && <TotalsCard totals={preview.totals} target={target} />}
             <ColumnsCard
               file={file}
-              kind={kind}
+              unused={preview?.unused ?? []}
               headings={reading.headings}
               onChange={(headings) => setReading({ ...reading, headings })}
             />
@@ -97,7 +114,7 @@ export function PreviewScreen({ file, subject, onClose }: PreviewScreenProps): R
                 onChange={(chosen) => setReading({ ...reading, chosen: { ...reading.chosen, ...chosen } })}
               />
             )}
-            {match.stock !== undefined && (
+            {match.stock && (
               <WarehousePicker value={warehouseId ?? null} onChange={({ id }) => setWarehouseId(id)} />
             )}
             {preview && groups.length > 0 && (

@@ -1,9 +1,11 @@
-import type { Side } from "@/ledger/contacts/model";
-import type { ImportKind } from "@/ledger/import/model";
+import type { ImportTarget } from "@/ledger/import/model";
 
-export const SUBJECTS = ["products", "customers", "suppliers"] as const;
-export type Subject = (typeof SUBJECTS)[number];
+export const TARGETS: readonly ImportTarget[] = ["products", "sale", "purchase"];
 
-export const kindOf = (subject: Subject): ImportKind => (subject === "products" ? "products" : "contacts");
+/** What each target is called in the catalogues. */
+export const SUBJECTS = { products: "products", sale: "customers", purchase: "suppliers" } as const;
 
-export const sideOf = (subject: Subject): Side => (subject === "suppliers" ? "purchase" : "sale");
+export interface PickedFile {
+  name: string;
+  bytes: Uint8Array;
+}

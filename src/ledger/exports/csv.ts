@@ -1,8 +1,7 @@
-import Papa from "papaparse";
 import type { BuiltInCategory } from "../accounts/categories";
 import type { IsoDate, Period } from "../dates/calendar";
 import type { Bucket } from "../debts/aging";
-import type { Field } from "../import/model";
+import type { ExportedField } from "../import/model";
 import { currencyDigits, type Currency } from "../money/currency";
 import { toDecimal, toShortDecimal } from "../money/decimal";
 import { QUANTITY_DIGITS, type Money } from "../money/units";
@@ -11,7 +10,7 @@ import { guarded } from "./guard";
 
 /** The import knows a field by the heading that it has here, so what is exported can be imported again. */
 export type Heading =
-  | Field
+  | ExportedField
   | Bucket
   | "month"
   | "sales"
@@ -67,13 +66,14 @@ export const thousandths = (value: number): string =>
 const BYTE_ORDER_MARK = "\ufeff";
 export const PIECE_ROWS = 1000;
 
-const linesOf = (rows: string[][]): string => `${Papa.unparse(rows)}\r\n`;
-
 /** Writes the headings, and gives the function that adds rows. No more than a piece is text at a time. */
 export async function startCsv<Row>(
   target: CsvTarget,
   columns: Columns<Row>,
 ): Promise<(rows: readonly Row[]) => Promise<void>> {
+  // Loaded here, it stays out of what the app loads at its start.
+  const { default: Papa } = await import("papaparse");
+  const linesOf = (rows: string[][]): string => `${Papa.unparse(rows)}\r\n`;
   const cells = Object.values(columns);
   await target.write(
     BYTE_ORDER_MARK + linesOf([Object.keys(columns).map((name) => target.heading(name as Heading))]),

@@ -1,64 +1,114 @@
 import type { IsoDate } from "../dates/calendar";
-import { checkCurrency, currencyDigits, isCurrency, type Currency } from "../money/currency";
-import {
-  checkNotNegative,
-  checkPercent,
-  checkSigned,
-  PERCENT_DIGITS,
-  QUANTITY_DIGITS,
-  worth,
-  type Money,
-} from "../money/units";
-import { LONGEST_BARCODE } from "../products/operations";
+import { unguarded } from "../exports/guard";
+import { currencyDigits, type Currency } from "../money/currency";
+import { fromDecimal } from "../money/decimal";
+import { checkNotNegative, checkSigned, type Money, type Quantity } from "../money/units";
 import { Refusal, refuse, type RefusalCode } from "../refusal";
-import { LONGEST_NAME, LONGEST_NOTE } from "../text/fields";
-import { parseTypedNumber } from "../text/typedNumber";
+import { LONGEST_NAME } from "../text/fields";
+import { parseTypedQuantity, revealedDecimalSign, typedDecimal, type DecimalSign } from "../text/typedNumber";
+import { currenciesOf, currencyAmong } from "./currencySigns";
 import { readDate, type DateWriting } from "./dates";
-import type { Cause, ColumnMatch, Field, ImportedContact, ImportedProduct, Problem } from "./model";
+import { CODES, type Cause, type ColumnMatch, type Field, type Problem } from "./model";
 import type { Spelling } from "./spelling";
+import { textOf, type Cell } from "./table";
+import type { Vocabulary } from "./vocabulary";
 
+/** What holds for every row of a file. */
 export interface Conventions extends Spelling, DateWriting {
   match: ColumnMatch;
-  currency: Currency;
+  titles: readonly string[];
+  /** For each column, the currencies that its heading may name. */
+  headingCurrencies: readonly Currency[][];
+  vocabulary: Vocabulary;
+  baseCurrency: Currency;
+  /** 0.19 stands for 19 %. */
+  ratesAreFractions: boolean;
 }
 
 const CAUSES: Partial<Record<RefusalCode, Cause>> = {
   notANumber: "notANumber",
   tooManyDecimals: "tooManyDecimals",
   tooLarge: "tooLarge",
+  looksLikeBarcode: "looksLikeBarcode",
   mustNotBeNegative: "negative",
   percentOutOfRange: "notAPercentage",
   dateInvalid: "notADate",
-  currencyUnknown: "notACurrency",
-  currencyMismatch: "otherCurrency",
   textTooLong: "tooLong",
 };
 
+const CONTROLS = /[\u0000-\u0008\u000e-\u001f]/g;
+const UNTIDY = /^['=]|[\u0000-\u001f]/;
+
+/** Also unwraps ="0042", with which programs keep Excel from reading a code as a number. */
+function tidy(text: string): string {
+  if (!UNTIDY.test(text)) return text;
+  return unguarded(
+    text
+      .replace(CONTROLS, "")
+      .trim()
+      .replace(/^="(.*)"$/, "$1"),
+  );
+}
+
 /** What a spreadsheet leaves of a long code: 4.00638E+12. The lost digits cannot be had back. */
 const EXPONENT = /^\d([.,]\d+e\+?|e\+)\d+$/i;
+/** What people type where a program insists on a code. */
+const NO_CODE = /^(0+|n\/?a|-+)$/i;
+/** A rule or a fence, such as *****. */
+const ONLY_SIGNS = /^[\s*=_#`~.–—-]*$/;
 /** An accountant's zero: a dash, perhaps beside a currency sign. */
 const DASH = /^[$€£\s]*[-–—][$€£\s]*$/;
 /** An accountant's minus: (15.00), $ (15.00) or 15.00-. */
 const withLeadingMinus = (text: string): string =>
-  text.replace(/^([^\d(]*)\((.+)\)(\D*)$/, "-$1$2$3").replace(/^(.*\d)-$/, "-$1");
+  text.length > LONGEST_NAME
+    ? text
+    : text.replace(/^([^\d(]*)\((.+)\)(\D*)$/, "-$1$2$3").replace(/^(.*\d)-$/, "-$1");
 
-type Check = (value: number, field: string) => number;
+/** An accountant's side of a balance, as in "300.00 Cr". */
+const DEBIT_OR_CREDIT = /\s*([dc])r\.?$/i;
+/** A unit after a quantity, as in "12 pcs". */
+const UNIT = /^(.*\d)\s+([^\s\d%.,+*/-][^\s\d]{0,11})$/;
+/** What is neither a digit nor the punctuation of a number. */
+const MARK =
+  /[^\s\d\u0660-\u066c\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef\u0e50-\u0e59\uff10-\uff19\u200b-\u200f()'’+−–,.-]+/g;
 
 /** Reads one row's cells as typed values. One that cannot be read gives undefined, and the first is `problem`. */
 export class RowReader {
   problem: Problem | undefined;
 
   constructor(
-    private readonly cells: readonly string[],
+    readonly cells: readonly Cell[],
     readonly conventions: Conventions,
   ) {}
 
-  cell(field: Field): string {
-    return this.cells[this.conventions.match[field] ?? -1] ?? "";
+  textAt(column: number): string {
+    return tidy(textOf(this.cells[column]));
   }
 
-  report(cause: Cause, field: Field, earlierRow?: number): undefined {
-    this.problem ??= { cause, field, value: this.cell(field), earlierRow };
+  private isPlaceholder(field: Field, column: number): boolean {
+    return CODES.includes(field) && NO_CODE.test(this.textAt(column));
+  }
+
+  /** The first of a field's columns that this row fills, or -1. */
+  columnOf(field: Field): number {
+    return (
+      this.conventions.match[field]?.find(
+        (column) => this.cells[column] && !this.isPlaceholder(field, column),
+      ) ?? -1
+    );
+  }
+
+  cell(field: Field): string {
+    return this.textAt(this.columnOf(field));
+  }
+
+  /** What all of a field's columns hold. */
+  all(field: Field): string[] {
+    return (this.conventions.match[field] ?? []).map((column) => this.textAt(column)).filter(Boolean);
+  }
+
+  report(cause: Cause, field: Field, more?: Partial<Problem>): undefined {
+    this.problem ??= { cause, field, value: this.cell(field), ...more };
   }
 
   read<Value>(field: Field, parse: (text: string) => Value): Value | undefined {
@@ -73,11 +123,18 @@ export class RowReader {
   }
 
   text(field: Field, limit: number = LONGEST_NAME): string | undefined {
-    return this.read(field, (text) => (text.length > limit ? refuse("textTooLong") : text));
+    return this.read(field, (text) => this.within(text, field, limit));
   }
 
-  name(): string {
-    return this.text("name")?.replace(/\s+/g, " ") ?? this.report("missing", "name") ?? "";
+  within(text: string, field: Field, limit: number = LONGEST_NAME): string | undefined {
+    return text.length > limit ? this.report("tooLong", field) : text || undefined;
+  }
+
+  /** A name made of these parts. */
+  name(parts: readonly string[]): string {
+    const words = parts.filter((part) => !ONLY_SIGNS.test(part));
+    const name = words.join(" ").replace(/\s+/g, " ").trim();
+    return this.within(name, "name") ?? this.report("missing", "name") ?? "";
   }
 
   /** A barcode, SKU or phone number, which a spreadsheet may have taken for a number. */
@@ -86,71 +143,81 @@ export class RowReader {
     return this.text(field, limit)?.replace(/^(\d{8,})[.,]00?$/, "$1");
   }
 
-  number(field: Field, digits: number, check: Check): number | undefined {
-    return this.read(field, (text) =>
-      check(
-        parseTypedNumber(
-          text.length > LONGEST_NAME ? text : withLeadingMinus(text),
-          digits,
-          this.conventions.decimalSign,
-        ),
-        field,
-      ),
+  /** What a workbook's format writes beside a number. */
+  unitOf(field: Field): string {
+    const cell = this.cells[this.columnOf(field)];
+    return typeof cell === "object" ? cell.unit : "";
+  }
+
+  /** Reads a number. A workbook's has a point, and is taken as it is shown where a formula left too many decimals. */
+  number<Value>(field: Field, text: string, parse: (text: string, sign: DecimalSign) => Value): Value {
+    const cell = this.cells[this.columnOf(field)];
+    if (typeof cell !== "object") return parse(withLeadingMinus(text), this.conventions.decimalSign);
+    try {
+      return parse(text, ".");
+    } catch (error) {
+      const isTooFine = error instanceof Refusal && error.code === "tooManyDecimals";
+      if (!isTooFine || cell.decimals === undefined) throw error;
+      // The nudge rounds 1.005 up, as a spreadsheet does.
+      return parse((cell.value * (1 + 4 * Number.EPSILON)).toFixed(Math.min(cell.decimals, 15)), ".");
+    }
+  }
+
+  quantity(field: Field): { qty: Quantity; unit: string } | undefined {
+    return this.read(field, (text) => {
+      const [, number = text, unit = this.unitOf(field)] = UNIT.exec(text) ?? [];
+      const qty = this.number(field, number, parseTypedQuantity);
+      return { qty: (field === "stock" ? checkSigned : checkNotNegative)(qty, field), unit };
+    });
+  }
+
+  /** The currencies that the sign or code beside an amount may stand for, or else the one in its heading. */
+  currenciesIn(field: Field): readonly Currency[] {
+    const mark = (this.unitOf(field) || this.cell(field)).replace(DEBIT_OR_CREDIT, "").match(MARK)?.join("");
+    const own = mark ? currenciesOf(mark) : [];
+    const headed = this.conventions.headingCurrencies[this.columnOf(field)] ?? [];
+    const both = own.filter((currency) => headed.includes(currency));
+    return both.length > 0 ? both : own.length > 0 ? own : headed;
+  }
+
+  /** "d" or "c" for an amount that is marked Dr or Cr. */
+  sideOf(field: Field): string | undefined {
+    return DEBIT_OR_CREDIT.exec(this.unitOf(field) || this.cell(field))?.[1]?.toLowerCase();
+  }
+
+  /** An amount that must be in `currency`. `convert` is given it as a plain decimal. */
+  private decimal<Value>(
+    field: Field,
+    currency: Currency,
+    convert: (decimal: string) => Value,
+  ): Value | undefined {
+    return this.read(field, (text) => {
+      const possible = this.currenciesIn(field);
+      return this.number(field, text.replace(DEBIT_OR_CREDIT, ""), (number, sign) => {
+        const decimal = typedDecimal(number, sign);
+        if (possible.length > 0 && currencyAmong(possible, currency) !== currency) {
+          const value = text.match(MARK) ? text : `${text} ${this.unitOf(field) || possible[0]}`;
+          return this.report("otherCurrency", field, { value, currency });
+        }
+        return (revealedDecimalSign(number) ?? sign) === sign ? convert(decimal) : this.report("odd", field);
+      });
+    });
+  }
+
+  amount(field: Field, currency: Currency): Money | undefined {
+    return this.decimal(field, currency, (decimal) =>
+      checkSigned(fromDecimal(decimal, currencyDigits(currency)), field),
     );
   }
 
-  /** The currency whose code stands beside an amount, as in "100 USD". */
-  currencyIn(field: Field): Currency | undefined {
-    return this.cell(field)
-      .toUpperCase()
-      .match(/[A-Z]+/g)
-      ?.find(isCurrency);
-  }
-
-  money(field: Field, currency: Currency, check: Check): Money | undefined {
-    if ((this.currencyIn(field) ?? currency) !== currency) return this.report("otherCurrency", field);
-    return this.number(field, currencyDigits(currency), check);
+  price(field: Field): Money | undefined {
+    const { baseCurrency } = this.conventions;
+    return this.decimal(field, baseCurrency, (decimal) =>
+      checkNotNegative(fromDecimal(decimal, currencyDigits(baseCurrency)), field),
+    );
   }
 
   date(field: Field): IsoDate | undefined {
     return this.read(field, (text) => readDate(text, this.conventions) ?? refuse("dateInvalid"));
   }
-}
-
-export function readProduct(row: RowReader): ImportedProduct {
-  const { currency } = row.conventions;
-  const product: ImportedProduct = {
-    name: row.name(),
-    sku: row.code("sku"),
-    barcode: row.code("barcode", LONGEST_BARCODE),
-    category: row.text("category"),
-    unit: row.text("unit"),
-    purchasePrice: row.money("purchasePrice", currency, checkNotNegative),
-    salePrice: row.money("salePrice", currency, checkNotNegative),
-    vatRate: row.number("vatRate", PERCENT_DIGITS, checkPercent),
-    stock: row.number("stock", QUANTITY_DIGITS, checkSigned),
-    minStock: row.number("minStock", QUANTITY_DIGITS, checkNotNegative),
-  };
-  const { stock = 0, purchasePrice = 0, salePrice = 0 } = product;
-  row.read("stock", () => checkSigned(worth(stock, Math.max(purchasePrice, salePrice)), "stock"));
-  row.read(
-    "currency",
-    (code) => /^[a-z]{3}$/i.test(code) && code.toUpperCase() !== currency && refuse("currencyMismatch"),
-  );
-  return product;
-}
-
-export function readContact(row: RowReader): ImportedContact {
-  const name = row.name();
-  const currency =
-    row.read("currency", (code) => checkCurrency(code.toUpperCase())) ?? row.currencyIn("balance");
-  return {
-    name,
-    phone: row.code("phone"),
-    balance: row.money("balance", currency ?? row.conventions.currency, checkSigned),
-    due: row.date("due"),
-    currency,
-    address: row.text("address", LONGEST_NOTE),
-    taxNumber: row.code("taxNumber"),
-  };
 }

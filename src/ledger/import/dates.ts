@@ -2,6 +2,7 @@ import { addDays, isIsoDate, type IsoDate } from "../dates/calendar";
 import { latinDigits } from "../text/digits";
 import { dateFormat } from "../text/intl";
 import { fold } from "../text/search";
+import { DAY_ZERO } from "./workbook/formats";
 
 export type DateOrder = "dayFirst" | "monthFirst" | "yearFirst";
 
@@ -16,8 +17,11 @@ export const mayStartWithYear = (text: string): boolean =>
 
 const LONGEST_DATE = 60;
 const TIME = /(t|,?\s+)\d{1,2}:\d\d.*$/;
-/** Day 0 of a spreadsheet, whose unformatted dates are counts of days. */
-const SERIAL_START = "1899-12-30";
+const DAY_COUNT = /^[3-6]\d{4}$/;
+const RUN_TOGETHER = /^\d{8}$/;
+
+/** A date without separators: 20260314, or the 46095 that a spreadsheet keeps for it. */
+export const isDayNumber = (text: string): boolean => DAY_COUNT.test(text) || RUN_TOGETHER.test(text);
 
 const numbersOf = (text: string): string[] => text.match(/\d+/g) ?? [];
 const tidied = (text: string): string => fold(text).replace(TIME, "");
@@ -29,7 +33,7 @@ export function monthWords(locales: readonly string[]): Map<string, number> {
   const shared = new Set<string>();
   for (const locale of locales) {
     for (const month of ["long", "short"] as const) {
-      const dates = dateFormat(`${locale}-u-ca-gregory`, { day: "numeric", month });
+      const dates = dateFormat(locale, { day: "numeric", month });
       for (let number = 1; number <= 12; number++) {
         for (const word of wordsOf(fold(dates.format(Date.UTC(2001, number - 1, 15))))) {
           if ((months.get(word) ?? number) !== number) shared.add(word);
@@ -54,8 +58,8 @@ export function revealedDateOrder(text: string): DateOrder | "either" | null {
 function yearMonthDay(text: string, { dateOrder, months }: DateWriting): unknown[] {
   const numbers = numbersOf(text);
   const [first = "", second = "", third] = numbers;
-  if (/^\d{8}$/.test(text)) return [text.slice(0, 4), text.slice(4, 6), text.slice(6)];
-  if (/^[3-6]\d{4}$/.test(text)) return addDays(SERIAL_START, Number(text)).split("-");
+  if (RUN_TOGETHER.test(text)) return [text.slice(0, 4), text.slice(4, 6), text.slice(6)];
+  if (DAY_COUNT.test(text)) return addDays(DAY_ZERO, Number(text)).split("-");
   if (numbers.length === 2) {
     // A weekday comes first, and may be spelled as a month is: "mar" is also Tuesday.
     const month = wordsOf(text)

@@ -1,8 +1,9 @@
 import type { Sql } from "@/database/sql";
 import { query } from "../book";
 import { phoneKey } from "../contacts/duplicates";
-import { typeOf, type Side } from "../contacts/model";
+import { typeOf } from "../contacts/model";
 import { barcodeKey } from "../text/barcode";
+import type { ImportTarget } from "./model";
 
 /** What tells one product or contact from another. */
 export interface Identity {
@@ -16,21 +17,21 @@ export interface Identity {
 const plain = (text: string): string => text.normalize("NFC").toLowerCase().replace(/\s+/g, " ");
 
 /** An identity in the form that is compared. A code that it lacks is empty. */
-export function keysOf({
-  name,
-  sku,
-  barcode,
-  phone,
-}: Identity): [name: string, code: string, barcode: string] {
-  const code = sku ? plain(sku) : phone && (phoneKey(phone) ?? phone);
-  return [plain(name), code || "", barcodeKey(barcode ?? "")];
+export function keysOf({ name, sku, barcode, phone }: Identity): Record<keyof Identity, string> {
+  return {
+    name: plain(name),
+    sku: sku ? plain(sku) : "",
+    barcode: barcode ? barcodeKey(barcode) : "",
+    phone: phone ? (phoneKey(phone) ?? phone) : "",
+  };
 }
 
 const ANY = "\0";
 
 /** Every key under which an identity is filed or sought, given what each of its codes may stand for. */
 function spreadKeys(identity: Identity, forms: (code: string) => string[]): string[] {
-  const [name, code, barcode] = keysOf(identity);
+  const { name, sku, barcode, phone } = keysOf(identity);
+  const code = sku || phone;
   const keys = forms(barcode).flatMap((form) => [
     ...forms(code).map((codeForm) => `name\n${name}\n${codeForm}\n${form}`),
     ...(identity.sku ? [`sku\n${code}\n${form}`] : []),
@@ -48,8 +49,7 @@ export function recogniser(book: readonly Identity[]): (row: Identity) => boolea
     filed.size > 0 && spreadKeys(row, (code) => (code ? [code, ""] : [ANY])).some((key) => filed.has(key));
 }
 
-/** What is being imported: products, or the contacts of one side. */
-export type ImportTarget = "products" | Side;
+export type { ImportTarget };
 
 /** A customer is no match for a supplier of that name, whose balance would be skipped with the row. */
 export const loadIdentities = (sql: Sql, target: ImportTarget): Promise<Identity[]> =>

@@ -19,7 +19,7 @@ const DATE_ORDERS: Record<string, DateOrder> = {
 };
 
 export function spellingIn(country: string): Spelling {
-  const locale = `${localeOf(country)}-u-ca-gregory-nu-latn`;
+  const locale = localeOf(country);
   const date = dateFormat(locale).format(Date.UTC(2003, 10, 25));
   return {
     decimalSign: numberFormat(locale).format(1.5).includes(",") ? "," : ".",
@@ -27,48 +27,74 @@ export function spellingIn(country: string): Spelling {
   };
 }
 
-/** Which of two answers is given more often, or null for a tie. */
-function commoner<Answer>(answers: readonly unknown[], one: Answer, other: Answer): Answer | null {
-  const lead = answers.reduce<number>(
-    (sum, answer) => sum + Number(answer === one) - Number(answer === other),
-    0,
-  );
-  return lead === 0 ? null : lead > 0 ? one : other;
-}
+/** What a file's cells show of how it is written. */
+export class Evidence {
+  /** How many cells can be read only with each sign or order. */
+  readonly votes = { ".": 0, ",": 0, dayFirst: 0, monthFirst: 0, yearFirst: 0 };
+  /** How many amounts, such as 1,250, have a sign that may group or not. */
+  readonly doubtfulAmounts = { ".": 0, ",": 0 };
+  doubtfulNumbers = 0;
+  amountsVote = false;
+  doubtfulDates = 0;
+  /** Dates whose order is not plain, and those of them that could start with a year. */
+  shortDates = 0;
+  yearFirstDates = 0;
 
-/** The cells that may show how a file is written. */
-export interface Evidence {
-  amounts: readonly string[];
-  /** The currency has no decimals, as the yen has none. */
-  amountsAreWhole: boolean;
-  otherNumbers: readonly string[];
-  dates: readonly string[];
+  addNumber(text: string, isAmount: boolean): void {
+    if (!/[.,]/.test(text)) return;
+    const sign = revealedDecimalSign(text);
+    const doubtful = /\d([.,])\d{3}/.exec(text)?.[1] as DecimalSign | undefined;
+    if (sign) {
+      this.votes[sign]++;
+      this.amountsVote ||= isAmount;
+    } else if (doubtful) {
+      this.doubtfulNumbers++;
+      if (isAmount) this.doubtfulAmounts[doubtful]++;
+    }
+  }
+
+  addDate(text: string): void {
+    const order = revealedDateOrder(text);
+    const mayStart = mayStartWithYear(text);
+    if (order === "either") this.doubtfulDates++;
+    else if (order) this.votes[order]++;
+    if (order || mayStart) this.shortDates++;
+    if (mayStart) this.yearFirstDates++;
+  }
 }
 
 /** The first is the likeliest, and the only one when the file leaves no doubt. */
 type Readings<Answer> = [Answer, ...Answer[]];
 
-function decimalSignsOf(
-  { amounts, amountsAreWhole, otherNumbers }: Evidence,
-  usual: DecimalSign,
-): Readings<DecimalSign> {
-  const numbers = [...amounts, ...otherNumbers];
-  const revealed = commoner<DecimalSign>(numbers.map(revealedDecimalSign), ".", ",");
-  const commasGroup = amountsAreWhole && amounts.some((amount) => /\d,\d{3}/.test(amount));
-  const sign = revealed ?? (commasGroup ? "." : usual);
+const otherSign = (sign: DecimalSign): DecimalSign => (sign === "." ? "," : ".");
+
+function decimalSignsOf(evidence: Evidence, country: DecimalSign, digits: number): Readings<DecimalSign> {
+  const { votes, doubtfulAmounts, doubtfulNumbers, amountsVote } = evidence;
+  const amountsInDoubt = doubtfulAmounts["."] + doubtfulAmounts[","];
+  // In a currency without decimals, 15,000 is grouped in any country.
+  const usual = digits === 0 && doubtfulAmounts[","] > doubtfulAmounts["."] ? "." : country;
+  const other = otherSign(usual);
+  // Amounts that are grouped as the country groups them speak for its way, except where money has three decimals.
+  const grouped = digits < 3 ? doubtfulAmounts[other] : 0;
+  const isOneOddCell = votes[other] === 1 && (amountsInDoubt > 0 || doubtfulNumbers > 1);
+  const follows =
+    votes[other] > votes[usual] + (digits > 0 || votes[usual] > 0 ? grouped : 0) && !isOneOddCell;
+  const sign = follows ? other : usual;
   // A stock of 2.5 is too little to go by for prices such as 15.000, which would come out 1,000 times too small.
-  const doubtful = !revealed ? numbers : amounts.some(revealedDecimalSign) ? [] : amounts;
-  return doubtful.some((number) => /\d[.,]\d{3}/.test(number)) ? [sign, sign === "." ? "," : "."] : [sign];
+  const isShown = votes[sign] > 0 && (amountsVote || amountsInDoubt === 0);
+  const isContested = 10 * votes[otherSign(sign)] > votes[sign];
+  return isContested || (doubtfulNumbers > 0 && !isShown) ? [sign, otherSign(sign)] : [sign];
 }
 
-function dateOrdersOf({ dates }: Evidence, usual: DateOrder): Readings<DateOrder> {
-  const doubtful = dates.filter((date) => revealedDateOrder(date) || mayStartWithYear(date));
-  if (usual === "yearFirst" && doubtful.length > 0 && doubtful.every(mayStartWithYear))
+function dateOrdersOf(evidence: Evidence, country: DateOrder): Readings<DateOrder> {
+  const { votes, doubtfulDates, shortDates, yearFirstDates } = evidence;
+  if (country === "yearFirst" && shortDates > 0 && yearFirstDates === shortDates)
     return ["yearFirst", "dayFirst", "monthFirst"];
-  const orders = dates.map(revealedDateOrder);
-  const revealed = commoner<DateOrder>(orders, "dayFirst", "monthFirst");
-  if (revealed || !orders.some(Boolean)) return [revealed ?? "dayFirst"];
-  return usual === "dayFirst" ? ["dayFirst", "monthFirst"] : ["monthFirst", "dayFirst"];
+  const [usual, other] =
+    country === "dayFirst" ? (["dayFirst", "monthFirst"] as const) : (["monthFirst", "dayFirst"] as const);
+  const isOneOddCell = votes[other] === 1 && doubtfulDates > 1;
+  const [order, rival] = votes[other] > votes[usual] && !isOneOddCell ? [other, usual] : [usual, other];
+  return votes[order] > votes[rival] || votes[rival] + doubtfulDates === 0 ? [order] : [order, rival];
 }
 
 export interface FileSpelling extends Spelling {
@@ -76,13 +102,17 @@ export interface FileSpelling extends Spelling {
   possible: { decimalSigns: DecimalSign[]; dateOrders: DateOrder[] };
 }
 
-/** Decides each once for the whole file: from its unambiguous values, else as `chosen`, else as `usual` has it. */
+/**
+ * Decides each once for the whole file: from its unambiguous values, else as `chosen`, else as `usual` has it.
+ * `digits` is how many decimals its amounts have.
+ */
 export function spellingOf(
   evidence: Evidence,
   usual: Spelling,
+  digits: number,
   chosen: Partial<Spelling> = {},
 ): FileSpelling {
-  const decimalSigns = decimalSignsOf(evidence, usual.decimalSign);
+  const decimalSigns = decimalSignsOf(evidence, usual.decimalSign, digits);
   const dateOrders = dateOrdersOf(evidence, usual.dateOrder);
   return {
     decimalSign: decimalSigns.find((sign) => sign === chosen.decimalSign) ?? decimalSigns[0],

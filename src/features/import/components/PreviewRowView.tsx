@@ -4,11 +4,10 @@ import type { Field, PreviewRow } from "@/ledger/import/model";
 import { Amount, Row } from "@/shared/components";
 import { useShop } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import type { Item } from "../hooks/usePreview";
-import { problemMessage } from "../problemMessage";
+import { fieldLabel, problemMessage } from "../wording";
 
 /** A row as it was understood, or with why it was not. */
-export function PreviewRowView({ row }: { row: PreviewRow<Item> }): ReactElement {
+export function PreviewRowView({ row }: { row: PreviewRow }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { baseCurrency } = useShop();
@@ -31,10 +30,11 @@ export function PreviewRowView({ row }: { row: PreviewRow<Item> }): ReactElement
     value: number | undefined,
     write: (value: number) => string,
   ): string | false =>
-    value !== undefined && t("form.labelled", { label: t(`exports.columns.${field}`), value: write(value) });
+    value !== undefined && t("form.labelled", { label: fieldLabel(t, field), value: write(value) });
   const details = [
     place,
     ...[item.sku, item.barcode, item.phone, item.taxNumber].map((code) => code && format.code(code)),
+    item.email,
     item.category,
     item.unit,
     item.address,
@@ -48,6 +48,10 @@ export function PreviewRowView({ row }: { row: PreviewRow<Item> }): ReactElement
   return (
     <Row
       title={item.name}
+      pill={[
+        ...(item.kind ? [{ label: t("products.service") }] : []),
+        ...(item.archived ? [{ label: t("common.archived") }] : []),
+      ]}
       meta={details.filter(Boolean).join(" · ")}
       value={amount !== undefined && <Amount value={amount} currency={currency} />}
     />

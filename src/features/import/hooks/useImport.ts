@@ -1,9 +1,8 @@
 import { useState } from "react";
 import type { Operation } from "@/ledger/book";
+import type { ImportTarget, Item } from "@/ledger/import/model";
 import { importContacts, importProducts } from "@/ledger/import/operations";
 import { useLedgerOperation } from "@/shared/data";
-import { sideOf, type Subject } from "../subjects";
-import type { Item } from "./usePreview";
 
 type Input = Parameters<typeof importProducts>[1] & Parameters<typeof importContacts>[1];
 
@@ -15,14 +14,15 @@ interface Import {
   added: number | undefined;
 }
 
-export function useImport(subject: Subject, warehouseId: number | undefined): Import {
-  const operation: Operation<Input, number> = subject === "products" ? importProducts : importContacts;
+export function useImport(target: ImportTarget, warehouseId: number | undefined): Import {
+  const operation: Operation<Input, number> = target === "products" ? importProducts : importContacts;
   const { attempt, busy } = useLedgerOperation(operation);
   const [progress, setProgress] = useState({ done: 0, total: 1 });
   const [added, setAdded] = useState<number>();
   const onProgress = (done: number, total: number): void => setProgress({ done, total });
   return {
-    start: (items) => attempt({ items, onProgress, warehouseId, side: sideOf(subject) }, setAdded),
+    start: (items) =>
+      attempt({ items, onProgress, warehouseId, side: target === "purchase" ? target : "sale" }, setAdded),
     progress: busy ? progress : null,
     added,
   };

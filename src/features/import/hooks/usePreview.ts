@@ -1,21 +1,20 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useId } from "react";
+import { totalsOf, unusedColumns, type Totals, type UnusedColumn } from "@/ledger/import/checks";
 import type { Headings } from "@/ledger/import/headings";
 import { identitiesInBook, recogniser } from "@/ledger/import/identity";
-import type { ImportedContact, ImportedProduct, PreviewRow } from "@/ledger/import/model";
+import { hasName, type ImportTarget, type PreviewRow } from "@/ledger/import/model";
 import { previewOf } from "@/ledger/import/preview";
 import type { FileSpelling, Spelling } from "@/ledger/import/spelling";
 import { useBook, useShop } from "@/shared/data";
-import type { OpenedFile } from "../openFile";
-import { kindOf, sideOf, type Subject } from "../subjects";
+import type { OpenedFile } from "./useOpenedFile";
+import { useWork, type Working } from "./useWork";
 
-export type Item = ImportedProduct & ImportedContact;
-
-export const GROUPS = ["unreadable", "fresh", "known"] as const;
+export const GROUPS = ["leftOut", "fresh", "known"] as const;
 export type Group = (typeof GROUPS)[number];
 
-export interface SortedPreview extends Record<Group, PreviewRow<Item>[]> {
+export interface SortedPreview extends Record<Group, PreviewRow[]> {
   spelling: FileSpelling;
+  totals: Totals;
+  unused: UnusedColumn[];
 }
 
 /** What the owner may change about how a file is read. */
@@ -24,28 +23,24 @@ export interface Reading {
   chosen: Partial<Spelling>;
 }
 
-export function usePreview(
-  file: OpenedFile,
-  subject: Subject,
-  reading: Reading,
-  enabled: boolean,
-): UseQueryResult<SortedPreview> {
+export function usePreview(file: OpenedFile, target: ImportTarget, reading: Reading): Working<SortedPreview> {
   const book = useBook();
   const business = useShop();
-  const kind = kindOf(subject);
-  return useQuery({
-    queryKey: [useId(), reading],
-    enabled,
-    // A preview can hold 100,000 rows, which are neither kept nor compared with the last.
-    gcTime: 0,
-    structuralSharing: false,
-    queryFn: async () => {
-      const { rows, spelling } = await previewOf({ ...file, ...reading, kind, business });
-      const isKnown = recogniser(await identitiesInBook(book, kind === "products" ? kind : sideOf(subject)));
-      const sorted: SortedPreview = { spelling, unreadable: [], fresh: [], known: [] };
-      for (const row of rows)
-        sorted[!row.item ? "unreadable" : isKnown(row.item) ? "known" : "fresh"].push(row);
-      return sorted;
-    },
+  return useWork([reading], async (run) => {
+    const preview = await run(previewOf({ ...file, ...reading, target, business }));
+    const rows = hasName(reading.headings.match) ? preview.rows : [];
+    const totals = await run(totalsOf(rows, business.baseCurrency));
+    const unused = await run(unusedColumns(file.table, reading.headings));
+    const isKnown = recogniser(await identitiesInBook(book, target));
+    const sorted: SortedPreview = {
+      spelling: preview.spelling,
+      totals,
+      unused,
+      leftOut: [],
+      fresh: [],
+      known: [],
+    };
+    for (const row of rows) sorted[!row.item ? "leftOut" : isKnown(row.item) ? "known" : "fresh"].push(row);
+    return sorted;
   });
 }
