@@ -6,13 +6,13 @@ import { everyRoute } from "./support/routes";
 const FAILURES = ["crashed", "loadFailed", "reloadFailed", "openFailed", "notFound"];
 
 test.each(everyRoute())("%s renders on a small book", async (url) => {
-  const errors = jest.spyOn(console, "error");
+  const logs = ["error", "warn"].map((level) => jest.spyOn(console, level));
   await renderApp(url, url === "/onboarding" ? async () => {} : undefined);
 
   expect(screen.queryByTestId("crash")?.props.children).toBeUndefined();
   expect(FAILURES.filter((key) => screen.queryByText(i18n.t(`shell.${key}`)))).toEqual([]);
   expect(screen.getAllByRole("heading").length).toBeGreaterThan(0);
-  expect(errors).not.toHaveBeenCalled();
+  for (const log of logs) expect(log).not.toHaveBeenCalled();
 });
 
 test("an unknown link says so", async () => {
@@ -20,4 +20,4 @@ test("an unknown link says so", async () => {
   expect(screen.getByText(i18n.t("shell.notFound"))).toBeOnTheScreen();
 });
 
-afterEach(() => jest.mocked(console.error).mockRestore?.());
+afterEach(() => [console.error, console.warn].forEach((log) => jest.mocked(log).mockRestore?.()));

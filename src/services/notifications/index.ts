@@ -1,6 +1,9 @@
 import * as Notifications from "expo-notifications";
-import { Linking, Platform } from "react-native";
+import { Linking, LogBox, Platform } from "react-native";
 import { ALERT_TARGETS, type AlertPermission, type Notifier } from "./types";
+
+// In Expo Go the library warns that it has no push. The alerts are local, and the warning would cover Save.
+LogBox.ignoreLogs([/expo-notifications.*Expo Go/]);
 
 /** Names both the notification and its Android channel. */
 const DAILY = "daily-alert";

@@ -4,6 +4,7 @@ import { radius, space, toneColors, useTheme } from "@/shared/theme";
 import { Button } from "./Button";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
+import { useAnnouncement } from "./useAnnouncement";
 
 const LOOKS = {
   info: { tone: "accent", icon: "information-outline" },
@@ -22,10 +23,11 @@ interface BannerProps {
 export function Banner({ kind = "info", title, message, action }: BannerProps): ReactElement {
   const { tone, icon } = LOOKS[kind];
   const { tile } = toneColors(useTheme().colors, tone);
+  useAnnouncement(kind === "error" ? message : undefined);
   return (
     <View
       role={kind === "error" ? "alert" : undefined}
-      aria-live="polite"
+      aria-live={kind === "error" ? undefined : "polite"}
       style={[styles.banner, { backgroundColor: tile }]}
     >
       <Icon name={icon} size={20} color={tone} />

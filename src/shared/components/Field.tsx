@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { space } from "@/shared/theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
+import { useAnnouncement } from "./useAnnouncement";
 
 export interface FieldProps {
   /** Empty for a control that shows its own. */
@@ -17,6 +18,7 @@ export interface FieldProps {
 }
 
 export function Field({ label, error, hint, style, children, below }: FieldProps): ReactElement {
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       {!!label && (

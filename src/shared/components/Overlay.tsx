@@ -1,4 +1,11 @@
-import { useLayoutEffect, type Context, type ReactElement, type ReactNode } from "react";
+import {
+  createContext,
+  useContext,
+  useLayoutEffect,
+  type Context,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 
@@ -9,8 +16,15 @@ interface OverlayProps {
   children: ReactNode;
 }
 
+/** True behind the app lock, above which nothing may open. */
+export const OverlaysHeld = createContext(false);
+
+const Layer = Platform.OS === "ios" ? WindowLayer : ModalLayer;
+
 /** Covers the whole window while it is mounted. The last one mounted is on top. */
-export const Overlay = Platform.OS === "ios" ? WindowLayer : ModalLayer;
+export function Overlay(props: OverlayProps): ReactElement | null {
+  return useContext(OverlaysHeld) ? null : <Layer {...props} />;
+}
 
 function ModalLayer({ label, onClose, children }: OverlayProps): ReactElement {
   return (
@@ -37,13 +51,16 @@ function WindowLayer({ onClose, children }: OverlayProps): ReactElement {
   // Otherwise typing would go on in a covered field.
   useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
-    <FullWindowOverlay>
-      {/* Takes the touches that nothing in it wants, which would rise to whatever rendered it. */}
-      <View style={styles.fill} onStartShouldSetResponder={() => true} onAccessibilityEscape={onClose}>
-        <OuterScroll value={null}>{children}</OuterScroll>
-      </View>
-    </FullWindowOverlay>
+    // Takes the touches that nothing in the overlay wants, which would rise to whatever rendered it. It stays
+    // outside, since iOS does not scroll what lies within the view that holds a touch.
+    <View style={styles.outOfFlow} onStartShouldSetResponder={() => true}>
+      <FullWindowOverlay>
+        <View style={styles.fill} onAccessibilityEscape={onClose}>
+          <OuterScroll value={null}>{children}</OuterScroll>
+        </View>
+      </FullWindowOverlay>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, outOfFlow: { position: "absolute" } });

@@ -51,7 +51,8 @@ function Panel({ onClose, title, children, footer, fill }: SheetProps): ReactEle
   const fieldInView = useFieldInView(() => scroll.current);
 
   const drag = PanResponder.create({
-    onMoveShouldSetPanResponder: (_, { dy }) => dy > space.sm,
+    // Left to the overlay at its start, a touch would not be offered to the handle again when it moves.
+    onStartShouldSetPanResponder: () => true,
     onPanResponderMove: (_, { dy }) => offset.setValue(Math.max(0, dy)),
     onPanResponderTerminate: () => settle(offset),
     onPanResponderRelease: (_, { dy }) => {
@@ -80,7 +81,7 @@ function Panel({ onClose, title, children, footer, fill }: SheetProps): ReactEle
             { paddingBottom: insets.bottom, transform: [{ translateY: offset }] },
           ]}
         >
-          <View {...drag.panHandlers}>
+          <View testID="sheet-handle" {...drag.panHandlers}>
             <View style={styles.handle} />
             <View style={styles.heading}>
               <Text role="heading" variant="section" numberOfLines={2} style={styles.title}>

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { Modal, Platform } from "react-native";
+import { AccessibilityInfo, Modal, Platform, ScrollView } from "react-native";
+import { FullWindowOverlay } from "react-native-screens";
 import { renderApp, settle } from "../../../tests/support/renderApp";
 
 async function press(name) {
@@ -30,4 +31,26 @@ test("a sheet steps aside for a screen that a notification opens", async () => {
 
   await press("Back");
   expect(isShown("Customer")).toBe(true);
+});
+
+const takesTouches = (view) => view.props.onStartShouldSetResponder?.({ nativeEvent: {} }) === true;
+
+test("a sheet's handle takes a touch from its start, and nothing around its scroll view does", async () => {
+  await renderApp("/sale");
+  await press("Amount");
+  expect(takesTouches(screen.getByTestId("sheet-handle"))).toBe(true);
+
+  const layer = Platform.OS === "ios" ? FullWindowOverlay : Modal;
+  const around = [];
+  const scroll = screen.UNSAFE_getByType(layer).findByType(ScrollView);
+  for (let view = scroll.parent; view.type !== layer; view = view.parent) around.push(view);
+  expect(around.filter(takesTouches)).toHaveLength(0);
+});
+
+test("a screen reader is told why a field was refused", async () => {
+  await renderApp("/sale");
+  await press("Amount");
+  fireEvent.changeText(screen.getByLabelText("Price"), "12abc");
+  await press("Add");
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Enter a number, using digits.");
 });
