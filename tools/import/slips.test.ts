@@ -83,3 +83,13 @@ test("a product may be named Total, and a row of totals may sum only what is not
   expect((await products("Name,Price\nSoap,4\nRice,6\nTotal,95"))[2].name).toBe("Total");
   expect((await products("Name,Price,Worth\nSoap,4,8\nTotal,,8"))[1].problem).toContain("totals");
 });
+
+test("two people of one name are told apart by a phone number or an email address", async () => {
+  const lines = await contacts("Name,Phone,Email\nAl,,a@x.org\nAl,,b@x.org\nAl,07400 123456,\nAl,,A@x.org");
+  expect(lines.map(({ problem }) => problem)).toEqual([
+    undefined,
+    undefined,
+    undefined,
+    "Name: “Al” is also in row 2",
+  ]);
+});

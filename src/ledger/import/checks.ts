@@ -39,15 +39,17 @@ export interface UnusedColumn {
   hasNumbers: boolean;
 }
 
-/** Longer runs of digits are codes. */
-const FIGURE = /^\D{0,4}\d{1,7}([.,' \u00a0]\d+)*\D{0,4}$/;
+/** A number, perhaps with a currency or a unit. Longer runs of digits are codes. */
+const FIGURE = /^(?:[A-Z]{3} |[^\w\s] ?)?-?(\d{1,7}(?:[.,' \u00a0]\d+)*)(?: \D{1,4}|[^\w\s])?$/;
 
 function holdsNumbers(cells: readonly string[]): boolean {
-  const figures = cells.filter((cell) => FIGURE.test(cell) && !/^[a-z]+-?\d+$/i.test(cell));
+  const figures = cells.flatMap((cell) => FIGURE.exec(cell)?.[1] ?? []);
   const isRowNumbers = cells.length > 2 && cells.every((cell, at) => cell === String(at + 1));
   // A column of 0 and 1 says no and yes.
   return (
-    2 * figures.length > cells.length && !isRowNumbers && figures.some((cell) => /[2-9]|1.*\d/.test(cell))
+    2 * figures.length > cells.length &&
+    !isRowNumbers &&
+    figures.some((figure) => !/^[01](\.0+)?$/.test(figure))
   );
 }
 

@@ -39,6 +39,6 @@ export function tellingBytes(bytes: Uint8Array): Uint8Array {
   let start = first;
   while (first - start < EXCERPT_BYTES / 4 && isLetter(bytes[start - 1])) start--;
   const excerpt = bytes.subarray(start, start + EXCERPT_BYTES);
-  const lineEnd = excerpt.findIndex((byte) => byte === 10 || byte === 13);
-  return lineEnd < 0 ? excerpt : excerpt.subarray(0, lineEnd);
+  const cellEnd = excerpt.findIndex((byte) => '\r\n\t,;"'.includes(String.fromCharCode(byte)));
+  return cellEnd < 0 ? excerpt : excerpt.subarray(0, cellEnd);
 }

@@ -34,14 +34,17 @@ export function titlesAt({ rows }: Table, row: number | null): string[] {
   );
 }
 
-const SAMPLED_ROWS = 200;
+const MOST_SAMPLES = 100;
 
 /** The first cells beneath a heading that are not empty. */
-export const samplesOf = ({ rows }: Table, row: number | null, column: number): string[] =>
-  rows
-    .slice((row ?? -1) + 1, (row ?? -1) + 1 + SAMPLED_ROWS)
-    .map((cells) => textOf(cells[column]))
-    .filter(Boolean);
+export function samplesOf({ rows }: Table, row: number | null, column: number): string[] {
+  const samples: string[] = [];
+  for (let at = (row ?? -1) + 1; at < rows.length && samples.length < MOST_SAMPLES; at++) {
+    const cell = rows[at]?.[column];
+    if (cell) samples.push(textOf(cell));
+  }
+  return samples;
+}
 
 /** A column of Y and N for one tax, as in `Tax - "VAT" (20%)`. */
 export const TAX_SWITCH = /^([^-]+) - .*\(([\d.,]+) ?%\)$/;
@@ -224,7 +227,7 @@ export function* findHeadings(table: Table, matching: Matching): Work<Headings> 
     const words = cells.filter((cell) => typeof cell === "string" && /\D/.test(cell)).length;
     const endsTallHeadings = !!headings.match.name && !cells[headings.match.name[0] ?? 0];
     const score = hasOwn
-      ? Object.keys(headings.match).length * 2000 + Number(endsTallHeadings) * 1000 + words
+      ? Object.keys(headings.match).length * 2000 + (endsTallHeadings ? 1000 + row : words)
       : 0;
     if (score > best.score) best = { headings, score };
     yield;

@@ -108,7 +108,11 @@ function repeatFinder(): (reader: RowReader, item: Item, row: number) => void {
   const firstRows = new Map<string, number>();
   return (reader, item, row) => {
     const { name, sku, barcode, phone } = keysOf(item);
-    const keys = { barcode, sku, name: barcode || sku ? "" : `${name}\n${phone}` };
+    const keys = {
+      barcode,
+      sku,
+      name: barcode || sku ? "" : `${name}\n${phone || (item.email?.toLowerCase() ?? "")}`,
+    };
     const own = (["barcode", "sku", "name"] as const).filter((field) => keys[field]);
     for (const field of own) {
       const earlierRow = firstRows.get(`${field}\n${keys[field]}`);
