@@ -1,5 +1,8 @@
 // The part of expo-sqlite that the app uses, on real SQLite in memory. A database outlives its connections, as a file does.
+import { tmpdir } from "node:os";
 import BetterSqlite from "better-sqlite3";
+
+export const defaultDatabaseDirectory = tmpdir();
 
 const databases = new Map();
 
