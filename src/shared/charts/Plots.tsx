@@ -13,6 +13,8 @@ interface PlotSize {
 }
 
 const MOST_DOTS = 31;
+/** The library draws its line this far above its grid. */
+const LINE_LIFT = 1;
 const WIDEST_BAR = 22;
 const GAP_IN_GROUP = 2;
 
@@ -49,7 +51,7 @@ export function LinePlot({
   const scale = scaleOf([...values, reference ?? 0]);
   const spacing = (size.width - 2 * PLOT_INSET) / (values.length - 1);
   const heightOf = (value: number): number =>
-    PLOT_INSET + ((scale.above - value / scale.step) * size.height) / (scale.above + scale.below);
+    PLOT_INSET - LINE_LIFT + ((scale.above - value / scale.step) * size.height) / (scale.above + scale.below);
   // The library makes each of its dots a touch target, which a browser logs as an error.
   const dots = values.map((value, at) => `M${PLOT_INSET + at * spacing} ${heightOf(value)}h0.01`).join("");
   return (
