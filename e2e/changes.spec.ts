@@ -59,7 +59,7 @@ test("with the clock set back, a later month's row opens its invoices and return
     prepare: async (book) => {
       const later = { ...book, today: "2026-04-02" };
       await recordSale(later, { accountId: CASH, lines: linesFor(30_00) });
-      await returnWithoutInvoice(later, { direction: "sale", refundAccountId: CASH, lines: linesFor(5_00) });
+      await returnWithoutInvoice(later, { side: "sale", refundAccountId: CASH, lines: linesFor(5_00) });
     },
   });
   await tap(page, /^Sales.*\$25\.00/);

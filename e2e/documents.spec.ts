@@ -16,7 +16,7 @@ async function stockShop(book: Book) {
     { productId: 1, qty: 2_000 },
     { productId: 2, qty: 1_000 },
   ];
-  return { contactId, lines, direction: "sale" as const };
+  return { contactId, lines, side: "sale" as const };
 }
 
 const openDocument = (page: Page, prepare: (book: Book) => Promise<number>) =>

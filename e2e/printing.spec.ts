@@ -172,7 +172,7 @@ test("a delivery note has no prices and a line to sign, and drafts and cancelled
   expect(cancelled).not.toMatch(/Still due|IBAN/);
   const draft = await createDocument(book, {
     type: "quote",
-    direction: "sale",
+    side: "sale",
     contactId: 1,
     lines: TWO_LINES,
     draft: true,

@@ -2,8 +2,8 @@ import type { Page } from "@playwright/test";
 import { everyRoute } from "../tests/support/routes";
 import { tradeALittle } from "../tests/support/shops";
 import { expect, openApp, test } from "./support";
-import { expectHealthy, wander } from "./support/wander";
 import { visit } from "./support/layout";
+import { expectHealthy, wander } from "./support/wander";
 
 // A longer walk: WALK_SEEDS=2,3,4 WALK_STEPS=1000 npx playwright test e2e/walk.spec.ts
 const SEEDS = (process.env.WALK_SEEDS ?? "1").split(",").map(Number);
@@ -27,7 +27,7 @@ for (const seed of SEEDS) {
 }
 
 const PARAMETERS = (
-  "accountId all barcode bucket category contactId correct direction entryId filter from productId " +
+  "accountId all barcode bucket category contactId correct direction side entryId filter from productId " +
   "reason refund side status text to type warehouseId work"
 ).split(" ");
 

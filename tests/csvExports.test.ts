@@ -45,7 +45,7 @@ async function tradingShop() {
   const { id: invoiceId } = await recordSale(book, { contactId, lines, date: "2026-01-02" });
   await returnInvoiceLines(book, { invoiceId, lines: [{ position: 0, qty: 1000 }] });
   await cancelDocument(book, { id: (await recordSale(book, { contactId, lines: linesFor(9_00) })).id });
-  await createDocument(book, { type: "invoice", direction: "sale", contactId, lines, draft: true });
+  await createDocument(book, { type: "invoice", side: "sale", contactId, lines, draft: true });
   await recordPayment(book, { accountId: CASH, direction: "in", amount: 24_35, contactId });
   return book;
 }

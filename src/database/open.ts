@@ -1,6 +1,7 @@
+import type { Progress } from "@/ledger/progress";
 import { serialise, type Database } from "./database";
-import { MIGRATIONS, SCHEMA_VERSION } from "./migrations";
 import { one, type Driver, type Sql } from "./sql";
+import { SCHEMA_VERSION } from "./version";
 
 export class NewerDatabaseError extends Error {
   constructor(readonly version: number) {
@@ -27,12 +28,23 @@ const CONNECTION_SETTINGS = `
   PRAGMA foreign_keys = ON;
 `;
 
-/** Takes over a connection and brings it to `version`. The connection is closed if that fails. */
-export async function openDatabase(driver: Driver, version: number = SCHEMA_VERSION): Promise<Database> {
+export interface Opening {
+  /** An older format, into which a backup of that format can be loaded. */
+  version?: number;
+  /** Hears only of a migration. */
+  report?: Progress;
+}
+
+/** Takes over a connection and brings it to today's format. The connection is closed if that fails. */
+export async function openDatabase(driver: Driver, opening: Opening = {}): Promise<Database> {
+  const { version = SCHEMA_VERSION, report = () => undefined } = opening;
   const database = serialise(driver);
   try {
     await driver.script(CONNECTION_SETTINGS);
-    await migrate(database, version);
+    const found = await formatVersion(driver);
+    if (found > SCHEMA_VERSION) throw new NewerDatabaseError(found);
+    // Most starts need neither the schema nor its history.
+    if (found < version) await (await import("./migrate")).migrate(database, found, version, report);
     return database;
   } catch (error) {
     await driver.close().catch(() => undefined);
@@ -43,12 +55,4 @@ export async function openDatabase(driver: Driver, version: number = SCHEMA_VERS
 /** 0 for a file that holds nothing yet. */
 export async function formatVersion(sql: Sql): Promise<number> {
   return (await one<{ user_version: number }>(sql, "PRAGMA user_version")).user_version;
-}
-
-async function migrate(database: Database, version: number): Promise<void> {
-  const found = await database.read(formatVersion);
-  if (found > SCHEMA_VERSION) throw new NewerDatabaseError(found);
-  for (let next = found; next < version; next++) {
-    await database.write((sql) => sql.script(`${MIGRATIONS[next]}; PRAGMA user_version = ${next + 1}`));
-  }
 }

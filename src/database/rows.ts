@@ -22,12 +22,11 @@ export async function appendRows(
   if (rows.length > 0) await sql.run(`${insertion(table, columns)} ${onConflict}`, [JSON.stringify(rows)]);
 }
 
-/** Like `appendRows`, and gives the new ids in the order of the rows. */
+/** Like `appendRows`, and gives the new ids in the order of the rows. SQLite numbers them one after another. */
 export async function insertRows(sql: Sql, table: string, columns: string, rows: Rows): Promise<number[]> {
-  const added = await sql.all<{ id: number }>(`${insertion(table, columns)} RETURNING id`, [
-    JSON.stringify(rows),
-  ]);
-  return added.map(({ id }) => id).sort((a, b) => a - b);
+  if (rows.length === 0) return [];
+  const last = await sql.insert(insertion(table, columns), [JSON.stringify(rows)]);
+  return rows.map((_, at) => last - rows.length + 1 + at);
 }
 
 const placeholders = ({ length }: readonly SqlValue[]): string => `?${",?".repeat(length - 1)}`;

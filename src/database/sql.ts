@@ -5,7 +5,7 @@ export type SqlParams = readonly SqlValue[] | Readonly<Record<string, SqlValue>>
 export interface Sql {
   all<Row>(statement: string, params?: SqlParams): Promise<Row[]>;
   run(statement: string, params?: SqlParams): Promise<void>;
-  /** Runs an INSERT of one row, and gives its id. `RETURNING` would cost a phone two more round trips. */
+  /** Runs an INSERT, and gives the id of its last row. `RETURNING` would cost a phone two more round trips. */
   insert(statement: string, params: SqlParams): Promise<number>;
   /** Runs several statements that take no parameters. */
   script(statements: string): Promise<void>;

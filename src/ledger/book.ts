@@ -1,13 +1,20 @@
 import type { Database } from "@/database/database";
-import { first, type Sql } from "@/database/sql";
+import { first, type Flag, type Sql } from "@/database/sql";
 import { TERMS_COLUMNS, type Terms } from "./business/model";
 import type { IsoDate } from "./dates/calendar";
 import { refuse } from "./refusal";
+
+/**
+ * When something happened that is dated on the day of a count. Without it, the operation is refused with
+ * `countedThatDay`, for the screen to ask. With "afterAll", no count takes it up, whatever their dates.
+ */
+export type CountOrder = "before" | "after" | "afterAll";
 
 /** What every operation and query is given: the database, and what day it is. */
 export interface Book {
   database: Database;
   today: IsoDate;
+  countOrder?: CountOrder;
 }
 
 export interface Reading {
@@ -15,8 +22,12 @@ export interface Reading {
   today: IsoDate;
 }
 
-export interface Writing extends Reading {
+type Finish<Item> = (writing: Writing, items: Item[]) => Promise<void>;
+
+export interface Writing extends Reading, Pick<Book, "countOrder"> {
   business: Terms;
+  /** Calls `finish` once at the end of the operation, with all the items that its steps have given for it. */
+  beforeCommit<Item>(finish: Finish<Item>, items: readonly Item[]): void;
 }
 
 export type Query<Input, Result> = (book: Book, input: Input) => Promise<Result>;
@@ -43,34 +54,66 @@ export function query<Input = void, Result = unknown>(
   );
 }
 
-const OPENING = `SELECT ${TERMS_COLUMNS}, (SELECT result FROM saved_forms WHERE token = ?) AS earlierResult FROM business`;
+const OPENING = `SELECT ${TERMS_COLUMNS}, (SELECT result FROM saved_forms WHERE token = $token) AS earlierResult,
+  EXISTS (SELECT 1 FROM unfinished_work WHERE token = $token) AS endsWork FROM business`;
+
+/** The latest 64 take turns in as many slots. */
+const REMEMBER_FORM = `REPLACE INTO saved_forms
+  SELECT turn % 64, turn, ?, ? FROM (SELECT coalesce(max(turn), 0) + 1 AS turn FROM saved_forms)`;
 
 /** Makes one transaction of `write`. Its result must survive JSON, since a retry is answered from a copy. */
 export function operation<Input = void, Result = void>(
   write: (writing: Writing, input: Input) => Promise<Result>,
 ): Operation<Input, Result> {
-  return registered<Operation<Input, Result>>("operation", ({ database, today }, input, token) =>
+  return registered<Operation<Input, Result>>("operation", ({ database, today, countOrder }, input, token) =>
     database.write(async (sql) => {
       const business =
-        (await first<Terms & { earlierResult: string | null }>(sql, OPENING, [token ?? null])) ??
-        refuse("notSetUp");
+        (await first<Terms & { earlierResult: string | null; endsWork: Flag }>(sql, OPENING, {
+          token: token ?? null,
+        })) ?? refuse("notSetUp");
       if (business.earlierResult !== null)
         return (JSON.parse(business.earlierResult) as { result: Result }).result;
 
-      const result = await write({ sql, today, business }, input).catch(refuseInexactTotal);
-      if (token) {
-        await sql.run("INSERT INTO saved_forms (token, result) VALUES (?, ?)", [
-          token,
-          JSON.stringify({ result }),
-        ]);
-      }
+      const result = await whole({ sql, today, countOrder, business }, (writing) => write(writing, input));
+      if (token) await sql.run(REMEMBER_FORM, [token, JSON.stringify({ result })]);
+      if (token && business.endsWork) await sql.run("DELETE FROM unfinished_work WHERE token = ?", [token]);
       // A later date was written by a clock that ran ahead, and would hold back the call for a backup.
-      if (business.unsavedSince === null || business.unsavedSince > today) {
-        await sql.run("UPDATE business SET unsaved_since = ?", [today]);
+      const since = (date: IsoDate | null): IsoDate => (date === null || date > today ? today : date);
+      const { unsavedSince, unfiledSince } = business;
+      if (since(unsavedSince) !== unsavedSince || since(unfiledSince) !== unfiledSince) {
+        await sql.run("UPDATE business SET unsaved_since = ?, unfiled_since = ?", [
+          since(unsavedSince),
+          since(unfiledSince),
+        ]);
       }
       return result;
     }),
   );
+}
+
+/** Runs the steps, and then what they have left for the end, which may leave more. */
+async function whole<Result>(
+  given: Omit<Writing, "beforeCommit">,
+  steps: (writing: Writing) => Promise<Result>,
+): Promise<Result> {
+  const waiting = new Map<Finish<never>, unknown[]>();
+  const writing: Writing = {
+    ...given,
+    beforeCommit(finish, items) {
+      if (items.length > 0) waiting.set(finish, (waiting.get(finish) ?? []).concat(items));
+    },
+  };
+  try {
+    const result = await steps(writing);
+    for (const [finish, items] of waiting) {
+      waiting.delete(finish);
+      await finish(writing, items as never[]);
+    }
+    return result;
+  } catch (error) {
+    if (isOverflow(error)) refuse("tooLarge");
+    throw error;
+  }
 }
 
 /** One transaction that is no work which a backup would miss, such as keeping the cart. It takes no token. */
@@ -82,21 +125,6 @@ export function housekeeping<Input = void, Result = void>(
   );
 }
 
-/** The schema stops a running total from passing 2^53, and SQLite names the constraint only in its message. */
-function refuseInexactTotal(error: unknown): never {
-  if (String(error).includes("stays_exact")) refuse("tooLarge");
-  throw error;
-}
-
-/** One page of a list that is paged by key. Pass `next` as the following call's `after`. */
-export interface Page<Row, Cursor> {
-  rows: Row[];
-  next: Cursor | null;
-}
-
-export const PAGE_SIZE = 30;
-
-export function pageOf<Row, Cursor>(rows: Row[], cursorOf: (last: Row) => Cursor): Page<Row, Cursor> {
-  const last = rows[PAGE_SIZE - 1];
-  return { rows, next: last === undefined ? null : cursorOf(last) };
-}
+/** The schema stops a running total from passing 2^53, and SQLite says so only in its message. */
+const isOverflow = (error: unknown): boolean =>
+  /stays_exact|integer overflow|cannot store REAL value/.test(String(error));

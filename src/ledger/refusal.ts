@@ -19,6 +19,7 @@ export type RefusalCode =
   | "csvUnreadable"
   | "csvEmpty"
   // Numbers and dates
+  | "partOfPack"
   | "notANumber"
   | "looksLikeBarcode"
   | "tooManyDecimals"
@@ -31,11 +32,16 @@ export type RefusalCode =
   | "dateInFuture"
   | "dueBeforeIssue"
   // Currencies
+  | "listInOtherCurrency"
+  | "rateNotTaken"
   | "currencyUnknown"
   | "currencyFixed"
   | "currencyMismatch"
   | "priceRequired"
   // Contacts and what they owe
+  | "notAnOpenJob"
+  | "notHeld"
+  | "hasDeposit"
   | "contactRequired"
   | "customerRequired"
   | "supplierRequired"
@@ -50,6 +56,9 @@ export type RefusalCode =
   | "placeholderUnknown"
   | "placeholderRequired"
   // Accounts
+  | "vatOnlyOnExpenses"
+  | "vatAboveAmount"
+  | "periodFiled"
   | "accountRequired"
   | "paidAboveTotal"
   | "sameAccount"
@@ -58,6 +67,13 @@ export type RefusalCode =
   | "accountNotEmpty"
   | "countedLater"
   // Documents
+  | "offAboveLines"
+  | "totalAboveLines"
+  | "lineTwice"
+  | "aboveWhatIsLeft"
+  | "onlyOrdersInParts"
+  | "onlyBillsRepriced"
+  | "notPartlyTaken"
   | "linesRequired"
   | "tooManyLines"
   | "descriptionRequired"
@@ -73,6 +89,7 @@ export type RefusalCode =
   | "returnAboveSold"
   | "numberTooLow"
   // Stock
+  | "countedThatDay"
   | "barcodeTaken"
   | "kindFixed"
   | "serviceHasNoStock"

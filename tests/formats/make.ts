@@ -1,5 +1,5 @@
 import { openDatabase } from "@/database/open";
-import { SCHEMA_VERSION } from "@/database/migrations";
+import { SCHEMA_VERSION } from "@/database/version";
 import { writeBackup } from "@/ledger/backup/write";
 import { addDays } from "@/ledger/dates/calendar";
 import { Refusal } from "@/ledger/refusal";

@@ -16,6 +16,7 @@ import { addContact, archiveContact, deleteContact, updateContact } from "@/ledg
 import { addOpeningBalance, voidEntry, writeOffDebt } from "@/ledger/debts/operations";
 import { cancelDocument } from "@/ledger/documents/cancel";
 import { convertDocument } from "@/ledger/documents/convert";
+import { raiseNextNumber } from "@/ledger/documents/numbers";
 import {
   acceptQuote,
   createDocument,
@@ -23,10 +24,8 @@ import {
   issueDocument,
   reviseDocument,
 } from "@/ledger/documents/operations";
-import { raiseNextNumber } from "@/ledger/documents/numbers";
 import { returnInvoiceLines, returnWithoutInvoice } from "@/ledger/documents/returns";
 import { recordSale } from "@/ledger/documents/sale";
-import { discardDraft, keepDraft } from "@/ledger/drafts/drafts";
 import { importContacts, importProducts } from "@/ledger/import/operations";
 import { correctPayment, recordPayment, voidPayment } from "@/ledger/payments/operations";
 import { addProduct, archiveProduct, deleteProduct, updateProduct } from "@/ledger/products/operations";
@@ -45,6 +44,7 @@ import {
   renameWarehouse,
   setDefaultWarehouse,
 } from "@/ledger/stock/warehouses";
+import { discardWork, keepWork } from "@/ledger/work/unfinished";
 import type { World } from "./world";
 
 export interface Move {
@@ -106,8 +106,8 @@ export const MOVES: Move[] = [
   move(setPro, 1, (w) => w.dice.chance(0.7)),
   move(repairTotals, 1, () => undefined),
   move(markBackedUp, 1, (w) => ({ takenOn: w.book.today, changes: 0 })),
-  move(keepDraft, 1, (w) => ({ name: "cart", token: w.name("token"), content: { lines: [] } })),
-  move(discardDraft, 1, () => "cart"),
+  move(keepWork, 1, (w) => ({ name: "cart", token: w.name("token"), content: { lines: [] } })),
+  move(discardWork, 1, () => "cart"),
 
   move(addContact, 2, (w) => ({
     name: w.name("Contact"),

@@ -2,7 +2,7 @@ import { openDatabase } from "@/database/open";
 import type { Book } from "@/ledger/book";
 import { setPro } from "@/ledger/business/operations";
 import { setUpBusiness, type NewBusiness } from "@/ledger/business/setUp";
-import type { LineInput } from "@/ledger/documents/lines";
+import type { LineInput } from "@/ledger/documents/pricing";
 import type { RefusalCode } from "@/ledger/refusal";
 import { nodeDriver } from "../../tools/sqlite/nodeDriver";
 

@@ -7,7 +7,7 @@ import { recordPayment } from "@/ledger/payments/operations";
 export function invoice(book, contactId, amount, daysLate) {
   return createDocument(book, {
     type: "invoice",
-    direction: "sale",
+    side: "sale",
     contactId,
     date: addDays(book.today, -100),
     dueDate: addDays(book.today, -daysLate),

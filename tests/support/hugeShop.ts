@@ -64,8 +64,8 @@ export async function fillHugeShop(book: Book) {
   const bought = (qty: number) => [{ productId, qty, unitCost: 1.25 * BILLION }];
   await enterStock(start, { lines: bought(40_000) });
   await recordSale(late, { contactId, lines: lines(9_000), accountId: 1, paid: 3 * BILLION });
-  await createDocument(book, { type: "quote", direction: "sale", contactId, lines: lines(12_000) });
-  await createDocument(book, { type: "order", direction: "sale", contactId, lines: lines(5_000) });
+  await createDocument(book, { type: "quote", side: "sale", contactId, lines: lines(12_000) });
+  await createDocument(book, { type: "order", side: "sale", contactId, lines: lines(5_000) });
   await enterStock(late, { lines: bought(8_000), supplierId: contactId, invoice: {} });
   await transferStock(book, { fromWarehouseId: 1, toWarehouseId: store, lines: lines(6_000) });
   await returnInvoiceLines(book, { invoiceId: 1, lines: [{ position: 0, qty: 1_000 }] });

@@ -1,4 +1,5 @@
-import type { Book, Page, Query } from "@/ledger/book";
+import type { Book, Query } from "@/ledger/book";
+import type { Page } from "@/ledger/paging";
 
 /** Reads a paged query to its end. */
 export async function allRows<Input, Row, Cursor>(

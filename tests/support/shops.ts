@@ -38,5 +38,5 @@ export async function tradeALittle(book) {
   const lines = [{ productId: 1, qty: 2_000 }];
   await enterStock(book, { date, lines: [{ productId: 1, qty: 10_000 }] });
   await recordSale(book, { date, contactId, lines, accountId: 1, paid: 50_00 });
-  await createDocument(book, { type: "order", direction: "sale", contactId, lines });
+  await createDocument(book, { type: "order", side: "sale", contactId, lines });
 }

@@ -6,7 +6,8 @@ import { isIsoDate } from "@/ledger/dates/calendar";
 import { Refusal } from "@/ledger/refusal";
 import { FIGURES } from "./figures";
 import type { Session } from "./session";
-import { STEPS, type Step } from "./steps";
+import type { Step } from "./step";
+import { STEPS } from "./steps";
 
 export type Outcome = { line: number; refused: string } | { line: number; figures: Record<string, unknown> };
 
@@ -44,7 +45,8 @@ export async function replay(
       throw new Error(`Line ${line}: "${clock}" is not a date such as 2026-01-05`);
     if (step.op === "figures") {
       const figures: Record<string, unknown> = {};
-      for (const name of step.of) figures[name] = await known(FIGURES, name, line)(session);
+      const period = { from: step.from ?? "1000-01-01", to: step.to ?? "2999-12-31" };
+      for (const name of step.of) figures[name] = await known(FIGURES, name, line)(session, period);
       report({ line, figures });
       continue;
     }

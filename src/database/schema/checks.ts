@@ -7,3 +7,9 @@ export const isOneOf = (column: string, ...values: string[]): string =>
 /** Keeps a running total within what JavaScript reads exactly. Operations report a breach as `tooLarge`. */
 export const staysExact = (...columns: string[]): string =>
   `CONSTRAINT stays_exact CHECK (${columns.map((column) => `abs(${column}) <= 9007199254740991`).join(" AND ")})`;
+
+export const isFlag = (column: string): string => `${column} IN (0, 1)`;
+
+/** A plain decimal, as text. Unit prices and exchange rates have more digits than JavaScript reads exactly. */
+export const isDecimal = (column: string): string =>
+  `${column} GLOB '[0-9]*' AND ${column} NOT GLOB '*[^0-9.]*'`;

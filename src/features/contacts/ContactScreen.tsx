@@ -5,6 +5,8 @@ import type { Side } from "@/ledger/contacts/model";
 import type { ContactProfile } from "@/ledger/contacts/profile";
 import { contactHistory } from "@/ledger/debts/history";
 import { standingOf } from "@/ledger/debts/standing";
+import { HistoryEntryRow } from "@/shared/business/debts";
+import { FollowUpSection } from "@/shared/business/reminders";
 import {
   Banner,
   Button,
@@ -16,9 +18,7 @@ import {
   Section,
 } from "@/shared/components";
 import { useLedgerPages, useLedgerQuery } from "@/shared/data";
-import { HistoryEntryRow } from "@/shared/business/debts";
 import { useFormat } from "@/shared/format/useFormat";
-import { FollowUpSection } from "@/shared/business/reminders";
 import { BalanceCard } from "./components/BalanceCard";
 import { BalanceChart } from "./components/BalanceChart";
 import { ContactDetails } from "./components/ContactDetails";
@@ -65,7 +65,7 @@ function ContactSide({ contact, side }: { contact: ContactProfile; side: Side })
                 router.navigate(
                   side === "sale"
                     ? `/sale?contactId=${id}`
-                    : `/documents/new?type=invoice&direction=purchase&contactId=${id}`,
+                    : `/documents/new?type=invoice&side=purchase&contactId=${id}`,
                 )
               }
             />

@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { sidesOf, type ContactType, type Side } from "@/ledger/contacts/model";
-import { LONGEST_TERM_DAYS, type ContactFields, type NewContact } from "@/ledger/contacts/operations";
+import { LONGEST_TERM_DAYS, sidesOf, type ContactType, type Side } from "@/ledger/contacts/model";
+import type { ContactFields, NewContact } from "@/ledger/contacts/operations";
 import { LONGEST_NOTE } from "@/ledger/text/fields";
 import { rules } from "@/shared/form";
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { DIRECTIONS } from "@/ledger/documents/model";
+import { SIDES } from "@/ledger/contacts/model";
 import {
   HIGHEST_SEQUENCE,
   numberOf,
@@ -26,11 +26,11 @@ export function NumbersScreen(): ReactElement {
       <Text color="secondary">{t("documents.numbers.intro")}</Text>
       <QueryView query={series}>
         {(all) =>
-          DIRECTIONS.map((direction) => (
-            <Section key={direction} title={t(`documents.directions.${direction}`)}>
+          SIDES.map((side) => (
+            <Section key={side} title={t(`documents.directions.${side}`)}>
               <Rows>
                 {all
-                  .filter((each) => each.direction === direction)
+                  .filter((each) => each.side === side)
                   .map((each) => (
                     <Row
                       key={each.prefix}

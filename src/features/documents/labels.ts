@@ -1,8 +1,7 @@
 import type { TFunction } from "i18next";
 import { daysBetween, type IsoDate } from "@/ledger/dates/calendar";
 import { isOverdue, type ListedDocument } from "@/ledger/documents/listed";
-import { paymentStateOf, statusOf, type DocumentType } from "@/ledger/documents/model";
-import type { Kind } from "@/ledger/documents/numbers";
+import { paymentStateOf, statusOf, type DocumentType, type Kind } from "@/ledger/documents/model";
 import type { IconName, PillProps } from "@/shared/components";
 import type { Tone } from "@/shared/theme";
 
@@ -14,11 +13,10 @@ export const TYPE_ICONS: Record<DocumentType, IconName> = {
   return: "keyboard-return",
 };
 
-export const kindName = (t: TFunction, { direction, type }: Kind): string =>
-  t(`documents.kinds.${direction}.${type}`);
+export const kindName = (t: TFunction, { side, type }: Kind): string => t(`documents.kinds.${side}.${type}`);
 
-export const contactLabel = (t: TFunction, { direction }: Pick<Kind, "direction">): string =>
-  t(direction === "sale" ? "common.customer" : "common.supplier");
+export const contactLabel = (t: TFunction, { side }: Pick<Kind, "side">): string =>
+  t(side === "sale" ? "common.customer" : "common.supplier");
 
 /** Null for the types that have no second date. */
 export const dueDateLabel = (t: TFunction, type: DocumentType): string | null =>

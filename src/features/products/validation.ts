@@ -1,7 +1,7 @@
 import { z } from "zod";
 import type { Percent } from "@/ledger/money/units";
+import { LONGEST_BARCODE } from "@/ledger/products/barcodes";
 import type { Product } from "@/ledger/products/model";
-import { LONGEST_BARCODE } from "@/ledger/products/operations";
 import { rules } from "@/shared/form";
 
 const orZero = (value: number | null): number => value ?? 0;

@@ -87,7 +87,7 @@ function SideRow({ figures, side }: { figures: MonthFigures; side: Side }): Reac
       value={<Amount value={figures[name]} currency={figures.currency} />}
       valueMeta={t("reports.monthly.vat", { amount: format.money(figures[`${name}Vat`], figures.currency) })}
       onPress={() =>
-        router.navigate(`/documents?status=booked&direction=${side}&from=${from}&to=${endOfMonth(from)}`)
+        router.navigate(`/documents?status=booked&side=${side}&from=${from}&to=${endOfMonth(from)}`)
       }
     />
   );

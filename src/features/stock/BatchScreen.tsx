@@ -1,8 +1,10 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { sumOf, worth } from "@/ledger/money/units";
+import { worth } from "@/ledger/money/unitPrice";
+import { sumOf } from "@/ledger/money/units";
 import { batchDetail, type BatchDetail, type BatchMovement } from "@/ledger/stock/batches";
+import { useQuantityText } from "@/shared/business/stock";
 import {
   Amount,
   Banner,
@@ -16,7 +18,6 @@ import {
 } from "@/shared/components";
 import { useLedgerQuery, useShop, wholeList } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { useQuantityText } from "@/shared/business/stock";
 import { UndoButton } from "./components/UndoButton";
 import { useBatchPlace } from "./hooks/useBatchPlace";
 

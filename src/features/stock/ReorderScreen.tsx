@@ -6,6 +6,8 @@ import { lineFacts } from "@/ledger/documents/lineFacts";
 import { createDocument } from "@/ledger/documents/operations";
 import { ONE_UNIT, type Quantity } from "@/ledger/money/units";
 import { lowStock, type Urgency } from "@/ledger/stock/low";
+import { ContactSheet } from "@/shared/business/pickers";
+import { useQuantityText } from "@/shared/business/stock";
 import {
   Button,
   CheckboxRow,
@@ -18,8 +20,6 @@ import {
 } from "@/shared/components";
 import { useBook, useLedgerOperation, useLedgerPages, useShop } from "@/shared/data";
 import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
-import { ContactSheet } from "@/shared/business/pickers";
-import { useQuantityText } from "@/shared/business/stock";
 
 const qtyOf = ({ reorderQty }: Urgency): Quantity => reorderQty || ONE_UNIT;
 
@@ -57,7 +57,7 @@ export function ReorderScreen(): ReactElement {
     }));
     const id = await create.run({
       type: "order",
-      direction: "purchase",
+      side: "purchase",
       draft: true,
       contactId,
       warehouseId,

@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { keptDraft } from "@/ledger/drafts/drafts";
 import { listBatches, type Batch } from "@/ledger/stock/batches";
+import { keptWork } from "@/ledger/work/unfinished";
+import { BATCH_ICONS, useQuantityText } from "@/shared/business/stock";
 import { PagedList, Row, Rows, Screen, Section, Text } from "@/shared/components";
 import { useLedgerPages, useLedgerQuery } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { BATCH_ICONS, useQuantityText } from "@/shared/business/stock";
 import { COUNT_DRAFT } from "./countDraft";
 import { useBatchPlace } from "./hooks/useBatchPlace";
 
@@ -15,7 +15,7 @@ export function StockScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const batches = useLedgerPages(listBatches, {});
-  const { data: unfinished } = useLedgerQuery(keptDraft, COUNT_DRAFT.name);
+  const { data: unfinished } = useLedgerQuery(keptWork, COUNT_DRAFT.name);
 
   const header = (
     <>

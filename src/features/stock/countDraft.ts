@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { worth, type Money, type Quantity } from "@/ledger/money/units";
+import { worth } from "@/ledger/money/unitPrice";
+import type { Money, Quantity } from "@/ledger/money/units";
 import type { DraftKind } from "@/shared/data/draftStore";
 
 const countedSchema = z.object({

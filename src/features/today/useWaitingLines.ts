@@ -1,9 +1,9 @@
-import { keptDraft } from "@/ledger/drafts/drafts";
+import { keptWork } from "@/ledger/work/unfinished";
 import { useLedgerQuery } from "@/shared/data";
 import { CART } from "@/store/cart";
 
 /** How many lines the kept cart has. */
 export function useWaitingLines(): number {
-  const { data } = useLedgerQuery(keptDraft, CART.name);
+  const { data } = useLedgerQuery(keptWork, CART.name);
   return CART.schema.safeParse(data?.content).data?.lines.length ?? 0;
 }

@@ -3,13 +3,24 @@ import type { MoneyDirection } from "../payments/model";
 
 /** These are stored by key and shown in the reader's language. Any other category is the owner's own words. */
 export const BUILT_IN_CATEGORIES = {
-  in: ["capital", "interest"],
-  out: ["rent", "wages", "utilities", "transport", "taxes", "bankFees", "drawings"],
+  in: ["capital", "interest", "loan"],
+  out: ["rent", "wages", "utilities", "transport", "taxes", "bankFees", "drawings", "goods", "vat", "loan"],
 } as const satisfies Record<MoneyDirection, readonly string[]>;
 
 export type BuiltInCategory = (typeof BUILT_IN_CATEGORIES)[MoneyDirection][number];
 
-export const CATEGORY_KEYS: readonly BuiltInCategory[] = Object.values(BUILT_IN_CATEGORIES).flat();
+export const CATEGORY_KEYS: readonly BuiltInCategory[] = [
+  ...new Set(Object.values(BUILT_IN_CATEGORIES).flat()),
+];
+
+/** Money with these categories is neither an expense nor income. */
+export const OUTSIDE_EARNINGS = [
+  "capital",
+  "drawings",
+  "loan",
+  "goods",
+  "vat",
+] as const satisfies BuiltInCategory[];
 
 export const isBuiltInCategory = (category: string): category is BuiltInCategory =>
   CATEGORY_KEYS.some((key) => key === category);

@@ -3,13 +3,13 @@ import { first, type Sql } from "@/database/sql";
 import { operation, query } from "../book";
 import { addDays, postingDate, startOfMonth, type IsoDate, type Period } from "../dates/calendar";
 import { checkNotNegative, checkSigned, sumOf, type Money } from "../money/units";
-import { insertPayment } from "../payments/record";
 import { notArchived } from "../references";
 import { refuse } from "../refusal";
 import type { Account } from "./model";
 import { closingBalance } from "./period";
 import { EFFECT, PURPOSE, type Purpose } from "./purpose";
 import { loadAccount } from "./queries";
+import { storeDifference } from "./takeUp";
 
 export interface AccountCount {
   date: IsoDate;
@@ -118,17 +118,7 @@ export const countAccount = operation(async ({ sql, today }, input: CountInput):
 
   const summary = await summarise(sql, account, date);
   const difference = checkSigned(counted - summary.expected, "counted");
-  const paymentId =
-    difference === 0
-      ? null
-      : await insertPayment(sql, {
-          kind: "difference",
-          account,
-          direction: difference > 0 ? "in" : "out",
-          amount: Math.abs(difference),
-          date,
-          note: input.note,
-        });
+  const paymentId = await storeDifference(sql, difference, { account, date, note: input.note });
   await insertRow(sql, "account_counts", { account_id: account.id, date, counted, payment_id: paymentId });
   return { ...summary, date, counted, difference, paymentId };
 });

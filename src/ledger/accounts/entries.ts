@@ -1,7 +1,8 @@
 import type { Sql } from "@/database/sql";
-import { PAGE_SIZE, pageOf, query, type Page } from "../book";
+import { query } from "../book";
 import type { IsoDate } from "../dates/calendar";
 import type { Money } from "../money/units";
+import { PAGE_SIZE, pageOf, type Page } from "../paging";
 import { ACCOUNT_ROWS, type AccountLine, type AccountRow } from "./lines";
 import { closingBalance } from "./period";
 import { EFFECT } from "./purpose";

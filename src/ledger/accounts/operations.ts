@@ -10,6 +10,7 @@ import { requiredName } from "../text/fields";
 import { fold } from "../text/search";
 import type { AccountKind } from "./model";
 import { loadAccount } from "./queries";
+import { noteMoneyMoved } from "./takeUp";
 
 export interface AccountFields {
   name: string;
@@ -42,7 +43,8 @@ export const addAccount = operation(async ({ sql, business }, fields: AccountFie
 
 /** What is left out stays as it is. */
 export const updateAccount = operation(
-  async ({ sql }, { id, ...changes }: Partial<AccountFields> & { id: number }): Promise<void> => {
+  async (writing, { id, ...changes }: Partial<AccountFields> & { id: number }): Promise<void> => {
+    const { sql } = writing;
     const account = await loadAccount(sql, id);
     const next = withChanges(account, changes);
     // An archived account stays at zero.
@@ -57,6 +59,11 @@ export const updateAccount = operation(
       checkCurrency(next.currency),
       checkSigned(next.openingBalance, "openingBalance"),
     ]);
+    noteMoneyMoved(writing, {
+      accountId: id,
+      date: "",
+      change: next.openingBalance - account.openingBalance,
+    });
   },
 );
 

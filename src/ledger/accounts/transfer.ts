@@ -16,7 +16,8 @@ export interface MoneyTransfer {
   note?: string | null;
 }
 
-async function enterTransfer({ sql, today }: Writing, transfer: MoneyTransfer): Promise<number> {
+async function enterTransfer(writing: Writing, transfer: MoneyTransfer): Promise<number> {
+  const { sql, today } = writing;
   if (transfer.fromAccountId === transfer.toAccountId) refuse("sameAccount", { field: "toAccountId" });
   const from =
     (await lookUp(sql, { accountId: transfer.fromAccountId })).account ?? refuse("accountRequired");
@@ -29,8 +30,13 @@ async function enterTransfer({ sql, today }: Writing, transfer: MoneyTransfer): 
   checkPositive(received, "received");
 
   const shared = { kind: "transfer", date: postingDate(transfer.date, today), note: transfer.note } as const;
-  const transferId = await insertPayment(sql, { ...shared, account: from, direction: "out", amount });
-  await insertPayment(sql, { ...shared, account: to, direction: "in", amount: received, transferId });
+  const { id: transferId } = await insertPayment(writing, {
+    ...shared,
+    account: from,
+    direction: "out",
+    amount,
+  });
+  await insertPayment(writing, { ...shared, account: to, direction: "in", amount: received, transferId });
   return transferId;
 }
 
@@ -41,7 +47,7 @@ export const transferMoney = operation(enterTransfer);
 export const correctTransfer = operation(
   async (writing, { id, ...corrected }: MoneyTransfer & { id: number }): Promise<number> => {
     if ((await loadPayment(writing.sql, id)).kind !== "transfer") refuse("notFound");
-    await withdrawPayment(writing.sql, id);
+    await withdrawPayment(writing, id);
     return enterTransfer(writing, corrected);
   },
 );

@@ -11,12 +11,13 @@ type Subject = (typeof SUBJECTS)[number];
 const SUBJECT_OF: Record<Finding["check"], Subject> = {
   references: "documents",
   lineAmounts: "documents",
-  returnedLines: "documents",
+  takenLines: "documents",
+  chains: "documents",
   documentTotals: "documents",
   documentNumbers: "documents",
   convertedDocuments: "documents",
   productSales: "documents",
-  monthTotals: "documents",
+  tradeDays: "documents",
   documentEntries: "debts",
   entryCurrencies: "debts",
   allocations: "debts",
@@ -31,7 +32,10 @@ const SUBJECT_OF: Record<Finding["check"], Subject> = {
   documentStock: "stock",
   stockTransfers: "stock",
   stockLevels: "stock",
-  productCosts: "stock",
+  productDays: "stock",
+  averageCosts: "stock",
+  lineCosts: "stock",
+  stockLosses: "stock",
 };
 
 export type CheckResult =

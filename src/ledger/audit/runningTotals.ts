@@ -1,85 +1,81 @@
-import { dayOf } from "@/database/upgrades/movementsBySpan";
-import { COSTS_AFTER, COUNTED_LINES, SIGN } from "../reports/history";
+import { unitsOfLine } from "@/database/schema/documents";
+import type { Sql } from "@/database/sql";
+import { PROGRESS } from "../documents/model";
+import { partOf, type Progress } from "../progress";
+import { COUNTED_LINES, SIGN } from "../reports/history";
+import { COST_TOTALS } from "./costs";
+import { inPlace, summed } from "./runningTotal";
 
-export interface RunningTotal {
-  table: string;
-  keys: readonly string[];
-  values: readonly string[];
-  /** Selects the keys and then the values, from history alone. */
-  fromHistory: string;
-  /** The values are columns of a table that holds history too, so a repair updates its rows. */
-  inPlace?: true;
-}
+const IS_GOODS = "(SELECT kind = 'product' FROM products WHERE id = l.product_id)";
 
-const TOTALS = {
-  stockLevels: {
+/** Every figure that is kept up as operations run, and how it follows from history. */
+export const RUNNING_TOTALS = {
+  stockLevels: summed({
+    of: "products",
     table: "stock_levels",
     keys: ["product_id", "warehouse_id"],
-    values: ["qty", "first_day", "last_day"],
-    fromHistory: `SELECT product_id, warehouse_id, sum(qty), ${dayOf("min(date)")}, ${dayOf("max(date)")}
-      FROM stock_movements NOT INDEXED GROUP BY 1, 2`,
-  },
-  productCosts: {
-    table: "product_costs",
-    keys: ["product_id"],
-    values: ["qty", "value"],
-    fromHistory: `SELECT product_id, sum(qty), sum(value) FROM (${COSTS_AFTER.replaceAll("$after", "''")}) GROUP BY 1`,
-  },
-  productSales: {
+    values: ["qty"],
+    fromHistory: "SELECT product_id, warehouse_id, sum(qty) FROM stock_movements NOT INDEXED GROUP BY 1, 2",
+  }),
+  ...COST_TOTALS,
+  productSales: summed({
+    of: "products",
     table: "product_sales",
-    keys: ["month", "currency", "product_id"],
-    values: ["qty", "revenue", "times_sold"],
-    fromHistory: `SELECT month, currency, product_id, sum(qty), sum(revenue), sum(times_sold) FROM (
-        SELECT month, currency, product_id, -qty AS qty, -revenue AS revenue, -times_sold AS times_sold FROM uncounted_lines
-        UNION ALL SELECT substr(d.issue_date, 1, 7), d.currency, l.product_id, ${SIGN} * l.qty, ${SIGN} * l.net, ${SIGN}
-        FROM ${COUNTED_LINES} AND d.direction = 'sale'
-      ) GROUP BY 1, 2, 3`,
-  },
-  monthTotals: {
-    table: "month_totals",
-    keys: ["month", "currency", "direction"],
-    values: ["net", "vat"],
-    fromHistory: `SELECT substr(issue_date, 1, 7), currency, direction, sum(${SIGN} * subtotal), sum(${SIGN} * vat_total)
-      FROM documents d WHERE type IN ('invoice', 'return') AND state = 'issued' GROUP BY 1, 2, 3`,
-  },
-  convertedDocuments: {
-    table: "documents",
-    inPlace: true,
-    keys: ["id"],
-    values: ["converted"],
-    fromHistory: `SELECT id, EXISTS (SELECT 1 FROM documents INDEXED BY documents_by_source
-      WHERE source_id = d.id AND type <> 'return' AND state <> 'cancelled') FROM documents d`,
-  },
-  accountBalances: {
+    keys: ["product_id", "month", "currency"],
+    values: ["qty", "revenue", "cost", "uncosted", "times_sold"],
+    fromHistory: `SELECT l.product_id, substr(d.issue_date, 1, 7), d.currency, sum(${SIGN} * ${unitsOfLine("l")}),
+        sum(${SIGN} * l.net), sum(${SIGN} * coalesce(l.cost, 0)), sum(${SIGN} * iif(l.cost IS NULL, l.net, 0)), sum(${SIGN})
+      FROM ${COUNTED_LINES} AND d.side = 'sale' AND l.product_id IS NOT NULL GROUP BY 2, 3, 1`,
+  }),
+  tradeDays: summed({
+    of: null,
+    table: "trade_days",
+    keys: ["date", "currency", "side", "vat_rate"],
+    values: ["net", "vat", "rounding", "goods", "free_text", "cost", "uncosted"],
+    fromHistory: `SELECT issue_date, currency, side, vat_rate, sum(net), sum(vat), sum(rounding), sum(iif(goods, net, 0)),
+        sum(iif(goods IS NULL, net, 0)), sum(iif(goods, coalesce(cost, 0), 0)),
+        sum(iif(goods AND side = 'sale' AND cost IS NULL, net, 0))
+      FROM (
+        SELECT issue_date, currency, side, vat_rate, ${SIGN} * net AS net, ${SIGN} * vat AS vat, 0 AS rounding,
+          ${IS_GOODS} AS goods, ${SIGN} * cost AS cost FROM ${COUNTED_LINES}
+        UNION ALL SELECT issue_date, currency, side, 0, 0, 0, ${SIGN} * rounding, 0, 0 FROM documents d
+        WHERE +type IN ('invoice', 'return') AND state = 'issued' AND rounding <> 0
+      ) GROUP BY 1, 2, 3, 4`,
+  }),
+  convertedDocuments: inPlace("documents", "d", "followed, converted", PROGRESS),
+  accountBalances: summed({
+    of: "accounts",
     table: "account_totals",
     keys: ["account_id"],
     values: ["change"],
     fromHistory:
       "SELECT account_id, sum(iif(direction = 'in', amount, -amount)) FROM payments WHERE NOT voided GROUP BY 1",
-  },
-  accountDays: {
+  }),
+  accountDays: summed({
+    of: "accounts",
     table: "account_days",
     keys: ["account_id", "date"],
     values: ["money_in", "money_out"],
     fromHistory: `SELECT account_id, date, sum(iif(direction = 'in', amount, 0)), sum(iif(direction = 'out', amount, 0))
       FROM payments WHERE NOT voided GROUP BY 1, 2`,
-  },
-  openAmounts: {
-    table: "entries",
-    inPlace: true,
-    keys: ["id"],
-    values: ["open"],
-    fromHistory: `SELECT id, iif(voided, 0, amount)
+  }),
+  openAmounts: inPlace(
+    "entries",
+    "e",
+    "open",
+    `iif(e.voided, 0, e.amount)
       - (SELECT coalesce(sum(amount), 0) FROM allocations WHERE debt_id = e.id)
-      + (SELECT coalesce(sum(amount), 0) FROM allocations WHERE credit_id = e.id) FROM entries e`,
-  },
-  contactBalances: {
+      + (SELECT coalesce(sum(amount), 0) FROM allocations WHERE credit_id = e.id)`,
+  ),
+  contactBalances: summed({
+    of: "contacts",
     table: "contact_balances",
     keys: ["contact_id", "side"],
     values: ["balance"],
     fromHistory: "SELECT contact_id, side, sum(amount) FROM entries WHERE NOT voided GROUP BY 1, 2",
-  },
-  receivablesTrend: {
+  }),
+  receivablesTrend: summed({
+    of: null,
     table: "receivable_days",
     keys: ["currency", "date"],
     values: ["change"],
@@ -87,10 +83,17 @@ const TOTALS = {
         SELECT currency, date, sum(amount) AS moved, sum(sum(amount)) OVER (PARTITION BY contact_id ORDER BY date) AS closing
         FROM entries WHERE side = 'sale' AND NOT voided GROUP BY contact_id, date
       ) GROUP BY 1, 2`,
-  },
-} as const satisfies Record<string, RunningTotal>;
+  }),
+};
 
-export type TotalName = keyof typeof TOTALS;
+export type TotalName = keyof typeof RUNNING_TOTALS;
 
-/** Every figure that is kept up as operations run, and how it follows from history. */
-export const RUNNING_TOTALS: Record<TotalName, RunningTotal> = TOTALS;
+/** Replaces every running total with what history gives. */
+export async function recomputeTotals(sql: Sql, report: Progress = () => undefined): Promise<void> {
+  const totals = Object.values(RUNNING_TOTALS);
+  for (const [at, { recompute }] of totals.entries()) {
+    const part = partOf(report, at / totals.length, (at + 1) / totals.length);
+    part(0);
+    await recompute(sql, part);
+  }
+}

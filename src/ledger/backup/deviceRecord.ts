@@ -4,7 +4,6 @@ import { DEVICE_FILE } from "@/database/fileName";
 import { appendRows } from "@/database/rows";
 import { first, type DatabaseFiles, type Flag, type Sql } from "@/database/sql";
 import type { IsoDate } from "../dates/calendar";
-import { IS_DEVICE_NOTE } from "../drafts/drafts";
 
 // A tiny database beside the books, for what must outlive any one of them.
 const SCHEMA = `
@@ -114,18 +113,17 @@ export async function inherit(book: Sql, { isPro, numbers }: Legacy): Promise<vo
   await appendRows(book, "number_sequences", "prefix, year, last_used", rows, KEEP_HIGHER);
 }
 
-type Note = Record<"name" | "token" | "content", string>;
+type Note = Record<"name" | "value", string>;
 
-export const deviceNotesOf = (book: Sql): Promise<Note[]> =>
-  book.all(`SELECT name, token, content FROM drafts WHERE ${IS_DEVICE_NOTE}`);
+export const deviceNotesOf = (book: Sql): Promise<Note[]> => book.all("SELECT name, value FROM device_notes");
 
 export function keepDeviceNotes(book: Sql, notes: readonly Note[]): Promise<void> {
-  const rows = notes.map(({ name, token, content }) => [name, token, content]);
+  const rows = notes.map(({ name, value }) => [name, value]);
   return appendRows(
     book,
-    "drafts",
-    "name, token, content",
+    "device_notes",
+    "name, value",
     rows,
-    "ON CONFLICT DO UPDATE SET content = excluded.content",
+    "ON CONFLICT DO UPDATE SET value = excluded.value",
   );
 }

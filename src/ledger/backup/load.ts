@@ -3,7 +3,8 @@ import { isBadData } from "@/database/faults";
 import { formatVersion, openDatabase } from "@/database/open";
 import { appendRows } from "@/database/rows";
 import { first, type Driver, type Sql, type SqlValue } from "@/database/sql";
-import { audit, recomputeTotals } from "../audit/audit";
+import { audit } from "../audit/audit";
+import { recomputeTotals } from "../audit/runningTotals";
 import { partOf, type Progress } from "../progress";
 import { reject, type BackupSource, type Job } from "./format";
 import { parseJson, readHeader, readTables } from "./read";
@@ -21,7 +22,7 @@ export async function loadBackup(driver: Driver, file: BackupSource, job: Job): 
     const { schemaVersion, exportDate } = await readHeader(file);
     if ((await formatVersion(driver)) !== 0)
       throw new Error("A backup is loaded only into an empty database");
-    const asExported = await openDatabase(driver, schemaVersion);
+    const asExported = await openDatabase(driver, { version: schemaVersion });
     await driver.script(WHILE_LOADING);
     const intact = await asExported.write((sql) =>
       fill(sql, file, { ...job, report: partOf(job.report, 0, 0.6) }),

@@ -1,6 +1,6 @@
 import { expect, test, vi } from "vitest";
 import { openDatabase } from "@/database/open";
-import { SCHEMA_VERSION } from "@/database/migrations";
+import { SCHEMA_VERSION } from "@/database/version";
 import { backupOf, restored, rowsOf } from "../../../tests/support/backups";
 import { fillSmallShop } from "../../../tests/support/shops";
 import { nodeDriver } from "../../../tools/sqlite/nodeDriver";

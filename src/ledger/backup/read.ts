@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { SCHEMA_VERSION } from "@/database/migrations";
+import { SCHEMA_VERSION } from "@/database/version";
 import { Checksum } from "./checksum";
 import {
   FORMAT,

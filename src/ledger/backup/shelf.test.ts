@@ -6,11 +6,12 @@ import { CASH, linesFor, newBook, refusalOf } from "../../../tests/support/book"
 import { fillEmptyShop } from "../../../tests/support/shops";
 import { quietJob } from "../../../tools/backup/files";
 import { nodeFiles } from "../../../tools/sqlite/nodeFiles";
+import { deviceNote } from "../business/deviceNotes";
 import { setPro, updateBusiness } from "../business/operations";
 import { businessDetails } from "../business/queries";
 import { addContact } from "../contacts/operations";
 import { recordSale } from "../documents/sale";
-import { deviceNote, keepDraft, keptDraft } from "../drafts/drafts";
+import { keepWork, keptWork } from "../work/unfinished";
 import { Shelf } from "./shelf";
 import { troubleOf } from "./trouble";
 
@@ -114,8 +115,8 @@ describe("restoring", () => {
     const phone = await newPhone();
     const names = [deviceNote("purchase"), "cart"];
     const keepBoth = () =>
-      Promise.all(names.map((name) => keepDraft(phone, { name, token: name, content: today })));
-    const kept = () => Promise.all(names.map(async (name) => (await keptDraft(phone, name))?.content));
+      Promise.all(names.map((name) => keepWork(phone, { name, token: name, content: today })));
+    const kept = () => Promise.all(names.map(async (name) => (await keptWork(phone, name))?.content));
     await keepBoth();
     await phone.restore(await backupOf(await newBook()));
     expect(await kept()).toEqual([today, undefined]);

@@ -7,8 +7,8 @@ export interface Table {
   keys: string[];
 }
 
-/** Unfinished work and the tokens of saved forms mean nothing on another phone. */
-const DEVICE_TABLES = ["drafts", "saved_forms"];
+/** They mean nothing on another phone. Formats 1 and 2 had `drafts`, and left it out. */
+const DEVICE_TABLES = ["device_notes", "saved_forms", "drafts"];
 
 /** SQLite's own table of AUTOINCREMENT counters. */
 export const COUNTERS: Table = { name: "sqlite_sequence", columns: ["name", "seq"], keys: ["name"] };

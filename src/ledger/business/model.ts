@@ -17,21 +17,37 @@ export interface Business {
   lowStockAlerts: Flag;
   address: string | null;
   phone: string | null;
+  email: string | null;
   taxNumber: string | null;
+  /** What the owner calls VAT. Null is the language's own word. */
+  taxName: string | null;
   paymentDetails: string | null;
+  /** For new customers. */
+  paymentTermDays: number;
   unsavedSince: IsoDate | null;
+  unfiledSince: IsoDate | null;
   lastBackupOn: IsoDate | null;
+  /** By name. Read one with `preferenceOf`. */
+  preferences: Readonly<Record<string, unknown>>;
 }
 
-/** The part of it that every operation reads. */
-export type Terms = Pick<
+/** What every operation reads. */
+export interface Terms extends Pick<
   Business,
-  "baseCurrency" | "defaultVat" | "pricesIncludeVat" | "isPro" | "unsavedSince"
->;
+  "baseCurrency" | "defaultVat" | "pricesIncludeVat" | "isPro" | "unsavedSince" | "unfiledSince"
+> {
+  /** The last day of any period whose VAT is filed, and of any count of an account. Empty for none. */
+  filedUntil: IsoDate;
+  countedUntil: IsoDate;
+}
 
-export const TERMS_COLUMNS = `base_currency AS baseCurrency, default_vat AS defaultVat,
-  prices_include_vat AS pricesIncludeVat, is_pro AS isPro, unsaved_since AS unsavedSince`;
+const COMMON_COLUMNS = `base_currency AS baseCurrency, default_vat AS defaultVat, prices_include_vat AS pricesIncludeVat,
+  is_pro AS isPro, unsaved_since AS unsavedSince, unfiled_since AS unfiledSince`;
 
-export const BUSINESS_COLUMNS = `${TERMS_COLUMNS}, id, name, country, language, alert_hour AS alertHour,
-  low_stock_alerts AS lowStockAlerts, address, phone, tax_number AS taxNumber,
-  payment_details AS paymentDetails, last_backup_on AS lastBackupOn`;
+export const TERMS_COLUMNS = `${COMMON_COLUMNS}, (SELECT coalesce(max(last_day), '') FROM filed_periods) AS filedUntil,
+  (SELECT coalesce(max(date), '') FROM account_counts) AS countedUntil`;
+
+export const BUSINESS_COLUMNS = `${COMMON_COLUMNS}, id, name, country, language, alert_hour AS alertHour,
+  low_stock_alerts AS lowStockAlerts, address, phone, email, tax_number AS taxNumber, tax_name AS taxName,
+  payment_details AS paymentDetails, payment_term_days AS paymentTermDays, last_backup_on AS lastBackupOn,
+  (SELECT json_group_object(preferences.name, json(value)) FROM preferences) AS preferences`;

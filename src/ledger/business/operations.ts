@@ -1,13 +1,12 @@
-import { first, flag, one, type Sql } from "@/database/sql";
+import { first, flag, type Sql } from "@/database/sql";
 import { housekeeping, operation } from "../book";
 import { withChanges } from "../changes";
-import { IS_DEVICE_NOTE } from "../drafts/drafts";
+import { checkTermDays } from "../contacts/model";
 import { checkCurrency, type Currency } from "../money/currency";
 import { checkPercent, type Percent } from "../money/units";
 import { refuse } from "../refusal";
 import { LONGEST_NOTE, optionalText, requiredName } from "../text/fields";
-import type { Business } from "./model";
-import { holdsAmounts, THE_BUSINESS } from "./queries";
+import { holdsAmounts, loadBusiness } from "./queries";
 
 /** What is left out stays as it is. */
 export interface BusinessChanges {
@@ -21,13 +20,16 @@ export interface BusinessChanges {
   lowStockAlerts?: boolean;
   address?: string | null;
   phone?: string | null;
+  email?: string | null;
   taxNumber?: string | null;
+  taxName?: string | null;
+  paymentTermDays?: number;
   paymentDetails?: string | null;
 }
 
 export const updateBusiness = operation(
   async ({ sql, business }, changes: BusinessChanges): Promise<void> => {
-    const next = withChanges(await one<Business>(sql, THE_BUSINESS), changes);
+    const next = withChanges((await loadBusiness(sql)) ?? refuse("notSetUp"), changes);
     if (!Number.isInteger(next.alertHour) || next.alertHour < 0 || next.alertHour > 23) {
       refuse("settingInvalid", { field: "alertHour" });
     }
@@ -35,7 +37,8 @@ export const updateBusiness = operation(
       await rebase(sql, business.baseCurrency, next.baseCurrency);
     await sql.run(
       `UPDATE business SET name = ?, base_currency = ?, country = ?, default_vat = ?, prices_include_vat = ?,
-       language = ?, alert_hour = ?, low_stock_alerts = ?, address = ?, phone = ?, tax_number = ?, payment_details = ?`,
+       language = ?, alert_hour = ?, low_stock_alerts = ?, address = ?, phone = ?, tax_number = ?, payment_details = ?,
+       email = ?, tax_name = ?, payment_term_days = ?`,
       [
         requiredName(next.name),
         next.baseCurrency,
@@ -49,6 +52,9 @@ export const updateBusiness = operation(
         optionalText(next.phone, "phone"),
         optionalText(next.taxNumber, "taxNumber"),
         optionalText(next.paymentDetails, "paymentDetails", LONGEST_NOTE),
+        optionalText(next.email, "email"),
+        optionalText(next.taxName, "taxName"),
+        checkTermDays(next.paymentTermDays),
       ],
     );
   },
@@ -59,8 +65,9 @@ async function rebase(sql: Sql, from: Currency, to: Currency): Promise<void> {
   if (await holdsAmounts(sql)) refuse("currencyFixed", { field: "baseCurrency" });
   await sql.run("UPDATE accounts SET currency = ? WHERE currency = ?", [checkCurrency(to), from]);
   await sql.run("UPDATE contacts SET currency = ? WHERE currency = ?", [to, from]);
+  await sql.run("UPDATE price_lists SET currency = ? WHERE currency = ?", [to, from]);
   // A kept cart holds prices in the old currency's minor units.
-  await sql.run(`DELETE FROM drafts WHERE NOT ${IS_DEVICE_NOTE}`);
+  await sql.run("DELETE FROM unfinished_work");
 }
 
 /** Pro belongs to the device, so changing it is no work that a backup would miss. */

@@ -1,8 +1,9 @@
 import { flag, type Flag } from "@/database/sql";
-import { PAGE_SIZE, pageOf, query, type Page } from "../book";
+import { query } from "../book";
 import { daysLateOf } from "../debts/open";
 import type { Currency } from "../money/currency";
 import type { Money } from "../money/units";
+import { PAGE_SIZE, pageOf, type Page } from "../paging";
 import { matchingWords } from "../text/search";
 import { balanceOn, typeOf, type Side } from "./model";
 

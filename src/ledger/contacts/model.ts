@@ -1,12 +1,12 @@
 import type { Flag } from "@/database/sql";
 import type { IsoDate } from "../dates/calendar";
 import type { Currency } from "../money/currency";
-import type { Money } from "../money/units";
+import { checkNotNegative, type Money } from "../money/units";
 import { refuse } from "../refusal";
 
 export type ContactType = "customer" | "supplier" | "both";
 
-/** A contact's receivable and payable, which are never netted. It is also a document's direction. */
+/** A contact's receivable and payable, which are never netted. A document is on one of them too. */
 export type Side = "sale" | "purchase";
 
 export const SIDES: readonly Side[] = ["sale", "purchase"];
@@ -16,8 +16,12 @@ export interface Contact {
   type: ContactType;
   name: string;
   phone: string | null;
+  email: string | null;
   currency: Currency;
   paymentTermDays: number;
+  priceListId: number | null;
+  /** Their lines have no VAT unless a rate is typed. */
+  noVat: Flag;
   address: string | null;
   taxNumber: string | null;
   note: string | null;
@@ -31,7 +35,7 @@ export interface Contact {
 /** For `contacts c`. */
 export const CONTACT_COLUMNS = `c.id, c.type, c.name, c.phone, c.currency, c.payment_term_days AS paymentTermDays,
   c.address, c.tax_number AS taxNumber, c.note, c.credit_limit AS creditLimit, c.language, c.archived,
-  c.created_on AS createdOn`;
+  c.created_on AS createdOn, c.email, c.price_list_id AS priceListId, c.no_vat AS noVat`;
 
 export const hasSide = (type: ContactType, side: Side): boolean =>
   type !== (side === "sale" ? "supplier" : "customer");
@@ -49,3 +53,10 @@ export const typeOf = (side: Side): Exclude<ContactType, "both"> =>
   side === "sale" ? "customer" : "supplier";
 
 export const sidesOf = (type: ContactType): Side[] => SIDES.filter((side) => hasSide(type, side));
+
+export const LONGEST_TERM_DAYS = 3650;
+
+export const checkTermDays = (days: number): number =>
+  checkNotNegative(days, "paymentTermDays") > LONGEST_TERM_DAYS
+    ? refuse("tooLarge", { field: "paymentTermDays" })
+    : days;

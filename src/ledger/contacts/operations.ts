@@ -1,6 +1,5 @@
 import { insertRows, updateRow } from "@/database/rows";
-import { DOCUMENT_STAGE } from "@/database/schema/documents";
-import { first, flag, type Sql, type SqlValue } from "@/database/sql";
+import { first, flag, type Flag, type Sql, type SqlValue } from "@/database/sql";
 import { operation, type Writing } from "../book";
 import { checkRoom } from "../business/plan";
 import { withChanges } from "../changes";
@@ -10,9 +9,7 @@ import { checkNotNegative, type Money } from "../money/units";
 import { refuse } from "../refusal";
 import { LONGEST_NOTE, optionalText, requiredName } from "../text/fields";
 import { searchText } from "../text/search";
-import { CONTACT_COLUMNS, hasSide, type Contact, type ContactType, type Side } from "./model";
-
-export const LONGEST_TERM_DAYS = 3650;
+import { checkTermDays, CONTACT_COLUMNS, hasSide, type Contact, type ContactType, type Side } from "./model";
 
 export interface ContactFields {
   name: string;
@@ -20,6 +17,9 @@ export interface ContactFields {
   phone?: string | null;
   currency?: Currency;
   paymentTermDays?: number;
+  email?: string | null;
+  priceListId?: number | null;
+  noVat?: boolean | Flag;
   address?: string | null;
   taxNumber?: string | null;
   note?: string | null;
@@ -32,27 +32,39 @@ export interface NewContact extends ContactFields {
 }
 
 const COLUMNS =
-  "type, name, phone, currency, payment_term_days, address, tax_number, note, credit_limit, language, search";
+  "type, name, phone, currency, payment_term_days, address, tax_number, note, credit_limit, language, email, price_list_id, no_vat, search";
 
 /** The values for `COLUMNS`, checked. */
 function valuesOf({ business }: Writing, fields: ContactFields): SqlValue[] {
   const name = requiredName(fields.name);
   const phone = optionalText(fields.phone, "phone");
-  const termDays = checkNotNegative(fields.paymentTermDays ?? 0, "paymentTermDays");
   const { creditLimit = null } = fields;
   return [
     fields.type ?? "customer",
     name,
     phone,
     checkCurrency(fields.currency ?? business.baseCurrency),
-    termDays > LONGEST_TERM_DAYS ? refuse("tooLarge", { field: "paymentTermDays" }) : termDays,
+    checkTermDays(fields.paymentTermDays ?? 0),
     optionalText(fields.address, "address", LONGEST_NOTE),
     optionalText(fields.taxNumber, "taxNumber"),
     optionalText(fields.note, "note", LONGEST_NOTE),
     creditLimit === null ? null : checkNotNegative(creditLimit, "creditLimit"),
     fields.language ?? null,
+    optionalText(fields.email, "email"),
+    fields.priceListId ?? null,
+    flag(Boolean(fields.noVat)),
     searchText(name, phone && phone.replace(/[\s()./-]/g, "")),
   ];
+}
+
+async function checkPriceList({ sql, business }: Writing, contact: ContactFields): Promise<void> {
+  const { priceListId, currency = business.baseCurrency } = contact;
+  if (!priceListId) return;
+  const list =
+    (await first<{ currency: Currency }>(sql, "SELECT currency FROM price_lists WHERE id = ?", [
+      priceListId,
+    ])) ?? refuse("notFound", { field: "priceListId" });
+  if (list.currency !== currency) refuse("listInOtherCurrency", { field: "priceListId", currency });
 }
 
 /** Adds any number of contacts in one statement, and gives their ids in the same order. */
@@ -62,6 +74,7 @@ export async function insertContacts(
 ): Promise<number[]> {
   const rows = contacts.map((contact) => valuesOf(writing, contact));
   await checkRoom(writing, "contacts", rows.length);
+  for (const contact of contacts) await checkPriceList(writing, contact);
   return insertRows(
     writing.sql,
     "contacts",
@@ -84,7 +97,9 @@ export const updateContact = operation(
     const before = await loadContact(sql, id);
     const after = withChanges(before, changes);
     const used = await sidesInUse(sql, id);
-    if (used.length > 0 && after.currency !== before.currency) refuse("currencyFixed", { field: "currency" });
+    if (after.currency !== before.currency && (await currencyIsFixed(sql, id)))
+      refuse("currencyFixed", { field: "currency" });
+    await checkPriceList(writing, after);
     if (used.some((side) => !hasSide(after.type, side))) refuse("inUse", { field: "type" });
     await updateRow(sql, "contacts", id, COLUMNS, valuesOf(writing, after));
   },
@@ -117,11 +132,21 @@ export async function sidesInUse(sql: Sql, id: number): Promise<Side[]> {
     `WITH sides (side) AS (VALUES ('sale'), ('purchase'))
      SELECT side FROM contacts c CROSS JOIN sides WHERE c.id = ? AND (
        EXISTS (SELECT 1 FROM entries e WHERE contact_id = c.id AND e.side = sides.side)
-       OR EXISTS (SELECT 1 FROM documents
-         WHERE contact_id = c.id AND direction = side AND ${DOCUMENT_STAGE} IS NOT NULL)
-       OR (side = 'purchase' AND EXISTS (SELECT 1 FROM stock_batches WHERE supplier_id = c.id))
+       OR EXISTS (SELECT 1 FROM documents d WHERE contact_id = c.id AND d.side = sides.side AND stage IS NOT NULL)
+       OR (sides.side = 'purchase' AND EXISTS (SELECT 1 FROM stock_batches WHERE supplier_id = c.id))
      )`,
     [id],
   );
   return used.map(({ side }) => side);
+}
+
+/** An opening balance that was voided does not fix it, so a wrong pick can be mended. */
+export async function currencyIsFixed(sql: Sql, id: number): Promise<boolean> {
+  const found = await first(
+    sql,
+    `SELECT 1 WHERE EXISTS (SELECT 1 FROM documents WHERE contact_id = $id)
+       OR EXISTS (SELECT 1 FROM entries WHERE contact_id = $id AND (kind = 'payment' OR NOT voided))`,
+    { id },
+  );
+  return found !== undefined;
 }

@@ -1,13 +1,14 @@
 import { query } from "../book";
-import type { Money } from "../money/units";
 import { balanceNow } from "../debts/standing";
+import type { Money } from "../money/units";
 import type { Contact, Side } from "./model";
-import { loadContact, sidesInUse } from "./operations";
+import { currencyIsFixed, loadContact, sidesInUse } from "./operations";
 
 export interface ContactProfile extends Contact {
   balances: Record<Side, Money>;
-  /** With any, it cannot be deleted and its currency is fixed. */
+  /** With any, it cannot be deleted. */
   usedSides: Side[];
+  currencyIsFixed: boolean;
 }
 
 export const contactProfile = query(async ({ sql }, id: number): Promise<ContactProfile> => ({
@@ -17,4 +18,5 @@ export const contactProfile = query(async ({ sql }, id: number): Promise<Contact
     purchase: await balanceNow(sql, { contactId: id, side: "purchase" }),
   },
   usedSides: await sidesInUse(sql, id),
+  currencyIsFixed: await currencyIsFixed(sql, id),
 }));

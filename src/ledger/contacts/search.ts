@@ -1,6 +1,7 @@
 import { first, flag } from "@/database/sql";
-import { PAGE_SIZE, pageOf, query, type Page } from "../book";
+import { query } from "../book";
 import type { Money } from "../money/units";
+import { PAGE_SIZE, pageOf, type Page } from "../paging";
 import { BEFORE_ALL_NAMES, type NameCursor } from "../text/cursor";
 import { matchingWords } from "../text/search";
 import { balanceOn, CONTACT_COLUMNS, type Contact, type Side } from "./model";

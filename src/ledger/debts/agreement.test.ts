@@ -16,8 +16,9 @@ import { correctPayment, recordPayment, voidPayment } from "../payments/operatio
 import { beforePayment, previewPayment } from "../payments/preview";
 import { agingTotals, BUCKETS } from "./aging";
 import { debtors } from "./debtors";
+import type { OneSide } from "./entries";
 import { balanceHistory, contactHistory } from "./history";
-import { openDebts, type OneSide } from "./open";
+import { openDebts } from "./open";
 import { addOpeningBalance, voidEntry, writeOffDebt } from "./operations";
 import { standingOf } from "./standing";
 import { statementLines, statementOf } from "./statement";

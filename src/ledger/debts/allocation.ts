@@ -1,9 +1,16 @@
+import type { Flag } from "@/database/sql";
 import type { Money } from "../money/units";
 
-/** `open` is above zero for a debt and below zero for a credit. */
+/** `open` is above zero for a debt and below zero for a credit. Ids are in order of entry. */
 export interface OpenEntry {
   id: number;
   open: Money;
+  /** It is money, and not a document or an opening balance. */
+  isPayment?: Flag;
+  /** Of a deposit, or of an invoice: the job that it belongs to. */
+  jobId?: number | null;
+  /** It is a deposit whose job is open. */
+  held?: Flag;
 }
 
 export interface Allocation {
@@ -16,16 +23,26 @@ export interface Allocation {
 export type Preference = readonly number[];
 
 /**
- * Allocates within each preference in turn, and then all that is left, always oldest credit to oldest debt.
+ * Allocates within each preference in turn, then deposits to their own jobs, and then all that is left, always
+ * oldest credit to oldest debt. A held deposit is passed by, and meets only money that went back after it.
  * `entries` are one side of one contact, oldest first.
  */
 export function planAllocations(
   entries: readonly OpenEntry[],
   preferences: readonly Preference[],
 ): Allocation[] {
-  const left = entries.map(({ id, open }) => ({ id, open }));
-  const groups = preferences.map((ids) => new Set(ids)).map((ids) => left.filter(({ id }) => ids.has(id)));
-  return [...groups, left].flatMap(allocateAmong);
+  const left = entries.map(({ id, open, isPayment, jobId, held }) => ({ id, open, isPayment, jobId, held }));
+  const deposits = left.filter(({ open, jobId }) => open < 0 && jobId);
+  const debtsFor = (deposit: OpenEntry, meets: (debt: OpenEntry) => unknown): OpenEntry[] => [
+    deposit,
+    ...left.filter((debt) => debt.open > 0 && meets(debt)),
+  ];
+  return [
+    ...preferences.map((ids) => new Set(ids)).map((ids) => left.filter(({ id }) => ids.has(id))),
+    ...deposits.map((deposit) => debtsFor(deposit, ({ jobId }) => jobId === deposit.jobId)),
+    left.filter(({ held }) => !held),
+    ...deposits.map((deposit) => debtsFor(deposit, ({ id, isPayment }) => isPayment && id > deposit.id)),
+  ].flatMap(allocateAmong);
 }
 
 /** The same entries, with what the plan would leave open on each. */

@@ -1,10 +1,11 @@
 import { packed } from "@/database/packed";
 import type { Flag, Sql, SqlParams } from "@/database/sql";
-import { PAGE_SIZE, pageOf, query, type Page } from "../book";
+import { query } from "../book";
 import type { Side } from "../contacts/model";
 import type { IsoDate } from "../dates/calendar";
 import type { Currency } from "../money/currency";
 import type { Money } from "../money/units";
+import { PAGE_SIZE, pageOf, type Page } from "../paging";
 import { matchingWords } from "../text/search";
 import { bucketEdges, IN_BUCKET, type Bucket } from "./aging";
 import { daysLateOf } from "./open";

@@ -1,12 +1,10 @@
-import { appendRows, insertRow } from "@/database/rows";
+import { insertRows } from "@/database/rows";
 import { first, type Flag, type Sql } from "@/database/sql";
 import { query } from "../book";
 import type { Side } from "../contacts/model";
 import type { IsoDate } from "../dates/calendar";
 import type { Currency } from "../money/currency";
 import type { Money } from "../money/units";
-import { refuse } from "../refusal";
-import { planAllocations, type Allocation, type OpenEntry, type Preference } from "./allocation";
 
 /**
  * When a cancelled document's money is given back, "cancelledPart" stands in for that much of it from its
@@ -16,9 +14,12 @@ export type EntryKind =
   "invoice" | "return" | "payment" | "opening" | "writeOff" | "cancelledPart" | "cancellation";
 
 /** One side of one contact. */
-export interface ContactSide {
+export interface OneSide {
   contactId: number;
   side: Side;
+}
+
+export interface ContactSide extends OneSide {
   currency: Currency;
 }
 
@@ -33,32 +34,59 @@ export interface Entry extends ContactSide {
   voided: Flag;
   documentId: number | null;
   paymentId: number | null;
+  /** Of a write-off: it is tax that the payer withheld. */
+  withheld: Flag;
   note: string | null;
+  isPayment: Flag;
+  /** Of a deposit, or of an invoice: the quote or order at the start of its job. */
+  jobId: number | null;
+  /** It is a deposit that is not used up, and whose job is open. */
+  held: Flag;
 }
 
-/** For `entries e`. */
-export const ENTRY_COLUMNS = `e.id, e.contact_id AS contactId, e.side, e.currency, e.kind, e.date, e.due_date AS dueDate,
-  e.amount, e.open, e.voided, e.document_id AS documentId, e.payment_id AS paymentId, e.note`;
+/** A job is open while it has a quote, an order or a delivery note that has yet to be invoiced. The id is SQL. */
+export const jobIsOpen = (jobId: string): string => `EXISTS (
+  SELECT 1 FROM documents WHERE (id = ${jobId} OR job_id = ${jobId}) AND +stage IN ('sent', 'accepted', 'partial', 'uninvoiced'))`;
 
-type NewEntry = Pick<Entry, "kind" | "date" | "amount"> &
-  Partial<Pick<Entry, "dueDate" | "documentId" | "paymentId" | "note">>;
+// These are for `entries e`.
+export const IS_HELD = `(e.job_id IS NOT NULL AND e.open < 0 AND ${jobIsOpen("e.job_id")})`;
+
+export const ALLOCATION_COLUMNS = `e.kind = 'payment' AS isPayment, iif(e.job_id IS NULL, 0, ${IS_HELD}) AS held,
+  iif(e.kind = 'invoice', (SELECT job_id FROM documents WHERE id = e.document_id), e.job_id) AS jobId`;
+
+export const ENTRY_COLUMNS = `e.id, e.contact_id AS contactId, e.side, e.currency, e.kind, e.date, e.due_date AS dueDate,
+  e.amount, e.open, e.voided, e.document_id AS documentId, e.payment_id AS paymentId, e.withheld, e.note,
+  ${ALLOCATION_COLUMNS}`;
+
+export type NewEntry = Pick<Entry, "kind" | "date" | "amount"> &
+  Partial<Pick<Entry, "dueDate" | "documentId" | "paymentId" | "jobId" | "withheld" | "note">>;
 
 /** Whoever adds or withdraws entries calls `settle` before the operation ends. */
-export function addEntry(sql: Sql, of: ContactSide, entry: NewEntry): Promise<number> {
-  return insertRow(sql, "entries", {
-    contact_id: of.contactId,
-    side: of.side,
-    currency: of.currency,
-    kind: entry.kind,
-    date: entry.date,
-    due_date: entry.dueDate ?? entry.date,
-    amount: entry.amount,
-    open: entry.amount,
-    document_id: entry.documentId ?? null,
-    payment_id: entry.paymentId ?? null,
-    note: entry.note ?? null,
-  });
+export function addEntries(sql: Sql, of: ContactSide, entries: readonly NewEntry[]): Promise<number[]> {
+  return insertRows(
+    sql,
+    "entries",
+    "contact_id, side, currency, kind, date, due_date, amount, open, document_id, payment_id, job_id, withheld, note",
+    entries.map((entry) => [
+      of.contactId,
+      of.side,
+      of.currency,
+      entry.kind,
+      entry.date,
+      entry.dueDate ?? entry.date,
+      entry.amount,
+      entry.amount,
+      entry.documentId ?? null,
+      entry.paymentId ?? null,
+      entry.jobId ?? null,
+      entry.withheld ?? 0,
+      entry.note ?? null,
+    ]),
+  );
 }
+
+export const addEntry = async (sql: Sql, of: ContactSide, entry: NewEntry): Promise<number> =>
+  (await addEntries(sql, of, [entry]))[0] as number;
 
 export function findEntry(
   sql: Sql,
@@ -69,65 +97,6 @@ export function findEntry(
   return first<Entry>(sql, `SELECT ${ENTRY_COLUMNS} FROM entries e WHERE ${by} = ? ORDER BY id LIMIT 1`, [
     id,
   ]);
-}
-
-export function openEntriesOf(
-  sql: Sql,
-  { contactId, side }: Omit<ContactSide, "currency">,
-): Promise<OpenEntry[]> {
-  return sql.all(
-    "SELECT id, open FROM entries INDEXED BY open_entries WHERE contact_id = ? AND side = ? AND open <> 0 ORDER BY date, id",
-    [contactId, side],
-  );
-}
-
-/** Leaves the side with open debts or with credit, never both. */
-export async function settle(
-  sql: Sql,
-  of: ContactSide,
-  preferences: readonly Preference[] = [],
-): Promise<void> {
-  await allocate(sql, planAllocations(await openEntriesOf(sql, of), preferences));
-}
-
-export function allocate(sql: Sql, allocations: readonly Allocation[]): Promise<void> {
-  return appendRows(
-    sql,
-    "allocations",
-    "debt_id, credit_id, amount",
-    allocations.map(({ debtId, creditId, amount }) => [debtId, creditId, amount]),
-    "ON CONFLICT DO UPDATE SET amount = amount + excluded.amount",
-  );
-}
-
-/** An entry on the other end of an allocation, with the amount allocated. */
-export interface Counterpart {
-  id: number;
-  kind: EntryKind;
-  amount: Money;
-}
-
-export function counterpartsOf(sql: Sql, entryId: number): Promise<Counterpart[]> {
-  return sql.all(
-    `SELECT e.id, e.kind, a.amount FROM allocations a JOIN entries e ON e.id = a.credit_id WHERE a.debt_id = $entryId
-     UNION ALL
-     SELECT e.id, e.kind, a.amount FROM allocations a JOIN entries e ON e.id = a.debt_id WHERE a.credit_id = $entryId`,
-    { entryId },
-  );
-}
-
-/** A write-off left without its debt would turn into credit. */
-export function checkNotWrittenOff(counterparts: readonly Counterpart[]): void {
-  if (counterparts.some(({ kind }) => kind === "writeOff")) refuse("writtenOff");
-}
-
-/** Takes an entry out of every figure, and gives the entries that this reopens. */
-export async function withdrawEntry(sql: Sql, entryId: number): Promise<Counterpart[]> {
-  const counterparts = await counterpartsOf(sql, entryId);
-  checkNotWrittenOff(counterparts);
-  await sql.run("DELETE FROM allocations WHERE debt_id = $entryId OR credit_id = $entryId", { entryId });
-  await sql.run("UPDATE entries SET voided = 1, open = 0 WHERE id = ?", [entryId]);
-  return counterparts;
 }
 
 /** The entry that a document or a payment made for its contact. */

@@ -1,9 +1,11 @@
 import { one, type Sql } from "@/database/sql";
-import { PAGE_SIZE, pageOf, query, type Page } from "../book";
+import { query } from "../book";
 import { addDays, type IsoDate } from "../dates/calendar";
 import type { Money } from "../money/units";
+import { PAGE_SIZE, pageOf, type Page } from "../paging";
 import type { PaymentKind } from "../payments/model";
-import { NUMBERED_ENTRY_COLUMNS, type NumberedEntry, type OneSide } from "./open";
+import type { OneSide } from "./entries";
+import { NUMBERED_ENTRY_COLUMNS, type NumberedEntry } from "./open";
 import { balanceNow, SIDE_BALANCE } from "./standing";
 
 export interface HistoryLine extends NumberedEntry {

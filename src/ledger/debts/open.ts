@@ -1,13 +1,8 @@
 import type { Sql, SqlValue } from "@/database/sql";
-import { PAGE_SIZE, pageOf, query, type Page } from "../book";
-import type { Side } from "../contacts/model";
+import { query } from "../book";
 import type { IsoDate } from "../dates/calendar";
-import { ENTRY_COLUMNS, type Entry } from "./entries";
-
-export interface OneSide {
-  contactId: number;
-  side: Side;
-}
+import { PAGE_SIZE, pageOf, type Page } from "../paging";
+import { ENTRY_COLUMNS, type Entry, type OneSide } from "./entries";
 
 /** An entry with the number of its invoice or return, where it has one. */
 export interface NumberedEntry extends Entry {

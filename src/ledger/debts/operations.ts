@@ -1,3 +1,4 @@
+import { flag } from "@/database/sql";
 import { operation, type Writing } from "../book";
 import { onSide, type Side } from "../contacts/model";
 import { checkDueDate, laterOf, postingDate, type IsoDate } from "../dates/calendar";
@@ -5,7 +6,8 @@ import { checkSigned, type Money } from "../money/units";
 import { lookUp } from "../references";
 import { refuse } from "../refusal";
 import { LONGEST_NOTE, optionalText } from "../text/fields";
-import { addEntry, findEntry, settle, withdrawEntry } from "./entries";
+import { addEntry, findEntry } from "./entries";
+import { settle, withdrawEntry } from "./settle";
 
 export interface OpeningBalance {
   side: Side;
@@ -33,21 +35,32 @@ export async function enterOpeningBalance(
 
 export const addOpeningBalance = operation(enterOpeningBalance);
 
+export interface WriteOff {
+  entryId: number;
+  /** It is tax that the payer withheld, and so no loss. */
+  withheld?: boolean;
+  note?: string | null;
+}
+
 /** Closes what is open on a debt, without money or stock. Gives the write-off's entry id. */
-export const writeOffDebt = operation(
-  async ({ sql, today }, { entryId, note }: { entryId: number; note?: string | null }): Promise<number> => {
-    const debt = (await findEntry(sql, "id", entryId)) ?? refuse("notFound");
-    if (debt.open <= 0) refuse("debtNotOpen");
-    const writeOffId = await addEntry(sql, debt, {
-      kind: "writeOff",
-      date: laterOf(today, debt.date),
-      amount: -debt.open,
-      note: optionalText(note, "note", LONGEST_NOTE),
-    });
-    await settle(sql, debt, [[debt.id, writeOffId]]);
-    return writeOffId;
-  },
-);
+export async function writeOff(
+  { sql, today }: Writing,
+  { entryId, withheld, note }: WriteOff,
+): Promise<number> {
+  const debt = (await findEntry(sql, "id", entryId)) ?? refuse("notFound");
+  if (debt.open <= 0) refuse("debtNotOpen");
+  const writeOffId = await addEntry(sql, debt, {
+    kind: "writeOff",
+    date: laterOf(today, debt.date),
+    amount: -debt.open,
+    withheld: flag(withheld),
+    note: optionalText(note, "note", LONGEST_NOTE),
+  });
+  await settle(sql, debt, [[debt.id, writeOffId]]);
+  return writeOffId;
+}
+
+export const writeOffDebt = operation(writeOff);
 
 /** Voids a write-off or an opening balance. Other entries go with their payment or document. */
 export const voidEntry = operation(async ({ sql }, entryId: number): Promise<void> => {

@@ -2,7 +2,7 @@ import { one, type Sql } from "@/database/sql";
 import { query } from "../book";
 import type { IsoDate } from "../dates/calendar";
 import type { Money } from "../money/units";
-import type { OneSide } from "./open";
+import type { OneSide } from "./entries";
 
 /** For a statement with `$contactId` and `$side`. */
 export const SIDE_BALANCE =

@@ -1,11 +1,13 @@
 import { one, type Sql } from "@/database/sql";
-import { PAGE_SIZE, pageOf, query, type Page, type Reading } from "../book";
+import { query, type Reading } from "../book";
 import type { Contact } from "../contacts/model";
 import { loadContact } from "../contacts/operations";
 import { addDays, type IsoDate, type Period } from "../dates/calendar";
 import type { Money } from "../money/units";
+import { PAGE_SIZE, pageOf, type Page } from "../paging";
 import { BUCKET_SUMS, bucketEdges, type Bucket } from "./aging";
 import { openAfterAllocating } from "./allocation";
+import type { OneSide } from "./entries";
 import {
   balanceBefore,
   HISTORY_ROWS,
@@ -13,7 +15,7 @@ import {
   type HistoryLine,
   type HistoryRow,
 } from "./history";
-import { loadOpenWithout, type OneSide } from "./open";
+import { loadOpenWithout } from "./open";
 
 export interface StatementRequest extends OneSide {
   /** Null is all time. */

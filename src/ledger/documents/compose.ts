@@ -1,32 +1,41 @@
 import { flag } from "@/database/sql";
 import type { Writing } from "../book";
+import type { Terms } from "../business/model";
 import { onSide } from "../contacts/model";
 import { checkDate, checkDueDate, type IsoDate } from "../dates/calendar";
-import { lookUp, notArchived, type AccountRef } from "../references";
+import { checkRate, type ExchangeRate } from "../money/exchangeRate";
+import { lookUp, notArchived, type References, type Wanted } from "../references";
+import { refuse } from "../refusal";
 import { LONGEST_NOTE, optionalText } from "../text/fields";
-import { priceLines, type LineInput } from "./lines";
-import type { DocumentHead, DocumentLine } from "./model";
-import type { Kind } from "./numbers";
+import type { DocumentHead, Kind, PricedDocument } from "./model";
+import { priceDocument, pricingFor, type TypedLines } from "./pricing";
 
-export interface DocumentContent {
+export interface DocumentContent extends TypedLines {
   contactId?: number | null;
   warehouseId?: number;
   date?: IsoDate;
   /** An invoice without one falls due by the contact's terms. */
   dueDate?: IsoDate | null;
+  /** For a purchase in another currency. */
+  rate?: ExchangeRate | null;
   reference?: string | null;
   notes?: string | null;
-  lines: readonly LineInput[];
-}
-
-export interface DocumentInput extends DocumentContent {
-  accountId?: number | null;
 }
 
 export interface Composed {
-  head: DocumentHead;
-  lines: DocumentLine[];
-  account: AccountRef | null;
+  document: PricedDocument;
+  references: References;
+}
+
+export function checkRateOf(
+  rate: ExchangeRate | null | undefined,
+  { side, currency }: Pick<DocumentHead, "side" | "currency">,
+  { baseCurrency }: Terms,
+): ExchangeRate | null {
+  if (rate === undefined || rate === null) return null;
+  return side === "purchase" && currency !== baseCurrency
+    ? checkRate(rate)
+    : refuse("rateNotTaken", { field: "rate" });
 }
 
 /**
@@ -35,34 +44,41 @@ export interface Composed {
  */
 export async function compose(
   { sql, today, business }: Writing,
-  { type, direction }: Kind,
-  input: DocumentInput,
-  stored?: Omit<Composed, "account">,
+  { type, side }: Kind,
+  input: DocumentContent & Wanted,
+  stored?: PricedDocument,
 ): Promise<Composed> {
   const { dueDate } = input;
   const references = await lookUp(sql, input);
-  const contact =
-    references.contact || direction === "purchase" ? onSide(references.contact, direction) : null;
-  if (contact && contact.id !== stored?.head.contactId) notArchived(contact);
+  const { product } = references;
+  const contact = references.contact || side === "purchase" ? onSide(references.contact, side) : null;
+  if (contact && contact.id !== stored?.contactId) notArchived(contact);
   const known = new Set(stored?.lines.map(({ productId }) => productId));
   for (const { productId } of input.lines) {
-    if (productId && !known.has(productId)) notArchived(references.product(productId));
+    if (productId && !known.has(productId)) notArchived(product(productId));
   }
 
+  const { pricesIncludeVat } = stored ?? business;
+  const pricing = pricingFor({ ...business, pricesIncludeVat }, { side, contact, product });
   const issueDate = input.date === undefined ? today : checkDate(input.date);
+  const bill = JSON.stringify(input.bill ?? {});
   const head: DocumentHead = {
     type,
-    direction,
+    side,
     contactId: contact?.id ?? null,
     warehouseId: references.warehouseId,
-    currency: contact?.currency ?? business.baseCurrency,
+    currency: pricing.currency,
+    rate: checkRateOf(input.rate, pricing, business),
     issueDate,
     dueDate: dueDate ? checkDueDate(dueDate, issueDate) : null,
-    sourceId: null,
+    sourceId: stored?.sourceId ?? null,
+    jobId: stored?.jobId ?? null,
+    goodsDate: null,
     movesStock: flag(type !== "quote" && type !== "order"),
-    pricesIncludeVat: direction === "sale" ? (stored?.head ?? business).pricesIncludeVat : 0,
+    pricesIncludeVat: flag(pricing.pricesIncludeVat),
+    bill: bill === "{}" ? null : bill,
     reference: optionalText(input.reference, "reference"),
     notes: optionalText(input.notes, "notes", LONGEST_NOTE),
   };
-  return { head, lines: priceLines(business, head, input.lines, references), account: references.account };
+  return { document: Object.assign(head, priceDocument(input, pricing)), references };
 }

@@ -1,34 +1,79 @@
 import { flag } from "@/database/sql";
-import { operation } from "../book";
+import { operation, query } from "../book";
+import { checkDueDate, postingDate, type IsoDate } from "../dates/calendar";
+import { settle } from "../debts/settle";
+import type { ExchangeRate } from "../money/exchangeRate";
 import { refuse } from "../refusal";
+import { optionalText } from "../text/fields";
+import { checkRateOf } from "./compose";
 import { issue, type Issued } from "./issue";
-import { nextTypeOf } from "./model";
-import { insertDraft, loadDocument, loadLines } from "./store";
+import { jobOf, nextTypesOf, type DocumentHead, type FollowerType, type LedgerDocument } from "./model";
+import { loadSource, priceFollower, type Source, type Taking } from "./pieces";
+import { insertDraft, loadDocument, noteProgress } from "./store";
 
-/** Issues the next document of the chain, dated today, and gives it. */
-export const convertDocument = operation(async (writing, id: number): Promise<Issued> => {
-  const { sql, today } = writing;
-  const source = await loadDocument(sql, id);
+/** Parts are for an order. New prices and a total are for a purchase that becomes an invoice. */
+export interface Conversion extends Taking {
+  id: number;
+  /** By default the next step of the chain. */
+  to?: FollowerType;
+  date?: IsoDate;
+  dueDate?: IsoDate | null;
+  rate?: ExchangeRate | null;
+  reference?: string | null;
+}
+
+/** What a follower of this type takes over from its source, apart from its lines and dates. */
+export function followerOf(source: LedgerDocument, type: FollowerType): DocumentHead {
+  return {
+    ...source,
+    type,
+    sourceId: source.id,
+    jobId: jobOf(source),
+    goodsDate: source.movesStock ? source.issueDate : null,
+    movesStock: flag(type !== "order" && !source.movesStock),
+    // An order can be edited, and its bill is then worked out again.
+    bill: type === "order" ? source.bill : null,
+  };
+}
+
+/** A document with what is left of each line. */
+export const leftToConvert = query(async ({ sql }, id: number): Promise<Source> =>
+  loadSource(sql, await loadDocument(sql, id), "followers"),
+);
+
+/** Issues a follower at once, and gives it. */
+export const convertDocument = operation(async (writing, conversion: Conversion): Promise<Issued> => {
+  const { sql, today, business } = writing;
+  const { id, dueDate, reference } = conversion;
+  const source = await loadSource(sql, await loadDocument(sql, id), "followers");
   if (source.state === "cancelled") refuse("alreadyCancelled");
   if (source.converted) refuse("alreadyConverted");
-  const type = nextTypeOf(source) ?? refuse("endOfChain");
+  const type = nextTypesOf(source).find((each) => each === (conversion.to ?? each)) ?? refuse("endOfChain");
+  if (conversion.lines && source.type !== "order") refuse("onlyOrdersInParts", { field: "lines" });
+  const isBill = source.side === "purchase" && type === "invoice";
+  if (!isBill && (conversion.prices || conversion.total !== undefined)) refuse("onlyBillsRepriced");
   if (source.state === "draft") {
     if (source.movesStock) refuse("notIssued");
     await issue(writing, source);
   }
 
-  await sql.run("UPDATE documents SET converted = 1 WHERE id = ?", [id]);
-  const follower = await insertDraft(
-    sql,
-    {
-      ...source,
-      type,
-      sourceId: id,
-      issueDate: today,
-      dueDate: null,
-      movesStock: flag(source.type === "order"),
-    },
-    await loadLines(sql, id),
-  );
+  const issueDate = postingDate(conversion.date, today);
+  const follower = await insertDraft(sql, {
+    ...followerOf(source, type),
+    ...priceFollower(source, conversion),
+    issueDate,
+    dueDate: dueDate ? checkDueDate(dueDate, issueDate) : null,
+    rate: checkRateOf(conversion.rate, source, business) ?? source.rate,
+    reference: reference === undefined ? source.reference : optionalText(reference, "reference"),
+  });
   return issue(writing, follower);
+});
+
+/** Gives up the rest of an order that is partly taken. */
+export const closeOrder = operation(async ({ sql }, id: number): Promise<void> => {
+  const { status, type, contactId, side } = await loadDocument(sql, id);
+  if (type !== "order" || status !== "partial") refuse("notPartlyTaken");
+  await sql.run("UPDATE documents SET closed = 1 WHERE id = ?", [id]);
+  await noteProgress(sql, id);
+  if (contactId !== null) await settle(sql, { contactId, side });
 });

@@ -1,13 +1,21 @@
-import { one, type Sql } from "@/database/sql";
+import { one } from "@/database/sql";
 import type { Writing } from "../book";
+import { checkNotFiled } from "../business/filedPeriods";
+import { costLines } from "../costs/leaving";
+import { recost } from "../costs/recost";
 import { postingDate, type IsoDate } from "../dates/calendar";
-import { addEntry, settle } from "../debts/entries";
+import { addEntries } from "../debts/entries";
+import { settle } from "../debts/settle";
 import type { Currency } from "../money/currency";
 import type { Money } from "../money/units";
-import { opposite, settlingDirection } from "../payments/model";
-import { insertTradePayment } from "../payments/record";
+import { accountIn, entryOfPayment, insertPayments } from "../payments/record";
+import { adoptFirstPrices } from "../prices/purchasePrices";
 import type { AccountRef } from "../references";
-import { NUMBER_PREFIXES, type StoredDocument } from "./model";
+import { moveStock } from "../stock/movements";
+import type { StoredDocument } from "./model";
+import { takeNumber } from "./numbers";
+import { postingOf, type Posting, type Tender } from "./posting";
+import { noteProgress } from "./store";
 
 export interface Issued {
   id: number;
@@ -17,8 +25,8 @@ export interface Issued {
 }
 
 export interface Settlement {
-  /** Money that changes hands with the document: an invoice's own payment, or a return's refund. */
-  money?: { account: AccountRef; amount: Money };
+  tenders: readonly Tender[];
+  accountOf(id: number): AccountRef;
   /** For a return: its invoice's entry. */
   againstEntryId?: number;
 }
@@ -29,73 +37,86 @@ export const COPY_PARTIES = `
     (SELECT name, address, tax_number FROM contacts WHERE id = contact_id),
   (business_name, business_address, business_tax_number) = (SELECT name, address, tax_number FROM business)`;
 
-const NUMBER_AND_ISSUE = `UPDATE documents SET state = 'issued', ${COPY_PARTIES},
-    number = printf('%s-%s-%04d', $prefix, $year,
-      1 + coalesce((SELECT last_used FROM number_sequences WHERE prefix = $prefix AND year = $year), 0)),
+const MARK_ISSUED = `UPDATE documents SET state = 'issued', number = $number, ${COPY_PARTIES},
     due_date = iif(type = 'invoice' AND due_date IS NULL,
       date(issue_date, coalesce((SELECT payment_term_days FROM contacts WHERE id = contact_id), 0) || ' days'), due_date)
-  WHERE id = $id RETURNING number, due_date AS dueDate`;
+  WHERE id = $id RETURNING due_date AS dueDate`;
 
-/** The one step by which any draft takes effect: its number, its stock, its debt or credit, and its money. */
+/** The one step by which any draft takes effect. It gives it a number, and stores what `postingOf` says. */
 export async function issue(
-  { sql, today }: Writing,
+  writing: Writing,
   draft: StoredDocument,
-  settlement: Settlement = {},
+  settlement?: Settlement,
 ): Promise<Issued> {
-  const { id, total, currency } = draft;
-  const { number, dueDate } = await one<{ number: string; dueDate: IsoDate | null }>(sql, NUMBER_AND_ISSUE, {
-    id,
-    prefix: NUMBER_PREFIXES[draft.direction][draft.type],
-    year: postingDate(draft.issueDate, today).slice(0, 4),
-  });
-  if (draft.movesStock) await moveStock(sql, draft);
-  if (draft.type === "invoice" || draft.type === "return") await post(sql, draft, dueDate, settlement);
+  const { sql, today, business } = writing;
+  const { id, type, side, sourceId, total, currency } = draft;
+  const date = postingDate(draft.issueDate, today);
+  const posting = postingOf(draft, settlement?.tenders ?? [], business);
+  if (posting.debt !== null) await checkNotFiled(writing, date);
+  const number = await takeNumber(sql, draft, date);
+
+  await postGoods(writing, draft, posting);
+  if (side === "sale" && type !== "quote" && type !== "order")
+    await costLines(sql, "l.document_id = ?", [id]);
+  const { dueDate } = await one<{ dueDate: IsoDate | null }>(sql, MARK_ISSUED, { id, number });
+  // Before the money, since a deposit is free once its job has nothing left to take.
+  if (sourceId !== null && type !== "return") await noteProgress(sql, sourceId);
+  await postMoney(writing, { ...draft, dueDate }, posting, settlement);
   return { id, number, total, currency };
 }
 
-/** Whether a document that moves stock takes it out (-1) or brings it in (1). */
-export const stockSign = ({ type, direction }: Pick<StoredDocument, "type" | "direction">): 1 | -1 =>
-  (direction === "sale") === (type === "return") ? 1 : -1;
+async function postGoods(
+  writing: Writing,
+  draft: StoredDocument,
+  { movements, arrivals }: Posting,
+): Promise<void> {
+  const { id: documentId, type, side, issueDate: date } = draft;
+  const costsFrom = side === "purchase" ? (draft.goodsDate ?? date) : date;
+  const reason = type === "delivery" || type === "return" ? type : side;
+  await moveStock(writing, { reason, date, documentId, costsFrom, withCustomer: side === "sale" }, movements);
+  await adoptFirstPrices(writing, arrivals);
+  if (!draft.movesStock) disturbCosts(writing, draft);
+}
 
-function moveStock(sql: Sql, document: StoredDocument): Promise<void> {
-  const reason = document.type === "invoice" ? document.direction : document.type;
-  return sql.run(
-    `INSERT INTO stock_movements (product_id, warehouse_id, qty, reason, date, document_id)
-     SELECT product_id, ?, iif(? > 0, qty, -qty), ?, ?, document_id
-     FROM document_lines JOIN products p ON p.id = product_id WHERE document_id = ? AND p.kind = 'product'`,
-    [document.warehouseId, stockSign(document), reason, document.issueDate, document.id],
+/** A supplier's invoice for a delivery note moves nothing, and yet sets what those goods cost. */
+export function disturbCosts(
+  writing: Writing,
+  { type, side, goodsDate: since, lines }: StoredDocument,
+): void {
+  if (type !== "invoice" || side !== "purchase" || since === null) return;
+  writing.beforeCommit(
+    recost,
+    lines.flatMap(({ productId, isGoods }) => (productId && isGoods ? [{ productId, since }] : [])),
   );
 }
 
-async function post(
-  sql: Sql,
-  document: StoredDocument,
-  dueDate: IsoDate | null,
-  { money, againstEntryId }: Settlement,
+async function postMoney(
+  writing: Writing,
+  { id: documentId, type, contactId, side, issueDate: date, dueDate, currency }: StoredDocument,
+  { debt, payments }: Posting,
+  settlement?: Settlement,
 ): Promise<void> {
-  const { id: documentId, contactId, direction: side, issueDate: date, currency, total } = document;
-  const isInvoice = document.type === "invoice";
-  const pay = async (): Promise<number | null> => {
-    if (!money?.amount) return null;
-    const direction = isInvoice ? settlingDirection(side) : opposite(settlingDirection(side));
-    const kind = isInvoice ? "invoice" : "refund";
-    return (await insertTradePayment(sql, { kind, direction, date, contactId, side, documentId, ...money }))
-      .entryId;
-  };
-  if (contactId === null) return void (await pay());
+  if (debt === null) return;
+  const isInvoice = type === "invoice";
+  const paid = await insertPayments(
+    writing,
+    payments.map(({ accountId, direction, amount }) => ({
+      kind: isInvoice ? "invoice" : "refund",
+      account: accountIn(settlement?.accountOf(accountId) ?? null, currency),
+      ...{ direction, amount, date, contactId, side, documentId },
+    })),
+  );
+  if (contactId === null) return;
 
   const of = { contactId, side, currency };
-  const entryId = await addEntry(sql, of, {
-    kind: isInvoice ? "invoice" : "return",
-    amount: isInvoice ? total : 0 - total,
-    date,
-    dueDate: dueDate ?? date,
-    documentId,
-  });
-  const partners = [againstEntryId, await pay()];
+  const [entryId = 0, ...paymentEntryIds] = await addEntries(writing.sql, of, [
+    { kind: isInvoice ? "invoice" : "return", amount: debt, date, dueDate: dueDate ?? date, documentId },
+    ...paid.map(entryOfPayment),
+  ]);
+  const partners = [settlement?.againstEntryId ?? [], paymentEntryIds].flat();
   await settle(
-    sql,
+    writing.sql,
     of,
-    partners.flatMap((partner) => (partner ? [[entryId, partner]] : [])),
+    partners.map((partner) => [entryId, partner]),
   );
 }

@@ -1,13 +1,14 @@
 import { beforeAll, describe, expect, test } from "vitest";
 import { CASH, linesFor, newBook } from "../../../tests/support/book";
 import { allRows } from "../../../tests/support/pages";
+import { SIDES } from "../contacts/model";
 import { addContact } from "../contacts/operations";
 import { addDays } from "../dates/calendar";
 import { cancelDocument } from "./cancel";
 import { convertDocument } from "./convert";
 import { findDocuments, LIST_STATUSES, waitingDocuments } from "./list";
 import { isOverdue } from "./listed";
-import { DIRECTIONS, DOCUMENT_TYPES, paymentStateOf, statusOf } from "./model";
+import { DOCUMENT_TYPES, paymentStateOf, statusOf } from "./model";
 import { acceptQuote, createDocument } from "./operations";
 import { returnWithoutInvoice } from "./returns";
 import { recordSale } from "./sale";
@@ -28,7 +29,7 @@ beforeAll(async () => {
     const then = { ...book, today: addDays(TODAY, -((round * 7) % 30)) };
     const name = round === 3 ? "Pagès 100%" : `Trader ${round}`;
     const contactId = await addContact(book, { name, type: "both", paymentTermDays: 10 });
-    const direction = DIRECTIONS[round % 2];
+    const direction = SIDES[round % 2];
     const type = DOCUMENT_TYPES[(round >> 1) % 4];
     const draft = round % 7 === 0;
     const id = await createDocument(then, {
@@ -74,7 +75,7 @@ test.each([undefined, ...LIST_STATUSES])("status %s goes with every other filter
   expect(ofStatus).not.toEqual([]);
   const period = { from: "2025-12-25", to: "2026-01-08" };
   for (const type of [undefined, ...DOCUMENT_TYPES]) {
-    for (const direction of [undefined, ...DIRECTIONS]) {
+    for (const direction of [undefined, ...SIDES]) {
       const filter = { status, type, direction };
       const wanted = ofStatus.filter(
         (row) => row.type === (type ?? row.type) && row.direction === (direction ?? row.direction),

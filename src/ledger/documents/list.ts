@@ -1,13 +1,12 @@
-import { DOCUMENT_STAGE } from "@/database/schema/documents";
 import { one, type Sql, type SqlValue } from "@/database/sql";
-import { IS_RARER_KIND } from "@/database/upgrades/documentsOfContact";
-import { PAGE_SIZE, pageOf, query, type Page } from "../book";
+import { query } from "../book";
 import { typeOf, type Side } from "../contacts/model";
 import type { IsoDate, Period } from "../dates/calendar";
+import { PAGE_SIZE, pageOf, type Page } from "../paging";
 import { matchingWords } from "../text/search";
 import { LISTED_COLUMNS, type ListedDocument } from "./listed";
-import { IS_PENDING_ORDER, OPEN_AMOUNT, type DocumentType } from "./model";
-import { KINDS, type Kind } from "./numbers";
+import { IS_PENDING_ORDER, OPEN_AMOUNT, PAYMENT_STATE, type DocumentType, type Kind } from "./model";
+import { KINDS } from "./numbers";
 import { matchNumbers } from "./numberSearch";
 
 /** The statuses that wait for the owner to do something. */
@@ -40,7 +39,7 @@ export interface DocumentFilter extends Partial<Kind>, Partial<Period> {
 interface Source {
   where: string;
   from: string;
-  /** The index is in order of date only within one type and direction. */
+  /** The index is in order of date only within one type and side. */
   byKind?: boolean;
   /** Where to look for one contact's. Without it, `from` holds only what is still open, and is read whole. */
   byContact?: string;
@@ -48,12 +47,15 @@ interface Source {
   types?: readonly DocumentType[];
 }
 
+/** Worded as the index `rarer_by_contact` is. */
+const IS_RARER_KIND = "(type <> 'invoice' OR side <> 'sale')";
+
 const indexed = (index: string): string => `documents d INDEXED BY ${index}`;
 const BY_CONTACT = indexed("documents_by_contact");
 const ANY: Source = { where: "1", from: indexed("documents_by_type"), byKind: true, byContact: BY_CONTACT };
 
 const stage = (name: ListStatus): Source => ({
-  where: `${DOCUMENT_STAGE} = '${name}' AND ${DOCUMENT_STAGE} IS NOT NULL`,
+  where: `d.stage = '${name}'`,
   from: indexed("documents_by_stage"),
   byKind: true,
   byContact: indexed("staged_by_contact"),
@@ -69,10 +71,10 @@ const owed = (where: string): Source => ({
 const SOURCES: Record<ListStatus, Source> = {
   overdue: owed(`d.due_date < $today AND ${OPEN_AMOUNT} > 0`),
   unpaid: owed(`${OPEN_AMOUNT} > 0`),
-  partial: owed(`${OPEN_AMOUNT} BETWEEN 1 AND d.total - 1`),
+  partial: owed(`${PAYMENT_STATE} = 'partial'`),
   paid: {
     ...ANY,
-    where: `d.type = 'invoice' AND d.state = 'issued' AND ${OPEN_AMOUNT} = 0`,
+    where: `${PAYMENT_STATE} = 'paid'`,
     types: ["invoice"],
   },
   // What the monthly report adds up.
@@ -100,17 +102,17 @@ const NEWEST_PAGE = `ORDER BY d.issue_date DESC, d.id DESC LIMIT ${PAGE_SIZE}`;
  */
 export const findDocuments = query(
   async ({ sql, today }, filter: DocumentFilter): Promise<Page<ListedDocument, DocumentCursor>> => {
-    const { status, type, direction } = filter;
+    const { status, type, side } = filter;
     const source = status ? SOURCES[status] : ANY;
     const kinds = KINDS.filter(
       (kind) =>
         kind.type === (type ?? kind.type) &&
-        kind.direction === (direction ?? kind.direction) &&
+        kind.side === (side ?? kind.side) &&
         (source.types?.includes(kind.type) ?? true),
     );
     const text = filter.text?.trim() ?? "";
     const found = text
-      ? await search(sql, { text, direction }, source, kinds)
+      ? await search(sql, { text, side }, source, kinds)
       : { runs: runsOf(source, kinds), params: {} };
     if (found.runs.length === 0) return { rows: [], next: null };
 
@@ -124,7 +126,7 @@ export const findDocuments = query(
         ...(filter.after ?? { date: filter.to ?? "9", id: Number.MAX_SAFE_INTEGER }),
         from: filter.from ?? "",
         type: type ?? null,
-        direction: direction ?? null,
+        side: side ?? null,
         today,
       },
     );
@@ -136,13 +138,13 @@ export const findDocuments = query(
 function within(source: Source, years: Period = { from: "", to: "9" }): string {
   return `${source.where} AND d.issue_date BETWEEN max($from, '${years.from}') AND min($date, '${years.to}')
     AND (d.issue_date < $date OR d.id < $id)
-    AND coalesce(d.type = $type, 1) AND coalesce(d.direction = $direction, 1)`;
+    AND coalesce(d.type = $type, 1) AND coalesce(d.side = $side, 1)`;
 }
 
 const run = (from: string, where: string): string =>
   `SELECT d.id, d.issue_date FROM ${from} WHERE ${where} ${NEWEST_PAGE}`;
 
-const isOfKind = ({ type, direction }: Kind): string => `d.type = '${type}' AND d.direction = '${direction}'`;
+const isOfKind = ({ type, side }: Kind): string => `d.type = '${type}' AND d.side = '${side}'`;
 
 function runsOf(source: Source, kinds: readonly Kind[], also: string = "1", years?: Period): string[] {
   const where = `${within(source, years)} AND ${also}`;
@@ -161,13 +163,13 @@ function runsOfContacts(source: Source, kinds: readonly Kind[]): string[] {
   const byKind = (from: string, also: string): string[] =>
     kinds.map((kind) => ofEach(from, `${isOfKind(kind)} AND ${also}`));
   if (source.byContact !== BY_CONTACT) return byKind(source.byContact, "1");
-  const hasSalesInvoices = kinds.some(({ type, direction }) => type === "invoice" && direction === "sale");
+  const hasSalesInvoices = kinds.some(({ type, side }) => type === "invoice" && side === "sale");
   return hasSalesInvoices ? [ofEach(BY_CONTACT, "1")] : byKind(indexed("rarer_by_contact"), IS_RARER_KIND);
 }
 
 async function search(
   sql: Sql,
-  { text, direction }: { text: string; direction?: Side },
+  { text, side }: { text: string; side?: Side },
   source: Source,
   kinds: readonly (Kind & { prefix: string })[],
 ): Promise<{ runs: string[]; params: Record<string, SqlValue> }> {
@@ -176,7 +178,7 @@ async function search(
   const contacts = await sql.all<{ id: number }>(
     // However many customers match, going back in time would meet no purchase from them.
     `SELECT id FROM contacts WHERE ${words.where} AND coalesce(type IN ($type, 'both'), 1) LIMIT ${FEW_CONTACTS + 1}`,
-    { ...words.params, type: direction ? typeOf(direction) : null },
+    { ...words.params, type: side ? typeOf(side) : null },
   );
   const { whole, start, sequences } = await matchNumbers(sql, text);
   const byNumber = indexed("documents_by_number");

@@ -1,20 +1,20 @@
-import type { Sql } from "@/database/sql";
+import { one, type Sql } from "@/database/sql";
 import { operation, query } from "../book";
-import type { Side } from "../contacts/model";
+import { SIDES, type Side } from "../contacts/model";
 import type { IsoDate } from "../dates/calendar";
 import { checkPositive } from "../money/units";
 import { refuse } from "../refusal";
-import { DIRECTIONS, DOCUMENT_TYPES, NUMBER_PREFIXES, type DocumentType } from "./model";
+import { DOCUMENT_TYPES, type DocumentType, type Kind } from "./model";
 
 export const HIGHEST_SEQUENCE = 999_999_999;
 
-export interface Kind {
-  type: DocumentType;
-  direction: Side;
-}
+export const NUMBER_PREFIXES: Record<Side, Record<DocumentType, string>> = {
+  sale: { quote: "QUO", order: "ORD", invoice: "INV", delivery: "DEL", return: "CRN" },
+  purchase: { quote: "PQU", order: "POR", invoice: "PIN", delivery: "PDN", return: "PCN" },
+};
 
-export const KINDS: readonly (Kind & { prefix: string })[] = DIRECTIONS.flatMap((direction) =>
-  DOCUMENT_TYPES.map((type) => ({ type, direction, prefix: NUMBER_PREFIXES[direction][type] })),
+export const KINDS: readonly (Kind & { prefix: string })[] = SIDES.flatMap((side) =>
+  DOCUMENT_TYPES.map((type) => ({ type, side, prefix: NUMBER_PREFIXES[side][type] })),
 );
 
 export interface Sequence {
@@ -24,6 +24,18 @@ export interface Sequence {
 
 export const numberOf = ({ prefix, year }: Sequence, place: number | string): string =>
   `${prefix}-${year}-${String(place).padStart(4, "0")}`;
+
+/** The next number of a kind's series for that date's year, which is then used. */
+export async function takeNumber(sql: Sql, { side, type }: Kind, date: IsoDate): Promise<string> {
+  const sequence = { prefix: NUMBER_PREFIXES[side][type], year: date.slice(0, 4) };
+  const { place } = await one<{ place: number }>(
+    sql,
+    `INSERT INTO number_sequences VALUES ($prefix, $year, 1)
+     ON CONFLICT DO UPDATE SET last_used = last_used + 1 RETURNING last_used AS place`,
+    sequence,
+  );
+  return numberOf(sequence, place);
+}
 
 export interface Series extends Kind, Sequence {
   next: number;

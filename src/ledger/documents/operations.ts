@@ -1,31 +1,32 @@
+import { first } from "@/database/sql";
 import { operation } from "../book";
 import type { Side } from "../contacts/model";
 import { postingDate } from "../dates/calendar";
 import { refuse } from "../refusal";
+import { deleteWork } from "../work/unfinished";
 import { compose, type DocumentContent } from "./compose";
 import { COPY_PARTIES, issue, type Issued } from "./issue";
-import type { DocumentType, LedgerDocument } from "./model";
-import { insertDraft, loadDocument, loadLines, rewrite } from "./store";
-import { editWorkName } from "./unfinished";
+import { jobOf, type DocumentType, type LedgerDocument } from "./model";
+import { insertDraft, loadDocument, loadWithLines, rewrite } from "./store";
+import { editedDocumentWork } from "./unfinished";
 
 export interface NewDocument extends DocumentContent {
   type: Exclude<DocumentType, "return">;
-  direction: Side;
+  side: Side;
   /** Otherwise it is issued at once. */
   draft?: boolean;
 }
 
 export const createDocument = operation(async (writing, input: NewDocument): Promise<number> => {
   if (!input.contactId) refuse("contactRequired", { field: "contactId" });
-  const { head, lines } = await compose(writing, input, input);
-  const draft = await insertDraft(writing.sql, head, lines);
+  const draft = await insertDraft(writing.sql, (await compose(writing, input, input)).document);
   if (!input.draft) await issue(writing, draft);
   return draft.id;
 });
 
-/** Drafts, sent quotes and open orders can be changed. */
-export const canBeRevised = ({ state, type, converted }: LedgerDocument): boolean =>
-  state === "draft" || (state === "issued" && !converted && (type === "quote" || type === "order"));
+/** Drafts, sent quotes and orders of which nothing is taken can be changed. */
+export const canBeRevised = ({ state, type, followed }: LedgerDocument): boolean =>
+  state === "draft" || (state === "issued" && !followed && (type === "quote" || type === "order"));
 
 export interface Revision extends DocumentContent {
   id: number;
@@ -36,19 +37,20 @@ export interface Revision extends DocumentContent {
 /** Replaces a document's content. An issued one keeps its number. */
 export const reviseDocument = operation(async (writing, revision: Revision): Promise<void> => {
   const { sql, today } = writing;
-  const stored = await loadDocument(sql, revision.id);
+  const stored = await loadWithLines(sql, revision.id);
   if (!canBeRevised(stored)) refuse("notRevisable");
   if (!revision.contactId) refuse("contactRequired", { field: "contactId" });
-  const { id, sourceId } = stored;
-  const { head, lines } = await compose(
-    writing,
-    stored,
-    { ...revision, date: revision.date ?? stored.issueDate },
-    { head: stored, lines: await loadLines(sql, id) },
-  );
-  const revised = await rewrite(sql, id, { ...head, sourceId }, lines);
+  const { id } = stored;
+  if (revision.contactId !== stored.contactId) {
+    const deposit = await first(sql, "SELECT 1 FROM entries WHERE job_id = ? AND NOT voided", [
+      jobOf(stored),
+    ]);
+    if (deposit) refuse("hasDeposit", { field: "contactId" });
+  }
+  const content = { ...revision, date: revision.date ?? stored.issueDate };
+  const revised = await rewrite(sql, id, (await compose(writing, stored, content, stored)).document);
   if (stored.state === "issued") {
-    if (head.issueDate !== stored.issueDate) postingDate(head.issueDate, today);
+    if (revised.issueDate !== stored.issueDate) postingDate(revised.issueDate, today);
     await sql.run(`UPDATE documents SET ${COPY_PARTIES} WHERE id = ?`, [id]);
   } else if (revision.issue) {
     await issue(writing, revised);
@@ -56,7 +58,7 @@ export const reviseDocument = operation(async (writing, revision: Revision): Pro
 });
 
 export const issueDocument = operation(async (writing, id: number): Promise<Issued> => {
-  const document = await loadDocument(writing.sql, id);
+  const document = await loadWithLines(writing.sql, id);
   return document.state === "draft" ? issue(writing, document) : refuse("notDraft");
 });
 
@@ -64,7 +66,7 @@ export const deleteDocument = operation(async ({ sql }, id: number): Promise<voi
   if ((await loadDocument(sql, id)).state !== "draft") refuse("notDraft");
   await sql.run("DELETE FROM documents WHERE id = ?", [id]);
   // The next document may be given the same id.
-  await sql.run("DELETE FROM drafts WHERE name = ?", [editWorkName(id)]);
+  await deleteWork(sql, editedDocumentWork(id));
 });
 
 export const acceptQuote = operation(async ({ sql }, id: number): Promise<void> => {

@@ -1,10 +1,11 @@
 import { overCreditLimit } from "../contacts/creditLimit";
 import { monthOf, type IsoDate } from "../dates/calendar";
 import { sumOf, type Money } from "../money/units";
-import { stockSign } from "./issue";
+import { shortagesOf, type Shortage } from "../stock/shortages";
+import { followerOf } from "./convert";
 import type { ListedDocument } from "./listed";
-import { nextTypeOf, type FollowerType } from "./model";
-import { shortOf, type Goods } from "./stockEffect";
+import { nextTypesOf, type FollowerType } from "./model";
+import { postingOf, stockSign, type Postable, type Posting } from "./posting";
 import type { DocumentView } from "./view";
 
 /** What has settled an invoice or a return that stands. */
@@ -29,24 +30,27 @@ export const canBeReturned = (view: DocumentView): boolean =>
 export interface NextStep {
   /** Null for a draft invoice or delivery note, which is issued first. */
   convertsTo: FollowerType | null;
-  short: Goods[];
+  short: Shortage[];
   /** How far the customer's balance would pass their credit limit. */
   overLimit: Money;
 }
 
+/** Neither its stock nor its debt depends on the base currency. */
+const postingAs = (document: Postable): Posting =>
+  postingOf(document, [], { baseCurrency: document.currency });
+
 export function nextStepOf(view: DocumentView): NextStep | null {
   if (view.state === "cancelled" || view.converted) return null;
   const issues = view.state === "draft" && view.movesStock === 1;
-  const convertsTo = issues ? null : nextTypeOf(view);
+  const convertsTo = issues ? null : (nextTypesOf(view)[0] ?? null);
   if (!issues && !convertsTo) return null;
 
-  const isSale = view.direction === "sale";
+  const { movements, debt } = postingAs(convertsTo ? { ...view, ...followerOf(view, convertsTo) } : view);
   const { creditLimit = null, balance: receivable = 0 } = view.contact ?? {};
-  const makesDebt = isSale && (convertsTo ?? view.type) === "invoice";
   return {
     convertsTo,
-    short: isSale && (issues || view.type === "order") ? shortOf(view.goods) : [],
-    overLimit: makesDebt ? overCreditLimit({ creditLimit, receivable }, view.total) : 0,
+    short: shortagesOf(movements, view.levels),
+    overLimit: view.side === "sale" ? overCreditLimit({ creditLimit, receivable }, debt ?? 0) : 0,
   };
 }
 
@@ -60,7 +64,7 @@ export interface CancellationOutlook {
   reopens: ListedDocument | null;
   /** Which way its goods go: into stock (1), out of it (-1), or nowhere. */
   goodsGo: 1 | -1 | null;
-  short: Goods[];
+  short: Shortage[];
   /** To be given back or kept as credit. */
   money: Money;
   /** A return leaves an earlier month's VAT as it was. */
@@ -70,13 +74,13 @@ export interface CancellationOutlook {
 export function cancellationOutlook(view: DocumentView, today: IsoDate): CancellationOutlook {
   const isInvoice = view.type === "invoice";
   const follower = view.chain.find(({ sourceId }) => sourceId === view.id) ?? null;
-  const goodsGo = view.movesStock && view.goods.length > 0 ? (stockSign(view) > 0 ? -1 : 1) : null;
+  const reversals = postingAs(view).movements.map((movement) => ({ ...movement, qty: -movement.qty }));
   return {
     waitsFor: isInvoice ? (view.returns.find(({ state }) => state === "issued") ?? null) : follower,
     takesAlong: isInvoice ? follower : null,
     reopens: view.type === "return" ? null : (view.chain.find(({ id }) => id === view.sourceId) ?? null),
-    goodsGo,
-    short: goodsGo === -1 ? shortOf(view.goods) : [],
+    goodsGo: reversals.length > 0 ? (stockSign(view) > 0 ? -1 : 1) : null,
+    short: shortagesOf(reversals, view.levels),
     money: settledParts(view).byMoney,
     returnIsBetter: isInvoice && monthOf(view.issueDate) < monthOf(today),
   };

@@ -5,11 +5,11 @@ import { allAccounts } from "../accounts/queries";
 import { setPro, updateBusiness } from "../business/operations";
 import { addContact, archiveContact, deleteContact, updateContact } from "../contacts/operations";
 import { contactById } from "../contacts/search";
-import { keepDraft, keptDraft } from "../drafts/drafts";
 import { recordPayment } from "../payments/operations";
 import { addProduct, archiveProduct, deleteProduct } from "../products/operations";
 import { productsByIds } from "../products/search";
 import { todayFigures } from "../today/queries";
+import { keepWork, keptWork } from "../work/unfinished";
 import { cancelDocument } from "./cancel";
 import { statusOf } from "./model";
 import { documentById } from "./queries";
@@ -60,12 +60,12 @@ test("a sale's own payment settles that sale, not an older one", async () => {
 
 test("two taps at once save one sale, and take the kept cart with it", async () => {
   const cart = { name: "cart", token: "t", content: {} };
-  await keepDraft(book, cart);
+  await keepWork(book, cart);
   const tap = () => recordSale(book, { accountId: CASH, lines: twoRice() }, cart.token);
   const [first, second] = await Promise.all([tap(), tap()]);
-  await keepDraft(book, cart);
+  await keepWork(book, cart);
   expect(second).toEqual(first);
-  expect([await cash(), await keptDraft(book, "cart")]).toEqual([24_000, null]);
+  expect([await cash(), await keptWork(book, "cart")]).toEqual([24_000, null]);
 });
 
 test("the trend follows back-dating, and one customer's credit hides no other's debt", async () => {

@@ -1,15 +1,14 @@
 import { appendRows, insertRow, updateRow } from "@/database/rows";
 import { first, type Sql, type SqlValue } from "@/database/sql";
-import { checkSigned } from "../money/units";
 import { refuse } from "../refusal";
 import {
   DOCUMENT_COLUMNS,
-  type DocumentHead,
+  PROGRESS,
   type DocumentLine,
   type LedgerDocument,
+  type PricedDocument,
   type StoredDocument,
 } from "./model";
-import { totalsOf, type Totals } from "./totals";
 
 export async function loadDocument(sql: Sql, id: number): Promise<LedgerDocument> {
   return (
@@ -18,79 +17,85 @@ export async function loadDocument(sql: Sql, id: number): Promise<LedgerDocument
   );
 }
 
-/** A line's index in the result is its position. */
 export function loadLines(sql: Sql, documentId: number): Promise<DocumentLine[]> {
   return sql.all(
-    `SELECT product_id AS productId, description, qty, unit_price AS unitPrice, vat_rate AS vatRate, discount, net, vat,
-       source_position AS sourcePosition
-     FROM document_lines WHERE document_id = ? ORDER BY position`,
+    `SELECT product_id AS productId, p.kind IS 'product' AS isGoods, description, qty, l.unit, pack_size AS packSize,
+       unit_price AS unitPrice, l.vat_rate AS vatRate, discount, share, net, vat, source_position AS sourcePosition,
+       l.purchase_price AS purchasePrice
+     FROM document_lines l LEFT JOIN products p ON p.id = product_id WHERE document_id = ? ORDER BY position`,
     [documentId],
   );
 }
 
-/** Every document starts as a draft, also when it is issued in the same transaction. */
-export async function insertDraft(
-  sql: Sql,
-  head: DocumentHead,
-  lines: readonly DocumentLine[],
-): Promise<StoredDocument> {
-  const totals = totalsOf(lines);
-  const id = await insertRow(sql, "documents", rowOf(head, totals));
-  await insertLines(sql, id, lines);
-  return Object.assign({}, head, totals, { id });
+export async function loadWithLines(sql: Sql, id: number): Promise<LedgerDocument & StoredDocument> {
+  return { ...(await loadDocument(sql, id)), lines: await loadLines(sql, id) };
 }
 
-export async function rewrite(
-  sql: Sql,
-  id: number,
-  head: DocumentHead,
-  lines: readonly DocumentLine[],
-): Promise<StoredDocument> {
-  const totals = totalsOf(lines);
-  const row = rowOf(head, totals);
+/** Every document starts as a draft, also when it is issued in the same transaction. */
+export async function insertDraft(sql: Sql, document: PricedDocument): Promise<StoredDocument> {
+  const id = await insertRow(sql, "documents", rowOf(document));
+  await insertLines(sql, id, document.lines);
+  return { ...document, id };
+}
+
+export async function rewrite(sql: Sql, id: number, document: PricedDocument): Promise<StoredDocument> {
+  const row = rowOf(document);
   await updateRow(sql, "documents", id, Object.keys(row).join(", "), Object.values(row));
   await sql.run("DELETE FROM document_lines WHERE document_id = ?", [id]);
-  await insertLines(sql, id, lines);
-  return Object.assign({}, head, totals, { id });
+  await insertLines(sql, id, document.lines);
+  return { ...document, id };
 }
 
-function rowOf(head: DocumentHead, totals: Totals): Record<string, SqlValue> {
-  return {
-    type: head.type,
-    direction: head.direction,
-    contact_id: head.contactId,
-    warehouse_id: head.warehouseId,
-    currency: head.currency,
-    issue_date: head.issueDate,
-    due_date: head.dueDate,
-    source_id: head.sourceId,
-    moves_stock: head.movesStock,
-    prices_include_vat: head.pricesIncludeVat,
-    reference: head.reference,
-    notes: head.notes,
-    subtotal: totals.subtotal,
-    vat_total: totals.vatTotal,
-    total: checkSigned(totals.total, "total"),
-  };
-}
+/** For a source whose followers have changed. */
+export const noteProgress = (sql: Sql, id: number): Promise<void> =>
+  sql.run(`UPDATE documents AS d SET (followed, converted) = (SELECT ${PROGRESS}) WHERE id = ?`, [id]);
+
+const rowOf = (document: PricedDocument): Record<string, SqlValue> => ({
+  type: document.type,
+  side: document.side,
+  contact_id: document.contactId,
+  warehouse_id: document.warehouseId,
+  currency: document.currency,
+  rate: document.rate,
+  issue_date: document.issueDate,
+  due_date: document.dueDate,
+  source_id: document.sourceId,
+  job_id: document.jobId,
+  goods_date: document.goodsDate,
+  moves_stock: document.movesStock,
+  prices_include_vat: document.pricesIncludeVat,
+  bill: document.bill,
+  reference: document.reference,
+  notes: document.notes,
+  amount_off: document.amountOff,
+  subtotal: document.subtotal,
+  vat_total: document.vatTotal,
+  rounding: document.rounding,
+  total: document.total,
+});
 
 function insertLines(sql: Sql, documentId: number, lines: readonly DocumentLine[]): Promise<void> {
   return appendRows(
     sql,
     "document_lines",
-    "document_id, position, product_id, description, qty, unit_price, vat_rate, discount, net, vat, source_position",
+    `document_id, position, source_position, product_id, description, qty, unit, pack_size, unit_price, vat_rate,
+     discount, share, net, vat, purchase_price`,
     lines.map((line, position) => [
       documentId,
       position,
+      line.sourcePosition,
       line.productId,
       line.description,
       line.qty,
+      line.unit,
+      line.packSize,
       line.unitPrice,
       line.vatRate,
       line.discount,
+      line.share,
       line.net,
       line.vat,
-      line.sourcePosition,
+      line.purchasePrice,
     ]),
   );
 }

@@ -1,3 +1,4 @@
+import { FINE, fineOf, type UnitPrice } from "../money/unitPrice";
 import {
   HUNDRED_PERCENT,
   ONE_UNIT,
@@ -9,40 +10,60 @@ import {
 } from "../money/units";
 
 export interface LineTerms {
+  /** In its pack, if it has one, and so is the price. */
   qty: Quantity;
-  unitPrice: Money;
+  unitPrice: UnitPrice;
   vatRate: Percent;
   discount: Percent;
 }
 
 export interface LineAmounts {
+  /** Its part of the amount off the bill. */
+  share: Money;
   net: Money;
   vat: Money;
 }
 
 export interface Totals {
+  /** It has been taken off the subtotal and the VAT. */
+  amountOff: Money;
   subtotal: Money;
   vatTotal: Money;
+  rounding: Money;
   total: Money;
 }
 
-export function lineAmounts(
-  { qty, unitPrice, vatRate, discount }: LineTerms,
+const AMOUNT_SCALE = BigInt(ONE_UNIT * HUNDRED_PERCENT) * FINE;
+
+/** Quantity times price, less the line's own discount. It has VAT in it where the price has. */
+export const amountOf = ({ qty, unitPrice, discount }: LineTerms): Money =>
+  roundedRatio([qty, fineOf(unitPrice), HUNDRED_PERCENT - discount], AMOUNT_SCALE);
+
+/** The share is kept between 0 and the amount. */
+export function amountsAfter(
+  amount: Money,
+  wantedShare: Money,
+  vatRate: Percent,
   pricesIncludeVat: boolean,
 ): LineAmounts {
-  const priced = roundedRatio([qty, unitPrice, HUNDRED_PERCENT - discount], ONE_UNIT * HUNDRED_PERCENT);
-  if (!pricesIncludeVat) return { net: priced, vat: roundedRatio([priced, vatRate], HUNDRED_PERCENT) };
-  const vat = roundedRatio([priced, vatRate], HUNDRED_PERCENT + vatRate);
-  return { net: priced - vat, vat };
+  const share = Math.max(0, Math.min(wantedShare, amount));
+  const paid = amount - share;
+  const vat = roundedRatio([paid, vatRate], HUNDRED_PERCENT + (pricesIncludeVat ? vatRate : 0));
+  return { share, net: pricesIncludeVat ? paid - vat : paid, vat };
 }
 
-export function totalsOf(lines: readonly LineAmounts[]): Totals {
+/** What a stored line shows beside its quantity and price. */
+export const shownAmount = ({ share, net, vat }: LineAmounts, pricesIncludeVat: boolean): Money =>
+  share + net + (pricesIncludeVat ? vat : 0);
+
+export function totalsOf(lines: readonly LineAmounts[], rounding: Money = 0): Totals {
   const subtotal = sumOf(lines, ({ net }) => net);
   const vatTotal = sumOf(lines, ({ vat }) => vat);
-  return { subtotal, vatTotal, total: subtotal + vatTotal };
+  const amountOff = sumOf(lines, ({ share }) => share);
+  return { amountOff, subtotal, vatTotal, rounding, total: subtotal + vatTotal + rounding };
 }
 
-export interface VatBand extends LineAmounts {
+export interface VatBand extends Pick<LineAmounts, "net" | "vat"> {
   vatRate: Percent;
 }
 

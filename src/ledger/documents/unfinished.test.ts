@@ -1,18 +1,18 @@
 import { expect, test } from "vitest";
 import { linesFor, newBook } from "../../../tests/support/book";
 import { addContact } from "../contacts/operations";
-import { keepDraft, keptDraft } from "../drafts/drafts";
+import { keepWork, keptWork } from "../work/unfinished";
 import { createDocument, deleteDocument } from "./operations";
 import { editWorkName, newWorkName, unfinishedDocuments } from "./unfinished";
 
-const KIND = { type: "order", direction: "purchase" };
+const KIND = { type: "order", side: "purchase" };
 
 test("typed work is listed until it is saved", async () => {
   const book = await newBook();
   const contactId = await addContact(book, { name: "Mill", type: "supplier" });
   const content = { contactId, lines: linesFor(1_00) };
-  await keepDraft(book, { name: "cart", token: "a", content });
-  await keepDraft(book, { name: newWorkName(KIND, ""), token: "b", content });
+  await keepWork(book, { name: "cart", token: "a", content });
+  await keepWork(book, { name: newWorkName(KIND, ""), token: "b", content });
   expect(await unfinishedDocuments(book)).toMatchObject([
     { ...KIND, key: "", contactName: "Mill", lineCount: 1 },
   ]);
@@ -24,7 +24,7 @@ test("a deleted draft's unsaved changes do not pass to the next document", async
   const book = await newBook();
   const contactId = await addContact(book, { name: "Mill", type: "supplier" });
   const id = await createDocument(book, { ...KIND, contactId, lines: linesFor(1_00), draft: true });
-  await keepDraft(book, { name: editWorkName(id), token: "a", content: {} });
+  await keepWork(book, { name: editWorkName(id), token: "a", content: {} });
   await deleteDocument(book, id);
-  expect(await keptDraft(book, editWorkName(id))).toBeNull();
+  expect(await keptWork(book, editWorkName(id))).toBeNull();
 });

@@ -15,7 +15,7 @@ import { documentView } from "./view";
 
 let book, contactId, rice;
 const write = (type, more = {}) =>
-  createDocument(book, { type, direction: "sale", contactId, lines: rice, ...more });
+  createDocument(book, { type, side: "sale", contactId, lines: rice, ...more });
 const numbers = (documents) => documents.map(({ number }) => number);
 const outlookOf = async (id, today = book.today) => cancellationOutlook(await documentView(book, id), today);
 

@@ -5,9 +5,9 @@ import { findEntry, type EntryKind } from "../debts/entries";
 import type { Money } from "../money/units";
 import type { MoneyDirection, PaymentKind } from "../payments/model";
 import { refuse } from "../refusal";
+import { loadStockLevels, type StockLevel } from "../stock/levels";
 import { LISTED_COLUMNS, type ListedDocument } from "./listed";
 import type { DocumentLine } from "./model";
-import { loadGoods, type Goods } from "./stockEffect";
 import { loadLines } from "./store";
 
 /** As it was when the document was issued. A draft follows the records. */
@@ -42,7 +42,8 @@ export interface DocumentView extends ListedDocument {
   /** The part of a return that is still the contact's credit. */
   creditLeft: Money;
   lines: DocumentLine[];
-  goods: Goods[];
+  /** Of its goods. */
+  levels: StockLevel[];
   /** From its first source to its last follower, itself included. */
   chain: ListedDocument[];
   settlings: Settling[];
@@ -63,7 +64,7 @@ export const documentView = query(async ({ sql }, id: number): Promise<DocumentV
   const contact = await first<NonNullable<DocumentView["contact"]>>(
     sql,
     `SELECT ${partyColumns("contact")}, p.language, p.credit_limit AS creditLimit,
-       coalesce((SELECT balance FROM contact_balances WHERE contact_id = p.id AND side = d.direction), 0) AS balance
+       coalesce((SELECT balance FROM contact_balances WHERE contact_id = p.id AND side = d.side), 0) AS balance
      FROM documents d JOIN contacts p ON p.id = d.contact_id WHERE d.id = ?`,
     [id],
   );
@@ -75,7 +76,10 @@ export const documentView = query(async ({ sql }, id: number): Promise<DocumentV
     entryId: entry?.id ?? null,
     creditLeft: Math.max(0, 0 - (entry?.open ?? 0)),
     lines,
-    goods: await loadGoods(sql, { warehouseId: document.warehouseId, lines }),
+    levels: await loadStockLevels(
+      sql,
+      lines.flatMap(({ productId }) => productId ?? []),
+    ),
     chain,
     settlings: await loadSettlings(sql, id, entry?.id ?? null),
     returns: await sql.all(

@@ -33,6 +33,7 @@ export type Heading =
   | "net"
   | "vat"
   | "total"
+  | "rounding"
   | "account"
   | "documents"
   | "note"

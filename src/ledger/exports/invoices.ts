@@ -4,6 +4,7 @@ import type { IsoDate, Period } from "../dates/calendar";
 import type { DocumentState } from "../documents/model";
 import type { VatBand } from "../documents/totals";
 import type { Currency } from "../money/currency";
+import type { Money } from "../money/units";
 import {
   appendPeriod,
   money,
@@ -20,13 +21,15 @@ interface InvoiceBand extends VatBand {
   date: IsoDate;
   number: string;
   type: "invoice" | "return";
-  direction: Side;
+  side: Side;
   state: DocumentState;
   contact: string | null;
   taxNumber: string | null;
   reference: string | null;
   due: IsoDate | null;
   currency: Currency;
+  /** The document's, on the row of its lowest rate. */
+  rounding: Money;
 }
 
 /** The VAT bands of the next piece of documents. The + keeps SQLite to the index by date. */
@@ -38,9 +41,10 @@ export const invoiceBands = query(({ sql }, { from, to, afterId }: RestOfPeriod)
          AND +type IN ('invoice', 'return') AND state <> 'draft'
        ORDER BY issue_date, id LIMIT ${PIECE_ROWS}
      )
-     SELECT d.id, d.issue_date AS date, d.number, d.type, d.direction, d.state, d.contact_name AS contact,
+     SELECT d.id, d.issue_date AS date, d.number, d.type, d.side, d.state, d.contact_name AS contact,
        d.contact_tax_number AS taxNumber, d.reference, d.due_date AS due, d.currency, l.vat_rate AS vatRate,
-       d.sign * sum(l.net) AS net, d.sign * sum(l.vat) AS vat
+       d.sign * sum(l.net) AS net, d.sign * sum(l.vat) AS vat,
+       d.sign * d.rounding * (l.vat_rate = min(l.vat_rate) OVER (PARTITION BY d.id)) AS rounding
      FROM piece d CROSS JOIN document_lines l ON l.document_id = d.id
      GROUP BY d.issue_date, d.id, l.vat_rate ORDER BY d.issue_date, d.id, l.vat_rate`,
     { from, to, afterId },
@@ -52,7 +56,7 @@ export async function writeInvoices(target: CsvTarget, book: Book, period: Perio
   const append = await startCsv<InvoiceBand>(target, {
     date: (row) => row.date,
     number: (row) => row.number,
-    type: (row) => target.wording(`${row.direction}.${row.type}`),
+    type: (row) => target.wording(`${row.side}.${row.type}`),
     status: (row) => (row.state === "cancelled" ? target.wording("cancelled") : ""),
     contact: (row) => text(row.contact),
     taxNumber: (row) => text(row.taxNumber),
@@ -61,8 +65,9 @@ export async function writeInvoices(target: CsvTarget, book: Book, period: Perio
     vatRate: (row) => thousandths(row.vatRate),
     net: (row) => money(row.net, row.currency),
     vat: (row) => money(row.vat, row.currency),
-    total: (row) => money(row.net + row.vat, row.currency),
+    total: (row) => money(row.net + row.vat + row.rounding, row.currency),
     currency: (row) => row.currency,
+    rounding: (row) => money(row.rounding, row.currency),
   });
   await appendPeriod(append, period, (rest) => invoiceBands(book, rest));
 }

@@ -1,7 +1,8 @@
 import type { Currency } from "../money/currency";
+import { priceToDecimal } from "../money/unitPrice";
 import type { DeadProduct, ValuedProduct } from "../reports/inventory";
 import type { MonthFigures } from "../reports/monthly";
-import { profitOf, type ProductProfit } from "../reports/profit";
+import type { ProductProfit } from "../reports/profit";
 import { money, text, thousandths, writeCsv, type Columns, type CsvTarget } from "./csv";
 
 const stockColumns = (currency: Currency): Columns<ValuedProduct> => ({
@@ -13,8 +14,8 @@ const stockColumns = (currency: Currency): Columns<ValuedProduct> => ({
   stock: (row) => thousandths(row.stock),
   minStock: (row) => thousandths(row.minStock),
   vatRate: (row) => thousandths(row.vatRate),
-  purchasePrice: (row) => money(row.purchasePrice, currency),
-  salePrice: (row) => money(row.salePrice, currency),
+  purchasePrice: (row) => priceToDecimal(row.purchasePrice, currency),
+  salePrice: (row) => priceToDecimal(row.salePrice, currency),
   atPurchase: (row) => money(row.atPurchase, currency),
   atSale: (row) => money(row.atSale, currency),
   currency: () => currency,
@@ -50,6 +51,6 @@ export const writeProfit = (target: CsvTarget, products: readonly ProductProfit[
     sold: (row) => thousandths(row.qty),
     revenue: (row) => money(row.revenue, row.currency),
     cost: (row) => money(row.cost, row.currency),
-    profit: (row) => money(profitOf(row), row.currency),
+    profit: (row) => money(row.profit, row.currency),
     currency: (row) => row.currency,
   });

@@ -4,8 +4,9 @@ import { checkRoom } from "../business/plan";
 import { typeOf, type Side } from "../contacts/model";
 import { insertContacts } from "../contacts/operations";
 import { checkDate } from "../dates/calendar";
+import { priceOf, worth } from "../money/unitPrice";
 import { checkSigned } from "../money/units";
-import { insertProducts } from "../products/operations";
+import { insertProducts, type ProductFields } from "../products/operations";
 import { lookUp } from "../references";
 import { moveTogether } from "../stock/movements";
 import { loadIdentities, recogniser, type Identity, type ImportTarget } from "./identity";
@@ -35,24 +36,36 @@ async function addNew<Item extends Identity>(
   return fresh.length;
 }
 
+const withUnitPrices = ({
+  purchasePrice = 0,
+  salePrice = 0,
+  ...product
+}: ImportedProduct): ProductFields => ({
+  ...product,
+  purchasePrice: priceOf(purchasePrice),
+  salePrice: priceOf(salePrice),
+});
+
 /** Stock comes in as an entry at the purchase price, and stock below zero as an adjustment. */
 export const importProducts = operation(
   async (writing, input: Importing<ImportedProduct> & { warehouseId?: number }): Promise<number> => {
     const { sql, today: date } = writing;
     const { warehouseId } = await lookUp(sql, { warehouseId: input.warehouseId });
     return addNew(writing, "products", input, async (products) => {
-      const movements = (await insertProducts(writing, products)).map((productId, at) => {
-        const { stock = 0, purchasePrice = 0 } = products[at] ?? {};
+      const movements = (await insertProducts(writing, products.map(withUnitPrices))).map((productId, at) => {
+        const { stock = 0, purchasePrice: amount = 0 } = products[at] ?? {};
+        const purchasePrice = priceOf(amount);
         return {
           productId,
           warehouseId,
           qty: checkSigned(stock, "stock"),
-          unitCost: stock > 0 ? purchasePrice : undefined,
+          unitCost: purchasePrice,
+          worth: stock > 0 ? checkSigned(worth(stock, purchasePrice), "stock") : undefined,
         };
       });
       const [held, short] = [movements.filter(({ qty }) => qty > 0), movements.filter(({ qty }) => qty < 0)];
-      if (held.length > 0) await moveTogether(sql, { kind: "entry", date }, held);
-      if (short.length > 0) await moveTogether(sql, { kind: "correction", date }, short);
+      if (held.length > 0) await moveTogether(writing, { kind: "entry", date }, held);
+      if (short.length > 0) await moveTogether(writing, { kind: "correction", date }, short);
     });
   },
 );

@@ -35,16 +35,18 @@ export function checkPercent(value: Percent, field: string): Percent {
     : value;
 }
 
-/** The product of `factors` over a positive `divisor`, exactly, with halves rounded away from zero. */
-export function roundedRatio(factors: readonly number[], divisor: number): number {
-  const product = factors.reduce((all, factor) => all * BigInt(factor), 1n);
-  const whole = BigInt(divisor);
-  const size = ((product < 0n ? -product : product) * 2n + whole) / (whole * 2n);
-  if (size > BigInt(Number.MAX_SAFE_INTEGER)) refuse("tooLarge");
-  return Number(product < 0n ? -size : size);
+/** Exactly, for a positive divisor, with halves rounded away from zero. */
+export function roundedQuotient(dividend: bigint, divisor: bigint): bigint {
+  const size = ((dividend < 0n ? -dividend : dividend) * 2n + divisor) / (divisor * 2n);
+  return dividend < 0n ? -size : size;
 }
 
-export const worth = (qty: Quantity, price: Money): Money => roundedRatio([qty, price], ONE_UNIT);
+/** The product of `factors` over a positive `divisor`, rounded. */
+export function roundedRatio(factors: readonly (number | bigint)[], divisor: number | bigint): number {
+  const product = factors.reduce<bigint>((all, factor) => all * BigInt(factor), 1n);
+  const ratio = Number(roundedQuotient(product, BigInt(divisor)));
+  return Number.isSafeInteger(ratio) ? ratio : refuse("tooLarge");
+}
 
 export function sumOf<Item>(items: readonly Item[], valueOf: (item: Item) => number): number {
   const sum = items.reduce((all, item) => all + valueOf(item), 0);

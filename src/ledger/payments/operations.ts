@@ -1,14 +1,26 @@
 import { first, type Sql } from "@/database/sql";
+import { noteMoneyMoved } from "../accounts/takeUp";
 import { operation, type Writing } from "../book";
+import { checkNotFiled } from "../business/filedPeriods";
 import { onSide, type Side } from "../contacts/model";
 import { postingDate, type IsoDate } from "../dates/calendar";
 import { planAllocations } from "../debts/allocation";
-import { allocate, findEntry, openEntriesOf, settle, withdrawEntry, type Entry } from "../debts/entries";
-import { checkPositive, type Money } from "../money/units";
+import { openJobOf } from "../debts/deposits";
+import { addEntry, findEntry, type Entry } from "../debts/entries";
+import { allocate, openEntriesOf, settle, withdrawEntry } from "../debts/settle";
+import { checkNotNegative, checkPositive, type Money } from "../money/units";
 import { lookUp } from "../references";
 import { refuse } from "../refusal";
-import { canBeVoided, defaultSide, PAYMENT_COLUMNS, type MoneyDirection, type Payment } from "./model";
-import { accountIn, insertPayment, insertTradePayment } from "./record";
+import {
+  canBeVoided,
+  defaultSide,
+  effectOf,
+  PAYMENT_COLUMNS,
+  settlingDirection,
+  type MoneyDirection,
+  type Payment,
+} from "./model";
+import { accountIn, entryOfPayment, insertPayment } from "./record";
 
 export interface PaymentInput {
   accountId: number;
@@ -19,7 +31,11 @@ export interface PaymentInput {
   side?: Side;
   /** Entry ids of open debts to settle before the others. */
   debtIds?: readonly number[];
+  /** The quote or order that it is a deposit for. */
+  depositFor?: number | null;
   category?: string | null;
+  /** The VAT in money out that has no contact. */
+  vat?: Money;
   note?: string | null;
 }
 
@@ -33,56 +49,69 @@ function paidWithInvoice(
   return isSame ? { kind: was.kind, documentId: was.documentId } : null;
 }
 
-async function enterPayment(
-  { sql, today }: Writing,
+/** Gives the payment's id. One that corrects a deposit stays with its job, also when that has ended. */
+export async function enterPayment(
+  writing: Writing,
   input: PaymentInput,
-  replaced?: Payment,
+  replaced?: Payment & Pick<Entry, "jobId">,
 ): Promise<number> {
+  const { sql, today } = writing;
   const { contact, account } = await lookUp(sql, input);
-  const { direction, category, note, debtIds = [] } = input;
+  const { direction, category, note, depositFor, debtIds = [] } = input;
   const amount = checkPositive(input.amount, "amount");
-  const payment = {
-    kind: "entry",
-    direction,
-    amount,
-    category,
-    note,
-    date: postingDate(input.date, today),
-  } as const;
+  const date = postingDate(input.date, today);
+  const vat = checkNotNegative(input.vat ?? 0, "vat");
+  if (vat > 0) {
+    if (contact || direction === "in") refuse("vatOnlyOnExpenses", { field: "vat" });
+    if (vat >= amount) refuse("vatAboveAmount", { field: "vat" });
+    await checkNotFiled(writing, date);
+  }
+  const payment = { kind: "plain", direction, amount, category, vat, note, date } as const;
   if (!contact) {
-    if (debtIds.length > 0) refuse("contactRequired", { field: "contactId" });
-    return insertPayment(sql, {
-      ...payment,
-      account: account ?? refuse("accountRequired", { field: "accountId" }),
-    });
+    if (debtIds.length > 0 || depositFor) refuse("contactRequired", { field: "contactId" });
+    const from = account ?? refuse("accountRequired", { field: "accountId" });
+    return (await insertPayment(writing, { ...payment, account: from })).id;
   }
 
   const side = input.side ?? defaultSide(contact.type, direction);
-  const of = { contactId: onSide(contact, side).id, side };
-  const { paymentId, entryId } = await insertTradePayment(sql, {
+  const of = { contactId: onSide(contact, side).id, side, currency: contact.currency };
+  const canBeDeposit = direction === settlingDirection(side) && debtIds.length === 0;
+  if (depositFor && !canBeDeposit) refuse("notAnOpenJob");
+  const keptJobId =
+    canBeDeposit && replaced?.contactId === of.contactId && replaced.side === side && replaced.jobId;
+  const jobId = depositFor ? await openJobOf(sql, depositFor, of) : keptJobId || null;
+  const stored = await insertPayment(writing, {
     ...payment,
     ...of,
     ...paidWithInvoice(replaced, { ...payment, ...of }),
     account: accountIn(account, contact.currency),
   });
+  const entryId = await addEntry(sql, of, { ...entryOfPayment(stored), jobId });
   const open = await openEntriesOf(sql, of);
   const openDebts = new Set(open.filter((entry) => entry.open > 0).map(({ id }) => id));
   if (debtIds.some((id) => !openDebts.has(id))) refuse("debtNotOpen");
-  await allocate(sql, planAllocations(open, [[...debtIds, ...(entryId === null ? [] : [entryId])]]));
-  return paymentId;
+  await allocate(sql, planAllocations(open, [[...debtIds, entryId]]));
+  return stored.id;
 }
 
 /** Money in or out of an account: a collection, a payment to a supplier, a refund, or an entry with no contact. */
-export const recordPayment = operation(enterPayment);
+export const recordPayment = operation((writing, input: PaymentInput) => enterPayment(writing, input));
 
 /** Gives the contact's entry that it withdrew, which leaves that side to be settled. */
-export async function withdrawPayment(sql: Sql, id: number): Promise<Entry | undefined> {
+export async function withdrawPayment(writing: Writing, id: number): Promise<Entry | undefined> {
+  const { sql } = writing;
   const payment = await loadPayment(sql, id);
   if (payment.voided) refuse("alreadyVoided");
   if (!canBeVoided(payment)) refuse("cannotVoidAlone");
+  if (payment.vat > 0) await checkNotFiled(writing, payment.date);
   // A transfer is voided as a pair. Money that moves an archived account off zero brings it back.
   const pair = { id: payment.transferId ?? id };
-  await sql.run("UPDATE payments SET voided = 1 WHERE id = $id OR transfer_id = $id", pair);
+  const voided = await sql.all<Pick<Payment, "accountId" | "date" | "direction" | "amount">>(
+    `UPDATE payments SET voided = 1 WHERE id = $id OR transfer_id = $id
+     RETURNING account_id AS accountId, date, direction, amount`,
+    pair,
+  );
+  for (const half of voided) noteMoneyMoved(writing, { ...half, change: -effectOf(half) });
   await sql.run(
     `UPDATE accounts SET archived = 0
      WHERE archived AND id IN (SELECT account_id FROM payments WHERE id = $id OR transfer_id = $id)`,
@@ -93,16 +122,17 @@ export async function withdrawPayment(sql: Sql, id: number): Promise<Entry | und
   return entry;
 }
 
-export const voidPayment = operation(async ({ sql }, id: number): Promise<void> => {
-  const entry = await withdrawPayment(sql, id);
-  if (entry) await settle(sql, entry);
+export const voidPayment = operation(async (writing, id: number): Promise<void> => {
+  const entry = await withdrawPayment(writing, id);
+  if (entry) await settle(writing.sql, entry);
 });
 
 /** Voids a payment and enters the right one, in one step. Gives the new payment's id. */
 export const correctPayment = operation(
   async (writing, { id, ...corrected }: PaymentInput & { id: number }): Promise<number> => {
-    const entry = await withdrawPayment(writing.sql, id);
-    const paymentId = await enterPayment(writing, corrected, await loadPayment(writing.sql, id));
+    const entry = await withdrawPayment(writing, id);
+    const replaced = { ...(await loadPayment(writing.sql, id)), jobId: entry?.jobId ?? null };
+    const paymentId = await enterPayment(writing, corrected, replaced);
     if (entry) await settle(writing.sql, entry);
     return paymentId;
   },

@@ -2,7 +2,8 @@ import { query } from "../book";
 import type { Contact } from "../contacts/model";
 import { loadContact } from "../contacts/operations";
 import { openAfterAllocating, type OpenEntry } from "../debts/allocation";
-import { loadOpenWithout, type OneSide, type OpenDebt } from "../debts/open";
+import type { OneSide } from "../debts/entries";
+import { loadOpenWithout, type OpenDebt } from "../debts/open";
 import type { Money } from "../money/units";
 
 export interface BeforePayment {

@@ -1,12 +1,7 @@
 import { query } from "../book";
-import { productSales, SALES_TABLES } from "../reports/productSales";
 import { PRODUCT_COLUMNS, type Product } from "./model";
 
 export const BEST_SELLERS = 16;
-
-const LATEST_MONTHS = SALES_TABLES.map((table) => `SELECT max(month) AS month FROM ${table}`).join(
-  " UNION ALL ",
-);
 
 /**
  * The products sold most often in the latest month with sales and the one before it. A shop that has sold
@@ -14,9 +9,9 @@ const LATEST_MONTHS = SALES_TABLES.map((table) => `SELECT max(month) AS month FR
  */
 export const bestSellers = query(async ({ sql }): Promise<Product[]> => {
   const sold = await sql.all<Product>(
-    `WITH since AS MATERIALIZED (SELECT strftime('%Y-%m', max(month) || '-01', '-1 month') FROM (${LATEST_MONTHS}))
+    `WITH since AS MATERIALIZED (SELECT strftime('%Y-%m', (SELECT max(month) FROM product_sales) || '-01', '-1 month'))
      SELECT ${PRODUCT_COLUMNS} FROM (
-       SELECT product_id, sum(times_sold) AS times FROM (${productSales("month >= (SELECT * FROM since)")})
+       SELECT product_id, sum(times_sold) AS times FROM product_sales WHERE month >= (SELECT * FROM since)
        GROUP BY product_id HAVING times > 0
      ) CROSS JOIN products p ON p.id = product_id
      WHERE NOT p.archived ORDER BY times DESC, p.id LIMIT ${BEST_SELLERS}`,

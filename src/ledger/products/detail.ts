@@ -1,13 +1,15 @@
 import { first, type Sql } from "@/database/sql";
 import { query } from "../book";
+import { unitCostOn } from "../costs/leaving";
 import { addDays, laterOf, type IsoDate, type IsoMonth } from "../dates/calendar";
 import type { Currency } from "../money/currency";
-import { ONE_UNIT, sumOf, type Money, type Quantity } from "../money/units";
+import type { UnitPrice } from "../money/unitPrice";
+import { sumOf, type Money, type Quantity } from "../money/units";
 import { refuse } from "../refusal";
-import { costOf, type CostBasis } from "../reports/profit";
-import { productSales } from "../reports/productSales";
-import { movementsSince } from "../stock/ofProduct";
+import { costAndProfit } from "../reports/profit";
+import { movementsOfProduct } from "../stock/ofProduct";
 import { daysLeft, PACE_COLUMNS, paceStart, type Pace } from "../stock/pace";
+import { packsOf, type Pack } from "./model";
 import { FOUND_PRODUCT_COLUMNS, type FoundProduct } from "./search";
 
 const CHART_DAYS = 90;
@@ -18,13 +20,14 @@ export interface ProductDetail extends FoundProduct, Pace {
   /** The total stock at the end of each day on which it changed. The last point is the stock now. */
   chart: { date: IsoDate; value: Quantity }[];
   daysLeft: number | null;
+  packs: Pack[];
 }
 
 export const productDetail = query(async ({ sql, today }, id: number): Promise<ProductDetail> => {
   const product =
-    (await first<FoundProduct & Pace>(
+    (await first<FoundProduct & Pace & { packs: string }>(
       sql,
-      `SELECT ${FOUND_PRODUCT_COLUMNS}, ${PACE_COLUMNS} FROM products p WHERE id = $id`,
+      `SELECT ${FOUND_PRODUCT_COLUMNS}, ${PACE_COLUMNS}, ${packsOf()} AS packs FROM products p WHERE id = $id`,
       { id, paceStart: paceStart(today) },
     )) ?? refuse("notFound");
   const levels = await sql.all<ProductDetail["levels"][number]>(
@@ -35,6 +38,7 @@ export const productDetail = query(async ({ sql, today }, id: number): Promise<P
   );
   return {
     ...product,
+    packs: JSON.parse(product.packs),
     levels,
     chart: await chartOf(sql, product, today),
     daysLeft: daysLeft(product, today),
@@ -50,7 +54,7 @@ async function chartOf(
   if (product.firstMovedOn === null) return [];
   const start = laterOf(addDays(today, -CHART_DAYS), addDays(product.firstMovedOn, -1));
   const days = await sql.all<{ date: IsoDate; change: Quantity }>(
-    `SELECT date, sum(qty) AS change FROM ${movementsSince("$id", "$from")} GROUP BY date ORDER BY date`,
+    `SELECT date, sum(qty) AS change FROM ${movementsOfProduct("$id")} AND date >= $from GROUP BY date ORDER BY date`,
     { id: product.id, from: addDays(start, 1) },
   );
   let value = product.stock - sumOf(days, ({ change }) => change);
@@ -70,39 +74,38 @@ interface Sales {
 }
 
 export interface ProfitSummary extends Omit<Sales, "currency"> {
-  /** These are null when the cost is unknown. */
+  /** Null when no cost is known. */
   profit: Money | null;
-  averageCost: Money | null;
+  /** What a unit costs now. */
+  averageCost: UnitPrice | null;
   inOtherCurrencies: Sales[];
 }
 
 /** From the start of a month, or of the book, until now. */
 export const productProfit = query(
-  async ({ sql }, { id, since }: { id: number; since: IsoMonth | null }): Promise<ProfitSummary> => {
-    const basis =
-      (await first<CostBasis & { baseCurrency: Currency }>(
+  async ({ sql, today }, { id, since }: { id: number; since: IsoMonth | null }): Promise<ProfitSummary> => {
+    const { baseCurrency, averageCost } =
+      (await first<{ baseCurrency: Currency; averageCost: UnitPrice | null }>(
         sql,
-        `SELECT p.kind, p.purchase_price AS purchasePrice, coalesce(c.qty, 0) AS costQty,
-           coalesce(c.value, 0) AS costValue, (SELECT base_currency FROM business) AS baseCurrency
-         FROM products p LEFT JOIN product_costs c ON c.product_id = p.id WHERE p.id = ?`,
-        [id],
+        `SELECT (SELECT base_currency FROM business) AS baseCurrency,
+           ${unitCostOn("$tomorrow", "p.purchase_price")} AS averageCost FROM products p WHERE p.id = $id`,
+        { id, tomorrow: addDays(today, 1) },
       )) ?? refuse("notFound");
-    // The monthly totals name the months and currencies, which lead the key of the product's own totals.
-    const months = "SELECT month, currency FROM month_totals WHERE month >= $since AND direction = 'sale'";
-    const sales = await sql.all<Sales>(
-      `SELECT currency, sum(qty) AS qty, sum(revenue) AS revenue
-       FROM (${productSales(`product_id = $id AND (month, currency) IN (${months})`)})
+    // The daily totals name the months and currencies, which lead the key of the product's own totals.
+    const sales = await sql.all<Sales & Record<"cost" | "uncosted", Money>>(
+      `SELECT currency, sum(qty) AS qty, sum(revenue) AS revenue, sum(cost) AS cost, sum(uncosted) AS uncosted
+       FROM product_sales WHERE product_id = $id AND (month, currency) IN (
+         SELECT substr(date, 1, 7), currency FROM trade_days WHERE date >= $since AND side = 'sale')
        GROUP BY currency HAVING sum(qty) <> 0 OR sum(revenue) <> 0`,
       { id, since: since ?? "" },
     );
-    const { qty = 0, revenue = 0 } = sales.find(({ currency }) => currency === basis.baseCurrency) ?? {};
-    const cost = costOf(qty, basis);
+    const inBase = sales.find(({ currency }) => currency === baseCurrency);
     return {
-      qty,
-      revenue,
-      profit: cost === null ? null : revenue - cost,
-      averageCost: costOf(ONE_UNIT, basis),
-      inOtherCurrencies: sales.filter(({ currency }) => currency !== basis.baseCurrency),
+      qty: inBase?.qty ?? 0,
+      revenue: inBase?.revenue ?? 0,
+      profit: inBase ? costAndProfit(inBase).profit : 0,
+      averageCost,
+      inOtherCurrencies: sales.filter(({ currency }) => currency !== baseCurrency),
     };
   },
 );

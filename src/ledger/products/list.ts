@@ -1,5 +1,6 @@
 import type { Flag, SqlValue } from "@/database/sql";
-import { PAGE_SIZE, pageOf, query, type Page } from "../book";
+import { query } from "../book";
+import { PAGE_SIZE, pageOf, type Page } from "../paging";
 import { BEFORE_ALL_NAMES, type NameCursor } from "../text/cursor";
 import { fold, matchingWords } from "../text/search";
 import { FOUND_PRODUCT_COLUMNS, type FoundProduct } from "./search";

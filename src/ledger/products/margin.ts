@@ -1,26 +1,32 @@
-import { lineAmounts } from "../documents/totals";
-import { HUNDRED_PERCENT, ONE_UNIT, roundedRatio, type Money, type Percent } from "../money/units";
+import { fineOf, fromFine, scaledPrice, type UnitPrice } from "../money/unitPrice";
+import { HUNDRED_PERCENT, roundedRatio, type Percent } from "../money/units";
 import type { Product } from "./model";
 
 export interface Margin {
-  /** What one unit earns, without VAT. */
-  amount: Money;
+  /** What one unit earns or loses, without VAT. */
+  amount: UnitPrice;
+  isLoss: boolean;
   /** Of the net sale price, to a tenth of a percent. It is 0 for a loss. */
   share: Percent;
 }
 
 const TENTH: Percent = 100;
 
+/** The price that comes to the same once "my prices include VAT" has been switched. */
+export const switchedPrice = (price: UnitPrice, vatRate: Percent, includedVat: boolean): UnitPrice =>
+  includedVat
+    ? scaledPrice(price, HUNDRED_PERCENT, HUNDRED_PERCENT + vatRate)
+    : scaledPrice(price, HUNDRED_PERCENT + vatRate, HUNDRED_PERCENT);
+
 /** Null until both prices are known. */
 export function marginOf(
   { purchasePrice, salePrice, vatRate }: Pick<Product, "purchasePrice" | "salePrice" | "vatRate">,
   pricesIncludeVat: boolean,
 ): Margin | null {
-  const { net } = lineAmounts(
-    { qty: ONE_UNIT, unitPrice: salePrice, vatRate, discount: 0 },
-    pricesIncludeVat,
-  );
-  if (net <= 0 || purchasePrice <= 0) return null;
-  const amount = net - purchasePrice;
-  return { amount, share: roundedRatio([Math.max(0, amount), HUNDRED_PERCENT / TENTH], net) * TENTH };
+  const net = fineOf(pricesIncludeVat ? switchedPrice(salePrice, vatRate, true) : salePrice);
+  const cost = fineOf(purchasePrice);
+  if (net === 0n || cost === 0n) return null;
+  if (cost > net) return { amount: fromFine(cost - net), isLoss: true, share: 0 };
+  const share = roundedRatio([net - cost, HUNDRED_PERCENT / TENTH], net) * TENTH;
+  return { amount: fromFine(net - cost), isLoss: false, share };
 }

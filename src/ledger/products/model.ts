@@ -1,9 +1,10 @@
 import type { Flag } from "@/database/sql";
-import type { Money, Percent, Quantity } from "../money/units";
+import type { UnitPrice } from "../money/unitPrice";
+import type { Percent, Quantity } from "../money/units";
 
 export type ProductKind = "product" | "service";
 
-/** Prices are in the base currency. */
+/** Prices are in the base currency, for one stock unit. */
 export interface Product {
   id: number;
   kind: ProductKind;
@@ -13,13 +14,38 @@ export interface Product {
   category: string | null;
   unit: string | null;
   vatRate: Percent;
-  purchasePrice: Money;
-  salePrice: Money;
+  purchasePrice: UnitPrice;
+  salePrice: UnitPrice;
   minStock: Quantity;
   archived: Flag;
 }
 
-/** These three are for `products p`. */
+export interface Pack {
+  id: number;
+  name: string;
+  /** In stock units. */
+  size: Quantity;
+  barcode: string | null;
+  /** Null is its size times the product's. */
+  purchasePrice: UnitPrice | null;
+  salePrice: UnitPrice | null;
+}
+
+interface Listed {
+  /** On one price list. */
+  listPrice: UnitPrice | null;
+}
+
+/** All that pricing a line needs to know of its product. */
+export interface PricedProduct
+  extends
+    Pick<Product, "id" | "kind" | "name" | "unit" | "vatRate" | "purchasePrice" | "salePrice" | "archived">,
+    Listed {
+  /** Smallest first. */
+  packs: (Pack & Listed)[];
+}
+
+// These are for `products p`.
 export const PRODUCT_COLUMNS = `p.id, p.kind, p.name, p.sku, p.barcode, p.category, p.unit, p.vat_rate AS vatRate,
   p.purchase_price AS purchasePrice, p.sale_price AS salePrice, p.min_stock AS minStock, p.archived`;
 
@@ -27,6 +53,19 @@ export const TOTAL_STOCK = "(SELECT coalesce(sum(qty), 0) FROM stock_levels WHER
 
 export const IS_LOW = `(p.kind = 'product' AND NOT p.archived AND ${TOTAL_STOCK} <= p.min_stock)`;
 
-export const isLow = (
-  product: Pick<Product, "kind" | "archived" | "minStock"> & { stock: Quantity },
-): boolean => product.kind === "product" && !product.archived && product.stock <= product.minStock;
+const priceOn = (listId: string, packId: string): string =>
+  `(SELECT price FROM list_prices WHERE product_id = p.id AND list_id = ${listId} AND pack_id IS ${packId})`;
+
+/** Its packs as JSON, with their prices on a list. */
+export const packsOf = (listId: string = "NULL"): string => `json((
+  SELECT json_group_array(json_object('id', k.id, 'name', k.name, 'size', k.size, 'barcode', k.barcode,
+    'purchasePrice', k.purchase_price, 'salePrice', k.sale_price, 'listPrice', ${priceOn(listId, "k.id")})
+    ORDER BY k.size, k.id)
+  FROM packs k WHERE k.product_id = p.id))`;
+
+/** A `PricedProduct` as JSON. */
+export const pricedProductOf = (
+  listId: string,
+): string => `json_object('id', p.id, 'kind', p.kind, 'name', p.name,
+  'unit', p.unit, 'vatRate', p.vat_rate, 'purchasePrice', p.purchase_price, 'salePrice', p.sale_price,
+  'archived', p.archived, 'listPrice', ${priceOn(listId, "NULL")}, 'packs', ${packsOf(listId)})`;

@@ -3,16 +3,16 @@ import { first, flag, type Sql, type SqlValue } from "@/database/sql";
 import { operation, type Writing } from "../book";
 import { checkRoom } from "../business/plan";
 import { withChanges } from "../changes";
-import { checkNotNegative, checkPercent, type Money, type Percent, type Quantity } from "../money/units";
+import { checkPrice, NO_PRICE, type UnitPrice } from "../money/unitPrice";
+import { checkNotNegative, checkPercent, type Percent, type Quantity } from "../money/units";
+import { setPurchasePrices } from "../prices/purchasePrices";
 import { refuse } from "../refusal";
 import { receiveStock } from "../stock/receive";
-import { barcodeKey } from "../text/barcode";
 import { optionalText, requiredName } from "../text/fields";
 import { searchText } from "../text/search";
-import { PRODUCT_COLUMNS, type Product, type ProductKind } from "./model";
-
-/** A QR code can hold a long link. */
-export const LONGEST_BARCODE = 1000;
+import { checkBarcodes, barcodeValues } from "./barcodes";
+import { packsOf, PRODUCT_COLUMNS, type Pack, type Product, type ProductKind } from "./model";
+import { insertPacks, replacePacks, type PackFields } from "./packs";
 
 export interface ProductFields {
   name: string;
@@ -22,9 +22,10 @@ export interface ProductFields {
   category?: string | null;
   unit?: string | null;
   vatRate?: Percent;
-  purchasePrice?: Money;
-  salePrice?: Money;
+  purchasePrice?: UnitPrice;
+  salePrice?: UnitPrice;
   minStock?: Quantity;
+  packs?: readonly PackFields[];
 }
 
 export interface NewProduct extends ProductFields {
@@ -32,14 +33,13 @@ export interface NewProduct extends ProductFields {
 }
 
 const COLUMNS =
-  "kind, name, sku, barcode, barcode_key, category, unit, vat_rate, purchase_price, sale_price, min_stock, search";
+  "kind, name, sku, barcode, barcode_key, category, unit, vat_rate, sale_price, min_stock, search";
 
 /** The values for `COLUMNS`, checked. */
 function valuesOf({ business }: Writing, fields: ProductFields): SqlValue[] {
   const name = requiredName(fields.name);
   const sku = optionalText(fields.sku, "sku");
-  const barcode = optionalText(fields.barcode, "barcode", LONGEST_BARCODE);
-  const key = barcode && barcodeKey(barcode);
+  const [barcode, key] = barcodeValues(fields.barcode);
   return [
     fields.kind ?? "product",
     name,
@@ -49,32 +49,10 @@ function valuesOf({ business }: Writing, fields: ProductFields): SqlValue[] {
     optionalText(fields.category, "category"),
     optionalText(fields.unit, "unit"),
     checkPercent(fields.vatRate ?? business.defaultVat, "vatRate"),
-    checkNotNegative(fields.purchasePrice ?? 0, "purchasePrice"),
-    checkNotNegative(fields.salePrice ?? 0, "salePrice"),
+    checkPrice(fields.salePrice ?? NO_PRICE, "salePrice"),
     checkNotNegative(fields.minStock ?? 0, "minStock"),
     searchText(name, sku, key),
   ];
-}
-
-async function checkBarcodes(
-  sql: Sql,
-  products: readonly ProductFields[],
-  ownId: number | null,
-): Promise<void> {
-  const holders = new Map<string, string>();
-  for (const { barcode, name } of products) {
-    const key = barcodeKey(barcode ?? "");
-    const holder = holders.get(key);
-    if (holder !== undefined) refuse("barcodeTaken", { field: "barcode", name: holder });
-    if (key) holders.set(key, name);
-  }
-  if (holders.size === 0) return;
-  const taken = await first<{ name: string }>(
-    sql,
-    "SELECT name FROM products WHERE barcode_key IN (SELECT value FROM json_each(?)) AND id IS NOT ? LIMIT 1",
-    [JSON.stringify([...holders.keys()]), ownId],
-  );
-  if (taken) refuse("barcodeTaken", { field: "barcode", name: taken.name });
 }
 
 /** Adds any number of products in one statement, and gives their ids in the same order. */
@@ -82,10 +60,23 @@ export async function insertProducts(
   writing: Writing,
   products: readonly ProductFields[],
 ): Promise<number[]> {
-  const rows = products.map((product) => valuesOf(writing, product));
+  const rows = products.map((product) => {
+    const price = checkPrice(product.purchasePrice ?? NO_PRICE, "purchasePrice");
+    return [...valuesOf(writing, product), price, price === NO_PRICE ? null : price];
+  });
   await checkRoom(writing, "products", rows.length);
   await checkBarcodes(writing.sql, products, null);
-  return insertRows(writing.sql, "products", COLUMNS, rows);
+  const ids = await insertRows(
+    writing.sql,
+    "products",
+    `${COLUMNS}, purchase_price, first_purchase_price`,
+    rows,
+  );
+  await insertPacks(
+    writing.sql,
+    products.flatMap((product, at) => (product.packs ? [{ ...product, id: ids[at] as number }] : [])),
+  );
+  return ids;
 }
 
 export const addProduct = operation(
@@ -110,6 +101,9 @@ export const updateProduct = operation(
     if (after.kind !== before.kind && (await isInUse(sql, id))) refuse("kindFixed", { field: "kind" });
     await checkBarcodes(sql, [after], id);
     await updateRow(sql, "products", id, COLUMNS, valuesOf(writing, after));
+    await replacePacks(sql, after, before.packs);
+    if (after.purchasePrice !== before.purchasePrice)
+      await setPurchasePrices(writing, new Map([[id, after.purchasePrice]]));
   },
 );
 
@@ -126,11 +120,14 @@ export const deleteProduct = operation(async ({ sql }, id: number): Promise<void
   await sql.run("DELETE FROM products WHERE id = ?", [id]);
 });
 
-async function loadProduct(sql: Sql, id: number): Promise<Product> {
-  return (
-    (await first<Product>(sql, `SELECT ${PRODUCT_COLUMNS} FROM products p WHERE id = ?`, [id])) ??
-    refuse("notFound")
-  );
+export async function loadProduct(sql: Sql, id: number): Promise<Product & { packs: Pack[] }> {
+  const row =
+    (await first<Product & { packs: string }>(
+      sql,
+      `SELECT ${PRODUCT_COLUMNS}, ${packsOf()} AS packs FROM products p WHERE id = ?`,
+      [id],
+    )) ?? refuse("notFound");
+  return { ...row, packs: JSON.parse(row.packs) };
 }
 
 /** Lines have no index by product, which every sale would pay for. So this is only for rare operations. */

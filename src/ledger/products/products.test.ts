@@ -63,7 +63,7 @@ test("low stock is most urgent first, with what to reorder beyond what is on ord
   await addProduct(book, { name: "Repair", kind: "service" });
   const contactId = await addContact(book, { name: "Mill", type: "supplier" });
   const lines = [{ productId: slow, qty: 4000 }];
-  await createDocument(book, { type: "order", direction: "purchase", draft: true, contactId, lines });
+  await createDocument(book, { type: "order", side: "purchase", draft: true, contactId, lines });
 
   const { rows: low } = await lowStock(book, {});
   expect(low.map(({ name, daysLeft, reorderQty }) => [name, daysLeft, reorderQty])).toEqual([

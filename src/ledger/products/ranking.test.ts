@@ -1,8 +1,8 @@
 import { beforeAll, expect, test } from "vitest";
 import { CASH, newBook } from "../../../tests/support/book";
-import { PAGE_SIZE } from "../book";
 import { setPro } from "../business/operations";
 import { recordSale } from "../documents/sale";
+import { PAGE_SIZE } from "../paging";
 import { deadStock, inventoryValue } from "../reports/inventory";
 import { profitByProduct } from "../reports/profit";
 import { lowStock } from "../stock/low";

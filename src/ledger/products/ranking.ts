@@ -1,5 +1,6 @@
 import type { SqlValue } from "@/database/sql";
-import { PAGE_SIZE, query, type Page, type Query, type Reading } from "../book";
+import { query, type Query, type Reading } from "../book";
+import { PAGE_SIZE, type Page } from "../paging";
 
 /** The figures that decide a list's order, one entry for each row, with any totals of them. */
 interface Ranking {

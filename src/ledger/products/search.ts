@@ -1,18 +1,20 @@
-import { first, flag } from "@/database/sql";
-import { PAGE_SIZE, pageOf, query, type Page } from "../book";
+import { first, flag, type Flag } from "@/database/sql";
+import { query } from "../book";
 import type { Quantity } from "../money/units";
+import { PAGE_SIZE, pageOf, type Page } from "../paging";
 import { barcodeKey } from "../text/barcode";
 import { BEFORE_ALL_NAMES, type NameCursor } from "../text/cursor";
 import { matchingWords } from "../text/search";
-import { PRODUCT_COLUMNS, TOTAL_STOCK, type Product } from "./model";
+import { IS_LOW, PRODUCT_COLUMNS, TOTAL_STOCK, type Product } from "./model";
 
 export interface FoundProduct extends Product {
   /** In all warehouses. */
   stock: Quantity;
+  low: Flag;
 }
 
 /** For `products p`. */
-export const FOUND_PRODUCT_COLUMNS = `${PRODUCT_COLUMNS}, ${TOTAL_STOCK} AS stock`;
+export const FOUND_PRODUCT_COLUMNS = `${PRODUCT_COLUMNS}, ${TOTAL_STOCK} AS stock, ${IS_LOW} AS low`;
 
 export interface ProductSearch {
   /** Words of the name, the SKU or the barcode. */

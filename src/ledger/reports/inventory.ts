@@ -1,10 +1,11 @@
 import { packed } from "@/database/packed";
 import type { Sql, SqlParams } from "@/database/sql";
 import { addDays, type IsoDate } from "../dates/calendar";
-import { sumOf, worth, type Money, type Quantity } from "../money/units";
+import { NO_PRICE, worth } from "../money/unitPrice";
+import { sumOf, type Money, type Quantity } from "../money/units";
 import { PRODUCT_COLUMNS, TOTAL_STOCK, type Product } from "../products/model";
 import { rankedQuery } from "../products/ranking";
-import { IS_OF_SALE, movementsSince, movementsUpTo, NEWEST_FIRST } from "../stock/ofProduct";
+import { IS_OF_SALE, movementsOfProduct, NEWEST_FIRST } from "../stock/ofProduct";
 
 interface InStock extends Pick<Product, "purchasePrice" | "salePrice"> {
   productId: number;
@@ -57,7 +58,7 @@ export const inventoryValue = rankedQuery<{ unpricedOnly?: boolean }, InventoryV
   columns: PRODUCT_COLUMNS,
   async rank({ sql }, { unpricedOnly }) {
     const { products, ...totals } = await valueStock(sql, "1");
-    const unpriced = products.filter(({ purchasePrice }) => purchasePrice === 0);
+    const unpriced = products.filter(({ purchasePrice }) => purchasePrice === NO_PRICE);
     return {
       ...totals,
       products: unpricedOnly && unpriced.length > 0 ? unpriced : products,
@@ -83,12 +84,12 @@ const JUST_SOLD = `SELECT m.product_id FROM stock_movements m WHERE m.date >= $s
 
 export const deadStock = rankedQuery<object, ValuedStock, Product & LastSold>({
   columns: `${PRODUCT_COLUMNS},
-    (SELECT m.date FROM ${movementsUpTo("p.id")} AND ${IS_SALE} ${NEWEST_FIRST} LIMIT 1) AS lastSoldOn`,
+    (SELECT m.date FROM ${movementsOfProduct("p.id")} AND ${IS_SALE} ${NEWEST_FIRST} LIMIT 1) AS lastSoldOn`,
   rank: ({ sql, today }) =>
     valueStock(
       sql,
       `p.id NOT IN (${JUST_SOLD})
-       AND NOT EXISTS (SELECT 1 FROM ${movementsSince("p.id", "$since")} AND ${IS_SALE})`,
+       AND NOT EXISTS (SELECT 1 FROM ${movementsOfProduct("p.id")} AND m.date >= $since AND ${IS_SALE})`,
       { since: addDays(today, -DEAD_AFTER_DAYS) },
     ),
 });

@@ -17,23 +17,23 @@ export interface MonthFigures {
 export const monthlyFigures = query(
   ({ sql }, months: { from: IsoMonth; to: IsoMonth }): Promise<MonthFigures[]> =>
     sql.all(
-      `SELECT month, currency,
-         sum(iif(direction = 'sale', net, 0)) AS sales, sum(iif(direction = 'sale', vat, 0)) AS salesVat,
-         sum(iif(direction = 'purchase', net, 0)) AS purchases, sum(iif(direction = 'purchase', vat, 0)) AS purchasesVat
-       FROM month_totals WHERE month BETWEEN ? AND ? AND (net <> 0 OR vat <> 0) 
-       GROUP BY month, currency ORDER BY month, currency`,
+      `SELECT substr(date, 1, 7) AS month, currency,
+         sum(iif(side = 'sale', net, 0)) AS sales, sum(iif(side = 'sale', vat, 0)) AS salesVat,
+         sum(iif(side = 'purchase', net, 0)) AS purchases, sum(iif(side = 'purchase', vat, 0)) AS purchasesVat
+       FROM trade_days WHERE date BETWEEN ? AND ? || '-31' GROUP BY month, currency
+       HAVING sales OR salesVat OR purchases OR purchasesVat ORDER BY month, currency`,
       [months.from, months.to],
     ),
 );
 
 /** The years that have an invoice or a return, latest first. */
 export const yearsWithFigures = query(async ({ sql }): Promise<string[]> => {
-  // Each step jumps to the year before, past the rest of this one's months.
+  // Each step jumps to the year before, past the rest of this one's days.
   const { found } = await one<{ found: string }>(
     sql,
     `WITH RECURSIVE years (year) AS (
        VALUES ('9999') UNION ALL
-       SELECT (SELECT substr(max(month), 1, 4) FROM month_totals WHERE month < year AND (net <> 0 OR vat <> 0))
+       SELECT (SELECT substr(max(date), 1, 4) FROM trade_days WHERE date < year AND (net <> 0 OR vat <> 0))
        FROM years WHERE year NOTNULL
      ) SELECT json_group_array(year) AS found FROM years WHERE year < '9999'`,
   );

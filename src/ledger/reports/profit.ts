@@ -1,4 +1,5 @@
 import { packed } from "@/database/packed";
+import { unitsOfLine } from "@/database/schema/documents";
 import { first, type Flag, type Sql } from "@/database/sql";
 import {
   addDays,
@@ -10,53 +11,45 @@ import {
   type Period,
 } from "../dates/calendar";
 import type { Currency } from "../money/currency";
-import { roundedRatio, sumOf, worth, type Money, type Quantity } from "../money/units";
-import type { Product, ProductKind } from "../products/model";
+import { sumOf, type Money, type Quantity } from "../money/units";
+import type { Product } from "../products/model";
 import { rankedQuery } from "../products/ranking";
-import { COSTS_AFTER, COUNTED_LINES, SIGN } from "./history";
-import { productSales } from "./productSales";
+import { COUNTED_LINES, SIGN } from "./history";
 
-/** What a product's average cost is worked out from. */
-export interface CostBasis {
-  kind: ProductKind;
-  purchasePrice: Money;
-  costQty: Quantity;
-  costValue: Money;
-}
+/** `uncosted` is the revenue of the lines whose cost is unknown. */
+export type SalesFigures = Record<"revenue" | "cost" | "uncosted", Money>;
 
-/** Null when goods have neither a cost in their history nor a purchase price. */
-export function costOf(qty: Quantity, { kind, purchasePrice, costQty, costValue }: CostBasis): Money | null {
-  if (costQty > 0 && costValue > 0) return roundedRatio([qty, costValue], costQty);
-  return purchasePrice === 0 && kind === "product" ? null : worth(qty, purchasePrice);
-}
+/** Both are null when no line's cost is known. Revenue whose cost is unknown is no profit. */
+export const costAndProfit = ({
+  revenue,
+  cost,
+  uncosted,
+}: SalesFigures): Record<"cost" | "profit", Money | null> =>
+  uncosted !== 0 && uncosted === revenue && cost === 0
+    ? { cost: null, profit: null }
+    : { cost, profit: revenue - uncosted - cost };
 
-interface ProductSales {
+interface ProductSales extends SalesFigures {
   productId: number;
   currency: Currency;
   isBase: Flag;
+  /** In stock units. */
   qty: Quantity;
-  revenue: Money;
 }
 
-interface CostedSales extends ProductSales {
-  /** Null when it is unknown, and in another currency, because nothing is converted. */
-  cost: Money | null;
-}
+/** In another currency there is no cost or profit, because nothing is converted. */
+type CostedSales = Omit<ProductSales, "cost"> & ReturnType<typeof costAndProfit>;
 
 export type ProductProfit = CostedSales & Pick<Product, "name">;
 
-export const profitOf = ({ revenue, cost }: CostedSales): Money | null =>
-  cost === null ? null : revenue - cost;
-
-/** `uncosted` is the revenue of products whose cost is unknown, which is in `revenue` and not in `profit`. */
-export type ProfitTotals = Record<"revenue" | "cost" | "profit" | "uncosted", Money>;
+export type ProfitTotals = SalesFigures & { profit: Money };
 
 export function profitTotals(products: readonly CostedSales[]): ProfitTotals {
   return {
     revenue: sumOf(products, ({ revenue }) => revenue),
     cost: sumOf(products, ({ cost }) => cost ?? 0),
-    profit: sumOf(products, (product) => profitOf(product) ?? 0),
-    uncosted: sumOf(products, ({ revenue, cost }) => (cost === null ? revenue : 0)),
+    profit: sumOf(products, ({ profit }) => profit ?? 0),
+    uncosted: sumOf(products, ({ uncosted }) => uncosted),
   };
 }
 
@@ -67,8 +60,9 @@ interface ProfitReport {
 }
 
 const salesBetween = (from: string, to: string): string =>
-  `SELECT l.product_id, d.currency, ${SIGN} * l.qty, ${SIGN} * l.net FROM ${COUNTED_LINES}
-   AND d.direction = 'sale' AND d.issue_date BETWEEN ${from} AND ${to}`;
+  `SELECT l.product_id, d.currency, ${SIGN} * ${unitsOfLine("l")}, ${SIGN} * l.net,
+     ${SIGN} * coalesce(l.cost, 0), ${SIGN} * iif(l.cost IS NULL, l.net, 0) FROM ${COUNTED_LINES}
+   AND l.product_id IS NOT NULL AND d.side = 'sale' AND d.issue_date BETWEEN ${from} AND ${to}`;
 
 /** A period that ends today has all of its last month's sales, unless the clock was set back. */
 async function hasRestOfMonth(sql: Sql, to: IsoDate): Promise<boolean> {
@@ -87,7 +81,7 @@ async function splitByMonth(sql: Sql, { from, to }: Period): Promise<Record<stri
     firstMonth: monthOf(wholeFrom),
     lastMonth: monthOf(wholeTo),
     tailStart: addDays(hasWhole ? wholeTo : to, 1),
-    after: to,
+    to,
   };
 }
 
@@ -95,27 +89,24 @@ async function splitByMonth(sql: Sql, { from, to }: Period): Promise<Record<stri
 export const profitByProduct = rankedQuery<Period, ProfitReport, Pick<Product, "name">>({
   columns: "p.name",
   async rank({ sql }, period) {
-    const rows = await packed<ProductSales & CostBasis>(
+    const rows = await packed<ProductSales>(
       sql,
-      ["productId", "currency", "isBase", "qty", "revenue", "kind", "purchasePrice", "costQty", "costValue"],
-      `WITH sold AS (
-         SELECT product_id, currency, sum(qty) AS qty, sum(revenue) AS revenue FROM (
-           SELECT product_id, currency, qty, revenue FROM (${productSales("month BETWEEN $firstMonth AND $lastMonth")})
-           UNION ALL ${salesBetween("$from", "$headEnd")}
-           UNION ALL ${salesBetween("$tailStart", "$after")}
-         ) GROUP BY product_id, currency
-       ), later AS (SELECT product_id, sum(qty) AS qty, sum(value) AS value FROM (${COSTS_AFTER}) GROUP BY product_id)
-       SELECT p.id AS productId, p.kind, p.purchase_price AS purchasePrice, sold.currency, sold.qty, sold.revenue,
-         sold.currency = (SELECT base_currency FROM business) AS isBase,
-         coalesce(c.qty, 0) - coalesce(later.qty, 0) AS costQty, coalesce(c.value, 0) - coalesce(later.value, 0) AS costValue
-       FROM sold JOIN products p ON p.id = sold.product_id
-         LEFT JOIN product_costs c ON c.product_id = p.id LEFT JOIN later ON later.product_id = p.id
-       WHERE sold.qty <> 0 OR sold.revenue <> 0 ORDER BY isBase DESC, sold.revenue DESC, p.id`,
+      ["productId", "currency", "isBase", "qty", "revenue", "cost", "uncosted"],
+      `SELECT product_id AS productId, currency, currency = (SELECT base_currency FROM business) AS isBase,
+         sum(qty) AS qty, sum(revenue) AS revenue, sum(cost) AS cost, sum(uncosted) AS uncosted
+       FROM (
+         SELECT product_id, currency, qty, revenue, cost, uncosted FROM product_sales
+         WHERE month BETWEEN $firstMonth AND $lastMonth
+         UNION ALL ${salesBetween("$from", "$headEnd")}
+         UNION ALL ${salesBetween("$tailStart", "$to")}
+       ) GROUP BY product_id, currency HAVING sum(qty) OR sum(revenue) OR sum(cost)
+       ORDER BY isBase DESC, revenue DESC, product_id`,
       await splitByMonth(sql, period),
     );
-    const products = rows.map((row) =>
-      Object.assign(row, { cost: row.isBase ? costOf(row.qty, row) : null }),
-    );
+    const products = rows.map((row): CostedSales => ({
+      ...row,
+      ...(row.isBase ? costAndProfit(row) : { cost: null, profit: null }),
+    }));
     const inBaseCurrency = products.filter(({ isBase }) => isBase);
     return { products, totals: inBaseCurrency.length > 0 ? profitTotals(inBaseCurrency) : null };
   },

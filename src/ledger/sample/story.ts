@@ -7,6 +7,7 @@ import { addDays } from "../dates/calendar";
 import { convertDocument } from "../documents/convert";
 import { createDocument } from "../documents/operations";
 import { recordSale } from "../documents/sale";
+import { priceOf } from "../money/unitPrice";
 import { ONE_UNIT, type Money } from "../money/units";
 import { recordPayment } from "../payments/operations";
 import { addProduct } from "../products/operations";
@@ -85,13 +86,17 @@ async function openShop(book: Book, { nameOf, ...business }: SampleSetting): Pro
     ids[good] = await addProduct(book, {
       name: nameOf(good as Good),
       unit: BY_WEIGHT.includes(good) ? nameOf("kilo") : null,
-      purchasePrice: price(cost),
-      salePrice: price(sale),
+      purchasePrice: priceOf(price(cost)),
+      salePrice: priceOf(price(sale)),
       minStock: minimum * ONE_UNIT,
       openingStock: { qty: stock * ONE_UNIT },
     });
   }
-  ids.delivery = await addProduct(book, { name: nameOf("delivery"), kind: "service", salePrice: price(500) });
+  ids.delivery = await addProduct(book, {
+    name: nameOf("delivery"),
+    kind: "service",
+    salePrice: priceOf(price(500)),
+  });
   for (const [customer, paymentTermDays] of Object.entries(CUSTOMERS)) {
     ids[customer] = await addContact(book, { name: nameOf(customer as Customer), paymentTermDays });
   }
@@ -129,15 +134,15 @@ function eventsOf({ price, ids, bank, storeroom, supplier }: Shop): [daysAgo: nu
   const payRent: Happening = (book) =>
     recordPayment(book, { accountId: bank, direction: "out", amount: price(150_00), category: "rent" });
   const offer = (book: Book, type: "quote" | "order", customer: Customer, basket: Basket): Promise<number> =>
-    createDocument(book, { type, direction: "sale", contactId: ids[customer], lines: linesOf(basket) });
+    createDocument(book, { type, side: "sale", contactId: ids[customer], lines: linesOf(basket) });
   const restock: Happening = (book) =>
     enterStock(book, {
       supplierId: supplier,
       warehouseId: storeroom,
       invoice: {},
       lines: [
-        { productId: ids.rice, qty: 120 * ONE_UNIT, unitCost: price(GOODS.rice[0]) },
-        { productId: ids.flour, qty: 100 * ONE_UNIT, unitCost: price(GOODS.flour[0]) },
+        { productId: ids.rice, qty: 120 * ONE_UNIT, unitCost: priceOf(price(GOODS.rice[0])) },
+        { productId: ids.flour, qty: 100 * ONE_UNIT, unitCost: priceOf(price(GOODS.flour[0])) },
       ],
     });
 
@@ -146,7 +151,7 @@ function eventsOf({ price, ids, bank, storeroom, supplier }: Shop): [daysAgo: nu
     chain = await offer(book, "quote", "hotel", { coffee: 12, tea: 10, soap: 20, delivery: 1 });
   };
   const continueChain: Happening = async (book) => {
-    chain = (await convertDocument(book, chain)).id;
+    chain = (await convertDocument(book, { id: chain })).id;
   };
 
   return [

@@ -1,9 +1,10 @@
 import { operation } from "../book";
 import { postingDate, type IsoDate } from "../dates/calendar";
-import { checkLineCount } from "../documents/lines";
+import { checkLineCount } from "../documents/pricing";
 import { checkPositive, type Quantity } from "../money/units";
 import { lookUp } from "../references";
-import { moveTogether, stocked } from "./movements";
+import { stocked } from "./model";
+import { moveTogether } from "./movements";
 
 export const ADJUSTMENT_REASONS = ["spoilage", "ownUse", "correction"] as const;
 
@@ -17,7 +18,8 @@ export interface Adjustment {
 }
 
 /** Takes out goods that were not sold, and gives the batch's id. The average cost stays as it is. */
-export const adjustStock = operation(async ({ sql, today }, adjustment: Adjustment): Promise<number> => {
+export const adjustStock = operation(async (writing, adjustment: Adjustment): Promise<number> => {
+  const { sql, today } = writing;
   const { reason: kind, lines, note } = adjustment;
   checkLineCount(lines);
   const { warehouseId, product } = await lookUp(sql, adjustment);
@@ -27,5 +29,5 @@ export const adjustStock = operation(async ({ sql, today }, adjustment: Adjustme
     qty: -checkPositive(qty, "qty"),
     unitCost: stocked(product(productId)).purchasePrice,
   }));
-  return moveTogether(sql, { kind, date: postingDate(adjustment.date, today), note }, movements);
+  return moveTogether(writing, { kind, date: postingDate(adjustment.date, today), note }, movements);
 });

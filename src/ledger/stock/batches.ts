@@ -1,9 +1,13 @@
 import { first, type Flag, type Sql } from "@/database/sql";
-import { operation, PAGE_SIZE, pageOf, query, type Page } from "../book";
+import { operation, query } from "../book";
+import type { UnitPrice } from "../money/unitPrice";
 import type { Money, Quantity } from "../money/units";
+import { PAGE_SIZE, pageOf, type Page } from "../paging";
+import { takeBackDeliveredPrices } from "../prices/purchasePrices";
 import { refuse } from "../refusal";
 import { AFTER_ALL_DATES, type DateCursor } from "./history";
-import type { BatchKind } from "./movements";
+import type { BatchKind } from "./model";
+import { reverseMovements } from "./movements";
 
 /** A stock entry, transfer, count or adjustment. */
 export interface Batch extends DateCursor {
@@ -55,9 +59,11 @@ export interface BatchMovement {
   unit: string | null;
   warehouseId: number;
   qty: Quantity;
-  unitCost: Money | null;
+  unitCost: UnitPrice | null;
+  /** Of a stock entry. */
+  worth: Money | null;
   /** The product's, as it is now. */
-  purchasePrice: Money;
+  purchasePrice: UnitPrice;
 }
 
 export interface BatchDetail extends Batch {
@@ -69,21 +75,18 @@ export const batchDetail = query(async ({ sql }, id: number): Promise<BatchDetai
   ...(await loadBatch(sql, id)),
   movements: await sql.all<BatchMovement>(
     `SELECT m.id, p.id AS productId, p.name, p.unit, m.warehouse_id AS warehouseId, m.qty, m.unit_cost AS unitCost,
-       p.purchase_price AS purchasePrice
+       m.worth, p.purchase_price AS purchasePrice
      FROM stock_movements m CROSS JOIN products p ON p.id = m.product_id
      WHERE m.batch_id = ? AND m.reason <> 'reversal' ORDER BY m.id`,
     [id],
   ),
 }));
 
-/** The reversals are dated as the mistake was, so it leaves every day's stock and every period's average cost. */
-export const undoBatch = operation(async ({ sql }, id: number): Promise<void> => {
-  if ((await loadBatch(sql, id)).undone) refuse("alreadyUndone");
-  await sql.run(
-    `INSERT INTO stock_movements (product_id, warehouse_id, qty, reason, date, batch_id, unit_cost, cost_value)
-     SELECT product_id, warehouse_id, -qty, 'reversal', date, batch_id, unit_cost, -cost_value
-     FROM stock_movements WHERE batch_id = ? ORDER BY id`,
-    [id],
-  );
-  await sql.run("UPDATE stock_batches SET undone = 1 WHERE id = ?", [id]);
+/** The reversals are dated as the mistake was, so it counts on no day. */
+export const undoBatch = operation(async (writing, id: number): Promise<void> => {
+  const { undone, date } = await loadBatch(writing.sql, id);
+  if (undone) refuse("alreadyUndone");
+  await writing.sql.run("UPDATE stock_batches SET undone = 1 WHERE id = ?", [id]);
+  await reverseMovements(writing, { batchId: id, date });
+  await takeBackDeliveredPrices(writing, { batchId: id });
 });

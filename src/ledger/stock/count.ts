@@ -1,9 +1,10 @@
 import { appendRows } from "@/database/rows";
 import { operation } from "../book";
-import { checkLineCount } from "../documents/lines";
+import { checkLineCount } from "../documents/pricing";
 import { checkNotNegative, checkSigned, type Quantity } from "../money/units";
 import { lookUp } from "../references";
-import { moveTogether, stocked } from "./movements";
+import { stocked } from "./model";
+import { moveTogether } from "./movements";
 
 export interface CountedLine {
   productId: number;
@@ -19,7 +20,8 @@ export interface StockCount {
 }
 
 /** Gives the batch's id, or null when the shelves matched the book. */
-export const countStock = operation(async ({ sql, today }, count: StockCount): Promise<number | null> => {
+export const countStock = operation(async (writing, count: StockCount): Promise<number | null> => {
+  const { sql, today } = writing;
   checkLineCount(count.lines);
   // A count that was made earlier can outlast its warehouse, which then comes back as for any later movement.
   if (count.lines.some(({ expected }) => expected !== undefined)) {
@@ -41,15 +43,16 @@ export const countStock = operation(async ({ sql, today }, count: StockCount): P
       unitCost: stocked(product(productId)).purchasePrice,
     }),
   );
+  const movements = differences.filter(({ qty }) => qty !== 0);
+  const batchId =
+    movements.length > 0
+      ? await moveTogether(writing, { kind: "count", date: today, note: count.note }, movements)
+      : null;
   await appendRows(
     sql,
-    "matched_counts",
-    "product_id, warehouse_id, date",
-    differences.filter(({ qty }) => qty === 0).map(({ productId }) => [productId, warehouseId, today]),
-    "ON CONFLICT DO UPDATE SET date = max(date, excluded.date)",
+    "stock_counts",
+    "product_id, warehouse_id, date, batch_id",
+    differences.map(({ productId }) => [productId, warehouseId, today, batchId]),
   );
-  const movements = differences.filter(({ qty }) => qty !== 0);
-  return movements.length > 0
-    ? moveTogether(sql, { kind: "count", date: today, note: count.note }, movements)
-    : null;
+  return batchId;
 });

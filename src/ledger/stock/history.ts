@@ -1,9 +1,10 @@
 import { one, type Flag } from "@/database/sql";
-import { PAGE_SIZE, pageOf, query, type Page } from "../book";
+import { query } from "../book";
 import type { IsoDate } from "../dates/calendar";
 import type { Quantity } from "../money/units";
-import type { BatchKind, MovementReason } from "./movements";
-import { movementsUpTo, NEWEST_FIRST } from "./ofProduct";
+import { PAGE_SIZE, pageOf, type Page } from "../paging";
+import type { BatchKind, MovementReason } from "./model";
+import { movementsOfProduct, NEWEST_FIRST } from "./ofProduct";
 
 /** Where a list that is sorted by date, newest first, goes on from. */
 export interface DateCursor {
@@ -58,7 +59,7 @@ export const movementsOf = query(
          listed.batch_id AS batchId, b.kind AS batchKind, coalesce(d.contact_name, c.name) AS contactName,
          coalesce(b.undone, d.state = 'cancelled') AS reversed
        FROM (
-         SELECT * FROM ${movementsUpTo("$productId", "$date")}
+         SELECT * FROM ${movementsOfProduct("$productId")}
            AND (m.date, m.id) < ($date, $id) AND coalesce(m.warehouse_id = $warehouseId, 1)
          ${NEWEST_FIRST} LIMIT ${PAGE_SIZE}
        ) listed CROSS JOIN warehouses w ON w.id = listed.warehouse_id

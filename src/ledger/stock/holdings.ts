@@ -1,6 +1,7 @@
 import { packed } from "@/database/packed";
 import { query } from "../book";
-import { sumOf, worth, type Money, type Quantity } from "../money/units";
+import { worth, type UnitPrice } from "../money/unitPrice";
+import { sumOf, type Money, type Quantity } from "../money/units";
 import { loadWarehouses, type Warehouse } from "./warehouses";
 
 export interface Holding extends Warehouse {
@@ -13,7 +14,7 @@ export interface Holding extends Warehouse {
 
 /** The default comes first. */
 export const warehouseHoldings = query(async ({ sql }): Promise<Holding[]> => {
-  const levels = await packed<{ warehouseId: number; qty: Quantity; price: Money }>(
+  const levels = await packed<{ warehouseId: number; qty: Quantity; price: UnitPrice }>(
     sql,
     ["warehouseId", "qty", "price"],
     `SELECT warehouse_id AS warehouseId, qty, purchase_price AS price

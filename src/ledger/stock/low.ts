@@ -1,18 +1,18 @@
 import { packed } from "@/database/packed";
-import { IS_PENDING_ORDER } from "../documents/model";
+import { IS_PENDING_ORDER, QTY_LEFT } from "../documents/model";
 import type { Quantity } from "../money/units";
 import { filtering, LISTED_COLUMNS, type ListedProduct, type ProductFilter } from "../products/list";
 import { IS_LOW, TOTAL_STOCK } from "../products/model";
 import { rankedQuery } from "../products/ranking";
 import { daysLeft, PACE_COLUMNS, paceStart, reorderQty, type Pace } from "./pace";
 
-interface Shortage extends Pace, Pick<ListedProduct, "stock" | "minStock"> {
+interface Need extends Pace, Pick<ListedProduct, "stock" | "minStock"> {
   productId: number;
-  /** On purchase orders that are still pending, drafts included. */
+  /** Still to come on purchase orders that are still pending, drafts included. */
   onOrder: Quantity;
 }
 
-export interface Urgency extends Shortage {
+export interface Urgency extends Need {
   daysLeft: number | null;
   reorderQty: Quantity;
 }
@@ -35,13 +35,13 @@ export const lowStock = rankedQuery<ProductFilter, { products: Urgency[] }, List
   params: ({ warehouseId = null }) => ({ warehouseId }),
   async rank({ sql, today }, filter) {
     const { where, params } = filtering(filter);
-    const shortages = await packed<Shortage>(
+    const needs = await packed<Need>(
       sql,
       ["productId", "stock", "minStock", "onOrder", "recentlySold", "firstMovedOn"],
       `WITH ordered AS MATERIALIZED (
-         SELECT l.product_id, sum(l.qty) AS qty
+         SELECT l.product_id, sum(${QTY_LEFT} * coalesce(l.pack_size, 1000) / 1000) AS qty
          FROM documents d INDEXED BY pending_orders CROSS JOIN document_lines l ON l.document_id = d.id
-         WHERE ${IS_PENDING_ORDER} AND d.direction = 'purchase' GROUP BY 1
+         WHERE ${IS_PENDING_ORDER} AND d.side = 'purchase' GROUP BY 1
        )
        SELECT p.id AS productId, ${TOTAL_STOCK} AS stock, p.min_stock AS minStock, ${PACE_COLUMNS},
          coalesce(ordered.qty, 0) AS onOrder
@@ -49,7 +49,7 @@ export const lowStock = rankedQuery<ProductFilter, { products: Urgency[] }, List
        WHERE ${where} AND ${IS_LOW} ORDER BY p.search, p.id`,
       { ...params, paceStart: paceStart(today) },
     );
-    const products = shortages.map((row) =>
+    const products = needs.map((row) =>
       Object.assign(row, { daysLeft: daysLeft(row, today), reorderQty: reorderQty(row, today) }),
     );
     return { products: products.sort(byUrgency) };

@@ -1,56 +1,88 @@
-import { appendRows, insertRow } from "@/database/rows";
-import type { Sql } from "@/database/sql";
+import { one, type Flag } from "@/database/sql";
+import type { Writing } from "../book";
+import { recost } from "../costs/recost";
 import type { IsoDate } from "../dates/calendar";
-import { checkSigned, worth, type Money, type Quantity } from "../money/units";
-import type { ProductRef } from "../references";
-import { refuse } from "../refusal";
-import { LONGEST_NOTE, optionalText } from "../text/fields";
+import type { DeliveryId } from "../prices/purchasePrices";
+import type { StockChange } from "./model";
+import { insertBatch, insertMovements, type MovementSource, type NewBatch, type NewMovement } from "./store";
+import { takeUpInCounts } from "./takeUp";
 
-export type BatchKind = "entry" | "transfer" | "count" | "spoilage" | "ownUse" | "correction";
-export type MovementReason =
-  "sale" | "purchase" | "entry" | "transfer" | "delivery" | "adjust" | "return" | "reversal";
-
-interface NewBatch {
-  kind: BatchKind;
-  date: IsoDate;
-  supplierId?: number | null;
-  note?: string | null;
+interface Cause extends MovementSource {
+  /** For a reversal, the date of what it reverses. */
+  happenedOn?: IsoDate;
+  /** Where costs change from an earlier day than that. */
+  costsFrom?: IsoDate;
+  /** Goods that go to a customer or come back from one change no cost until the next day. */
+  withCustomer?: boolean;
+  /** A count is itself the truth. */
+  counted?: boolean;
 }
 
-export interface NewMovement {
-  productId: number;
-  warehouseId: number;
-  qty: Quantity;
-  /** In the base currency. Goods that come in with a cost enter the product's average cost. */
-  unitCost?: Money;
+const WHAT_THEY_MEET = `SELECT
+  EXISTS (SELECT 1 FROM warehouses WHERE deleted AND id IN (SELECT value FROM json_each($warehouseIds))) AS deleted,
+  (SELECT json_group_array(value) FROM json_each($productIds)
+   WHERE EXISTS (SELECT 1 FROM product_days WHERE product_id = value AND date > $date)) AS movedSince`;
+
+/** Every movement is made here, so that costs and later counts follow it. */
+export async function moveStock(
+  writing: Writing,
+  cause: Cause,
+  movements: readonly NewMovement[],
+): Promise<void> {
+  if (movements.length === 0) return;
+  const { sql, today, countOrder } = writing;
+  const { reason, withCustomer, happenedOn: date = cause.date, costsFrom: since = date } = cause;
+  const productIds = [...new Set(movements.map(({ productId }) => productId))];
+  const warehouseIds = JSON.stringify([...new Set(movements.map(({ warehouseId }) => warehouseId))]);
+  const met = await one<{ deleted: Flag; movedSince: string }>(sql, WHAT_THEY_MEET, {
+    warehouseIds,
+    productIds: JSON.stringify(productIds),
+    date,
+  });
+  if (met.deleted) {
+    await sql.run("UPDATE warehouses SET deleted = 0 WHERE id IN (SELECT value FROM json_each(?))", [
+      warehouseIds,
+    ]);
+  }
+  await insertMovements(sql, cause, movements);
+
+  const happensNow = withCustomer && date === today;
+  if (!happensNow && !cause.counted && countOrder !== "afterAll") {
+    writing.beforeCommit(
+      takeUpInCounts,
+      movements.map((movement) => ({ ...movement, date })),
+    );
+  }
+  if (reason === "transfer") return;
+  const disturbed = withCustomer ? (JSON.parse(met.movedSince) as number[]) : productIds;
+  writing.beforeCommit(
+    recost,
+    disturbed.map((productId) => ({ productId, since })),
+  );
 }
 
 /** Records movements that have no document, and gives the batch's id. */
 export async function moveTogether(
-  sql: Sql,
+  writing: Writing,
   batch: NewBatch,
   movements: readonly NewMovement[],
 ): Promise<number> {
   const { kind, date } = batch;
-  const batchId = await insertRow(sql, "stock_batches", {
-    kind,
-    date,
-    supplier_id: batch.supplierId ?? null,
-    note: optionalText(batch.note, "note", LONGEST_NOTE),
-  });
-  const reason: MovementReason = kind === "entry" || kind === "transfer" ? kind : "adjust";
-  await appendRows(
-    sql,
-    "stock_movements",
-    "product_id, warehouse_id, qty, reason, date, batch_id, unit_cost, cost_value",
-    movements.map(({ productId, warehouseId, qty, unitCost = null }) => {
-      const costValue = qty > 0 && unitCost ? checkSigned(worth(qty, unitCost), "unitCost") : 0;
-      return [productId, warehouseId, qty, reason, date, batchId, unitCost, costValue];
-    }),
-  );
+  const batchId = await insertBatch(writing.sql, batch);
+  const reason = kind === "entry" || kind === "transfer" ? kind : "adjust";
+  await moveStock(writing, { reason, date, batchId, counted: kind === "count" }, movements);
   return batchId;
 }
 
-export function stocked(product: ProductRef): ProductRef {
-  return product.kind === "service" ? refuse("serviceHasNoStock", { name: product.name }) : product;
+/** Takes back all that a document or a batch moved. */
+export async function reverseMovements(
+  writing: Writing,
+  cause: DeliveryId & Pick<Cause, "date" | "happenedOn" | "costsFrom">,
+): Promise<void> {
+  const reversals = await writing.sql.all<StockChange>(
+    `SELECT product_id AS productId, warehouse_id AS warehouseId, -qty AS qty FROM stock_movements
+     WHERE document_id = ? OR batch_id = ? ORDER BY id`,
+    [cause.documentId ?? null, cause.batchId ?? null],
+  );
+  await moveStock(writing, { ...cause, reason: "reversal" }, reversals);
 }

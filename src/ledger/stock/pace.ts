@@ -1,6 +1,6 @@
 import { addDays, daysBetween, type IsoDate } from "../dates/calendar";
 import { ONE_UNIT, roundedRatio, type Quantity } from "../money/units";
-import { FIRST_MOVED_ON, IS_OF_SALE, movementsSince } from "./ofProduct";
+import { FIRST_MOVED_ON, IS_OF_SALE, movementsOfProduct } from "./ofProduct";
 
 /** How far back "recent" sales reach, and how many days of them a reorder should cover. */
 export const PACE_DAYS = 30;
@@ -15,7 +15,7 @@ export interface Pace {
 
 /** For `products p`, with `paceStart(today)` in `$paceStart`. */
 export const PACE_COLUMNS = `
-  (SELECT coalesce(-sum(m.qty), 0) FROM ${movementsSince("p.id", "$paceStart")} AND ${IS_OF_SALE}) AS recentlySold,
+  (SELECT coalesce(-sum(m.qty), 0) FROM ${movementsOfProduct("p.id")} AND m.date >= $paceStart AND ${IS_OF_SALE}) AS recentlySold,
   ${FIRST_MOVED_ON} AS firstMovedOn`;
 
 export const paceStart = (today: IsoDate): IsoDate => addDays(today, 1 - PACE_DAYS);

@@ -1,21 +1,23 @@
-import type { Sql } from "@/database/sql";
 import { operation, type Writing } from "../book";
 import { onSide } from "../contacts/model";
 import { postingDate, type IsoDate } from "../dates/calendar";
-import type { Issued } from "../documents/issue";
-import { checkLineCount } from "../documents/lines";
-import { postInvoice, type InvoiceInput } from "../documents/sale";
-import { checkNotNegative, checkPositive, type Money, type Quantity } from "../money/units";
+import { issue, type Issued } from "../documents/issue";
+import { unitsOf } from "../documents/model";
+import { arrivalsOf, type Arrival } from "../documents/posting";
+import { checkLineCount, priceDocument, pricingFor, type LineInput } from "../documents/pricing";
+import { draftInvoice, type InvoiceInput } from "../documents/sale";
+import { checkPrice, priceFor, type UnitPrice } from "../money/unitPrice";
+import { adoptFirstPrices, takeDeliveredPrices } from "../prices/purchasePrices";
 import { lookUp, notArchived } from "../references";
 import { refuse } from "../refusal";
-import { moveTogether, stocked } from "./movements";
+import { stocked } from "./model";
+import { moveTogether } from "./movements";
 
-export interface ReceivedLine {
+export interface ReceivedLine extends Pick<LineInput, "qty" | "pack" | "vatRate"> {
   productId: number;
-  qty: Quantity;
-  /** With an invoice it is required, in the supplier's currency. Else it is in the base currency, by default the purchase price. */
-  unitCost?: Money;
-  /** Makes the cost the product's purchase price, provided that it is in the base currency. */
+  /** Of one pack or unit. With an invoice it is required, in the supplier's currency. Else it is in the base currency, by default the purchase price. */
+  unitCost?: UnitPrice;
+  /** Makes the cost the product's purchase price, provided that it is known in the base currency. */
   setsPurchasePrice?: boolean;
 }
 
@@ -26,49 +28,47 @@ export interface StockEntry {
   supplierId?: number | null;
   note?: string | null;
   /** Makes one purchase invoice, through which the stock moves. With an account it is paid now. */
-  invoice?: Pick<InvoiceInput, "accountId" | "paid" | "reference">;
+  invoice?: Pick<InvoiceInput, "accountId" | "paid" | "reference" | "rate" | "bill" | "dueDate">;
 }
 
 export type Received = { batchId: number } | { invoice: Issued };
 
-export async function receiveStock(writing: Writing, entry: StockEntry): Promise<Received> {
+export async function receiveStock(writing: Writing, stockEntry: StockEntry): Promise<Received> {
   const { sql, today, business } = writing;
-  const { lines, supplierId: contactId, note } = entry;
-  checkLineCount(lines);
-  const { contact, warehouseId, product } = await lookUp(sql, { ...entry, contactId });
-  for (const { productId } of lines) notArchived(stocked(product(productId)));
-  const date = postingDate(entry.date, today);
-  if (!entry.invoice || contact?.currency === business.baseCurrency) await adoptCosts(sql, lines);
+  const { supplierId: contactId, note, invoice } = stockEntry;
+  checkLineCount(stockEntry.lines);
+  const { contact, warehouseId, product } = await lookUp(sql, { ...stockEntry, contactId });
+  const date = postingDate(stockEntry.date, today);
+  const lines = stockEntry.lines.map(({ unitCost, ...line }): LineInput => {
+    notArchived(stocked(product(line.productId)));
+    if (invoice && unitCost === undefined) refuse("costRequired", { field: "unitCost" });
+    return { ...line, unitPrice: unitCost === undefined ? undefined : checkPrice(unitCost, "unitCost") };
+  });
+  const chosen = (arrivals: Arrival[]): Arrival[] =>
+    arrivals.filter(({ position }) => stockEntry.lines[position]?.setsPurchasePrice);
 
-  if (entry.invoice) {
-    const invoiceLines = lines.map(({ productId, qty, unitCost }) => ({
-      productId,
-      qty,
-      unitPrice: unitCost ?? refuse("costRequired", { field: "unitCost" }),
-    }));
-    const invoice = { ...entry.invoice, contactId, warehouseId, date, notes: note, lines: invoiceLines };
-    return { invoice: await postInvoice(writing, "purchase", invoice) };
+  if (invoice) {
+    const input = { ...invoice, contactId, warehouseId, date, notes: note, lines };
+    const { draft, settlement } = await draftInvoice(writing, "purchase", input);
+    await takeDeliveredPrices(writing, { documentId: draft.id }, chosen(arrivalsOf(draft, business)));
+    return { invoice: await issue(writing, draft, settlement) };
   }
 
   const supplierId = contact && notArchived(onSide(contact, "purchase")).id;
-  const movements = lines.map(({ productId, qty, unitCost }) => ({
-    productId,
+  const pricing = pricingFor(business, { side: "purchase", contact: null, product });
+  const priced = priceDocument({ lines: lines.map((line) => ({ ...line, vatRate: 0 })) }, pricing);
+  const arrivals = arrivalsOf({ ...priced, currency: business.baseCurrency, rate: null }, business);
+  const movements = priced.lines.map((line) => ({
+    productId: line.productId ?? refuse("notFound"),
     warehouseId,
-    qty: checkPositive(qty, "qty"),
-    unitCost: checkNotNegative(unitCost ?? product(productId).purchasePrice, "unitCost"),
+    qty: unitsOf(line),
+    unitCost: line.packSize === null ? line.unitPrice : priceFor(line.net, unitsOf(line)),
+    worth: line.net,
   }));
-  return { batchId: await moveTogether(sql, { kind: "entry", date, supplierId, note }, movements) };
-}
-
-async function adoptCosts(sql: Sql, lines: readonly ReceivedLine[]): Promise<void> {
-  const prices = lines.flatMap(({ productId, unitCost, setsPurchasePrice }) =>
-    setsPurchasePrice && unitCost !== undefined ? [[productId, checkNotNegative(unitCost, "unitCost")]] : [],
-  );
-  if (prices.length === 0) return;
-  await sql.run(
-    "UPDATE products SET purchase_price = cost.value ->> 1 FROM json_each(?) cost WHERE products.id = cost.value ->> 0",
-    [JSON.stringify(prices)],
-  );
+  const batchId = await moveTogether(writing, { kind: "entry", date, supplierId, note }, movements);
+  await takeDeliveredPrices(writing, { batchId }, chosen(arrivals));
+  await adoptFirstPrices(writing, arrivals);
+  return { batchId };
 }
 
 export const enterStock = operation(receiveStock);

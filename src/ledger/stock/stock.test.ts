@@ -16,9 +16,10 @@ import { countStock } from "./count";
 import { movementsOf } from "./history";
 import { warehouseHoldings } from "./holdings";
 import { enterStock } from "./receive";
+import { shortagesAfter } from "./shortages";
 import { transferStock } from "./transfer";
 import { addWarehouse, allWarehouses, deleteWarehouse } from "./warehouses";
-import { countAfter, shortfallsAfter } from "./warnings";
+import { countAfter } from "./warnings";
 
 async function shop(fields = {}) {
   const book = await newBook();
@@ -178,7 +179,7 @@ test("a date before a count is warned of, in that warehouse and until the count 
 test("only what would end below zero is a shortfall, and a warehouse is valued without it", async () => {
   const { book, productId, back, of } = await shop({ openingStock: { qty: 2500 } });
   const taking = (...all) =>
-    shortfallsAfter(
+    shortagesAfter(
       book,
       all.map((qty) => ({ productId, warehouseId: MAIN, qty: -qty })),
     );

@@ -1,10 +1,11 @@
 import { operation } from "../book";
 import { postingDate, type IsoDate } from "../dates/calendar";
-import { checkLineCount } from "../documents/lines";
+import { checkLineCount } from "../documents/pricing";
 import { checkPositive, type Quantity } from "../money/units";
 import { lookUp } from "../references";
 import { refuse } from "../refusal";
-import { moveTogether, stocked } from "./movements";
+import { stocked } from "./model";
+import { moveTogether } from "./movements";
 
 export interface StockTransfer {
   fromWarehouseId: number;
@@ -15,7 +16,8 @@ export interface StockTransfer {
 }
 
 /** Gives the batch's id. */
-export const transferStock = operation(async ({ sql, today }, transfer: StockTransfer): Promise<number> => {
+export const transferStock = operation(async (writing, transfer: StockTransfer): Promise<number> => {
+  const { sql, today } = writing;
   const { fromWarehouseId, toWarehouseId, lines, note } = transfer;
   if (fromWarehouseId === toWarehouseId) refuse("sameWarehouse", { field: "toWarehouseId" });
   checkLineCount(lines);
@@ -29,5 +31,9 @@ export const transferStock = operation(async ({ sql, today }, transfer: StockTra
       { productId, warehouseId: toWarehouseId, qty },
     ];
   });
-  return moveTogether(sql, { kind: "transfer", date: postingDate(transfer.date, today), note }, movements);
+  return moveTogether(
+    writing,
+    { kind: "transfer", date: postingDate(transfer.date, today), note },
+    movements,
+  );
 });

@@ -40,7 +40,7 @@ export const todayFigures = query(async ({ sql, today }): Promise<TodayFigures> 
   const takings = await sql.all<Takings>(
     `SELECT currency, sum(sold) AS sold, sum(sales) AS saleCount, sum(received) AS received FROM (
        SELECT currency, iif(type = 'invoice', total, -total) AS sold, type = 'invoice' AS sales, 0 AS received
-       FROM documents WHERE type IN ('invoice', 'return') AND direction = 'sale' AND issue_date = $today AND state = 'issued'
+       FROM documents WHERE type IN ('invoice', 'return') AND side = 'sale' AND issue_date = $today AND state = 'issued'
        UNION ALL
        SELECT currency, 0, 0, iif(direction = 'in', amount, -amount)
        FROM payments WHERE account_id IN (SELECT id FROM accounts) AND date = $today AND side = 'sale' AND NOT voided

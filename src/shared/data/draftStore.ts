@@ -2,7 +2,7 @@ import { randomUUID } from "expo-crypto";
 import type { ZodType } from "zod";
 import { createStore, type StoreApi } from "zustand";
 import type { Book } from "@/ledger/book";
-import { discardDraft, keepDraft, keptDraft } from "@/ledger/drafts/drafts";
+import { discardWork, keepWork, keptWork } from "@/ledger/work/unfinished";
 
 export interface DraftKind<Content> {
   /** One piece of work is kept under each name. */
@@ -53,7 +53,7 @@ export function createDraftStore<Content>(
       while (behind) {
         behind = false;
         const { content, token } = get();
-        await (isKept(content) ? keepDraft(book, { name, token, content }) : discardDraft(book, name)).then(
+        await (isKept(content) ? keepWork(book, { name, token, content }) : discardWork(book, name)).then(
           () => {
             failing = false;
           },
@@ -79,7 +79,7 @@ export function createDraftStore<Content>(
       },
       async load() {
         const { content, token } = get();
-        const kept = await keptDraft(book, name).catch(report);
+        const kept = await keptWork(book, name).catch(report);
         // What is not written yet is newer than what was read.
         if (kept === undefined || writing || failing || content !== get().content)
           return set({ ready: true });

@@ -6,7 +6,8 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { useIsFocused, useRoute } from "expo-router";
-import type { Page, Query } from "@/ledger/book";
+import type { Query } from "@/ledger/book";
+import type { Page } from "@/ledger/paging";
 import { useBook } from "./useBook";
 
 interface ReadOptions {

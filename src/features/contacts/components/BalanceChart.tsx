@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import type { OneSide } from "@/ledger/debts/entries";
 import { balanceHistory } from "@/ledger/debts/history";
-import type { OneSide } from "@/ledger/debts/open";
 import type { Currency } from "@/ledger/money/currency";
 import type { Money } from "@/ledger/money/units";
 import { LineChart } from "@/shared/charts";

@@ -1,10 +1,11 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { openDebts, type OneSide, type OpenDebt } from "@/ledger/debts/open";
+import type { OneSide } from "@/ledger/debts/entries";
+import { openDebts, type OpenDebt } from "@/ledger/debts/open";
+import { duePill, entryTitle, recordRoute } from "@/shared/business/debts";
 import { Amount, IconButton, QueryView, Row, Rows, Section } from "@/shared/components";
 import { useLedgerQuery } from "@/shared/data";
-import { duePill, entryTitle, recordRoute } from "@/shared/business/debts";
 import { useFormat } from "@/shared/format/useFormat";
 
 type OnActions = (debt: OpenDebt) => void;

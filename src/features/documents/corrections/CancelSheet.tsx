@@ -48,7 +48,7 @@ export function CancelSheet({ view, onClose }: { view: DocumentView; onClose: ()
         go: () => router.navigate(`/documents/${id}/return?all=1`),
       });
 
-  const settling = settlingDirection(view.direction);
+  const settling = settlingDirection(view.side);
   const outcome: Outcome = {
     effects: [
       t("documents.cancel.keepsNumber"),
@@ -62,7 +62,7 @@ export function CancelSheet({ view, onClose }: { view: DocumentView; onClose: ()
       type === "invoice" || type === "return"
         ? {
             amount: outlook.money,
-            direction: type === "return" ? settling : opposite(settling),
+            side: type === "return" ? settling : opposite(settling),
             accountId: paidInto(view),
           }
         : null,

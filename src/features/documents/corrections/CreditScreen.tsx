@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { onSide } from "@/ledger/contacts/model";
+import { onSide, SIDES } from "@/ledger/contacts/model";
 import type { DocumentContent } from "@/ledger/documents/compose";
-import { DIRECTIONS } from "@/ledger/documents/model";
 import { returnWithoutInvoice } from "@/ledger/documents/returns";
 import { Button } from "@/shared/components";
 import { useLedgerOperation } from "@/shared/data";
@@ -15,14 +14,14 @@ import { ReturnSheet } from "./ReturnSheet";
 /** A return without an invoice, or an amount credited with no goods. */
 export function CreditScreen(): ReactElement {
   const { t } = useTranslation();
-  const direction = oneOf(DIRECTIONS, useLocalSearchParams().side) ?? "sale";
-  const editing = useWork({ type: "return", direction });
+  const side = oneOf(SIDES, useLocalSearchParams().side) ?? "sale";
+  const editing = useWork({ type: "return", side });
   const save = useLedgerOperation(returnWithoutInvoice, { token: editing.token });
   const [reviewed, setReviewed] = useState<DocumentContent | null>(null);
   const { contact, warehouse, priced } = editing;
 
   function review(content: DocumentContent): void {
-    if (direction === "purchase") onSide(contact, direction);
+    if (side === "purchase") onSide(contact, side);
     setReviewed(content);
   }
 
@@ -37,7 +36,7 @@ export function CreditScreen(): ReactElement {
       </WorkScreen>
       {reviewed && warehouse && priced.totals && (
         <ReturnSheet
-          direction={direction}
+          side={side}
           total={priced.totals.total}
           currency={priced.pricing.currency}
           lines={reviewed.lines}
@@ -45,10 +44,10 @@ export function CreditScreen(): ReactElement {
           contact={
             contact && {
               name: contact.name,
-              balance: direction === "sale" ? contact.receivable : contact.payable,
+              balance: side === "sale" ? contact.receivable : contact.payable,
             }
           }
-          onSave={(refundAccountId) => save.run({ ...reviewed, direction, refundAccountId })}
+          onSave={(refundAccountId) => save.run({ ...reviewed, side, refundAccountId })}
           onClose={() => setReviewed(null)}
         />
       )}

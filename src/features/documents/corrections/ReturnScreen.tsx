@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { IsoDate } from "@/ledger/dates/calendar";
 import { canBeReturned, hasWriteOff, paidInto } from "@/ledger/documents/outlook";
 import {
-  returnableLines,
+  leftToReturn,
   returnInvoiceLines,
   returnLinesOf,
   type ReturnableLine,
@@ -13,6 +13,8 @@ import { totalsOf } from "@/ledger/documents/totals";
 import type { DocumentView } from "@/ledger/documents/view";
 import { LONGEST_NOTE } from "@/ledger/text/fields";
 import { fold, searchWords } from "@/ledger/text/search";
+import { useWarehouseChoice, WarehousePicker } from "@/shared/business/pickers";
+import { CountWarning } from "@/shared/business/stock";
 import {
   Amount,
   Banner,
@@ -32,8 +34,6 @@ import { useBook, useLedgerOperation, useLedgerQuery, wholeList } from "@/shared
 import { DateInput } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
 import { useUnsavedGuard } from "@/shared/navigation";
-import { useWarehouseChoice, WarehousePicker } from "@/shared/business/pickers";
-import { CountWarning } from "@/shared/business/stock";
 import { WithDocument } from "../WithDocument";
 import { faultOf, ReturnRow, type Chosen, type OpenLine } from "./ReturnRow";
 import { ReturnSheet } from "./ReturnSheet";
@@ -44,7 +44,7 @@ export function ReturnScreen(): ReactElement {
 
 function Returnable({ invoice }: { invoice: DocumentView }): ReactElement {
   const { t } = useTranslation();
-  const sold = useLedgerQuery(returnableLines, invoice.id);
+  const sold = useLedgerQuery(leftToReturn, invoice.id);
   const obstacle = hasWriteOff(invoice)
     ? "writtenOff"
     : invoice.state === "cancelled"
@@ -183,7 +183,7 @@ function ReturnForm({ invoice, sold }: { invoice: DocumentView; sold: Returnable
       {stage === "reviewing" && warehouse && (
         <ReturnSheet
           {...{ invoice, total, lines, warehouse }}
-          direction={invoice.direction}
+          side={invoice.side}
           currency={invoice.currency}
           contact={invoice.contact}
           accountId={paidInto(invoice)}

@@ -2,8 +2,9 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Side } from "@/ledger/contacts/model";
-import { stockSign, type Issued } from "@/ledger/documents/issue";
+import type { Issued } from "@/ledger/documents/issue";
 import type { LedgerDocument } from "@/ledger/documents/model";
+import { stockSign } from "@/ledger/documents/posting";
 import { refundable } from "@/ledger/documents/returns";
 import { goodsOf, shortOf, type Load } from "@/ledger/documents/stockEffect";
 import type { Money } from "@/ledger/money/units";
@@ -14,7 +15,7 @@ import { useFormat } from "@/shared/format/useFormat";
 import { OutcomeReview, type Outcome } from "./OutcomeReview";
 
 interface ReturnSheetProps extends Pick<Outcome, "contact" | "currency"> {
-  direction: Side;
+  side: Side;
   total: Money;
   lines: Load["lines"];
   warehouse: { id: number; name: string };
@@ -27,15 +28,14 @@ interface ReturnSheetProps extends Pick<Outcome, "contact" | "currency"> {
 
 /** The last step of any return. It is open while mounted, and opens the credit note once that is issued. */
 export function ReturnSheet(props: ReturnSheetProps): ReactElement {
-  const { direction, total, lines, warehouse, invoice, accountId, contact, currency, onSave, onClose } =
-    props;
+  const { side, total, lines, warehouse, invoice, accountId, contact, currency, onSave, onClose } = props;
   const { t } = useTranslation();
   const format = useFormat();
   const moved = useLedgerQuery(goodsOf, { warehouseId: warehouse.id, lines });
-  const go = stockSign({ type: "return", direction });
+  const go = stockSign({ type: "return", side });
   const amount = refundable(total, invoice?.open ?? 0);
   const effects = [
-    t(`documents.returning.issues.${direction}`, { amount: format.money(total, currency) }),
+    t(`documents.returning.issues.${side}`, { amount: format.money(total, currency) }),
     amount < total &&
       t("documents.returning.reduces", {
         amount: format.money(total - amount, currency),
@@ -55,14 +55,14 @@ export function ReturnSheet(props: ReturnSheetProps): ReactElement {
       <QueryView query={moved}>
         {(goods) => (
           <OutcomeReview
-            confirmLabel={t(`documents.returning.confirm.${direction}`)}
+            confirmLabel={t(`documents.returning.confirm.${side}`)}
             onConfirm={confirm}
             outcome={{
               effects,
               currency,
               contact,
               balanceChange: -total,
-              money: { amount, direction: opposite(settlingDirection(direction)), accountId },
+              money: { amount, side: opposite(settlingDirection(side)), accountId },
               goods: {
                 go: goods.length > 0 ? go : null,
                 warehouse: warehouse.name,

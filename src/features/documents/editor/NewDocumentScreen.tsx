@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { DIRECTIONS } from "@/ledger/documents/model";
+import { SIDES } from "@/ledger/contacts/model";
 import { createDocument, type NewDocument } from "@/ledger/documents/operations";
 import { useLedgerOperation } from "@/shared/data";
 import { kindName } from "../labels";
@@ -17,7 +17,7 @@ export function NewDocumentScreen(): ReactElement {
   const params = useLocalSearchParams();
   const kind = {
     type: oneOf(WRITTEN_TYPES, params.type) ?? "invoice",
-    direction: oneOf(DIRECTIONS, params.direction) ?? "sale",
+    side: oneOf(SIDES, params.side) ?? "sale",
   };
   const editing = useWork(kind);
   const create = useLedgerOperation(createDocument, { token: editing.token });

@@ -2,12 +2,12 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { addDays } from "@/ledger/dates/calendar";
 import { LONGEST_NAME, LONGEST_NOTE } from "@/ledger/text/fields";
+import { ContactPicker, WarehousePicker } from "@/shared/business/pickers";
+import { CountWarning } from "@/shared/business/stock";
 import { Button, Field, Inline, Input, Row, Rows, Sheet } from "@/shared/components";
 import { useBook } from "@/shared/data";
 import { DateInput } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
-import { ContactPicker, WarehousePicker } from "@/shared/business/pickers";
-import { CountWarning } from "@/shared/business/stock";
 import { dueDateLabel } from "../labels";
 import type { Editing } from "./useWork";
 
@@ -22,12 +22,12 @@ export function WorkHead({ editing }: { editing: Editing }): ReactElement {
   const byTerms = contact
     ? format.date(addDays(date, contact.paymentTermDays))
     : t("documents.editor.byTerms");
-  const takesWalkIn = kind.type === "return" && kind.direction === "sale";
+  const takesWalkIn = kind.type === "return" && kind.side === "sale";
 
   return (
     <>
       <ContactPicker
-        side={kind.direction}
+        side={kind.side}
         value={work.contactId}
         placeholder={takesWalkIn ? t("documents.walkIn") : undefined}
         onChange={({ id }) => change(() => ({ contactId: id }))}
@@ -80,7 +80,7 @@ export function WorkDetails({ editing: { kind, work, change } }: { editing: Edit
         title={t("documents.editor.details")}
         footer={<Button label={t("common.done")} onPress={close} />}
       >
-        <Field label={t("documents.reference")} hint={t(`documents.editor.referenceHints.${kind.direction}`)}>
+        <Field label={t("documents.reference")} hint={t(`documents.editor.referenceHints.${kind.side}`)}>
           <Input
             aria-label={t("documents.reference")}
             maxLength={LONGEST_NAME}

@@ -1,6 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { overCreditLimit } from "@/ledger/contacts/creditLimit";
+import { FreeLineSheet, LineList, LineTotals, withProduct, type ChangeLines } from "@/shared/business/lines";
+import { ProductSheet } from "@/shared/business/pickers";
 import {
   Amount,
   Banner,
@@ -13,9 +15,7 @@ import {
   Text,
   toast,
 } from "@/shared/components";
-import { FreeLineSheet, LineList, LineTotals, withProduct, type ChangeLines } from "@/shared/business/lines";
 import { useGoBack } from "@/shared/navigation";
-import { ProductSheet } from "@/shared/business/pickers";
 import { LimitWarning } from "../Warnings";
 import type { Editing } from "./useWork";
 import { WorkDetails, WorkHead } from "./WorkHead";
@@ -86,7 +86,7 @@ export function WorkScreen({ editing, children, ...titles }: WorkScreenProps): R
       footer={
         <>
           {!!problem && <Banner kind="error" message={problem} />}
-          {totals && contact && kind.type === "invoice" && kind.direction === "sale" && (
+          {totals && contact && kind.type === "invoice" && kind.side === "sale" && (
             <LimitWarning
               name={contact.name}
               over={overCreditLimit(contact, totals.total)}
@@ -131,9 +131,9 @@ export function WorkScreen({ editing, children, ...titles }: WorkScreenProps): R
         visible={adding === "product"}
         onClose={() => setAdding(null)}
         title={addProduct}
-        side={kind.direction}
+        side={kind.side}
         onPick={(product) => {
-          changeLines((lines) => withProduct(lines, product, kind.direction));
+          changeLines((lines) => withProduct(lines, product, kind.side));
           if (isLong) toast(t("documents.editor.added", { name: product.name }));
         }}
       />

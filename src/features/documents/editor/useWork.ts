@@ -3,15 +3,15 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { contactById, type FoundContact } from "@/ledger/contacts/search";
 import type { DocumentContent } from "@/ledger/documents/compose";
-import { stockSign } from "@/ledger/documents/issue";
-import { checkLineCount } from "@/ledger/documents/lines";
-import type { Kind } from "@/ledger/documents/numbers";
+import type { Kind } from "@/ledger/documents/model";
+import { stockSign } from "@/ledger/documents/posting";
+import { checkLineCount } from "@/ledger/documents/pricing";
 import { editWorkName, newWorkName } from "@/ledger/documents/unfinished";
 import type { DocumentView } from "@/ledger/documents/view";
-import { useDraft, useLedgerQuery, useShop } from "@/shared/data";
-import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
 import { useLinesProblem, usePricedLines, type PricedLines } from "@/shared/business/lines";
 import { useWarehouseChoice } from "@/shared/business/pickers";
+import { useDraft, useLedgerQuery, useShop } from "@/shared/data";
+import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
 import { BLANK_WORK, workOf, workSchema, type Work } from "./work";
 
 export interface Editing {
@@ -53,12 +53,12 @@ export function useWork(kind: Kind, stored?: DocumentView): Editing {
   const found = useLedgerQuery(contactById, work.contactId ?? 0);
   const contact = found.data ?? null;
   const { warehouse } = useWarehouseChoice(work.warehouseId);
-  const { type, direction } = kind;
+  const { type, side } = kind;
   const priced = usePricedLines(work.lines, {
-    side: direction,
+    side: side,
     contactId: contact?.id ?? null,
     currency: contact?.currency ?? shop.baseCurrency,
-    pricesIncludeVat: direction === "sale" && (stored ?? shop).pricesIncludeVat === 1,
+    pricesIncludeVat: side === "sale" && (stored ?? shop).pricesIncludeVat === 1,
     leavingWarehouseId: type !== "quote" && stockSign(kind) < 0 ? warehouse?.id : undefined,
   });
   const linesProblem = useLinesProblem(priced);

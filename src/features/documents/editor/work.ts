@@ -38,9 +38,9 @@ function switchedPrice(line: DocumentLine, includedVat: boolean): Money {
 
 /** The same lines for the same contact, with new dates and no reference. */
 export function copyOf(view: DocumentView, shop: Pick<Business, "pricesIncludeVat">): Work {
-  const { contactId, warehouseId, notes, currency, direction, pricesIncludeVat } = view;
+  const { contactId, warehouseId, notes, currency, side, pricesIncludeVat } = view;
   const lines =
-    direction === "sale" && pricesIncludeVat !== shop.pricesIncludeVat
+    side === "sale" && pricesIncludeVat !== shop.pricesIncludeVat
       ? view.lines.map((line) => ({ ...line, unitPrice: switchedPrice(line, pricesIncludeVat === 1) }))
       : view.lines;
   return {

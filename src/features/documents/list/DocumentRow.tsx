@@ -15,7 +15,7 @@ export function DocumentRow({ document }: { document: ListedDocument }): ReactEl
   return (
     <Row
       icon={TYPE_ICONS[type]}
-      tone={document.direction === "sale" ? "accent" : "neutral"}
+      tone={document.side === "sale" ? "accent" : "neutral"}
       title={document.contactName ?? t("documents.walkIn")}
       meta={[number && format.code(number), kindName(t, document)].filter(Boolean).join(" · ")}
       pill={statusPills(t, document, today)}

@@ -51,7 +51,7 @@ export function DocumentsScreen(): ReactElement {
       action={{
         label: t("documents.list.firstQuote"),
         variant: "secondary",
-        onPress: () => openNewDocument({ type: "quote", direction: "sale" }),
+        onPress: () => openNewDocument({ type: "quote", side: "sale" }),
       }}
     />
   );
@@ -78,7 +78,7 @@ export function DocumentsScreen(): ReactElement {
         header={header}
         empty={empty}
       />
-      {adding && <NewDocumentSheet side={filter.direction ?? "sale"} onClose={() => setAdding(false)} />}
+      {adding && <NewDocumentSheet side={filter.side ?? "sale"} onClose={() => setAdding(false)} />}
     </Screen>
   );
 }

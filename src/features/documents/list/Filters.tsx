@@ -1,7 +1,8 @@
 import { type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { SIDES } from "@/ledger/contacts/model";
 import { LIST_STATUSES } from "@/ledger/documents/list";
-import { DIRECTIONS, DOCUMENT_TYPES } from "@/ledger/documents/model";
+import { DOCUMENT_TYPES } from "@/ledger/documents/model";
 import { Chip, ChipBar, FilterChip } from "@/shared/components";
 import { PeriodPicker } from "@/shared/form";
 import { kindName } from "../labels";
@@ -22,7 +23,7 @@ export function Filters({ filter }: { filter: Filter }): ReactElement {
         label={t("documents.list.type")}
         options={DOCUMENT_TYPES.map((type) => ({
           value: type,
-          label: kindName(t, { type, direction: filter.direction ?? "sale" }),
+          label: kindName(t, { type, side: filter.side ?? "sale" }),
         }))}
         value={filter.type ?? null}
         onChange={(type) => changeFilter({ type: type ?? undefined })}
@@ -32,13 +33,13 @@ export function Filters({ filter }: { filter: Filter }): ReactElement {
         onChange={changeFilter}
         onAllTime={() => changeFilter({ from: undefined, to: undefined })}
       />
-      {DIRECTIONS.map((direction) => (
+      {SIDES.map((side) => (
         <Chip
-          key={direction}
+          key={side}
           kind="checkbox"
-          label={t(`documents.directions.${direction}`)}
-          selected={filter.direction === direction}
-          onPress={() => changeFilter({ direction: filter.direction === direction ? undefined : direction })}
+          label={t(`documents.directions.${side}`)}
+          selected={filter.side === side}
+          onPress={() => changeFilter({ side: filter.side === side ? undefined : side })}
         />
       ))}
     </ChipBar>

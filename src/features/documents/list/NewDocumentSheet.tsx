@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Side } from "@/ledger/contacts/model";
-import { DIRECTIONS, DOCUMENT_TYPES } from "@/ledger/documents/model";
+import { SIDES, type Side } from "@/ledger/contacts/model";
+import { DOCUMENT_TYPES } from "@/ledger/documents/model";
 import { Row, Rows, Segmented, Sheet } from "@/shared/components";
 import { kindName, TYPE_ICONS } from "../labels";
 import { openNewDocument } from "../routes";
@@ -9,13 +9,13 @@ import { openNewDocument } from "../routes";
 /** It is open while mounted. */
 export function NewDocumentSheet({ side, onClose }: { side: Side; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const [direction, setDirection] = useState(side);
+  const [side, setDirection] = useState(side);
   return (
     <Sheet visible onClose={onClose} title={t("documents.list.new")}>
       <Segmented
         label={t("documents.list.type")}
-        options={DIRECTIONS.map((value) => ({ value, label: t(`documents.directions.${value}`) }))}
-        value={direction}
+        options={SIDES.map((value) => ({ value, label: t(`documents.directions.${value}`) }))}
+        value={side}
         onChange={setDirection}
       />
       <Rows>
@@ -23,11 +23,11 @@ export function NewDocumentSheet({ side, onClose }: { side: Side; onClose: () =>
           <Row
             key={type}
             icon={TYPE_ICONS[type]}
-            title={kindName(t, { type, direction })}
+            title={kindName(t, { type, side })}
             meta={t(`documents.list.hints.${type}`)}
             onPress={() => {
               onClose();
-              openNewDocument({ type, direction });
+              openNewDocument({ type, side });
             }}
           />
         ))}

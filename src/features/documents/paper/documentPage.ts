@@ -74,7 +74,7 @@ export function documentPage(view: DocumentView, shop: Business, translator: Tra
   const { t, format } = translator;
   const { type, state, number, contact, dueDate } = view;
   const isDelivery = type === "delivery";
-  const asksForMoney = view.direction === "sale" && !isDelivery && type !== "return" && state !== "cancelled";
+  const asksForMoney = view.side === "sale" && !isDelivery && type !== "return" && state !== "cancelled";
   const dueLabel = dueDateLabel(t, type);
   const source = view.chain.find(({ id }) => id === view.sourceId)?.number;
   return {

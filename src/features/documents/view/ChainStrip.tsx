@@ -24,7 +24,7 @@ function stepsAhead({ chain }: DocumentView): DocumentType[] {
 export function ChainStrip({ view }: { view: DocumentView }): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { chain, direction } = view;
+  const { chain, side } = view;
   // A sale over the counter is complete in itself.
   const ahead = view.contact ? stepsAhead(view) : [];
   const steps = [
@@ -37,7 +37,7 @@ export function ChainStrip({ view }: { view: DocumentView }): ReactElement | nul
     <View role="group" aria-label={t("documents.view.chain")} style={styles.strip}>
       {steps.map(({ id, type, note }, at) => {
         const current = id === view.id;
-        const name = kindName(t, { type, direction });
+        const name = kindName(t, { type, side });
         const label = t("form.labelled", { label: name, value: note });
         const face = (
           <>

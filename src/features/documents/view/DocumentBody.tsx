@@ -7,7 +7,8 @@ import { shortOf } from "@/ledger/documents/stockEffect";
 import { vatByRate } from "@/ledger/documents/totals";
 import { editWorkName } from "@/ledger/documents/unfinished";
 import type { DocumentView } from "@/ledger/documents/view";
-import { keptDraft } from "@/ledger/drafts/drafts";
+import { keptWork } from "@/ledger/work/unfinished";
+import { LineTotals } from "@/shared/business/lines";
 import {
   Amount,
   Banner,
@@ -21,7 +22,6 @@ import {
 } from "@/shared/components";
 import { useLedgerQuery, wholeList } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { LineTotals } from "@/shared/business/lines";
 import { lineAmount } from "../paper/documentPage";
 import { lineTerms } from "../paper/documentText";
 import { ChainStrip } from "./ChainStrip";
@@ -36,11 +36,11 @@ export function DocumentBody({ view }: { view: DocumentView }): ReactElement {
   const format = useFormat();
   const { id, lines, currency } = view;
   const [unfolded, setUnfolded] = useState(false);
-  const { data: unsaved } = useLedgerQuery(keptDraft, editWorkName(id), { enabled: canBeRevised(view) });
+  const { data: unsaved } = useLedgerQuery(keptWork, editWorkName(id), { enabled: canBeRevised(view) });
   const shown = unfolded ? lines : lines.slice(0, FOLDED_LINES);
   const lineCount = t("documents.lineCount", { count: lines.length });
 
-  const awaitsGoods = view.type === "order" && view.direction === "sale" && canBeRevised(view);
+  const awaitsGoods = view.type === "order" && view.side === "sale" && canBeRevised(view);
   const goods = new Map(awaitsGoods ? view.goods.map((each) => [each.productId, each]) : []);
 
   function stockPill({ productId }: DocumentLine): PillProps | null {

@@ -50,8 +50,7 @@ function SettlingRow({ settling, view }: { settling: Settling; view: DocumentVie
   const { kind, number, paymentId, documentId } = settling;
 
   function title(): string {
-    if (kind === "invoice" || kind === "return")
-      return kindName(t, { type: kind, direction: view.direction });
+    if (kind === "invoice" || kind === "return") return kindName(t, { type: kind, side: view.side });
     if (kind === "writeOff") return t("documents.statuses.writeOff");
     if (kind === "opening") return t("documents.view.opening");
     if (settling.paymentKind === "givenBack") return t("documents.view.givenBack");

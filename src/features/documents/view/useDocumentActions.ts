@@ -6,7 +6,7 @@ import { acceptQuote, canBeRevised, deleteDocument } from "@/ledger/documents/op
 import { canBeReturned } from "@/ledger/documents/outlook";
 import { newWorkName } from "@/ledger/documents/unfinished";
 import type { DocumentView } from "@/ledger/documents/view";
-import { keepDraft } from "@/ledger/drafts/drafts";
+import { keepWork } from "@/ledger/work/unfinished";
 import { toast, type SheetAction } from "@/shared/components";
 import { useBook, useDeletion, useLedgerOperation, useShop } from "@/shared/data";
 import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
@@ -35,13 +35,13 @@ export function useDocumentActions(view: DocumentView, onCancel: () => void): Do
   const { sharePdf, shareText } = useSharing(view.contact?.language);
   const accepting = useLedgerOperation(acceptQuote);
   const remove = useDeletion(deleteDocument, "/documents");
-  const { id, contactId, direction, state } = view;
-  const isSale = direction === "sale";
+  const { id, contactId, side, state } = view;
+  const isSale = side === "sale";
   const takesDeposit = isSale && state === "issued" && canBeRevised(view);
 
   function duplicate(): void {
     const token = randomUUID();
-    keepDraft(book, { name: newWorkName(view, token), token, content: copyOf(view, shop) }).then(
+    keepWork(book, { name: newWorkName(view, token), token, content: copyOf(view, shop) }).then(
       () => openNewDocument(view, token),
       (failure: unknown) => toast(messageOf(failure), { tone: "error" }),
     );
@@ -57,8 +57,7 @@ export function useDocumentActions(view: DocumentView, onCancel: () => void): Do
   const collect: Offered = view.open > 0 && {
     icon: "cash",
     label: t(isSale ? "documents.view.collect" : "documents.view.pay"),
-    onPress: () =>
-      router.navigate(`/collect?contactId=${contactId}&side=${direction}&entryId=${view.entryId}`),
+    onPress: () => router.navigate(`/collect?contactId=${contactId}&side=${side}&entryId=${view.entryId}`),
   };
   const edit: Offered = canBeRevised(view) && {
     icon: "pencil-outline",

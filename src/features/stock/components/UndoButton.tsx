@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { undoBatch, type BatchDetail } from "@/ledger/stock/batches";
-import { countAfter, shortfallsAfter } from "@/ledger/stock/warnings";
+import { shortagesAfter } from "@/ledger/stock/shortages";
+import { countAfter } from "@/ledger/stock/warnings";
 import { Button, confirm, toast } from "@/shared/components";
 import { useBook, useLedgerOperation, useShop } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
@@ -14,7 +15,7 @@ export function UndoButton({ batch: { id, kind, date, movements } }: { batch: Ba
   const undo = useLedgerOperation(undoBatch);
 
   async function ask(): Promise<void> {
-    const short = await shortfallsAfter(
+    const short = await shortagesAfter(
       book,
       movements.map((movement) => ({ ...movement, qty: -movement.qty })),
     );

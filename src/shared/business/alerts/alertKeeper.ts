@@ -1,5 +1,6 @@
 import type { Book } from "@/ledger/book";
-import { deviceNote, keepDraft, keptDraft } from "@/ledger/drafts/drafts";
+import { deviceNote } from "@/ledger/business/deviceNotes";
+import { keepWork, keptWork } from "@/ledger/work/unfinished";
 import type { AlertPermission, Notifier } from "@/services/notifications/types";
 import { dailyAlertOf } from "./dailyAlert";
 
@@ -14,7 +15,7 @@ export async function askForAlerts(
   notifier: Notifier,
   channelName: string,
 ): Promise<AlertPermission> {
-  await keepDraft(book, { name: ASKED, token: ASKED, content: true });
+  await keepWork(book, { name: ASKED, token: ASKED, content: true });
   return notifier.askPermission(channelName);
 }
 
@@ -39,7 +40,7 @@ export function createAlertKeeper(notifier: Notifier, onFailure: () => void): Al
     let permission = await notifier.permission();
     if (permission === "unsupported") return;
     const alert = permission === "blocked" ? null : await dailyAlertOf(book);
-    if (alert && mayAsk && permission === "askable" && !(await keptDraft(book, ASKED))) {
+    if (alert && mayAsk && permission === "askable" && !(await keptWork(book, ASKED))) {
       permission = await askForAlerts(book, notifier, alert.channelName);
     }
     const wanted = permission === "granted" ? alert : null;

@@ -1,7 +1,6 @@
 import { useLocalSearchParams, type Href } from "expo-router";
 import type { Side } from "@/ledger/contacts/model";
-import type { Entry } from "@/ledger/debts/entries";
-import type { OneSide } from "@/ledger/debts/open";
+import type { Entry, OneSide } from "@/ledger/debts/entries";
 
 /** An opening balance and a write-off have no screen of their own. */
 export function recordRoute({ documentId, paymentId }: Pick<Entry, "documentId" | "paymentId">): Href | null {

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import type { Side } from "@/ledger/contacts/model";
-import { listPrice } from "@/ledger/documents/lines";
 import type { DocumentLine } from "@/ledger/documents/model";
+import { listPrice } from "@/ledger/documents/pricing";
 import type { Currency } from "@/ledger/money/currency";
 import { ONE_UNIT } from "@/ledger/money/units";
 import type { Product } from "@/ledger/products/model";

@@ -1,6 +1,6 @@
 import type { Side } from "@/ledger/contacts/model";
 import type { LineFacts, ProductFacts } from "@/ledger/documents/lineFacts";
-import { listPrice, type LineInput } from "@/ledger/documents/lines";
+import { listPrice, type LineInput } from "@/ledger/documents/pricing";
 import {
   lineAmounts,
   totalsOf,

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { addContact, LONGEST_TERM_DAYS } from "@/ledger/contacts/operations";
+import { LONGEST_TERM_DAYS } from "@/ledger/contacts/model";
+import { addContact } from "@/ledger/contacts/operations";
 import { useLedgerOperation, useShop } from "@/shared/data";
 import {
   CurrencyField,

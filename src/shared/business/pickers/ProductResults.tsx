@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { listPrice } from "@/ledger/documents/lines";
+import { listPrice } from "@/ledger/documents/pricing";
 import { findProducts, type FoundProduct } from "@/ledger/products/search";
 import { Amount, Button, EmptyState, PagedList, Row } from "@/shared/components";
 import { useLedgerPages, useShop } from "@/shared/data";

@@ -1,7 +1,8 @@
 import type { Book } from "@/ledger/book";
+import { deviceNote } from "@/ledger/business/deviceNotes";
 import { setPro } from "@/ledger/business/operations";
 import { daysBetween, type IsoDate } from "@/ledger/dates/calendar";
-import { deviceNote, discardDraft, keepDraft, keptDraft } from "@/ledger/drafts/drafts";
+import { discardWork, keepWork, keptWork } from "@/ledger/work/unfinished";
 import { BillingError, type Billing } from "@/services/billing/types";
 
 export type StoreOutcome = "unlocked" | "cancelled" | "notOwned" | BillingError["code"];
@@ -13,16 +14,16 @@ const UNFINISHED = deviceNote("purchase");
 const DAYS_TO_WAIT = 30;
 
 export const buyPro: StoreErrand = async (book, billing) => {
-  const earlier = await keptDraft(book, UNFINISHED);
+  const earlier = await keptWork(book, UNFINISHED);
   // Noted first, since the app may be killed while the store's sheet is open.
-  await keepDraft(book, { name: UNFINISHED, token: UNFINISHED, content: book.today });
+  await keepWork(book, { name: UNFINISHED, token: UNFINISHED, content: book.today });
   try {
     if ("ok" in (await billing.purchase())) return await unlock(book);
   } catch (error) {
     return outcomeOf(error);
   }
   // Backing out of this purchase says nothing of an earlier one that is still pending.
-  if (!earlier) await discardDraft(book, UNFINISHED);
+  if (!earlier) await discardWork(book, UNFINISHED);
   return "cancelled";
 };
 
@@ -38,17 +39,17 @@ export const restorePro: StoreErrand = (book, billing) => lookForPro(book, billi
 
 /** Leaves the store alone unless a purchase is unfinished. */
 export const finishLatePurchase: StoreErrand = async (book, billing) => {
-  const unfinished = await keptDraft(book, UNFINISHED);
+  const unfinished = await keptWork(book, UNFINISHED);
   if (!unfinished) return "notOwned";
   const outcome = await lookForPro(book, billing, false);
   if (daysBetween(unfinished.content as IsoDate, book.today) >= DAYS_TO_WAIT)
-    await discardDraft(book, UNFINISHED);
+    await discardWork(book, UNFINISHED);
   return outcome;
 };
 
 async function unlock(book: Book): Promise<StoreOutcome> {
   await setPro(book, true);
-  await discardDraft(book, UNFINISHED);
+  await discardWork(book, UNFINISHED);
   return "unlocked";
 }
 

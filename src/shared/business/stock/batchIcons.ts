@@ -1,4 +1,4 @@
-import type { BatchKind } from "@/ledger/stock/movements";
+import type { BatchKind } from "@/ledger/stock/model";
 import type { IconName } from "@/shared/components";
 
 export const BATCH_ICONS: Record<BatchKind, IconName> = {

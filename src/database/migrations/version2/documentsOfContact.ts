@@ -1,4 +1,4 @@
-import { DOCUMENT_STAGE } from "../schema/documents";
+import { DOCUMENT_STAGE } from "../version1/documents";
 
 export const IS_RARER_KIND = "(type <> 'invoice' OR direction <> 'sale')";
 

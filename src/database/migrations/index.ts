@@ -1,0 +1,14 @@
+import type { Progress } from "@/ledger/progress";
+import type { Sql } from "../sql";
+import { VERSION_1 } from "./version1";
+import { VERSION_2 } from "./version2";
+import { toVersion3 } from "./version3";
+
+type Migration = (sql: Sql, report: Progress) => Promise<void>;
+
+/** The one at n takes a database from format version n to n + 1. A released one never changes. */
+export const MIGRATIONS: readonly Migration[] = [
+  (sql) => sql.script(VERSION_1),
+  (sql) => sql.script(VERSION_2),
+  toVersion3,
+];

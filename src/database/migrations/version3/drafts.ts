@@ -1,0 +1,53 @@
+import { insertRow } from "../../rows";
+import type { Sql } from "../../sql";
+
+interface OldLine {
+  discount: number;
+  vatRate: number;
+  own: { price: number; currency: string } | null;
+  listed: number | null;
+}
+
+type Content = Record<string, unknown> & { lines?: unknown };
+
+/** Prices become text, and a discount or a rate that was not typed becomes null. */
+const pricedLine = ({ discount, vatRate, own, listed, ...line }: OldLine): object => ({
+  ...line,
+  discount: discount || null,
+  vatRate: own ? vatRate : null,
+  own: own && { ...own, price: String(own.price) },
+  listed: listed === null ? null : { price: String(listed), vatRate },
+});
+
+const countedLine = (line: { purchasePrice: number }): object => ({
+  ...line,
+  purchasePrice: String(line.purchasePrice),
+});
+
+const withLines = <Line>(content: Content, convert: (line: Line) => object): Content =>
+  Array.isArray(content.lines) ? { ...content, lines: content.lines.map(convert) } : content;
+
+function workOf(name: string, content: Content): { kind: string; key: string; content: Content } {
+  const [first, second, ...rest] = name.split(" ");
+  const key = rest.join(" ");
+  if (first === "count") return { kind: "count", key, content: withLines(content, countedLine) };
+  const priced = withLines(content, pricedLine);
+  if (first !== "document") return { kind: name, key, content: priced };
+  if (second === "edit") return { kind: "editedDocument", key, content: priced };
+  return { kind: "newDocument", key, content: { ...priced, side: rest[0], type: rest[1] } };
+}
+
+/** One table held unfinished work, a preference and the device's notes, told apart by their names. */
+export async function splitDrafts(sql: Sql): Promise<void> {
+  await sql.script(`
+    INSERT INTO device_notes SELECT substr(name, 8), content FROM drafts WHERE name GLOB 'device *';
+    INSERT INTO preferences SELECT name, content FROM drafts WHERE name = 'reminderExtras'`);
+  const drafts = await sql.all<Record<"name" | "token" | "content", string>>(
+    `SELECT name, token, content FROM drafts
+     WHERE name NOT GLOB 'device *' AND name <> 'reminderExtras' AND json_valid(content) ORDER BY rowid`,
+  );
+  for (const { name, token, content } of drafts) {
+    const work = workOf(name, JSON.parse(content) as Content);
+    await insertRow(sql, "unfinished_work", { ...work, token, content: JSON.stringify(work.content) });
+  }
+}

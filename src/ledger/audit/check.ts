@@ -1,0 +1,34 @@
+import { one, type Sql } from "@/database/sql";
+
+/** A table whose rows have an id by which the owner can be told of them. */
+export type Records =
+  "documents" | "payments" | "entries" | "contacts" | "products" | "accounts" | "stock_batches";
+
+export interface Faults {
+  count: number;
+  /** The first few records at fault. */
+  ids: number[];
+}
+
+export interface Check {
+  /** Null when no one record is at fault. */
+  of: Records | null;
+  find(sql: Sql): Promise<Faults>;
+}
+
+export const MOST_NAMED = 20;
+
+/** `faults` selects an `id` for each fault. */
+export const checkBy = (of: Records | null, faults: string): Check => ({
+  of,
+  async find(sql) {
+    const { count, ids } = await one<{ count: number; ids: string }>(
+      sql,
+      `WITH faults AS MATERIALIZED (${faults})
+       SELECT count(*) AS count, (
+         SELECT json_group_array(id) FROM (SELECT DISTINCT id FROM faults WHERE id NOTNULL LIMIT ${MOST_NAMED})) AS ids
+       FROM faults`,
+    );
+    return { count, ids: JSON.parse(ids) as number[] };
+  },
+});

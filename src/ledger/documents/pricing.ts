@@ -1,0 +1,132 @@
+import { flag } from "@/database/sql";
+import type { Terms } from "../business/model";
+import type { Side } from "../contacts/model";
+import type { Currency } from "../money/currency";
+import { checkPrice, scaledPrice, type UnitPrice } from "../money/unitPrice";
+import { checkPercent, checkPositive, ONE_UNIT, type Percent, type Quantity } from "../money/units";
+import type { PricedProduct } from "../products/model";
+import type { ContactRef } from "../references";
+import { refuse } from "../refusal";
+import { LONGEST_NOTE, optionalText } from "../text/fields";
+import { applyBill } from "./bill";
+import { unitsOf, type Bill, type DocumentLine, type Priced } from "./model";
+import { amountOf, amountsAfter } from "./totals";
+
+const MOST_LINES = 10_000;
+
+/** A line keeps these, whatever happens to the product's packs later. */
+export interface LinePack {
+  name: string;
+  size: Quantity;
+}
+
+/** What is left out comes from the contact's price list, the product, or the business. */
+export interface LineInput {
+  productId?: number | null;
+  description?: string;
+  qty: Quantity;
+  pack?: LinePack | null;
+  /** For a line without a pack. */
+  unit?: string | null;
+  unitPrice?: UnitPrice;
+  vatRate?: Percent;
+  discount?: Percent;
+}
+
+/** All that decides a price, apart from what was typed. */
+export interface Pricing {
+  side: Side;
+  currency: Currency;
+  baseCurrency: Currency;
+  pricesIncludeVat: boolean;
+  defaultVat: Percent;
+  noVat: boolean;
+  listPercent: Percent;
+  product(id: number): PricedProduct;
+}
+
+export type ShopTerms = Pick<Terms, "baseCurrency" | "defaultVat" | "pricesIncludeVat">;
+
+export function pricingFor(
+  { baseCurrency, defaultVat, pricesIncludeVat }: ShopTerms,
+  { side, contact, product }: Pick<Pricing, "side" | "product"> & { contact: ContactRef | null },
+): Pricing {
+  return {
+    side,
+    currency: contact?.currency ?? baseCurrency,
+    baseCurrency,
+    pricesIncludeVat: side === "sale" && pricesIncludeVat === 1,
+    defaultVat,
+    noVat: contact?.noVat === 1,
+    listPercent: contact?.listPercent ?? 0,
+    product,
+  };
+}
+
+export function checkLineCount(lines: readonly unknown[]): void {
+  if (lines.length === 0) refuse("linesRequired", { field: "lines" });
+  if (lines.length > MOST_LINES) refuse("tooManyLines", { field: "lines", limit: MOST_LINES });
+}
+
+export interface UsualPrice {
+  unitPrice: UnitPrice;
+  discount: Percent;
+}
+
+/** The price of a line on which none is typed. Null in another currency, unless the contact's list has one. */
+export function usualPrice(
+  product: PricedProduct,
+  pack: LinePack | null | undefined,
+  { side, currency, baseCurrency, listPercent }: Omit<Pricing, "product">,
+): UsualPrice | null {
+  const known = pack
+    ? product.packs.find(({ name, size }) => name === pack.name && size === pack.size)
+    : null;
+  const perPack = (price: UnitPrice): UnitPrice => (pack ? scaledPrice(price, pack.size, ONE_UNIT) : price);
+  const listed = known?.listPrice ?? (product.listPrice === null ? null : perPack(product.listPrice));
+  if (side === "sale" && listed !== null) return { unitPrice: listed, discount: 0 };
+  if (currency !== baseCurrency) return null;
+  return side === "sale"
+    ? { unitPrice: known?.salePrice ?? perPack(product.salePrice), discount: listPercent }
+    : { unitPrice: known?.purchasePrice ?? perPack(product.purchasePrice), discount: 0 };
+}
+
+/** One line, before anything is taken off the whole bill. */
+export function priceLine(line: LineInput, pricing: Pricing): DocumentLine {
+  const { productId = null, pack } = line;
+  const product = productId === null ? null : pricing.product(productId);
+  const usual = line.unitPrice === undefined && product ? usualPrice(product, pack, pricing) : null;
+  const usualVat = pricing.noVat ? 0 : (product?.vatRate ?? pricing.defaultVat);
+  const terms = {
+    qty: checkPositive(line.qty, "qty"),
+    packSize: pack ? checkPositive(pack.size, "pack") : null,
+    unitPrice: checkPrice(
+      line.unitPrice ?? usual?.unitPrice ?? refuse("priceRequired", { field: "unitPrice" }),
+      "unitPrice",
+    ),
+    vatRate: checkPercent(line.vatRate ?? usualVat, "vatRate"),
+    discount: checkPercent(line.discount ?? usual?.discount ?? 0, "discount"),
+  };
+  unitsOf(terms);
+  const description = optionalText(line.description, "description", LONGEST_NOTE) ?? product?.name;
+  return Object.assign(terms, amountsAfter(amountOf(terms), 0, terms.vatRate, pricing.pricesIncludeVat), {
+    productId,
+    isGoods: flag(product?.kind === "product"),
+    description: description ?? refuse("descriptionRequired", { field: "description" }),
+    unit: optionalText(pack?.name ?? line.unit ?? product?.unit, "unit"),
+    sourcePosition: null,
+    purchasePrice: null,
+  });
+}
+
+export interface TypedLines {
+  lines: readonly LineInput[];
+  bill?: Bill;
+}
+
+/** What was typed, with its usual prices, shares, VAT and rounding. It reads nothing, so screens preview through it. */
+export function priceDocument({ lines, bill = {} }: TypedLines, pricing: Pricing): Priced {
+  checkLineCount(lines);
+  const priced = lines.map((line) => priceLine(line, pricing));
+  return applyBill(priced, bill, pricing.pricesIncludeVat);
+}

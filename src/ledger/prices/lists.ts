@@ -1,0 +1,63 @@
+import { appendRows, insertRow, updateRow } from "@/database/rows";
+import { first, type Sql } from "@/database/sql";
+import { operation } from "../book";
+import { checkCurrency, type Currency } from "../money/currency";
+import { checkPrice, type UnitPrice } from "../money/unitPrice";
+import { checkPercent, type Percent } from "../money/units";
+import { lookUp } from "../references";
+import { refuse } from "../refusal";
+import { requiredName } from "../text/fields";
+
+export interface PriceList {
+  id: number;
+  name: string;
+  currency: Currency;
+  /** Off everything that it has no price for. */
+  percent: Percent;
+}
+
+export interface ListPrice {
+  productId: number;
+  packId?: number | null;
+  price: UnitPrice;
+}
+
+export interface PriceListFields extends Partial<PriceList> {
+  name: string;
+  /** They replace all that it had. Left out, those stay. */
+  prices?: readonly ListPrice[];
+}
+
+export async function loadPriceList(sql: Sql, id: number): Promise<PriceList> {
+  return (await first<PriceList>(sql, "SELECT * FROM price_lists WHERE id = ?", [id])) ?? refuse("notFound");
+}
+
+/** Adds these prices to a list, in place of any that it has for the same product and pack. */
+export async function putListPrices(sql: Sql, listId: number, prices: readonly ListPrice[]): Promise<void> {
+  const { product } = await lookUp(sql, { lines: prices });
+  const rows = prices.map(({ productId, packId = null, price }) => {
+    const { packs } = product(productId);
+    if (packId !== null && !packs.some(({ id }) => id === packId)) refuse("notFound", { field: "packId" });
+    return [listId, productId, packId, checkPrice(price, "price")];
+  });
+  const columns = "list_id, product_id, pack_id, price";
+  await appendRows(sql, "list_prices", columns, rows, "ON CONFLICT DO UPDATE SET price = excluded.price");
+}
+
+/** Adds a list or, with an id, changes one, which keeps its currency. Gives its id. */
+export const savePriceList = operation(async ({ sql, business }, list: PriceListFields): Promise<number> => {
+  const name = requiredName(list.name);
+  const percent = checkPercent(list.percent ?? 0, "percent");
+  let { id } = list;
+  if (id === undefined) {
+    const currency = checkCurrency(list.currency ?? business.baseCurrency);
+    id = await insertRow(sql, "price_lists", { name, currency, percent });
+  } else {
+    await updateRow(sql, "price_lists", (await loadPriceList(sql, id)).id, "name, percent", [name, percent]);
+  }
+  if (list.prices) {
+    await sql.run("DELETE FROM list_prices WHERE list_id = ?", [id]);
+    await putListPrices(sql, id, list.prices);
+  }
+  return id;
+});
