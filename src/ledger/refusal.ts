@@ -114,3 +114,13 @@ export class Refusal extends Error {
 export function refuse(code: RefusalCode, details?: RefusalDetails): never {
   throw new Refusal(code, details);
 }
+
+/** For a preview, which shows a refusal in place of throwing it. */
+export function attempted<Result>(work: () => Result): Result | Refusal {
+  try {
+    return work();
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+}

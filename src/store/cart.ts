@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { DraftKind } from "@/shared/data/draftStore";
+import type { WorkKind } from "@/shared/data/workStore";
 import { linesSchema } from "@/shared/business/lines/model";
 
 /** It counts only while the sale is in that currency. */
@@ -22,8 +22,8 @@ const schema = z.object({
 export type Cart = z.infer<typeof schema>;
 
 /** The quick sale being made. Today reads it too, to say that one is waiting. */
-export const CART: DraftKind<Cart> = {
-  name: "cart",
+export const CART: WorkKind<Cart> = {
+  kind: "cart",
   schema,
   blank: {
     lines: [],

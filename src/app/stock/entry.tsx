@@ -1,1 +1,1 @@
-export { DeliveryScreen as default } from "@/features/stock/DeliveryScreen";
+export { StockEntryScreen as default } from "@/features/stock/StockEntryScreen";

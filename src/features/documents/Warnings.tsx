@@ -1,17 +1,17 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Goods } from "@/ledger/documents/stockEffect";
+import type { NamedShortage } from "@/ledger/stock/shortages";
 import type { Currency } from "@/ledger/money/currency";
 import type { Money } from "@/ledger/money/units";
 import { Banner } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
 
-export function StockWarning({ short }: { short: readonly Goods[] }): ReactElement | null {
+export function StockWarning({ short }: { short: readonly NamedShortage[] }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const [first] = short;
   if (!first) return null;
-  const values = { name: first.name, qty: format.qty(first.inStock - first.qty), count: short.length - 1 };
+  const values = { name: first.name, qty: format.qty(first.after), count: short.length - 1 };
   return (
     <Banner
       kind="warning"

@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import { daysBetween, type IsoDate } from "@/ledger/dates/calendar";
 import { isOverdue, type ListedDocument } from "@/ledger/documents/listed";
-import { paymentStateOf, statusOf, type DocumentType, type Kind } from "@/ledger/documents/model";
+import type { DocumentType, Kind } from "@/ledger/documents/model";
 import type { IconName, PillProps } from "@/shared/components";
 import type { Tone } from "@/shared/theme";
 
@@ -32,6 +32,7 @@ const TONES = {
   uninvoiced: "warning",
   unpaid: "warning",
   partial: "warning",
+  partlyTaken: "warning",
   paid: "success",
   writeOff: "neutral",
   return: "neutral",
@@ -40,16 +41,17 @@ const TONES = {
 type Shown = keyof typeof TONES;
 
 function paymentShown(invoice: ListedDocument): Shown {
-  const state = paymentStateOf(invoice);
+  const state = invoice.paymentState ?? "posted";
   if (state === "paid") return invoice.closedBy ?? state;
   return state === "posted" ? "unpaid" : state;
 }
 
 /** A converted invoice is still owed, so it has two. */
 function shownStatuses(document: ListedDocument): Shown[] {
-  const status = statusOf(document);
+  const { status } = document;
   if (document.type === "invoice" && document.state === "issued")
     return document.converted ? [status, paymentShown(document)] : [paymentShown(document)];
+  if (status === "partial") return ["partlyTaken"];
   return document.type === "delivery" && status === "posted" && document.movesStock
     ? ["uninvoiced"]
     : [status];

@@ -11,7 +11,7 @@ export const useDocumentId = (): number => Number(useLocalSearchParams<{ id: str
 export function openNewDocument({ type, side }: Kind, work: string = ""): void {
   router.navigate(
     type === "return"
-      ? { pathname: "/documents/credit", params: { side: side, work } }
+      ? { pathname: "/documents/credit", params: { side, work } }
       : { pathname: "/documents/new", params: { type, side, work } },
   );
 }

@@ -1,10 +1,13 @@
 import { z } from "zod";
+import { NO_PRICE, priceOrNull } from "@/ledger/money/unitPrice";
 import type { Percent } from "@/ledger/money/units";
 import { LONGEST_BARCODE } from "@/ledger/products/barcodes";
 import type { Product } from "@/ledger/products/model";
 import { rules } from "@/shared/form";
 
 const orZero = (value: number | null): number => value ?? 0;
+
+const optionalPrice = rules.price().nullable().transform((price) => price ?? NO_PRICE);
 
 export const productSchema = z.object({
   kind: z.enum(["product", "service"]),
@@ -13,8 +16,8 @@ export const productSchema = z.object({
   barcode: rules.optionalText(LONGEST_BARCODE),
   category: rules.optionalText(),
   unit: rules.optionalText(),
-  purchasePrice: rules.money().nullable().transform(orZero),
-  salePrice: rules.money().nullable().transform(orZero),
+  purchasePrice: optionalPrice,
+  salePrice: optionalPrice,
   vatRate: rules.percent(),
   minStock: rules.quantity("notNegative").nullable().transform(orZero),
   openingStock: rules.quantity("notNegative").nullable().transform(orZero),
@@ -32,8 +35,8 @@ export function valuesOf(product: Partial<Product> & { vatRate: Percent }): Prod
     barcode: product.barcode ?? "",
     category: product.category ?? "",
     unit: product.unit ?? "",
-    purchasePrice: product.purchasePrice || null,
-    salePrice: product.salePrice || null,
+    purchasePrice: priceOrNull(product.purchasePrice),
+    salePrice: priceOrNull(product.salePrice),
     vatRate: product.vatRate,
     minStock: product.minStock || null,
     openingStock: null,

@@ -4,17 +4,16 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { BUCKETS } from "@/ledger/debts/aging";
 import { Button, ProgressBar, QueryView, Screen } from "@/shared/components";
-import { useBook, useDraft, useLedgerQuery } from "@/shared/data";
+import { useBook, useKeptWork, useLedgerQuery } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { useGoBack } from "@/shared/navigation";
 import { Composer } from "./components/Composer";
 import { RoundSummary } from "./components/RoundSummary";
-import { useExtras } from "./hooks/useExtras";
 import { prepareRoundStep } from "./prepare";
 
 /** Who was skipped is all that a round has to keep, and only for that day. */
 const SKIPS = {
-  name: "chaseSkips",
+  kind: "chaseSkips",
   schema: z.object({ date: z.string(), contactIds: z.array(z.number()) }),
   blank: { date: "", contactIds: [] },
 };
@@ -26,13 +25,12 @@ export function ChaseScreen(): ReactElement {
   const goBack = useGoBack("/collections");
   const params = useLocalSearchParams<{ bucket?: string }>();
   const bucket = BUCKETS.find((each) => each === params.bucket) ?? "overdue";
-  const extras = useExtras();
-  const skips = useDraft<z.infer<typeof SKIPS.schema>>(SKIPS);
+  const skips = useKeptWork<z.infer<typeof SKIPS.schema>>(SKIPS);
   const skipped = skips.content.date === today ? skips.content.contactIds : [];
   const step = useLedgerQuery(
     prepareRoundStep,
     { bucket, skipped },
-    { enabled: extras.ready && skips.ready },
+    { enabled: skips.ready },
   );
   const title = t("reminders.round.title");
 
@@ -52,7 +50,6 @@ export function ChaseScreen(): ReactElement {
         subtitle={progress}
         toolbar={<ProgressBar label={progress} done={done} total={total} />}
         reminder={reminder}
-        extras={extras}
         onSkip={() => skips.change(() => ({ date: today, contactIds: [...skipped, contactId] }))}
       />
     );

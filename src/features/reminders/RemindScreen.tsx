@@ -5,20 +5,18 @@ import { EmptyState, QueryView, Screen } from "@/shared/components";
 import { useLedgerQuery } from "@/shared/data";
 import { useGoBack } from "@/shared/navigation";
 import { Composer } from "./components/Composer";
-import { useExtras } from "./hooks/useExtras";
 import { prepareReminder } from "./prepare";
 
 export function RemindScreen(): ReactElement {
   const { t } = useTranslation();
   const contactId = Number(useLocalSearchParams<{ id: string }>().id);
   const goBack = useGoBack("/collections");
-  const extras = useExtras();
-  const reminder = useLedgerQuery(prepareReminder, contactId, { enabled: extras.ready, keepPrevious: false });
+  const reminder = useLedgerQuery(prepareReminder, contactId, { keepPrevious: false });
   const title = t("reminders.title");
 
   if (reminder.data) {
     return (
-      <Composer key={contactId} title={title} reminder={reminder.data} extras={extras} onSent={goBack} />
+      <Composer key={contactId} title={title} reminder={reminder.data} onSent={goBack} />
     );
   }
   return (

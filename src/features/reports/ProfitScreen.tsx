@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Period } from "@/ledger/dates/calendar";
-import { profitByProduct, profitOf, type ProductProfit, type ProfitTotals } from "@/ledger/reports/profit";
+import { profitByProduct, type ProductProfit, type ProfitTotals } from "@/ledger/reports/profit";
 import { Amount, Banner, Card, PagedList, Row, Summary } from "@/shared/components";
 import { useBook, useLedgerPages, useShop } from "@/shared/data";
 import { PeriodPicker, useRunningPeriod } from "@/shared/form";
@@ -68,7 +68,7 @@ function Totals({ totals }: { totals: ProfitTotals }): ReactElement {
 function ProductRow({ row }: { row: ProductProfit }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const profit = row.isBase ? profitOf(row) : undefined;
+  const profit = row.isBase ? row.profit : undefined;
   return (
     <Row
       title={row.name}

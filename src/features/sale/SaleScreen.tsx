@@ -4,8 +4,8 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import type { Product } from "@/ledger/products/model";
 import { haptics } from "@/services/haptics";
 import { confirm, Screen, Spinner } from "@/shared/components";
-import { useDraft } from "@/shared/data";
-import type { DraftState } from "@/shared/data/draftStore";
+import { useKeptWork } from "@/shared/data";
+import type { WorkState } from "@/shared/data/workStore";
 import { useFormat } from "@/shared/format/useFormat";
 import { useKeyboardIsUp } from "@/shared/keyboard";
 import { LineList, LineTotals, withProduct } from "@/shared/business/lines";
@@ -23,8 +23,8 @@ import { useSale, type SaleSheet } from "./hooks/useSale";
 
 export function SaleScreen(): ReactElement {
   const { t } = useTranslation();
-  const draft = useDraft(CART);
-  if (draft.ready) return <Till draft={draft} />;
+  const kept = useKeptWork(CART);
+  if (kept.ready) return <Till kept={kept} />;
   return (
     <Screen title={t("sale.title")} icon="cart-outline">
       <Spinner />
@@ -33,14 +33,14 @@ export function SaleScreen(): ReactElement {
 }
 
 /** The cart is on top. Every control is in the pad beneath it, where nothing moves between taps. */
-function Till({ draft }: { draft: DraftState<Cart> }): ReactElement {
+function Till({ kept }: { kept: WorkState<Cart> }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const sale = useSale(draft);
+  const sale = useSale(kept);
   const [text, setText] = useState("");
   const [sheet, setSheet] = useState<SaleSheet | null>(null);
   const [lastAdded, setLastAdded] = useState<number | null>(null);
-  const checkout = useCheckout(sale, draft.token, setSheet);
+  const checkout = useCheckout(sale, kept.token, setSheet);
   const keyboardIsUp = useKeyboardIsUp();
   useLinkedCustomer(sale);
 
@@ -63,7 +63,7 @@ function Till({ draft }: { draft: DraftState<Cart> }): ReactElement {
 
   async function clear(): Promise<void> {
     const question = { title: t("sale.clearTitle"), confirmLabel: t("sale.clear"), destructive: true };
-    if (await confirm(question)) draft.discard();
+    if (await confirm(question)) kept.discard();
   }
 
   return (

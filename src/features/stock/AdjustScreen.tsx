@@ -33,7 +33,6 @@ function AdjustForm({ product, warehouses, source }: Start): ReactElement {
       withArchived
       onSave={async (adjustment) => `/stock/${await adjust.run(adjustment)}` as const}
       savedMessage={t("stock.adjust.saved")}
-      warehouseIds={[warehouseId]}
       short={shortLines(lines, warehouseId, levelOf)}
       above={
         <>

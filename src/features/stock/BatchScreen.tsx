@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { worth } from "@/ledger/money/unitPrice";
+import { NO_PRICE, worth } from "@/ledger/money/unitPrice";
 import { sumOf } from "@/ledger/money/units";
 import { batchDetail, type BatchDetail, type BatchMovement } from "@/ledger/stock/batches";
 import { useQuantityText } from "@/shared/business/stock";
@@ -28,7 +28,8 @@ export function BatchScreen(): ReactElement {
   return <LoadingScreen title={t("stock.title")} query={batch} />;
 }
 
-const valueOf = ({ qty, unitCost }: BatchMovement): number => worth(qty, unitCost ?? 0);
+const valueOf = (movement: BatchMovement): number =>
+  movement.worth ?? worth(movement.qty, movement.unitCost ?? NO_PRICE);
 
 function LoadedBatch({ batch }: { batch: BatchDetail }): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,9 @@
+import { NO_PRICE, type UnitPrice } from "@/ledger/money/unitPrice";
 import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { FoundContact } from "@/ledger/contacts/search";
-import { lineFacts } from "@/ledger/documents/lineFacts";
+import { lineFacts, type ProductFacts } from "@/ledger/documents/lineFacts";
 import { createDocument } from "@/ledger/documents/operations";
 import { ONE_UNIT, type Quantity } from "@/ledger/money/units";
 import { lowStock, type Urgency } from "@/ledger/stock/low";
@@ -48,12 +49,16 @@ export function ReorderScreen(): ReactElement {
     const abroad = currency !== baseCurrency;
     const { products: facts } = await lineFacts(book, {
       productIds: chosen.map(({ productId }) => productId),
-      lastWith: abroad ? { contactId, side: "purchase", pricesIncludeVat: 0 } : null,
+      contactId: abroad ? contactId : null,
+      side: "purchase",
+      pricesIncludeVat: 0,
     });
+    const priceOf = (product?: ProductFacts | null): UnitPrice | undefined =>
+      abroad ? product?.lastPrices.find(({ packSize }) => packSize === null)?.unitPrice : product?.purchasePrice;
     const lines = chosen.map((product) => ({
       productId: product.productId,
       qty: qtyOf(product),
-      unitPrice: facts[product.productId]?.[abroad ? "lastPrice" : "purchasePrice"] ?? 0,
+      unitPrice: priceOf(facts[product.productId]) ?? NO_PRICE,
     }));
     const id = await create.run({
       type: "order",
@@ -63,7 +68,7 @@ export function ReorderScreen(): ReactElement {
       warehouseId,
       lines,
     });
-    const unpriced = lines.filter(({ unitPrice }) => unitPrice === 0).length;
+    const unpriced = lines.filter(({ unitPrice }) => unitPrice === NO_PRICE).length;
     if (unpriced > 0) toast(t("stock.reorder.unpriced", { count: unpriced }));
     router.replace(`/documents/${id}/edit`);
   }

@@ -19,7 +19,7 @@ import { CountSheet } from "./components/CountSheet";
 import { LastScanned } from "./components/LastScanned";
 import { Uncounted } from "./components/Uncounted";
 import { WithStart, type Start } from "./components/WithStart";
-import type { CountedProduct } from "./countDraft";
+import type { CountedProduct } from "./countWork";
 import { useCount, type CountInProgress } from "./hooks/useCount";
 
 const GOODS = { side: "purchase", goodsOnly: true, withArchived: true } as const;

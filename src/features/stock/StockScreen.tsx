@@ -7,7 +7,7 @@ import { BATCH_ICONS, useQuantityText } from "@/shared/business/stock";
 import { PagedList, Row, Rows, Screen, Section, Text } from "@/shared/components";
 import { useLedgerPages, useLedgerQuery } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { COUNT_DRAFT } from "./countDraft";
+import { COUNT_WORK } from "./countWork";
 import { useBatchPlace } from "./hooks/useBatchPlace";
 
 /** The ways to move stock, above every entry, transfer, count and adjustment that has been made. */
@@ -15,7 +15,7 @@ export function StockScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const batches = useLedgerPages(listBatches, {});
-  const { data: unfinished } = useLedgerQuery(keptWork, COUNT_DRAFT.name);
+  const { data: unfinished } = useLedgerQuery(keptWork, { kind: COUNT_WORK.kind });
 
   const header = (
     <>

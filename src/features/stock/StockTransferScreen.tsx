@@ -70,7 +70,6 @@ function TransferForm({
         `/stock/${await transfer.run({ ...rest, fromWarehouseId: warehouseId })}` as const
       }
       savedMessage={t("stock.transfer.saved")}
-      warehouseIds={[from, to]}
       short={shortLines(lines, from, levelOf)}
       above={
         <Inline minWidth={160}>

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { IsoDate } from "@/ledger/dates/calendar";
+import { NO_PRICE, priceOrNull } from "@/ledger/money/unitPrice";
 import { ONE_UNIT } from "@/ledger/money/units";
 import type { Product } from "@/ledger/products/model";
 import { ADJUSTMENT_REASONS } from "@/ledger/stock/adjust";
@@ -12,7 +13,7 @@ const lineSchema = z.object({
   productId: z.int(),
   product: z.custom<Product>(),
   qty: rules.quantity(),
-  unitCost: rules.money().nullable(),
+  unitCost: rules.price().nullable(),
   setsPurchasePrice: z.boolean(),
 });
 
@@ -30,8 +31,8 @@ export const lineOf = (product: Product): MovementLine => ({
   productId: product.id,
   product,
   qty: ONE_UNIT,
-  unitCost: product.purchasePrice || null,
-  setsPurchasePrice: product.purchasePrice === 0,
+  unitCost: priceOrNull(product.purchasePrice),
+  setsPurchasePrice: product.purchasePrice === NO_PRICE,
 });
 
 export const blankMovement = (warehouseId: number, date: IsoDate, product?: Product): MovementValues => ({

@@ -4,6 +4,6 @@ import { CART } from "@/store/cart";
 
 /** How many lines the kept cart has. */
 export function useWaitingLines(): number {
-  const { data } = useLedgerQuery(keptWork, CART.name);
+  const { data } = useLedgerQuery(keptWork, { kind: CART.kind });
   return CART.schema.safeParse(data?.content).data?.lines.length ?? 0;
 }

@@ -8,7 +8,7 @@ import { lookUp, notArchived, type References, type Wanted } from "../references
 import { refuse } from "../refusal";
 import { LONGEST_NOTE, optionalText } from "../text/fields";
 import type { DocumentHead, Kind, PricedDocument } from "./model";
-import { priceDocument, pricingFor, type TypedLines } from "./pricing";
+import { priceDocument, termsFor, type TypedLines } from "./pricing";
 
 export interface DocumentContent extends TypedLines {
   contactId?: number | null;
@@ -59,7 +59,7 @@ export async function compose(
   }
 
   const { pricesIncludeVat } = stored ?? business;
-  const pricing = pricingFor({ ...business, pricesIncludeVat }, { side, contact, product });
+  const pricing = { ...termsFor({ ...business, pricesIncludeVat }, side, contact), product };
   const issueDate = input.date === undefined ? today : checkDate(input.date);
   const bill = JSON.stringify(input.bill ?? {});
   const head: DocumentHead = {

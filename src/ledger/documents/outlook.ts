@@ -1,7 +1,8 @@
 import { overCreditLimit } from "../contacts/creditLimit";
 import { monthOf, type IsoDate } from "../dates/calendar";
 import { sumOf, type Money } from "../money/units";
-import { shortagesOf, type Shortage } from "../stock/shortages";
+import { shortagesOf, type NamedShortage } from "../stock/shortages";
+import type { StockChange } from "../stock/model";
 import { followerOf } from "./convert";
 import type { ListedDocument } from "./listed";
 import { nextTypesOf, type FollowerType } from "./model";
@@ -30,14 +31,19 @@ export const canBeReturned = (view: DocumentView): boolean =>
 export interface NextStep {
   /** Null for a draft invoice or delivery note, which is issued first. */
   convertsTo: FollowerType | null;
-  short: Shortage[];
+  short: NamedShortage[];
   /** How far the customer's balance would pass their credit limit. */
   overLimit: Money;
 }
 
 /** Neither its stock nor its debt depends on the base currency. */
-const postingAs = (document: Postable): Posting =>
+export const postingAs = (document: Postable): Posting =>
   postingOf(document, [], { baseCurrency: document.currency });
+
+function shortagesIn({ levels, lines, warehouseName }: DocumentView, changes: readonly StockChange[]): NamedShortage[] {
+  const names = new Map(lines.map(({ productId, description }) => [productId, description]));
+  return shortagesOf(changes, levels).map((short) => ({ ...short, name: names.get(short.productId) ?? "", warehouseName }));
+}
 
 export function nextStepOf(view: DocumentView): NextStep | null {
   if (view.state === "cancelled" || view.converted) return null;
@@ -49,7 +55,7 @@ export function nextStepOf(view: DocumentView): NextStep | null {
   const { creditLimit = null, balance: receivable = 0 } = view.contact ?? {};
   return {
     convertsTo,
-    short: shortagesOf(movements, view.levels),
+    short: shortagesIn(view, movements),
     overLimit: view.side === "sale" ? overCreditLimit({ creditLimit, receivable }, debt ?? 0) : 0,
   };
 }
@@ -64,7 +70,7 @@ export interface CancellationOutlook {
   reopens: ListedDocument | null;
   /** Which way its goods go: into stock (1), out of it (-1), or nowhere. */
   goodsGo: 1 | -1 | null;
-  short: Shortage[];
+  short: NamedShortage[];
   /** To be given back or kept as credit. */
   money: Money;
   /** A return leaves an earlier month's VAT as it was. */
@@ -80,7 +86,7 @@ export function cancellationOutlook(view: DocumentView, today: IsoDate): Cancell
     takesAlong: isInvoice ? follower : null,
     reopens: view.type === "return" ? null : (view.chain.find(({ id }) => id === view.sourceId) ?? null),
     goodsGo: reversals.length > 0 ? (stockSign(view) > 0 ? -1 : 1) : null,
-    short: shortagesOf(reversals, view.levels),
+    short: shortagesIn(view, reversals),
     money: settledParts(view).byMoney,
     returnIsBetter: isInvoice && monthOf(view.issueDate) < monthOf(today),
   };

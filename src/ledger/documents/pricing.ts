@@ -3,7 +3,7 @@ import type { Terms } from "../business/model";
 import type { Side } from "../contacts/model";
 import type { Currency } from "../money/currency";
 import { checkPrice, scaledPrice, type UnitPrice } from "../money/unitPrice";
-import { checkPercent, checkPositive, ONE_UNIT, type Percent, type Quantity } from "../money/units";
+import { checkPercent, checkPositive, checkSigned, ONE_UNIT, type Percent, type Quantity } from "../money/units";
 import type { PricedProduct } from "../products/model";
 import type { ContactRef } from "../references";
 import { refuse } from "../refusal";
@@ -33,8 +33,7 @@ export interface LineInput {
   discount?: Percent;
 }
 
-/** All that decides a price, apart from what was typed. */
-export interface Pricing {
+export interface PriceTerms {
   side: Side;
   currency: Currency;
   baseCurrency: Currency;
@@ -42,15 +41,20 @@ export interface Pricing {
   defaultVat: Percent;
   noVat: boolean;
   listPercent: Percent;
+}
+
+/** All that decides a price, apart from what was typed. */
+export interface Pricing extends PriceTerms {
   product(id: number): PricedProduct;
 }
 
 export type ShopTerms = Pick<Terms, "baseCurrency" | "defaultVat" | "pricesIncludeVat">;
 
-export function pricingFor(
+export function termsFor(
   { baseCurrency, defaultVat, pricesIncludeVat }: ShopTerms,
-  { side, contact, product }: Pick<Pricing, "side" | "product"> & { contact: ContactRef | null },
-): Pricing {
+  side: Side,
+  contact: ContactRef | null,
+): PriceTerms {
   return {
     side,
     currency: contact?.currency ?? baseCurrency,
@@ -59,7 +63,6 @@ export function pricingFor(
     defaultVat,
     noVat: contact?.noVat === 1,
     listPercent: contact?.listPercent ?? 0,
-    product,
   };
 }
 
@@ -77,7 +80,7 @@ export interface UsualPrice {
 export function usualPrice(
   product: PricedProduct,
   pack: LinePack | null | undefined,
-  { side, currency, baseCurrency, listPercent }: Omit<Pricing, "product">,
+  { side, currency, baseCurrency, listPercent }: PriceTerms,
 ): UsualPrice | null {
   const known = pack
     ? product.packs.find(({ name, size }) => name === pack.name && size === pack.size)
@@ -91,12 +94,14 @@ export function usualPrice(
     : { unitPrice: known?.purchasePrice ?? perPack(product.purchasePrice), discount: 0 };
 }
 
+export const usualVatRate = (product: PricedProduct | null, { noVat, defaultVat }: PriceTerms): Percent =>
+  noVat ? 0 : (product?.vatRate ?? defaultVat);
+
 /** One line, before anything is taken off the whole bill. */
 export function priceLine(line: LineInput, pricing: Pricing): DocumentLine {
   const { productId = null, pack } = line;
   const product = productId === null ? null : pricing.product(productId);
   const usual = line.unitPrice === undefined && product ? usualPrice(product, pack, pricing) : null;
-  const usualVat = pricing.noVat ? 0 : (product?.vatRate ?? pricing.defaultVat);
   const terms = {
     qty: checkPositive(line.qty, "qty"),
     packSize: pack ? checkPositive(pack.size, "pack") : null,
@@ -104,12 +109,13 @@ export function priceLine(line: LineInput, pricing: Pricing): DocumentLine {
       line.unitPrice ?? usual?.unitPrice ?? refuse("priceRequired", { field: "unitPrice" }),
       "unitPrice",
     ),
-    vatRate: checkPercent(line.vatRate ?? usualVat, "vatRate"),
+    vatRate: checkPercent(line.vatRate ?? usualVatRate(product, pricing), "vatRate"),
     discount: checkPercent(line.discount ?? usual?.discount ?? 0, "discount"),
   };
   unitsOf(terms);
   const description = optionalText(line.description, "description", LONGEST_NOTE) ?? product?.name;
-  return Object.assign(terms, amountsAfter(amountOf(terms), 0, terms.vatRate, pricing.pricesIncludeVat), {
+  const amount = checkSigned(amountOf(terms), "unitPrice");
+  return Object.assign(terms, amountsAfter(amount, 0, terms.vatRate, pricing.pricesIncludeVat), {
     productId,
     isGoods: flag(product?.kind === "product"),
     description: description ?? refuse("descriptionRequired", { field: "description" }),

@@ -70,3 +70,7 @@ export const fineInSql = (price: string): string => `(${wholeInSql(price)} * 100
 /** `worth` in SQL, for work on every line of a book. Whole numbers only, and exact for any result below 2^53. */
 export const worthInSql = (qty: string, price: string): string =>
   `((${qty} * ${wholeInSql(price)} + ${qty} * ${decimalsInSql(price)} / 1000 + 500) / 1000)`;
+
+/** For a form, where no price is an empty field. */
+export const priceOrNull = (price: UnitPrice | undefined): UnitPrice | null =>
+  price === undefined || price === NO_PRICE ? null : price;

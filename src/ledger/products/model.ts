@@ -1,4 +1,5 @@
 import type { Flag } from "@/database/sql";
+import type { Side } from "../contacts/model";
 import type { UnitPrice } from "../money/unitPrice";
 import type { Percent, Quantity } from "../money/units";
 
@@ -44,6 +45,9 @@ export interface PricedProduct
   /** Smallest first. */
   packs: (Pack & Listed)[];
 }
+
+export const priceOnSide = (product: Pick<Product, "salePrice" | "purchasePrice">, side: Side): UnitPrice =>
+  side === "sale" ? product.salePrice : product.purchasePrice;
 
 // These are for `products p`.
 export const PRODUCT_COLUMNS = `p.id, p.kind, p.name, p.sku, p.barcode, p.category, p.unit, p.vat_rate AS vatRate,

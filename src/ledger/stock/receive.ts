@@ -4,7 +4,7 @@ import { postingDate, type IsoDate } from "../dates/calendar";
 import { issue, type Issued } from "../documents/issue";
 import { unitsOf } from "../documents/model";
 import { arrivalsOf, type Arrival } from "../documents/posting";
-import { checkLineCount, priceDocument, pricingFor, type LineInput } from "../documents/pricing";
+import { checkLineCount, priceDocument, termsFor, type LineInput } from "../documents/pricing";
 import { draftInvoice, type InvoiceInput } from "../documents/sale";
 import { checkPrice, priceFor, type UnitPrice } from "../money/unitPrice";
 import { adoptFirstPrices, takeDeliveredPrices } from "../prices/purchasePrices";
@@ -55,7 +55,7 @@ export async function receiveStock(writing: Writing, stockEntry: StockEntry): Pr
   }
 
   const supplierId = contact && notArchived(onSide(contact, "purchase")).id;
-  const pricing = pricingFor(business, { side: "purchase", contact: null, product });
+  const pricing = { ...termsFor(business, "purchase", null), product };
   const priced = priceDocument({ lines: lines.map((line) => ({ ...line, vatRate: 0 })) }, pricing);
   const arrivals = arrivalsOf({ ...priced, currency: business.baseCurrency, rate: null }, business);
   const movements = priced.lines.map((line) => ({

@@ -27,7 +27,6 @@ export function shortagesOf(changes: readonly StockChange[], levels: readonly St
 
 export interface NamedShortage extends Shortage {
   name: string;
-  unit: string | null;
   warehouseName: string;
 }
 
@@ -36,7 +35,7 @@ export async function loadShortages(sql: Sql, changes: readonly StockChange[]): 
   const levels = await loadStockLevels(sql, [...new Set(changes.map(({ productId }) => productId))]);
   return sql.all(
     `SELECT p.id AS productId, w.id AS warehouseId, value ->> 'inStock' AS inStock, value ->> 'after' AS after,
-       p.name, p.unit, w.name AS warehouseName
+       p.name, w.name AS warehouseName
      FROM json_each(?) short CROSS JOIN products p ON p.id = value ->> 'productId'
        CROSS JOIN warehouses w ON w.id = value ->> 'warehouseId' ORDER BY short.key`,
     [JSON.stringify(shortagesOf(changes, levels))],

@@ -1,13 +1,14 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import type { Currency } from "@/ledger/money/currency";
+import type { UnitPrice } from "@/ledger/money/unitPrice";
 import type { Money } from "@/ledger/money/units";
 import { useFormat } from "../format/useFormat";
 import { FittedText } from "./FittedText";
 import type { TextProps } from "./Text";
 
 export interface AmountProps extends Omit<TextProps, "children"> {
-  value: Money;
+  value: Money | UnitPrice;
   currency: Currency;
   /** For what is voided or cancelled. */
   struck?: boolean;

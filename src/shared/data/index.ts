@@ -1,6 +1,7 @@
 export { useBook, useShop } from "./useBook";
 export { useDeletion } from "./useDeletion";
-export { useDraft } from "./useDraft";
+export { useKeptWork } from "./useKeptWork";
 export { useLedgerOperation, useRefreshLedger } from "./useLedgerOperation";
 export { useLedgerPages, useLedgerQuery } from "./useLedgerQuery";
 export { wholeList } from "./wholeList";
+export { usePreference } from "./usePreference";

@@ -5,6 +5,7 @@ import { useEffect, useRef } from "react";
 import type { Operation } from "@/ledger/book";
 import { toast } from "../components/Toast";
 import { useErrorMessage } from "../i18n/useErrorMessage";
+import { askingAboutCounts } from "./askingAboutCounts";
 import { useBook } from "./useBook";
 
 interface SaveOptions {
@@ -62,7 +63,8 @@ export function useLedgerOperation<Input, Result>(
   }
 
   const { mutateAsync, isPending, error } = useMutation({
-    mutationFn: (call: { input: Input; token: string }) => operation(book, call.input, call.token),
+    mutationFn: (call: { input: Input; token: string }) =>
+      askingAboutCounts(book, (answered) => operation(answered, call.input, call.token)),
     onSuccess: () => {
       if (repeatable) renew();
       void refresh();

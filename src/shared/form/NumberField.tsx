@@ -1,18 +1,19 @@
 import type { ReactElement } from "react";
 import type { FieldValues } from "react-hook-form";
 import type { Currency } from "@/ledger/money/currency";
-import { IntegerInput, MoneyInput, PercentInput, QuantityInput, type NumberInputProps } from "./NumberInput";
+import type { UnitPrice } from "@/ledger/money/unitPrice";
+import { IntegerInput, MoneyInput, PercentInput, PriceInput, QuantityInput, type NumberInputProps } from "./NumberInput";
 import { useField, type Binding } from "./useField";
 
-type NumberFieldProps<Values extends FieldValues> = Binding<Values, number | null> &
+type NumberFieldProps<Values extends FieldValues, Value = number> = Binding<Values, Value | null> &
   Omit<NumberInputProps, "value" | "onChange" | "error" | "ref" | "onUnreadable" | "submitted">;
 
-function useNumberField<Values extends FieldValues>({
+function useNumberField<Values extends FieldValues, Value = number>({
   form,
   name,
   ...input
-}: NumberFieldProps<Values>): NumberInputProps {
-  const { value, onChange, error, focusRef, submitCount } = useField<Values, number | null>({ form, name });
+}: NumberFieldProps<Values, Value>): NumberInputProps<Value> {
+  const { value, onChange, error, focusRef, submitCount } = useField<Values, Value | null>({ form, name });
   return {
     ...input,
     value,
@@ -28,6 +29,12 @@ export function MoneyField<Values extends FieldValues>(
   props: NumberFieldProps<Values> & { currency: Currency },
 ): ReactElement {
   return <MoneyInput {...useNumberField<Values>(props)} currency={props.currency} />;
+}
+
+export function PriceField<Values extends FieldValues>(
+  props: NumberFieldProps<Values, UnitPrice> & { currency: Currency },
+): ReactElement {
+  return <PriceInput {...useNumberField<Values, UnitPrice>(props)} currency={props.currency} />;
 }
 
 export function QuantityField<Values extends FieldValues>(props: NumberFieldProps<Values>): ReactElement {

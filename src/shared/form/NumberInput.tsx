@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { Currency } from "@/ledger/money/currency";
+import type { UnitPrice } from "@/ledger/money/unitPrice";
 import { Button } from "../components/Button";
 import { Field } from "../components/Field";
 import { IconButton } from "../components/IconButton";
@@ -10,7 +11,7 @@ import { Text } from "../components/Text";
 import { useFormat } from "../format/useFormat";
 import { space } from "../theme";
 import type { Controlled } from "./labelled";
-import { INTEGER, moneyKind, PERCENT, QUANTITY, type NumberKind } from "./numberKinds";
+import { INTEGER, moneyKind, PERCENT, priceKind, QUANTITY, type NumberKind } from "./numberKinds";
 import { useTypedNumber } from "./useTypedNumber";
 
 export interface NumberInputProps<Value = number>
@@ -105,6 +106,10 @@ function NumberInput<Value>(props: NumberInputProps<Value> & { kind: NumberKind<
 
 export function MoneyInput({ currency, ...props }: NumberInputProps & { currency: Currency }): ReactElement {
   return <NumberInput unit={useFormat().symbol(currency)} {...props} kind={moneyKind(currency)} />;
+}
+
+export function PriceInput({ currency, ...props }: NumberInputProps<UnitPrice> & { currency: Currency }): ReactElement {
+  return <NumberInput unit={useFormat().symbol(currency)} {...props} kind={priceKind(currency)} />;
 }
 
 export function QuantityInput(props: NumberInputProps): ReactElement {

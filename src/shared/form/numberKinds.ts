@@ -1,8 +1,9 @@
 import { currencyDigits, type Currency } from "@/ledger/money/currency";
 import { toDecimal, toShortDecimal } from "@/ledger/money/decimal";
+import { EXTRA_DIGITS, priceFromDecimal, priceOf, priceToDecimal, type UnitPrice } from "@/ledger/money/unitPrice";
 import { PERCENT_DIGITS, QUANTITY_DIGITS } from "@/ledger/money/units";
-import { parseTypedNumber, parseTypedQuantity, type DecimalSign } from "@/ledger/text/typedNumber";
-import { parseTypedSum } from "@/ledger/text/typedSum";
+import { parseTypedNumber, parseTypedQuantity, typedDecimal, type DecimalSign } from "@/ledger/text/typedNumber";
+import { isSum, parseTypedSum } from "@/ledger/text/typedSum";
 
 /** What a number field holds, and how that is read from text and written back. */
 export interface NumberKind<Value> {
@@ -22,6 +23,14 @@ export function moneyKind(currency: Currency): NumberKind<number> {
     write: (amount) => toDecimal(amount, digits),
   };
 }
+
+/** A sum is worked out to the currency's own decimals, like an amount. */
+export const priceKind = (currency: Currency): NumberKind<UnitPrice> => ({
+  digits: currencyDigits(currency) + EXTRA_DIGITS,
+  read: (typed, sign) =>
+    isSum(typed) ? priceOf(moneyKind(currency).read(typed, sign)) : priceFromDecimal(typedDecimal(typed, sign), currency),
+  write: (price) => priceToDecimal(price, currency),
+});
 
 const plainKind = (digits: number): NumberKind<number> => ({
   digits,

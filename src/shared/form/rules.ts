@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { checkDate, type IsoDate } from "@/ledger/dates/calendar";
+import { checkPrice, type UnitPrice } from "@/ledger/money/unitPrice";
 import { checkNotNegative, checkPercent, checkPositive, checkSigned } from "@/ledger/money/units";
 import { Refusal, refuse } from "@/ledger/refusal";
 import { optionalText } from "@/ledger/text/fields";
@@ -48,6 +49,7 @@ export const rules = {
   optionalText: (limit?: number): Rule<string, string | null> =>
     checkedBy((text: string, field) => optionalText(text, field, limit)),
   money: (range: Range = "notNegative"): Rule<number | null, number> => requiredNumber(RANGES[range]),
+  price: (): Rule<UnitPrice | null, UnitPrice> => required<UnitPrice>("form.required").pipe(checkedBy(checkPrice)),
   quantity: (range: Range = "positive"): Rule<number | null, number> => requiredNumber(RANGES[range]),
   percent: (): Rule<number | null, number> => requiredNumber(checkPercent),
   integer: (min: number, max: number): Rule<number | null, number> =>

@@ -8,6 +8,7 @@ import {
   type Percent,
   type Quantity,
 } from "@/ledger/money/units";
+import { priceToDecimal, type UnitPrice } from "@/ledger/money/unitPrice";
 import { dateFormat, numberFormat, type Writer } from "@/ledger/text/intl";
 import type { DecimalSign } from "@/ledger/text/typedNumber";
 import { directionOf } from "../i18n/languages";
@@ -16,10 +17,10 @@ import { numberWriter } from "./numberWriter";
 
 export interface Format {
   decimalSign: DecimalSign;
-  /** €1,234.50 */
-  money(amount: Money, currency: Currency): string;
+  /** €1,234.50, and €0.035 for a unit price that needs more decimals. */
+  money(amount: Money | UnitPrice, currency: Currency): string;
   /** 1,234.50 */
-  amount(amount: Money, currency: Currency): string;
+  amount(amount: Money | UnitPrice, currency: Currency): string;
   /** € */
   symbol(currency: Currency): string;
   /** 1.25 */
@@ -48,6 +49,9 @@ const DIRECTION_MARKS = /[\u200e\u200f\u061c]/g;
 const ARABIC_SCRIPT = /[\u0600-\u06ff]/;
 const leftToRight = (text: string): string => `\u2066${text}\u2069`;
 const rightToLeft = (text: string): string => `\u2067${text}\u2069`;
+
+const decimalOf = (amount: Money | UnitPrice, currency: Currency): string =>
+  typeof amount === "string" ? priceToDecimal(amount, currency) : toDecimal(amount, currencyDigits(currency));
 
 const formatOf = cached((locale: string): Format => {
   const isRtl = directionOf(locale.slice(0, 2)) === "rtl";
@@ -80,8 +84,8 @@ const formatOf = cached((locale: string): Format => {
 
   return {
     decimalSign: write("1.5").includes(",") ? "," : ".",
-    money: (amount, currency) => fill(moneyPattern(currency), toDecimal(amount, currencyDigits(currency))),
-    amount: (amount, currency) => code(write(toDecimal(amount, currencyDigits(currency)))),
+    money: (amount, currency) => fill(moneyPattern(currency), decimalOf(amount, currency)),
+    amount: (amount, currency) => code(write(decimalOf(amount, currency))),
     symbol: (currency) => moneyPattern(currency).replace("1", "").trim(),
     qty: (qty) => code(write(toShortDecimal(qty, QUANTITY_DIGITS))),
     percent: (percent) => fill(percentPattern, toShortDecimal(percent, PERCENT_DIGITS)),

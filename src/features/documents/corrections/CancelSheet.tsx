@@ -62,7 +62,7 @@ export function CancelSheet({ view, onClose }: { view: DocumentView; onClose: ()
       type === "invoice" || type === "return"
         ? {
             amount: outlook.money,
-            side: type === "return" ? settling : opposite(settling),
+            direction: type === "return" ? settling : opposite(settling),
             accountId: paidInto(view),
           }
         : null,

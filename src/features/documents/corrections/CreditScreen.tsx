@@ -39,7 +39,7 @@ export function CreditScreen(): ReactElement {
           side={side}
           total={priced.totals.total}
           currency={priced.pricing.currency}
-          lines={reviewed.lines}
+          lines={priced.totals.lines}
           warehouse={warehouse}
           contact={
             contact && {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import type { Goods } from "@/ledger/documents/stockEffect";
+import type { NamedShortage } from "@/ledger/stock/shortages";
 import type { Currency } from "@/ledger/money/currency";
 import type { Money } from "@/ledger/money/units";
 import type { MoneyDirection } from "@/ledger/payments/model";
@@ -23,7 +23,7 @@ export interface Outcome {
   balanceChange: Money;
   /** What can be given back, and where it was paid. Null for a document that has no part in money. */
   money: { amount: Money; direction: MoneyDirection; accountId?: number | null } | null;
-  goods: { go: 1 | -1 | null; warehouse: string; short: readonly Goods[] };
+  goods: { go: 1 | -1 | null; warehouse: string; short: readonly NamedShortage[] };
 }
 
 interface OutcomeReviewProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import type { ReturnableLine } from "@/ledger/documents/returns";
+import type { SourceLine } from "@/ledger/documents/pieces";
 import type { Currency } from "@/ledger/money/currency";
 import type { Quantity } from "@/ledger/money/units";
 import { CheckboxRow } from "@/shared/components";
@@ -9,7 +9,7 @@ import { QuantityInput } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
 import { space } from "@/shared/theme";
 
-export interface OpenLine extends ReturnableLine {
+export interface OpenLine extends SourceLine {
   position: number;
   /** What has not been returned yet. */
   remaining: Quantity;

@@ -6,15 +6,14 @@ import { canBeReturned, hasWriteOff, paidInto } from "@/ledger/documents/outlook
 import {
   leftToReturn,
   returnInvoiceLines,
-  returnLinesOf,
-  type ReturnableLine,
 } from "@/ledger/documents/returns";
-import { totalsOf } from "@/ledger/documents/totals";
+import { priceReturn, qtyLeft, type Source } from "@/ledger/documents/pieces";
+import { attempted, Refusal } from "@/ledger/refusal";
+import { errorMessage } from "@/shared/i18n/errorMessage";
 import type { DocumentView } from "@/ledger/documents/view";
 import { LONGEST_NOTE } from "@/ledger/text/fields";
 import { fold, searchWords } from "@/ledger/text/search";
 import { useWarehouseChoice, WarehousePicker } from "@/shared/business/pickers";
-import { CountWarning } from "@/shared/business/stock";
 import {
   Amount,
   Banner,
@@ -67,13 +66,13 @@ const SEARCH_FROM_LINES = 10;
 const allOf = (lines: readonly OpenLine[]): Record<number, Chosen> =>
   Object.fromEntries(lines.map(({ position, remaining }) => [position, remaining]));
 
-function ReturnForm({ invoice, sold }: { invoice: DocumentView; sold: ReturnableLine[] }): ReactElement {
+function ReturnForm({ invoice, sold }: { invoice: DocumentView; sold: Source }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { today } = useBook();
   const { all } = useLocalSearchParams();
-  const open = sold
-    .map((line, position) => ({ ...line, position, remaining: line.qty - line.returned.qty }))
+  const open = sold.lines
+    .map((line, position) => ({ ...line, position, remaining: qtyLeft(line) }))
     .filter(({ remaining }) => remaining > 0);
   const [start] = useState(() => allOf(all ? open : []));
   const [chosen, setChosen] = useState(start);
@@ -90,14 +89,14 @@ function ReturnForm({ invoice, sold }: { invoice: DocumentView; sold: Returnable
   const pieces = ticked
     .filter((line) => !faulty.includes(line))
     .map(({ position }) => ({ position, qty: chosen[position] ?? 0 }));
-  const lines = returnLinesOf(sold, pieces, invoice.pricesIncludeVat === 1);
-  const { total } = totalsOf(lines);
+  const priced = attempted(() => priceReturn(sold, pieces));
+  const { lines, total } = priced instanceof Refusal ? { lines: [], total: 0 } : priced;
   const allowLeaving = useUnsavedGuard((chosen !== start && ticked.length > 0) || head.notes !== "");
   const [first] = faulty;
   const fault = first && faultOf(chosen[first.position], first);
   const problem = fault
     ? t("form.labelled", { label: first.description, value: t(`refusals.${fault}`) })
-    : pieces.length === 0 && t("documents.returning.choose");
+    : priced instanceof Refusal && (pieces.length === 0 ? t("documents.returning.choose") : errorMessage(t, priced));
 
   const words = searchWords(text);
   const shown = open.filter(({ description }) => words.every((word) => fold(description).includes(word)));
@@ -162,7 +161,6 @@ function ReturnForm({ invoice, sold }: { invoice: DocumentView; sold: Returnable
                 value={head.warehouseId}
                 onChange={({ id }) => setHead({ ...head, warehouseId: id })}
               />
-              <CountWarning date={date} lines={ticked} warehouseIds={[warehouse?.id ?? null]} />
               <Section
                 title={t("documents.returning.what")}
                 action={{

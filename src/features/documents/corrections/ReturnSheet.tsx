@@ -3,10 +3,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Side } from "@/ledger/contacts/model";
 import type { Issued } from "@/ledger/documents/issue";
-import type { LedgerDocument } from "@/ledger/documents/model";
+import type { DocumentLine, LedgerDocument } from "@/ledger/documents/model";
 import { stockSign } from "@/ledger/documents/posting";
 import { refundable } from "@/ledger/documents/returns";
-import { goodsOf, shortOf, type Load } from "@/ledger/documents/stockEffect";
+import { postingAs } from "@/ledger/documents/outlook";
+import { shortagesAfter } from "@/ledger/stock/shortages";
 import type { Money } from "@/ledger/money/units";
 import { opposite, settlingDirection } from "@/ledger/payments/model";
 import { QueryView, Sheet, toast } from "@/shared/components";
@@ -17,7 +18,7 @@ import { OutcomeReview, type Outcome } from "./OutcomeReview";
 interface ReturnSheetProps extends Pick<Outcome, "contact" | "currency"> {
   side: Side;
   total: Money;
-  lines: Load["lines"];
+  lines: DocumentLine[];
   warehouse: { id: number; name: string };
   invoice?: Pick<LedgerDocument, "number" | "open">;
   /** Where the invoice was paid. */
@@ -31,7 +32,9 @@ export function ReturnSheet(props: ReturnSheetProps): ReactElement {
   const { side, total, lines, warehouse, invoice, accountId, contact, currency, onSave, onClose } = props;
   const { t } = useTranslation();
   const format = useFormat();
-  const moved = useLedgerQuery(goodsOf, { warehouseId: warehouse.id, lines });
+  const returned = { type: "return", side, lines, total, currency, rate: null, movesStock: 1 } as const;
+  const { movements } = postingAs({ ...returned, warehouseId: warehouse.id });
+  const shortages = useLedgerQuery(shortagesAfter, movements);
   const go = stockSign({ type: "return", side });
   const amount = refundable(total, invoice?.open ?? 0);
   const effects = [
@@ -52,8 +55,8 @@ export function ReturnSheet(props: ReturnSheetProps): ReactElement {
 
   return (
     <Sheet visible onClose={onClose} title={t("documents.outcome.title")}>
-      <QueryView query={moved}>
-        {(goods) => (
+      <QueryView query={shortages}>
+        {(short) => (
           <OutcomeReview
             confirmLabel={t(`documents.returning.confirm.${side}`)}
             onConfirm={confirm}
@@ -62,11 +65,11 @@ export function ReturnSheet(props: ReturnSheetProps): ReactElement {
               currency,
               contact,
               balanceChange: -total,
-              money: { amount, side: opposite(settlingDirection(side)), accountId },
+              money: { amount, direction: opposite(settlingDirection(side)), accountId },
               goods: {
-                go: goods.length > 0 ? go : null,
+                go: movements.length > 0 ? go : null,
                 warehouse: warehouse.name,
-                short: go < 0 ? shortOf(goods) : [],
+                short,
               },
             }}
           />

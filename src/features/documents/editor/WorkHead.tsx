@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { addDays } from "@/ledger/dates/calendar";
 import { LONGEST_NAME, LONGEST_NOTE } from "@/ledger/text/fields";
 import { ContactPicker, WarehousePicker } from "@/shared/business/pickers";
-import { CountWarning } from "@/shared/business/stock";
 import { Button, Field, Inline, Input, Row, Rows, Sheet } from "@/shared/components";
 import { useBook } from "@/shared/data";
 import { DateInput } from "@/shared/form";
@@ -52,9 +51,6 @@ export function WorkHead({ editing }: { editing: Editing }): ReactElement {
         )}
       </Inline>
       <WarehousePicker value={work.warehouseId} onChange={({ id }) => change(() => ({ warehouseId: id }))} />
-      {kind.type !== "quote" && kind.type !== "order" && (
-        <CountWarning date={date} lines={work.lines} warehouseIds={[work.warehouseId]} />
-      )}
     </>
   );
 }

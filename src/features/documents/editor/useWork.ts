@@ -6,11 +6,11 @@ import type { DocumentContent } from "@/ledger/documents/compose";
 import type { Kind } from "@/ledger/documents/model";
 import { stockSign } from "@/ledger/documents/posting";
 import { checkLineCount } from "@/ledger/documents/pricing";
-import { editWorkName, newWorkName } from "@/ledger/documents/unfinished";
+import { editedDocumentWork, newDocumentWork } from "@/ledger/documents/unfinished";
 import type { DocumentView } from "@/ledger/documents/view";
 import { useLinesProblem, usePricedLines, type PricedLines } from "@/shared/business/lines";
 import { useWarehouseChoice } from "@/shared/business/pickers";
-import { useDraft, useLedgerQuery, useShop } from "@/shared/data";
+import { useKeptWork, useLedgerQuery, useShop } from "@/shared/data";
 import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
 import { BLANK_WORK, workOf, workSchema, type Work } from "./work";
 
@@ -40,15 +40,17 @@ export function useWork(kind: Kind, stored?: DocumentView): Editing {
   const messageOf = useErrorMessage();
   const params = useLocalSearchParams<{ contactId?: string; work?: string }>();
   const [problem, setProblem] = useState<string>();
-  const [draftKind] = useState(() => ({
+  const [workKind] = useState(() => ({
     schema: workSchema,
-    name: stored ? editWorkName(stored.id) : newWorkName(kind, params.work ?? params.contactId ?? ""),
-    blank: stored ? workOf(stored) : { ...BLANK_WORK, contactId: Number(params.contactId) || null },
+    ...(stored
+      ? editedDocumentWork(stored.id)
+      : newDocumentWork(params.work || `${kind.side} ${kind.type} ${params.contactId ?? ""}`)),
+    blank: stored ? workOf(stored) : { ...BLANK_WORK, ...kind, contactId: Number(params.contactId) || null },
     isWorthKeeping: ({ lines, reference, notes }: Work): boolean =>
       !!stored || lines.length > 0 || reference + notes !== "",
   }));
-  const draft = useDraft(draftKind);
-  const work = draft.content;
+  const kept = useKeptWork(workKind);
+  const work = kept.content;
 
   const found = useLedgerQuery(contactById, work.contactId ?? 0);
   const contact = found.data ?? null;
@@ -59,6 +61,7 @@ export function useWork(kind: Kind, stored?: DocumentView): Editing {
     contactId: contact?.id ?? null,
     currency: contact?.currency ?? shop.baseCurrency,
     pricesIncludeVat: side === "sale" && (stored ?? shop).pricesIncludeVat === 1,
+    bill: work.bill,
     leavingWarehouseId: type !== "quote" && stockSign(kind) < 0 ? warehouse?.id : undefined,
   });
   const linesProblem = useLinesProblem(priced);
@@ -68,6 +71,7 @@ export function useWork(kind: Kind, stored?: DocumentView): Editing {
     if (!lines) return setProblem(linesProblem ?? t("form.saveFailed"));
     const content = {
       ...work,
+      ...kind,
       lines,
       contactId: contact?.id,
       warehouseId: warehouse?.id,
@@ -89,14 +93,14 @@ export function useWork(kind: Kind, stored?: DocumentView): Editing {
     priced,
     problem,
     submit,
-    ready: draft.ready,
-    resumed: draft.resumed,
-    pending: found.isPending || found.isPlaceholderData,
-    token: draft.token,
-    discard: draft.discard,
+    ready: kept.ready,
+    resumed: kept.resumed,
+    pending: !priced.known || found.isPending || found.isPlaceholderData,
+    token: kept.token,
+    discard: kept.discard,
     change(update) {
       setProblem(undefined);
-      draft.change((last) => ({ ...last, ...update(last) }));
+      kept.change((last) => ({ ...last, ...update(last) }));
     },
   };
 }

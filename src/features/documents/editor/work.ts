@@ -1,10 +1,11 @@
 import { z } from "zod";
 import type { Business } from "@/ledger/business/model";
-import type { DocumentLine } from "@/ledger/documents/model";
-import { lineAmounts } from "@/ledger/documents/totals";
+import { billOf, DOCUMENT_TYPES } from "@/ledger/documents/model";
+import { SIDES } from "@/ledger/contacts/model";
 import type { DocumentView } from "@/ledger/documents/view";
-import { ONE_UNIT, type Money } from "@/ledger/money/units";
-import { linesFromDocument, linesSchema } from "@/shared/business/lines/model";
+import type { ExchangeRate } from "@/ledger/money/exchangeRate";
+import { switchedPrice } from "@/ledger/products/margin";
+import { billSchema, linesFromDocument, linesSchema } from "@/shared/business/lines/model";
 
 export const workSchema = z.object({
   contactId: z.int().nullable(),
@@ -15,6 +16,11 @@ export const workSchema = z.object({
   reference: z.string(),
   notes: z.string(),
   lines: linesSchema,
+  bill: billSchema.default({}),
+  rate: z.custom<ExchangeRate | null>().default(null),
+  /** Of a new document, so that it can be offered again. */
+  type: z.enum(DOCUMENT_TYPES).optional(),
+  side: z.enum(SIDES).optional(),
 });
 
 /** A document as it is being typed. Any of it may still be missing. */
@@ -28,23 +34,21 @@ export const BLANK_WORK: Work = {
   reference: "",
   notes: "",
   lines: [],
+  bill: {},
+  rate: null,
 };
-
-/** The price that comes to the same once "my prices include VAT" has been switched. */
-function switchedPrice(line: DocumentLine, includedVat: boolean): Money {
-  const { net, vat } = lineAmounts({ ...line, qty: ONE_UNIT, discount: 0 }, includedVat);
-  return includedVat ? net : net + vat;
-}
 
 /** The same lines for the same contact, with new dates and no reference. */
 export function copyOf(view: DocumentView, shop: Pick<Business, "pricesIncludeVat">): Work {
   const { contactId, warehouseId, notes, currency, side, pricesIncludeVat } = view;
   const lines =
     side === "sale" && pricesIncludeVat !== shop.pricesIncludeVat
-      ? view.lines.map((line) => ({ ...line, unitPrice: switchedPrice(line, pricesIncludeVat === 1) }))
+      ? view.lines.map((line) => ({ ...line, unitPrice: switchedPrice(line.unitPrice, line.vatRate, pricesIncludeVat === 1) }))
       : view.lines;
   return {
     ...BLANK_WORK,
+    type: view.type,
+    side,
     contactId,
     warehouseId,
     notes: notes ?? "",
@@ -60,4 +64,6 @@ export const workOf = (view: DocumentView): Work => ({
   reference: view.reference ?? "",
   notes: view.notes ?? "",
   lines: linesFromDocument(view.lines, view.currency, true),
+  bill: billOf(view),
+  rate: view.rate,
 });

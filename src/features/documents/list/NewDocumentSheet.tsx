@@ -7,16 +7,16 @@ import { kindName, TYPE_ICONS } from "../labels";
 import { openNewDocument } from "../routes";
 
 /** It is open while mounted. */
-export function NewDocumentSheet({ side, onClose }: { side: Side; onClose: () => void }): ReactElement {
+export function NewDocumentSheet({ side: first, onClose }: { side: Side; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const [side, setDirection] = useState(side);
+  const [side, setSide] = useState(first);
   return (
     <Sheet visible onClose={onClose} title={t("documents.list.new")}>
       <Segmented
         label={t("documents.list.type")}
         options={SIDES.map((value) => ({ value, label: t(`documents.directions.${value}`) }))}
         value={side}
-        onChange={setDirection}
+        onChange={setSide}
       />
       <Rows>
         {DOCUMENT_TYPES.map((type) => (

@@ -37,7 +37,7 @@ export function UnfinishedRows({ works }: { works: readonly Unfinished[] }): Rea
     <Rows>
       {works.map((work) => (
         <Row
-          key={work.name}
+          key={work.key}
           icon="pencil-outline"
           tone="warning"
           title={[kindName(t, work), work.contactName].filter(Boolean).join(" · ")}

@@ -1,7 +1,8 @@
+import type { UnitPrice } from "@/ledger/money/unitPrice";
 import type { Business } from "@/ledger/business/model";
 import type { DocumentLine } from "@/ledger/documents/model";
 import { settledParts } from "@/ledger/documents/outlook";
-import { vatByRate } from "@/ledger/documents/totals";
+import { shownAmount, vatByRate } from "@/ledger/documents/totals";
 import type { DocumentView } from "@/ledger/documents/view";
 import type { Money } from "@/ledger/money/units";
 import type { Translator } from "@/shared/i18n/translator";
@@ -9,12 +10,12 @@ import type { Column, Fact, PrintedPage, Table } from "@/shared/print";
 import { contactLabel, dueDateLabel, kindName } from "../labels";
 
 /** A line's amount has VAT in it only where its price does. */
-export const lineAmount = ({ net, vat }: DocumentLine, { pricesIncludeVat }: DocumentView): Money =>
-  pricesIncludeVat ? net + vat : net;
+export const lineAmount = (line: DocumentLine, { pricesIncludeVat }: DocumentView): Money =>
+  shownAmount(line, pricesIncludeVat === 1);
 
 function linesTable(view: DocumentView, { t, format }: Translator): Table {
   const priced = view.type !== "delivery";
-  const amount = (value: Money): string => format.amount(value, view.currency);
+  const amount = (value: Money | UnitPrice): string => format.amount(value, view.currency);
   const figure = (label: string): Column => ({ label, kind: "figure" });
   const columns: [Column, (line: DocumentLine, at: number) => string, boolean][] = [
     [{ label: "#", kind: "code" }, (_, at) => String(at + 1), true],
@@ -47,6 +48,7 @@ const hasVat = ({ lines, business }: DocumentView): boolean =>
 function totals(view: DocumentView, { t, format }: Translator): Fact[] {
   const money = (amount: Money): string => format.money(amount, view.currency);
   const facts: Fact[] = [];
+  if (view.amountOff > 0) facts.push({ label: t("lines.amountOff"), value: money(-view.amountOff) });
   if (hasVat(view)) {
     facts.push(
       { label: t("lines.net"), value: money(view.subtotal) },
@@ -56,6 +58,7 @@ function totals(view: DocumentView, { t, format }: Translator): Fact[] {
       })),
     );
   }
+  if (view.rounding !== 0) facts.push({ label: t("lines.rounding"), value: money(view.rounding) });
   facts.push({ label: t("common.total"), value: money(view.total), strong: true });
   if (view.state !== "issued") return facts;
 

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { nextTypeOf, type DocumentType } from "@/ledger/documents/model";
+import { nextTypesOf, type DocumentType } from "@/ledger/documents/model";
 import type { DocumentView } from "@/ledger/documents/view";
 import { Icon, Text, Touchable } from "@/shared/components";
 import { makeStyles, radius, space } from "@/shared/theme";
@@ -12,7 +12,7 @@ import { kindName, TYPE_ICONS } from "../labels";
 function stepsAhead({ chain }: DocumentView): DocumentType[] {
   const last = chain.at(-1);
   const ahead: DocumentType[] = [];
-  let next = last && last.state !== "cancelled" ? nextTypeOf(last) : null;
+  let next = last && last.state !== "cancelled" ? nextTypesOf(last)[0] : null;
   let previous = last?.type;
   while (next) {
     ahead.push(next);

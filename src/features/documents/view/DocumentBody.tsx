@@ -3,9 +3,9 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { DocumentLine } from "@/ledger/documents/model";
 import { canBeRevised } from "@/ledger/documents/operations";
-import { shortOf } from "@/ledger/documents/stockEffect";
+import { nextStepOf } from "@/ledger/documents/outlook";
 import { vatByRate } from "@/ledger/documents/totals";
-import { editWorkName } from "@/ledger/documents/unfinished";
+import { editedDocumentWork } from "@/ledger/documents/unfinished";
 import type { DocumentView } from "@/ledger/documents/view";
 import { keptWork } from "@/ledger/work/unfinished";
 import { LineTotals } from "@/shared/business/lines";
@@ -36,17 +36,17 @@ export function DocumentBody({ view }: { view: DocumentView }): ReactElement {
   const format = useFormat();
   const { id, lines, currency } = view;
   const [unfolded, setUnfolded] = useState(false);
-  const { data: unsaved } = useLedgerQuery(keptWork, editWorkName(id), { enabled: canBeRevised(view) });
+  const { data: unsaved } = useLedgerQuery(keptWork, editedDocumentWork(id), { enabled: canBeRevised(view) });
   const shown = unfolded ? lines : lines.slice(0, FOLDED_LINES);
   const lineCount = t("documents.lineCount", { count: lines.length });
 
   const awaitsGoods = view.type === "order" && view.side === "sale" && canBeRevised(view);
-  const goods = new Map(awaitsGoods ? view.goods.map((each) => [each.productId, each]) : []);
+  const short = new Map((awaitsGoods ? nextStepOf(view)?.short : null)?.map((each) => [each.productId, each]));
 
-  function stockPill({ productId }: DocumentLine): PillProps | null {
-    const product = goods.get(productId ?? 0);
-    if (!product) return null;
-    return shortOf([product]).length > 0
+  function stockPill({ productId, isGoods }: DocumentLine): PillProps | null {
+    if (!awaitsGoods || !isGoods) return null;
+    const product = short.get(productId ?? 0);
+    return product
       ? { tone: "warning", label: t("documents.view.onlyInStock", { qty: format.qty(product.inStock) }) }
       : { tone: "success", label: t("documents.view.inStock") };
   }
@@ -62,7 +62,7 @@ export function DocumentBody({ view }: { view: DocumentView }): ReactElement {
         />
       )}
       <Overview view={view} />
-      {goods.size > 0 && shortOf(view.goods).length === 0 && (
+      {awaitsGoods && lines.some(({ isGoods }) => isGoods) && short.size === 0 && (
         <Banner kind="success" message={t("documents.view.allInStock")} />
       )}
     </>

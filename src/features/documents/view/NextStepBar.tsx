@@ -29,7 +29,7 @@ export function NextStepBar({ view, beside, onShare }: NextStepBarProps): ReactE
   const share = { label: t("common.share"), onPress: onShare };
   const second = step ? beside || share : beside && share;
   // An invoice for services has nothing to deliver, so its conversion is there but does not lead.
-  const secondLeads = step?.convertsTo === "delivery" && view.goods.length === 0;
+  const secondLeads = step?.convertsTo === "delivery" && !view.lines.some(({ isGoods }) => isGoods);
 
   function show({ id, number }: Issued): void {
     toast(t("documents.view.issued", { number: format.code(number) }));
@@ -42,7 +42,7 @@ export function NextStepBar({ view, beside, onShare }: NextStepBarProps): ReactE
       ? { label: t("documents.view.issue"), onPress: () => issuing.attempt(view.id, show) }
       : {
           label: t(`documents.view.convertTo.${step.convertsTo}`),
-          onPress: () => converting.attempt(view.id, show),
+          onPress: () => converting.attempt({ id: view.id }, show),
         };
 
   return (

@@ -1,10 +1,9 @@
 import { randomUUID } from "expo-crypto";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { statusOf } from "@/ledger/documents/model";
 import { acceptQuote, canBeRevised, deleteDocument } from "@/ledger/documents/operations";
 import { canBeReturned } from "@/ledger/documents/outlook";
-import { newWorkName } from "@/ledger/documents/unfinished";
+import { newDocumentWork } from "@/ledger/documents/unfinished";
 import type { DocumentView } from "@/ledger/documents/view";
 import { keepWork } from "@/ledger/work/unfinished";
 import { toast, type SheetAction } from "@/shared/components";
@@ -41,7 +40,7 @@ export function useDocumentActions(view: DocumentView, onCancel: () => void): Do
 
   function duplicate(): void {
     const token = randomUUID();
-    keepWork(book, { name: newWorkName(view, token), token, content: copyOf(view, shop) }).then(
+    keepWork(book, { ...newDocumentWork(token), token, content: copyOf(view, shop) }).then(
       () => openNewDocument(view, token),
       (failure: unknown) => toast(messageOf(failure), { tone: "error" }),
     );
@@ -82,7 +81,7 @@ export function useDocumentActions(view: DocumentView, onCancel: () => void): Do
     likely: collect || edit,
     all: [
       edit,
-      statusOf(view) === "sent" && {
+      view.status === "sent" && {
         icon: "check-circle-outline",
         label: t("documents.view.accept"),
         onPress: () => accepting.attempt(id),

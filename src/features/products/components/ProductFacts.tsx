@@ -1,3 +1,4 @@
+import type { UnitPrice } from "@/ledger/money/unitPrice";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { marginOf } from "@/ledger/products/margin";
@@ -27,9 +28,9 @@ export function ProductFacts({ product }: { product: Product }): ReactElement {
           label={t("products.margin")}
           value={
             <Amount
-              value={margin.amount}
+              value={margin.isLoss ? (`-${margin.amount}` as UnitPrice) : margin.amount}
               currency={baseCurrency}
-              color={margin.amount < 0 ? "danger" : "text"}
+              color={margin.isLoss ? "danger" : "text"}
             />
           }
         />

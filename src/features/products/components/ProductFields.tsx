@@ -7,7 +7,7 @@ import { marginOf } from "@/ledger/products/margin";
 import { fold } from "@/ledger/text/search";
 import { Chip, ChipBar, Inline, Text } from "@/shared/components";
 import { useLedgerQuery, useShop } from "@/shared/data";
-import { MoneyField, PercentField, QuantityField, TextField, type AppForm } from "@/shared/form";
+import { PriceField, PercentField, QuantityField, TextField, type AppForm } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
 import { ProductKindField, SalePriceField, WarehouseField } from "@/shared/business/pickers";
 import { ScanButton } from "@/shared/scanner";
@@ -35,7 +35,7 @@ export function ProductFields(props: FormProps & { isNew?: boolean; kindFixed?: 
       {!kindFixed && <ProductKindField form={form} name="kind" />}
       <Inline>
         <SalePriceField form={form} name="salePrice" />
-        <MoneyField
+        <PriceField
           form={form}
           name="purchasePrice"
           label={t("products.purchasePrice")}
@@ -90,10 +90,10 @@ function MarginNote({ form }: FormProps): ReactElement | null {
   const prices = pricesSchema.safeParse(useWatch({ control: form.control })).data;
   const margin = prices && marginOf(prices, pricesIncludeVat === 1);
   if (!margin) return null;
-  const amount = format.money(Math.abs(margin.amount), baseCurrency);
+  const amount = format.money(margin.amount, baseCurrency);
   return (
-    <Text aria-live="polite" variant="label" color={margin.amount < 0 ? "danger" : "success"}>
-      {margin.amount < 0
+    <Text aria-live="polite" variant="label" color={margin.isLoss ? "danger" : "success"}>
+      {margin.isLoss
         ? t("products.loss", { amount })
         : t("products.marginIs", { amount, percent: format.percent(margin.share) })}
     </Text>

@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ProductDetail } from "@/ledger/products/detail";
-import { isLow } from "@/ledger/products/model";
 import { PACE_DAYS } from "@/ledger/stock/pace";
 import { LineChart } from "@/shared/charts";
 import { Banner, Card, FittedText, Row, Rows, Section, Summary, Text } from "@/shared/components";
@@ -35,7 +34,7 @@ export function StockCard({ product }: { product: ProductDetail }): ReactElement
       {negative ? (
         <Banner kind="error" title={t("stock.negative")} message={t("stock.negativeHint")} />
       ) : (
-        isLow(product) && <Banner kind="warning" message={t(stock > 0 ? "stock.low" : "stock.out")} />
+        product.low === 1 && <Banner kind="warning" message={t(stock > 0 ? "stock.low" : "stock.out")} />
       )}
       <Card>
         <Summary figures={figures} />

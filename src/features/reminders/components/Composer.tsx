@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 import { LONGEST_NAME } from "@/ledger/text/fields";
 import { Banner, Field, Input, Screen } from "@/shared/components";
-import type { DraftState } from "@/shared/data/draftStore";
 import { useUnsavedGuard } from "@/shared/navigation";
 import { confirmLeaving } from "@/shared/navigation/useUnsavedGuard";
 import { useMessage } from "../hooks/useMessage";
@@ -18,7 +17,6 @@ import { SendButtons } from "./SendButtons";
 
 interface ComposerProps {
   reminder: PreparedReminder;
-  extras: DraftState<Extras>;
   title: string;
   subtitle?: string;
   toolbar?: ReactNode;
@@ -28,10 +26,10 @@ interface ComposerProps {
 }
 
 /** Key it by contact, since it holds what was typed for one. */
-export function Composer({ reminder, extras, onSent, onSkip, ...screen }: ComposerProps): ReactElement {
+export function Composer({ reminder, onSent, onSkip, ...screen }: ComposerProps): ReactElement {
   const { t } = useTranslation();
   const { facts, channels } = reminder;
-  const message = useMessage(reminder, extras);
+  const message = useMessage(reminder);
   const phone = usePhone(reminder);
   const phoneInput = useRef<TextInput>(null);
   const allowLeaving = useUnsavedGuard(message.isEdited);

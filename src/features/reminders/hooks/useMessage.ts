@@ -1,8 +1,9 @@
+import { usePreference } from "@/shared/data";
+import { NO_EXTRAS } from "../message";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { ReminderTone } from "@/ledger/reminders/model";
 import { confirm } from "@/shared/components";
-import type { DraftState } from "@/shared/data/draftStore";
 import { templateOf, withExtras, writeMessage, type Extras, type MessageSource } from "../message";
 
 export interface Message {
@@ -20,14 +21,15 @@ export interface Message {
   changeExtras: (changes: Partial<Extras>) => void;
 }
 
-export function useMessage(source: MessageSource, extras: DraftState<Extras>): Message {
+export function useMessage(source: MessageSource): Message {
+  const [extras, setExtras] = usePreference({ name: "reminderExtras", unset: NO_EXTRAS });
   const { t } = useTranslation();
   const { amount, balance, suggestedTone } = source.facts;
   const [chosenTone, setChosenTone] = useState<ReminderTone | null>(null);
   const [edited, setEdited] = useState<{ text: string; figures: string } | null>(null);
   const tone = suggestedTone === "notDue" ? suggestedTone : (chosenTone ?? suggestedTone);
   const figures = `${amount} of ${balance}`;
-  const written = writeMessage(source, templateOf(source, tone), extras.content);
+  const written = writeMessage(source, templateOf(source, tone), extras);
 
   async function rewriting(change: () => void): Promise<void> {
     const question = {
@@ -43,7 +45,7 @@ export function useMessage(source: MessageSource, extras: DraftState<Extras>): M
   return {
     text: edited?.text ?? written,
     tone,
-    extras: extras.content,
+    extras,
     isEdited: edited !== null,
     isStale: edited !== null && edited.figures !== figures,
     edit: (text) => setEdited(text === written ? null : { text, figures }),
@@ -51,8 +53,8 @@ export function useMessage(source: MessageSource, extras: DraftState<Extras>): M
     rewriting,
     chooseTone: (next) => void (next !== tone && rewriting(() => setChosenTone(next))),
     changeExtras(changes) {
-      const next = { ...extras.content, ...changes };
-      extras.change(() => next);
+      const next = { ...extras, ...changes };
+      setExtras(next);
       if (edited) setEdited({ ...edited, text: withExtras(source, edited.text, next) });
     },
   };

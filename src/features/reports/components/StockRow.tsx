@@ -1,3 +1,4 @@
+import { NO_PRICE } from "@/ledger/money/unitPrice";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -15,7 +16,7 @@ export function StockRow({ product, detail }: { product: ValuedProduct; detail: 
     <Row
       title={product.name}
       meta={t("reports.inventory.inStock", { qty: format.qty(product.stock) })}
-      pill={product.purchasePrice === 0 && { label: t("reports.inventory.noCost"), tone: "warning" }}
+      pill={product.purchasePrice === NO_PRICE && { label: t("reports.inventory.noCost"), tone: "warning" }}
       value={<Amount value={product.atPurchase} currency={baseCurrency} />}
       valueMeta={detail}
       onPress={() => router.navigate(`/products/${product.productId}`)}

@@ -4,7 +4,6 @@ import { overCreditLimit } from "@/ledger/contacts/creditLimit";
 import { StyleSheet, View } from "react-native";
 import { Banner } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
-import { CountWarning } from "@/shared/business/stock";
 import { space } from "@/shared/theme";
 import type { Sale } from "../hooks/useSale";
 
@@ -33,11 +32,6 @@ export function SaleWarnings({ sale }: { sale: Sale }): ReactElement {
           action={{ label: t("shell.dismiss"), onPress: () => sale.set({ [choice]: null }) }}
         />
       ))}
-      <CountWarning
-        date={sale.cart.date}
-        lines={sale.cart.lines}
-        warehouseIds={[sale.warehouse?.id ?? null]}
-      />
       <LimitWarning sale={sale} />
       {short > 0 && rows.length > LINES_IN_SIGHT && (
         <Banner kind="warning" message={t("sale.short", { count: short })} />

@@ -5,7 +5,7 @@ import type { Currency } from "@/ledger/money/currency";
 import type { Money } from "@/ledger/money/units";
 import type { Warehouse } from "@/ledger/stock/warehouses";
 import { useLedgerQuery, useShop } from "@/shared/data";
-import type { DraftState } from "@/shared/data/draftStore";
+import type { WorkState } from "@/shared/data/workStore";
 import { usePricedLines, type ChangeLines, type PricedLines } from "@/shared/business/lines";
 import { useAccountChoice, useWarehouseChoice } from "@/shared/business/pickers";
 import type { Cart } from "@/store/cart";
@@ -35,7 +35,7 @@ export interface Sale extends Settlement {
   retry: (() => void) | null;
 }
 
-export function useSale({ content: cart, change }: DraftState<Cart>): Sale {
+export function useSale({ content: cart, change }: WorkState<Cart>): Sale {
   const { baseCurrency, pricesIncludeVat } = useShop();
   const chosen = cart.contactId !== null;
   const contactRead = useLedgerQuery(contactById, cart.contactId ?? 0, {
@@ -74,7 +74,7 @@ export function useSale({ content: cart, change }: DraftState<Cart>): Sale {
     warehouse,
     warehouses,
     gone,
-    known: contact !== undefined && account !== undefined && warehouse !== undefined,
+    known: priced.known && contact !== undefined && account !== undefined && warehouse !== undefined,
     retry: failed.length > 0 ? () => failed.forEach((read) => void read.refetch()) : null,
   };
 }

@@ -15,7 +15,7 @@ import {
 import { useShop, wholeList } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { useGoBack } from "@/shared/navigation";
-import { differenceOf, differenceValue } from "../countDraft";
+import { differenceOf, differenceValue } from "../countWork";
 import type { CountInProgress } from "../hooks/useCount";
 import { CountedRow } from "./CountedRow";
 

@@ -6,7 +6,7 @@ import { useLedgerQuery } from "@/shared/data";
 import { FormSheet, QuantityField, useAppForm } from "@/shared/form";
 import { WarehousePicker } from "@/shared/business/pickers";
 import { useQuantityText } from "@/shared/business/stock";
-import type { CountedProduct } from "../countDraft";
+import type { CountedProduct } from "../countWork";
 import type { CountInProgress } from "../hooks/useCount";
 import { countedSchema } from "../validation";
 

@@ -4,7 +4,7 @@ import { FittedText, Row } from "@/shared/components";
 import { useShop } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { useQuantityText } from "@/shared/business/stock";
-import { differenceOf, differenceValue, type Counted } from "../countDraft";
+import { differenceOf, differenceValue, type Counted } from "../countWork";
 
 export function CountedRow({ line, onPress }: { line: Counted; onPress?: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Currency } from "@/ledger/money/currency";
-import { LARGEST } from "@/ledger/money/units";
+import { totalled } from "@/ledger/documents/bill";
+import { priceLine, termsFor } from "@/ledger/documents/pricing";
+import { NO_PRICE } from "@/ledger/money/unitPrice";
+import { attempted, Refusal, refuse } from "@/ledger/refusal";
 import { Amount, Banner, Card, Detail } from "@/shared/components";
-import { amountsWithin } from "@/shared/business/lines/pricing";
+import { useShop } from "@/shared/data";
 import type { MovementLine } from "../validation";
 
 interface EntryTotalsProps {
@@ -15,21 +18,19 @@ interface EntryTotalsProps {
 
 export function EntryTotals({ lines, currency, invoiced }: EntryTotalsProps): ReactElement | null {
   const { t } = useTranslation();
+  const shop = useShop();
   if (lines.length === 0) return null;
-  const amounts = lines.map(({ qty, unitCost, product }) =>
-    amountsWithin(
-      {
-        qty: qty ?? 0,
-        unitPrice: unitCost ?? (invoiced ? 0 : product.purchasePrice),
-        vatRate: invoiced ? product.vatRate : 0,
-        discount: 0,
-      },
-      false,
+  const totals = attempted(() =>
+    totalled(
+      lines.flatMap(({ qty, unitCost, product }) => {
+        const unitPrice = unitCost ?? (invoiced ? NO_PRICE : product.purchasePrice);
+        const line = { description: product.name, qty: qty ?? 0, unitPrice, vatRate: invoiced ? product.vatRate : 0 };
+        return qty ? [priceLine(line, { ...termsFor(shop, "purchase", null), product: () => refuse("notFound") })] : [];
+      }),
     ),
   );
-  const net = amounts.reduce((sum, line) => sum + (line?.net ?? Infinity), 0);
-  const vat = amounts.reduce((sum, line) => sum + (line?.vat ?? 0), 0);
-  if (net + vat > LARGEST) return <Banner kind="error" message={t("lines.totalTooLarge")} />;
+  if (totals instanceof Refusal) return <Banner kind="error" message={t("lines.totalTooLarge")} />;
+  const { subtotal: net, vatTotal: vat } = totals;
   return (
     <Card>
       {vat > 0 && (

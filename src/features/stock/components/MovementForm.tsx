@@ -17,7 +17,6 @@ import {
 } from "@/shared/form";
 import { useGoBack } from "@/shared/navigation";
 import { ProductResults, ProductSearchBar, ProductSheet } from "@/shared/business/pickers";
-import { CountWarning } from "@/shared/business/stock";
 import { space } from "@/shared/theme";
 import { lineOf, type MovementLine, type MovementValues } from "../validation";
 import { LastScanned } from "./LastScanned";
@@ -28,8 +27,6 @@ interface MovementFormProps<Values extends MovementValues, Valid> {
   /** Gives where the saved record is shown. */
   onSave: (values: Valid) => Promise<Href>;
   savedMessage: string;
-  /** The warehouses whose stock changes. */
-  warehouseIds: readonly (number | null)[];
   /** How many products would go below zero. */
   short?: number;
   withArchived?: boolean;
@@ -45,7 +42,7 @@ interface MovementFormProps<Values extends MovementValues, Valid> {
 export function MovementForm<Values extends MovementValues, Valid>(
   props: MovementFormProps<Values, Valid>,
 ): ReactElement {
-  const { title, savedMessage, warehouseIds, short = 0, withArchived, newLine = lineOf } = props;
+  const { title, savedMessage, short = 0, withArchived, newLine = lineOf } = props;
   // react-hook-form cannot see that a form with more fields has these too.
   const form = props.form as unknown as AppForm<MovementValues>;
   const { t } = useTranslation();
@@ -147,7 +144,6 @@ export function MovementForm<Values extends MovementValues, Valid>(
           />
           {props.children}
           <DateField form={form} name="date" label={t("common.date")} max={today} />
-          <CountWarning date={date} lines={lines} warehouseIds={warehouseIds} />
           <TextField form={form} name="note" label={t("common.note")} />
         </>
       )}

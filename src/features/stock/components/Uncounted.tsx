@@ -4,7 +4,7 @@ import { listProducts } from "@/ledger/products/list";
 import { EmptyState, PagedList } from "@/shared/components";
 import { useLedgerPages } from "@/shared/data";
 import { ProductRow } from "@/shared/business/stock";
-import type { CountedProduct } from "../countDraft";
+import type { CountedProduct } from "../countWork";
 import { type CountInProgress } from "../hooks/useCount";
 
 interface UncountedProps {

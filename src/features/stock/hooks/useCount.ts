@@ -3,9 +3,9 @@ import { productsByIds } from "@/ledger/products/search";
 import { countStock } from "@/ledger/stock/count";
 import { stockLevelsOf } from "@/ledger/stock/levels";
 import { toast } from "@/shared/components";
-import { useBook, useDraft, useLedgerOperation } from "@/shared/data";
+import { useBook, useKeptWork, useLedgerOperation } from "@/shared/data";
 import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
-import { COUNT_DRAFT, differenceValue, type Counted, type CountedProduct } from "../countDraft";
+import { COUNT_WORK, differenceValue, type Counted, type CountedProduct } from "../countWork";
 
 export interface Place {
   id: number;
@@ -35,7 +35,7 @@ export interface CountInProgress {
 export function useCount(suggested: Place): CountInProgress {
   const book = useBook();
   const messageOf = useErrorMessage();
-  const { ready, resumed, content, token, change, discard } = useDraft(COUNT_DRAFT);
+  const { ready, resumed, content, token, change, discard } = useKeptWork(COUNT_WORK);
   const save = useLedgerOperation(countStock, { token });
   const { id: warehouseId, name: warehouseName } = content.warehouse ?? suggested;
   const warehouse = { id: warehouseId, name: warehouseName };

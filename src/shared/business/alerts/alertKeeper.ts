@@ -1,11 +1,10 @@
 import type { Book } from "@/ledger/book";
-import { deviceNote } from "@/ledger/business/deviceNotes";
-import { keepWork, keptWork } from "@/ledger/work/unfinished";
+import { deviceNote, setDeviceNote } from "@/ledger/business/deviceNotes";
 import type { AlertPermission, Notifier } from "@/services/notifications/types";
 import { dailyAlertOf } from "./dailyAlert";
 
 /** A draft, because drafts stay on the phone: a backup restored on another one must ask again. */
-const ASKED = deviceNote("alertsAsked");
+const ASKED = "alertsAsked";
 /** Long enough for a save and the screen that follows it to be over. */
 export const QUIET_MS = 3000;
 
@@ -15,7 +14,7 @@ export async function askForAlerts(
   notifier: Notifier,
   channelName: string,
 ): Promise<AlertPermission> {
-  await keepWork(book, { name: ASKED, token: ASKED, content: true });
+  await setDeviceNote(book, { name: ASKED, value: true });
   return notifier.askPermission(channelName);
 }
 
@@ -40,7 +39,7 @@ export function createAlertKeeper(notifier: Notifier, onFailure: () => void): Al
     let permission = await notifier.permission();
     if (permission === "unsupported") return;
     const alert = permission === "blocked" ? null : await dailyAlertOf(book);
-    if (alert && mayAsk && permission === "askable" && !(await keptWork(book, ASKED))) {
+    if (alert && mayAsk && permission === "askable" && !(await deviceNote(book, ASKED))) {
       permission = await askForAlerts(book, notifier, alert.channelName);
     }
     const wanted = permission === "granted" ? alert : null;

@@ -2,24 +2,26 @@ import { useRef, type ReactElement, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { refuse } from "@/ledger/refusal";
+import { amountOf } from "@/ledger/documents/totals";
+import { checkSigned, type Money } from "@/ledger/money/units";
+import { attempted } from "@/ledger/refusal";
 import { LONGEST_NOTE } from "@/ledger/text/fields";
 import { Amount, Detail, Inline } from "@/shared/components";
 import {
   FormSheet,
-  MoneyField,
+  PriceField,
   PercentField,
   QuantityField,
   rules,
   TextField,
   useAppForm,
 } from "@/shared/form";
-import { amountsWithin, shownAmount, type Pricing } from "./pricing";
+import type { LineSetting } from "./preview";
 
 const schema = z.object({
   description: rules.text(LONGEST_NOTE),
   qty: rules.quantity(),
-  unitPrice: rules.money(),
+  unitPrice: rules.price(),
   discount: rules
     .percent()
     .nullable()
@@ -27,10 +29,12 @@ const schema = z.object({
   vatRate: rules.percent(),
 });
 
+const checkedAmount = (terms: z.output<typeof schema>): Money => checkSigned(amountOf(terms), "unitPrice");
+
 interface LineFormProps {
   title: string;
   saveLabel: string;
-  pricing: Pricing;
+  pricing: LineSetting;
   start: z.input<typeof schema>;
   unit?: string | null;
   focus?: keyof z.input<typeof schema>;
@@ -44,11 +48,11 @@ export function LineForm({ pricing, start, unit, focus, onSave, ...sheet }: Line
   const { currency, pricesIncludeVat } = pricing;
   const form = useAppForm(schema, { ...start, discount: start.discount || null });
   const typed = schema.safeParse({ ...useWatch({ control: form.control }), description: sheet.title });
-  const amounts = typed.success && amountsWithin(typed.data, pricesIncludeVat);
+  const amount = typed.success && attempted(() => checkedAmount(typed.data));
   const saved = useRef(false);
 
   function save(values: z.output<typeof schema>): void {
-    if (!amountsWithin(values, pricesIncludeVat)) refuse("tooLarge", { field: "unitPrice" });
+    checkedAmount(values);
     // A second tap may come before the sheet has gone.
     if (!saved.current) onSave(values);
     saved.current = true;
@@ -72,7 +76,7 @@ export function LineForm({ pricing, start, unit, focus, onSave, ...sheet }: Line
           unit={unit}
           autoFocus={focus === "qty"}
         />
-        <MoneyField
+        <PriceField
           {...field}
           name="unitPrice"
           label={t(pricesIncludeVat ? "lines.priceWithVat" : "common.price")}
@@ -88,8 +92,8 @@ export function LineForm({ pricing, start, unit, focus, onSave, ...sheet }: Line
         strong
         label={t("lines.lineTotal")}
         value={
-          amounts ? (
-            <Amount variant="figure" value={shownAmount(amounts, pricing)} currency={currency} />
+          typeof amount === "number" ? (
+            <Amount variant="figure" value={amount} currency={currency} />
           ) : (
             "–"
           )

@@ -7,7 +7,7 @@ import { wholeList } from "@/shared/data";
 import { LineRow } from "./LineRow";
 import { LineSheet } from "./LineSheet";
 import { withChange, withLineAt, withoutLine, type ChangeLines } from "./model";
-import type { PricedLine, PricedLines } from "./pricing";
+import type { PricedLine, PricedLines } from "./preview";
 
 interface LineListProps {
   priced: PricedLines;

@@ -1,16 +1,17 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { shownAmount } from "@/ledger/documents/totals";
 import { ONE_UNIT } from "@/ledger/money/units";
 import { Amount, FittedText, Icon, IconButton, Text, Touchable } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
 import { makeStyles, radius, space } from "@/shared/theme";
-import { shownAmount, type PricedLine, type Pricing } from "./pricing";
+import type { LineSetting, PricedLine } from "./preview";
 import { useLineMessages } from "./useLineMessages";
 
 interface LineRowProps {
   row: PricedLine;
-  pricing: Pricing;
+  pricing: LineSetting;
   onEdit: (focus?: "qty") => void;
   onStep: (units: 1 | -1) => void;
   onRemove: () => void;
@@ -21,7 +22,7 @@ export function LineRow({ row, pricing, onEdit, onStep, onRemove }: LineRowProps
   const { t } = useTranslation();
   const format = useFormat();
   const { problem, notes } = useLineMessages(row, pricing);
-  const { line, unitPrice, amounts, unit } = row;
+  const { line, unitPrice, amounts, unit, discount } = row;
   const name = line.description;
   const qty = format.qty(line.qty);
   const price = unitPrice === null ? null : format.money(unitPrice, pricing.currency);
@@ -36,11 +37,11 @@ export function LineRow({ row, pricing, onEdit, onStep, onRemove }: LineRowProps
           </Text>
           <View style={styles.figures}>
             {amounts && (
-              <Amount color="accent" value={shownAmount(amounts, pricing)} currency={pricing.currency} />
+              <Amount color="accent" value={shownAmount(amounts, pricing.pricesIncludeVat)} currency={pricing.currency} />
             )}
-            {(line.qty !== ONE_UNIT || line.discount > 0) && !!each && <Text variant="meta">{each}</Text>}
-            {line.discount > 0 && (
-              <Text variant="meta">{t("lines.off", { percent: format.percent(line.discount) })}</Text>
+            {(line.qty !== ONE_UNIT || discount > 0) && !!each && <Text variant="meta">{each}</Text>}
+            {discount > 0 && (
+              <Text variant="meta">{t("lines.off", { percent: format.percent(discount) })}</Text>
             )}
           </View>
         </Touchable>

@@ -1,14 +1,15 @@
+import { contactById } from "@/ledger/contacts/search";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ONE_UNIT } from "@/ledger/money/units";
 import { Button } from "@/shared/components";
-import { useShop } from "@/shared/data";
+import { useLedgerQuery, useShop } from "@/shared/data";
 import { LineForm } from "./LineForm";
 import { withChange, withLine, type ChangeLines } from "./model";
-import type { PricedLine, Pricing } from "./pricing";
+import type { PricedLine, LineSetting } from "./preview";
 
 interface SheetOfLines {
-  pricing: Pricing;
+  pricing: LineSetting;
   onChange: ChangeLines;
   onClose: () => void;
 }
@@ -18,7 +19,7 @@ export function LineSheet(
 ): ReactElement {
   const { row, focus, pricing, onChange, onRemove, onClose } = props;
   const { t } = useTranslation();
-  const { key, description, qty, discount } = row.line;
+  const { key, description, qty } = row.line;
   return (
     <LineForm
       title={t("lines.edit")}
@@ -26,13 +27,18 @@ export function LineSheet(
       pricing={pricing}
       unit={row.unit}
       focus={focus ?? (row.unitPrice === null ? "unitPrice" : undefined)}
-      start={{ description, qty, discount, unitPrice: row.unitPrice, vatRate: row.vatRate }}
+      start={{ description, qty, discount: row.discount, unitPrice: row.unitPrice, vatRate: row.vatRate }}
       beside={<Button variant="danger" label={t("common.remove")} onPress={onRemove} />}
       onClose={onClose}
-      onSave={({ unitPrice, ...terms }) => {
-        const priced = unitPrice !== row.unitPrice || terms.vatRate !== row.vatRate;
-        const own = { price: unitPrice, currency: pricing.currency };
-        onChange((lines) => withChange(lines, key, () => (priced ? { ...terms, own } : terms)));
+      onSave={({ unitPrice, vatRate, discount, ...terms }) => {
+        // What was left as it stood goes on following the product and the contact.
+        const repriced = unitPrice !== row.unitPrice;
+        const typed = {
+          ...(repriced && { own: { price: unitPrice, currency: pricing.currency } }),
+          ...(vatRate !== row.vatRate && { vatRate }),
+          ...((repriced || discount !== row.discount) && { discount }),
+        };
+        onChange((lines) => withChange(lines, key, () => ({ ...terms, ...typed })));
       }}
     />
   );
@@ -51,20 +57,24 @@ export function FreeLineSheet({
   pricing,
   onChange,
   onClose,
-}: FreeLineSheetProps): ReactElement {
+}: FreeLineSheetProps): ReactElement | null {
   const { t } = useTranslation();
   const { defaultVat } = useShop();
+  const { data: contact } = useLedgerQuery(contactById, pricing.contactId ?? 0, { keepPrevious: false });
+  if (contact === undefined) return null;
+  const usualVat = contact?.noVat ? 0 : defaultVat;
   return (
     <LineForm
       title={title}
       saveLabel={t("common.add")}
       pricing={pricing}
       focus={description ? "unitPrice" : "description"}
-      start={{ description, qty: ONE_UNIT, discount: 0, unitPrice: null, vatRate: defaultVat }}
+      start={{ description, qty: ONE_UNIT, discount: 0, unitPrice: null, vatRate: usualVat }}
       onClose={onClose}
-      onSave={({ unitPrice, ...terms }) => {
+      onSave={({ unitPrice, vatRate, ...terms }) => {
         const own = { price: unitPrice, currency: pricing.currency };
-        onChange((lines) => withLine(lines, { ...terms, productId: null, listed: null, own }));
+        const typedVat = vatRate === usualVat ? null : vatRate;
+        onChange((lines) => withLine(lines, { ...terms, vatRate: typedVat, productId: null, listed: null, own }));
       }}
     />
   );

@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import type { Totals } from "@/ledger/documents/totals";
 import { Amount, Banner, Card, Detail, Divider } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
-import type { PricedLines, Pricing } from "./pricing";
+import type { PricedLines, LineSetting } from "./preview";
 
-type Totalled = Pick<PricedLines, "totals" | "bands"> & { pricing: Pick<Pricing, "currency"> };
+type Totalled = Pick<PricedLines, "bands"> & { totals: Totals | null; pricing: Pick<LineSetting, "currency"> };
 
 /** Net, VAT by rate and the total. */
 export function LineTotals({ priced }: { priced: Totalled }): ReactElement {
@@ -15,6 +16,9 @@ export function LineTotals({ priced }: { priced: Totalled }): ReactElement {
   if (!totals) return <Banner kind="error" message={t("lines.totalTooLarge")} />;
   return (
     <Card testID="totals">
+      {totals.amountOff > 0 && (
+        <Detail label={t("lines.amountOff")} value={<Amount value={-totals.amountOff} currency={currency} />} />
+      )}
       <Detail label={t("lines.net")} value={<Amount value={totals.subtotal} currency={currency} />} />
       {bands.map(({ vatRate, net, vat }) => (
         <Detail
@@ -23,6 +27,9 @@ export function LineTotals({ priced }: { priced: Totalled }): ReactElement {
           value={<Amount value={vat} currency={currency} />}
         />
       ))}
+      {totals.rounding !== 0 && (
+        <Detail label={t("lines.rounding")} value={<Amount value={totals.rounding} currency={currency} />} />
+      )}
       <Divider />
       <Detail
         strong

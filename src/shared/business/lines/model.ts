@@ -1,30 +1,38 @@
 import { z } from "zod";
 import type { Side } from "@/ledger/contacts/model";
 import type { DocumentLine } from "@/ledger/documents/model";
-import { listPrice } from "@/ledger/documents/pricing";
+import type { LinePack } from "@/ledger/documents/pricing";
 import type { Currency } from "@/ledger/money/currency";
+import type { UnitPrice } from "@/ledger/money/unitPrice";
 import { ONE_UNIT } from "@/ledger/money/units";
-import type { Product } from "@/ledger/products/model";
+import { priceOnSide, type Product } from "@/ledger/products/model";
 
+export const priceSchema = z.string().regex(/^\d+(\.\d{1,3})?$/) as z.ZodType<UnitPrice>;
+
+/** Null is not typed: the line then follows its product, and its contact's price list. */
 const lineSchema = z.object({
   key: z.int(),
   productId: z.int().nullable(),
   description: z.string(),
   qty: z.int(),
-  discount: z.int(),
-  vatRate: z.int(),
-  /** A price that was typed or stored. Until it has one, a line follows its product's price and VAT rate. */
-  own: z.object({ price: z.int(), currency: z.string() }).nullable(),
-  /** The product's price when the line was added, in the base currency. */
-  listed: z.int().nullable(),
+  pack: z.object({ name: z.string(), size: z.int() }).optional(),
+  unit: z.string().optional(),
+  discount: z.int().nullable(),
+  vatRate: z.int().nullable(),
+  /** A price that was typed or stored. It counts only while the document is in that currency. */
+  own: z.object({ price: priceSchema, currency: z.string() }).nullable(),
+  /** The product's own terms when the line was added, in the base currency. */
+  listed: z.object({ price: priceSchema, vatRate: z.int() }).nullable(),
   /** It comes from a stored document, which may keep a product that has since been archived. */
   stored: z.boolean().optional(),
 });
 
-/** For the schema of a draft that holds lines. */
+/** For the schema of unfinished work that holds lines. */
 export const linesSchema = z.array(lineSchema);
 
-/** A line as it is being written. `priceLines` works out what it comes to. */
+export const billSchema = z.object({ off: z.int(), offPercent: z.int(), roundTo: z.int(), total: z.int() }).partial();
+
+/** A line as it is being written. `previewLines` works out what it comes to. */
 export type Line = z.infer<typeof lineSchema>;
 
 export type ChangeLines = (update: (lines: Line[]) => Line[]) => void;
@@ -48,37 +56,30 @@ export function withLineAt(lines: readonly Line[], line: Line, at: number): Line
   return [...lines.slice(0, at), ...withLine(lines, line).slice(-1), ...lines.slice(at)];
 }
 
-/** One more on the product's line, or a new line for it. */
-export function withProduct(lines: readonly Line[], product: Product, side: Side): Line[] {
-  const line = lines.findLast(({ productId }) => productId === product.id);
+/** One more on the product's line in that pack, or a new line for it. */
+export function withProduct(lines: readonly Line[], product: Product, side: Side, pack?: LinePack): Line[] {
+  const line = lines.findLast((each) => each.productId === product.id && each.pack?.name === pack?.name);
   if (line) return withChange(lines, line.key, ({ qty }) => ({ qty: qty + ONE_UNIT }));
   return withLine(lines, {
     productId: product.id,
     description: product.name,
     qty: ONE_UNIT,
-    discount: 0,
-    vatRate: product.vatRate,
+    pack: pack && { name: pack.name, size: pack.size },
+    discount: null,
+    vatRate: null,
     own: null,
-    listed: listPrice(product, side),
+    listed: { price: priceOnSide(product, side), vatRate: product.vatRate },
   });
 }
 
-type DocumentTerms = Pick<
-  DocumentLine,
-  "productId" | "description" | "qty" | "unitPrice" | "vatRate" | "discount"
->;
-
 /** A document's lines, to edit (`stored`) or to copy into a new one. */
-export function linesFromDocument(
-  lines: readonly DocumentTerms[],
-  currency: Currency,
-  stored: boolean,
-): Line[] {
-  return lines.map(({ productId, description, qty, unitPrice, vatRate, discount }, at) => ({
+export function linesFromDocument(lines: readonly DocumentLine[], currency: Currency, stored: boolean): Line[] {
+  return lines.map(({ productId, description, qty, unit, packSize, unitPrice, vatRate, discount }, at) => ({
     key: at + 1,
     productId,
     description,
     qty,
+    ...(packSize === null ? { unit: unit ?? undefined } : { pack: { name: unit ?? "", size: packSize } }),
     discount,
     vatRate,
     own: { price: unitPrice, currency },

@@ -1,13 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { useFormat } from "@/shared/format/useFormat";
-import type { LineNote, PricedLine, PricedLines, Pricing } from "./pricing";
+import { errorMessage } from "@/shared/i18n/errorMessage";
+import type { LineNote, PricedLine, PricedLines, LineSetting } from "./preview";
 
 interface LineMessages {
   problem: string | undefined;
   notes: string[];
 }
 
-export function useLineMessages({ problem, notes }: PricedLine, { currency }: Pricing): LineMessages {
+export function useLineMessages({ problem, notes }: PricedLine, { currency }: LineSetting): LineMessages {
   const { t } = useTranslation();
   const format = useFormat();
 
@@ -29,10 +30,13 @@ export function useLineMessages({ problem, notes }: PricedLine, { currency }: Pr
 }
 
 /** Why the lines cannot be saved, naming the first line at fault. */
-export function useLinesProblem({ rows, totals, pricing }: PricedLines): string | undefined {
+export function useLinesProblem({ rows, refusal, pricing }: PricedLines): string | undefined {
   const { t } = useTranslation();
   const row = rows.find(({ problem }) => problem);
-  if (!row?.problem) return totals ? undefined : t("lines.totalTooLarge");
+  if (!row?.problem) {
+    if (!refusal) return undefined;
+    return refusal.code === "tooLarge" ? t("lines.totalTooLarge") : errorMessage(t, refusal);
+  }
   const value = t(`lines.problems.${row.problem}`, { currency: pricing.currency });
   return t("form.labelled", { label: row.line.description, value });
 }

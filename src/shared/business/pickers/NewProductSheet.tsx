@@ -14,7 +14,7 @@ import type { ProductSeed } from "./productChoice";
 const schema = z.object({
   name: rules.text(),
   kind: z.enum(["product", "service"]),
-  salePrice: rules.money(),
+  salePrice: rules.price(),
   vatRate: rules.percent(),
   stock: rules.quantity("notNegative").nullable(),
 });

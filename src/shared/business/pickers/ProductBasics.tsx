@@ -1,10 +1,10 @@
+import type { UnitPrice } from "@/ledger/money/unitPrice";
 import type { ReactElement } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { Money } from "@/ledger/money/units";
 import type { ProductKind } from "@/ledger/products/model";
 import { useShop } from "@/shared/data";
-import { MoneyField, SegmentedField, type Binding } from "@/shared/form";
+import { PriceField, SegmentedField, type Binding } from "@/shared/form";
 
 export function ProductKindField<Values extends FieldValues>(
   binding: Binding<Values, ProductKind | null>,
@@ -24,10 +24,10 @@ export function ProductKindField<Values extends FieldValues>(
 
 /** Its label says whether the price is to be typed with VAT. */
 export function SalePriceField<Values extends FieldValues>(
-  binding: Binding<Values, Money | null>,
+  binding: Binding<Values, UnitPrice | null>,
 ): ReactElement {
   const { t } = useTranslation();
   const { baseCurrency, pricesIncludeVat } = useShop();
   const label = t(pricesIncludeVat ? "lines.priceWithVat" : "pickers.salePrice");
-  return <MoneyField<Values> {...binding} label={label} currency={baseCurrency} />;
+  return <PriceField<Values> {...binding} label={label} currency={baseCurrency} />;
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { listPrice } from "@/ledger/documents/pricing";
+import { priceOnSide } from "@/ledger/products/model";
 import { findProducts, type FoundProduct } from "@/ledger/products/search";
 import { Amount, Button, EmptyState, PagedList, Row } from "@/shared/components";
 import { useLedgerPages, useShop } from "@/shared/data";
@@ -28,7 +28,7 @@ export function ProductResults(props: ProductChoice & { text: string }): ReactEl
         ...(product.archived ? [{ label: t("common.archived") }] : []),
         ...(product.stock < 0 ? [{ label: t("pickers.belowZero"), tone: "danger" as const }] : []),
       ]}
-      value={<Amount value={listPrice(product, side)} currency={baseCurrency} />}
+      value={<Amount value={priceOnSide(product, side)} currency={baseCurrency} />}
       valueMeta={
         product.kind === "product" ? t("pickers.inStock", { qty: format.qty(product.stock) }) : undefined
       }

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ListedProduct } from "@/ledger/products/list";
-import { isLow } from "@/ledger/products/model";
 import { FittedText, Row, type PillProps } from "@/shared/components";
 import { useShop } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
@@ -26,7 +25,7 @@ export function ProductRow({
 
   const pills: PillProps[] = [];
   if (negative) pills.push({ label: t("stock.negative"), tone: "danger" });
-  else if (isLow(product))
+  else if (product.low === 1)
     pills.push({ label: t(product.stock > 0 ? "stock.low" : "stock.out"), tone: "warning" });
   if (isService) pills.push({ label: t("products.service") });
   if (archived) pills.push({ label: t("common.archived") });

@@ -1,4 +1,3 @@
 export { BATCH_ICONS } from "./batchIcons";
-export { CountWarning } from "./CountWarning";
 export { ProductRow } from "./ProductRow";
 export { useQuantityText } from "./useQuantityText";

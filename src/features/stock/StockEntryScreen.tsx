@@ -1,3 +1,4 @@
+import { NO_PRICE } from "@/ledger/money/unitPrice";
 import type { Href } from "expo-router";
 import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
@@ -5,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { contactById } from "@/ledger/contacts/search";
 import { enterStock } from "@/ledger/stock/receive";
 import { useBook, useLedgerOperation, useLedgerQuery, useShop } from "@/shared/data";
-import { MoneyField, SegmentedField, SwitchField, TextField, useAppForm } from "@/shared/form";
+import { PriceField, SegmentedField, SwitchField, TextField, useAppForm } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
 import { AccountField, ContactField, WarehouseField } from "@/shared/business/pickers";
 import { EntryTotals } from "./components/EntryTotals";
@@ -15,12 +16,12 @@ import { WithStart, type Start } from "./components/WithStart";
 import { useStockLevels } from "./hooks/useStockLevels";
 import { blankMovement, entrySchema, lineOf, type ValidEntry } from "./validation";
 
-export function DeliveryScreen(): ReactElement {
+export function StockEntryScreen(): ReactElement {
   const { t } = useTranslation();
-  return <WithStart title={t("stock.kinds.entry")}>{(start) => <Delivery {...start} />}</WithStart>;
+  return <WithStart title={t("stock.kinds.entry")}>{(start) => <Receiving {...start} />}</WithStart>;
 }
 
-function Delivery({ product, warehouse, warehouses }: Start): ReactElement {
+function Receiving({ product, warehouse, warehouses }: Start): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { today } = useBook();
@@ -78,11 +79,10 @@ function Delivery({ product, warehouse, warehouses }: Start): ReactElement {
       title={t("stock.kinds.entry")}
       onSave={save}
       savedMessage={t("stock.entry.saved")}
-      warehouseIds={[warehouseId]}
       newLine={(picked) => ({ ...lineOf(picked), ...(!inBase && { unitCost: null }) })}
       above={<WarehouseField form={form} name="warehouseId" />}
       besideQuantity={(at) => (
-        <MoneyField
+        <PriceField
           form={form}
           name={`lines.${at}.unitCost`}
           label={t("stock.entry.unitCost")}
@@ -102,7 +102,7 @@ function Delivery({ product, warehouse, warehouses }: Start): ReactElement {
               name={`lines.${at}.setsPurchasePrice`}
               label={t("stock.entry.setPrice")}
               hint={
-                purchasePrice
+                purchasePrice !== NO_PRICE
                   ? t("stock.entry.priceNow", { price: format.money(purchasePrice, currency) })
                   : undefined
               }

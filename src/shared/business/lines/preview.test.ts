@@ -16,9 +16,9 @@ import { productsByIds } from "@/ledger/products/search";
 import { addWarehouse } from "@/ledger/stock/warehouses";
 import { CASH, MAIN, newBook } from "../../../../tests/support/book";
 import { withChange, withLineAt, withoutLine, withProduct, type Line } from "./model";
-import { priceLines, type Pricing } from "./pricing";
+import { priceLines, type LineSetting } from "./preview";
 
-const WALK_IN: Pricing = { side: "sale", currency: "EUR", contactId: null, pricesIncludeVat: false };
+const WALK_IN: LineSetting = { side: "sale", currency: "EUR", contactId: null, pricesIncludeVat: false };
 
 async function linesOf(book: Book, ...products: NewProduct[]) {
   const ids = [];
@@ -29,7 +29,7 @@ async function linesOf(book: Book, ...products: NewProduct[]) {
   );
 }
 
-async function priced(book: Book, lines: Line[], changes: Partial<Pricing> = {}) {
+async function priced(book: Book, lines: Line[], changes: Partial<LineSetting> = {}) {
   const pricing = { ...WALK_IN, ...changes };
   const facts = await lineFacts(book, {
     productIds: lines.flatMap(({ productId }) => productId ?? []),

@@ -2,23 +2,24 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
+import type { WorkName } from "@/ledger/work/unfinished";
 import { toast } from "../components/Toast";
 import { i18n } from "../i18n/translator";
-import { createDraftStore, type DraftKind, type DraftState } from "./draftStore";
+import { createWorkStore, type WorkKind, type WorkState } from "./workStore";
 import { useBook } from "./useBook";
 
 /**
- * Work that outlives its screen and the app. `kind` is read once. Save the work with `token`, which deletes the
- * draft in the same transaction; if the screen then stays open, call `discard` to start the next.
+ * Work that outlives its screen and the app. `kind` is read once. Save the work with `token`, which deletes what
+ * is kept in the same transaction; if the screen then stays open, call `discard` to start the next.
  */
-export function useDraft<Content>(kind: DraftKind<Content>): DraftState<Content> {
+export function useKeptWork<Content>(kind: WorkKind<Content>): WorkState<Content> {
   const book = useBook();
   const client = useQueryClient();
   const [store] = useState(() =>
-    createDraftStore(book, kind, {
+    createWorkStore(book, kind, {
       // For a screen that shows what is waiting, through `keptDraft`.
       onWritten: () =>
-        void client.invalidateQueries({ predicate: ({ queryKey }) => queryKey.at(-1) === kind.name }),
+        void client.invalidateQueries({ predicate: ({ queryKey }) => (queryKey.at(-1) as Partial<WorkName> | null)?.kind === kind.kind }),
       onFailed: () => toast(i18n.t("lines.notKept"), { tone: "error" }),
     }),
   );

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { recordSale } from "@/ledger/documents/sale";
 import { CASH, linesFor, newBook } from "../../../tests/support/book";
-import { createDraftStore } from "./draftStore";
+import { createWorkStore } from "./workStore";
 
 const KIND = { name: "work", schema: z.object({ amount: z.number() }), blank: { amount: 0 } };
 
@@ -9,7 +9,7 @@ test("a screen that comes back shows what another did with the same work, and it
   const book = await newBook();
   const written = () => new Promise((resolve) => setTimeout(resolve));
   async function open() {
-    const store = createDraftStore(book, KIND, { onWritten() {}, onFailed() {} });
+    const store = createWorkStore(book, KIND, { onWritten() {}, onFailed() {} });
     await store.getState().load();
     return store.getState;
   }

@@ -2,19 +2,17 @@ import { randomUUID } from "expo-crypto";
 import type { ZodType } from "zod";
 import { createStore, type StoreApi } from "zustand";
 import type { Book } from "@/ledger/book";
-import { discardWork, keepWork, keptWork } from "@/ledger/work/unfinished";
+import { discardWork, keepWork, keptWork, type WorkName } from "@/ledger/work/unfinished";
 
-export interface DraftKind<Content> {
-  /** One piece of work is kept under each name. */
-  name: string;
-  /** Kept work that no longer fits it is dropped. */
+export interface WorkKind<Content> extends WorkName {
+  /** Work that a released version kept must still fit it, so a new field needs a default. */
   schema: ZodType<Content>;
   blank: Content;
   /** By default all of it is. */
   isWorthKeeping?: (content: Content) => boolean;
 }
 
-export interface DraftState<Content> {
+export interface WorkState<Content> {
   /** False until what was kept has been read. Show the work only after that. */
   ready: boolean;
   /** The content came from an earlier visit. */
@@ -28,11 +26,11 @@ export interface DraftState<Content> {
   load: () => Promise<void>;
 }
 
-export function createDraftStore<Content>(
+export function createWorkStore<Content>(
   book: Book,
-  { name, schema, blank, isWorthKeeping = () => true }: DraftKind<Content>,
+  { kind, key, schema, blank, isWorthKeeping = () => true }: WorkKind<Content>,
   { onWritten, onFailed }: { onWritten: () => void; onFailed: () => void },
-): StoreApi<DraftState<Content>> {
+): StoreApi<WorkState<Content>> {
   return createStore((set, get) => {
     let writing = false;
     let behind = false;
@@ -53,7 +51,7 @@ export function createDraftStore<Content>(
       while (behind) {
         behind = false;
         const { content, token } = get();
-        await (isKept(content) ? keepWork(book, { name, token, content }) : discardWork(book, name)).then(
+        await (isKept(content) ? keepWork(book, { kind, key, token, content }) : discardWork(book, { kind, key })).then(
           () => {
             failing = false;
           },
@@ -79,7 +77,7 @@ export function createDraftStore<Content>(
       },
       async load() {
         const { content, token } = get();
-        const kept = await keptWork(book, name).catch(report);
+        const kept = await keptWork(book, { kind, key }).catch(report);
         // What is not written yet is newer than what was read.
         if (kept === undefined || writing || failing || content !== get().content)
           return set({ ready: true });
