@@ -31,7 +31,7 @@ test("a whole day: sale, collection, expense, deposit, voided mistake, and a clo
     async prepare(book) {
       const yesterday = { ...book, today: "2026-03-15" };
       await addAccount(book, { name: "Bank", kind: "bank", openingBalance: 1000_00 });
-      await addProduct(book, { name: "Rice", salePrice: 120_00, openingStock: { qty: 10_000 } });
+      await addProduct(book, { name: "Rice", salePrice: "12000", openingStock: { qty: 10_000 } });
       await recordPayment(yesterday, {
         accountId: CASH,
         direction: "in",

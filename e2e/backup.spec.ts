@@ -15,7 +15,7 @@ import { tap } from "./support/steps";
 
 async function trade(book: Book) {
   const contactId = await addContact(book, { name: "Zoë 😀" });
-  const productId = await addProduct(book, { name: "Tea", salePrice: 12_50 });
+  const productId = await addProduct(book, { name: "Tea", salePrice: "1250" });
   await recordSale(book, { contactId, lines: [{ productId, qty: 4000 }], accountId: 1, paid: 20_00 });
 }
 

@@ -15,7 +15,7 @@ test("an amount keeps its figures in another currency, and a purchase price does
       await addAccount(book, { name: "Yen till", kind: "cash", currency: "JPY" });
       await recordPayment(book, { accountId: CASH, direction: "in", amount: 50_00 });
       await addContact(book, { name: "Kuwait Mills", type: "supplier", currency: "KWD" });
-      await addProduct(book, { name: "Rice", purchasePrice: 2_00 });
+      await addProduct(book, { name: "Rice", purchasePrice: "200" });
     },
   });
   await tap(page, /^Account/);

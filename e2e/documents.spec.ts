@@ -10,8 +10,13 @@ import { button, chooseAction, part, sheet, shown, tap } from "./support/steps";
 /** Rice costs 100.00 with 10 in stock, and Oil 5.00 with 1. The lines come to 246.00 with VAT. */
 async function stockShop(book: Book) {
   const contactId = await addContact(book, { name: "Ann Lee", paymentTermDays: 30 });
-  await addProduct(book, { name: "Rice", salePrice: 100_00, vatRate: 20_000, openingStock: { qty: 10_000 } });
-  await addProduct(book, { name: "Oil", salePrice: 5_00, vatRate: 20_000, openingStock: { qty: 1_000 } });
+  await addProduct(book, {
+    name: "Rice",
+    salePrice: "10000",
+    vatRate: 20_000,
+    openingStock: { qty: 10_000 },
+  });
+  await addProduct(book, { name: "Oil", salePrice: "500", vatRate: 20_000, openingStock: { qty: 1_000 } });
   const lines = [
     { productId: 1, qty: 2_000 },
     { productId: 2, qty: 1_000 },

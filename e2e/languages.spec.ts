@@ -24,7 +24,7 @@ test("a sale is made in each of the twenty languages, with nothing cut off at 32
   await openApp(page, {
     route: "/more",
     prepare: (book) =>
-      addProduct(book, { name: "Tea", salePrice: 12_50, vatRate: 20_000, openingStock: { qty: 100_000 } }),
+      addProduct(book, { name: "Tea", salePrice: "1250", vatRate: 20_000, openingStock: { qty: 100_000 } }),
   });
 
   for (const [at, language] of LANGUAGES.entries()) {

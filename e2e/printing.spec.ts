@@ -20,8 +20,8 @@ import { expect, openApp, test } from "./support";
 
 const AWKWARD = "O'Neil & <Sons> {{x}} $t(y)";
 const TWO_LINES = [
-  { description: "Rice, 5 kg", qty: 2_000, unitPrice: 100_00, vatRate: 7_000, discount: 10_000 },
-  { description: "Carriage", qty: 1_500, unitPrice: 10_00, vatRate: 19_000 },
+  { description: "Rice, 5 kg", qty: 2_000, unitPrice: "10000", vatRate: 7_000, discount: 10_000 },
+  { description: "Carriage", qty: 1_500, unitPrice: "1000", vatRate: 19_000 },
 ];
 
 async function sellTo(book: Book, name: string, lines: typeof TWO_LINES, notes?: string) {
@@ -105,7 +105,7 @@ test("1,114 lines all print, under headings that repeat on every page", async ({
   const lines = Array.from({ length: 1114 }, (_, at) => ({
     description: `Article ${at + 1}`,
     qty: 2_000,
-    unitPrice: 1_25,
+    unitPrice: "125",
     vatRate: 20_000,
   }));
   const id = await sellTo(book, "Ann Lee", lines);
@@ -138,7 +138,7 @@ test("awkward names stay text, in any script and direction", async ({ page }) =>
     "चावल",
     "W".repeat(300),
   ];
-  const lines = names.map((description) => ({ description, qty: 1_000, unitPrice: 10_00, vatRate: 0 }));
+  const lines = names.map((description) => ({ description, qty: 1_000, unitPrice: "1000", vatRate: 0 }));
   const id = await sellTo(book, AWKWARD, lines, "First line\n<i>second</i>");
 
   for (const language of ["en", "ar"] as const) {
@@ -160,7 +160,7 @@ test("a delivery note has no prices and a line to sign, and drafts and cancelled
   const invoice = await sellTo(book, "Ann Lee", TWO_LINES);
   const [delivery] = await printed(
     page,
-    await htmlOf(book, (await convertDocument(book, invoice)).id),
+    await htmlOf(book, (await convertDocument(book, { id: invoice })).id),
     "delivery",
   );
   expect(delivery).toMatch(/Rice, 5 kg 2\n[\s\S]*Received by/);

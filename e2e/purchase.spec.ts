@@ -43,7 +43,7 @@ test("only a purchase that succeeds turns Pro on, and it stays on", async ({ pag
 });
 
 test("acceptance check 11: CSV export opens Upgrade, and with Pro offers a file", async ({ page }) => {
-  const product = { name: "Café", purchasePrice: 2_00, salePrice: 5_00, openingStock: { qty: 3000 } };
+  const product = { name: "Café", purchasePrice: "200", salePrice: "500", openingStock: { qty: 3000 } };
   await openApp(page, { route: "/reports/inventory", prepare: (book) => addProduct(book, product) });
   const exportCsv = page.getByRole("button", { name: "Export CSV" });
   await exportCsv.click();

@@ -15,8 +15,8 @@ async function slowShop(book) {
     const then = { ...book, today: addDays(book.today, -(daysAgo ?? 0)) };
     const productId = await addProduct(then, {
       name,
-      purchasePrice: 2_00,
-      salePrice: 5_00,
+      purchasePrice: "200",
+      salePrice: "500",
       vatRate: 10_000,
       openingStock: { qty: 10_000 },
     });

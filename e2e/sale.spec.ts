@@ -23,13 +23,13 @@ async function shop(book: Book) {
   const productId = await addProduct(book, {
     name: "Product A",
     barcode: "0042563008123",
-    salePrice: 100_00,
+    salePrice: "10000",
     vatRate: 20_000,
     openingStock: { qty: 10_000 },
   });
   await addContact(book, { name: "Aaron" });
   const contactId = await addContact(book, { name: "Ann Lee", paymentTermDays: 30, creditLimit: 200_00 });
-  const lines = [{ description: "Delivery", qty: 1000, unitPrice: 0 }];
+  const lines = [{ description: "Delivery", qty: 1000, unitPrice: "0" }];
   await recordSale({ ...book, today: "2026-03-02" }, { contactId, lines });
   return { productId, contactId };
 }
@@ -113,7 +113,7 @@ test("a sale takes codes, fractions, a discount, a bare amount, a new customer a
       const warehouseId = await addWarehouse(book, "Back room");
       await addProduct(book, {
         name: "Pagès tea",
-        salePrice: 4_00,
+        salePrice: "400",
         openingStock: { qty: 7_000, warehouseId },
       });
     },
@@ -170,9 +170,9 @@ test("a customer in another currency gets their last price, is asked for the res
     route: (contactId) => `/sale?contactId=${contactId}`,
     prepare: async (book) => {
       const { productId } = await shop(book);
-      await addProduct(book, { name: "Repair", kind: "service", salePrice: 30_00 });
+      await addProduct(book, { name: "Repair", kind: "service", salePrice: "3000" });
       const contactId = await addContact(book, { name: "Sato", currency: "JPY" });
-      await recordSale(book, { contactId, lines: [{ productId, qty: 1000, unitPrice: 15_000 }] });
+      await recordSale(book, { contactId, lines: [{ productId, qty: 1000, unitPrice: "15000" }] });
       return contactId;
     },
   });

@@ -4,7 +4,7 @@ import { expect, expectAccessible, openApp, test } from "./support";
 import { cameraShowing } from "./support/camera";
 
 const CODE = "5901234123457";
-const TEA = { name: "Green tea", barcode: CODE, salePrice: 4_50, openingStock: { qty: 10_000 } };
+const TEA = { name: "Green tea", barcode: CODE, salePrice: "450", openingStock: { qty: 10_000 } };
 
 // The camera is refused unless a test grants it.
 test.use({

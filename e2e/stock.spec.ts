@@ -10,8 +10,8 @@ const lines = (page) => page.getByTestId("stock-line");
 const RICE = {
   name: "Rice",
   sku: "R-001",
-  purchasePrice: 2_00,
-  salePrice: 5_00,
+  purchasePrice: "200",
+  salePrice: "500",
   openingStock: { qty: 5_000 },
 };
 
@@ -55,8 +55,8 @@ test("a delivery of two products makes one invoice, moves stock once and sets a 
     prepare: async (book) => {
       await addContact(book, { name: "Mill & Sons", type: "supplier" });
       await addProduct(book, RICE);
-      await addProduct(book, { name: "Oil", purchasePrice: 9_00 });
-      return addProduct(book, { name: "Tea", unit: "kg", salePrice: 8_00 });
+      await addProduct(book, { name: "Oil", purchasePrice: "900" });
+      return addProduct(book, { name: "Tea", unit: "kg", salePrice: "800" });
     },
   });
   const search = page.getByLabel("Name, SKU or barcode");

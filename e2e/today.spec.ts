@@ -38,7 +38,7 @@ test("midnight moves Today on: takings restart, a debt turns overdue and a backu
       for (const id of [contactId, euros])
         await recordSale(book, {
           contactId: id,
-          lines: [{ description: "Work", qty: 1000, unitPrice: 50_00 }],
+          lines: [{ description: "Work", qty: 1000, unitPrice: "5000" }],
         });
     },
   });

@@ -1,6 +1,6 @@
 import { z } from "zod";
-import type { WorkKind } from "@/shared/data/workStore";
 import { linesSchema } from "@/shared/business/lines/model";
+import type { WorkKind } from "@/shared/data/workStore";
 
 /** It counts only while the sale is in that currency. */
 const typedAmount = z.object({ amount: z.int(), currency: z.string() }).nullable();

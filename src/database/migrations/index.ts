@@ -6,9 +6,10 @@ import { toVersion3 } from "./version3";
 
 type Migration = (sql: Sql, report: Progress) => Promise<void>;
 
+const scripted =
+  (script: string): Migration =>
+  (sql) =>
+    sql.script(script);
+
 /** The one at n takes a database from format version n to n + 1. A released one never changes. */
-export const MIGRATIONS: readonly Migration[] = [
-  (sql) => sql.script(VERSION_1),
-  (sql) => sql.script(VERSION_2),
-  toVersion3,
-];
+export const MIGRATIONS: readonly Migration[] = [scripted(VERSION_1), scripted(VERSION_2), toVersion3];

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { NamedShortage } from "@/ledger/stock/shortages";
 import type { Currency } from "@/ledger/money/currency";
 import type { Money } from "@/ledger/money/units";
+import type { NamedShortage } from "@/ledger/stock/shortages";
 import { Banner } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
 

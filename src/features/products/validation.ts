@@ -7,7 +7,10 @@ import { rules } from "@/shared/form";
 
 const orZero = (value: number | null): number => value ?? 0;
 
-const optionalPrice = rules.price().nullable().transform((price) => price ?? NO_PRICE);
+const optionalPrice = rules
+  .price()
+  .nullable()
+  .transform((price) => price ?? NO_PRICE);
 
 export const productSchema = z.object({
   kind: z.enum(["product", "service"]),

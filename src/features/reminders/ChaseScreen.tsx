@@ -27,11 +27,7 @@ export function ChaseScreen(): ReactElement {
   const bucket = BUCKETS.find((each) => each === params.bucket) ?? "overdue";
   const skips = useKeptWork<z.infer<typeof SKIPS.schema>>(SKIPS);
   const skipped = skips.content.date === today ? skips.content.contactIds : [];
-  const step = useLedgerQuery(
-    prepareRoundStep,
-    { bucket, skipped },
-    { enabled: skips.ready },
-  );
+  const step = useLedgerQuery(prepareRoundStep, { bucket, skipped }, { enabled: skips.ready });
   const title = t("reminders.round.title");
 
   if (step.data?.reminder && !step.error) {

@@ -15,9 +15,7 @@ export function RemindScreen(): ReactElement {
   const title = t("reminders.title");
 
   if (reminder.data) {
-    return (
-      <Composer key={contactId} title={title} reminder={reminder.data} onSent={goBack} />
-    );
+    return <Composer key={contactId} title={title} reminder={reminder.data} onSent={goBack} />;
   }
   return (
     <Screen title={title} icon="message-text-outline">

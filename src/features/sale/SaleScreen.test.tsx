@@ -28,14 +28,14 @@ test("a failed save says so and keeps the cart, and trying again saves it once",
   await press("Save sale");
   expect(screen.getByText(/storage is full, so that was not saved/)).toBeTruthy();
   expect(screen.getByTestId("sale-total")).toHaveTextContent(/\$100\.00/);
-  expect(await keptWork(book, CART.name)).toMatchObject({ content: { lines: [{ description: "Rice" }] } });
+  expect(await keptWork(book, CART)).toMatchObject({ content: { lines: [{ description: "Rice" }] } });
   expect(await takings(book)).toEqual([]);
 
   await run(book, "DROP TRIGGER fault");
   await press("Save sale");
   expect(screen.getByText("Sale of $100.00 saved")).toBeTruthy();
   expect(await takings(book)).toMatchObject([{ saleCount: 1, received: 100_00 }]);
-  expect(await keptWork(book, CART.name)).toBeNull();
+  expect(await keptWork(book, CART)).toBeNull();
 });
 
 test("a kept cart says that its customer and warehouse have gone, and asks for a customer again", async () => {
@@ -47,13 +47,13 @@ test("a kept cart says that its customer and warehouse have gone, and asks for a
       productId: 1,
       description: "Rice",
       qty: 1000,
-      discount: 0,
-      vatRate: 0,
+      discount: null,
+      vatRate: null,
       own: null,
-      listed: 90_00,
+      listed: { price: "9000", vatRate: 0 },
     };
     const content = { ...CART.blank, method: "credit", contactId, warehouseId: 2, lines: [line] };
-    await keepWork(book, { name: CART.name, token: "kept", content });
+    await keepWork(book, { kind: CART.kind, token: "kept", content });
     await deleteContact(book, contactId);
     await deleteWarehouse(book, 2);
   });
@@ -71,7 +71,7 @@ test("a kept cart that cannot be read is dropped, and at the free limit a new pr
   const { app } = await renderApp("/sale", async (book) => {
     await fillSmallShop(book);
     for (let count = 2; count < FREE_LIMIT; count++) await addProduct(book, { name: `Product ${count}` });
-    await keepWork(book, { name: CART.name, token: "kept", content: { lines: "unreadable" } });
+    await keepWork(book, { kind: CART.kind, token: "kept", content: { lines: "unreadable" } });
   });
   expect(screen.getByText("Nothing in this sale yet")).toBeTruthy();
   await press("New product");

@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import type { Product } from "@/ledger/products/model";
 import { haptics } from "@/services/haptics";
+import { LineList, LineTotals, withProduct } from "@/shared/business/lines";
+import { ProductResults, ProductSearchBar } from "@/shared/business/pickers";
 import { confirm, Screen, Spinner } from "@/shared/components";
 import { useKeptWork } from "@/shared/data";
 import type { WorkState } from "@/shared/data/workStore";
 import { useFormat } from "@/shared/format/useFormat";
 import { useKeyboardIsUp } from "@/shared/keyboard";
-import { LineList, LineTotals, withProduct } from "@/shared/business/lines";
-import { ProductResults, ProductSearchBar } from "@/shared/business/pickers";
 import { CART, type Cart } from "@/store/cart";
 import { EmptyCart } from "./components/EmptyCart";
 import { PaymentPad } from "./components/PaymentPad";
@@ -97,7 +97,7 @@ function Till({ kept }: { kept: WorkState<Cart> }): ReactElement {
             <SaleWarnings sale={sale} />
             <LineList
               // A cleared cart takes its Undo with it.
-              key={draft.token}
+              key={kept.token}
               newestFirst
               priced={priced}
               onChange={sale.changeLines}

@@ -1,10 +1,10 @@
-import { NO_PRICE, type UnitPrice } from "@/ledger/money/unitPrice";
 import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { FoundContact } from "@/ledger/contacts/search";
 import { lineFacts, type ProductFacts } from "@/ledger/documents/lineFacts";
 import { createDocument } from "@/ledger/documents/operations";
+import { NO_PRICE, type UnitPrice } from "@/ledger/money/unitPrice";
 import { ONE_UNIT, type Quantity } from "@/ledger/money/units";
 import { lowStock, type Urgency } from "@/ledger/stock/low";
 import { ContactSheet } from "@/shared/business/pickers";
@@ -54,7 +54,9 @@ export function ReorderScreen(): ReactElement {
       pricesIncludeVat: 0,
     });
     const priceOf = (product?: ProductFacts | null): UnitPrice | undefined =>
-      abroad ? product?.lastPrices.find(({ packSize }) => packSize === null)?.unitPrice : product?.purchasePrice;
+      abroad
+        ? product?.lastPrices.find(({ packSize }) => packSize === null)?.unitPrice
+        : product?.purchasePrice;
     const lines = chosen.map((product) => ({
       productId: product.productId,
       qty: qtyOf(product),

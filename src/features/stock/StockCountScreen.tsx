@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { ProductResults, ProductSearchBar, WarehousePicker } from "@/shared/business/pickers";
 import {
   Banner,
   Button,
@@ -12,7 +13,6 @@ import {
 } from "@/shared/components";
 import { wholeList } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { ProductResults, ProductSearchBar, WarehousePicker } from "@/shared/business/pickers";
 import { CountedRow } from "./components/CountedRow";
 import { CountReview } from "./components/CountReview";
 import { CountSheet } from "./components/CountSheet";

@@ -1,14 +1,14 @@
-import { NO_PRICE } from "@/ledger/money/unitPrice";
 import type { Href } from "expo-router";
 import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { contactById } from "@/ledger/contacts/search";
+import { NO_PRICE } from "@/ledger/money/unitPrice";
 import { enterStock } from "@/ledger/stock/receive";
+import { AccountField, ContactField, WarehouseField } from "@/shared/business/pickers";
 import { useBook, useLedgerOperation, useLedgerQuery, useShop } from "@/shared/data";
 import { PriceField, SegmentedField, SwitchField, TextField, useAppForm } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
-import { AccountField, ContactField, WarehouseField } from "@/shared/business/pickers";
 import { EntryTotals } from "./components/EntryTotals";
 import { MovementForm } from "./components/MovementForm";
 import { StockChange } from "./components/StockChange";

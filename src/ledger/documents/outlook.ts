@@ -1,8 +1,8 @@
 import { overCreditLimit } from "../contacts/creditLimit";
 import { monthOf, type IsoDate } from "../dates/calendar";
 import { sumOf, type Money } from "../money/units";
-import { shortagesOf, type NamedShortage } from "../stock/shortages";
 import type { StockChange } from "../stock/model";
+import { shortagesOf, type NamedShortage } from "../stock/shortages";
 import { followerOf } from "./convert";
 import type { ListedDocument } from "./listed";
 import { nextTypesOf, type FollowerType } from "./model";
@@ -40,9 +40,16 @@ export interface NextStep {
 export const postingAs = (document: Postable): Posting =>
   postingOf(document, [], { baseCurrency: document.currency });
 
-function shortagesIn({ levels, lines, warehouseName }: DocumentView, changes: readonly StockChange[]): NamedShortage[] {
+function shortagesIn(
+  { levels, lines, warehouseName }: DocumentView,
+  changes: readonly StockChange[],
+): NamedShortage[] {
   const names = new Map(lines.map(({ productId, description }) => [productId, description]));
-  return shortagesOf(changes, levels).map((short) => ({ ...short, name: names.get(short.productId) ?? "", warehouseName }));
+  return shortagesOf(changes, levels).map((short) => ({
+    ...short,
+    name: names.get(short.productId) ?? "",
+    warehouseName,
+  }));
 }
 
 export function nextStepOf(view: DocumentView): NextStep | null {

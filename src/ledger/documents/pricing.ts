@@ -3,7 +3,14 @@ import type { Terms } from "../business/model";
 import type { Side } from "../contacts/model";
 import type { Currency } from "../money/currency";
 import { checkPrice, scaledPrice, type UnitPrice } from "../money/unitPrice";
-import { checkPercent, checkPositive, checkSigned, ONE_UNIT, type Percent, type Quantity } from "../money/units";
+import {
+  checkPercent,
+  checkPositive,
+  checkSigned,
+  ONE_UNIT,
+  type Percent,
+  type Quantity,
+} from "../money/units";
 import type { PricedProduct } from "../products/model";
 import type { ContactRef } from "../references";
 import { refuse } from "../refusal";

@@ -1,5 +1,6 @@
 import type { Currency } from "../money/currency";
-import { worth, type Money } from "../money/units";
+import { priceOf, worth } from "../money/unitPrice";
+import type { Money } from "../money/units";
 import { samplesOf, type Headings } from "./headings";
 import type { PreviewRow } from "./model";
 import type { Table } from "./table";
@@ -24,8 +25,8 @@ export function* totalsOf(rows: readonly PreviewRow[], baseCurrency: Currency): 
     const { stock = 0, purchasePrice = 0, salePrice = 0, balance = 0, currency = baseCurrency } = item;
     totals.count++;
     if (stock > 0) {
-      totals.atPurchase += worth(stock, purchasePrice);
-      totals.atSale += worth(stock, salePrice);
+      totals.atPurchase += worth(stock, priceOf(purchasePrice));
+      totals.atSale += worth(stock, priceOf(salePrice));
     }
     const sums = balance > 0 ? totals.debts : totals.credits;
     if (balance !== 0) sums.set(currency, (sums.get(currency) ?? 0) + Math.abs(balance));

@@ -1,6 +1,7 @@
 import { fromDecimal } from "../money/decimal";
-import { checkPercent, checkSigned, PERCENT_DIGITS, worth, type Percent } from "../money/units";
-import { LONGEST_BARCODE } from "../products/operations";
+import { priceOf, worth } from "../money/unitPrice";
+import { checkPercent, checkSigned, PERCENT_DIGITS, type Percent } from "../money/units";
+import { LONGEST_BARCODE } from "../products/barcodes";
 import { parseTypedNumber, typedDecimal } from "../text/typedNumber";
 import type { RowReader } from "./cells";
 import { currenciesOf } from "./currencySigns";
@@ -110,7 +111,7 @@ export function productReader(): (row: RowReader) => ImportedProduct | null {
     }
 
     const { stock = 0, purchasePrice = 0, salePrice = 0 } = product;
-    row.read("stock", () => checkSigned(worth(stock, Math.max(purchasePrice, salePrice)), "stock"));
+    row.read("stock", () => checkSigned(worth(stock, priceOf(Math.max(purchasePrice, salePrice))), "stock"));
     const currencies = row.read("currency", currenciesOf) ?? [];
     if (currencies.length > 0 && !currencies.includes(baseCurrency))
       row.report("otherCurrency", "currency", { currency: baseCurrency });

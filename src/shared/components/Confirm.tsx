@@ -18,28 +18,39 @@ interface Question {
   destructive?: boolean;
 }
 
-type Asked = Question & { answer: (yes: boolean) => void };
+interface Choice<Value> extends Pick<Question, "title" | "message" | "cancelLabel"> {
+  options: readonly { value: Value; label: string; destructive?: boolean }[];
+}
+
+type Asked = Choice<unknown> & { answer: (value: unknown) => void };
 
 const useAsked = create<{ asked: Asked | null }>(() => ({ asked: null }));
 
-/** Asks a yes-or-no question on any platform. A newer question answers an open one with no. */
-export function confirm(question: Question): Promise<boolean> {
-  useAsked.getState().asked?.answer(false);
+/** Asks on any platform, and gives null when the owner backs out. A newer question does that to an open one. */
+export function choose<Value>(choice: Choice<Value>): Promise<Value | null> {
+  useAsked.getState().asked?.answer(null);
   Keyboard.dismiss();
   return new Promise((resolve) => {
-    function answer(yes: boolean): void {
+    function answer(value: unknown): void {
       useAsked.setState({ asked: null });
-      resolve(yes);
+      resolve(value as Value | null);
     }
-    useAsked.setState({ asked: { ...question, answer } });
+    useAsked.setState({ asked: { ...choice, answer } });
   });
 }
+
+export const confirm = async ({
+  confirmLabel: label,
+  destructive,
+  ...question
+}: Question): Promise<boolean> =>
+  (await choose({ ...question, options: [{ value: true, label, destructive }] })) ?? false;
 
 export function ConfirmHost(): ReactElement | null {
   const { asked } = useAsked();
   if (!asked) return null;
   return (
-    <Overlay label={asked.title} onClose={() => asked.answer(false)}>
+    <Overlay label={asked.title} onClose={() => asked.answer(null)}>
       <AreaContext value="more">
         <Dialog {...asked} />
       </AreaContext>
@@ -47,7 +58,7 @@ export function ConfirmHost(): ReactElement | null {
   );
 }
 
-function Dialog({ title, message, confirmLabel, cancelLabel, destructive, answer }: Asked): ReactElement {
+function Dialog({ title, message, options, cancelLabel, answer }: Asked): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   return (
@@ -59,12 +70,15 @@ function Dialog({ title, message, confirmLabel, cancelLabel, destructive, answer
           </Text>
           {!!message && <Text color="secondary">{message}</Text>}
         </ScrollView>
-        <Button
-          variant={destructive ? "danger" : "primary"}
-          label={confirmLabel}
-          onPress={() => answer(true)}
-        />
-        <Button variant="plain" label={cancelLabel ?? t("common.cancel")} onPress={() => answer(false)} />
+        {options.map(({ value, label, destructive }, at) => (
+          <Button
+            key={label}
+            variant={destructive ? "danger" : at === 0 ? "primary" : "secondary"}
+            label={label}
+            onPress={() => answer(value)}
+          />
+        ))}
+        <Button variant="plain" label={cancelLabel ?? t("common.cancel")} onPress={() => answer(null)} />
       </View>
     </DirectionView>
   );

@@ -5,7 +5,7 @@ export { Banner } from "./Banner";
 export { Button } from "./Button";
 export { Card, Divider, Rows } from "./Card";
 export { Chip, ChipBar, Chips } from "./Chips";
-export { confirm } from "./Confirm";
+export { choose, confirm } from "./Confirm";
 export { EmptyState } from "./EmptyState";
 export { Field } from "./Field";
 export { FilterChip } from "./FilterChip";

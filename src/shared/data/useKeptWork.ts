@@ -5,8 +5,8 @@ import { useStore } from "zustand";
 import type { WorkName } from "@/ledger/work/unfinished";
 import { toast } from "../components/Toast";
 import { i18n } from "../i18n/translator";
-import { createWorkStore, type WorkKind, type WorkState } from "./workStore";
 import { useBook } from "./useBook";
+import { createWorkStore, type WorkKind, type WorkState } from "./workStore";
 
 /**
  * Work that outlives its screen and the app. `kind` is read once. Save the work with `token`, which deletes what
@@ -19,7 +19,9 @@ export function useKeptWork<Content>(kind: WorkKind<Content>): WorkState<Content
     createWorkStore(book, kind, {
       // For a screen that shows what is waiting, through `keptDraft`.
       onWritten: () =>
-        void client.invalidateQueries({ predicate: ({ queryKey }) => (queryKey.at(-1) as Partial<WorkName> | null)?.kind === kind.kind }),
+        void client.invalidateQueries({
+          predicate: ({ queryKey }) => (queryKey.at(-1) as Partial<WorkName> | null)?.kind === kind.kind,
+        }),
       onFailed: () => toast(i18n.t("lines.notKept"), { tone: "error" }),
     }),
   );

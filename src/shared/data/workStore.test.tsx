@@ -3,7 +3,7 @@ import { recordSale } from "@/ledger/documents/sale";
 import { CASH, linesFor, newBook } from "../../../tests/support/book";
 import { createWorkStore } from "./workStore";
 
-const KIND = { name: "work", schema: z.object({ amount: z.number() }), blank: { amount: 0 } };
+const KIND = { kind: "work", schema: z.object({ amount: z.number() }), blank: { amount: 0 } };
 
 test("a screen that comes back shows what another did with the same work, and its next save counts", async () => {
   const book = await newBook();

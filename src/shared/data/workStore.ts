@@ -51,12 +51,11 @@ export function createWorkStore<Content>(
       while (behind) {
         behind = false;
         const { content, token } = get();
-        await (isKept(content) ? keepWork(book, { kind, key, token, content }) : discardWork(book, { kind, key })).then(
-          () => {
-            failing = false;
-          },
-          report,
-        );
+        await (
+          isKept(content) ? keepWork(book, { kind, key, token, content }) : discardWork(book, { kind, key })
+        ).then(() => {
+          failing = false;
+        }, report);
       }
       writing = false;
       onWritten();

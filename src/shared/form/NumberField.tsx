@@ -2,7 +2,14 @@ import type { ReactElement } from "react";
 import type { FieldValues } from "react-hook-form";
 import type { Currency } from "@/ledger/money/currency";
 import type { UnitPrice } from "@/ledger/money/unitPrice";
-import { IntegerInput, MoneyInput, PercentInput, PriceInput, QuantityInput, type NumberInputProps } from "./NumberInput";
+import {
+  IntegerInput,
+  MoneyInput,
+  PercentInput,
+  PriceInput,
+  QuantityInput,
+  type NumberInputProps,
+} from "./NumberInput";
 import { useField, type Binding } from "./useField";
 
 type NumberFieldProps<Values extends FieldValues, Value = number> = Binding<Values, Value | null> &

@@ -108,7 +108,10 @@ export function MoneyInput({ currency, ...props }: NumberInputProps & { currency
   return <NumberInput unit={useFormat().symbol(currency)} {...props} kind={moneyKind(currency)} />;
 }
 
-export function PriceInput({ currency, ...props }: NumberInputProps<UnitPrice> & { currency: Currency }): ReactElement {
+export function PriceInput({
+  currency,
+  ...props
+}: NumberInputProps<UnitPrice> & { currency: Currency }): ReactElement {
   return <NumberInput unit={useFormat().symbol(currency)} {...props} kind={priceKind(currency)} />;
 }
 

@@ -1,8 +1,19 @@
 import { currencyDigits, type Currency } from "@/ledger/money/currency";
 import { toDecimal, toShortDecimal } from "@/ledger/money/decimal";
-import { EXTRA_DIGITS, priceFromDecimal, priceOf, priceToDecimal, type UnitPrice } from "@/ledger/money/unitPrice";
+import {
+  EXTRA_DIGITS,
+  priceFromDecimal,
+  priceOf,
+  priceToDecimal,
+  type UnitPrice,
+} from "@/ledger/money/unitPrice";
 import { PERCENT_DIGITS, QUANTITY_DIGITS } from "@/ledger/money/units";
-import { parseTypedNumber, parseTypedQuantity, typedDecimal, type DecimalSign } from "@/ledger/text/typedNumber";
+import {
+  parseTypedNumber,
+  parseTypedQuantity,
+  typedDecimal,
+  type DecimalSign,
+} from "@/ledger/text/typedNumber";
 import { isSum, parseTypedSum } from "@/ledger/text/typedSum";
 
 /** What a number field holds, and how that is read from text and written back. */
@@ -28,7 +39,9 @@ export function moneyKind(currency: Currency): NumberKind<number> {
 export const priceKind = (currency: Currency): NumberKind<UnitPrice> => ({
   digits: currencyDigits(currency) + EXTRA_DIGITS,
   read: (typed, sign) =>
-    isSum(typed) ? priceOf(moneyKind(currency).read(typed, sign)) : priceFromDecimal(typedDecimal(typed, sign), currency),
+    isSum(typed)
+      ? priceOf(moneyKind(currency).read(typed, sign))
+      : priceFromDecimal(typedDecimal(typed, sign), currency),
   write: (price) => priceToDecimal(price, currency),
 });
 

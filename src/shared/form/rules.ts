@@ -49,7 +49,8 @@ export const rules = {
   optionalText: (limit?: number): Rule<string, string | null> =>
     checkedBy((text: string, field) => optionalText(text, field, limit)),
   money: (range: Range = "notNegative"): Rule<number | null, number> => requiredNumber(RANGES[range]),
-  price: (): Rule<UnitPrice | null, UnitPrice> => required<UnitPrice>("form.required").pipe(checkedBy(checkPrice)),
+  price: (): Rule<UnitPrice | null, UnitPrice> =>
+    required<UnitPrice>("form.required").pipe(checkedBy(checkPrice)),
   quantity: (range: Range = "positive"): Rule<number | null, number> => requiredNumber(RANGES[range]),
   percent: (): Rule<number | null, number> => requiredNumber(checkPercent),
   integer: (min: number, max: number): Rule<number | null, number> =>

@@ -1,6 +1,7 @@
 import type { IsoDate, IsoMonth, Period } from "@/ledger/dates/calendar";
 import { currencyDigits, type Currency } from "@/ledger/money/currency";
 import { toDecimal, toShortDecimal } from "@/ledger/money/decimal";
+import { priceToDecimal, type UnitPrice } from "@/ledger/money/unitPrice";
 import {
   PERCENT_DIGITS,
   QUANTITY_DIGITS,
@@ -8,7 +9,6 @@ import {
   type Percent,
   type Quantity,
 } from "@/ledger/money/units";
-import { priceToDecimal, type UnitPrice } from "@/ledger/money/unitPrice";
 import { dateFormat, numberFormat, type Writer } from "@/ledger/text/intl";
 import type { DecimalSign } from "@/ledger/text/typedNumber";
 import { directionOf } from "../i18n/languages";

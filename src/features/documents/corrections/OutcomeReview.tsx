@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import type { NamedShortage } from "@/ledger/stock/shortages";
 import type { Currency } from "@/ledger/money/currency";
 import type { Money } from "@/ledger/money/units";
 import type { MoneyDirection } from "@/ledger/payments/model";
+import type { NamedShortage } from "@/ledger/stock/shortages";
+import { AccountPicker, useAccountChoice } from "@/shared/business/pickers";
 import { Banner, Button, Icon, Segmented, Text } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
 import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
-import { AccountPicker, useAccountChoice } from "@/shared/business/pickers";
 import { space } from "@/shared/theme";
 import { StockWarning } from "../Warnings";
 

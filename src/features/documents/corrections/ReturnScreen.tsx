@@ -3,14 +3,10 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { IsoDate } from "@/ledger/dates/calendar";
 import { canBeReturned, hasWriteOff, paidInto } from "@/ledger/documents/outlook";
-import {
-  leftToReturn,
-  returnInvoiceLines,
-} from "@/ledger/documents/returns";
 import { priceReturn, qtyLeft, type Source } from "@/ledger/documents/pieces";
-import { attempted, Refusal } from "@/ledger/refusal";
-import { errorMessage } from "@/shared/i18n/errorMessage";
+import { leftToReturn, returnInvoiceLines } from "@/ledger/documents/returns";
 import type { DocumentView } from "@/ledger/documents/view";
+import { attempted, Refusal } from "@/ledger/refusal";
 import { LONGEST_NOTE } from "@/ledger/text/fields";
 import { fold, searchWords } from "@/ledger/text/search";
 import { useWarehouseChoice, WarehousePicker } from "@/shared/business/pickers";
@@ -32,6 +28,7 @@ import {
 import { useBook, useLedgerOperation, useLedgerQuery, wholeList } from "@/shared/data";
 import { DateInput } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
+import { errorMessage } from "@/shared/i18n/errorMessage";
 import { useUnsavedGuard } from "@/shared/navigation";
 import { WithDocument } from "../WithDocument";
 import { faultOf, ReturnRow, type Chosen, type OpenLine } from "./ReturnRow";
@@ -96,7 +93,8 @@ function ReturnForm({ invoice, sold }: { invoice: DocumentView; sold: Source }):
   const fault = first && faultOf(chosen[first.position], first);
   const problem = fault
     ? t("form.labelled", { label: first.description, value: t(`refusals.${fault}`) })
-    : priced instanceof Refusal && (pieces.length === 0 ? t("documents.returning.choose") : errorMessage(t, priced));
+    : priced instanceof Refusal &&
+      (pieces.length === 0 ? t("documents.returning.choose") : errorMessage(t, priced));
 
   const words = searchWords(text);
   const shown = open.filter(({ description }) => words.every((word) => fold(description).includes(word)));

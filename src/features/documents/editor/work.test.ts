@@ -13,10 +13,10 @@ test.each([
   "a copy of a 12.00 line (with VAT: %s) under the setting %i is priced %i",
   async (included, now, price) => {
     const book = await newBook(undefined, { pricesIncludeVat: included });
-    const lines = [{ description: "Tea", qty: 3000, unitPrice: 12_00, discount: 10_000 }];
+    const lines = [{ description: "Tea", qty: 3000, unitPrice: "1200", discount: 10_000 }];
     const { id } = await recordSale(book, { lines, accountId: CASH });
     expect(copyOf(await documentView(book, id), { pricesIncludeVat: now }).lines).toMatchObject([
-      { qty: 3000, discount: 10_000, own: { price } },
+      { qty: 3000, discount: 10_000, own: { price: `${price}` } },
     ]);
   },
 );

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import type { Business } from "@/ledger/business/model";
-import { billOf, DOCUMENT_TYPES } from "@/ledger/documents/model";
 import { SIDES } from "@/ledger/contacts/model";
+import { billOf, DOCUMENT_TYPES } from "@/ledger/documents/model";
 import type { DocumentView } from "@/ledger/documents/view";
 import type { ExchangeRate } from "@/ledger/money/exchangeRate";
 import { switchedPrice } from "@/ledger/products/margin";
@@ -43,7 +43,10 @@ export function copyOf(view: DocumentView, shop: Pick<Business, "pricesIncludeVa
   const { contactId, warehouseId, notes, currency, side, pricesIncludeVat } = view;
   const lines =
     side === "sale" && pricesIncludeVat !== shop.pricesIncludeVat
-      ? view.lines.map((line) => ({ ...line, unitPrice: switchedPrice(line.unitPrice, line.vatRate, pricesIncludeVat === 1) }))
+      ? view.lines.map((line) => ({
+          ...line,
+          unitPrice: switchedPrice(line.unitPrice, line.vatRate, pricesIncludeVat === 1),
+        }))
       : view.lines;
   return {
     ...BLANK_WORK,

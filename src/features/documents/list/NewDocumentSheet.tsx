@@ -7,7 +7,13 @@ import { kindName, TYPE_ICONS } from "../labels";
 import { openNewDocument } from "../routes";
 
 /** It is open while mounted. */
-export function NewDocumentSheet({ side: first, onClose }: { side: Side; onClose: () => void }): ReactElement {
+export function NewDocumentSheet({
+  side: first,
+  onClose,
+}: {
+  side: Side;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const [side, setSide] = useState(first);
   return (

@@ -1,9 +1,9 @@
-import type { UnitPrice } from "@/ledger/money/unitPrice";
 import type { Business } from "@/ledger/business/model";
 import type { DocumentLine } from "@/ledger/documents/model";
 import { settledParts } from "@/ledger/documents/outlook";
 import { shownAmount, vatByRate } from "@/ledger/documents/totals";
 import type { DocumentView } from "@/ledger/documents/view";
+import type { UnitPrice } from "@/ledger/money/unitPrice";
 import type { Money } from "@/ledger/money/units";
 import type { Translator } from "@/shared/i18n/translator";
 import type { Column, Fact, PrintedPage, Table } from "@/shared/print";

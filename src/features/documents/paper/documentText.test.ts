@@ -16,7 +16,7 @@ test("an invoice reads as a chat message, with an awkward name as it was typed",
   const book = await newBook();
   await updateBusiness(book, { paymentDetails: "IBAN DE02" });
   const contactId = await addContact(book, { name: "O'Neil & <Sons> {{x}} $t(y)", paymentTermDays: 30 });
-  const lines = [{ description: "Rice {{qty}}", qty: 2_000, unitPrice: 100_00, discount: 10_000 }];
+  const lines = [{ description: "Rice {{qty}}", qty: 2_000, unitPrice: "10000", discount: 10_000 }];
   const { id } = await recordSale(book, { contactId, lines, accountId: CASH, paid: 16_00 });
   expect(await textOf(book, id)).toBe(`*Invoice INV-2026-0001*
 Corner Shop
@@ -37,7 +37,7 @@ Paid: €16.00
 *Payment details*
 IBAN DE02`);
 
-  const delivery = await textOf(book, (await convertDocument(book, id)).id);
+  const delivery = await textOf(book, (await convertDocument(book, { id })).id);
   expect(delivery).toContain("1. Rice {{qty}}\n    Quantity: 2");
   expect(delivery).not.toContain("€");
 });
@@ -45,7 +45,7 @@ IBAN DE02`);
 test("a walk-in's receipt has shelf prices, and names no customer or due date", async () => {
   const book = await newBook("2026-01-15", { pricesIncludeVat: true });
   const { id } = await recordSale(book, {
-    lines: [{ description: "Gum", qty: 1_000, unitPrice: 99 }],
+    lines: [{ description: "Gum", qty: 1_000, unitPrice: "99" }],
     accountId: CASH,
   });
   const text = await textOf(book, id);

@@ -16,7 +16,7 @@ function stepsAhead({ chain }: DocumentView): DocumentType[] {
   let previous = last?.type;
   while (next) {
     ahead.push(next);
-    [previous, next] = [next, nextTypeOf({ type: next, movesStock: previous === "order" ? 1 : 0 })];
+    [previous, next] = [next, nextTypesOf({ type: next, movesStock: previous === "order" ? 1 : 0 })[0]];
   }
   return ahead;
 }

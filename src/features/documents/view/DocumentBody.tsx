@@ -41,7 +41,9 @@ export function DocumentBody({ view }: { view: DocumentView }): ReactElement {
   const lineCount = t("documents.lineCount", { count: lines.length });
 
   const awaitsGoods = view.type === "order" && view.side === "sale" && canBeRevised(view);
-  const short = new Map((awaitsGoods ? nextStepOf(view)?.short : null)?.map((each) => [each.productId, each]));
+  const short = new Map(
+    (awaitsGoods ? nextStepOf(view)?.short : null)?.map((each) => [each.productId, each]),
+  );
 
   function stockPill({ productId, isGoods }: DocumentLine): PillProps | null {
     if (!awaitsGoods || !isGoods) return null;

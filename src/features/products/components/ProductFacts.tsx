@@ -1,6 +1,6 @@
-import type { UnitPrice } from "@/ledger/money/unitPrice";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import type { UnitPrice } from "@/ledger/money/unitPrice";
 import { marginOf } from "@/ledger/products/margin";
 import type { Product } from "@/ledger/products/model";
 import { Amount, Card, Detail } from "@/shared/components";

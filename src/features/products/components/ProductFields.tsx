@@ -5,11 +5,11 @@ import { View } from "react-native";
 import { labelsInUse } from "@/ledger/products/list";
 import { marginOf } from "@/ledger/products/margin";
 import { fold } from "@/ledger/text/search";
+import { ProductKindField, SalePriceField, WarehouseField } from "@/shared/business/pickers";
 import { Chip, ChipBar, Inline, Text } from "@/shared/components";
 import { useLedgerQuery, useShop } from "@/shared/data";
 import { PriceField, PercentField, QuantityField, TextField, type AppForm } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
-import { ProductKindField, SalePriceField, WarehouseField } from "@/shared/business/pickers";
 import { ScanButton } from "@/shared/scanner";
 import { productSchema, type ProductValues, type ValidProduct } from "../validation";
 

@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ProductDetail } from "@/ledger/products/detail";
 import { PACE_DAYS } from "@/ledger/stock/pace";
+import { useQuantityText } from "@/shared/business/stock";
 import { LineChart } from "@/shared/charts";
 import { Banner, Card, FittedText, Row, Rows, Section, Summary, Text } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
-import { useQuantityText } from "@/shared/business/stock";
 
 export function StockCard({ product }: { product: ProductDetail }): ReactElement {
   const { t } = useTranslation();

@@ -8,7 +8,6 @@ import { confirmLeaving } from "@/shared/navigation/useUnsavedGuard";
 import { useMessage } from "../hooks/useMessage";
 import { usePhone } from "../hooks/usePhone";
 import { useSending } from "../hooks/useSending";
-import type { Extras } from "../message";
 import type { PreparedReminder } from "../prepare";
 import { DebtCard } from "./DebtCard";
 import { MessageEditor } from "./MessageEditor";

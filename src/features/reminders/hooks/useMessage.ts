@@ -1,10 +1,9 @@
-import { usePreference } from "@/shared/data";
-import { NO_EXTRAS } from "../message";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { ReminderTone } from "@/ledger/reminders/model";
 import { confirm } from "@/shared/components";
-import { templateOf, withExtras, writeMessage, type Extras, type MessageSource } from "../message";
+import { usePreference } from "@/shared/data";
+import { NO_EXTRAS, templateOf, withExtras, writeMessage, type Extras, type MessageSource } from "../message";
 
 export interface Message {
   text: string;

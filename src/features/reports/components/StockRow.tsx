@@ -1,7 +1,7 @@
-import { NO_PRICE } from "@/ledger/money/unitPrice";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { NO_PRICE } from "@/ledger/money/unitPrice";
 import type { ValuedProduct } from "@/ledger/reports/inventory";
 import { Amount, Row } from "@/shared/components";
 import { useShop } from "@/shared/data";

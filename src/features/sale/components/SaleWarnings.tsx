@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { overCreditLimit } from "@/ledger/contacts/creditLimit";
 import { StyleSheet, View } from "react-native";
+import { overCreditLimit } from "@/ledger/contacts/creditLimit";
 import { Banner } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
 import { space } from "@/shared/theme";

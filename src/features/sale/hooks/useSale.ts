@@ -4,10 +4,10 @@ import { contactById, type FoundContact } from "@/ledger/contacts/search";
 import type { Currency } from "@/ledger/money/currency";
 import type { Money } from "@/ledger/money/units";
 import type { Warehouse } from "@/ledger/stock/warehouses";
-import { useLedgerQuery, useShop } from "@/shared/data";
-import type { WorkState } from "@/shared/data/workStore";
 import { usePricedLines, type ChangeLines, type PricedLines } from "@/shared/business/lines";
 import { useAccountChoice, useWarehouseChoice } from "@/shared/business/pickers";
+import { useLedgerQuery, useShop } from "@/shared/data";
+import type { WorkState } from "@/shared/data/workStore";
 import type { Cart } from "@/store/cart";
 import { settlementOf, type Settlement } from "../settlement";
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { stockLevelsOf } from "@/ledger/stock/levels";
+import { WarehousePicker } from "@/shared/business/pickers";
+import { useQuantityText } from "@/shared/business/stock";
 import { Button } from "@/shared/components";
 import { useLedgerQuery } from "@/shared/data";
 import { FormSheet, QuantityField, useAppForm } from "@/shared/form";
-import { WarehousePicker } from "@/shared/business/pickers";
-import { useQuantityText } from "@/shared/business/stock";
 import type { CountedProduct } from "../countWork";
 import type { CountInProgress } from "../hooks/useCount";
 import { countedSchema } from "../validation";

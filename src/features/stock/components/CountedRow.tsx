@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useQuantityText } from "@/shared/business/stock";
 import { FittedText, Row } from "@/shared/components";
 import { useShop } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { useQuantityText } from "@/shared/business/stock";
 import { differenceOf, differenceValue, type Counted } from "../countWork";
 
 export function CountedRow({ line, onPress }: { line: Counted; onPress?: () => void }): ReactElement {

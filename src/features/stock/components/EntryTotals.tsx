@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Currency } from "@/ledger/money/currency";
 import { totalled } from "@/ledger/documents/bill";
 import { priceLine, termsFor } from "@/ledger/documents/pricing";
+import type { Currency } from "@/ledger/money/currency";
 import { NO_PRICE } from "@/ledger/money/unitPrice";
 import { attempted, Refusal, refuse } from "@/ledger/refusal";
 import { Amount, Banner, Card, Detail } from "@/shared/components";
@@ -24,8 +24,15 @@ export function EntryTotals({ lines, currency, invoiced }: EntryTotalsProps): Re
     totalled(
       lines.flatMap(({ qty, unitCost, product }) => {
         const unitPrice = unitCost ?? (invoiced ? NO_PRICE : product.purchasePrice);
-        const line = { description: product.name, qty: qty ?? 0, unitPrice, vatRate: invoiced ? product.vatRate : 0 };
-        return qty ? [priceLine(line, { ...termsFor(shop, "purchase", null), product: () => refuse("notFound") })] : [];
+        const line = {
+          description: product.name,
+          qty: qty ?? 0,
+          unitPrice,
+          vatRate: invoiced ? product.vatRate : 0,
+        };
+        return qty
+          ? [priceLine(line, { ...termsFor(shop, "purchase", null), product: () => refuse("notFound") })]
+          : [];
       }),
     ),
   );

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ONE_UNIT } from "@/ledger/money/units";
 import type { Product } from "@/ledger/products/model";
+import { ProductResults, ProductSearchBar, ProductSheet } from "@/shared/business/pickers";
 import { Banner, Button, Card, IconButton, Inline, Text, toast } from "@/shared/components";
 import { useBook } from "@/shared/data";
 import {
@@ -16,7 +17,6 @@ import {
   type AppForm,
 } from "@/shared/form";
 import { useGoBack } from "@/shared/navigation";
-import { ProductResults, ProductSearchBar, ProductSheet } from "@/shared/business/pickers";
 import { space } from "@/shared/theme";
 import { lineOf, type MovementLine, type MovementValues } from "../validation";
 import { LastScanned } from "./LastScanned";
@@ -50,7 +50,7 @@ export function MovementForm<Values extends MovementValues, Valid>(
   const goBack = useGoBack("/stock");
   const { fields, append, remove } = useFieldArray({ control: form.control, name: "lines" });
   useDateFollowsToday(form);
-  const [lines, date] = useWatch({ control: form.control, name: ["lines", "date"] });
+  const [lines] = useWatch({ control: form.control, name: ["lines", "date"] });
   const [text, setText] = useState("");
   const [browsing, setBrowsing] = useState(false);
   const [latest, setLatest] = useState({ productId: lines[0]?.productId, byHand: true });

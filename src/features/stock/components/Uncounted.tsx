@@ -1,9 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { listProducts } from "@/ledger/products/list";
+import { ProductRow } from "@/shared/business/stock";
 import { EmptyState, PagedList } from "@/shared/components";
 import { useLedgerPages } from "@/shared/data";
-import { ProductRow } from "@/shared/business/stock";
 import type { CountedProduct } from "../countWork";
 import { type CountInProgress } from "../hooks/useCount";
 

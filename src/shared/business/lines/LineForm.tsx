@@ -92,11 +92,7 @@ export function LineForm({ pricing, start, unit, focus, onSave, ...sheet }: Line
         strong
         label={t("lines.lineTotal")}
         value={
-          typeof amount === "number" ? (
-            <Amount variant="figure" value={amount} currency={currency} />
-          ) : (
-            "–"
-          )
+          typeof amount === "number" ? <Amount variant="figure" value={amount} currency={currency} /> : "–"
         }
       />
     </FormSheet>

@@ -37,7 +37,11 @@ export function LineRow({ row, pricing, onEdit, onStep, onRemove }: LineRowProps
           </Text>
           <View style={styles.figures}>
             {amounts && (
-              <Amount color="accent" value={shownAmount(amounts, pricing.pricesIncludeVat)} currency={pricing.currency} />
+              <Amount
+                color="accent"
+                value={shownAmount(amounts, pricing.pricesIncludeVat)}
+                currency={pricing.currency}
+              />
             )}
             {(line.qty !== ONE_UNIT || discount > 0) && !!each && <Text variant="meta">{each}</Text>}
             {discount > 0 && (

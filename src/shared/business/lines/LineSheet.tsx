@@ -1,6 +1,6 @@
-import { contactById } from "@/ledger/contacts/search";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { contactById } from "@/ledger/contacts/search";
 import { ONE_UNIT } from "@/ledger/money/units";
 import { Button } from "@/shared/components";
 import { useLedgerQuery, useShop } from "@/shared/data";
@@ -74,7 +74,9 @@ export function FreeLineSheet({
       onSave={({ unitPrice, vatRate, ...terms }) => {
         const own = { price: unitPrice, currency: pricing.currency };
         const typedVat = vatRate === usualVat ? null : vatRate;
-        onChange((lines) => withLine(lines, { ...terms, vatRate: typedVat, productId: null, listed: null, own }));
+        onChange((lines) =>
+          withLine(lines, { ...terms, vatRate: typedVat, productId: null, listed: null, own }),
+        );
       }}
     />
   );

@@ -5,7 +5,10 @@ import { Amount, Banner, Card, Detail, Divider } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
 import type { PricedLines, LineSetting } from "./preview";
 
-type Totalled = Pick<PricedLines, "bands"> & { totals: Totals | null; pricing: Pick<LineSetting, "currency"> };
+type Totalled = Pick<PricedLines, "bands"> & {
+  totals: Totals | null;
+  pricing: Pick<LineSetting, "currency">;
+};
 
 /** Net, VAT by rate and the total. */
 export function LineTotals({ priced }: { priced: Totalled }): ReactElement {
@@ -17,7 +20,10 @@ export function LineTotals({ priced }: { priced: Totalled }): ReactElement {
   return (
     <Card testID="totals">
       {totals.amountOff > 0 && (
-        <Detail label={t("lines.amountOff")} value={<Amount value={-totals.amountOff} currency={currency} />} />
+        <Detail
+          label={t("lines.amountOff")}
+          value={<Amount value={-totals.amountOff} currency={currency} />}
+        />
       )}
       <Detail label={t("lines.net")} value={<Amount value={totals.subtotal} currency={currency} />} />
       {bands.map(({ vatRate, net, vat }) => (

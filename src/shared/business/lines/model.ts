@@ -30,7 +30,9 @@ const lineSchema = z.object({
 /** For the schema of unfinished work that holds lines. */
 export const linesSchema = z.array(lineSchema);
 
-export const billSchema = z.object({ off: z.int(), offPercent: z.int(), roundTo: z.int(), total: z.int() }).partial();
+export const billSchema = z
+  .object({ off: z.int(), offPercent: z.int(), roundTo: z.int(), total: z.int() })
+  .partial();
 
 /** A line as it is being written. `previewLines` works out what it comes to. */
 export type Line = z.infer<typeof lineSchema>;
@@ -73,7 +75,11 @@ export function withProduct(lines: readonly Line[], product: Product, side: Side
 }
 
 /** A document's lines, to edit (`stored`) or to copy into a new one. */
-export function linesFromDocument(lines: readonly DocumentLine[], currency: Currency, stored: boolean): Line[] {
+export function linesFromDocument(
+  lines: readonly DocumentLine[],
+  currency: Currency,
+  stored: boolean,
+): Line[] {
   return lines.map(({ productId, description, qty, unit, packSize, unitPrice, vatRate, discount }, at) => ({
     key: at + 1,
     productId,

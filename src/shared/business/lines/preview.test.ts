@@ -1,6 +1,8 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import type { Book } from "@/ledger/book";
+import { businessDetails } from "@/ledger/business/queries";
+import { savePriceList } from "@/ledger/prices/lists";
 import { addContact } from "@/ledger/contacts/operations";
 import { lineFacts } from "@/ledger/documents/lineFacts";
 import { recordSale } from "@/ledger/documents/sale";
@@ -16,7 +18,7 @@ import { productsByIds } from "@/ledger/products/search";
 import { addWarehouse } from "@/ledger/stock/warehouses";
 import { CASH, MAIN, newBook } from "../../../../tests/support/book";
 import { withChange, withLineAt, withoutLine, withProduct, type Line } from "./model";
-import { priceLines, type LineSetting } from "./preview";
+import { previewLines, type LineSetting } from "./preview";
 
 const WALK_IN: LineSetting = { side: "sale", currency: "EUR", contactId: null, pricesIncludeVat: false };
 
@@ -33,9 +35,11 @@ async function priced(book: Book, lines: Line[], changes: Partial<LineSetting> =
   const pricing = { ...WALK_IN, ...changes };
   const facts = await lineFacts(book, {
     productIds: lines.flatMap(({ productId }) => productId ?? []),
-    lastWith: pricing.contactId ? { contactId: pricing.contactId, side: "sale", pricesIncludeVat: 0 } : null,
+    contactId: pricing.contactId,
+    side: "sale",
+    pricesIncludeVat: 0,
   });
-  return priceLines(lines, pricing, "EUR", facts);
+  return previewLines(lines, pricing, await businessDetails(book), facts);
 }
 
 const freeLine = (key: number, price: number, terms: Partial<Line> = {}): Line => ({
@@ -45,7 +49,7 @@ const freeLine = (key: number, price: number, terms: Partial<Line> = {}): Line =
   qty: 1000,
   discount: 0,
   vatRate: 0,
-  own: { price, currency: "EUR" },
+  own: { price: `${price}`, currency: "EUR" },
   listed: null,
   ...terms,
 });
@@ -67,7 +71,11 @@ test.each([false, true])(
           all.map(({ price, ...rest }, key) => freeLine(key, price, rest)),
           { pricesIncludeVat },
         );
-        const lines = all.map(({ price, ...rest }) => ({ ...rest, description: "Item", unitPrice: price }));
+        const lines = all.map(({ price, ...rest }) => ({
+          ...rest,
+          description: "Item",
+          unitPrice: `${price}`,
+        }));
         const saved = recordSale(book, { accountId: CASH, lines: inputs ?? lines });
         if (inputs) expect((await saved).total).toBe(totals?.total);
         else await expect(saved).rejects.toMatchObject({ code: "tooLarge" });
@@ -80,17 +88,17 @@ test.each([false, true])(
 test("kept lines follow a new price unless one was typed, and outlive a deleted or archived product", async () => {
   const book = await newBook();
   const names = ["Repriced", "Typed", "Deleted", "Archived"];
-  const added = await linesOf(book, ...names.map((name) => ({ name, salePrice: 10_00 })));
-  const lines = withChange(added, 2, () => ({ own: { price: 9_00, currency: "EUR" } }));
-  for (const id of [1, 2]) await updateProduct(book, { id, salePrice: 12_00, vatRate: 0 });
+  const added = await linesOf(book, ...names.map((name) => ({ name, salePrice: "1000" })));
+  const lines = withChange(added, 2, () => ({ own: { price: "900", currency: "EUR" }, vatRate: 20_000 }));
+  for (const id of [1, 2]) await updateProduct(book, { id, salePrice: "1200", vatRate: 0 });
   await deleteProduct(book, 3);
   await archiveProduct(book, { id: 4, archived: true });
 
   const { rows, inputs } = await priced(book, lines);
   expect(rows).toMatchObject([
-    { unitPrice: 12_00, vatRate: 0, notes: [{ kind: "repriced", was: 10_00 }] },
-    { unitPrice: 9_00, vatRate: 20_000, notes: [] },
-    { unitPrice: 10_00, notes: [{ kind: "deleted" }], problem: undefined },
+    { unitPrice: "1200", vatRate: 0, notes: [{ kind: "repriced", was: "1000" }] },
+    { unitPrice: "900", vatRate: 20_000, notes: [] },
+    { unitPrice: "1000", notes: [{ kind: "deleted" }], problem: undefined },
     { problem: "archived" },
   ]);
   expect(inputs).toBeNull();
@@ -109,21 +117,46 @@ test("kept lines follow a new price unless one was typed, and outlive a deleted 
 
 test("another currency takes the contact's latest price, and never a price typed in the old one", async () => {
   const book = await newBook();
-  const added = await linesOf(book, { name: "Tea", salePrice: 2_00 }, { name: "Oil", salePrice: 5_00 });
-  const lines = withChange(added, 2, () => ({ own: { price: 4_00, currency: "EUR" } }));
+  const added = await linesOf(book, { name: "Tea", salePrice: "200" }, { name: "Oil", salePrice: "500" });
+  const lines = withChange(added, 2, () => ({ own: { price: "400", currency: "EUR" } }));
   const contactId = await addContact(book, { name: "Sato", currency: "JPY" });
   const other = await addContact(book, { name: "Ito", currency: "JPY" });
-  const sell = (to: number, date: string, unitPrice: number) =>
+  const sell = (to: number, date: string, unitPrice: string) =>
     recordSale(book, { contactId: to, date, lines: [{ productId: 1, qty: 1000, unitPrice }] });
-  await sell(contactId, "2026-01-10", 300);
-  await sell(contactId, "2026-01-10", 320);
-  await sell(contactId, "2026-01-02", 280);
-  await sell(other, "2026-01-15", 999);
+  await sell(contactId, "2026-01-10", "300");
+  await sell(contactId, "2026-01-10", "320");
+  await sell(contactId, "2026-01-02", "280");
+  await sell(other, "2026-01-15", "999");
 
   expect((await priced(book, lines, { contactId, currency: "JPY" })).rows).toMatchObject([
-    { unitPrice: 320, notes: [{ kind: "lastPrice" }] },
+    { unitPrice: "320", notes: [{ kind: "lastPrice" }] },
     { unitPrice: null, problem: "needsPrice" },
   ]);
+});
+
+test("a customer's list, a pack and an agreed total are shown as they are saved", async () => {
+  const book = await newBook();
+  const packs = [{ name: "Carton", size: 12_000 }];
+  const [tea, oil] = await linesOf(
+    book,
+    { name: "Tea", salePrice: "200", packs },
+    { name: "Oil", salePrice: "500" },
+  );
+  const priceListId = await savePriceList(book, {
+    name: "Trade",
+    percent: 10_000,
+    prices: [{ productId: 1, price: "150" }],
+  });
+  const contactId = await addContact(book, { name: "Cafe", priceListId, noVat: true });
+  const bill = { total: 22_00 };
+
+  const { rows, totals, inputs } = await priced(book, [{ ...tea, pack: packs[0] }, oil], { contactId, bill });
+  expect(rows).toMatchObject([
+    { unit: "Carton", unitPrice: "1800", discount: 0, vatRate: 0 },
+    { unitPrice: "500", discount: 10_000, vatRate: 0 },
+  ]);
+  expect(totals).toMatchObject({ amountOff: 50, total: 22_00 });
+  expect(await recordSale(book, { contactId, bill, lines: inputs })).toMatchObject({ total: 22_00 });
 });
 
 test("stock is short by all of a product's lines together, and the fullest other warehouse is named", async () => {
@@ -131,9 +164,9 @@ test("stock is short by all of a product's lines together, and the fullest other
   const warehouseId = await addWarehouse(book, "Back room");
   const [here, there, service] = (await linesOf(
     book,
-    { name: "Here", salePrice: 1, openingStock: { qty: 1000 } },
-    { name: "There", salePrice: 1, openingStock: { qty: 5000, warehouseId } },
-    { name: "Repair", salePrice: 1, kind: "service" },
+    { name: "Here", salePrice: "1", openingStock: { qty: 1000 } },
+    { name: "There", salePrice: "1", openingStock: { qty: 5000, warehouseId } },
+    { name: "Repair", salePrice: "1", kind: "service" },
   )) as [Line, Line, Line];
   const notesOf = async (...lines: Line[]) =>
     (await priced(book, lines, { leavingWarehouseId: MAIN })).rows.map(({ notes }) => notes);
@@ -150,6 +183,6 @@ test("stock is short by all of a product's lines together, and the fullest other
 
 test("a line that is put back keeps its place, and takes no key that is in use", () => {
   const lines = withLineAt([freeLine(1, 100), freeLine(2, 300)], freeLine(2, 200), 1);
-  expect(lines.map(({ own }) => own?.price)).toEqual([100, 200, 300]);
+  expect(lines.map(({ own }) => own?.price)).toEqual(["100", "200", "300"]);
   expect(new Set(lines.map(({ key }) => key)).size).toBe(3);
 });

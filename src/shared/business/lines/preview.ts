@@ -3,7 +3,15 @@ import { applyBill } from "@/ledger/documents/bill";
 import type { LineFacts, ProductFacts } from "@/ledger/documents/lineFacts";
 import type { Bill, DocumentLine, Priced } from "@/ledger/documents/model";
 import { postingOf } from "@/ledger/documents/posting";
-import { priceLine, termsFor, usualPrice, usualVatRate, type LineInput, type PriceTerms, type ShopTerms } from "@/ledger/documents/pricing";
+import {
+  priceLine,
+  termsFor,
+  usualPrice,
+  usualVatRate,
+  type LineInput,
+  type PriceTerms,
+  type ShopTerms,
+} from "@/ledger/documents/pricing";
 import { vatByRate, type VatBand } from "@/ledger/documents/totals";
 import type { Currency } from "@/ledger/money/currency";
 import { NO_PRICE, type UnitPrice } from "@/ledger/money/unitPrice";
@@ -76,7 +84,12 @@ const asListed = ({ productId, description, listed }: Line, { defaultVat }: Shop
   lastPrices: [],
 });
 
-function previewLine(line: Line, found: ProductFacts | null | undefined, terms: PriceTerms, shop: ShopTerms): PricedLine {
+function previewLine(
+  line: Line,
+  found: ProductFacts | null | undefined,
+  terms: PriceTerms,
+  shop: ShopTerms,
+): PricedLine {
   const product = found ?? asListed(line, shop);
   const own = line.own?.currency === terms.currency ? line.own.price : null;
   const usual = own === null && (found || line.listed) ? usualPrice(product, line.pack, terms) : null;
@@ -85,7 +98,10 @@ function previewLine(line: Line, found: ProductFacts | null | undefined, terms: 
   const discount = line.discount ?? usual?.discount ?? 0;
   const vatRate = line.vatRate ?? usualVatRate(product, terms);
   const priced =
-    unitPrice && attempted(() => priceLine({ ...line, unitPrice, discount, vatRate }, { ...terms, product: () => product }));
+    unitPrice &&
+    attempted(() =>
+      priceLine({ ...line, unitPrice, discount, vatRate }, { ...terms, product: () => product }),
+    );
 
   const notes: LineNote[] = [];
   if (usual?.unitPrice === NO_PRICE) notes.push({ kind: "noPrice" });
@@ -113,9 +129,16 @@ function problemOf(priced: DocumentLine | Refusal | null): LineProblem | undefin
   return undefined;
 }
 
-function noteShortages(rows: PricedLine[], lines: DocumentLine[], warehouseId: number, currency: Currency): void {
+function noteShortages(
+  rows: PricedLine[],
+  lines: DocumentLine[],
+  warehouseId: number,
+  currency: Currency,
+): void {
   const leaving = { type: "delivery", side: "sale", movesStock: 1, total: 0, rate: null } as const;
-  const { movements } = postingOf({ ...leaving, lines, warehouseId, currency }, [], { baseCurrency: currency });
+  const { movements } = postingOf({ ...leaving, lines, warehouseId, currency }, [], {
+    baseCurrency: currency,
+  });
   const levels = rows.flatMap(({ product }) => product?.levels ?? []);
   const short = new Map(shortagesOf(movements, levels).map(({ productId, inStock }) => [productId, inStock]));
   for (const { product, notes } of rows) {

@@ -4,7 +4,10 @@ import type { Line } from "./model";
 import { previewLines, type LineSetting, type PricedLines } from "./preview";
 
 /** The lines with their live amounts, warnings and totals, and the input that saves them. */
-export function usePricedLines(lines: readonly Line[], pricing: LineSetting): PricedLines & { known: boolean } {
+export function usePricedLines(
+  lines: readonly Line[],
+  pricing: LineSetting,
+): PricedLines & { known: boolean } {
   const shop = useShop();
   const { side, contactId, pricesIncludeVat } = pricing;
   const { data, isPending, isPlaceholderData } = useLedgerQuery(lineFacts, {

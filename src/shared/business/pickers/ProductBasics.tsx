@@ -1,7 +1,7 @@
-import type { UnitPrice } from "@/ledger/money/unitPrice";
 import type { ReactElement } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import type { UnitPrice } from "@/ledger/money/unitPrice";
 import type { ProductKind } from "@/ledger/products/model";
 import { useShop } from "@/shared/data";
 import { PriceField, SegmentedField, type Binding } from "@/shared/form";
