@@ -1,3 +1,6 @@
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import { parseArgs } from "node:util";
 import { openDatabase } from "@/database/open";
 import { writeBackup } from "@/ledger/backup/write";
@@ -6,27 +9,29 @@ import { newBackupAt, quietJob } from "../backup/files";
 import { nodeDriver } from "../sqlite/nodeDriver";
 import { replay } from "./replay";
 import { Session } from "./session";
+import { startFrom } from "./startFrom";
 
-async function main(): Promise<void> {
+async function main(scratch: string): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { db: { type: "string" }, backup: { type: "string" } },
+    options: { db: { type: "string" }, backup: { type: "string" }, from: { type: "string" } },
   });
   const [file] = positionals;
-  if (!file) throw new Error("Usage: npm run replay -- FILE [--db PATH] [--backup PATH]");
-  const session = new Session(
-    {
-      database: await openDatabase(nodeDriver(values.db)),
-      today: localDateOf(new Date()),
-    },
-    values.db,
-  );
+  if (!file) throw new Error("Usage: npm run replay -- FILE [--db PATH] [--backup PATH] [--from BOOKS]");
+  const database = values.from
+    ? await startFrom(values.from, values.db ?? join(scratch, "book.db"))
+    : await openDatabase(nodeDriver(values.db));
+  const session = new Session({ database, today: localDateOf(new Date()) }, values.db);
+  if (values.from) await session.meetBook();
   await replay(session, file, (outcome) => console.log(JSON.stringify(outcome)));
   if (values.backup) await writeBackup(session.book, newBackupAt(values.backup), quietJob);
   await session.book.database.close();
 }
 
-main().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+const scratch = mkdtempSync(join(tmpdir(), "ledger-replay-"));
+main(scratch)
+  .catch((error: unknown) => {
+    console.error(error instanceof Error ? error.message : error);
+    process.exitCode = 1;
+  })
+  .finally(() => rmSync(scratch, { recursive: true }));

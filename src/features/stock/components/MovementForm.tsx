@@ -50,7 +50,7 @@ export function MovementForm<Values extends MovementValues, Valid>(
   const goBack = useGoBack("/stock");
   const { fields, append, remove } = useFieldArray({ control: form.control, name: "lines" });
   useDateFollowsToday(form);
-  const [lines] = useWatch({ control: form.control, name: ["lines", "date"] });
+  const lines = useWatch({ control: form.control, name: "lines" });
   const [text, setText] = useState("");
   const [browsing, setBrowsing] = useState(false);
   const [latest, setLatest] = useState({ productId: lines[0]?.productId, byHand: true });
