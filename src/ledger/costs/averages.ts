@@ -55,13 +55,13 @@ const INCOMING = `
     UNION ALL
     SELECT product_id, date, qty, ${worthInSql("qty", "price")}, NULL, NULL, 0 FROM (${adjustments(IN_SCOPE, "$since")})
     UNION ALL
-    SELECT l.product_id, d.issue_date, ${unitsOfLine("l")} - coalesce(back.units, 0),
-      max(0, coalesce(billed.net, l.net) - coalesce(back.net, 0)), d.currency,
-      iif(invoice.id IS NULL, d.rate, invoice.rate), invoice.id IS NOT NULL
-    FROM deliveries d CROSS JOIN document_lines l ON l.document_id = d.id
-      LEFT JOIN documents invoice ON invoice.id = d.invoice_id
-      LEFT JOIN document_lines billed ON billed.document_id = d.invoice_id AND billed.position = l.position
-      LEFT JOIN sent_back back ON back.invoice_id = d.invoice_id AND back.position = l.position
+    SELECT l.product_id, came.issue_date, ${unitsOfLine("l")} - coalesce(back.units, 0),
+      max(0, coalesce(billed.net, l.net) - coalesce(back.net, 0)), came.currency,
+      iif(invoice.id IS NULL, came.rate, invoice.rate), invoice.id IS NOT NULL
+    FROM deliveries came CROSS JOIN document_lines l ON l.document_id = came.id
+      LEFT JOIN documents invoice ON invoice.id = came.invoice_id
+      LEFT JOIN document_lines billed ON billed.document_id = came.invoice_id AND billed.position = l.position
+      LEFT JOIN sent_back back ON back.invoice_id = came.invoice_id AND back.position = l.position
     WHERE l.product_id IN (${IN_SCOPE}) AND (SELECT kind FROM products WHERE id = l.product_id) = 'product'
   )
   SELECT *, (SELECT base_currency FROM business) AS baseCurrency, ${heldBefore("productId", "incoming.date")} AS held,
