@@ -1,5 +1,6 @@
 import type { Progress } from "@/ledger/progress";
 import { serialise, type Database } from "./database";
+import { migrate } from "./migrate";
 import { one, type Driver, type Sql } from "./sql";
 import { SCHEMA_VERSION } from "./version";
 
@@ -43,8 +44,7 @@ export async function openDatabase(driver: Driver, opening: Opening = {}): Promi
     await driver.script(CONNECTION_SETTINGS);
     const found = await formatVersion(driver);
     if (found > SCHEMA_VERSION) throw new NewerDatabaseError(found);
-    // Most starts need neither the schema nor its history.
-    if (found < version) await (await import("./migrate")).migrate(database, found, version, report);
+    if (found < version) await migrate(database, found, version, report);
     return database;
   } catch (error) {
     await driver.close().catch(() => undefined);
