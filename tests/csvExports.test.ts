@@ -34,13 +34,13 @@ async function tradingShop() {
   const contactId = await addContact(book, { name: "=1+1", phone: "+49 170 1234567" });
   const productId = await addProduct(book, {
     name: "Tea",
-    purchasePrice: 3_00,
-    salePrice: 5_00,
+    purchasePrice: "300",
+    salePrice: "500",
     vatRate: 7000,
   });
   const lines = [
     { productId, qty: 2000 },
-    { description: "Box", qty: 1000, unitPrice: 100_00, vatRate: 19_000 },
+    { description: "Box", qty: 1000, unitPrice: "10000", vatRate: 19_000 },
   ];
   const { id: invoiceId } = await recordSale(book, { contactId, lines, date: "2026-01-02" });
   await returnInvoiceLines(book, { invoiceId, lines: [{ position: 0, qty: 1000 }] });
@@ -53,11 +53,11 @@ async function tradingShop() {
 test("invoices have a row for each VAT rate, and add up to the monthly report", async () => {
   const book = await tradingShop();
   expect((await written((target) => csv.writeInvoices(target, book, JANUARY))).lines).toEqual([
-    "\ufeffDate,Number,Type,Status,Contact,Tax number,Reference,Due date,VAT rate,Net,VAT amount,Total,Currency",
-    "2026-01-02,INV-2026-0001,Sales invoice,,'=1+1,,,2026-01-02,7,10.00,0.70,10.70,EUR",
-    "2026-01-02,INV-2026-0001,Sales invoice,,'=1+1,,,2026-01-02,19,100.00,19.00,119.00,EUR",
-    "2026-01-15,CRN-2026-0001,Sales return,,'=1+1,,,,7,-5.00,-0.35,-5.35,EUR",
-    "2026-01-15,INV-2026-0002,Sales invoice,Cancelled,'=1+1,,,2026-01-15,0,0.00,0.00,0.00,EUR",
+    "\ufeffDate,Number,Type,Status,Contact,Tax number,Reference,Due date,VAT rate,Net,VAT amount,Total,Currency,Rounding",
+    "2026-01-02,INV-2026-0001,Sales invoice,,'=1+1,,,2026-01-02,7,10.00,0.70,10.70,EUR,0.00",
+    "2026-01-02,INV-2026-0001,Sales invoice,,'=1+1,,,2026-01-02,19,100.00,19.00,119.00,EUR,0.00",
+    "2026-01-15,CRN-2026-0001,Sales return,,'=1+1,,,,7,-5.00,-0.35,-5.35,EUR,0.00",
+    "2026-01-15,INV-2026-0002,Sales invoice,Cancelled,'=1+1,,,2026-01-15,0,0.00,0.00,0.00,EUR,0.00",
   ]);
   const months = await monthlyFigures(book, { from: "2026-01", to: "2026-01" });
   expect((await written((target) => csv.writeMonthly(target, months))).lines[1]).toBe(
@@ -113,8 +113,8 @@ test.each(LANGUAGES)("what is exported in %s can be imported again", async (lang
   const product = { name: "@Trà, “xanh”", sku: "-1", barcode: "0012345678905", category: "+Đồ uống" };
   await addProduct(book, {
     ...product,
-    purchasePrice: 900,
-    salePrice: 1500,
+    purchasePrice: "900",
+    salePrice: "1500",
     minStock: 2000,
     openingStock: { qty: 1125 },
   });

@@ -6,12 +6,11 @@ import { Refusal } from "@/ledger/refusal";
 import { ledgerCalls } from "../../tools/ledger/calls";
 import { Dice } from "../../tools/ledger/dice";
 import { nodeDriver } from "../../tools/sqlite/nodeDriver";
-import { MOVES, SET_UP } from "./moves";
+import { DECK, SET_UP } from "./moves";
 import { World } from "./world";
 
 const SEEDS = Array.from({ length: Number(process.env.SIMULATION_SEEDS ?? 3) }, (_, at) => at + 1);
 const STEPS = 500;
-const DECK = MOVES.flatMap((move) => Array(move.weight).fill(move));
 
 class InjectedFault extends Error {}
 
@@ -68,9 +67,10 @@ async function simulate(seed) {
     const deck = waiting.length > 0 && dice.chance(0.2) ? waiting : DECK;
     const { operation, input: draw } = step === 0 ? SET_UP : dice.pick(deck);
     const input = await draw(world);
-    const context = `seed ${seed}, step ${step}: ${JSON.stringify(input)}`;
+    const book = world.answering();
+    const context = `seed ${seed}, step ${step}, ${book.countOrder}: ${JSON.stringify(input)}`;
     const attempt = () =>
-      operation(world.book, input, `token ${step}`).then(
+      operation(book, input, `token ${step}`).then(
         (result) => ({ result }),
         (error) => ({ error }),
       );

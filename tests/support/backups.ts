@@ -6,13 +6,9 @@ import { openDatabase } from "@/database/open";
 import { loadBackup } from "@/ledger/backup/load";
 import { backedUpTables } from "@/ledger/backup/tables";
 import { writeBackup } from "@/ledger/backup/write";
-import { addDays } from "@/ledger/dates/calendar";
-import { Refusal } from "@/ledger/refusal";
 import { quietJob } from "../../tools/backup/files";
-import { Dice } from "../../tools/ledger/dice";
 import { nodeDriver } from "../../tools/sqlite/nodeDriver";
-import { MOVES, SET_UP } from "../simulation/moves";
-import { World } from "../simulation/world";
+import { playMoves } from "../simulation/play";
 
 /** A backup file in memory. */
 export function memoryFile(content: string | Uint8Array = "") {
@@ -52,19 +48,7 @@ export function contentsOf(database) {
 }
 
 /** Books that have seen every kind of operation. */
-export async function busyBook(seed, steps = 300) {
-  const dice = new Dice(seed);
-  const world = new World(dice, { database: await openDatabase(nodeDriver()), today: "2025-12-10" });
-  const deck = MOVES.flatMap((move) => Array(move.weight).fill(move));
-  for (let step = 0; step < steps; step++) {
-    if (dice.chance(0.1)) world.book = { ...world.book, today: addDays(world.book.today, 3) };
-    const { operation, input } = step === 0 ? SET_UP : dice.pick(deck);
-    await operation(world.book, await input(world)).catch((error) => {
-      if (!(error instanceof Refusal)) throw error;
-    });
-  }
-  return world.book;
-}
+export const busyBook = async (seed, steps = 300) => playMoves(await openDatabase(nodeDriver()), seed, steps);
 
 /** A folder that goes when the test ends. */
 export function scratchFolder() {

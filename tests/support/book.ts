@@ -3,6 +3,7 @@ import type { Book } from "@/ledger/book";
 import { setPro } from "@/ledger/business/operations";
 import { setUpBusiness, type NewBusiness } from "@/ledger/business/setUp";
 import type { LineInput } from "@/ledger/documents/pricing";
+import { priceOf } from "@/ledger/money/unitPrice";
 import type { RefusalCode } from "@/ledger/refusal";
 import { nodeDriver } from "../../tools/sqlite/nodeDriver";
 
@@ -30,7 +31,7 @@ export async function newBook(today = "2026-01-15", business: Partial<NewBusines
 
 /** Lines that come to exactly this amount. */
 export const linesFor = (amount: number): LineInput[] => [
-  { description: "Item", qty: 1000, unitPrice: amount, vatRate: 0 },
+  { description: "Item", qty: 1000, unitPrice: priceOf(amount), vatRate: 0 },
 ];
 
 /** The code that a call is refused with, or undefined when it succeeds. */

@@ -11,7 +11,7 @@ export function invoice(book, contactId, amount, daysLate) {
     contactId,
     date: addDays(book.today, -100),
     dueDate: addDays(book.today, -daysLate),
-    lines: [{ description: "Goods", qty: 1000, unitPrice: amount, vatRate: 0 }],
+    lines: [{ description: "Goods", qty: 1000, unitPrice: String(amount), vatRate: 0 }],
     issue: true,
   });
 }

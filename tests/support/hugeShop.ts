@@ -7,6 +7,7 @@ import { addDays } from "@/ledger/dates/calendar";
 import { createDocument } from "@/ledger/documents/operations";
 import { returnInvoiceLines } from "@/ledger/documents/returns";
 import { recordSale } from "@/ledger/documents/sale";
+import { priceOf } from "@/ledger/money/unitPrice";
 import { recordPayment } from "@/ledger/payments/operations";
 import { addProduct } from "@/ledger/products/operations";
 import { enterStock } from "@/ledger/stock/receive";
@@ -48,11 +49,11 @@ export async function fillHugeShop(book: Book) {
     name: "Extra long grain aged basmati rice, hand sorted, in stitched twenty-five kilogram sacks",
     sku: "RICE-BASMATI-XL-25KG-2026-0001",
     barcode: "4006381333931",
-    purchasePrice: 1.25 * BILLION,
-    salePrice: 2.125 * BILLION,
+    purchasePrice: priceOf(1.25 * BILLION),
+    salePrice: priceOf(2.125 * BILLION),
     minStock: 1_500_000_000,
   });
-  await addProduct(start, { name: "Screws", purchasePrice: 9, openingStock: { qty: 98_765_432_125 } });
+  await addProduct(start, { name: "Screws", purchasePrice: "9", openingStock: { qty: 98_765_432_125 } });
   const store = await addWarehouse(start, "Northern distribution centre, cold storage hall two");
   const bank = await addAccount(start, {
     name: "First National Merchants and Farmers Bank, current account",
@@ -61,7 +62,7 @@ export async function fillHugeShop(book: Book) {
   });
 
   const lines = (qty: number) => [{ productId, qty }];
-  const bought = (qty: number) => [{ productId, qty, unitCost: 1.25 * BILLION }];
+  const bought = (qty: number) => [{ productId, qty, unitCost: priceOf(1.25 * BILLION) }];
   await enterStock(start, { lines: bought(40_000) });
   await recordSale(late, { contactId, lines: lines(9_000), accountId: 1, paid: 3 * BILLION });
   await createDocument(book, { type: "quote", side: "sale", contactId, lines: lines(12_000) });
@@ -72,7 +73,7 @@ export async function fillHugeShop(book: Book) {
   await recordSale(book, { lines: lines(7_000), accountId: 1 });
   await recordSale(late, {
     contactId: abroad,
-    lines: [{ description: "Consulting", qty: 1_000, unitPrice: 75 * BILLION }],
+    lines: [{ description: "Consulting", qty: 1_000, unitPrice: priceOf(75 * BILLION) }],
   });
   await recordPayment(book, { contactId, accountId: 1, direction: "in", amount: 2 * BILLION });
   await recordPayment(book, { accountId: 1, direction: "out", amount: 1.5 * BILLION, category: "rent" });

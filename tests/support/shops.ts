@@ -31,8 +31,8 @@ export async function tradeALittle(book) {
   const date = addDays(book.today, -45);
   const contactId = await addContact(book, { name: "Ann Lee", phone: "+44 7400 123456" });
   await addContact(book, { name: "Mill & Sons", type: "supplier" });
-  await addProduct(book, { name: "Rice", purchasePrice: 60_00, salePrice: 100_00 });
-  await addProduct(book, { name: "Oil", salePrice: 5_00, minStock: 2_000 });
+  await addProduct(book, { name: "Rice", purchasePrice: "6000", salePrice: "10000" });
+  await addProduct(book, { name: "Oil", salePrice: "500", minStock: 2_000 });
   await addWarehouse(book, "Back room");
 
   const lines = [{ productId: 1, qty: 2_000 }];

@@ -120,7 +120,7 @@ test("a search finds notes, categories, contacts, numbers, accounts and amounts"
 test("a cash book with more entries than fit is summed by day, and then by month", async () => {
   const book = await newBook(TODAY);
   const rows = Array.from({ length: 6000 }, (_, at) => [
-    "entry",
+    "plain",
     CASH,
     "in",
     1_00,

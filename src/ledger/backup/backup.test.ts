@@ -33,11 +33,11 @@ describe("a backup", () => {
     );
     const { tables, ...rest } = JSON.parse((await backupOf(book)).text);
 
-    expect(rest).toMatchObject({ schemaVersion: 2, exportDate: "2026-01-15" });
+    expect(rest).toMatchObject({ schemaVersion: 3, exportDate: "2026-01-15" });
     expect(tables.later).toEqual({ columns: ["id", "note"], rows: [[7, "x"]] });
     const all = await rowsOf(book, "SELECT name FROM sqlite_schema WHERE type = 'table'");
     expect(all.map(({ name }) => name).filter((name) => !(name in tables))).toEqual([
-      "drafts",
+      "device_notes",
       "saved_forms",
     ]);
   });

@@ -6,7 +6,7 @@ import { CASH, linesFor, newBook, refusalOf } from "../../../tests/support/book"
 import { fillEmptyShop } from "../../../tests/support/shops";
 import { quietJob } from "../../../tools/backup/files";
 import { nodeFiles } from "../../../tools/sqlite/nodeFiles";
-import { deviceNote } from "../business/deviceNotes";
+import { deviceNote, setDeviceNote } from "../business/deviceNotes";
 import { setPro, updateBusiness } from "../business/operations";
 import { businessDetails } from "../business/queries";
 import { addContact } from "../contacts/operations";
@@ -113,10 +113,14 @@ describe("restoring", () => {
 
   test("keeps the note of an unfinished purchase, as a change of currency does, and drops the cart", async () => {
     const phone = await newPhone();
-    const names = [deviceNote("purchase"), "cart"];
-    const keepBoth = () =>
-      Promise.all(names.map((name) => keepWork(phone, { name, token: name, content: today })));
-    const kept = () => Promise.all(names.map(async (name) => (await keptWork(phone, name))?.content));
+    const keepBoth = async () => {
+      await setDeviceNote(phone, { name: "purchase", value: today });
+      await keepWork(phone, { kind: "cart", token: "cart", content: today });
+    };
+    const kept = async () => [
+      await deviceNote(phone, "purchase"),
+      (await keptWork(phone, { kind: "cart" }))?.content,
+    ];
     await keepBoth();
     await phone.restore(await backupOf(await newBook()));
     expect(await kept()).toEqual([today, undefined]);

@@ -85,10 +85,9 @@ async function take(book: Book, taken: Step): Promise<unknown> {
   const live = (await allRows(book, contactHistory, of)).filter(({ voided }) => !voided);
   const oneOf = (entries: typeof live) => entries[pick % entries.length];
 
-  if (kind === "invoice")
-    return createDocument(book, { type: "invoice", direction: side, contactId, date, lines });
+  if (kind === "invoice") return createDocument(book, { type: "invoice", side, contactId, date, lines });
   if (kind === "payment") return pay(book, taken, date, null);
-  if (kind === "return") return returnWithoutInvoice(book, { direction: side, contactId, date, lines });
+  if (kind === "return") return returnWithoutInvoice(book, { side, contactId, date, lines });
   if (kind === "opening")
     return addOpeningBalance(book, { ...of, date, amount: pick % 3 ? amount : -amount });
   if (kind === "refund")
@@ -104,7 +103,7 @@ async function take(book: Book, taken: Step): Promise<unknown> {
     return debt && writeOffDebt(book, { entryId: debt.id });
   }
   if (kind === "correct") {
-    const payment = oneOf(live.filter(({ paymentKind }) => paymentKind === "entry"));
+    const payment = oneOf(live.filter(({ paymentKind }) => paymentKind === "plain"));
     return payment && pay(book, taken, date, payment.paymentId);
   }
   const entry = oneOf(live);

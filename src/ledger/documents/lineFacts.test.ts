@@ -15,7 +15,7 @@ test("a contact's last price is found however long ago it was used", async () =>
     const productId = await addProduct(book, { name: `Sold ${age} days ago` });
     productIds.push(productId);
     for (const days of [age, age + 1]) {
-      const lines = [{ productId, qty: 1000, unitPrice: days }];
+      const lines = [{ productId, qty: 1000, unitPrice: String(days) }];
       await recordSale(book, { contactId, lines, date: addDays(book.today, -days) });
     }
   }
@@ -23,7 +23,12 @@ test("a contact's last price is found however long ago it was used", async () =>
 
   const { products } = await lineFacts(book, {
     productIds,
-    lastWith: { contactId, side: "sale", pricesIncludeVat: 0 },
+    contactId,
+    side: "sale",
+    pricesIncludeVat: 0,
   });
-  expect(productIds.map((id) => products[id].lastPrice)).toEqual([...ages, null]);
+  expect(productIds.map((id) => products[id].lastPrices.map(({ unitPrice }) => unitPrice))).toEqual([
+    ...ages.map((age) => [String(age)]),
+    [],
+  ]);
 });

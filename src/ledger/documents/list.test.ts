@@ -8,7 +8,7 @@ import { cancelDocument } from "./cancel";
 import { convertDocument } from "./convert";
 import { findDocuments, LIST_STATUSES, waitingDocuments } from "./list";
 import { isOverdue } from "./listed";
-import { DOCUMENT_TYPES, paymentStateOf, statusOf } from "./model";
+import { DOCUMENT_TYPES } from "./model";
 import { acceptQuote, createDocument } from "./operations";
 import { returnWithoutInvoice } from "./returns";
 import { recordSale } from "./sale";
@@ -29,23 +29,23 @@ beforeAll(async () => {
     const then = { ...book, today: addDays(TODAY, -((round * 7) % 30)) };
     const name = round === 3 ? "Pagès 100%" : `Trader ${round}`;
     const contactId = await addContact(book, { name, type: "both", paymentTermDays: 10 });
-    const direction = SIDES[round % 2];
+    const side = SIDES[round % 2];
     const type = DOCUMENT_TYPES[(round >> 1) % 4];
     const draft = round % 7 === 0;
     const id = await createDocument(then, {
       type,
-      direction,
+      side,
       contactId,
       lines,
       draft,
       reference: `po/${round}`,
     });
-    if (!draft && round % 3 === 0) await convertDocument(then, id);
+    if (!draft && round % 3 === 0) await convertDocument(then, { id });
     else if (!draft && round % 5 === 0) await cancelDocument(then, { id });
     else if (!draft && type === "quote" && round > 20) await acceptQuote(then, id);
     await recordSale(then, { contactId, lines, accountId: CASH, paid: [0, 4_00, 10_00][round % 3] });
     await recordSale(then, { lines, accountId: CASH });
-    if (round % 11 === 0) await returnWithoutInvoice(then, { direction, contactId, lines: linesFor(1_00) });
+    if (round % 11 === 0) await returnWithoutInvoice(then, { side, contactId, lines: linesFor(1_00) });
   }
   everything = await allPages({});
 });
@@ -54,13 +54,13 @@ const isPosted = (row) => row.type === "invoice" && row.state === "issued";
 const HAS_STATUS = {
   overdue: (row) => isOverdue(row, TODAY),
   unpaid: (row) => row.open > 0,
-  partial: (row) => isPosted(row) && paymentStateOf(row) === "partial",
-  paid: (row) => isPosted(row) && paymentStateOf(row) === "paid",
+  partial: (row) => isPosted(row) && row.open > 0 && row.open < row.total,
+  paid: (row) => isPosted(row) && row.open === 0,
   booked: (row) => ["invoice", "return"].includes(row.type) && row.state === "issued",
-  pending: (row) => row.type === "order" && ["draft", "accepted"].includes(statusOf(row)),
-  uninvoiced: (row) => row.type === "delivery" && statusOf(row) === "posted" && row.sourceId === null,
+  pending: (row) => row.type === "order" && ["draft", "accepted"].includes(row.status),
+  uninvoiced: (row) => row.type === "delivery" && row.status === "posted" && row.sourceId === null,
 };
-const has = (status, row) => HAS_STATUS[status]?.(row) ?? statusOf(row) === status;
+const has = (status, row) => HAS_STATUS[status]?.(row) ?? row.status === status;
 
 test("the pages hold every document once, newest first", async () => {
   const stored = await book.database.read((sql) =>
@@ -75,10 +75,10 @@ test.each([undefined, ...LIST_STATUSES])("status %s goes with every other filter
   expect(ofStatus).not.toEqual([]);
   const period = { from: "2025-12-25", to: "2026-01-08" };
   for (const type of [undefined, ...DOCUMENT_TYPES]) {
-    for (const direction of [undefined, ...SIDES]) {
-      const filter = { status, type, direction };
+    for (const side of [undefined, ...SIDES]) {
+      const filter = { status, type, side };
       const wanted = ofStatus.filter(
-        (row) => row.type === (type ?? row.type) && row.direction === (direction ?? row.direction),
+        (row) => row.type === (type ?? row.type) && row.side === (side ?? row.side),
       );
       expect(await allPages(filter)).toEqual(wanted);
       expect(await allPages({ ...filter, ...period })).toEqual(

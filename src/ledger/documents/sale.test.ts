@@ -11,7 +11,6 @@ import { productsByIds } from "../products/search";
 import { todayFigures } from "../today/queries";
 import { keepWork, keptWork } from "../work/unfinished";
 import { cancelDocument } from "./cancel";
-import { statusOf } from "./model";
 import { documentById } from "./queries";
 import { recordSale } from "./sale";
 
@@ -22,14 +21,14 @@ const stock = async () => (await productsByIds(book, [rice]))[0].stock;
 
 beforeEach(async () => {
   book = await newBook("2026-01-15");
-  rice = await addProduct(book, { name: "Rice", salePrice: 10_000, openingStock: { qty: 10_000 } });
+  rice = await addProduct(book, { name: "Rice", salePrice: "10000", openingStock: { qty: 10_000 } });
   ann = await addContact(book, { name: "Ann", paymentTermDays: 30 });
 });
 
 test("a cash sale moves stock and money, and is paid", async () => {
   const sale = await recordSale(book, { accountId: CASH, lines: twoRice() });
   expect(sale).toMatchObject({ number: "INV-2026-0001", total: 24_000 });
-  expect([await stock(), await cash(), statusOf(await documentById(book, sale.id))]).toEqual([
+  expect([await stock(), await cash(), (await documentById(book, sale.id)).status]).toEqual([
     8000,
     24_000,
     "paid",
@@ -59,13 +58,13 @@ test("a sale's own payment settles that sale, not an older one", async () => {
 });
 
 test("two taps at once save one sale, and take the kept cart with it", async () => {
-  const cart = { name: "cart", token: "t", content: {} };
+  const cart = { kind: "cart", token: "t", content: {} };
   await keepWork(book, cart);
   const tap = () => recordSale(book, { accountId: CASH, lines: twoRice() }, cart.token);
   const [first, second] = await Promise.all([tap(), tap()]);
   await keepWork(book, cart);
   expect(second).toEqual(first);
-  expect([await cash(), await keptWork(book, "cart")]).toEqual([24_000, null]);
+  expect([await cash(), await keptWork(book, cart)]).toEqual([24_000, null]);
 });
 
 test("the trend follows back-dating, and one customer's credit hides no other's debt", async () => {

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, test } from "vitest";
-import { CASH, linesFor, newBook, refusalOf } from "../../../tests/support/book";
+import { CASH, linesFor, MAIN, newBook, refusalOf } from "../../../tests/support/book";
 import { updateBusiness } from "../business/operations";
 import { addContact, updateContact } from "../contacts/operations";
 import { writeOffDebt } from "../debts/operations";
@@ -16,13 +16,14 @@ import { documentView } from "./view";
 let book, contactId, rice;
 const write = (type, more = {}) =>
   createDocument(book, { type, side: "sale", contactId, lines: rice, ...more });
+const convert = (id) => convertDocument(book, { id });
 const numbers = (documents) => documents.map(({ number }) => number);
 const outlookOf = async (id, today = book.today) => cancellationOutlook(await documentView(book, id), today);
 
 beforeEach(async () => {
   book = await newBook();
   contactId = await addContact(book, { name: "Ann Lee", address: "1 Old Road", creditLimit: 30_00 });
-  const productId = await addProduct(book, { name: "Rice", salePrice: 10_00, openingStock: { qty: 2_000 } });
+  const productId = await addProduct(book, { name: "Rice", salePrice: "1000", openingStock: { qty: 2_000 } });
   rice = [
     { productId, qty: 2_000 },
     { productId, qty: 1_000 },
@@ -31,9 +32,9 @@ beforeEach(async () => {
 
 test("each step shows the whole chain, without cancelled followers", async () => {
   const quote = await write("quote");
-  await cancelDocument(book, await convertDocument(book, quote));
-  const order = await convertDocument(book, quote);
-  const delivery = await convertDocument(book, (await convertDocument(book, order.id)).id);
+  await cancelDocument(book, await convert(quote));
+  const order = await convert(quote);
+  const delivery = await convert((await convert(order.id)).id);
   for (const id of [quote, order.id, delivery.id]) {
     expect(numbers((await documentView(book, id)).chain)).toEqual([
       "QUO-2026-0001",
@@ -73,7 +74,7 @@ test("a sent quote is revised under its number, and a posted invoice is not", as
 
 test("only the step that moves stock warns of it, over all of a product's lines", async () => {
   const stepOf = async (id) => nextStepOf(await documentView(book, id));
-  const short = [{ productId: 1, name: "Rice", qty: 3_000, inStock: 2_000 }];
+  const short = [{ productId: 1, warehouseId: MAIN, inStock: 2_000, after: -1_000 }];
   expect(await stepOf(await write("quote"))).toEqual({
     convertsTo: "order",
     short: [],
@@ -126,8 +127,8 @@ describe("before cancelling", () => {
 
   test("it names what must go first, what goes along and what reopens", async () => {
     const order = await write("order");
-    const invoice = await convertDocument(book, order);
-    const delivery = await convertDocument(book, invoice.id);
+    const invoice = await convert(order);
+    const delivery = await convert(invoice.id);
     expect((await outlookOf(order)).waitsFor.id).toBe(invoice.id);
     expect(await outlookOf(invoice.id)).toMatchObject({
       waitsFor: null,
@@ -141,7 +142,7 @@ describe("before cancelling", () => {
       lines: [{ position: 1, qty: 1_000 }],
     });
     expect((await outlookOf(invoice.id)).waitsFor.id).toBe(back.id);
-    expect(await outlookOf(back.id)).toMatchObject({ goodsGo: -1, short: [{ qty: 1_000, inStock: 0 }] });
+    expect(await outlookOf(back.id)).toMatchObject({ goodsGo: -1, short: [{ inStock: 0, after: -1_000 }] });
   });
 });
 

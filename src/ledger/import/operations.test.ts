@@ -22,9 +22,9 @@ test("stock is an entry at the purchase price, and negative stock an adjustment"
     { name: "Jam" },
   ];
   expect(await importProducts(book, { items, warehouseId })).toBe(3);
-  expect(await all(book, "SELECT reason, qty, warehouse_id, cost_value FROM stock_movements")).toEqual([
-    { reason: "entry", qty: 12_000, warehouse_id: warehouseId, cost_value: 13_20 },
-    { reason: "adjust", qty: -3000, warehouse_id: warehouseId, cost_value: 0 },
+  expect(await all(book, "SELECT reason, qty, warehouse_id, worth FROM stock_movements")).toEqual([
+    { reason: "entry", qty: 12_000, warehouse_id: warehouseId, worth: 13_20 },
+    { reason: "adjust", qty: -3000, warehouse_id: warehouseId, worth: null },
   ]);
   expect(await auditBooks(book)).toEqual([]);
 });

@@ -19,8 +19,8 @@ beforeAll(async () => {
   for (let number = 1; number <= COUNT; number++) {
     const productId = await addProduct(early, {
       name: `Item ${number}`,
-      purchasePrice: number % 10 === 0 ? 0 : 100,
-      salePrice: 200 + number,
+      purchasePrice: number % 10 === 0 ? "0" : "100",
+      salePrice: String(200 + number),
       minStock: 99_000,
       openingStock: { qty: (number + 1) * 1000 },
     });

@@ -19,11 +19,15 @@ import { enterStock } from "./receive";
 import { shortagesAfter } from "./shortages";
 import { transferStock } from "./transfer";
 import { addWarehouse, allWarehouses, deleteWarehouse } from "./warehouses";
-import { countAfter } from "./warnings";
 
 async function shop(fields = {}) {
   const book = await newBook();
-  const productId = await addProduct(book, { name: "Rice", purchasePrice: 200, salePrice: 500, ...fields });
+  const productId = await addProduct(book, {
+    name: "Rice",
+    purchasePrice: "200",
+    salePrice: "500",
+    ...fields,
+  });
   return {
     book,
     productId,
@@ -48,7 +52,8 @@ test("a transfer never changes the total, and the stock, the chart and the movem
   const property = fc.asyncProperty(
     fc.array(step, { minLength: 1, maxLength: 60, size: "max" }),
     async (steps) => {
-      const { book, productId, back, of, detail } = await shop();
+      const { book: asking, productId, back, of, detail } = await shop();
+      const book = { ...asking, countOrder: "after" };
       const batches = [];
       const sales = [];
       for (const { kind, qty, daysAgo, inMain } of steps) {
@@ -63,7 +68,13 @@ test("a transfer never changes the total, and the stock, the chart and the movem
           await cancelDocument(book, { id: sales.pop(), refundAccountId: CASH });
         if (kind === "transfer") {
           const { stock } = await detail();
-          batches.push(await transferStock(book, { ...input, fromWarehouseId: warehouseId, toWarehouseId }));
+          // A count that took up one half would change the total.
+          batches.push(
+            await transferStock(
+              { ...book, countOrder: "afterAll" },
+              { ...input, fromWarehouseId: warehouseId, toWarehouseId },
+            ),
+          );
           expect((await detail()).stock).toBe(stock);
         }
       }
@@ -92,12 +103,12 @@ describe("undoing", () => {
     const { book, of, detail, profit } = await shop();
     const date = "2025-12-10";
     await enterStock(book, { date, lines: of(10_000) });
-    const { batchId } = await enterStock(book, { date, lines: of(10_000, { unitCost: 2000 }) });
+    const { batchId } = await enterStock(book, { date, lines: of(10_000, { unitCost: "2000" }) });
     await recordSale(book, { date, accountId: CASH, lines: of(1000) });
-    expect((await profit()).averageCost).toBe(1100);
+    expect((await profit()).averageCost).toBe("1100");
 
     await undoBatch(book, batchId);
-    expect(await profit()).toMatchObject({ averageCost: 200, revenue: 500, profit: 300 });
+    expect(await profit()).toMatchObject({ averageCost: "200", revenue: 500, profit: 300 });
     expect((await detail()).stock).toBe(9000);
     const december = await profitByProduct(book, { from: "2025-12-01", to: "2025-12-31" });
     expect(december.rows[0].cost).toBe(200);
@@ -123,14 +134,14 @@ describe("undoing", () => {
 
 test("an adjustment takes goods out with its reason, and leaves the average cost", async () => {
   const { book, productId, of, profit } = await shop();
-  await enterStock(book, { lines: of(5000, { unitCost: 300 }) });
+  await enterStock(book, { lines: of(5000, { unitCost: "300" }) });
   await adjustStock(book, { reason: "ownUse", lines: of(1500) });
   expect((await movementsOf(book, { productId })).rows[0]).toMatchObject({
     batchKind: "ownUse",
     qty: -1500,
     balance: 3500,
   });
-  expect((await profit()).averageCost).toBe(300);
+  expect((await profit()).averageCost).toBe("300");
   expect(await refusalOf(adjustStock(book, { reason: "spoilage", lines: of(0) }))).toBe("mustBePositive");
   const service = await addProduct(book, { name: "Delivery", kind: "service" });
   const lines = [{ productId: service, qty: 1000 }];
@@ -144,14 +155,14 @@ test("a cost becomes the purchase price only when asked, saved, and in the base 
   const abroad = await addContact(book, { name: "Abroad", type: "supplier", currency: "USD" });
   const local = await addContact(book, { name: "Local", type: "supplier" });
 
-  await enterStock(book, { lines: of(1000, { unitCost: 250 }) });
-  await enterStock(book, { lines: setting(999), supplierId: abroad, invoice: {} });
-  expect(await refusalOf(enterStock(book, { lines: setting(999, 0) }))).toBe("mustBePositive");
-  expect(await price()).toBe(200);
-  await enterStock(book, { lines: setting(260), supplierId: abroad });
-  expect(await price()).toBe(260);
-  await enterStock(book, { lines: setting(270), supplierId: local, invoice: { accountId: CASH } });
-  expect(await detail()).toMatchObject({ purchasePrice: 270, stock: 4000 });
+  await enterStock(book, { lines: of(1000, { unitCost: "250" }) });
+  await enterStock(book, { lines: setting("999"), supplierId: abroad, invoice: {} });
+  expect(await refusalOf(enterStock(book, { lines: setting("999", 0) }))).toBe("mustBePositive");
+  expect(await price()).toBe("200");
+  await enterStock(book, { lines: setting("260"), supplierId: abroad });
+  expect(await price()).toBe("260");
+  await enterStock(book, { lines: setting("270"), supplierId: local, invoice: { accountId: CASH } });
+  expect(await detail()).toMatchObject({ purchasePrice: "270", stock: 4000 });
 });
 
 test("a sale made during a count is not lost", async () => {
@@ -161,19 +172,18 @@ test("a sale made during a count is not lost", async () => {
   expect((await detail()).stock).toBe(7000);
 });
 
-test("a date before a count is warned of, in that warehouse and until the count is undone", async () => {
-  const { book, productId, back, of } = await shop();
-  const { batchId } = await enterStock(book, { lines: of(1000) });
+test("a count takes up what is dated before it, in its own warehouse and until it is undone", async () => {
+  const { book, productId, back, of, detail } = await shop();
+  const levels = async () => (await detail()).levels.map(({ qty }) => qty);
+  const late = { date: "2026-01-14", lines: of(1000) };
   const countId = await countStock(book, { lines: [{ productId, counted: 4000 }] });
-  const ask = (changes) =>
-    countAfter(book, { date: "2026-01-14", productIds: [productId], warehouseIds: [null], ...changes });
 
-  expect(await ask()).toEqual({ name: "Rice", date: book.today });
-  expect(await ask({ date: book.today })).toBeNull();
-  expect(await ask({ date: book.today, batchId })).not.toBeNull();
-  expect(await ask({ warehouseIds: [back] })).toBeNull();
-  await undoBatch(book, countId);
-  expect(await ask()).toBeNull();
+  await enterStock(book, late);
+  await enterStock(book, { ...late, warehouseId: back });
+  expect(await levels()).toEqual([4000, 1000]);
+  await undoBatch({ ...book, countOrder: "after" }, countId);
+  await enterStock(book, late);
+  expect(await levels()).toEqual([2000, 1000]);
 });
 
 test("only what would end below zero is a shortfall, and a warehouse is valued without it", async () => {
@@ -184,7 +194,9 @@ test("only what would end below zero is a shortfall, and a warehouse is valued w
       all.map((qty) => ({ productId, warehouseId: MAIN, qty: -qty })),
     );
   expect(await taking(2500)).toEqual([]);
-  expect(await taking(2000, 1000)).toEqual([{ name: "Rice", warehouseName: "Main", qty: -500 }]);
+  expect(await taking(2000, 1000)).toMatchObject([
+    { name: "Rice", warehouseName: "Main", inStock: 2500, after: -500 },
+  ]);
 
   await transferStock(book, { fromWarehouseId: MAIN, toWarehouseId: back, lines: of(3000) });
   expect(await warehouseHoldings(book)).toMatchObject([
@@ -193,13 +205,15 @@ test("only what would end below zero is a shortfall, and a warehouse is valued w
   ]);
 });
 
-test("a count that agreed with the book warns of back-dating too", async () => {
-  const shop = await newBook("2026-01-15");
-  const productId = await addProduct(shop, { name: "Salt", openingStock: { qty: 4000 } });
-  expect(await countStock(shop, { lines: [{ productId, counted: 4000 }] })).toBeNull();
-  const warningOn = (date) => countAfter(shop, { date, productIds: [productId], warehouseIds: [null] });
-  expect(await warningOn("2026-01-14")).toEqual({ name: "Salt", date: "2026-01-15" });
-  expect(await warningOn("2026-01-15")).toBeNull();
+test("a count that agreed with the book takes up back-dating too, and asks about its own day", async () => {
+  const { book, productId, of, detail } = await shop({ openingStock: { qty: 4000 } });
+  expect(await countStock(book, { lines: [{ productId, counted: 4000 }] })).toBeNull();
+  await enterStock(book, { date: "2026-01-14", lines: of(1000) });
+  expect(await refusalOf(enterStock(book, { lines: of(1000) }))).toBe("countedThatDay");
+  await enterStock({ ...book, countOrder: "before" }, { lines: of(1000) });
+  expect((await detail()).stock).toBe(4000);
+  await enterStock({ ...book, countOrder: "after" }, { lines: of(1000) });
+  expect((await detail()).stock).toBe(5000);
 });
 
 test("an unfinished count brings back its deleted warehouse, where a new one is refused", async () => {
