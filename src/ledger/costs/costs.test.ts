@@ -165,3 +165,19 @@ test.each([
   expect(await auditBooks(book)).toEqual([]);
   expect(await figuresOn(book, 4)).toEqual({ costOfGoods: 600, stockLost: 150 });
 });
+
+test("a return is costed again with its invoice, also when both are dated before the goods left", async () => {
+  const { book, contactId, productId } = await shop();
+  const lines = [{ productId, qty: 2000 }];
+  const id = await createDocument(book, {
+    type: "delivery",
+    side: "sale",
+    contactId,
+    date: dateOf(6),
+    lines,
+  });
+  const { id: invoiceId } = await convertDocument(book, { id, date: dateOf(1) });
+  await returnInvoiceLines(book, { invoiceId, date: dateOf(2), lines: [{ position: 0, qty: 1000 }] });
+  await enterStock(book, { date: dateOf(4), lines: [{ productId, qty: 9000, unitCost: "300" }] });
+  expect((await figuresOn(book, 2)).costOfGoods).toBe(-300);
+});

@@ -20,12 +20,13 @@ export async function recost({ sql }: Writing, disturbed: readonly Disturbance[]
     since: disturbed.reduce((earliest, { since }) => (since < earliest ? since : earliest), "9999"),
   };
   await rewriteAverages(sql, scope);
-  // An invoice made from a delivery note has no movements of its own.
+  // An invoice made from a delivery note has no movements of its own, and its returns may be dated before that note.
   await costLines(
     sql,
     `d.state = 'issued' AND +l.product_id IN (${IN_SCOPE}) AND l.document_id IN (
-       WITH moved AS MATERIALIZED (${MOVED_BY}) SELECT document_id FROM moved
-       UNION SELECT id FROM moved CROSS JOIN documents INDEXED BY documents_by_source ON source_id = document_id)`,
+       WITH RECURSIVE reached (document_id) AS (${MOVED_BY}
+         UNION SELECT id FROM reached CROSS JOIN documents INDEXED BY documents_by_source ON source_id = document_id)
+       SELECT document_id FROM reached)`,
     paramsOf(scope),
   );
   await rewriteLosses(sql, scope);
