@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { CASH, newBook } from "../../../tests/support/book";
+import { CASH, newBook, refusalOf } from "../../../tests/support/book";
 import { auditBooks, repairTotals } from "../audit/audit";
 import { addContact } from "../contacts/operations";
 import { cancelDocument } from "../documents/cancel";
@@ -180,4 +180,11 @@ test("a return is costed again with its invoice, also when both are dated before
   await returnInvoiceLines(book, { invoiceId, date: dateOf(2), lines: [{ position: 0, qty: 1000 }] });
   await enterStock(book, { date: dateOf(4), lines: [{ productId, qty: 9000, unitCost: "300" }] });
   expect((await figuresOn(book, 2)).costOfGoods).toBe(-300);
+});
+
+test("a cost that JavaScript could not read exactly is refused, on a delivery note too", async () => {
+  const { book, contactId } = await shop();
+  const productId = await addProduct(book, { name: "Gold", purchasePrice: "100000000000000" });
+  const delivery = { type: "delivery", side: "sale", contactId, lines: [{ productId, qty: 91_000 }] };
+  expect(await refusalOf(createDocument(book, delivery))).toBe("tooLarge");
 });
