@@ -7,7 +7,7 @@ import { postingDate, type IsoDate } from "../dates/calendar";
 import { planAllocations } from "../debts/allocation";
 import { openJobOf } from "../debts/deposits";
 import { addEntry, findEntry, type Entry } from "../debts/entries";
-import { allocate, openEntriesOf, settle, withdrawEntry } from "../debts/settle";
+import { allocate, counterpartsOf, openEntriesOf, settle, withdrawEntry } from "../debts/settle";
 import { checkNotNegative, checkPositive, type Money } from "../money/units";
 import { lookUp } from "../references";
 import { refuse } from "../refusal";
@@ -49,11 +49,16 @@ function paidWithInvoice(
   return isSame ? { kind: was.kind, documentId: was.documentId } : null;
 }
 
+interface Replaced extends Payment, Pick<Entry, "jobId"> {
+  /** Of a deposit: the entries of the money that went back out of it. */
+  refundIds: number[];
+}
+
 /** Gives the payment's id. One that corrects a deposit stays with its job, also when that has ended. */
 export async function enterPayment(
   writing: Writing,
   input: PaymentInput,
-  replaced?: Payment & Pick<Entry, "jobId">,
+  replaced?: Replaced,
 ): Promise<number> {
   const { sql, today } = writing;
   const { contact, account } = await lookUp(sql, input);
@@ -90,7 +95,7 @@ export async function enterPayment(
   const open = await openEntriesOf(sql, of);
   const openDebts = new Set(open.filter((entry) => entry.open > 0).map(({ id }) => id));
   if (debtIds.some((id) => !openDebts.has(id))) refuse("debtNotOpen");
-  await allocate(sql, planAllocations(open, [[...debtIds, entryId]]));
+  await allocate(sql, planAllocations(open, [[...debtIds, ...(replaced?.refundIds ?? []), entryId]]));
   return stored.id;
 }
 
@@ -130,10 +135,15 @@ export const voidPayment = operation(async (writing, id: number): Promise<void> 
 /** Voids a payment and enters the right one, in one step. Gives the new payment's id. */
 export const correctPayment = operation(
   async (writing, { id, ...corrected }: PaymentInput & { id: number }): Promise<number> => {
-    const entry = await withdrawPayment(writing, id);
-    const replaced = { ...(await loadPayment(writing.sql, id)), jobId: entry?.jobId ?? null };
+    const { sql } = writing;
+    const entry = await findEntry(sql, "payment_id", id);
+    // A held deposit meets only later refunds, and the corrected one is entered after them.
+    const settled = entry?.jobId ? await counterpartsOf(sql, entry.id) : [];
+    const refundIds = settled.filter(({ kind }) => kind === "payment").map((refund) => refund.id);
+    await withdrawPayment(writing, id);
+    const replaced = { ...(await loadPayment(sql, id)), jobId: entry?.jobId ?? null, refundIds };
     const paymentId = await enterPayment(writing, corrected, replaced);
-    if (entry) await settle(writing.sql, entry);
+    if (entry) await settle(sql, entry);
     return paymentId;
   },
 );
