@@ -1,9 +1,9 @@
 import { beforeEach, expect, test } from "vitest";
-import { CASH, linesFor, newBook } from "../../../tests/support/book";
+import { CASH, linesFor, newBook, refusalOf } from "../../../tests/support/book";
 import { addContact } from "../contacts/operations";
 import { cancelDocument } from "../documents/cancel";
 import { convertDocument } from "../documents/convert";
-import { createDocument } from "../documents/operations";
+import { createDocument, reviseDocument } from "../documents/operations";
 import { recordSale } from "../documents/sale";
 import { correctPayment, recordPayment } from "../payments/operations";
 import { heldDeposits } from "./deposits";
@@ -48,4 +48,19 @@ test("and so does money that a cancellation gave back", async () => {
   await cancelDocument(book, { id: (await convertDocument(book, { id: order })).id, refundAsPaid: true });
   await correct(100_00);
   expect([await held(), await owed(ann)]).toEqual([[], []]);
+});
+
+test("a deposit is not held for the quote of another customer, from which its order was made", async () => {
+  const bob = await addContact(book, { name: "Bob" });
+  const quote = await createDocument(book, { type: "quote", side: "sale", contactId: ann, lines });
+  const { id } = await convertDocument(book, { id: quote });
+  await reviseDocument(book, { id, contactId: bob, lines });
+  expect(await refusalOf(recordPayment(book, { ...from(ann, 1_00), depositFor: quote }))).toBe(
+    "notAnOpenJob",
+  );
+
+  await recordSale(book, { contactId: bob, lines: linesFor(300_00) });
+  await recordPayment(book, { ...from(bob, 200_00), depositFor: id });
+  await cancelDocument(book, { id });
+  expect([await held(), await owed(bob)]).toEqual([[], [100_00]]);
 });

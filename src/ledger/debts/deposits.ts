@@ -18,7 +18,7 @@ export async function openJobOf(sql: Sql, documentId: number, { contactId, side 
     document.state === "issued" &&
     document.contactId === contactId &&
     document.side === side &&
-    (await first(sql, `SELECT 1 WHERE ${jobIsOpen("$jobId")}`, { jobId }));
+    (await first(sql, `SELECT 1 WHERE ${jobIsOpen("$jobId", "$contactId")}`, { jobId, contactId }));
   return fits && jobId !== null ? jobId : refuse("notAnOpenJob");
 }
 

@@ -44,12 +44,16 @@ export interface Entry extends ContactSide {
   held: Flag;
 }
 
-/** A job is open while it has a quote, an order or a delivery note that has yet to be invoiced. The id is SQL. */
-export const jobIsOpen = (jobId: string): string => `EXISTS (
-  SELECT 1 FROM documents WHERE (id = ${jobId} OR job_id = ${jobId}) AND +stage IN ('sent', 'accepted', 'partial', 'uninvoiced'))`;
+/**
+ * A job is open while it has a quote, an order or a delivery note that has yet to be invoiced. That must be the
+ * contact's own, since an order can be given to someone else than its quote. Both ids are SQL.
+ */
+export const jobIsOpen = (jobId: string, contactId: string): string => `EXISTS (
+  SELECT 1 FROM documents WHERE (id = ${jobId} OR job_id = ${jobId}) AND +contact_id = ${contactId}
+    AND +stage IN ('sent', 'accepted', 'partial', 'uninvoiced'))`;
 
 // These are for `entries e`.
-export const IS_HELD = `(e.job_id IS NOT NULL AND e.open < 0 AND ${jobIsOpen("e.job_id")})`;
+export const IS_HELD = `(e.job_id IS NOT NULL AND e.open < 0 AND ${jobIsOpen("e.job_id", "e.contact_id")})`;
 
 export const ALLOCATION_COLUMNS = `e.kind = 'payment' AS isPayment, iif(e.job_id IS NULL, 0, ${IS_HELD}) AS held,
   iif(e.kind = 'invoice', (SELECT job_id FROM documents WHERE id = e.document_id), e.job_id) AS jobId`;
