@@ -9,8 +9,8 @@ import { auditBooks } from "./audit/audit";
 import { cancelDocument } from "./documents/cancel";
 import { recordSale } from "./documents/sale";
 import { correctPayment, recordPayment, voidPayment } from "./payments/operations";
-import { productDetail } from "./products/detail";
-import { addProduct } from "./products/operations";
+import { productDetail, productProfit } from "./products/detail";
+import { addProduct, updateProduct } from "./products/operations";
 import { earnings } from "./reports/earnings";
 import { adjustStock } from "./stock/adjust";
 import { undoBatch } from "./stock/batches";
@@ -166,4 +166,15 @@ test("goods that a count missed are no loss once their sale is entered", async (
   await countStock(book, { lines: [{ productId, counted: 7000 }] });
   await recordSale(book, { date: dateOf(2), accountId: CASH, lines: [{ productId, qty: 2000 }] });
   expect(await earnings(book, JANUARY)).toMatchObject([{ costOfGoods: 4_00, stockLost: 2_00 }]);
+});
+
+test("taking up a late entry leaves a day's differences at the price of its last count", async () => {
+  const book = await newBook(TODAY);
+  const productId = await addProduct(book, { name: "Rice", purchasePrice: "100" });
+  const lines = [{ productId, counted: 5000 }];
+  await countStock(book, { lines });
+  await updateProduct(book, { id: productId, purchasePrice: "200" });
+  await countStock(book, { lines, warehouseId: await addWarehouse(book, "Back") });
+  await enterStock(book, { date: dateOf(1), lines: [{ productId, qty: 1000, unitCost: "200" }] });
+  expect((await productProfit(book, { id: productId, since: null })).averageCost).toBe("200");
 });

@@ -1,5 +1,6 @@
 import { one } from "@/database/sql";
 import type { Writing } from "../book";
+import { besidesSales } from "../costs/leaving";
 import { recost } from "../costs/recost";
 import { countThatTakesUp, type CountsAround } from "../countOrder";
 import type { IsoDate } from "../dates/calendar";
@@ -42,8 +43,8 @@ export async function takeUpInCounts(writing: Writing, changes: readonly DatedCh
     }>(
       sql,
       `SELECT date, batch_id AS batchId, coalesce(
-         (SELECT unit_cost FROM stock_movements INDEXED BY movements_besides_sales
-          WHERE product_id = c.product_id AND date = c.date AND reason <> 'sale' AND batch_id = c.batch_id),
+         (SELECT m.unit_cost FROM ${besidesSales("c.product_id", "c.date")}
+            AND m.date = c.date AND b.kind = 'count' AND NOT b.undone ORDER BY m.id DESC LIMIT 1),
          (SELECT purchase_price FROM products WHERE id = c.product_id)) AS unitCost
        FROM stock_counts c WHERE id = ?`,
       [countId],
