@@ -178,3 +178,24 @@ test("taking up a late entry leaves a day's differences at the price of its last
   await enterStock(book, { date: dateOf(1), lines: [{ productId, qty: 1000, unitCost: "200" }] });
   expect((await productProfit(book, { id: productId, since: null })).averageCost).toBe("200");
 });
+
+test("today's sale is after today's counts without asking, unless it is said to be before", async () => {
+  const book = await newBook(TODAY);
+  const productId = await addProduct(book, {
+    name: "Rice",
+    salePrice: "2000",
+    vatRate: 0,
+    openingStock: { qty: 10_000 },
+  });
+  await countStock(book, { lines: [{ productId, counted: 9000 }] });
+  await countAccount(book, { accountId: CASH, counted: 20_00 });
+  const afterSelling = async (countOrder) => {
+    await recordSale({ ...book, countOrder }, { accountId: CASH, lines: [{ productId, qty: 1000 }] });
+    return [
+      (await productDetail(book, productId)).stock,
+      (await accountFlow(book, { accountId: CASH, ...JANUARY })).closing,
+    ];
+  };
+  expect(await afterSelling("before")).toEqual([9000, 20_00]);
+  expect(await afterSelling(undefined)).toEqual([8000, 40_00]);
+});

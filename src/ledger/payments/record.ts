@@ -17,8 +17,8 @@ export async function insertPayments(
   for (const payment of payments) {
     const { account, date, documentId } = payment;
     notArchived(account);
-    // Money that comes with today's document is changing hands now, which is after any count.
-    if (documentId === undefined || date !== writing.today)
+    // Money that comes with today's document is changing hands now, which is after any count unless the owner says so.
+    if (documentId === undefined || date !== writing.today || writing.countOrder === "before")
       noteMoneyMoved(writing, { accountId: account.id, date, change: effectOf(payment) });
   }
   const ids = await storePayments(writing.sql, payments);

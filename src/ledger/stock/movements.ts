@@ -46,7 +46,7 @@ export async function moveStock(
   }
   await insertMovements(sql, cause, movements);
 
-  const happensNow = withCustomer && date === today;
+  const happensNow = withCustomer && date === today && countOrder !== "before";
   if (!happensNow && !cause.counted && countOrder !== "afterAll") {
     writing.beforeCommit(
       takeUpInCounts,
