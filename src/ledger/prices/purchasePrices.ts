@@ -75,11 +75,11 @@ export async function takeDeliveredPrices(
   await setPurchasePrices(writing, prices);
 }
 
-/** A price that has been changed again since stays. */
+/** A price that has been changed again since stays, and so does that of goods which had none. */
 export async function takeBackDeliveredPrices(writing: Writing, delivery: DeliveryId): Promise<void> {
   const rows = await writing.sql.all<{ id: number; price: UnitPrice }>(
     `SELECT p.id, earlier_price AS price FROM delivered_prices CROSS JOIN products p ON p.id = product_id
-     WHERE (document_id = ? OR batch_id = ?) AND p.purchase_price = price`,
+     WHERE (document_id = ? OR batch_id = ?) AND p.purchase_price = price AND earlier_price <> '0'`,
     [delivery.documentId ?? null, delivery.batchId ?? null],
   );
   await setPurchasePrices(writing, new Map(rows.map(({ id, price }) => [id, price])));

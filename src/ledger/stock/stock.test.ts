@@ -224,3 +224,12 @@ test("an unfinished count brings back its deleted warehouse, where a new one is 
   await countStock(book, { warehouseId, lines: [{ ...line, expected: 0 }] });
   expect((await detail()).levels).toMatchObject([{ qty: 0 }, { name: "Back", qty: 4000 }]);
 });
+
+test("a product's first purchase price stays when its delivery is undone, and a later one goes back", async () => {
+  const { book, of, detail } = await shop({ purchasePrice: "0" });
+  for (const unitCost of ["250", "300"]) {
+    const { batchId } = await enterStock(book, { lines: of(1000, { unitCost, setsPurchasePrice: true }) });
+    await undoBatch(book, batchId);
+    expect((await detail()).purchasePrice).toBe("250");
+  }
+});
