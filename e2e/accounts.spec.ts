@@ -229,6 +229,7 @@ test("an entry says what it does to a contact, and a count points at the entry t
   await tap(page, "Correct");
   await field(page, "Amount").fill("5");
   await tap(page, "Save");
+  await tap(page, "After the count");
   await expect(page.getByRole("status")).toContainText("corrected");
   await page.goto(`/accounts/${CASH}`);
   await entries(page).toEqual([

@@ -99,10 +99,11 @@ test("a grocer's first month: shelf prices with VAT, goods by weight and a paper
     await owner.go("More", "Reports", "Sales and purchases");
     await owner.seesRows({ "Sales £": "£136.50VAT £10.58" });
 
-    // Apples: 69.00 − 28.75 × 1.50. Cheese: 19.50 − 1.625 × 8. Soap: 48.00 − 32 × 0.95, the average of 36 bought.
+    // Apples: 69.00 − 28.75 × 1.50. Cheese: 19.50 − 1.625 × 8.
+    // Soap: 48.00 − 2 × 0.90 − 30 × 0.95294, the average of the 22 left and the 12 at 1.05.
     await owner.go("More", "Reports", "Profit by product");
-    await owner.seesRows({ Apples: "£25.87", Cheese: "£6.50", Soap: "£17.60" });
-    await owner.seesFigures({ Profit: "£49.97" });
+    await owner.seesRows({ Apples: "£25.87", Cheese: "£6.50", Soap: "£17.61" });
+    await owner.seesFigures({ Profit: "£49.98" });
     await owner.checksBooks();
   });
 });

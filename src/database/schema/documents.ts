@@ -1,4 +1,4 @@
-import { isDate, isDecimal, isFlag, isOneOf, staysExact } from "./checks";
+import { isDate, isDecimal, isFlag, isOneOf } from "./checks";
 import type { SchemaPart } from "./part";
 
 /** The stock units of a line. Its pack is whole thousandths, and so is this. */
@@ -80,8 +80,7 @@ export const DOCUMENTS: SchemaPart = {
       purchase_price TEXT CHECK (${isDecimal("purchase_price")}),
       -- A running total for those lines, in the base currency. Null while it is unknown.
       cost INTEGER,
-      PRIMARY KEY (document_id, position),
-      ${staysExact("cost")}
+      PRIMARY KEY (document_id, position)
     ) STRICT, WITHOUT ROWID`,
 
     number_sequences: `(

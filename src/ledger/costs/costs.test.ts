@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { CASH, newBook, refusalOf } from "../../../tests/support/book";
+import { CASH, newBook } from "../../../tests/support/book";
 import { auditBooks, repairTotals } from "../audit/audit";
 import { addContact } from "../contacts/operations";
 import { cancelDocument } from "../documents/cancel";
@@ -182,9 +182,15 @@ test("a return is costed again with its invoice, also when both are dated before
   expect((await figuresOn(book, 2)).costOfGoods).toBe(-300);
 });
 
-test("a cost that JavaScript could not read exactly is refused, on a delivery note too", async () => {
+test("a cost past the largest amount is unknown, and refuses no sale", async () => {
   const { book, contactId } = await shop();
-  const productId = await addProduct(book, { name: "Gold", purchasePrice: "100000000000000" });
-  const delivery = { type: "delivery", side: "sale", contactId, lines: [{ productId, qty: 91_000 }] };
-  expect(await refusalOf(createDocument(book, delivery))).toBe("tooLarge");
+  const productId = await addProduct(book, {
+    name: "Gold",
+    purchasePrice: "100000000000000",
+    salePrice: "100",
+  });
+  await recordSale(book, { contactId, lines: [{ productId, qty: 3_000_000_000 }] });
+  const [figures] = await earnings(book, { from: book.today, to: book.today });
+  expect(figures).toMatchObject({ sales: 300_000_000, costOfGoods: 0, uncosted: 300_000_000 });
+  expect(await auditBooks(book)).toEqual([]);
 });

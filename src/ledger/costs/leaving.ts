@@ -2,6 +2,7 @@ import { heldBefore } from "@/database/schema/costs";
 import { unitsOfLine } from "@/database/schema/documents";
 import type { Sql, SqlParams } from "@/database/sql";
 import { worthInSql } from "../money/unitPrice";
+import { LARGEST } from "../money/units";
 
 /**
  * What a unit of the product `p` costs when it leaves on a day: that day's average if there was stock to have one,
@@ -15,6 +16,9 @@ export const unitCostOn = (date: string, purchasePrice: string): string => `coal
 /** Keeps SQLite from folding a subquery away, which would work out its columns again at each use. */
 const ONCE = "LIMIT -1 OFFSET 0";
 
+/** A cost past the largest amount comes of a mistyped price. It is unknown, and so keeps no sale or old book shut. */
+const COST = `nullif(min(${worthInSql("units", "unit_cost")}, ${LARGEST + 1}), ${LARGEST + 1})`;
+
 const PURCHASE_PRICE = "coalesce(l.purchase_price, p.purchase_price)";
 
 /** For `documents d`: the kinds whose lines have a cost. */
@@ -22,7 +26,7 @@ export const HAS_COSTS = "d.side = 'sale' AND d.type NOT IN ('quote', 'order')";
 
 /** Of the lines that meet a condition on `d` and `l`, those whose stored cost is not what it should be. */
 export const miscostedLines = (where: string): string => `SELECT * FROM (
-  SELECT id, position, price, stored_price, stored, ${worthInSql("units", "unit_cost")} AS cost FROM (
+  SELECT id, position, price, stored_price, stored, ${COST} AS cost FROM (
     SELECT d.id, l.position, l.purchase_price AS stored_price, l.cost AS stored, ${unitsOfLine("l")} AS units,
       ${PURCHASE_PRICE} AS price, ${unitCostOn("coalesce(d.goods_date, d.issue_date)", PURCHASE_PRICE)} AS unit_cost
     FROM document_lines l CROSS JOIN documents d ON d.id = l.document_id CROSS JOIN products p ON p.id = l.product_id
@@ -51,7 +55,7 @@ export const adjustments = (productIds: string, since: string): string =>
 /** Selects the rows of `stock_losses`. */
 export const lossesOf = (productIds: string, since: string): string =>
   `SELECT product_id, date, sum(iif(kind = 'ownUse', 0, cost)), sum(iif(kind = 'ownUse', cost, 0)) FROM (
-     SELECT product_id, date, kind, ${worthInSql("units", "unit_cost")} AS cost FROM (
+     SELECT product_id, date, kind, ${COST} AS cost FROM (
        SELECT product_id, gone.date, gone.kind, -qty AS units, ${unitCostOn("gone.date", "gone.price")} AS unit_cost
        FROM (${adjustments(productIds, since)}) gone CROSS JOIN products p ON p.id = product_id WHERE qty < 0 ${ONCE})
    ) WHERE cost > 0 GROUP BY 1, 2`;

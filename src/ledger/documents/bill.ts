@@ -16,6 +16,7 @@ import { amountsAfter, shownAmount, totalsOf } from "./totals";
 export function totalled(lines: DocumentLine[], rounding: Money = 0): Priced {
   const totals = totalsOf(lines, rounding);
   checkSigned(totals.total, "total");
+  checkSigned(totals.amountOff, "total");
   return Object.assign(totals, { lines });
 }
 

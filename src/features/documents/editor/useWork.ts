@@ -71,7 +71,8 @@ export function useWork(kind: Kind, stored?: DocumentView): Editing {
     if (!lines) return setProblem(linesProblem ?? t("form.saveFailed"));
     const content = {
       ...work,
-      ...kind,
+      type,
+      side,
       lines,
       contactId: contact?.id,
       warehouseId: warehouse?.id,
