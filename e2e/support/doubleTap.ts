@@ -36,7 +36,7 @@ async function untilSaved(page: Page): Promise<void> {
 export async function booksOf(page: Page) {
   await untilSaved(page);
   const book = new BetterSqlite(await readBook(page));
-  const tables = book.prepare("SELECT name FROM sqlite_schema WHERE type = 'table' AND name != 'drafts'");
+  const tables = book.prepare("SELECT name FROM sqlite_schema WHERE type = 'table' AND name != 'unfinished_work'");
   const rows = tables
     .pluck()
     .all()

@@ -74,7 +74,9 @@ test("a sent quote is revised under its number, and a posted invoice is not", as
 
 test("only the step that moves stock warns of it, over all of a product's lines", async () => {
   const stepOf = async (id) => nextStepOf(await documentView(book, id));
-  const short = [{ productId: 1, warehouseId: MAIN, inStock: 2_000, after: -1_000 }];
+  const short = [
+    { productId: 1, warehouseId: MAIN, inStock: 2_000, after: -1_000, name: "Rice", warehouseName: "Main" },
+  ];
   expect(await stepOf(await write("quote"))).toEqual({
     convertsTo: "order",
     short: [],

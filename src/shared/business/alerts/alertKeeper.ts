@@ -3,7 +3,7 @@ import { deviceNote, setDeviceNote } from "@/ledger/business/deviceNotes";
 import type { AlertPermission, Notifier } from "@/services/notifications/types";
 import { dailyAlertOf } from "./dailyAlert";
 
-/** A draft, because drafts stay on the phone: a backup restored on another one must ask again. */
+/** A device note, since a backup restored on another phone must ask again. */
 const ASKED = "alertsAsked";
 /** Long enough for a save and the screen that follows it to be over. */
 export const QUIET_MS = 3000;
