@@ -1,4 +1,4 @@
-// Prints the peak memory of the work that reads a whole book, with temporary tables in memory as on a phone.
+// Prints the peak memory of the work that reads a whole book.
 //   npx tsx tools/sqlite/memory.ts [BOOK.db]     by default the benchmark's decade
 import { execFileSync } from "node:child_process";
 import { copyFileSync, mkdirSync, mkdtempSync, rmSync } from "node:fs";

@@ -3,8 +3,6 @@ import type { Driver, SqlParams } from "@/database/sql";
 
 export function nodeDriver(path: string = ":memory:"): Driver {
   const connection = new BetterSqlite(path);
-  // As expo-sqlite is built for phones, where a large sort costs memory and not disk.
-  connection.pragma("temp_store = MEMORY");
   const statements = new Map<string, BetterSqlite.Statement>();
 
   function prepared(text: string): BetterSqlite.Statement {
