@@ -11,7 +11,7 @@ import { newBackupAt, quietJob } from "../tools/backup/files";
 import { nodeDriver } from "../tools/sqlite/nodeDriver";
 import { expect, expectAccessible, openApp, openFileAsItIs, openFreshInstall, test, TODAY } from "./support";
 import { backUp, chooseBackup } from "./support/backups";
-import { tap } from "./support/steps";
+import { fill, sheet, tap } from "./support/steps";
 
 async function trade(book: Book) {
   const contactId = await addContact(book, { name: "Zoë 😀" });
@@ -23,7 +23,7 @@ async function trade(book: Book) {
 async function otherShopsBackup() {
   const book = { database: await openDatabase(nodeDriver()), today: "2026-03-01" };
   await fillSmallShop(book);
-  await book.database.write((sql) => sql.run("UPDATE business SET name = 'Harbour Stores'"));
+  await book.database.write((sql) => sql.run("UPDATE business SET name = 'Harbour Stores', language = 'de'"));
   const path = test.info().outputPath("other.json");
   await writeBackup(book, newBackupAt(path), quietJob);
   return readFileSync(path);
@@ -46,16 +46,36 @@ test("acceptance check 10: a backup restores every record and balance in a fresh
   await expect(page.getByText("Your last backup holds everything.")).toBeVisible();
   await expectAccessible(page);
 
+  await page.getByRole("switch", { name: /Protect backups/ }).click();
+  await expect(page.getByText("A lost key cannot be recovered")).toBeVisible();
+  const key = await page.getByTestId("backup-key").innerText();
+  await tap(page, "I have written it down");
+  await tap(page, "Protect my backups");
+  await expect(page.getByRole("alert")).toContainText("That is not the key");
+  await fill(page, { "Type the key from your paper": key });
+  await tap(page, "Protect my backups");
+  await expect(page.getByText("New backups open only with your key")).toBeVisible();
+  const protectedFile = await backUp(page);
+  expect(readFileSync(protectedFile, "latin1")).not.toContain("Corner Shop");
+
   const reinstalled = await browser.newPage({ baseURL });
   await openFreshInstall(reinstalled, TODAY);
   await tap(reinstalled, "Restore a backup");
-  await chooseBackup(reinstalled, file);
+  await chooseBackup(reinstalled, protectedFile);
+  await fill(reinstalled, { "Backup key": "1".repeat(30) });
+  await tap(reinstalled, "Open the backup");
+  await expect(reinstalled.getByRole("alert")).toContainText("not this backup’s key");
+  await expectAccessible(reinstalled);
+  await fill(reinstalled, { "Backup key": key });
+  await tap(reinstalled, "Open the backup");
   await expect(reinstalled.getByRole("group", { name: "Documents. In the backup: 1" })).toBeVisible();
   await tap(reinstalled, "Restore");
   await expect(reinstalled.getByRole("status")).toContainText("Backup restored");
   await expectShop(reinstalled, "Corner Shop");
 
   await reinstalled.goto("/backup");
+  await reinstalled.getByRole("switch", { name: /Protect backups/, checked: true }).click();
+  await expect(reinstalled.getByText("anyone who has the file")).toBeVisible();
   const [before, after] = [file, await backUp(reinstalled)].map(
     (path) => JSON.parse(readFileSync(path, "utf8")).tables,
   );
@@ -92,6 +112,28 @@ test("a bad file is refused, a good one replaces the books, and that can be undo
     await tap(page, /Back up and restore/);
     await tap(page, /Restore a backup/);
   }
+});
+
+test("a second restore keeps the books whose sale is in no backup, and each question names it", async ({
+  page,
+}) => {
+  const wrong = await otherShopsBackup();
+  await openApp(page, { prepare: trade, route: "/restore" });
+  for (const fate of ["The books in use now stay", "The books that you replaced earlier stay"]) {
+    await chooseBackup(page, wrong);
+    await expect(page.getByRole("switch", { name: /Switch to Deutsch/ })).not.toBeChecked();
+    await tap(page, "Restore");
+    await expect(sheet(page)).toContainText(fate);
+    await expect(sheet(page)).toContainText(/Corner Shop has work since Mar 16, 2026 [^]* INV-2026-0001/);
+    await tap(page, "Replace my books");
+    await expectShop(page, "Harbour Stores");
+    await tap(page, /Back up and restore/);
+    await tap(page, /Restore a backup/);
+  }
+  await tap(page, "Back");
+  await tap(page, /Go back to the replaced books/);
+  await tap(page, "Go back");
+  await expectShop(page, "Corner Shop");
 });
 
 test("Check my books finds a wrong total and repairs it", async ({ page }) => {

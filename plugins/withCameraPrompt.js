@@ -6,25 +6,27 @@ const CATALOGUES = path.join(__dirname, "../src/shared/i18n/locales");
 /** Where Apple's name for a language is not its plain code. */
 const APPLE_CODES = { zh: "zh-Hans" };
 
-function promptsByLanguage() {
-  const promptIn = (file) =>
-    JSON.parse(readFileSync(path.join(CATALOGUES, file), "utf8")).native.cameraPermission;
-  const translations = readdirSync(CATALOGUES).filter((file) => file.endsWith(".json"));
-  return {
-    en: require(path.join(CATALOGUES, "en/native.json")).cameraPermission,
-    ...Object.fromEntries(translations.map((file) => [path.basename(file, ".json"), promptIn(file)])),
-  };
-}
+const PROMPTS = {
+  NSCameraUsageDescription: "cameraPermission",
+  NSFaceIDUsageDescription: "faceIdPermission",
+};
 
-/** iOS explains the camera in the phone's language, from the app's catalogues. Android words its own prompt. */
+const catalogue = (file) => JSON.parse(readFileSync(path.join(CATALOGUES, file), "utf8"));
+const promptsIn = (texts, write = (text) => text) =>
+  Object.fromEntries(Object.entries(PROMPTS).map(([name, key]) => [name, write(texts[key])]));
+
+/** iOS explains the camera and Face ID in the phone's language, from the app's catalogues. Android words its own. */
 module.exports = function withCameraPrompt(config) {
-  const prompts = promptsByLanguage();
-  config.ios.infoPlist = { ...config.ios.infoPlist, NSCameraUsageDescription: prompts.en };
+  const english = catalogue("en/native.json");
+  const translations = readdirSync(CATALOGUES)
+    .filter((file) => file.endsWith(".json"))
+    .map((file) => [path.basename(file, ".json"), { ...english, ...catalogue(file).native }]);
+  config.ios.infoPlist = { ...config.ios.infoPlist, ...promptsIn(english) };
   config.locales = Object.fromEntries(
-    Object.entries(prompts).map(([language, prompt]) => [
+    [["en", english], ...translations].map(([language, texts]) => [
       APPLE_CODES[language] ?? language,
       // Expo writes the text between quotes as it is.
-      { ios: { NSCameraUsageDescription: prompt.replace(/["\\]/g, "\\$&") } },
+      { ios: promptsIn(texts, (text) => text.replace(/["\\]/g, "\\$&")) },
     ]),
   );
 

@@ -8,5 +8,7 @@ export const chooseBackup = (page: Page, file: string | Buffer) =>
 export async function backUp(page: Page) {
   const download = page.waitForEvent("download", { timeout: 300_000 });
   await tap(page, "Back up now");
-  return (await download).path();
+  const path = await (await download).path();
+  await tap(page, "Yes, it is there");
+  return path;
 }

@@ -20,4 +20,6 @@ export const isBadData = (error: unknown): boolean =>
 
 /** Also in the words of the phones' and browsers' file systems. */
 export const isDiskFull = (error: unknown): boolean =>
-  /SQLITE_FULL|disk is full|ENOSPC|no space left|out of space|QuotaExceeded/i.test(String(error));
+  /SQLITE_FULL|disk is full|ENOSPC|no space left|out of space|QuotaExceeded|ErrorDomain Code=(28|640)\b/i.test(
+    String(error),
+  );

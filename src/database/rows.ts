@@ -6,7 +6,7 @@ type Rows = readonly (readonly SqlValue[])[];
  * The rows travel as one JSON parameter, so any number of them is one statement and one round trip.
  * The OFFSET keeps SQLite from folding the subquery away, which would parse a row again for each column.
  */
-function insertion(table: string, columns: string): string {
+export function insertion(table: string, columns: string): string {
   const values = columns.split(",").map((_, at) => `item ->> '$[${at}]'`);
   return `INSERT INTO ${table} (${columns}) SELECT ${values.join(", ")}
     FROM (SELECT jsonb(value) AS item FROM json_each(?) LIMIT -1 OFFSET 0) WHERE true`;

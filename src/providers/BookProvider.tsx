@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { router, SplashScreen } from "expo-router";
-import { useEffect, useState, type ReactElement, type ReactNode } from "react";
-import { OpeningFailed } from "@/features/backup/OpeningFailed";
+import { lazy, Suspense, useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { AppLock } from "@/features/lock/AppLock";
 import type { Book } from "@/ledger/book";
 import type { Business } from "@/ledger/business/model";
 import { businessDetails } from "@/ledger/business/queries";
@@ -9,9 +9,13 @@ import { toast } from "@/shared/components";
 import { BookContext, ShopContext } from "@/shared/data/useBook";
 import { SampleContext } from "@/shared/data/useSample";
 import { ShelfContext, type Announcement } from "@/shared/data/useShelf";
-import { phoneLanguage, setLanguage } from "@/shared/i18n";
+import { i18n, phoneLanguage, setLanguage } from "@/shared/i18n";
 import { useOpenBook } from "./useOpenBook";
 import { useToday } from "./useToday";
+
+const OpeningFailed = lazy(async () => ({
+  default: (await import("@/features/backup/OpeningFailed")).OpeningFailed,
+}));
 
 /** Holds the splash screen until the book is open and its language is loaded. */
 export function BookProvider({ children }: { children: ReactNode }): ReactElement | null {
@@ -21,7 +25,7 @@ export function BookProvider({ children }: { children: ReactNode }): ReactElemen
   return (
     <ShelfContext value={{ shelf, today, changeBooks }}>
       {"error" in opened ? (
-        <OpeningFailed error={opened.error} />
+        <Unopened error={opened.error} />
       ) : (
         <SampleContext value={sample}>
           {/* The key starts every screen again, so nothing of the last books stays in one. */}
@@ -31,6 +35,19 @@ export function BookProvider({ children }: { children: ReactNode }): ReactElemen
         </SampleContext>
       )}
     </ShelfContext>
+  );
+}
+
+function Unopened({ error }: { error: unknown }): ReactElement | null {
+  const ready = useLanguageOf(null, 0);
+  useEffect(() => void (ready && SplashScreen.hideAsync()), [ready]);
+  if (!ready) return null;
+  return (
+    <AppLock>
+      <Suspense>
+        <OpeningFailed error={error} />
+      </Suspense>
+    </AppLock>
   );
 }
 
@@ -46,7 +63,7 @@ function ShopProvider({ database, today, turn, announce, children }: ShopProvide
     queryKey: ["business", turn],
     queryFn: () => businessDetails(book),
   });
-  const ready = useLanguageOf(business);
+  const ready = useLanguageOf(business, turn);
 
   useEffect(() => {
     if (!ready) return;
@@ -55,18 +72,22 @@ function ShopProvider({ database, today, turn, announce, children }: ShopProvide
     if (announce) toast(announce());
   }, [ready, turn, announce]);
 
-  if (business === undefined) return error && <OpeningFailed error={error} />;
+  if (business === undefined) return error && <Unopened error={error} />;
   return (
     <BookContext value={book}>
-      <ShopContext value={business}>{ready && children}</ShopContext>
+      <ShopContext value={business}>{ready && <AppLock>{children}</AppLock>}</ShopContext>
     </BookContext>
   );
 }
 
-/** Follows the business's language, or the phone's before onboarding. True once the first one is in use. */
-function useLanguageOf(business: Business | null | undefined): boolean {
+/**
+ * Follows the business's language. Before onboarding that is the phone's, or on leaving the sample shop the one
+ * in use. True once the first one is loaded.
+ */
+function useLanguageOf(business: Business | null | undefined, turn: number): boolean {
   const [ready, setReady] = useState(false);
-  const language = business === null ? phoneLanguage() : business?.language;
+  const [beforeOnboarding] = useState(() => (turn > 0 ? i18n.language : phoneLanguage()));
+  const language = business === null ? beforeOnboarding : business?.language;
 
   useEffect(() => {
     if (language) void setLanguage(language).finally(() => setReady(true));

@@ -7,6 +7,7 @@ import { businessDetails } from "@/ledger/business/queries";
 import { localDateOf, type IsoDate } from "@/ledger/dates/calendar";
 import { SampleFile } from "@/ledger/sample/sampleFile";
 import { keepStorage } from "@/services/storage";
+import { dismissToast } from "@/shared/components/Toast";
 import type { SampleAccess } from "@/shared/data/useSample";
 import type { Announcement, ShelfAccess } from "@/shared/data/useShelf";
 import { setLastSale } from "@/store/lastSale";
@@ -55,6 +56,7 @@ export function useOpenBook(today: IsoDate): OpenBook {
 
   function show(next: Shown): void {
     queries.clear();
+    dismissToast();
     setLastSale(null);
     setOpened((last) => ({ ...next, turn: last && "turn" in last ? last.turn + 1 : 1 }));
   }

@@ -35,7 +35,10 @@ async function trade(restores) {
     if (!restores) continue;
     const replaced = held;
     await shelf.stage(backupAt(join(folder, "backup.json")), quietJob);
-    await step(Number(inBackup), async () => void (book.database = await shelf.restoreStaged(today)));
+    await step(
+      Number(inBackup),
+      async () => void (book.database = await shelf.restoreStaged(today, { giveUpWork: true })),
+    );
     await sell();
     await step(replaced, async () => void (book.database = await shelf.switchBack(today)));
   }

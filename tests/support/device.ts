@@ -10,11 +10,7 @@ jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
 );
 jest.mock("expo-sqlite", () => require("./expoSqlite"));
 jest.mock("expo-notifications", () => require("./expoNotifications"));
-jest.mock("expo-crypto", () => ({
-  randomUUID: require("node:crypto").randomUUID,
-  CryptoDigestAlgorithm: { SHA256: "sha256" },
-  digestStringAsync: async (algorithm, text) => require("node:crypto").hash(algorithm, text),
-}));
+jest.mock("expo-crypto", () => require("./expoCrypto"));
 // Nothing is laid out under jest, and a list with no height draws no row.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });

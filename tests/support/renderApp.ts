@@ -20,7 +20,8 @@ export async function settle(ms = 0) {
  */
 export async function renderApp(url = "/", fill = fillSmallShop) {
   eraseDatabases();
-  const book = { database: await new Shelf(expoFiles).open(), today: localDateOf(new Date()) };
+  const shelf = new Shelf(expoFiles);
+  const book = { shelf, database: await shelf.open(), today: localDateOf(new Date()) };
   await fill(book);
   const app = renderRouter(ROUTES_FOLDER, { initialUrl: url });
   await settle();

@@ -1,87 +1,94 @@
-import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { router, useIsFocused } from "expo-router";
+import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import { troubleOf } from "@/ledger/backup/trouble";
-import { markBackedUp, writeBackup } from "@/ledger/backup/write";
-import type { Book } from "@/ledger/book";
-import type { Progress } from "@/ledger/progress";
-import { digest } from "@/services/digest";
-import { files } from "@/services/files";
-import { Banner, Button, Card, Row, Rows, Screen, Text } from "@/shared/components";
-import { useBook, useRefreshLedger, useShop } from "@/shared/data";
+import type { HandOver } from "@/services/files";
+import { backupRequest } from "@/shared/business/safety/backupRequest";
+import { Banner, Button, Inline, Row, Rows, Screen, Text } from "@/shared/components";
+import { useShop } from "@/shared/data";
 import { useShelf } from "@/shared/data/useShelf";
 import { useFormat } from "@/shared/format/useFormat";
+import { KeyRows } from "./KeyRows";
+import type { MadeBackup } from "./makeBackup";
 import { SwitchBackRow } from "./SwitchRows";
-import { useLongWork } from "./useLongWork";
+import { useBackUp } from "./useBackUp";
 import { WorkProgress } from "./WorkProgress";
-
-interface Offered {
-  name: string;
-  restorable: boolean;
-}
-
-async function backUp(book: Book, title: string, report: Progress): Promise<Offered> {
-  const file = await files.create(title, "json");
-  try {
-    const written = await writeBackup(book, file, { digest, report });
-    report(1);
-    await file.offer();
-    // The file is out. A disk too full to note that only means that Today asks again.
-    if (written.restorable) await markBackedUp(book, written).catch(() => undefined);
-    return { name: file.name, restorable: written.restorable };
-  } finally {
-    file.discard();
-  }
-}
 
 export function BackupScreen(): ReactElement {
   const { t } = useTranslation();
-  const book = useBook();
-  const { name } = useShop();
   const { shelf } = useShelf();
-  const refresh = useRefreshLedger();
-  const { percent, result, error, start, cancel } = useLongWork<Offered>();
+  const { percent, result, error, cancel, fate, share, shareAgain, saveToFolder, answer } = useBackUp();
 
-  // The date comes first, since a long name is cut short.
-  const begin = (): void => start((report) => backUp(book, `${book.today} ${name}`, report).finally(refresh));
+  const focused = useIsFocused();
+  const startIfAsked = useEffectEvent(() => backupRequest.take() && share());
+  useEffect(() => void (focused && startIfAsked()), [focused]);
+
+  function footer(): ReactElement {
+    if (percent !== null)
+      return <WorkProgress label={t("backup.working")} percent={percent} onCancel={cancel} />;
+    if (!result || fate === "sent")
+      return <Button icon="export-variant" label={t("backup.start")} onPress={share} />;
+    if (fate === "dismissed")
+      return <Button icon="export-variant" label={t("backup.unsent.send")} onPress={shareAgain} />;
+    return (
+      <>
+        <Outcome made={result} fate={fate} />
+        <Inline>
+          <Button variant="secondary" label={t("backup.ask.no")} onPress={() => answer(false)} />
+          <Button label={t("backup.ask.yes")} onPress={() => answer(true)} />
+        </Inline>
+      </>
+    );
+  }
 
   return (
-    <Screen
-      title={t("shell.more.backup")}
-      footer={
-        percent === null ? (
-          <Button icon="export-variant" label={t("backup.start")} onPress={begin} />
-        ) : (
-          <WorkProgress label={t("backup.working")} percent={percent} onCancel={cancel} />
-        )
-      }
-    >
+    <Screen title={t("shell.more.backup")} footer={footer()}>
       {error !== undefined && <Failure error={error} />}
-      {result?.restorable === false && <Banner kind="error" message={t("backup.unsound")} />}
-      {result?.restorable && (
-        <Banner
-          kind="success"
-          title={t("backup.ready")}
-          message={t("backup.readyHint", { name: result.name })}
-        />
-      )}
+      {result && fate !== "unknown" && <Outcome made={result} fate={fate} />}
       <LastBackup />
-      <Card>
-        <Text>{t("backup.why")}</Text>
-        <Text variant="meta">{t("backup.private")}</Text>
-      </Card>
+      <Text color="secondary">{t("backup.why")}</Text>
       {percent === null && (
-        <Rows>
-          <Row
-            icon="backup-restore"
-            title={t("backup.restore.title")}
-            meta={t("backup.restore.rowHint")}
-            onPress={() => router.navigate("/restore")}
-          />
-          {shelf.replaced && <SwitchBackRow />}
-        </Rows>
+        <>
+          {/* Android's share sheet may have no way to save a file. */}
+          {Platform.OS === "android" && (
+            <Rows>
+              <Row
+                icon="folder-download-outline"
+                title={t("backup.toFolder.title")}
+                meta={t("backup.toFolder.hint")}
+                onPress={saveToFolder}
+              />
+            </Rows>
+          )}
+          <KeyRows />
+          <Rows>
+            <Row
+              icon="backup-restore"
+              title={t("backup.restore.title")}
+              meta={t("backup.restore.rowHint")}
+              onPress={() => router.navigate("/restore")}
+            />
+            {shelf.replaced && <SwitchBackRow />}
+          </Rows>
+        </>
       )}
     </Screen>
+  );
+}
+
+const OUTCOMES = {
+  sent: { kind: "success", words: "sent" },
+  dismissed: { kind: "warning", words: "unsent" },
+  unknown: { kind: "info", words: "ask" },
+} as const;
+
+function Outcome({ made: { name, written }, fate }: { made: MadeBackup; fate: HandOver }): ReactElement {
+  const { t } = useTranslation();
+  const { kind, words } = OUTCOMES[fate];
+  if (!written.restorable) return <Banner kind="error" message={t("backup.unsound")} />;
+  return (
+    <Banner kind={kind} title={t(`backup.${words}.title`)} message={t(`backup.${words}.hint`, { name })} />
   );
 }
 

@@ -1,11 +1,9 @@
 import { reloadAppAsync } from "expo";
-import { SplashScreen } from "expo-router";
-import { useEffect, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { troubleOf } from "@/ledger/backup/trouble";
 import { Button, EmptyState, Row, Rows, Screen, Text } from "@/shared/components";
 import { useShelf } from "@/shared/data/useShelf";
-import { phoneLanguage, setLanguage } from "@/shared/i18n";
 import { RestoreScreen } from "./RestoreScreen";
 import { StartEmptyRow, SwitchBackRow } from "./SwitchRows";
 
@@ -24,10 +22,6 @@ export function OpeningFailed({ error }: { error: unknown }): ReactElement {
   const [restoring, setRestoring] = useState(false);
   const trouble = troubleOf(error);
   const booksAreSound = trouble === "elsewhere" || trouble === "diskFull";
-
-  useEffect(() => {
-    void setLanguage(phoneLanguage()).finally(SplashScreen.hideAsync);
-  }, []);
 
   if (restoring) return <RestoreScreen onBack={() => setRestoring(false)} />;
   return (

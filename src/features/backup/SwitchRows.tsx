@@ -28,9 +28,7 @@ export function SwitchBackRow(): ReactElement {
       meta={replacedOn && t("backup.undo.hint", { date: format.date(replacedOn) })}
       onPress={() =>
         begin({
-          title: t("backup.undo.question"),
-          message: t("backup.undo.questionHint"),
-          confirmLabel: t("backup.undo.confirm"),
+          question: { title: t("backup.undo.question"), confirmLabel: t("backup.undo.confirm") },
         })
       }
     />
@@ -48,10 +46,11 @@ export function StartEmptyRow(): ReactElement {
       meta={t("safety.empty.hint")}
       onPress={() =>
         begin({
-          title: t("safety.empty.question"),
-          message: t("safety.empty.questionHint"),
-          confirmLabel: t("safety.empty.title"),
-          destructive: true,
+          question: {
+            title: t("safety.empty.question"),
+            confirmLabel: t("safety.empty.title"),
+            destructive: true,
+          },
         })
       }
     />

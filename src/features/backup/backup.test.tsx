@@ -2,12 +2,19 @@ import { getDocumentAsync } from "expo-document-picker";
 import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { shareAsync } from "expo-sharing";
+import { Platform, Share, StyleSheet } from "react-native";
+import { expoFiles } from "@/database/expoFiles";
+import { BOOK_FILE } from "@/database/fileName";
 import { businessDetails } from "@/ledger/business/queries";
 import { addContact } from "@/ledger/contacts/operations";
 import { renderApp, settle } from "../../../tests/support/renderApp";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("react-native-safe-area-context", () => ({
+  ...jest.requireActual("react-native-safe-area-context"),
+  useSafeAreaInsets: () => ({ top: 59, bottom: 34, left: 0, right: 0 }),
+}));
 jest.mock("./CheckBooksScreen", () => ({
   CheckBooksScreen() {
     throw new Error("Broken on purpose");
@@ -19,20 +26,42 @@ async function press(name) {
   await settle();
 }
 
-beforeEach(() => jest.mocked(shareAsync).mockReset());
+const onAndroid = Platform.OS === "android";
+const share = jest.spyOn(Share, "share");
+let sharedUri;
 
-test("a backup goes to the share sheet, and the picked file restores", async () => {
+/** Has the share sheet end so. Android's tells nothing, so there the owner is asked. */
+async function sendBy(button, sent) {
+  jest.mocked(shareAsync).mockImplementationOnce(async (uri) => void (sharedUri = uri));
+  share.mockImplementationOnce(async ({ url }) => {
+    sharedUri = url;
+    return { action: sent ? Share.sharedAction : Share.dismissedAction };
+  });
+  await press(button);
+  if (onAndroid) await press(sent ? "Yes, it is there" : "No");
+}
+
+beforeEach(() => {
+  jest.mocked(shareAsync).mockReset();
+  share.mockReset();
+});
+
+test("a dismissed share sheet is no backup, the same file can be sent again, and it restores", async () => {
   const { book } = await renderApp("/backup");
-  await press("Back up now");
+  await sendBy("Back up now", false);
+  expect(screen.getByText("Not backed up yet")).toBeOnTheScreen();
+  expect(await businessDetails(book)).toMatchObject({ lastBackupOn: null, unsavedSince: book.today });
+
+  await sendBy("Send the file", true);
   expect(screen.getByText("Your last backup holds everything.")).toBeOnTheScreen();
   await addContact(book, { name: "Came later" });
 
-  const [[uri]] = jest.mocked(shareAsync).mock.calls;
-  jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ uri, name: "backup.json" }] });
+  jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ uri: sharedUri, name: "backup.json" }] });
   await press(/Restore a backup/);
   await press("Choose file");
   expect(screen.getByLabelText("Contacts. In the backup: 2. On this device: 3")).toBeOnTheScreen();
   await press("Restore");
+  expect(screen.getByText(/has work since .* that is in no backup/)).toBeOnTheScreen();
   await press("Replace my books");
   await settle();
 
@@ -41,12 +70,30 @@ test("a backup goes to the share sheet, and the picked file restores", async () 
   expect(router.canGoBack()).toBe(false);
 });
 
-test("a backup that was not handed over is not counted", async () => {
-  jest.mocked(shareAsync).mockRejectedValue(new Error("ENOSPC"));
+test("a share sheet that fails or never ends counts nothing, and holds nothing up", async () => {
   const { book } = await renderApp("/backup");
+  for (const sheet of [jest.mocked(shareAsync), share])
+    sheet.mockRejectedValueOnce(new Error("Busy")).mockReturnValueOnce(new Promise(() => {}));
   await press("Back up now");
-  expect(screen.getByText(/storage is too full/)).toBeOnTheScreen();
+  expect(screen.getByText(/could not be sent/)).toBeOnTheScreen();
+  await press("Send the file");
+  expect(screen.getByRole("button", { name: "Send the file" })).toBeEnabled();
   expect(await businessDetails(book)).toMatchObject({ lastBackupOn: null, unsavedSince: book.today });
+});
+
+test("the screen for books that will not open, and its restore, stay inside the safe areas", async () => {
+  await renderApp("/", async () => (await expoFiles.open(BOOK_FILE)).script("PRAGMA user_version = 99"));
+  const paddings = (element, side) =>
+    element ? [StyleSheet.flatten(element.props.style)?.[side] ?? 0, ...paddings(element.parent, side)] : [];
+  for (const [title, button] of [
+    ["Your books could not be opened", "Try again"],
+    ["Restore a backup", "Choose file"],
+  ]) {
+    const heading = screen.getByRole("heading", { name: title });
+    expect(Math.max(...paddings(heading, "paddingTop"))).toBeGreaterThanOrEqual(59);
+    expect(paddings(screen.getByRole("button", { name: button }), "paddingBottom")).toContain(34);
+    if (button === "Try again") await press(/Restore a backup/);
+  }
 });
 
 test("a crash in one screen leaves the others working", async () => {

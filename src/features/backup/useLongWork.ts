@@ -7,7 +7,7 @@ export interface LongWork<Result> {
   result: Result | undefined;
   error: unknown;
   /** Does nothing while other work runs. */
-  start: (work: (report: Progress) => Promise<Result>) => void;
+  start: (work: (report: Progress) => Promise<Result | undefined>) => void;
   cancel: () => void;
 }
 
@@ -27,7 +27,7 @@ export function useLongWork<Result>(): LongWork<Result> {
     [],
   );
 
-  function start(work: (report: Progress) => Promise<Result>): void {
+  function start(work: (report: Progress) => Promise<Result | undefined>): void {
     if (running.current) return;
     const run = {};
     running.current = run;

@@ -6,6 +6,7 @@ import { useShop } from "@/shared/data";
 import { useIsSample } from "@/shared/data/useSample";
 import { useFormat } from "@/shared/format/useFormat";
 import { RestorePurchaseRow } from "@/shared/business/pro/RestorePurchaseRow";
+import { canLock, LockSwitch } from "@/shared/business/safety/LockRows";
 import { LanguageRow } from "./LanguageRow";
 
 export function SettingsScreen(): ReactElement {
@@ -47,6 +48,7 @@ export function SettingsScreen(): ReactElement {
             meta={t("settings.alertsHint")}
             onPress={() => router.navigate("/settings/alerts")}
           />
+          {canLock && !isSample && <LockSwitch />}
         </Rows>
       </Section>
       {!isSample && (

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { todayFigures } from "@/ledger/today/queries";
+import { LockOffer } from "@/shared/business/safety/LockRows";
 import { Button, Inline, QueryView, Screen } from "@/shared/components";
 import { useBook, useLedgerQuery, useShop } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
@@ -36,6 +37,7 @@ export function TodayScreen(): ReactElement {
             <OverdueCard figures={data} />
             <CountCards figures={data} />
             <BackupPrompt />
+            <LockOffer figures={data} />
             <TrendCard figures={data} />
           </>
         )}

@@ -99,7 +99,7 @@ describe("a backup", () => {
   test("that the disk did not keep as written is not offered", async () => {
     const file = memoryFile();
     const { write } = file;
-    file.write = (text) => write(text.replace("Corner", "Cornet"));
+    file.write = (text) => write(Buffer.from(text).toString().replace("Corner", "Cornet"));
     await expect(writeBackup(await newBook(), file, quietJob)).rejects.toThrow("did not read back");
   });
 

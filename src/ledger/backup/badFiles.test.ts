@@ -5,7 +5,7 @@ import { fillSmallShop } from "../../../tests/support/shops";
 import { nodeDriver } from "../../../tools/sqlite/nodeDriver";
 import { openDatabase } from "@/database/open";
 import { BadBackup } from "./format";
-import { readHeader } from "./read";
+import { unwrap } from "./read";
 
 const problemOf = (content) =>
   restored(content).then(
@@ -41,7 +41,7 @@ describe("a small shop's backup", () => {
       () => JSON.stringify(Object.fromEntries(Object.entries(JSON.parse(good)).reverse())),
     ],
     ["tooDeep", "a nested value", () => good.replace('"Ann Lee"', "[".repeat(1e5) + "]".repeat(1e5))],
-    ["tooDeep", "an endless line", () => good.replace("Ann Lee", "x".repeat(2e6))],
+    ["tooDeep", "an endless line", () => good.replace("Ann Lee", "x".repeat(7e7))],
     ["missingTable", "no payments table", () => inTable(good, "payments", "")],
     [
       "damaged",
@@ -80,7 +80,9 @@ describe("a small shop's backup", () => {
   });
 
   test("a file past the limit is refused unread", async () => {
-    await expect(readHeader({ size: 4e9 + 1, read: () => expect.unreachable() })).rejects.toThrow("tooLarge");
+    await expect(
+      unwrap({ size: 4e9 + 1, arrive: expect.unreachable, read: expect.unreachable }),
+    ).rejects.toThrow("tooLarge");
   });
 });
 

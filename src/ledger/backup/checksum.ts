@@ -1,4 +1,4 @@
-import type { Digest } from "./format";
+import type { Cryptography } from "./format";
 
 const PIECE_LENGTH = 250_000;
 
@@ -8,13 +8,15 @@ export class Checksum {
   private piece: string[] = [];
   private length = 0;
 
-  constructor(private readonly digest: Digest) {}
+  constructor(private readonly digest: Cryptography["digest"]) {}
 
-  async add(lines: readonly string[]): Promise<void> {
-    for (const line of lines) {
-      this.piece.push(line);
-      this.length += line.length;
+  /** Takes whole lines, parted by single line feeds. They are never split up, since a phone pays for each string. */
+  async add(lines: string): Promise<void> {
+    for (let from = 0; from < lines.length;) {
+      const to = this.fill(lines, from);
+      this.piece.push(lines.slice(from, to));
       if (this.length >= PIECE_LENGTH) await this.seal();
+      from = to + 1;
     }
   }
 
@@ -24,5 +26,19 @@ export class Checksum {
     this.piece = [];
     this.length = 0;
     return this.chain;
+  }
+
+  /** Counts lines into the piece until it is full or they run out, and gives the end of the last. */
+  private fill(lines: string, from: number): number {
+    let { length } = this;
+    let end = from - 1;
+    while (length < PIECE_LENGTH && end < lines.length) {
+      const start = end + 1;
+      end = lines.indexOf("\n", start);
+      if (end < 0) end = lines.length;
+      length += end - start;
+    }
+    this.length = length;
+    return end;
   }
 }

@@ -1,18 +1,16 @@
-import { z } from "zod";
-import { isIsoDate } from "../dates/calendar";
-import type { Progress } from "../progress";
+import type { IsoDate } from "../dates/calendar";
+import { partOf, type Progress } from "../progress";
 
 // docs/backup-format.md describes the file.
 export const FORMAT = "offline-business-ledger";
 /** About fifty years of a busy wholesaler. */
 export const LARGEST_BACKUP_GB = 4;
 
-export const headerShape = z.object({
-  format: z.literal(FORMAT),
-  schemaVersion: z.int().positive(),
-  exportDate: z.string().refine(isIsoDate),
-});
-export type Header = z.infer<typeof headerShape>;
+export interface Header {
+  format: typeof FORMAT;
+  schemaVersion: number;
+  exportDate: IsoDate;
+}
 
 export const HEADER_END = ',"tables":{';
 export const headerLine = (header: Header): string => JSON.stringify(header).slice(0, -1) + HEADER_END;
@@ -26,20 +24,40 @@ export interface BackupSource {
   /** In bytes. */
   readonly size: number;
   read(offset: number, length: number): Promise<Uint8Array>;
+  /** Fetches a file that is not yet at hand. */
+  arrive?(report: Progress): Promise<void>;
 }
 
 export interface BackupTarget extends BackupSource {
-  /** Adds to the end of the file. */
-  write(text: string): Promise<void>;
+  /** Adds to the end of the file. Text is written as UTF-8. */
+  write(piece: string | Uint8Array): Promise<void>;
+  /** Called after the last piece, and before the file is read back. */
+  end?(): Promise<void>;
 }
 
-/** The SHA-256 of a text's UTF-8, in lower-case hex. The device does this far faster than JavaScript can. */
-export type Digest = (text: string) => Promise<string>;
+/** AES-256-GCM. What is sealed is a random nonce of 12 bytes, the ciphertext, and a tag of 16. */
+export interface Cipher {
+  seal(plain: Uint8Array, context: Uint8Array): Promise<Uint8Array>;
+  /** Rejects unless the key, the bytes and the context are those of `seal`. */
+  open(sealed: Uint8Array, context: Uint8Array): Promise<Uint8Array>;
+}
 
-export interface Job {
-  digest: Digest;
+export interface Cryptography {
+  /** The SHA-256 of the bytes or of a text's UTF-8, in lower-case hex. */
+  digest(data: string | Uint8Array): Promise<string>;
+  randomBytes(length: number): Uint8Array;
+  cipherWith(keyInHex: string): Promise<Cipher>;
+}
+
+export interface Job extends Cryptography {
   report: Progress;
 }
+
+/** The job of one step, which takes the whole from `from` to `to`. */
+export const stepOf = (job: Job, from: number, to: number): Job => ({
+  ...job,
+  report: partOf(job.report, from, to),
+});
 
 /** Why a file is not restored. Each has a message under `backup.problems`. */
 export type BackupProblem =
@@ -55,7 +73,9 @@ export type BackupProblem =
   | "damaged"
   | "brokenReference"
   | "wrongTotals"
-  | "changed";
+  | "changed"
+  | "needsKey"
+  | "wrongKey";
 
 export class BadBackup extends Error {
   constructor(

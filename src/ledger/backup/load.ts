@@ -1,14 +1,14 @@
 import type { Database } from "@/database/database";
 import { isBadData } from "@/database/faults";
 import { formatVersion, openDatabase } from "@/database/open";
-import { appendRows } from "@/database/rows";
-import { first, type Driver, type Sql, type SqlValue } from "@/database/sql";
+import { insertion } from "@/database/rows";
+import { first, type Driver, type Sql } from "@/database/sql";
 import { audit } from "../audit/audit";
 import { recomputeTotals } from "../audit/runningTotals";
 import { partOf, type Progress } from "../progress";
-import { reject, type BackupSource, type Job } from "./format";
+import { BadBackup, reject, stepOf, type BackupSource, type Job } from "./format";
 import { parseJson, readHeader, readTables } from "./read";
-import { backedUpTables, COUNTERS, quoted, type Table } from "./tables";
+import { backedUpTables, COUNTERS, holdsInexactNumber, quoted, type Table } from "./tables";
 
 /** The file is scratch until it has passed every check, so it needs no journal on the disk. */
 const WHILE_LOADING = "PRAGMA journal_mode = MEMORY; PRAGMA foreign_keys = OFF";
@@ -24,9 +24,7 @@ export async function loadBackup(driver: Driver, file: BackupSource, job: Job): 
       throw new Error("A backup is loaded only into an empty database");
     const asExported = await openDatabase(driver, { version: schemaVersion });
     await driver.script(WHILE_LOADING);
-    const intact = await asExported.write((sql) =>
-      fill(sql, file, { ...job, report: partOf(job.report, 0, 0.6) }),
-    );
+    const intact = await asExported.write((sql) => fill(sql, file, stepOf(job, 0, 0.6)));
     await driver.script("PRAGMA journal_mode = DELETE");
 
     const database = await openDatabase(driver);
@@ -42,7 +40,11 @@ export async function loadBackup(driver: Driver, file: BackupSource, job: Job): 
   }
 }
 
-/** Triggers would count every row a second time, and an index is quicker to build than to keep up. */
+/**
+ * Rows go to SQLite as the file's own text. The tables' types and CHECKs judge each value, many times faster than
+ * JavaScript could without a JIT. Triggers would count every row a second time, and an index is quicker to build
+ * than to keep up.
+ */
 async function fill(sql: Sql, file: BackupSource, job: Job): Promise<boolean> {
   const setAside = await sql.all<{ type: string; name: string; definition: string }>(
     `SELECT type, name, sql AS definition FROM sqlite_schema
@@ -50,25 +52,25 @@ async function fill(sql: Sql, file: BackupSource, job: Job): Promise<boolean> {
   );
   await sql.script(setAside.map(({ type, name }) => `DROP ${type} "${name}"`).join(";"));
 
-  const awaited = new Map((await backedUpTables(sql)).map((table) => [table.name, table]));
+  const tables = await backedUpTables(sql);
+  const awaited = new Map(tables.map((table) => [table.name, table]));
   let current: Table | undefined;
-  const intact = await readTables(
-    file,
-    { ...job, report: partOf(job.report, 0, 0.85) },
-    {
-      async begin(name, columns) {
-        current = awaited.get(name) ?? reject("damaged");
-        awaited.delete(name);
-        if (quoted(columns) !== quoted(current.columns)) reject("damaged");
-        if (current === COUNTERS) await sql.run(`DELETE FROM ${name}`);
-      },
-      rows(json) {
-        const { name, columns } = current ?? reject("damaged");
-        return appendRows(sql, `"${name}"`, quoted(columns), flatRows(json, columns.length));
-      },
+  const intact = await readTables(file, stepOf(job, 0, 0.85), {
+    async begin(name, columns) {
+      current = awaited.get(name) ?? reject("damaged");
+      awaited.delete(name);
+      if (quoted(columns) !== quoted(current.columns)) reject("damaged");
+      if (current === COUNTERS) await sql.run(`DELETE FROM ${name}`);
     },
-  );
+    rows(json) {
+      const { name, columns } = current ?? reject("damaged");
+      return sql.run(insertion(`"${name}"`, quoted(columns)), [json]).catch((error: unknown) => {
+        throw isBadData(error) && isNested(json) ? new BadBackup("tooDeep") : error;
+      });
+    },
+  });
   for (const name of awaited.keys()) reject("missingTable", name);
+  for (const table of tables) if (await holdsInexactNumber(sql, table)) reject("damaged");
 
   for (const [at, { definition }] of setAside.entries()) {
     job.report(0.85 + (0.15 * at) / setAside.length);
@@ -77,19 +79,8 @@ async function fill(sql: Sql, file: BackupSource, job: Job): Promise<boolean> {
   return intact;
 }
 
-/** The tables' own types and CHECKs judge each value, many times faster than zod could without a JIT. */
-function flatRows(json: string, width: number): SqlValue[][] {
-  const rows = parseJson(json) as unknown[];
-  for (const row of rows) {
-    if (!Array.isArray(row)) reject("damaged");
-    for (const value of row) {
-      if (value === null || typeof value === "string" || Number.isSafeInteger(value)) continue;
-      reject(typeof value === "object" ? "tooDeep" : "damaged");
-    }
-    if (row.length !== width) reject("damaged");
-  }
-  return rows as SqlValue[][];
-}
+const isNested = (rows: string): boolean =>
+  (parseJson(rows) as unknown[]).flat().some((value) => typeof value === "object" && value !== null);
 
 /** The checksum is judged last, so that a changed file is refused for its most telling fault. */
 async function check(sql: Sql, intact: boolean, report: Progress): Promise<void> {

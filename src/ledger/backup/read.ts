@@ -1,10 +1,10 @@
 import { z } from "zod";
 import { SCHEMA_VERSION } from "@/database/version";
+import { isIsoDate } from "../dates/calendar";
 import { Checksum } from "./checksum";
 import {
   FORMAT,
   HEADER_END,
-  headerShape,
   LARGEST_BACKUP_GB,
   LAST_LINE,
   reject,
@@ -13,15 +13,22 @@ import {
   type Header,
   type Job,
 } from "./format";
+import { unprotect } from "./protection";
 
-/** Also the longest line that is read, which is far above the longest row that the ledger stores. */
 const BLOCK_BYTES = 512 * 1024;
+/** Far above the longest row that the ledger stores, which is what undoes a large import. */
+const LONGEST_LINE_BYTES = 64 * 1024 * 1024;
 /** How much of each end of a file is enough to tell what it is. */
 const GLANCE_BYTES = 4096;
 
 const OPENING = `{"format":"${FORMAT}"`;
 const OUR_FORMAT = new RegExp(`"format"\\s*:\\s*"${FORMAT}"`);
 
+const headerShape = z.object({
+  format: z.literal(FORMAT),
+  schemaVersion: z.int().positive(),
+  exportDate: z.string().refine(isIsoDate),
+});
 const tableShape = z.record(z.string(), z.object({ columns: z.array(z.string()) }));
 
 const textOf = (bytes: Uint8Array): string => new TextDecoder().decode(bytes);
@@ -40,9 +47,15 @@ export function parseJson(text: string): unknown {
   }
 }
 
+/** A picked file as a plain backup that is at hand. */
+export async function unwrap(file: BackupSource, key: string | null, job: Job): Promise<BackupSource> {
+  if (file.size > LARGEST_BACKUP_GB * 1e9) reject("tooLarge");
+  await file.arrive?.(job.report);
+  return unprotect(file, key, job);
+}
+
 /** Looks only at the two ends of the file, so that a wrong one is refused at once however large it is. */
 export async function readHeader(file: BackupSource): Promise<Header> {
-  if (file.size > LARGEST_BACKUP_GB * 1e9) reject("tooLarge");
   const start = textOf(await file.read(0, GLANCE_BYTES)).trim();
   const end = textOf(await file.read(Math.max(0, file.size - GLANCE_BYTES), GLANCE_BYTES)).trim();
   if (!start) reject("empty");
@@ -66,42 +79,65 @@ export interface TableReader {
 }
 
 /** Reads the whole file a block at a time, and tells whether it is exactly what was written. */
-export async function readTables(file: BackupSource, job: Job, reader?: TableReader): Promise<boolean> {
+export async function readTables(file: BackupSource, job: Job, reader: TableReader): Promise<boolean> {
   const checksum = new Checksum(job.digest);
   let stated: string | undefined;
+  let isHeader = true;
 
   for (let offset = 0; offset < file.size;) {
     job.report(offset / file.size);
-    const block = await file.read(offset, BLOCK_BYTES);
-    const isLast = offset + block.length >= file.size;
-    const whole = isLast ? block.length : afterLastLineEnd(block);
-    if (whole === 0) reject("tooDeep");
-    const lines = linesOf(textOf(block.subarray(0, whole)));
-
-    const closing = LAST_LINE.exec(lines.at(-1) ?? "");
-    if (closing) stated = closing[1];
-    const content = closing ? lines.slice(0, -1) : lines;
-    await checksum.add(content);
-    if (reader) await handOver(offset === 0 ? content.slice(1) : content, reader);
-    offset += whole;
+    const block = await wholeLinesAt(file, offset);
+    offset += block.length;
+    for (const run of runsOf(textOf(block))) {
+      // Nothing may follow the checksum.
+      if (stated !== undefined) return false;
+      stated = run.startsWith("}") ? LAST_LINE.exec(run)?.[1] : undefined;
+      if (stated !== undefined) continue;
+      await checksum.add(run);
+      if (!isHeader) await handOver(run, reader);
+      isHeader = false;
+    }
   }
   return stated === (await checksum.seal());
 }
 
-/** Cutting there splits no character, since neither byte occurs inside one. */
-function afterLastLineEnd(block: Uint8Array): number {
-  return block.lastIndexOf(0x0a) + 1 || block.lastIndexOf(0x0d) + 1;
+async function wholeLinesAt(file: BackupSource, offset: number): Promise<Uint8Array> {
+  for (let length = BLOCK_BYTES; length <= LONGEST_LINE_BYTES; length *= 2) {
+    const block = await file.read(offset, length);
+    if (offset + block.length >= file.size) return block;
+    // Cutting there splits no character, since neither byte occurs inside one.
+    const whole = block.lastIndexOf(0x0a) + 1 || block.lastIndexOf(0x0d) + 1;
+    if (whole > 0) return block.subarray(0, whole);
+  }
+  return reject("tooDeep");
 }
 
-async function handOver(lines: readonly string[], reader: TableReader): Promise<void> {
+const [ROW_START, ROW_END] = ["[".charCodeAt(0), ",".charCodeAt(0)];
+
+/**
+ * The text's lines, trimmed and without the empty ones. Rows that stand as they were written stay together as one
+ * run, since a phone pays for each string.
+ */
+function runsOf(block: string): string[] {
+  const text = ["\r", "\n ", "\n\t"].some((mark) => block.includes(mark)) ? linesOf(block).join("\n") : block;
+  const runs: string[] = [];
   let from = 0;
-  for (let at = 0; at <= lines.length; at++) {
-    const line = lines[at];
-    if (line?.startsWith("[")) continue;
-    if (at > from) await reader.rows(`[${lines.slice(from, at).join("").replace(/,$/, "")}]`);
-    from = at + 1;
-    if (line === undefined || line.startsWith(TABLE_END)) continue;
-    const table = tableShape.safeParse(parseJson(`{${line}${TABLE_END}}`)).data ?? reject("damaged");
-    for (const [name, { columns }] of Object.entries(table)) await reader.begin(name, columns);
+  for (let start = 0, end = 0; start <= text.length; start = end + 1) {
+    end = text.indexOf("\n", start);
+    if (end < 0) end = text.length;
+    if (end < text.length && text.charCodeAt(start) === ROW_START && text.charCodeAt(end - 1) === ROW_END)
+      continue;
+    if (start > from) runs.push(text.slice(from, start - 1));
+    const line = text.slice(start, end).trim();
+    if (line) runs.push(line);
+    from = end + 1;
   }
+  return runs;
+}
+
+async function handOver(run: string, reader: TableReader): Promise<void> {
+  if (run.startsWith("[")) return reader.rows(`[${run.endsWith(",") ? run.slice(0, -1) : run}]`);
+  if (run.startsWith(TABLE_END)) return;
+  const table = tableShape.safeParse(parseJson(`{${run}${TABLE_END}}`)).data ?? reject("damaged");
+  for (const [name, { columns }] of Object.entries(table)) await reader.begin(name, columns);
 }

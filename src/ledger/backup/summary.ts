@@ -14,13 +14,14 @@ export const COUNTED = [
 export interface BookSummary extends Record<(typeof COUNTED)[number], number> {
   businessId: string;
   name: string;
+  language: string;
 }
 
 /** Null before onboarding. */
 export async function summaryOf(sql: Sql): Promise<BookSummary | null> {
   const summary = await first<BookSummary>(
     sql,
-    `SELECT id AS businessId, name,
+    `SELECT id AS businessId, name, language,
        (SELECT count(*) FROM contacts) AS contacts, (SELECT count(*) FROM products) AS products,
        (SELECT count(*) FROM documents) AS documents, (SELECT count(*) FROM payments) AS payments,
        (SELECT count(*) FROM stock_movements) AS movements, (SELECT count(*) FROM accounts) AS accounts,

@@ -3,10 +3,18 @@ import { one, type Sql, type SqlValue } from "@/database/sql";
 import { auditHistory } from "../audit/audit";
 import { housekeeping, type Book } from "../book";
 import type { IsoDate } from "../dates/calendar";
-import { partOf } from "../progress";
 import { Checksum } from "./checksum";
-import { FORMAT, headerLine, lastLine, TABLE_END, tableLine, type BackupTarget, type Job } from "./format";
-import { readHeader, readTables } from "./read";
+import {
+  FORMAT,
+  headerLine,
+  lastLine,
+  stepOf,
+  TABLE_END,
+  tableLine,
+  type BackupTarget,
+  type Job,
+} from "./format";
+import { protect } from "./protection";
 import { backedUpTables, quoted, type Table } from "./tables";
 
 const ROWS_A_PAGE = 2000;
@@ -22,21 +30,39 @@ export interface WrittenBackup extends Snapshot {
   restorable: boolean;
 }
 
-/** Writes the books to an empty file, and reads it back. Nothing else uses the database while it is copied. */
+/**
+ * Writes the books to an empty file, protected if there is a key, and reads it back. Nothing else uses the database
+ * while it is copied.
+ */
 export async function writeBackup(
   { database, today }: Book,
-  file: BackupTarget,
+  target: BackupTarget,
   job: Job,
+  key: string | null = null,
 ): Promise<WrittenBackup> {
-  const step = (from: number, to: number): Job => ({ ...job, report: partOf(job.report, from, to) });
+  const file = key === null ? target : await protect(target, key, job);
+  const pieces: { length: number; digest: string }[] = [];
+  async function write(text: string): Promise<void> {
+    const bytes = new TextEncoder().encode(text);
+    pieces.push({ length: bytes.length, digest: await job.digest(bytes) });
+    await file.write(bytes);
+  }
+
   const written = await database.read(async (sql) => {
-    await writeTables(sql, today, file, step(0, 0.5));
-    const faults = await auditHistory(sql, step(0.5, 0.8).report);
+    await writeTables(sql, today, write, stepOf(job, 0, 0.6));
+    const faults = await auditHistory(sql, stepOf(job, 0.6, 0.9).report);
     const { changes } = await one<{ changes: number }>(sql, "SELECT total_changes() AS changes");
     return { takenOn: today, changes, restorable: faults.length === 0 };
   });
-  await readHeader(file);
-  if (!(await readTables(file, step(0.8, 1))))
+  await file.end?.();
+
+  let offset = 0;
+  for (const { length, digest } of pieces) {
+    job.report(0.9 + (0.1 * offset) / file.size);
+    if (digest !== (await job.digest(await file.read(offset, length)))) break;
+    offset += length;
+  }
+  if (offset !== file.size || offset !== pieces.reduce((sum, { length }) => sum + length, 0))
     throw new Error("The backup did not read back as it was written");
   return written;
 }
@@ -50,11 +76,16 @@ export const markBackedUp = housekeeping(({ sql }, { takenOn, changes }: Snapsho
   ),
 );
 
-async function writeTables(sql: Sql, today: IsoDate, file: BackupTarget, job: Job): Promise<void> {
+async function writeTables(
+  sql: Sql,
+  today: IsoDate,
+  write: (text: string) => Promise<void>,
+  job: Job,
+): Promise<void> {
   const checksum = new Checksum(job.digest);
   async function put(text: string): Promise<void> {
-    await checksum.add(text.split("\n"));
-    await file.write(`${text}\n`);
+    await checksum.add(text);
+    await write(`${text}\n`);
   }
 
   const tables: (Table & { size: number })[] = [];
@@ -82,7 +113,7 @@ async function writeTables(sql: Sql, today: IsoDate, file: BackupTarget, job: Jo
     }
     await put(table === tables.at(-1) ? TABLE_END : `${TABLE_END},`);
   }
-  await file.write(`${lastLine(await checksum.seal())}\n`);
+  await write(`${lastLine(await checksum.seal())}\n`);
 }
 
 /** SQLite builds the text, so a page is one value and one round trip. */

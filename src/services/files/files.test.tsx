@@ -1,6 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Platform, Share } from "react-native";
 import { files } from ".";
 import { fileName } from "./naming";
 
@@ -8,6 +9,7 @@ import { fileName } from "./naming";
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 
+const onAndroid = Platform.OS === "android";
 const text = (bytes) => Buffer.from(bytes).toString();
 const cached = (folder = Paths.cache) =>
   folder
@@ -22,7 +24,7 @@ function leaveInCache(folder, name, content) {
 }
 
 beforeEach(() => {
-  jest.mocked(shareAsync).mockReset();
+  jest.mocked(shareAsync).mockReset().mockResolvedValue();
   files.clearLeftovers();
 });
 
@@ -56,6 +58,27 @@ describe("a file for sharing", () => {
     file.discard();
     file.discard();
     expect(cached()).toEqual([]);
+  });
+
+  test("is handed over as sent only where the system says so", async () => {
+    const file = await files.create("Shop", "ledger");
+    const share = jest.spyOn(Share, "share");
+    const fates = [];
+    for (const action of [Share.dismissedAction, Share.sharedAction]) {
+      share.mockResolvedValueOnce({ action });
+      fates.push(await file.handOver());
+    }
+    expect(fates).toEqual(onAndroid ? ["unknown", "unknown"] : ["dismissed", "sent"]);
+    const uri = expect.stringMatching(/\/Shop\.ledger$/);
+    if (onAndroid) {
+      expect(shareAsync).toHaveBeenCalledWith(uri, {
+        mimeType: "application/octet-stream",
+        UTI: "public.data",
+      });
+    } else {
+      const excludedActivityTypes = ["com.apple.UIKit.activity.CopyToPasteboard"];
+      expect(share).toHaveBeenCalledWith({ url: uri }, { excludedActivityTypes });
+    }
   });
 
   test("reports a full disk", async () => {
@@ -93,19 +116,49 @@ describe("a file for sharing", () => {
 });
 
 describe("a picked file", () => {
-  test("may be of any type, is read in pieces, and its copy is discarded", async () => {
-    const uri = leaveInCache("DocumentPicker", "f3a1.bin", "0123456789");
-    jest
-      .mocked(getDocumentAsync)
-      .mockResolvedValue({ canceled: false, assets: [{ uri, name: "Shop.json" }] });
+  /** iOS's picker gives a copy in the cache, and Android's the other app's own file. */
+  function willPick(content, size) {
+    const file = new File(
+      onAndroid ? Paths.document : new Directory(Paths.cache, "DocumentPicker"),
+      "f3a1.bin",
+    );
+    file.create({ intermediates: true, overwrite: true });
+    file.write(content);
+    const assets = [{ uri: file.uri, name: "Shop.json", size }];
+    jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
+    return file;
+  }
 
+  test.each([10, undefined])("may be of any type, and is read in pieces (stated size: %s)", async (size) => {
+    const original = willPick("0123456789", size);
     const file = await files.pick();
-    expect(getDocumentAsync).toHaveBeenCalledWith({ type: "*/*", copyToCacheDirectory: true });
+    expect(getDocumentAsync).toHaveBeenCalledWith({ type: "*/*", copyToCacheDirectory: !onAndroid });
     expect(file).toMatchObject({ name: "Shop.json", size: 10 });
     expect(text(await file.read(4, 3))).toBe("456");
     file.discard();
-    expect(cached()).toEqual([]);
+    expect([cached(), original.exists]).toEqual([[], onAndroid]);
   });
+
+  if (onAndroid) {
+    test("is copied only when it is wanted, with progress, and a failed copy says why", async () => {
+      willPick("0123456789", 10);
+      let finish;
+      const copy = jest.spyOn(File.prototype, "copy").mockImplementationOnce(async (target) => {
+        target.create();
+        target.write("0123");
+        await new Promise((resolve) => (finish = resolve));
+        target.write("0123456789");
+      });
+      const file = await files.pick();
+      expect(copy).not.toHaveBeenCalled();
+      const shares = [];
+      await file.arrive((share) => shares.push(share) && finish());
+      expect(shares).toEqual([0.4, 1]);
+
+      copy.mockRejectedValueOnce(new Error("ENOSPC"));
+      await expect((await files.pick()).arrive(() => undefined)).rejects.toThrow("ENOSPC");
+    });
+  }
 
   test("is null when the user backs out", async () => {
     jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });

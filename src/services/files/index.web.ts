@@ -32,6 +32,10 @@ export const files: Files = {
       },
       read: (offset, length) => readPiece(blob, offset, length),
       offer: async () => download(blob, name),
+      async handOver() {
+        download(blob, name);
+        return "unknown";
+      },
       discard() {
         blob = new Blob();
       },

@@ -2,6 +2,7 @@ import type { FileKind } from "./types";
 
 export const FILE_TYPES: Record<FileKind, { mimeType: string; UTI: string }> = {
   json: { mimeType: "application/json", UTI: "public.json" },
+  ledger: { mimeType: "application/octet-stream", UTI: "public.data" },
   csv: { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
   pdf: { mimeType: "application/pdf", UTI: "com.adobe.pdf" },
 };

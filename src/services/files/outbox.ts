@@ -1,7 +1,8 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Platform, Share } from "react-native";
 import { FILE_TYPES, fileName } from "./naming";
-import type { FileKind } from "./types";
+import type { FileKind, HandOver } from "./types";
 
 export const OUTBOX_FOLDER = "Outbox";
 
@@ -30,4 +31,14 @@ export function placeInOutbox(title: string, kind: FileKind): File {
 
 export function shareFile(file: File, kind: FileKind): Promise<void> {
   return shareAsync(file.uri, FILE_TYPES[kind]);
+}
+
+/** It would report a file as sent that has gone no further than the clipboard. */
+const COPY = "com.apple.UIKit.activity.CopyToPasteboard";
+
+/** expo-sharing ends alike however its sheet is closed. React Native's own tells, but takes a file only on iOS. */
+export async function handOverFile(file: File, kind: FileKind): Promise<HandOver> {
+  if (Platform.OS !== "ios") return shareFile(file, kind).then(() => "unknown");
+  const { action } = await Share.share({ url: file.uri }, { excludedActivityTypes: [COPY] });
+  return action === Share.sharedAction ? "sent" : "dismissed";
 }

@@ -1,4 +1,5 @@
-import { createContext, useContext } from "react";
+import { createContext, useContext, useSyncExternalStore } from "react";
+import type { Settings } from "@/ledger/backup/deviceSettings";
 import type { Shelf } from "@/ledger/backup/shelf";
 import type { Book } from "@/ledger/book";
 
@@ -18,4 +19,9 @@ export function useShelf(): ShelfAccess {
   const access = useContext(ShelfContext);
   if (!access) throw new Error("useShelf needs a BookProvider above it");
   return access;
+}
+
+export function useDeviceSettings(): Settings {
+  const { subscribe, get } = useShelf().shelf.settings;
+  return useSyncExternalStore(subscribe, get);
 }

@@ -1,6 +1,7 @@
 import { type ReactElement } from "react";
 import { type Closing } from "@/ledger/accounts/count";
 import type { Account } from "@/ledger/accounts/model";
+import { BackUpTheDay } from "@/shared/business/safety/BackUpTheDay";
 import { Banner, Button, Inline, Screen } from "@/shared/components";
 import { useShop } from "@/shared/data";
 import { useGoBack } from "@/shared/navigation";
@@ -47,6 +48,7 @@ export function CountResult({ account, closing }: Counted): ReactElement {
       ) : (
         <Banner kind="warning" title={verdict} message={t("accounts.count.recorded")} />
       )}
+      <BackUpTheDay />
       <Figures
         caption={`${account.name} · ${periodText(format, closing)}`}
         figures={closingFigures(t, account, closing)}

@@ -1,0 +1,3 @@
+import type { ScreenLock } from "./types";
+
+export const screenLock: ScreenLock | null = null;
