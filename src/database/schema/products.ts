@@ -55,6 +55,7 @@ export const PRODUCTS: SchemaPart = {
   indexes: `
     CREATE INDEX products_by_name ON products (search);
     CREATE INDEX products_by_sku ON products (sku COLLATE NOCASE) WHERE sku IS NOT NULL;
+    CREATE INDEX products_with_vat ON products (vat_rate) WHERE vat_rate > 0 AND NOT archived;
     CREATE INDEX packs_by_product ON packs (product_id);
     CREATE UNIQUE INDEX one_list_price ON list_prices (product_id, list_id, coalesce(pack_id, 0));
     CREATE INDEX prices_by_list ON list_prices (list_id);`,

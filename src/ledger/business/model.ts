@@ -27,6 +27,10 @@ export interface Business {
   unsavedSince: IsoDate | null;
   unfiledSince: IsoDate | null;
   lastBackupOn: IsoDate | null;
+  /** What the books show of the trade. Screens ask `tradeOf`, which adds the owner's wishes. */
+  hasVat: Flag;
+  hasGoods: Flag;
+  isNew: Flag;
   /** By name. Read one with `preferenceOf`. */
   preferences: Readonly<Record<string, unknown>>;
 }
@@ -47,7 +51,16 @@ const COMMON_COLUMNS = `base_currency AS baseCurrency, default_vat AS defaultVat
 export const TERMS_COLUMNS = `${COMMON_COLUMNS}, (SELECT coalesce(max(last_day), '') FROM filed_periods) AS filedUntil,
   (SELECT coalesce(max(date), '') FROM account_counts) AS countedUntil`;
 
-export const BUSINESS_COLUMNS = `${COMMON_COLUMNS}, id, name, country, language, alert_hour AS alertHour,
+/** VAT that was charged keeps its screens for a year of trade, which is long enough to file it. */
+const TRADE_COLUMNS = `
+  default_vat > 0 OR EXISTS (SELECT 1 FROM products WHERE vat_rate > 0 AND NOT archived)
+    OR EXISTS (SELECT 1 FROM trade_days WHERE side = 'sale' AND vat <> 0
+      AND date >= (SELECT date(max(date), '-1 year') FROM trade_days)) AS hasVat,
+  EXISTS (SELECT 1 FROM products p WHERE kind = 'product'
+    AND (NOT archived OR EXISTS (SELECT 1 FROM stock_levels WHERE product_id = p.id AND qty > 0))) AS hasGoods,
+  NOT EXISTS (SELECT 1 FROM products) AND NOT EXISTS (SELECT 1 FROM documents) AS isNew`;
+
+export const BUSINESS_COLUMNS = `${COMMON_COLUMNS}, ${TRADE_COLUMNS}, id, name, country, language, alert_hour AS alertHour,
   low_stock_alerts AS lowStockAlerts, address, phone, email, tax_number AS taxNumber, tax_name AS taxName,
   payment_details AS paymentDetails, payment_term_days AS paymentTermDays, last_backup_on AS lastBackupOn,
   (SELECT json_group_object(preferences.name, json(value)) FROM preferences) AS preferences`;

@@ -5,3 +5,4 @@ export { useLedgerOperation, useRefreshLedger } from "./useLedgerOperation";
 export { useLedgerPages, useLedgerQuery } from "./useLedgerQuery";
 export { wholeList } from "./wholeList";
 export { usePreference } from "./usePreference";
+export { useTrade } from "./useTrade";
