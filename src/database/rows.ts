@@ -6,10 +6,11 @@ type Rows = readonly (readonly SqlValue[])[];
  * The rows travel as one JSON parameter, so any number of them is one statement and one round trip.
  * The OFFSET keeps SQLite from folding the subquery away, which would parse a row again for each column.
  */
+const ITEMS = "(SELECT jsonb(value) AS item FROM json_each(?) LIMIT -1 OFFSET 0)";
+
 export function insertion(table: string, columns: string): string {
   const values = columns.split(",").map((_, at) => `item ->> '$[${at}]'`);
-  return `INSERT INTO ${table} (${columns}) SELECT ${values.join(", ")}
-    FROM (SELECT jsonb(value) AS item FROM json_each(?) LIMIT -1 OFFSET 0) WHERE true`;
+  return `INSERT INTO ${table} (${columns}) SELECT ${values.join(", ")} FROM ${ITEMS} WHERE true`;
 }
 
 export async function appendRows(
@@ -37,6 +38,16 @@ export function insertRow(sql: Sql, table: string, row: Record<string, SqlValue>
   return sql.insert(
     `INSERT INTO ${table} (${Object.keys(row).join()}) VALUES (${placeholders(values)})`,
     values,
+  );
+}
+
+/** Each row is an id, and then the values for `columns`. */
+export async function updateRows(sql: Sql, table: string, columns: string, rows: Rows): Promise<void> {
+  if (rows.length === 0) return;
+  const values = columns.split(",").map((_, at) => `item ->> '$[${at + 1}]'`);
+  await sql.run(
+    `UPDATE ${table} SET (${columns}) = (${values.join(", ")}) FROM ${ITEMS} WHERE id = item ->> '$[0]'`,
+    [JSON.stringify(rows)],
   );
 }
 

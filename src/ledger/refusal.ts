@@ -18,6 +18,7 @@ export type RefusalCode =
   | "workbookTooLarge"
   | "csvUnreadable"
   | "csvEmpty"
+  | "importInUse"
   // Numbers and dates
   | "partOfPack"
   | "notANumber"

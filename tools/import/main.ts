@@ -10,7 +10,7 @@ import { i18n } from "@/shared/i18n/translator";
 import { previewLines } from "./previewLines";
 
 const USAGE =
-  "Usage: npm run import -- products|contacts|suppliers FILE [--currency EUR] [--country US] [--encoding NAME] [--sheet NUMBER]";
+  "Usage: npm run import -- products|contacts|suppliers FILE [--currency EUR] [--country US] [--encoding NAME] [--sheet NUMBER] [--round]";
 
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
@@ -20,6 +20,7 @@ async function main(): Promise<void> {
       country: { type: "string", default: "US" },
       encoding: { type: "string" },
       sheet: { type: "string" },
+      round: { type: "boolean" },
     },
   });
   const [kind, file] = positionals;
@@ -36,6 +37,7 @@ async function main(): Promise<void> {
     country,
     codePage,
     sheet,
+    rounds: values.round,
     onDoubt: console.error,
   });
   console.log(lines.map((line) => JSON.stringify(line)).join("\n"));

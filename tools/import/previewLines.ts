@@ -8,6 +8,7 @@ import { vocabularyOf, type Vocabulary } from "@/ledger/import/vocabulary";
 import { finish } from "@/ledger/import/work";
 import { currencyDigits, type Currency } from "@/ledger/money/currency";
 import { toDecimal, toShortDecimal } from "@/ledger/money/decimal";
+import { priceToDecimal, type UnitPrice } from "@/ledger/money/unitPrice";
 import { QUANTITY_DIGITS } from "@/ledger/money/units";
 import { i18n } from "@/shared/i18n/translator";
 
@@ -15,6 +16,7 @@ function lineOf(item: Item, baseCurrency: Currency): object {
   const { name, kind, archived, sku, barcode, category, phone, due, currency = baseCurrency } = item;
   const money = (amount?: number) =>
     amount === undefined ? undefined : toDecimal(amount, currencyDigits(currency));
+  const price = (value?: UnitPrice) => value && priceToDecimal(value, currency);
   const short = (value?: number) =>
     value === undefined ? undefined : toShortDecimal(value, QUANTITY_DIGITS);
   return {
@@ -23,8 +25,8 @@ function lineOf(item: Item, baseCurrency: Currency): object {
     sku,
     barcode,
     category,
-    purchasePrice: money(item.purchasePrice),
-    salePrice: money(item.salePrice),
+    purchasePrice: price(item.purchasePrice),
+    salePrice: price(item.salePrice),
     vat: short(item.vatRate),
     stock: short(item.stock),
     minStock: short(item.minStock),
@@ -41,6 +43,7 @@ const TARGETS = { products: "products", contacts: "sale", suppliers: "purchase" 
 interface Options extends Source {
   currency?: string;
   country?: string;
+  rounds?: boolean;
   /** Hears what the app would ask the owner to check. */
   onDoubt?: (doubt: string) => void;
 }
@@ -51,7 +54,7 @@ let loaded: Vocabulary | undefined;
 export async function previewLines(
   what: keyof typeof TARGETS,
   bytes: Uint8Array,
-  { currency: baseCurrency = "EUR", country = "US", onDoubt, ...source }: Options = {},
+  { currency: baseCurrency = "EUR", country = "US", rounds, onDoubt, ...source }: Options = {},
 ): Promise<object[]> {
   const target: ImportTarget = TARGETS[what];
   const vocabulary = (loaded ??= finish(vocabularyOf(await loadWordlists())));
@@ -65,7 +68,7 @@ export async function previewLines(
   if (!hasName(opened.headings.match))
     throw new Error(`No column is headed as the name of ${what}. Head one "Name".`);
   const business = { baseCurrency, country, language: "en" };
-  const { rows, spelling } = finish(previewOf({ ...opened, target, vocabulary, business }));
+  const { rows, spelling } = finish(previewOf({ ...opened, target, vocabulary, business, rounds }));
 
   if (opened.codePage && !source.codePage)
     onDoubt?.(`The file is not Unicode, so it is read as ${opened.codePage}. --encoding names another.`);

@@ -93,3 +93,30 @@ test("two people of one name are told apart by a phone number or an email addres
     "Name: “Al” is also in row 2",
   ]);
 });
+
+test("too many decimals are rounded only when the owner asks", async () => {
+  const file = "Name,Price,Stock\nTea,0.637,1.6685\nOil,1.0000050,-0.0005";
+  expect(inShort(await products(file))).toEqual(["listed", "listed"]);
+  expect(await products(file, { rounds: true })).toEqual([
+    { row: 2, name: "Tea", salePrice: "0.637", stock: "1.669" },
+    { row: 3, name: "Oil", salePrice: "1.00001", stock: "-0.001" },
+  ]);
+});
+
+test("a unit after a heading's comma, and a stroke after a round amount, are understood", async () => {
+  const file = "Наименование;Цена, руб.;Остаток, шт\nЧай;120,-;3";
+  expect(await products(file, { currency: "RUB" })).toEqual([
+    { row: 2, name: "Чай", salePrice: "120.00", stock: "3" },
+  ]);
+  expect(inShort(await products(file))).toEqual(["listed"]);
+  expect(await balancesOf(["Rs.1,250/-", "€5/-"], { currency: "INR" })).toEqual(["1250.00", "5.00 EUR"]);
+});
+
+test("a service among the types that are categories stays a service, and a tax amount is no rate", async () => {
+  const lines = await products("Name,Type,Tax\nMug,Kitchen,0.2\nHoe,Garden,0.85\nRepair,Service,0.2");
+  expect(lines.map(({ kind, problem }) => problem ?? kind)).toEqual([
+    undefined,
+    expect.stringContaining("0.85"),
+    "service",
+  ]);
+});

@@ -21,8 +21,9 @@ export function FileScreen({ file, target, onClose }: FileScreenProps): ReactEle
   const { t } = useTranslation();
   const messageOf = useErrorMessage();
   const [source, setSource] = useState<Source>({});
-  const { data, error, percent } = useOpenedFile(file, target, source);
-  if (data) return <PreviewScreen file={data} target={target} onSource={setSource} onClose={onClose} />;
+  const { data, error, isStale, percent } = useOpenedFile(file, target, source);
+  if (data && !isStale)
+    return <PreviewScreen file={data} target={target} onSource={setSource} onClose={onClose} />;
   return (
     <Screen
       title={t(`import.${SUBJECTS[target]}`)}

@@ -10,6 +10,7 @@ import { Banner, Button, Card, Screen, Segmented, Spinner, Text } from "@/shared
 import { useLedgerQuery } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
+import { RecentImports } from "./components/RecentImports";
 import { SUBJECTS, TARGETS, type PickedFile } from "./subjects";
 
 // It brings the libraries that read files, so it is loaded only once one is picked.
@@ -85,6 +86,7 @@ export function ImportScreen(): ReactElement {
         <Text>{t(`import.${SUBJECTS[target]}Help`)}</Text>
         <Text color="secondary">{t("import.howTo", { count: MOST_ROWS, size: MOST_MEGABYTES })}</Text>
       </Card>
+      <RecentImports />
     </Screen>
   );
 }

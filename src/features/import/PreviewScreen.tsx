@@ -2,22 +2,27 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FREE_LIMIT, planUsage } from "@/ledger/business/plan";
-import { hasName, type ImportTarget } from "@/ledger/import/model";
+import { hasName, type ImportTarget, type PreviewRow } from "@/ledger/import/model";
 import type { Source } from "@/ledger/import/open";
-import { Banner, Button, Chips, PagedList, ProgressBar, Screen, Text } from "@/shared/components";
+import type { Aspect } from "@/ledger/import/plan";
+import type { MetRow } from "@/ledger/import/review";
+import { WarehousePicker } from "@/shared/business/pickers";
+import { Banner, Button, Chips, PagedList, ProgressBar, Rows, Screen, SwitchRow } from "@/shared/components";
 import { useLedgerQuery } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { WarehousePicker } from "@/shared/business/pickers";
 import { ColumnsCard } from "./components/ColumnsCard";
+import { MetRowView } from "./components/MetRowView";
 import { Outcome } from "./components/Outcome";
 import { PreviewRowView } from "./components/PreviewRowView";
 import { ReadingBar } from "./components/ReadingBar";
 import { SourceChoices } from "./components/SourceChoices";
 import { SpellingChoices } from "./components/SpellingChoices";
 import { TotalsCard } from "./components/TotalsCard";
+import { UpdateChoices } from "./components/UpdateChoices";
+import { confirmLabel } from "./confirmLabel";
 import { useImport } from "./hooks/useImport";
-import { GROUPS, usePreview, type Group, type Reading } from "./hooks/usePreview";
 import type { OpenedFile } from "./hooks/useOpenedFile";
+import { usePreview, useReview, type Reading } from "./hooks/usePreview";
 import { SUBJECTS } from "./subjects";
 
 interface PreviewScreenProps {
@@ -27,42 +32,51 @@ interface PreviewScreenProps {
   onClose: () => void;
 }
 
+const GROUPS = ["leftOut", "updated", "fresh", "known"] as const;
+type Group = (typeof GROUPS)[number];
+
 export function PreviewScreen({ file, target, onSource, onClose }: PreviewScreenProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { kind } = file;
-  const [reading, setReading] = useState<Reading>({ headings: file.headings, chosen: {} });
+  const [reading, setReading] = useState<Reading>({ headings: file.headings, chosen: {}, rounds: false });
   const [warehouseId, setWarehouseId] = useState<number>();
+  const [update, setUpdate] = useState<Aspect[]>(["prices"]);
+  const [others, setOthers] = useState<number[]>([]);
   const [tapped, setTapped] = useState<Group>("leftOut");
-  const { start, progress, added } = useImport(target, warehouseId);
-  const { match } = reading.headings;
-  const named = hasName(match);
-  const query = usePreview(file, target, reading);
+  const destination = { target, warehouseId };
+  const { start, progress, imported } = useImport(destination);
+  const previewing = usePreview(file, destination, reading);
+  const reviewing = useReview(previewing, reading, destination, others);
   const { data: usage } = useLedgerQuery(planUsage);
-  const preview = query.data;
+  const [preview, review] = [previewing.data, reviewing.data];
+  const { items = [], leftOut = [], fresh = [], met = [], differing } = review ?? {};
 
-  if (added !== undefined)
-    return (
-      <Outcome
-        target={target}
-        added={added}
-        withoutRoom={(preview?.fresh.length ?? added) - added}
-        leftOut={preview?.leftOut ?? []}
-        onAnother={onClose}
-      />
-    );
-
-  const groups = GROUPS.filter((each) => preview?.[each].length);
-  const group = groups.includes(tapped) ? tapped : (groups[0] ?? "fresh");
-  const fresh = preview?.fresh ?? [];
-  const room = usage?.isPro === 0 ? Math.max(0, FREE_LIMIT - usage[kind]) : Infinity;
-  const count = Math.min(fresh.length, room);
-  const overLimit = fresh.length > room;
-
-  function confirmLabel(): string {
-    if (count === 0) return t(preview && !overLimit ? "import.nothingNew" : "shell.more.import");
-    return t(overLimit ? "import.confirmFirst" : "import.confirm", { count });
+  if (imported) {
+    const withoutRoom = fresh.length - imported.added;
+    return <Outcome {...{ target, imported, withoutRoom, leftOut }} onAnother={onClose} />;
   }
+
+  const isUpdated = ({ changes }: MetRow): boolean => changes.some(({ aspect }) => update.includes(aspect));
+  const rows: Record<Group, (PreviewRow | MetRow)[]> = {
+    leftOut,
+    updated: met.filter(isUpdated),
+    fresh,
+    known: met.filter((row) => !isUpdated(row)),
+  };
+  const groups = GROUPS.filter((each) => rows[each].length > 0);
+  const group = groups.includes(tapped) ? tapped : (groups[0] ?? "fresh");
+  const room = usage?.isPro === 0 ? Math.max(0, FREE_LIMIT - usage[file.kind]) : Infinity;
+  const intent = {
+    added: Math.min(fresh.length, room),
+    updated: rows.updated.length,
+    overLimit: fresh.length > room,
+    onlyPrices: update.every((aspect) => aspect === "prices" || !differing?.[aspect]),
+  };
+  const failed = previewing.error ? previewing : reviewing;
+  const isReading = !failed.error && (!review || reviewing.isStale);
+  const named = hasName(reading.headings.match);
+  const isReady = !!review && !isReading && !failed.error && named;
+  const canRound = reading.rounds || leftOut.some(({ problem }) => problem.cause === "tooManyDecimals");
 
   return (
     <Screen
@@ -74,67 +88,97 @@ export function PreviewScreen({ file, target, onSource, onClose }: PreviewScreen
       footer={
         <>
           {progress && <ProgressBar label={t("import.importing")} {...progress} />}
+          {isReading && review && (
+            <ProgressBar label={t("import.reading")} done={previewing.percent} total={100} />
+          )}
           <Button
-            label={progress ? t("import.importing") : confirmLabel()}
+            label={
+              progress
+                ? t("import.importing")
+                : isReady
+                  ? confirmLabel(t, format, intent)
+                  : t("shell.more.import")
+            }
             busy={progress !== null}
-            disabled={count === 0 || !usage}
-            onPress={() => start(fresh.slice(0, count).flatMap(({ item }) => item ?? []))}
+            disabled={!isReady || !usage || intent.added + intent.updated === 0}
+            onPress={() => start({ items, update, addAtMost: intent.added, fileName: file.name })}
           />
         </>
       }
     >
       <PagedList
-        query={{ ...query, data: preview?.[group] ?? (query.error ? undefined : []) }}
+        query={{ ...failed, data: failed.error ? undefined : rows[group] }}
         keyOf={({ row }) => row}
         header={
           <>
-            {overLimit && (
+            {intent.overLimit && (
               <Banner
                 kind="warning"
                 message={t("import.overLimit", { rows: format.count(fresh.length), room })}
                 action={{
                   label: t("shell.more.upgrade"),
-                  onPress: () => router.navigate(`/upgrade?reason=${kind}`),
+                  onPress: () => router.navigate(`/upgrade?reason=${file.kind}`),
                 }}
               />
             )}
             {!named && <Banner kind="warning" message={t("import.nameNeeded")} />}
             <SourceChoices file={file} onChange={onSource} />
-            {!preview && !query.error && <ReadingBar percent={query.percent} />}
-            {preview && named && <TotalsCard totals={preview.totals} target={target} />}
-            <ColumnsCard
-              file={file}
-              unused={preview?.unused ?? []}
-              headings={reading.headings}
-              onChange={(headings) => setReading({ ...reading, headings })}
-            />
+            {isReading && !review && <ReadingBar percent={previewing.percent} />}
+            {preview && review && named && (
+              <TotalsCard
+                totals={preview.totals}
+                leftOut={preview.rows.length - preview.totals.count}
+                target={target}
+              />
+            )}
             {preview && (
               <SpellingChoices
                 spelling={preview.spelling}
                 onChange={(chosen) => setReading({ ...reading, chosen: { ...reading.chosen, ...chosen } })}
               />
             )}
-            {match.stock && (
+            {canRound && (
+              <Rows>
+                <SwitchRow
+                  title={t("import.round")}
+                  checked={reading.rounds}
+                  onChange={(rounds) => setReading({ ...reading, rounds })}
+                />
+              </Rows>
+            )}
+            <ColumnsCard
+              file={file}
+              unused={preview?.unused ?? []}
+              headings={reading.headings}
+              onChange={(headings) => setReading({ ...reading, headings })}
+            />
+            {reading.headings.match.stock && (
               <WarehousePicker value={warehouseId ?? null} onChange={({ id }) => setWarehouseId(id)} />
             )}
-            {preview && groups.length > 0 && (
+            {differing && <UpdateChoices differing={differing} value={update} onChange={setUpdate} />}
+            {groups.length > 0 && (
               <Chips
                 label={t("import.rows")}
                 options={groups.map((value) => ({
                   value,
                   label: t("form.labelled", {
                     label: t(`import.${value}`),
-                    value: format.count(preview[value].length),
+                    value: format.count(rows[value].length),
                   }),
                 }))}
                 value={group}
                 onChange={setTapped}
               />
             )}
-            {group === "known" && <Text variant="meta">{t("import.knownHint")}</Text>}
           </>
         }
-        renderRow={(row) => <PreviewRowView row={row} />}
+        renderRow={(row) =>
+          "record" in row ? (
+            <MetRowView row={row} update={update} onAddAsNew={() => setOthers([...others, row.row])} />
+          ) : (
+            <PreviewRowView row={row} />
+          )
+        }
         empty={null}
       />
     </Screen>

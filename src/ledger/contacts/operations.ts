@@ -1,4 +1,4 @@
-import { insertRows, updateRow } from "@/database/rows";
+import { insertRows, updateRow, updateRows } from "@/database/rows";
 import { first, flag, type Flag, type Sql, type SqlValue } from "@/database/sql";
 import { operation, type Writing } from "../book";
 import { checkRoom } from "../business/plan";
@@ -104,6 +104,23 @@ export const updateContact = operation(
     await updateRow(sql, "contacts", id, COLUMNS, valuesOf(writing, after));
   },
 );
+
+/** Changes how any number of contacts are reached, in two statements. */
+export async function updateContacts(
+  writing: Writing,
+  changes: readonly (Pick<ContactFields, "phone" | "email" | "address" | "taxNumber"> & { id: number })[],
+): Promise<void> {
+  const byId = new Map(changes.map((change) => [change.id, change]));
+  const contacts = await writing.sql.all<Contact>(
+    `SELECT ${CONTACT_COLUMNS} FROM contacts c WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify([...byId.keys()])],
+  );
+  const rows = contacts.map((before) => [
+    before.id,
+    ...valuesOf(writing, withChanges(before, byId.get(before.id) ?? {})),
+  ]);
+  await updateRows(writing.sql, "contacts", COLUMNS, rows);
+}
 
 export const archiveContact = operation(
   async ({ sql }, { id, archived }: { id: number; archived: boolean }): Promise<void> => {

@@ -1,15 +1,16 @@
 import type { IsoDate } from "../dates/calendar";
 import { unguarded } from "../exports/guard";
 import { currencyDigits, type Currency } from "../money/currency";
-import { fromDecimal } from "../money/decimal";
-import { checkNotNegative, checkSigned, type Money, type Quantity } from "../money/units";
+import { fromDecimal, toDecimal, wholeUnitsOf } from "../money/decimal";
+import { priceFromDecimal, type UnitPrice } from "../money/unitPrice";
+import { checkNotNegative, checkSigned, roundedQuotient, type Money, type Quantity } from "../money/units";
 import { Refusal, refuse, type RefusalCode } from "../refusal";
 import { LONGEST_NAME } from "../text/fields";
-import { parseTypedQuantity, revealedDecimalSign, typedDecimal, type DecimalSign } from "../text/typedNumber";
+import { parseTypedQuantity, typedDecimal, type DecimalSign } from "../text/typedNumber";
 import { currenciesOf, currencyAmong } from "./currencySigns";
 import { readDate, type DateWriting } from "./dates";
 import { CODES, type Cause, type ColumnMatch, type Field, type Problem } from "./model";
-import type { Spelling } from "./spelling";
+import { signShownBy, type Spelling } from "./spelling";
 import { textOf, type Cell } from "./table";
 import type { Vocabulary } from "./vocabulary";
 
@@ -23,6 +24,7 @@ export interface Conventions extends Spelling, DateWriting {
   baseCurrency: Currency;
   /** 0.19 stands for 19 %. */
   ratesAreFractions: boolean;
+  rounds: boolean;
 }
 
 const CAUSES: Partial<Record<RefusalCode, Cause>> = {
@@ -66,11 +68,19 @@ const withLeadingMinus = (text: string): string =>
 
 /** An accountant's side of a balance, as in "300.00 Cr". */
 const DEBIT_OR_CREDIT = /\s*([dc])r\.?$/i;
+/** Without that, or the stroke that ends a round amount, as in "1250/-" and "12,-". */
+const bareAmount = (text: string): string =>
+  text.replace(DEBIT_OR_CREDIT, "").replace(/(\d) ?[/,.][-–](?!\d)/, "$1");
 /** A unit after a quantity, as in "12 pcs". */
 const UNIT = /^(.*\d)\s+([^\s\d%.,+*/-][^\s\d]{0,11})$/;
 /** What is neither a digit nor the punctuation of a number. */
 const MARK =
   /[^\s\d\u0660-\u066c\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef\u0e50-\u0e59\uff10-\uff19\u200b-\u200f()'’+−–,.-]+/g;
+
+function rounded(decimal: string, digits: number): string {
+  const given = decimal.length - decimal.indexOf(".") - 1;
+  return toDecimal(roundedQuotient(wholeUnitsOf(decimal, given), wholeUnitsOf("1", given - digits)), digits);
+}
 
 /** Reads one row's cells as typed values. One that cannot be read gives undefined, and the first is `problem`. */
 export class RowReader {
@@ -149,17 +159,23 @@ export class RowReader {
     return typeof cell === "object" ? cell.unit : "";
   }
 
-  /** Reads a number. A workbook's has a point, and is taken as it is shown where a formula left too many decimals. */
-  number<Value>(field: Field, text: string, parse: (text: string, sign: DecimalSign) => Value): Value {
+  /**
+   * Reads a number. Too many decimals are rounded only where the owner asked, or where a workbook shows the number
+   * rounded, as it does with what a formula leaves.
+   */
+  number<Value>(field: Field, written: string, parse: (text: string, sign: DecimalSign) => Value): Value {
     const cell = this.cells[this.columnOf(field)];
-    if (typeof cell !== "object") return parse(withLeadingMinus(text), this.conventions.decimalSign);
+    const text = withLeadingMinus(written);
+    const isFigure = typeof cell === "object";
+    const sign = isFigure ? "." : this.conventions.decimalSign;
+    const decimals = (isFigure ? cell.decimals : undefined) ?? Infinity;
     try {
-      return parse(text, ".");
+      return parse(text, sign);
     } catch (error) {
-      const isTooFine = error instanceof Refusal && error.code === "tooManyDecimals";
-      if (!isTooFine || cell.decimals === undefined) throw error;
-      // The nudge rounds 1.005 up, as a spreadsheet does.
-      return parse((cell.value * (1 + 4 * Number.EPSILON)).toFixed(Math.min(cell.decimals, 15)), ".");
+      if (!(error instanceof Refusal) || error.code !== "tooManyDecimals") throw error;
+      const allowed = Number(error.details.digits);
+      if (decimals > allowed && !this.conventions.rounds) throw error;
+      return parse(rounded(typedDecimal(text, sign), Math.min(decimals, allowed)), ".");
     }
   }
 
@@ -173,7 +189,9 @@ export class RowReader {
 
   /** The currencies that the sign or code beside an amount may stand for, or else the one in its heading. */
   currenciesIn(field: Field): readonly Currency[] {
-    const mark = (this.unitOf(field) || this.cell(field)).replace(DEBIT_OR_CREDIT, "").match(MARK)?.join("");
+    const mark = bareAmount(this.unitOf(field) || this.cell(field))
+      .match(MARK)
+      ?.join("");
     const own = mark ? currenciesOf(mark) : [];
     const headed = this.conventions.headingCurrencies[this.columnOf(field)] ?? [];
     const both = own.filter((currency) => headed.includes(currency));
@@ -193,13 +211,13 @@ export class RowReader {
   ): Value | undefined {
     return this.read(field, (text) => {
       const possible = this.currenciesIn(field);
-      return this.number(field, text.replace(DEBIT_OR_CREDIT, ""), (number, sign) => {
+      return this.number(field, bareAmount(text), (number, sign) => {
         const decimal = typedDecimal(number, sign);
         if (possible.length > 0 && currencyAmong(possible, currency) !== currency) {
           const value = text.match(MARK) ? text : `${text} ${this.unitOf(field) || possible[0]}`;
           return this.report("otherCurrency", field, { value, currency });
         }
-        return (revealedDecimalSign(number) ?? sign) === sign ? convert(decimal) : this.report("odd", field);
+        return (signShownBy(number) ?? sign) === sign ? convert(decimal) : this.report("odd", field);
       });
     });
   }
@@ -210,11 +228,9 @@ export class RowReader {
     );
   }
 
-  price(field: Field): Money | undefined {
+  price(field: Field): UnitPrice | undefined {
     const { baseCurrency } = this.conventions;
-    return this.decimal(field, baseCurrency, (decimal) =>
-      checkNotNegative(fromDecimal(decimal, currencyDigits(baseCurrency)), field),
-    );
+    return this.decimal(field, baseCurrency, (decimal) => priceFromDecimal(decimal, baseCurrency));
   }
 
   date(field: Field): IsoDate | undefined {

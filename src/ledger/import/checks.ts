@@ -1,5 +1,5 @@
 import type { Currency } from "../money/currency";
-import { priceOf, worth } from "../money/unitPrice";
+import { NO_PRICE, worth } from "../money/unitPrice";
 import type { Money } from "../money/units";
 import { samplesOf, type Headings } from "./headings";
 import type { PreviewRow } from "./model";
@@ -22,11 +22,17 @@ export function* totalsOf(rows: readonly PreviewRow[], baseCurrency: Currency): 
   for (const { item } of rows) {
     yield;
     if (!item) continue;
-    const { stock = 0, purchasePrice = 0, salePrice = 0, balance = 0, currency = baseCurrency } = item;
+    const {
+      stock = 0,
+      purchasePrice = NO_PRICE,
+      salePrice = NO_PRICE,
+      balance = 0,
+      currency = baseCurrency,
+    } = item;
     totals.count++;
     if (stock > 0) {
-      totals.atPurchase += worth(stock, priceOf(purchasePrice));
-      totals.atSale += worth(stock, priceOf(salePrice));
+      totals.atPurchase += worth(stock, purchasePrice);
+      totals.atSale += worth(stock, salePrice);
     }
     const sums = balance > 0 ? totals.debts : totals.credits;
     if (balance !== 0) sums.set(currency, (sums.get(currency) ?? 0) + Math.abs(balance));

@@ -14,7 +14,8 @@ function nameParts(row: RowReader): string[] {
   const [name, first, last] = [row.cell("name"), row.all("firstName"), row.cell("lastName")];
   // Beside only one of the two, "Name" is the other.
   const isWhole =
-    (match.firstName && match.lastName) || [...first, last].some((part) => part && name.includes(part));
+    (match.firstName && match.lastName) ||
+    [...first, last].some((part) => part && ` ${name} `.includes(` ${part} `));
   // Where the heading is 姓, Họ or Фамилия, the family name comes first.
   const isFamilyFirst = /^(姓|Họ|Фам)/i.test(titles[match.lastName?.[0] ?? -1] ?? "");
   const parts = name && isWhole ? [name] : isFamilyFirst ? [last, ...first, name] : [...first, name, last];

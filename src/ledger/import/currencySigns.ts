@@ -50,7 +50,7 @@ export function currencyAmong(possible: readonly Currency[], expected: Currency)
 }
 
 const HEADING_MARK =
-  /\b(?:in )?([A-Z]{3})\b|([A-Z]{0,2}[$£¥￥฿৳\u20a0-\u20c0])|[(（[]([^)）\]]{2,4})[)）\]]/g;
+  /\b(?:in )?([A-Z]{3})\b|([A-Z]{0,2}[$£¥￥฿৳\u20a0-\u20c0])|(?:[(（[]|, )([^)）\]]{2,4})(?:[)）\]]|$)/g;
 
 /** The currency that a heading names, as "Price (EUR)" and "Balance €" do, and the heading without it. */
 export function currencyInHeading(heading: string): { rest: string; possible: Currency[] } {

@@ -2,6 +2,7 @@ import type { Limited } from "../business/plan";
 import type { Side } from "../contacts/model";
 import type { IsoDate } from "../dates/calendar";
 import type { Currency } from "../money/currency";
+import type { UnitPrice } from "../money/unitPrice";
 import type { Money, Percent, Quantity } from "../money/units";
 import { refuse } from "../refusal";
 
@@ -31,8 +32,8 @@ export interface ImportedProduct {
   barcode?: string;
   category?: string;
   unit?: string;
-  purchasePrice?: Money;
-  salePrice?: Money;
+  purchasePrice?: UnitPrice;
+  salePrice?: UnitPrice;
   vatRate?: Percent;
   stock?: Quantity;
   minStock?: Quantity;

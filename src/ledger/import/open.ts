@@ -1,7 +1,8 @@
 import { Refusal, refuse } from "../refusal";
+import type { Matching } from "./candidates";
 import { readCsv, SEPARATORS, type CsvParser } from "./csv";
 import { codePageOf, decode } from "./encoding";
-import { findHeadings, type Headings, type Matching } from "./headings";
+import { findHeadings, type Headings } from "./headings";
 import { checkFileSize, hasName, MOST_ROWS } from "./model";
 import { HEADING_ROWS, type Table } from "./table";
 import type { Work } from "./work";

@@ -22,6 +22,8 @@ export interface PreviewRequest {
   business: Pick<Business, "baseCurrency" | "country" | "language">;
   /** The owner's word on what the file leaves open. Else the business's country decides. */
   chosen?: Partial<Spelling>;
+  /** The owner has asked for numbers with too many decimals to be rounded. */
+  rounds?: boolean;
 }
 
 export interface Preview {
@@ -124,7 +126,7 @@ function repeatFinder(): (reader: RowReader, item: Item, row: number) => void {
 
 /** Every row beneath the headings that is not empty, as what it holds or as why it is left out. */
 export function* previewOf(request: PreviewRequest): Work<Preview> {
-  const { target, table, headings, vocabulary, business, chosen } = request;
+  const { target, table, headings, vocabulary, business, chosen, rounds = false } = request;
   const { baseCurrency, country, language } = business;
   const { match } = headings;
   const { body, evidence, ratesAreFractions, width, lastFull } = yield* surveyOf(request);
@@ -138,6 +140,7 @@ export function* previewOf(request: PreviewRequest): Work<Preview> {
     vocabulary,
     baseCurrency,
     ratesAreFractions,
+    rounds,
     headingCurrencies: titles.map((title) => currencyInHeading(title).possible),
     months: monthWords(match.due ? ["en", language, localeOf(country)] : []),
   };

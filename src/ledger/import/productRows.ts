@@ -1,11 +1,11 @@
 import { fromDecimal } from "../money/decimal";
-import { priceOf, worth } from "../money/unitPrice";
+import { worth } from "../money/unitPrice";
 import { checkPercent, checkSigned, PERCENT_DIGITS, type Percent } from "../money/units";
 import { LONGEST_BARCODE } from "../products/barcodes";
 import { parseTypedNumber, typedDecimal } from "../text/typedNumber";
+import { TAX_SWITCH } from "./candidates";
 import type { RowReader } from "./cells";
 import { currenciesOf } from "./currencySigns";
-import { TAX_SWITCH } from "./headings";
 import type { Field, ImportedProduct } from "./model";
 import { keyOf, means } from "./vocabulary";
 
@@ -14,6 +14,9 @@ const NO = /^(n|no|false)$/i;
 /** A till's word for a price that is typed at each sale. */
 const OPEN_PRICE = /^variable$/i;
 const PERCENTAGE = /^\D*?(\d[\d.,]*) ?%\D*$/;
+const HIGHEST_VAT: Percent = 40_000;
+/** A barcode that a spreadsheet wrote as 4,006,381,333,931. */
+const GROUPED = /^\d{1,3}([,.\s])\d{3}(\1\d{3})+$/;
 export const FRACTION = /^0?[.,]\d*[1-9]\d*$/;
 
 function vatRateOf(row: RowReader): Percent | undefined {
@@ -36,6 +39,9 @@ function vatRateOf(row: RowReader): Percent | undefined {
     const rate = row.number("vatRate", percent ?? text, (number) =>
       fromDecimal(typedDecimal(number.replace(",", "."), "."), digits),
     );
+    // A column of tax amounts below 1 looks like one of fractions.
+    if (digits > PERCENT_DIGITS && rate > HIGHEST_VAT && FRACTION.test(text))
+      return row.report("odd", "vatRate");
     return checkPercent(rate, "vatRate");
   });
 }
@@ -63,7 +69,7 @@ export function productReader(): (row: RowReader) => ImportedProduct | null {
   const families = new Map<string, Family>();
 
   return (row) => {
-    const { match, vocabulary, baseCurrency } = row.conventions;
+    const { match, titles, vocabulary, baseCurrency } = row.conventions;
     const kinds = row.all("kind");
     const ownName = row.cell("name");
     const isParent = kinds.includes("variable");
@@ -88,14 +94,17 @@ export function productReader(): (row: RowReader) => ImportedProduct | null {
       option === family.name ||
       (isVariation && ownName.slice(handle.length).includes(option));
     const options = kinds.some((kind) => kind.startsWith("simple")) ? [] : row.all("option");
-    const isService = kinds.some((kind) => means(vocabulary, "service", kind));
+    const isService =
+      kinds.some((kind) => means(vocabulary, "service", kind)) ||
+      (means(vocabulary, "service", family.category ?? "") &&
+        (match.category ?? []).some((column) => means(vocabulary, "kind", titles[column] ?? "")));
     const price = (field: Field) => (OPEN_PRICE.test(row.cell(field)) ? undefined : row.price(field));
 
     const product: ImportedProduct = {
       name: row.name(family.name ? [family.name, ...options.filter((option) => !isPlain(option))] : []),
       kind: isService ? "service" : undefined,
       sku: row.code("sku"),
-      barcode: row.code("barcode", LONGEST_BARCODE),
+      barcode: row.code("barcode", LONGEST_BARCODE)?.replace(GROUPED, (code) => code.replace(/\D/g, "")),
       category: family.category,
       unit: row.text("unit"),
       purchasePrice: price("purchasePrice"),
@@ -110,8 +119,8 @@ export function productReader(): (row: RowReader) => ImportedProduct | null {
         row.report("otherUnit", field, { value: `${row.cell(field)} ${row.unitOf(field)}`.trim() });
     }
 
-    const { stock = 0, purchasePrice = 0, salePrice = 0 } = product;
-    row.read("stock", () => checkSigned(worth(stock, priceOf(Math.max(purchasePrice, salePrice))), "stock"));
+    for (const each of [product.purchasePrice, product.salePrice])
+      if (each) row.read("stock", () => checkSigned(worth(product.stock ?? 0, each), "stock"));
     const currencies = row.read("currency", currenciesOf) ?? [];
     if (currencies.length > 0 && !currencies.includes(baseCurrency))
       row.report("otherCurrency", "currency", { currency: baseCurrency });

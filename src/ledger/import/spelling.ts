@@ -27,6 +27,10 @@ export function spellingIn(country: string): Spelling {
   };
 }
 
+/** The point of an abbreviation, as in "Rs.1,250", is no part of the number. */
+export const signShownBy = (text: string): DecimalSign | null =>
+  revealedDecimalSign(text.replace(/^\D+\./, ""));
+
 /** What a file's cells show of how it is written. */
 export class Evidence {
   /** How many cells can be read only with each sign or order. */
@@ -42,7 +46,7 @@ export class Evidence {
 
   addNumber(text: string, isAmount: boolean): void {
     if (!/[.,]/.test(text)) return;
-    const sign = revealedDecimalSign(text);
+    const sign = signShownBy(text);
     const doubtful = /\d([.,])\d{3}/.exec(text)?.[1] as DecimalSign | undefined;
     if (sign) {
       this.votes[sign]++;

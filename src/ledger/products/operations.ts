@@ -1,4 +1,4 @@
-import { insertRows, updateRow } from "@/database/rows";
+import { insertRows, updateRow, updateRows } from "@/database/rows";
 import { first, flag, type Sql, type SqlValue } from "@/database/sql";
 import { operation, type Writing } from "../book";
 import { checkRoom } from "../business/plan";
@@ -58,18 +58,18 @@ function valuesOf({ business }: Writing, fields: ProductFields): SqlValue[] {
 /** Adds any number of products in one statement, and gives their ids in the same order. */
 export async function insertProducts(
   writing: Writing,
-  products: readonly ProductFields[],
+  products: readonly (ProductFields & { archived?: boolean })[],
 ): Promise<number[]> {
   const rows = products.map((product) => {
     const price = checkPrice(product.purchasePrice ?? NO_PRICE, "purchasePrice");
-    return [...valuesOf(writing, product), price, price === NO_PRICE ? null : price];
+    return [...valuesOf(writing, product), price, price === NO_PRICE ? null : price, flag(product.archived)];
   });
   await checkRoom(writing, "products", rows.length);
   await checkBarcodes(writing.sql, products, null);
   const ids = await insertRows(
     writing.sql,
     "products",
-    `${COLUMNS}, purchase_price, first_purchase_price`,
+    `${COLUMNS}, purchase_price, first_purchase_price, archived`,
     rows,
   );
   await insertPacks(
@@ -106,6 +106,33 @@ export const updateProduct = operation(
       await setPurchasePrices(writing, new Map([[id, after.purchasePrice]]));
   },
 );
+
+/** Changes any number of products in a few statements. Their kinds and packs stay as they are. */
+export async function updateProducts(
+  writing: Writing,
+  changes: readonly (Partial<Omit<ProductFields, "kind" | "packs">> & { id: number })[],
+): Promise<void> {
+  const { sql } = writing;
+  const byId = new Map(changes.map((change) => [change.id, change]));
+  const products = await sql.all<Product>(
+    `SELECT ${PRODUCT_COLUMNS} FROM products p WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify([...byId.keys()])],
+  );
+  const changed = products.map((before) => withChanges(before, byId.get(before.id) ?? {}));
+  const differIn = (field: keyof Product): Product[] =>
+    changed.filter((after, at) => after[field] !== products[at]?.[field]);
+  await checkBarcodes(sql, differIn("barcode"), null);
+  await updateRows(
+    sql,
+    "products",
+    COLUMNS,
+    changed.map((after) => [after.id, ...valuesOf(writing, after)]),
+  );
+  await setPurchasePrices(
+    writing,
+    new Map(differIn("purchasePrice").map(({ id, purchasePrice }) => [id, purchasePrice])),
+  );
+}
 
 export const archiveProduct = operation(
   async ({ sql }, { id, archived }: { id: number; archived: boolean }): Promise<void> => {

@@ -1,5 +1,5 @@
 import { first, type Flag, type Sql } from "@/database/sql";
-import { operation, query } from "../book";
+import { operation, type Writing, query } from "../book";
 import type { UnitPrice } from "../money/unitPrice";
 import type { Money, Quantity } from "../money/units";
 import { PAGE_SIZE, pageOf, type Page } from "../paging";
@@ -83,10 +83,12 @@ export const batchDetail = query(async ({ sql }, id: number): Promise<BatchDetai
 }));
 
 /** The reversals are dated as the mistake was, so it counts on no day. */
-export const undoBatch = operation(async (writing, id: number): Promise<void> => {
+export async function reverseBatch(writing: Writing, id: number): Promise<void> {
   const { undone, date } = await loadBatch(writing.sql, id);
   if (undone) refuse("alreadyUndone");
   await writing.sql.run("UPDATE stock_batches SET undone = 1 WHERE id = ?", [id]);
   await reverseMovements(writing, { batchId: id, date });
   await takeBackDeliveredPrices(writing, { batchId: id });
-});
+}
+
+export const undoBatch = operation(reverseBatch);

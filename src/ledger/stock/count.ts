@@ -1,10 +1,11 @@
 import { appendRows } from "@/database/rows";
-import { operation } from "../book";
+import { operation, type Writing } from "../book";
 import { checkLineCount } from "../documents/pricing";
 import { checkNotNegative, checkSigned, type Quantity } from "../money/units";
 import { lookUp } from "../references";
 import { stocked } from "./model";
 import { moveTogether } from "./movements";
+import type { NewMovement } from "./store";
 
 export interface CountedLine {
   productId: number;
@@ -21,7 +22,7 @@ export interface StockCount {
 
 /** Gives the batch's id, or null when the shelves matched the book. */
 export const countStock = operation(async (writing, count: StockCount): Promise<number | null> => {
-  const { sql, today } = writing;
+  const { sql } = writing;
   checkLineCount(count.lines);
   // A count that was made earlier can outlast its warehouse, which then comes back as for any later movement.
   if (count.lines.some(({ expected }) => expected !== undefined)) {
@@ -43,16 +44,26 @@ export const countStock = operation(async (writing, count: StockCount): Promise<
       unitCost: stocked(product(productId)).purchasePrice,
     }),
   );
+  return recordCount(writing, differences, count.note);
+});
+
+/** Records what a count found more or less of each product, which may be nothing. */
+export async function recordCount(
+  writing: Writing,
+  differences: readonly NewMovement[],
+  note?: string | null,
+): Promise<number | null> {
+  const { sql, today } = writing;
   const movements = differences.filter(({ qty }) => qty !== 0);
   const batchId =
     movements.length > 0
-      ? await moveTogether(writing, { kind: "count", date: today, note: count.note }, movements)
+      ? await moveTogether(writing, { kind: "count", date: today, note }, movements)
       : null;
   await appendRows(
     sql,
     "stock_counts",
     "product_id, warehouse_id, date, batch_id",
-    differences.map(({ productId }) => [productId, warehouseId, today, batchId]),
+    differences.map(({ productId, warehouseId }) => [productId, warehouseId, today, batchId]),
   );
   return batchId;
-});
+}

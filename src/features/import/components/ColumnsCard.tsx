@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { differsInVat } from "@/ledger/import/candidates";
 import type { UnusedColumn } from "@/ledger/import/checks";
 import { headingsAt, samplesOf, titlesAt, withColumn, type Headings } from "@/ledger/import/headings";
 import { FIELDS, type Field } from "@/ledger/import/model";
@@ -39,6 +40,7 @@ export function ColumnsCard({ file, headings, unused, onChange }: ColumnsCardPro
       " · ",
     );
   }
+  const otherVat = FIELDS[kind].filter((field) => differsInVat(columnsOf(field) ?? "", field, file));
   const [numbers, others] = [named(true), named(false)];
 
   const columnOptions = () => [
@@ -60,6 +62,15 @@ export function ColumnsCard({ file, headings, unused, onChange }: ColumnsCardPro
 
   return (
     <Section title={t("import.columns")} action={{ label: t("import.change"), onPress: () => setOpen(true) }}>
+      {otherVat.map((field) => (
+        <Banner
+          key={field}
+          kind="warning"
+          message={t(field === "salePrice" && file.pricesIncludeVat ? "import.lacksVat" : "import.hasVat", {
+            column: columnsOf(field),
+          })}
+        />
+      ))}
       {!!numbers && <Banner kind="warning" message={t("import.unusedNumbers", { columns: numbers })} />}
       {(Object.keys(match).length > 0 || !!others) && (
         <Card>

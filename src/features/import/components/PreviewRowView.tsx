@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Field, PreviewRow } from "@/ledger/import/model";
+import type { PreviewRow } from "@/ledger/import/model";
+import type { Changeable } from "@/ledger/import/plan";
 import { Amount, Row } from "@/shared/components";
 import { useShop } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { fieldLabel, problemMessage } from "../wording";
+import { fieldLabel, fieldText, problemMessage } from "../wording";
 
 /** A row as it was understood, or with why it was not. */
 export function PreviewRowView({ row }: { row: PreviewRow }): ReactElement {
@@ -25,12 +26,12 @@ export function PreviewRowView({ row }: { row: PreviewRow }): ReactElement {
 
   const { item } = row;
   const { currency = baseCurrency } = item;
-  const labelled = (
-    field: Field,
-    value: number | undefined,
-    write: (value: number) => string,
-  ): string | false =>
-    value !== undefined && t("form.labelled", { label: fieldLabel(t, field), value: write(value) });
+  const labelled = (field: Changeable): string | false =>
+    item[field] !== undefined &&
+    t("form.labelled", {
+      label: fieldLabel(t, field),
+      value: fieldText(format, field, item[field], currency),
+    });
   const details = [
     place,
     ...[item.sku, item.barcode, item.phone, item.taxNumber].map((code) => code && format.code(code)),
@@ -38,11 +39,8 @@ export function PreviewRowView({ row }: { row: PreviewRow }): ReactElement {
     item.category,
     item.unit,
     item.address,
-    labelled("purchasePrice", item.purchasePrice, (price) => format.money(price, currency)),
-    labelled("vatRate", item.vatRate, format.percent),
-    labelled("stock", item.stock, format.qty),
-    labelled("minStock", item.minStock, format.qty),
-    item.due && t("form.labelled", { label: t("exports.columns.due"), value: format.date(item.due) }),
+    ...(["purchasePrice", "vatRate", "stock", "minStock"] as const).map(labelled),
+    item.due && t("form.labelled", { label: fieldLabel(t, "due"), value: format.date(item.due) }),
   ];
   const amount = item.salePrice ?? item.balance;
   return (

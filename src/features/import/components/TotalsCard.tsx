@@ -4,12 +4,19 @@ import type { Totals } from "@/ledger/import/checks";
 import type { ImportTarget } from "@/ledger/import/model";
 import type { Currency } from "@/ledger/money/currency";
 import type { Money } from "@/ledger/money/units";
-import { Amount, Card, Detail, Section } from "@/shared/components";
+import { Amount, Card, Detail, Section, Text } from "@/shared/components";
 import { useShop } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { SUBJECTS } from "../subjects";
 
-export function TotalsCard({ totals, target }: { totals: Totals; target: ImportTarget }): ReactElement {
+interface TotalsCardProps {
+  totals: Totals;
+  /** How many rows are in none of the totals. */
+  leftOut: number;
+  target: ImportTarget;
+}
+
+export function TotalsCard({ totals, leftOut, target }: TotalsCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { baseCurrency } = useShop();
@@ -29,6 +36,16 @@ export function TotalsCard({ totals, target }: { totals: Totals; target: ImportT
         {lines(t("import.stockAtSale"), [[baseCurrency, totals.atSale]])}
         {lines(t("import.owedToYou"), toYou)}
         {lines(t("import.owedByYou"), byYou)}
+        {leftOut > 0 && (
+          <Detail
+            label={t("import.leftOut")}
+            value={
+              <Text variant="row" color="danger">
+                {format.count(leftOut)}
+              </Text>
+            }
+          />
+        )}
       </Card>
     </Section>
   );

@@ -1,46 +1,54 @@
 import { totalsOf, unusedColumns, type Totals, type UnusedColumn } from "@/ledger/import/checks";
+import { existingRecords, type Destination } from "@/ledger/import/existing";
 import type { Headings } from "@/ledger/import/headings";
-import { identitiesInBook, recogniser } from "@/ledger/import/identity";
-import { hasName, type ImportTarget, type PreviewRow } from "@/ledger/import/model";
-import { previewOf } from "@/ledger/import/preview";
-import type { FileSpelling, Spelling } from "@/ledger/import/spelling";
+import { hasName } from "@/ledger/import/model";
+import { previewOf, type Preview } from "@/ledger/import/preview";
+import { reviewOf, type Review } from "@/ledger/import/review";
+import type { Spelling } from "@/ledger/import/spelling";
 import { useBook, useShop } from "@/shared/data";
 import type { OpenedFile } from "./useOpenedFile";
 import { useWork, type Working } from "./useWork";
-
-export const GROUPS = ["leftOut", "fresh", "known"] as const;
-export type Group = (typeof GROUPS)[number];
-
-export interface SortedPreview extends Record<Group, PreviewRow[]> {
-  spelling: FileSpelling;
-  totals: Totals;
-  unused: UnusedColumn[];
-}
 
 /** What the owner may change about how a file is read. */
 export interface Reading {
   headings: Headings;
   chosen: Partial<Spelling>;
+  rounds: boolean;
 }
 
-export function usePreview(file: OpenedFile, target: ImportTarget, reading: Reading): Working<SortedPreview> {
-  const book = useBook();
+export interface CheckedPreview extends Preview {
+  totals: Totals;
+  unused: UnusedColumn[];
+}
+
+/** The file's rows, as they are read. */
+export function usePreview(
+  file: OpenedFile,
+  { target }: Destination,
+  reading: Reading,
+): Working<CheckedPreview> {
   const business = useShop();
   return useWork([reading], async (run) => {
-    const preview = await run(previewOf({ ...file, ...reading, target, business }));
-    const rows = hasName(reading.headings.match) ? preview.rows : [];
+    const { spelling, rows: all } = await run(previewOf({ ...file, ...reading, target, business }));
+    const rows = hasName(reading.headings.match) ? all : [];
     const totals = await run(totalsOf(rows, business.baseCurrency));
-    const unused = await run(unusedColumns(file.table, reading.headings));
-    const isKnown = recogniser(await identitiesInBook(book, target));
-    const sorted: SortedPreview = {
-      spelling: preview.spelling,
-      totals,
-      unused,
-      leftOut: [],
-      fresh: [],
-      known: [],
-    };
-    for (const row of rows) sorted[!row.item ? "leftOut" : isKnown(row.item) ? "known" : "fresh"].push(row);
-    return sorted;
+    return { rows, spelling, totals, unused: await run(unusedColumns(file.table, reading.headings)) };
   });
+}
+
+/** The same rows held against the book, which is quick to do again when only that changes. */
+export function useReview(
+  { data, isStale }: Working<Preview>,
+  reading: Reading,
+  destination: Destination,
+  others: readonly number[],
+): Working<Review> {
+  const book = useBook();
+  const { baseCurrency } = useShop();
+  const rows = isStale ? undefined : data?.rows;
+  return useWork(
+    [reading, destination, others],
+    async (run) => run(reviewOf(rows ?? [], await existingRecords(book, destination), baseCurrency, others)),
+    rows !== undefined,
+  );
 }

@@ -1,4 +1,4 @@
-import { useQuery, type QueryKey } from "@tanstack/react-query";
+import { keepPreviousData, useQuery, type QueryKey } from "@tanstack/react-query";
 import { useId, useState } from "react";
 import type { Work } from "@/ledger/import/work";
 import { inSlices } from "../inSlices";
@@ -9,6 +9,8 @@ export interface Working<Data> {
   data: Data | undefined;
   error: Error | null;
   refetch: () => unknown;
+  /** True while the data is still that of the last key. */
+  isStale: boolean;
   /** From 0 to 100. */
   percent: number;
 }
@@ -17,17 +19,23 @@ export interface Working<Data> {
 const STEP = 5;
 
 /** The result of long work, which is done once for each key and dropped when the key changes or the screen closes. */
-export function useWork<Data>(key: QueryKey, work: (run: Run) => Promise<Data>): Working<Data> {
+export function useWork<Data>(
+  key: QueryKey,
+  work: (run: Run) => Promise<Data>,
+  enabled: boolean = true,
+): Working<Data> {
   const [percent, setPercent] = useState(0);
   const onProgress = (share: number): void => setPercent(STEP * Math.round((100 * share) / STEP));
-  const { data, error, refetch } = useQuery({
+  const { data, error, refetch, isPlaceholderData } = useQuery({
     queryKey: [useId(), ...key],
+    enabled,
     staleTime: "static",
+    placeholderData: keepPreviousData,
     // A result can hold 100,000 rows, which are neither kept nor compared with the last.
     gcTime: 0,
     structuralSharing: false,
     queryFn: ({ signal }) =>
       work((step) => inSlices(step, { signal, onProgress })).finally(() => setPercent(0)),
   });
-  return { data, error, refetch, percent };
+  return { data, error, refetch, isStale: isPlaceholderData, percent };
 }
