@@ -1,10 +1,10 @@
-import type { Locator, Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 import BetterSqlite from "better-sqlite3";
 import { readBook } from "../../tools/browser/placeBook";
 
 const BETWEEN_TAPS_MS = 200;
 /** Time in which the tap before is forgotten. */
-const BREATHER_MS = 2000;
+const BREATHER_MS = 1000;
 
 /** Lets `untilSaved` see the database's worker, from the page's next load on. */
 export async function watchDatabase(page: Page): Promise<void> {
@@ -36,7 +36,9 @@ async function untilSaved(page: Page): Promise<void> {
 export async function booksOf(page: Page) {
   await untilSaved(page);
   const book = new BetterSqlite(await readBook(page));
-  const tables = book.prepare("SELECT name FROM sqlite_schema WHERE type = 'table' AND name != 'unfinished_work'");
+  const tables = book.prepare(
+    "SELECT name FROM sqlite_schema WHERE type = 'table' AND name != 'unfinished_work'",
+  );
   const rows = tables
     .pluck()
     .all()
@@ -49,8 +51,16 @@ export async function booksOf(page: Page) {
  * Taps one spot twice, and gives what `between` gave when the first tap had done all its work.
  * The page's clock is held, so that the taps are 200 ms apart however busy the machine is.
  */
-export async function doubleTap<Seen>(page: Page, control: Locator, between?: () => Promise<Seen>) {
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + BREATHER_MS);
+export async function doubleTap<Seen>(
+  page: Page,
+  control: Locator,
+  { between, timeout }: { between?: () => Promise<Seen>; timeout?: number } = {},
+) {
+  await control.waitFor({ timeout });
+  // On a busy machine that time may have passed before the clock is told.
+  await expect(async () =>
+    page.clock.pauseAt((await page.evaluate(() => Date.now())) + BREATHER_MS),
+  ).toPass();
   try {
     const { x, y } = await control.evaluate(
       (element) => {
@@ -60,7 +70,7 @@ export async function doubleTap<Seen>(page: Page, control: Locator, between?: ()
         return { x: left + width * 0.8, y: top + height / 2 };
       },
       undefined,
-      { timeout: 1_000 },
+      { timeout },
     );
     await page.mouse.click(x, y);
     for (let half = 0; half < 2; half++) {

@@ -113,7 +113,9 @@ async function act(page: Page, dice: Dice, used: Map<string, number>): Promise<s
   }
 
   const from = page.url();
-  const afterOne = await doubleTap(page, locator, () => booksOf(page)).catch(missed);
+  const afterOne = await doubleTap(page, locator, { between: () => booksOf(page), timeout: 2_000 }).catch(
+    missed,
+  );
   if (!afterOne) return `missed: tap "${name}"`;
   await settle(page);
   expect(await booksOf(page), `the books after a second tap on "${name}" at ${from}`).toEqual(afterOne);

@@ -7,6 +7,10 @@ jest.useFakeTimers();
 let pressed;
 let startedAt = 0;
 
+const button = (label, repeatable) => (
+  <Button label={label} repeatable={repeatable} onPress={() => pressed.push(label)} />
+);
+
 function tap(name, ms, x = 300) {
   const nativeEvent = { pageX: x, pageY: 800, timestamp: startedAt + ms };
   fireEvent.press(screen.getByRole("button", { name }), { nativeEvent });
@@ -15,9 +19,7 @@ function tap(name, ms, x = 300) {
 beforeEach(() => {
   pressed = [];
   startedAt += 10_000;
-  const button = (label, repeatable) => (
-    <Button label={label} repeatable={repeatable} onPress={() => pressed.push(label)} />
-  );
+  jest.advanceTimersByTime(10_000);
   render(
     <>
       {button("Done")}
@@ -41,6 +43,19 @@ test.each([
   // A slow phone hears of the second tap late.
   jest.advanceTimersByTime(900);
   tap(second, ms, x);
+  expect(pressed).toEqual(expected);
+});
+
+test.each([
+  [100, ["Done"]],
+  [400, ["Done", "Issue"]],
+])("a button that a slow phone shows 900 ms after a tap, and is tapped %d ms later: %j", (ms, expected) => {
+  render(button("Done"));
+  tap("Done", 0);
+  jest.advanceTimersByTime(900);
+  screen.rerender(button("Issue"));
+  jest.advanceTimersByTime(ms);
+  tap("Issue", 900 + ms);
   expect(pressed).toEqual(expected);
 });
 
