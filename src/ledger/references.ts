@@ -2,6 +2,7 @@ import { one, type Sql } from "@/database/sql";
 import type { Account } from "./accounts/model";
 import type { Contact } from "./contacts/model";
 import type { Percent } from "./money/units";
+import { GROUP_LIST, OWN_LIST } from "./prices/model";
 import { pricedProductOf, type PricedProduct } from "./products/model";
 import { refuse } from "./refusal";
 
@@ -39,7 +40,8 @@ export const CONTACT_REF = `(SELECT json_object('id', id, 'name', name, 'type', 
   'listPercent', coalesce((SELECT percent FROM price_lists WHERE id = price_list_id), 0))
   FROM contacts WHERE id = $contactId)`;
 
-export const LIST_OF_CONTACT = "(SELECT price_list_id FROM contacts WHERE id = $contactId)";
+/** Their own prices lie over their group's, and the two read as one list. */
+export const LIST_OF_CONTACT = [OWN_LIST, GROUP_LIST];
 
 const REFERENCES = `SELECT ${CONTACT_REF} AS contact,
   (SELECT json_group_array(json_object('id', id, 'name', name, 'currency', currency, 'archived', archived))

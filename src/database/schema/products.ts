@@ -40,7 +40,9 @@ export const PRODUCTS: SchemaPart = {
       name TEXT NOT NULL CHECK (name <> ''),
       currency TEXT NOT NULL CHECK (length(currency) = 3),
       -- Off everything that it has no price for.
-      percent INTEGER NOT NULL CHECK (percent BETWEEN 0 AND 100000)
+      percent INTEGER NOT NULL CHECK (percent BETWEEN 0 AND 100000),
+      -- Of a list that is one customer's alone. Its prices come before those of their group's list.
+      contact_id INTEGER REFERENCES contacts ON DELETE CASCADE
     ) STRICT`,
 
     list_prices: `(
@@ -57,6 +59,7 @@ export const PRODUCTS: SchemaPart = {
     CREATE INDEX products_by_sku ON products (sku COLLATE NOCASE) WHERE sku IS NOT NULL;
     CREATE INDEX products_with_vat ON products (vat_rate) WHERE vat_rate > 0 AND NOT archived;
     CREATE INDEX packs_by_product ON packs (product_id);
+    CREATE UNIQUE INDEX one_own_list ON price_lists (contact_id, currency) WHERE contact_id IS NOT NULL;
     CREATE UNIQUE INDEX one_list_price ON list_prices (product_id, list_id, coalesce(pack_id, 0));
     CREATE INDEX prices_by_list ON list_prices (list_id);`,
 };

@@ -61,9 +61,11 @@ async function checkPriceList({ sql, business }: Writing, contact: ContactFields
   const { priceListId, currency = business.baseCurrency } = contact;
   if (!priceListId) return;
   const list =
-    (await first<{ currency: Currency }>(sql, "SELECT currency FROM price_lists WHERE id = ?", [
-      priceListId,
-    ])) ?? refuse("notFound", { field: "priceListId" });
+    (await first<{ currency: Currency }>(
+      sql,
+      "SELECT currency FROM price_lists WHERE id = ? AND contact_id IS NULL",
+      [priceListId],
+    )) ?? refuse("notFound", { field: "priceListId" });
   if (list.currency !== currency) refuse("listInOtherCurrency", { field: "priceListId", currency });
 }
 

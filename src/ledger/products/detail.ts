@@ -9,7 +9,7 @@ import { refuse } from "../refusal";
 import { costAndProfit } from "../reports/profit";
 import { movementsOfProduct } from "../stock/ofProduct";
 import { daysLeft, PACE_COLUMNS, paceStart, type Pace } from "../stock/pace";
-import { packsOf, type Pack } from "./model";
+import { withPacksRead, type PacksUnread } from "./model";
 import { FOUND_PRODUCT_COLUMNS, type FoundProduct } from "./search";
 
 const CHART_DAYS = 90;
@@ -20,16 +20,16 @@ export interface ProductDetail extends FoundProduct, Pace {
   /** The total stock at the end of each day on which it changed. The last point is the stock now. */
   chart: { date: IsoDate; value: Quantity }[];
   daysLeft: number | null;
-  packs: Pack[];
 }
 
 export const productDetail = query(async ({ sql, today }, id: number): Promise<ProductDetail> => {
-  const product =
-    (await first<FoundProduct & Pace & { packs: string }>(
+  const product = withPacksRead(
+    (await first<PacksUnread<FoundProduct> & Pace>(
       sql,
-      `SELECT ${FOUND_PRODUCT_COLUMNS}, ${PACE_COLUMNS}, ${packsOf()} AS packs FROM products p WHERE id = $id`,
+      `SELECT ${FOUND_PRODUCT_COLUMNS}, ${PACE_COLUMNS} FROM products p WHERE id = $id`,
       { id, paceStart: paceStart(today) },
-    )) ?? refuse("notFound");
+    )) ?? refuse("notFound"),
+  );
   const levels = await sql.all<ProductDetail["levels"][number]>(
     `SELECT w.id AS warehouseId, w.name, coalesce(s.qty, 0) AS qty
      FROM warehouses w LEFT JOIN stock_levels s ON s.product_id = ? AND s.warehouse_id = w.id
@@ -38,7 +38,6 @@ export const productDetail = query(async ({ sql, today }, id: number): Promise<P
   );
   return {
     ...product,
-    packs: JSON.parse(product.packs),
     levels,
     chart: await chartOf(sql, product, today),
     daysLeft: daysLeft(product, today),

@@ -3,6 +3,7 @@ import { query } from "../book";
 import { PAGE_SIZE, pageOf, type Page } from "../paging";
 import { BEFORE_ALL_NAMES, type NameCursor } from "../text/cursor";
 import { fold, matchingWords } from "../text/search";
+import { withPacksRead, type PacksUnread } from "./model";
 import { FOUND_PRODUCT_COLUMNS, type FoundProduct } from "./search";
 
 export interface ProductFilter {
@@ -55,14 +56,14 @@ export const listProducts = query(
   async ({ sql }, listing: ProductListing): Promise<Page<ListedProduct, NameCursor>> => {
     const { view = "current", exceptIds = [], after = BEFORE_ALL_NAMES } = listing;
     const { where, params } = filtering(listing);
-    const rows = await sql.all<ListedProduct & NameCursor>(
+    const rows = await sql.all<PacksUnread<ListedProduct> & NameCursor>(
       `SELECT ${LISTED_COLUMNS}, p.search FROM products p
        WHERE (p.search, p.id) > ($search, $id) AND ${where} AND ${VIEWS[view]}
          AND p.id NOT IN (SELECT value FROM json_each($exceptIds))
        ORDER BY p.search, p.id LIMIT ${PAGE_SIZE}`,
       { ...params, ...after, exceptIds: JSON.stringify(exceptIds) },
     );
-    return pageOf(rows, ({ search, id }) => ({ search, id }));
+    return pageOf(rows.map(withPacksRead), ({ search, id }) => ({ search, id }));
   },
 );
 

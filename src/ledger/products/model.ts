@@ -57,19 +57,35 @@ export const TOTAL_STOCK = "(SELECT coalesce(sum(qty), 0) FROM stock_levels WHER
 
 export const IS_LOW = `(p.kind = 'product' AND NOT p.archived AND ${TOTAL_STOCK} <= p.min_stock)`;
 
-const priceOn = (listId: string, packId: string): string =>
-  `(SELECT price FROM list_prices WHERE product_id = p.id AND list_id = ${listId} AND pack_id IS ${packId})`;
+/** On the first of some lists that has one. Their ids are SQL. */
+function priceOn(listIds: readonly string[], packId: string): string {
+  const prices = listIds.map(
+    (id) =>
+      `(SELECT price FROM list_prices WHERE product_id = p.id AND list_id = ${id} AND pack_id IS ${packId})`,
+  );
+  return prices.length > 1 ? `coalesce(${prices.join()})` : (prices[0] ?? "NULL");
+}
 
 /** Its packs as JSON, with their prices on a list. */
-export const packsOf = (listId: string = "NULL"): string => `json((
+export const packsOf = (listIds: readonly string[] = []): string => `json((
   SELECT json_group_array(json_object('id', k.id, 'name', k.name, 'size', k.size, 'barcode', k.barcode,
-    'purchasePrice', k.purchase_price, 'salePrice', k.sale_price, 'listPrice', ${priceOn(listId, "k.id")})
+    'purchasePrice', k.purchase_price, 'salePrice', k.sale_price, 'listPrice', ${priceOn(listIds, "k.id")})
     ORDER BY k.size, k.id)
   FROM packs k WHERE k.product_id = p.id))`;
 
+/** A record as SQL gives it, with its packs still the JSON of `packsOf`. */
+export type PacksUnread<Read> = Omit<Read, "packs"> & { packs: string };
+
+export const withPacksRead = <Row extends { packs: string }>(
+  row: Row,
+): Omit<Row, "packs"> & { packs: Pack[] } => ({
+  ...row,
+  packs: JSON.parse(row.packs) as Pack[],
+});
+
 /** A `PricedProduct` as JSON. */
 export const pricedProductOf = (
-  listId: string,
+  listIds: readonly string[],
 ): string => `json_object('id', p.id, 'kind', p.kind, 'name', p.name,
   'unit', p.unit, 'vatRate', p.vat_rate, 'purchasePrice', p.purchase_price, 'salePrice', p.sale_price,
-  'archived', p.archived, 'listPrice', ${priceOn(listId, "NULL")}, 'packs', ${packsOf(listId)})`;
+  'archived', p.archived, 'listPrice', ${priceOn(listIds, "NULL")}, 'packs', ${packsOf(listIds)})`;

@@ -1,6 +1,7 @@
 import type { SqlValue } from "@/database/sql";
 import { query, type Query, type Reading } from "../book";
 import { PAGE_SIZE, type Page } from "../paging";
+import { withPacksRead } from "./model";
 
 /** The figures that decide a list's order, one entry for each row, with any totals of them. */
 interface Ranking {
@@ -45,7 +46,7 @@ export const rankedQuery = <Input, Order extends Ranking, Details>({
     const { ranking, from } = input.after ?? { ranking: await rank(reading, input), from: 0 };
     const to = input.whole ? Infinity : from + PAGE_SIZE;
     const listed = ranking.products.slice(from, to);
-    const details = await reading.sql.all<{ place: number }>(
+    const details = await reading.sql.all<{ place: number; packs?: string }>(
       `SELECT listed.key AS place, ${columns}
        FROM json_each($ids) listed CROSS JOIN products p ON p.id = listed.value ORDER BY place`,
       { ...params?.(input), ids: JSON.stringify(listed.map(({ productId }) => productId)) },
@@ -53,7 +54,9 @@ export const rankedQuery = <Input, Order extends Ranking, Details>({
     return {
       ranking,
       rows: details.map(
-        ({ place, ...row }) => ({ ...row, ...listed[place] }) as Details & Order["products"][number],
+        ({ place, packs, ...row }) =>
+          ({ ...(packs ? withPacksRead({ ...row, packs }) : row), ...listed[place] }) as Details &
+            Order["products"][number],
       ),
       next: to < ranking.products.length ? { ranking, from: to } : null,
     };

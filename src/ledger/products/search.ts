@@ -5,22 +5,42 @@ import { PAGE_SIZE, pageOf, type Page } from "../paging";
 import { barcodeKey } from "../text/barcode";
 import { BEFORE_ALL_NAMES, type NameCursor } from "../text/cursor";
 import { matchingWords } from "../text/search";
-import { IS_LOW, PRODUCT_COLUMNS, TOTAL_STOCK, type Product } from "./model";
+import {
+  IS_LOW,
+  packsOf,
+  PRODUCT_COLUMNS,
+  TOTAL_STOCK,
+  withPacksRead,
+  type Pack,
+  type PacksUnread,
+  type Product,
+} from "./model";
 
 export interface FoundProduct extends Product {
-  /** In all warehouses. */
+  /** In all warehouses, unless one was asked for. */
   stock: Quantity;
   low: Flag;
+  packs: Pack[];
 }
 
-/** For `products p`. */
-export const FOUND_PRODUCT_COLUMNS = `${PRODUCT_COLUMNS}, ${TOTAL_STOCK} AS stock, ${IS_LOW} AS low`;
+const foundColumns = (stock: string): string =>
+  `${PRODUCT_COLUMNS}, ${stock} AS stock, ${IS_LOW} AS low, ${packsOf()} AS packs`;
+
+/** For `products p`, and then `withPacksRead`. */
+export const FOUND_PRODUCT_COLUMNS = foundColumns(TOTAL_STOCK);
+
+const STOCK_THERE = `(SELECT coalesce(sum(qty), 0) FROM stock_levels
+  WHERE product_id = p.id AND coalesce(warehouse_id = $warehouseId, 1))`;
+
+type FoundRow = PacksUnread<FoundProduct>;
 
 export interface ProductSearch {
   /** Words of the name, the SKU or the barcode. */
   text?: string;
   goodsOnly?: boolean;
   withArchived?: boolean;
+  /** Whose stock to give. */
+  warehouseId?: number | null;
   after?: NameCursor;
 }
 
@@ -28,11 +48,11 @@ export interface ProductSearch {
 export const findProducts = query(
   async (
     { sql },
-    { text = "", goodsOnly, withArchived, after }: ProductSearch,
+    { text = "", goodsOnly, withArchived, warehouseId = null, after }: ProductSearch,
   ): Promise<Page<FoundProduct, NameCursor>> => {
     const words = matchingWords("p.search", text);
-    const rows = await sql.all<FoundProduct & NameCursor>(
-      `SELECT ${FOUND_PRODUCT_COLUMNS}, p.search FROM products p
+    const rows = await sql.all<FoundRow & NameCursor>(
+      `SELECT ${foundColumns(STOCK_THERE)}, p.search FROM products p
        WHERE (p.search, p.id) > ($search, $id) AND ${words.where} AND p.kind <> $otherKind AND p.archived <= $archived
        ORDER BY p.search, p.id LIMIT ${PAGE_SIZE}`,
       {
@@ -40,26 +60,27 @@ export const findProducts = query(
         ...(after ?? BEFORE_ALL_NAMES),
         otherKind: goodsOnly ? "service" : "",
         archived: flag(withArchived),
+        warehouseId,
       },
     );
-    return pageOf(rows, ({ search, id }) => ({ search, id }));
+    return pageOf(rows.map(withPacksRead), ({ search, id }) => ({ search, id }));
   },
 );
 
 /** The product that a scanned or typed code stands for, archived or not: by barcode, else by a SKU that only it has. */
 export const productByCode = query(async ({ sql }, code: string): Promise<FoundProduct | null> => {
   const select = `SELECT ${FOUND_PRODUCT_COLUMNS} FROM products p WHERE`;
-  const byBarcode = await first<FoundProduct>(sql, `${select} barcode_key = ?`, [barcodeKey(code)]);
-  if (byBarcode) return byBarcode;
-  const [bySku, another] = await sql.all<FoundProduct>(`${select} sku = ? COLLATE NOCASE LIMIT 2`, [
-    code.trim(),
-  ]);
-  return bySku && !another ? bySku : null;
+  const byBarcode = await first<FoundRow>(sql, `${select} barcode_key = ?`, [barcodeKey(code)]);
+  if (byBarcode) return withPacksRead(byBarcode);
+  const [bySku, another] = await sql.all<FoundRow>(`${select} sku = ? COLLATE NOCASE LIMIT 2`, [code.trim()]);
+  return bySku && !another ? withPacksRead(bySku) : null;
 });
 
 /** Deleted ones are left out. */
-export const productsByIds = query(({ sql }, ids: readonly number[]): Promise<FoundProduct[]> =>
-  sql.all(`SELECT ${FOUND_PRODUCT_COLUMNS} FROM products p WHERE id IN (SELECT value FROM json_each(?))`, [
-    JSON.stringify(ids),
-  ]),
-);
+export const productsByIds = query(async ({ sql }, ids: readonly number[]): Promise<FoundProduct[]> => {
+  const rows = await sql.all<FoundRow>(
+    `SELECT ${FOUND_PRODUCT_COLUMNS} FROM products p WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(ids)],
+  );
+  return rows.map(withPacksRead);
+});

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { Currency } from "@/ledger/money/currency";
+import type { ExchangeRate } from "@/ledger/money/exchangeRate";
 import type { UnitPrice } from "@/ledger/money/unitPrice";
 import { Button } from "../components/Button";
 import { Field } from "../components/Field";
@@ -11,7 +12,7 @@ import { Text } from "../components/Text";
 import { useFormat } from "../format/useFormat";
 import { space } from "../theme";
 import type { Controlled } from "./labelled";
-import { INTEGER, moneyKind, PERCENT, priceKind, QUANTITY, type NumberKind } from "./numberKinds";
+import { INTEGER, moneyKind, PERCENT, priceKind, QUANTITY, RATE, type NumberKind } from "./numberKinds";
 import { useTypedNumber } from "./useTypedNumber";
 
 export interface NumberInputProps<Value = number>
@@ -113,6 +114,14 @@ export function PriceInput({
   ...props
 }: NumberInputProps<UnitPrice> & { currency: Currency }): ReactElement {
   return <NumberInput unit={useFormat().symbol(currency)} {...props} kind={priceKind(currency)} />;
+}
+
+/** `currency` is the base currency. */
+export function ExchangeRateInput({
+  currency,
+  ...props
+}: NumberInputProps<ExchangeRate> & { currency: Currency }): ReactElement {
+  return <NumberInput unit={useFormat().symbol(currency)} {...props} kind={RATE} />;
 }
 
 export function QuantityInput(props: NumberInputProps): ReactElement {

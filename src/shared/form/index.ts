@@ -2,7 +2,7 @@ export { DateField, DateInput } from "./DateField";
 export { FormError, FormScreen } from "./FormScreen";
 export { FormSheet } from "./FormSheet";
 export { IntegerField, MoneyField, PercentField, PriceField, QuantityField } from "./NumberField";
-export { MoneyInput, PriceInput, QuantityInput } from "./NumberInput";
+export { ExchangeRateInput, MoneyInput, PercentInput, PriceInput, QuantityInput } from "./NumberInput";
 export { PeriodPicker } from "./PeriodPicker";
 export { namedPeriod } from "./periods";
 export { PickerButton } from "./PickerButton";

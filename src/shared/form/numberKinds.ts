@@ -1,5 +1,6 @@
 import { currencyDigits, type Currency } from "@/ledger/money/currency";
 import { toDecimal, toShortDecimal } from "@/ledger/money/decimal";
+import { checkRate, RATE_DIGITS, type ExchangeRate } from "@/ledger/money/exchangeRate";
 import {
   EXTRA_DIGITS,
   priceFromDecimal,
@@ -44,6 +45,12 @@ export const priceKind = (currency: Currency): NumberKind<UnitPrice> => ({
       : priceFromDecimal(typedDecimal(typed, sign), currency),
   write: (price) => priceToDecimal(price, currency),
 });
+
+export const RATE: NumberKind<ExchangeRate> = {
+  digits: RATE_DIGITS,
+  read: (typed, sign) => checkRate(typedDecimal(typed, sign) as ExchangeRate),
+  write: (rate) => rate,
+};
 
 const plainKind = (digits: number): NumberKind<number> => ({
   digits,

@@ -1,3 +1,4 @@
 export { BATCH_ICONS } from "./batchIcons";
 export { ProductRow } from "./ProductRow";
-export { useQuantityText } from "./useQuantityText";
+export { RateInput } from "./RateInput";
+export { USUAL_PACKS, useQuantityText } from "./useQuantityText";

@@ -14,6 +14,7 @@ import native from "./native.json";
 import onboarding from "./onboarding.json";
 import payments from "./payments.json";
 import pickers from "./pickers.json";
+import prices from "./prices.json";
 import print from "./print.json";
 import products from "./products.json";
 import refusals from "./refusals.json";
@@ -48,6 +49,7 @@ export const en = {
   onboarding,
   payments,
   pickers,
+  prices,
   print,
   products,
   refusals,
