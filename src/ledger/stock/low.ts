@@ -1,5 +1,5 @@
 import { packed } from "@/database/packed";
-import { IS_PENDING_ORDER, QTY_LEFT } from "../documents/model";
+import { IS_PENDING_ORDER } from "../documents/model";
 import type { Quantity } from "../money/units";
 import { filtering, LISTED_COLUMNS, type ListedProduct, type ProductFilter } from "../products/list";
 import { IS_LOW, TOTAL_STOCK } from "../products/model";
@@ -30,6 +30,21 @@ function byUrgency(a: Urgency, b: Urgency): number {
   );
 }
 
+/** The stock units that suppliers have yet to deliver, by product. */
+const ON_ORDER = `
+  WITH orders AS MATERIALIZED (
+    SELECT id FROM documents d INDEXED BY pending_orders WHERE ${IS_PENDING_ORDER} AND d.side = 'purchase'
+  ), taken AS MATERIALIZED (
+    SELECT source_id, source_position, sum(qty) AS qty
+    FROM orders CROSS JOIN documents f INDEXED BY documents_by_source ON source_id = orders.id
+      CROSS JOIN document_lines ON document_id = f.id
+    WHERE f.state = 'issued' GROUP BY 1, 2
+  )
+  SELECT l.product_id, sum(max(0, l.qty - coalesce(taken.qty, 0)) * coalesce(l.pack_size, 1000) / 1000) AS qty
+  FROM orders CROSS JOIN document_lines l ON l.document_id = orders.id
+    LEFT JOIN taken ON taken.source_id = orders.id AND taken.source_position = l.position
+  GROUP BY 1`;
+
 export const lowStock = rankedQuery<ProductFilter, { products: Urgency[] }, ListedProduct>({
   columns: LISTED_COLUMNS,
   params: ({ warehouseId = null }) => ({ warehouseId }),
@@ -38,11 +53,7 @@ export const lowStock = rankedQuery<ProductFilter, { products: Urgency[] }, List
     const needs = await packed<Need>(
       sql,
       ["productId", "stock", "minStock", "onOrder", "recentlySold", "firstMovedOn"],
-      `WITH ordered AS MATERIALIZED (
-         SELECT l.product_id, sum(${QTY_LEFT} * coalesce(l.pack_size, 1000) / 1000) AS qty
-         FROM documents d INDEXED BY pending_orders CROSS JOIN document_lines l ON l.document_id = d.id
-         WHERE ${IS_PENDING_ORDER} AND d.side = 'purchase' GROUP BY 1
-       )
+      `WITH ordered AS MATERIALIZED (${ON_ORDER})
        SELECT p.id AS productId, ${TOTAL_STOCK} AS stock, p.min_stock AS minStock, ${PACE_COLUMNS},
          coalesce(ordered.qty, 0) AS onOrder
        FROM products p NOT INDEXED LEFT JOIN ordered ON ordered.product_id = p.id
