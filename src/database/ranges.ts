@@ -1,26 +1,55 @@
 import type { Progress } from "@/ledger/progress";
-import { one, type Sql } from "./sql";
+import type { Sql, SqlValue } from "./sql";
 
-/** Both ends are included. */
-export type Range = Record<"first" | "last", number>;
+export type Range = Record<"after" | "last", SqlValue>;
 
-const PIECES = 40;
+/** For a statement that is given a `Range`. */
+export const inRange = (key: string): string => `(${key} > $after AND ${key} <= $last)`;
 
-/** Cuts work on a large table by a whole-number key, so that it can show progress and holds little in memory. */
-export async function inRanges(
-  sql: Sql,
-  { table, key }: { table: string; key: string },
-  report: Progress,
-  work: (range: Range) => Promise<unknown>,
-): Promise<void> {
-  const { lowest, highest } = await one<{ lowest: number; highest: number }>(
-    sql,
-    `SELECT coalesce((SELECT min(${key}) FROM ${table}), 1) AS lowest,
-       coalesce((SELECT max(${key}) FROM ${table}), 0) AS highest`,
+/** How to cut work on a large table into ranges. Together they cover `whole`, whatever the table holds. */
+export interface Cut {
+  whole: Range;
+  /** Selects the end of the range that starts after `edge`, and nothing for the last one. */
+  nextEdge: string;
+}
+
+/** By a whole number that leads an index. Rows with the same number stay together. */
+export const byRows = (table: string, key: string, rows: number): Cut => ({
+  whole: { after: -Number.MAX_VALUE, last: Number.MAX_VALUE },
+  nextEdge: `SELECT ${key} FROM ${table} WHERE ${key} > edge ORDER BY ${key} LIMIT 1 OFFSET ${rows}`,
+});
+
+/** By a date that leads an index, in whole months. A range holds both their dates and their names, such as 2026-01. */
+export const byMonths = (table: string, date: string, rows: number): Cut => ({
+  whole: { after: "", last: "~" },
+  nextEdge: `SELECT substr(${date}, 1, 7) || '~' FROM (${byRows(table, date, rows).nextEdge})`,
+});
+
+async function rangesOf(sql: Sql, { whole, nextEdge }: Cut): Promise<Range[]> {
+  const edges = await sql.all<{ edge: SqlValue }>(
+    `WITH RECURSIVE edges (edge) AS (VALUES (?) UNION SELECT (${nextEdge}) FROM edges WHERE edge NOTNULL)
+     SELECT edge FROM edges WHERE edge NOTNULL`,
+    [whole.after],
   );
-  const size = Math.max(500, Math.ceil((highest - lowest) / PIECES));
-  for (let first = lowest; first <= highest; first += size) {
-    report((first - lowest) / (highest - lowest + 1));
-    await work({ first, last: first + size - 1 });
+  return edges.map(({ edge }, at) => ({ after: edge, last: edges[at + 1]?.edge ?? whole.last }));
+}
+
+/**
+ * Does each task range by range, or at once if it has no cut. So long work sorts little at a time, shows its progress
+ * and can be cancelled. Ranges should take about equally long, since progress counts them.
+ */
+export async function inRanges<Task extends { cut?: Cut }>(
+  sql: Sql,
+  tasks: readonly Task[],
+  report: Progress,
+  work: (task: Task, range?: Range) => Promise<unknown>,
+): Promise<void> {
+  const steps: [Task, Range?][] = [];
+  for (const task of tasks) {
+    for (const range of task.cut ? await rangesOf(sql, task.cut) : [undefined]) steps.push([task, range]);
+  }
+  for (const [at, step] of steps.entries()) {
+    report(at / steps.length);
+    await work(...step);
   }
 }

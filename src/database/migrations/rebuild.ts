@@ -1,5 +1,5 @@
 import type { Progress } from "@/ledger/progress";
-import { inRanges } from "../ranges";
+import { byRows, inRange, inRanges } from "../ranges";
 import type { Sql } from "../sql";
 
 /** A migration starts with this. The runner makes them again after the last one. */
@@ -13,6 +13,8 @@ export async function dropIndexesAndTriggers(sql: Sql): Promise<void> {
 export interface Rebuilding {
   /** By column, SQL over the row `old`. The others keep their value, or take their default if they are new. */
   values?: Record<string, string>;
+  /** Other tables that those values read. Each row must match one at the most. */
+  joins?: string;
   /** For a large table: the whole number that leads its key, by which it is copied piece by piece. */
   progress?: { key: string; report: Progress };
 }
@@ -27,18 +29,18 @@ export async function rebuildTable(
   sql: Sql,
   table: string,
   definition: string,
-  { values = {}, progress }: Rebuilding = {},
+  { values = {}, joins = "", progress }: Rebuilding = {},
 ): Promise<void> {
   const rebuilt = `rebuilt_${table}`;
   await sql.script(`CREATE TABLE ${rebuilt} ${definition}`);
   const had = await columnsOf(sql, table);
   const columns = (await columnsOf(sql, rebuilt)).filter((name) => name in values || had.includes(name));
   const copy = `INSERT INTO ${rebuilt} (${columns.join()})
-    SELECT ${columns.map((name) => values[name] ?? `old.${name}`).join()} FROM ${table} old`;
+    SELECT ${columns.map((name) => values[name] ?? `old.${name}`).join()} FROM ${table} old ${joins}`;
   if (progress) {
     const { key, report } = progress;
-    await inRanges(sql, { table, key }, report, (range) =>
-      sql.run(`${copy} WHERE old.${key} BETWEEN $first AND $last`, range),
+    await inRanges(sql, [{ cut: byRows(table, key, 20_000) }], report, (_, range) =>
+      sql.run(`${copy} WHERE ${inRange(`old.${key}`)}`, range),
     );
   } else {
     await sql.script(copy);

@@ -3,16 +3,20 @@ import type { SchemaPart } from "./part";
 
 /**
  * The day on which a movement counts for cost. A cancelled document counts on no day, so its reversal goes with it,
- * and goods that went back to their supplier count as never having come.
+ * and goods that went back to their supplier count as never having come. Sales, most rows by far, need no look-up.
  */
-export const costDayOf = (movement: string): string => `coalesce((
+export const costDayOf = (
+  movement: string,
+): string => `iif(${movement}.reason = 'sale', ${movement}.date, coalesce((
   SELECT iif(side = 'purchase', coalesce(goods_date, issue_date), issue_date) FROM documents
-  WHERE id = ${movement}.document_id), ${movement}.date)`;
+  WHERE id = ${movement}.document_id), ${movement}.date))`;
 
 /** A product's stock in all warehouses at the start of a day. */
 export const heldBefore = (productId: string, date: string): string => `coalesce((
   SELECT closing FROM product_days earlier WHERE earlier.product_id = ${productId} AND earlier.date < ${date}
   ORDER BY earlier.date DESC LIMIT 1), 0)`;
+
+const DAY = costDayOf("new");
 
 /** All of these follow from history. */
 export const COSTS: SchemaPart = {
@@ -47,10 +51,8 @@ export const COSTS: SchemaPart = {
   indexes: "CREATE INDEX losses_by_date ON stock_losses (date);",
   triggers: `
     CREATE TRIGGER day_moved AFTER INSERT ON stock_movements WHEN new.reason <> 'transfer' BEGIN
-      INSERT INTO product_days
-        SELECT new.product_id, day, ${heldBefore("new.product_id", "day")} FROM (SELECT ${costDayOf("new")} AS day)
-        WHERE true ON CONFLICT DO NOTHING;
-      UPDATE product_days SET closing = closing + new.qty
-        WHERE product_id = new.product_id AND date >= ${costDayOf("new")};
+      INSERT INTO product_days VALUES (new.product_id, ${DAY}, ${heldBefore("new.product_id", DAY)} + new.qty)
+        ON CONFLICT DO UPDATE SET closing = closing + new.qty;
+      UPDATE product_days SET closing = closing + new.qty WHERE product_id = new.product_id AND date > ${DAY};
     END;`,
 };

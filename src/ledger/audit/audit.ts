@@ -1,7 +1,8 @@
+import { inRanges } from "@/database/ranges";
 import type { Sql } from "@/database/sql";
 import { operation, query } from "../book";
 import type { Progress } from "../progress";
-import type { Check, Faults } from "./check";
+import { MOST_NAMED, type Check, type Faults } from "./check";
 import { INVARIANTS, type InvariantName } from "./invariants";
 import { recomputeTotals, RUNNING_TOTALS, type TotalName } from "./runningTotals";
 
@@ -9,16 +10,26 @@ export type Finding = Faults &
   Pick<Check, "of"> &
   ({ check: TotalName; repairable: true } | { check: InvariantName; repairable: false });
 
-async function findingsOf(sql: Sql, checks: Record<string, Check>, report?: Progress): Promise<Finding[]> {
-  const findings: Finding[] = [];
-  const all = Object.entries(checks);
-  for (const [at, [check, { of, find }]] of all.entries()) {
-    report?.(at / all.length);
-    const faults = await find(sql);
-    if (faults.count > 0)
-      findings.push({ check, of, ...faults, repairable: check in RUNNING_TOTALS } as Finding);
-  }
-  return findings;
+async function findingsOf(
+  sql: Sql,
+  checks: Record<string, Check>,
+  report: Progress = () => undefined,
+): Promise<Finding[]> {
+  const findings = new Map<string, Finding>();
+  const named = Object.entries(checks).map(([check, each]) => ({ ...each, check }));
+  await inRanges(sql, named, report, async ({ check, of, find }, range) => {
+    const faults = await find(sql, range);
+    if (faults.count === 0) return;
+    const earlier = findings.get(check) ?? { count: 0, ids: [] };
+    findings.set(check, {
+      check,
+      of,
+      count: earlier.count + faults.count,
+      ids: [...earlier.ids, ...faults.ids].slice(0, MOST_NAMED),
+      repairable: check in RUNNING_TOTALS,
+    } as Finding);
+  });
+  return [...findings.values()];
 }
 
 /** Recomputes every running total from history, and checks that history agrees with itself. Sound books give nothing. */

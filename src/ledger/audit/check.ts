@@ -1,4 +1,5 @@
-import { one, type Sql } from "@/database/sql";
+import type { Cut, Range } from "@/database/ranges";
+import { one, type Sql, type SqlParams } from "@/database/sql";
 
 /** A table whose rows have an id by which the owner can be told of them. */
 export type Records =
@@ -13,22 +14,28 @@ export interface Faults {
 export interface Check {
   /** Null when no one record is at fault. */
   of: Records | null;
-  find(sql: Sql): Promise<Faults>;
+  /** For one that reads every line or movement. It is then given each range in turn. */
+  cut?: Cut;
+  find(sql: Sql, range?: Range): Promise<Faults>;
 }
 
 export const MOST_NAMED = 20;
 
 /** `faults` selects an `id` for each fault. */
-export const checkBy = (of: Records | null, faults: string): Check => ({
+export async function faultsOf(sql: Sql, faults: string, params?: SqlParams): Promise<Faults> {
+  const { count, ids } = await one<{ count: number; ids: string }>(
+    sql,
+    `WITH faults AS MATERIALIZED (${faults})
+     SELECT count(*) AS count, (
+       SELECT json_group_array(id) FROM (SELECT DISTINCT id FROM faults WHERE id NOTNULL LIMIT ${MOST_NAMED})) AS ids
+     FROM faults`,
+    params,
+  );
+  return { count, ids: JSON.parse(ids) as number[] };
+}
+
+export const checkBy = (of: Records | null, faults: string, cut?: Cut): Check => ({
   of,
-  async find(sql) {
-    const { count, ids } = await one<{ count: number; ids: string }>(
-      sql,
-      `WITH faults AS MATERIALIZED (${faults})
-       SELECT count(*) AS count, (
-         SELECT json_group_array(id) FROM (SELECT DISTINCT id FROM faults WHERE id NOTNULL LIMIT ${MOST_NAMED})) AS ids
-       FROM faults`,
-    );
-    return { count, ids: JSON.parse(ids) as number[] };
-  },
+  cut,
+  find: (sql, range) => faultsOf(sql, faults, range),
 });

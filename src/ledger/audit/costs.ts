@@ -1,53 +1,41 @@
 import { packed } from "@/database/packed";
-import { inRanges } from "@/database/ranges";
+import { byRows, inRange, type Range } from "@/database/ranges";
 import { costDayOf } from "@/database/schema/costs";
 import type { Sql } from "@/database/sql";
 import { averagesOf, IN_SCOPE, paramsOf, rewriteAverages, type Scope } from "../costs/averages";
 import { costLines, lossesOf, miscostedLines } from "../costs/leaving";
-import type { Progress } from "../progress";
-import { checkBy, MOST_NAMED } from "./check";
+import { checkBy, faultsOf } from "./check";
 import { summed, type RunningTotal } from "./runningTotal";
 
-const PRODUCTS_AT_ONCE = 500;
+const BY_PRODUCTS = byRows("products", "id", 500);
+const PRODUCTS = `SELECT id FROM products WHERE ${inRange("id")}`;
 
-/** All of history, for a few hundred products at a time. */
-async function inScopes(sql: Sql, report: Progress, work: (scope: Scope) => Promise<void>): Promise<void> {
-  const ids = (await packed<{ id: number }>(sql, ["id"], "SELECT id FROM products")).map(({ id }) => id);
-  for (let done = 0; done < ids.length; done += PRODUCTS_AT_ONCE) {
-    report(done / ids.length);
-    await work({ productIds: ids.slice(done, done + PRODUCTS_AT_ONCE), since: "" });
-  }
+async function scopeOf(sql: Sql, range?: Range): Promise<Scope> {
+  const products = await packed<{ id: number }>(sql, ["id"], PRODUCTS, range);
+  return { productIds: products.map(({ id }) => id), since: "" };
 }
+
+const MISAVERAGED = `SELECT DISTINCT id FROM (
+    SELECT product_id AS id, date, average FROM product_averages WHERE product_id IN (${IN_SCOPE})
+    UNION ALL SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each($due)
+  ) GROUP BY id, date, average HAVING count(*) = 1`;
 
 const averageCosts: RunningTotal = {
   of: "products",
-  async find(sql) {
-    const wrong: number[] = [];
-    await inScopes(
-      sql,
-      () => undefined,
-      async (scope) => {
-        const rows = await sql.all<{ id: number }>(
-          `SELECT DISTINCT id FROM (
-             SELECT product_id AS id, date, average FROM product_averages WHERE product_id IN (${IN_SCOPE})
-             UNION ALL SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each($due)
-           ) GROUP BY id, date, average HAVING count(*) = 1`,
-          { productIds: paramsOf(scope).productIds, due: JSON.stringify(await averagesOf(sql, scope)) },
-        );
-        wrong.push(...rows.map(({ id }) => id));
-      },
-    );
-    return { count: wrong.length, ids: wrong.slice(0, MOST_NAMED) };
+  cut: BY_PRODUCTS,
+  async find(sql, range) {
+    const scope = await scopeOf(sql, range);
+    const due = JSON.stringify(await averagesOf(sql, scope));
+    return faultsOf(sql, MISAVERAGED, { productIds: paramsOf(scope).productIds, due });
   },
-  recompute: (sql, report) => inScopes(sql, report, (scope) => rewriteAverages(sql, scope)),
+  recompute: async (sql, range) => rewriteAverages(sql, await scopeOf(sql, range)),
 };
 
+const ISSUED = `d.state = 'issued' AND ${inRange("l.document_id")}`;
+
 const lineCosts: RunningTotal = {
-  ...checkBy("documents", miscostedLines("d.state = 'issued'")),
-  recompute: (sql, report) =>
-    inRanges(sql, { table: "documents", key: "id" }, report, (range) =>
-      costLines(sql, "d.state = 'issued' AND l.document_id BETWEEN $first AND $last", range),
-    ),
+  ...checkBy("documents", miscostedLines(ISSUED), byRows("documents", "id", 600)),
+  recompute: (sql, range) => costLines(sql, ISSUED, range),
 };
 
 /** Each is worked out from history and from those above it. */
@@ -58,8 +46,10 @@ export const COST_TOTALS = {
     keys: ["product_id", "date"],
     values: ["closing"],
     fromHistory: `SELECT product_id, day, sum(sum(qty)) OVER (PARTITION BY product_id ORDER BY day) FROM (
-      SELECT product_id, ${costDayOf("m")} AS day, qty FROM stock_movements m NOT INDEXED WHERE reason <> 'transfer'
+      SELECT product_id, ${costDayOf("m")} AS day, qty FROM stock_movements m
+      WHERE reason <> 'transfer' AND ${inRange("product_id")}
     ) GROUP BY product_id, day`,
+    cut: { ...byRows("stock_movements", "product_id", 20_000), key: "product_id" },
   }),
   averageCosts,
   lineCosts,

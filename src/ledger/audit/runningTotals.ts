@@ -1,12 +1,15 @@
+import { byMonths, inRange, inRanges } from "@/database/ranges";
 import { unitsOfLine } from "@/database/schema/documents";
 import type { Sql } from "@/database/sql";
 import { PROGRESS } from "../documents/model";
-import { partOf, type Progress } from "../progress";
+import type { Progress } from "../progress";
 import { COUNTED_LINES, SIGN } from "../reports/history";
 import { COST_TOTALS } from "./costs";
 import { inPlace, summed } from "./runningTotal";
 
 const IS_GOODS = "(SELECT kind = 'product' FROM products WHERE id = l.product_id)";
+
+const BY_MONTHS = byMonths("documents", "issue_date", 1000);
 
 /** Every figure that is kept up as operations run, and how it follows from history. */
 export const RUNNING_TOTALS = {
@@ -25,7 +28,9 @@ export const RUNNING_TOTALS = {
     values: ["qty", "revenue", "cost", "uncosted", "times_sold"],
     fromHistory: `SELECT l.product_id, substr(d.issue_date, 1, 7), d.currency, sum(${SIGN} * ${unitsOfLine("l")}),
         sum(${SIGN} * l.net), sum(${SIGN} * coalesce(l.cost, 0)), sum(${SIGN} * iif(l.cost IS NULL, l.net, 0)), sum(${SIGN})
-      FROM ${COUNTED_LINES} AND d.side = 'sale' AND l.product_id IS NOT NULL GROUP BY 2, 3, 1`,
+      FROM ${COUNTED_LINES} AND d.side = 'sale' AND l.product_id IS NOT NULL AND ${inRange("issue_date")}
+      GROUP BY 2, 3, 1`,
+    cut: { ...BY_MONTHS, key: "month" },
   }),
   tradeDays: summed({
     of: null,
@@ -38,9 +43,11 @@ export const RUNNING_TOTALS = {
       FROM (
         SELECT issue_date, currency, side, vat_rate, ${SIGN} * net AS net, ${SIGN} * vat AS vat, 0 AS rounding,
           ${IS_GOODS} AS goods, ${SIGN} * cost AS cost FROM ${COUNTED_LINES}
+          AND side IN ('sale', 'purchase') AND ${inRange("issue_date")}
         UNION ALL SELECT issue_date, currency, side, 0, 0, 0, ${SIGN} * rounding, 0, 0 FROM documents d
-        WHERE +type IN ('invoice', 'return') AND state = 'issued' AND rounding <> 0
+        WHERE +type IN ('invoice', 'return') AND state = 'issued' AND rounding <> 0 AND ${inRange("issue_date")}
       ) GROUP BY 1, 2, 3, 4`,
+    cut: { ...BY_MONTHS, key: "date" },
   }),
   convertedDocuments: inPlace("documents", "d", "followed, converted", PROGRESS),
   accountBalances: summed({
@@ -89,11 +96,5 @@ export const RUNNING_TOTALS = {
 export type TotalName = keyof typeof RUNNING_TOTALS;
 
 /** Replaces every running total with what history gives. */
-export async function recomputeTotals(sql: Sql, report: Progress = () => undefined): Promise<void> {
-  const totals = Object.values(RUNNING_TOTALS);
-  for (const [at, { recompute }] of totals.entries()) {
-    const part = partOf(report, at / totals.length, (at + 1) / totals.length);
-    part(0);
-    await recompute(sql, part);
-  }
-}
+export const recomputeTotals = (sql: Sql, report: Progress = () => undefined): Promise<void> =>
+  inRanges(sql, Object.values(RUNNING_TOTALS), report, ({ recompute }, range) => recompute(sql, range));

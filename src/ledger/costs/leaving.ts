@@ -34,7 +34,7 @@ export const miscostedLines = (where: string): string => `SELECT * FROM (
   ) WHERE cost IS NOT stored OR stored_price IS NULL`;
 
 /** A line that is costed for the first time also takes its product's purchase price, which it then keeps. */
-export const costLines = (sql: Sql, where: string, params: SqlParams): Promise<void> =>
+export const costLines = (sql: Sql, where: string, params?: SqlParams): Promise<void> =>
   sql.run(
     `UPDATE document_lines SET purchase_price = due.price, cost = due.cost FROM (${miscostedLines(where)}) due
      WHERE document_lines.document_id = due.id AND document_lines.position = due.position`,

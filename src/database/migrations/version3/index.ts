@@ -4,21 +4,19 @@ import { dropIndexesAndTriggers, rebuildTable, type Rebuilding } from "../rebuil
 import { splitDrafts } from "./drafts";
 import { TABLES } from "./tables";
 
-const ofProduct = (column: string): string => `(SELECT ${column} FROM products WHERE id = old.product_id)`;
-const ofDocument = (value: string): string => `(SELECT ${value} FROM documents WHERE id = old.document_id)`;
-
 /** Unit prices become text by their columns' new type. */
 const rebuildings = (report: Progress): Record<string, Rebuilding> => ({
   business: { values: { unfiled_since: "coalesce(unsaved_since, last_backup_on)" } },
   products: { values: { first_purchase_price: "nullif(purchase_price, 0)" } },
   documents: { values: { side: "direction", followed: "converted" } },
   document_lines: {
+    joins: "LEFT JOIN documents d ON d.id = document_id LEFT JOIN products p ON p.id = product_id",
     values: {
-      source_position: `iif(${ofDocument("source_id IS NOT NULL AND type IN ('invoice', 'delivery')")},
-        position, source_position)`,
-      unit: ofProduct("unit"),
-      purchase_price: `iif(${ofDocument("side = 'sale' AND state <> 'draft' AND type NOT IN ('quote', 'order')")},
-        ${ofProduct("purchase_price")}, NULL)`,
+      source_position:
+        "iif(source_id IS NOT NULL AND type IN ('invoice', 'delivery'), position, source_position)",
+      unit: "p.unit",
+      purchase_price:
+        "iif(side = 'sale' AND state <> 'draft' AND type NOT IN ('quote', 'order'), p.purchase_price, NULL)",
     },
     progress: { key: "document_id", report: partOf(report, 0.4, 1) },
   },
