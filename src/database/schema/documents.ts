@@ -25,6 +25,9 @@ export const DOCUMENTS: SchemaPart = {
       source_id INTEGER REFERENCES documents,
       -- The quote or order at the start of its chain. Null on that one itself.
       job_id INTEGER REFERENCES documents,
+      -- The cancelled document that it is the mended copy of.
+      corrects_id INTEGER REFERENCES documents,
+      repeat_id INTEGER REFERENCES repeats ON DELETE SET NULL,
       -- The day on which its goods first moved, where that was by an earlier document of its chain.
       goods_date TEXT CHECK (${isDate("goods_date")}),
       -- Running totals: it has a follower that is not cancelled, and also nothing is left to take.
@@ -33,6 +36,10 @@ export const DOCUMENTS: SchemaPart = {
       -- The rest of an order has been given up.
       closed INTEGER NOT NULL DEFAULT 0 CHECK (${isFlag("closed")}),
       accepted INTEGER NOT NULL DEFAULT 0 CHECK (${isFlag("accepted")}),
+      -- A draft for which no date was chosen, and which takes the day on which it is issued.
+      undated INTEGER NOT NULL DEFAULT 0 CHECK (${isFlag("undated")}),
+      -- It has not been shared since it was issued or revised.
+      unsent INTEGER NOT NULL DEFAULT 0 CHECK (${isFlag("unsent")}),
       -- It moves stock when issued: a return, or the first invoice or delivery note of its chain.
       moves_stock INTEGER NOT NULL CHECK (${isFlag("moves_stock")}),
       prices_include_vat INTEGER NOT NULL CHECK (${isFlag("prices_include_vat")}),
@@ -45,6 +52,8 @@ export const DOCUMENTS: SchemaPart = {
       total INTEGER NOT NULL CHECK (total = subtotal + vat_total + rounding AND total BETWEEN 0 AND 100000000000000),
       reference TEXT,
       notes TEXT,
+      -- The standing terms with which it was shared.
+      terms TEXT,
       -- Both parties as they were when it was issued.
       contact_name TEXT,
       contact_address TEXT,
@@ -87,8 +96,28 @@ export const DOCUMENTS: SchemaPart = {
       prefix TEXT NOT NULL,
       year TEXT NOT NULL,
       last_used INTEGER NOT NULL CHECK (last_used >= 0),
+      -- Where the owner has said that the series goes on. It holds until that number is used.
+      set_next INTEGER CHECK (set_next > 0),
       PRIMARY KEY (prefix, year)
     ) STRICT, WITHOUT ROWID`,
+
+    // An invoice that comes round again. Each is a copy of the latest one that stands.
+    repeats: `(
+      id INTEGER PRIMARY KEY AUTOINCREMENT,
+      every TEXT NOT NULL CHECK (${isOneOf("every", "week", "month", "quarter", "year")}),
+      -- Every date is counted from this one, so that a short month does not shift those after it.
+      first_date TEXT NOT NULL CHECK (${isDate("first_date")}),
+      last_date TEXT CHECK (${isDate("last_date")}),
+      -- The first date that is neither issued nor skipped, and the later ones that are, as a JSON array.
+      next_date TEXT NOT NULL CHECK (${isDate("next_date")}),
+      done_early TEXT NOT NULL DEFAULT '[]' CHECK (json_valid(done_early))
+    ) STRICT`,
+
+    logo: `(
+      only_row INTEGER PRIMARY KEY CHECK (only_row = 1),
+      -- A data URI, so that a page prints it without reading a file.
+      picture TEXT NOT NULL CHECK (picture GLOB 'data:image/*')
+    ) STRICT`,
   },
   indexes: `
     CREATE UNIQUE INDEX documents_by_number ON documents (number) WHERE number IS NOT NULL;
@@ -97,6 +126,8 @@ export const DOCUMENTS: SchemaPart = {
     CREATE INDEX documents_by_contact ON documents (contact_id, issue_date) WHERE contact_id IS NOT NULL;
     CREATE INDEX documents_by_source ON documents (source_id) WHERE source_id IS NOT NULL;
     CREATE INDEX documents_by_job ON documents (job_id) WHERE job_id IS NOT NULL;
+    CREATE INDEX corrections ON documents (corrects_id) WHERE corrects_id IS NOT NULL;
+    CREATE INDEX documents_by_repeat ON documents (repeat_id, issue_date) WHERE repeat_id IS NOT NULL;
     CREATE INDEX pending_orders ON documents (issue_date) WHERE type = 'order' AND state <> 'cancelled' AND NOT converted;
     CREATE INDEX documents_by_stage ON documents (stage, type, side, issue_date) WHERE stage IS NOT NULL;
     CREATE INDEX staged_by_contact ON documents (contact_id, side, type, stage, issue_date)

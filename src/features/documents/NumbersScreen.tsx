@@ -7,11 +7,11 @@ import {
   HIGHEST_SEQUENCE,
   numberOf,
   numberSeries,
-  raiseNextNumber,
+  setNextNumber,
   type Series,
 } from "@/ledger/documents/numbers";
 import { QueryView, Row, Rows, Screen, Section, Text, toast } from "@/shared/components";
-import { useLedgerOperation, useLedgerQuery } from "@/shared/data";
+import { useBook, useLedgerOperation, useLedgerQuery } from "@/shared/data";
 import { FormSheet, IntegerField, rules, useAppForm } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
 import { kindName, TYPE_ICONS } from "./labels";
@@ -19,7 +19,7 @@ import { kindName, TYPE_ICONS } from "./labels";
 export function NumbersScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const series = useLedgerQuery(numberSeries);
+  const series = useLedgerQuery(numberSeries, useBook().today.slice(0, 4));
   const [raising, setRaising] = useState<Series | null>(null);
   return (
     <Screen title={t("documents.numbers.title")} icon="numeric">
@@ -57,10 +57,10 @@ function RaiseSheet({ series, onClose }: { series: Series; onClose: () => void }
   const format = useFormat();
   const form = useAppForm(schema, { next: series.next });
   const typed = useWatch({ control: form.control, name: "next" }) ?? 0;
-  const raise = useLedgerOperation(raiseNextNumber);
+  const raise = useLedgerOperation(setNextNumber);
 
   async function save({ next }: z.output<typeof schema>): Promise<void> {
-    await raise.run({ prefix: series.prefix, next });
+    await raise.run({ ...series, next });
     onClose();
     toast(t("common.saved"));
   }

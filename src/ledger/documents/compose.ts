@@ -7,7 +7,7 @@ import { checkRate, type ExchangeRate } from "../money/exchangeRate";
 import { lookUp, notArchived, type References, type Wanted } from "../references";
 import { refuse } from "../refusal";
 import { LONGEST_NOTE, optionalText } from "../text/fields";
-import type { DocumentHead, Kind, PricedDocument } from "./model";
+import { ON_ITS_OWN, type DocumentHead, type Kind, type PricedDocument } from "./model";
 import { priceDocument, termsFor, type TypedLines } from "./pricing";
 
 export interface DocumentContent extends TypedLines {
@@ -63,6 +63,7 @@ export async function compose(
   const issueDate = input.date === undefined ? today : checkDate(input.date);
   const bill = JSON.stringify(input.bill ?? {});
   const head: DocumentHead = {
+    ...ON_ITS_OWN,
     type,
     side,
     contactId: contact?.id ?? null,
@@ -73,7 +74,7 @@ export async function compose(
     dueDate: dueDate ? checkDueDate(dueDate, issueDate) : null,
     sourceId: stored?.sourceId ?? null,
     jobId: stored?.jobId ?? null,
-    goodsDate: null,
+    repeatId: stored?.repeatId ?? null,
     movesStock: flag(type !== "quote" && type !== "order"),
     pricesIncludeVat: flag(pricing.pricesIncludeVat),
     bill: bill === "{}" ? null : bill,

@@ -6,8 +6,15 @@ import type { ExchangeRate } from "../money/exchangeRate";
 import { refuse } from "../refusal";
 import { optionalText } from "../text/fields";
 import { checkRateOf } from "./compose";
-import { issue, type Issued } from "./issue";
-import { jobOf, nextTypesOf, type DocumentHead, type FollowerType, type LedgerDocument } from "./model";
+import { issue, issueSaved, type Issued } from "./issue";
+import {
+  jobOf,
+  nextTypesOf,
+  ON_ITS_OWN,
+  type DocumentHead,
+  type FollowerType,
+  type LedgerDocument,
+} from "./model";
 import { loadSource, priceFollower, type Source, type Taking } from "./pieces";
 import { insertDraft, loadDocument, noteProgress } from "./store";
 
@@ -26,6 +33,7 @@ export interface Conversion extends Taking {
 export function followerOf(source: LedgerDocument, type: FollowerType): DocumentHead {
   return {
     ...source,
+    ...ON_ITS_OWN,
     type,
     sourceId: source.id,
     jobId: jobOf(source),
@@ -33,6 +41,9 @@ export function followerOf(source: LedgerDocument, type: FollowerType): Document
     movesStock: flag(type !== "order" && !source.movesStock),
     // An order can be edited, and its bill is then worked out again.
     bill: type === "order" ? source.bill : null,
+    // A customer's order number follows the chain, but a supplier gives each paper a number of its own.
+    reference: source.side === "sale" ? source.reference : null,
+    notes: null,
   };
 }
 
@@ -54,17 +65,18 @@ export const convertDocument = operation(async (writing, conversion: Conversion)
   if (!isBill && (conversion.prices || conversion.total !== undefined)) refuse("onlyBillsRepriced");
   if (source.state === "draft") {
     if (source.movesStock) refuse("notIssued");
-    await issue(writing, source);
+    await issueSaved(writing, source);
   }
 
   const issueDate = postingDate(conversion.date, today);
+  const head = followerOf(source, type);
   const follower = await insertDraft(sql, {
-    ...followerOf(source, type),
+    ...head,
     ...priceFollower(source, conversion),
     issueDate,
     dueDate: dueDate ? checkDueDate(dueDate, issueDate) : null,
     rate: checkRateOf(conversion.rate, source, business) ?? source.rate,
-    reference: reference === undefined ? source.reference : optionalText(reference, "reference"),
+    reference: reference === undefined ? head.reference : optionalText(reference, "reference"),
   });
   return issue(writing, follower);
 });

@@ -1,9 +1,10 @@
+import { updateRow } from "@/database/rows";
 import { one } from "@/database/sql";
 import type { Writing } from "../book";
 import { checkNotFiled } from "../business/filedPeriods";
 import { costLines } from "../costs/leaving";
 import { recost } from "../costs/recost";
-import { postingDate, type IsoDate } from "../dates/calendar";
+import { addDays, daysBetween, postingDate, type IsoDate } from "../dates/calendar";
 import { addEntries } from "../debts/entries";
 import { settle } from "../debts/settle";
 import type { Currency } from "../money/currency";
@@ -27,8 +28,8 @@ export interface Issued {
 export interface Settlement {
   tenders: readonly Tender[];
   accountOf(id: number): AccountRef;
-  /** For a return: its invoice's entry. */
-  againstEntryId?: number;
+  /** Entries that it settles first: a return's invoice, or what had settled the invoice that it corrects. */
+  againstEntryIds?: readonly number[];
 }
 
 /** An `UPDATE documents` assignment that copies both parties as they are now. */
@@ -37,7 +38,7 @@ export const COPY_PARTIES = `
     (SELECT name, address, tax_number FROM contacts WHERE id = contact_id),
   (business_name, business_address, business_tax_number) = (SELECT name, address, tax_number FROM business)`;
 
-const MARK_ISSUED = `UPDATE documents SET state = 'issued', number = $number, ${COPY_PARTIES},
+const MARK_ISSUED = `UPDATE documents SET state = 'issued', number = $number, unsent = 1, ${COPY_PARTIES},
     due_date = iif(type = 'invoice' AND due_date IS NULL,
       date(issue_date, coalesce((SELECT payment_term_days FROM contacts WHERE id = contact_id), 0) || ' days'), due_date)
   WHERE id = $id RETURNING due_date AS dueDate`;
@@ -53,7 +54,7 @@ export async function issue(
   const date = postingDate(draft.issueDate, today);
   const posting = postingOf(draft, settlement?.tenders ?? [], business);
   if (posting.debt !== null) await checkNotFiled(writing, date);
-  const number = await takeNumber(sql, draft, date);
+  const number = await takeNumber(writing, draft, date);
 
   await postGoods(writing, draft, posting);
   if (side === "sale" && type !== "quote" && type !== "order")
@@ -63,6 +64,16 @@ export async function issue(
   if (sourceId !== null && type !== "return") await noteProgress(sql, sourceId);
   await postMoney(writing, { ...draft, dueDate }, posting, settlement);
   return { id, number, total, currency };
+}
+
+/** Issues a draft that was saved earlier. Without a date of its own it takes today's, and is not late at once. */
+export async function issueSaved(writing: Writing, draft: StoredDocument): Promise<Issued> {
+  if (!draft.undated) return issue(writing, draft);
+  const { sql, today: issueDate } = writing;
+  let { dueDate } = draft;
+  if (dueDate && dueDate < issueDate) dueDate = addDays(issueDate, daysBetween(draft.issueDate, dueDate));
+  await updateRow(sql, "documents", draft.id, "issue_date, due_date, undated", [issueDate, dueDate, 0]);
+  return issue(writing, { ...draft, issueDate, dueDate });
 }
 
 async function postGoods(
@@ -113,7 +124,7 @@ async function postMoney(
     { kind: isInvoice ? "invoice" : "return", amount: debt, date, dueDate: dueDate ?? date, documentId },
     ...paid.map(entryOfPayment),
   ]);
-  const partners = [settlement?.againstEntryId ?? [], paymentEntryIds].flat();
+  const partners = [...paymentEntryIds, ...(settlement?.againstEntryIds ?? [])];
   await settle(
     writing.sql,
     of,

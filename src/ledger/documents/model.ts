@@ -40,6 +40,11 @@ export interface DocumentHead extends Kind {
   sourceId: number | null;
   /** The quote or order at the start of its chain. Null on that one itself. */
   jobId: number | null;
+  /** The cancelled document that it is the mended copy of. */
+  correctsId: number | null;
+  repeatId: number | null;
+  /** A draft that takes the day on which it is issued. */
+  undated: Flag;
   /** The day on which its goods first moved, where that was by an earlier document of its chain. */
   goodsDate: IsoDate | null;
   movesStock: Flag;
@@ -90,6 +95,8 @@ export interface LedgerDocument extends DocumentHead, Totals {
   /** The rest of an order was given up. */
   closed: Flag;
   accepted: Flag;
+  /** It has not been shared since it was issued or revised. */
+  unsent: Flag;
   /** What is still owed on an issued invoice, and 0 on anything else. */
   open: Money;
 }
@@ -106,6 +113,7 @@ export const STATUS = `coalesce(nullif(d.stage, 'uninvoiced'), ${PAYMENT_STATE},
 export const DOCUMENT_COLUMNS = `d.id, d.type, d.side, d.state, d.number, d.contact_id AS contactId,
   d.warehouse_id AS warehouseId, d.currency, d.rate, d.issue_date AS issueDate, d.due_date AS dueDate,
   d.source_id AS sourceId, d.job_id AS jobId, d.goods_date AS goodsDate, d.followed, d.converted, d.closed, d.accepted,
+  d.corrects_id AS correctsId, d.repeat_id AS repeatId, d.undated, d.unsent,
   d.moves_stock AS movesStock, d.prices_include_vat AS pricesIncludeVat, d.bill, d.amount_off AS amountOff, d.subtotal,
   d.vat_total AS vatTotal, d.rounding, d.total, d.reference, d.notes,
   ${OPEN_AMOUNT} AS open, ${STATUS} AS status, ${PAYMENT_STATE} AS paymentState`;
@@ -122,11 +130,26 @@ export const QTY_LEFT = `(l.qty - iif(d.followed, (
   SELECT coalesce(sum(qty), 0) FROM document_lines
   WHERE source_position = l.position AND document_id IN (SELECT id FROM ${FOLLOWERS})), 0))`;
 
-/** Selects `followed` and `converted` as they follow from history. No part takes more than is left of a line. */
+/** Selects `followed` and `converted` as they follow from history. A correction may take more than a line has. */
 export const PROGRESS = `EXISTS (SELECT 1 FROM ${FOLLOWERS}),
   EXISTS (SELECT 1 FROM ${FOLLOWERS}) AND (d.type <> 'order' OR d.closed
-    OR (SELECT sum(qty) FROM document_lines WHERE document_id = d.id)
-      <= (SELECT sum(qty) FROM document_lines WHERE document_id IN (SELECT id FROM ${FOLLOWERS})))`;
+    OR NOT EXISTS (SELECT 1 FROM (
+      SELECT position, qty FROM document_lines WHERE document_id = d.id UNION ALL
+      SELECT source_position, -qty FROM document_lines WHERE document_id IN (SELECT id FROM ${FOLLOWERS})
+    ) GROUP BY position HAVING sum(qty) > 0))`;
+
+/** What a document has that is not made from another. */
+export const ON_ITS_OWN = {
+  sourceId: null,
+  jobId: null,
+  goodsDate: null,
+  correctsId: null,
+  repeatId: null,
+  undated: 0,
+} as const satisfies Partial<DocumentHead>;
+
+/** An invoice or a return, which alone count in balances and VAT. */
+export const isBooked = ({ type }: Pick<Kind, "type">): boolean => type === "invoice" || type === "return";
 
 export const billOf = ({ bill }: Pick<DocumentHead, "bill">): Bill => JSON.parse(bill ?? "{}") as Bill;
 

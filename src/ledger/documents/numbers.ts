@@ -1,7 +1,7 @@
-import { one, type Sql } from "@/database/sql";
-import { operation, query } from "../book";
+import { first, one, type Sql } from "@/database/sql";
+import { operation, query, type Reading } from "../book";
 import { SIDES, type Side } from "../contacts/model";
-import type { IsoDate } from "../dates/calendar";
+import { checkDate, type IsoDate } from "../dates/calendar";
 import { checkPositive } from "../money/units";
 import { refuse } from "../refusal";
 import { DOCUMENT_TYPES, type DocumentType, type Kind } from "./model";
@@ -25,48 +25,70 @@ export interface Sequence {
 export const numberOf = ({ prefix, year }: Sequence, place: number | string): string =>
   `${prefix}-${year}-${String(place).padStart(4, "0")}`;
 
+const NEXT = "max(last_used + 1, coalesce(set_next, 1))";
+
 /** The next number of a kind's series for that date's year, which is then used. */
-export async function takeNumber(sql: Sql, { side, type }: Kind, date: IsoDate): Promise<string> {
+export async function takeNumber(
+  { sql, today }: Reading,
+  { side, type }: Kind,
+  date: IsoDate,
+): Promise<string> {
   const sequence = { prefix: NUMBER_PREFIXES[side][type], year: date.slice(0, 4) };
+  if (sequence.year < today.slice(0, 4)) await checkContinued(sql, sequence);
   const { place } = await one<{ place: number }>(
     sql,
-    `INSERT INTO number_sequences VALUES ($prefix, $year, 1)
-     ON CONFLICT DO UPDATE SET last_used = last_used + 1 RETURNING last_used AS place`,
+    `INSERT INTO number_sequences (prefix, year, last_used) VALUES ($prefix, $year, 1)
+     ON CONFLICT DO UPDATE SET last_used = ${NEXT} RETURNING last_used AS place`,
     sequence,
   );
   return numberOf(sequence, place);
 }
 
-export interface Series extends Kind, Sequence {
-  next: number;
+/** An owner who carried on a later year from an old book has used the first numbers of this one there. */
+async function checkContinued(sql: Sql, sequence: Record<keyof Sequence, string>): Promise<void> {
+  const isInDoubt = await first(
+    sql,
+    `SELECT 1 FROM number_sequences WHERE prefix = $prefix AND year > $year AND set_next > 1
+       AND NOT EXISTS (SELECT 1 FROM number_sequences WHERE prefix = $prefix AND year = $year)`,
+    sequence,
+  );
+  if (isInDoubt) refuse("seriesNotContinued", sequence);
 }
 
-async function loadSeries(sql: Sql, today: IsoDate): Promise<Series[]> {
-  const year = today.slice(0, 4);
-  const used = await sql.all<{ prefix: string; lastUsed: number }>(
-    "SELECT prefix, last_used AS lastUsed FROM number_sequences WHERE year = ?",
+export interface Series extends Kind, Sequence {
+  next: number;
+  /** The one after the highest that has been used. */
+  lowest: number;
+}
+
+async function loadSeries(sql: Sql, year: string): Promise<Series[]> {
+  const begun = await sql.all<Pick<Series, "prefix" | "next" | "lowest">>(
+    `SELECT prefix, ${NEXT} AS next, last_used + 1 AS lowest FROM number_sequences WHERE year = ?`,
     [year],
   );
   return KINDS.map((kind) => ({
     ...kind,
     year,
-    next: 1 + (used.find(({ prefix }) => prefix === kind.prefix)?.lastUsed ?? 0),
+    next: 1,
+    lowest: 1,
+    ...begun.find(({ prefix }) => prefix === kind.prefix),
   }));
 }
 
-/** This year's ten series. */
-export const numberSeries = query(({ sql, today }): Promise<Series[]> => loadSeries(sql, today));
+/** A year's ten series. */
+export const numberSeries = query(({ sql }, year: string): Promise<Series[]> => loadSeries(sql, year));
 
-export const raiseNextNumber = operation(
-  async ({ sql, today }, { prefix, next }: Pick<Series, "prefix" | "next">): Promise<void> => {
-    const series =
-      (await loadSeries(sql, today)).find((each) => each.prefix === prefix) ?? refuse("notFound");
+export const setNextNumber = operation(
+  async ({ sql }, { prefix, year, next }: Pick<Series, "prefix" | "year" | "next">): Promise<void> => {
+    checkDate(`${year}-01-01`, "year");
+    const { lowest } =
+      (await loadSeries(sql, year)).find((each) => each.prefix === prefix) ?? refuse("notFound");
     if (checkPositive(next, "next") > HIGHEST_SEQUENCE) refuse("tooLarge", { field: "next" });
-    if (next < series.next) refuse("numberTooLow", { field: "next", lowest: series.next });
-    await sql.run("INSERT OR REPLACE INTO number_sequences VALUES (?, ?, ?)", [
-      prefix,
-      series.year,
-      next - 1,
-    ]);
+    if (next < lowest) refuse("numberTooLow", { field: "next", lowest });
+    await sql.run(
+      `INSERT INTO number_sequences (prefix, year, last_used, set_next) VALUES (?, ?, 0, ?)
+       ON CONFLICT DO UPDATE SET set_next = excluded.set_next`,
+      [prefix, year, next],
+    );
   },
 );

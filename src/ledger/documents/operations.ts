@@ -1,11 +1,13 @@
-import { first } from "@/database/sql";
+import { updateRow } from "@/database/rows";
+import { first, flag } from "@/database/sql";
 import { operation } from "../book";
 import type { Side } from "../contacts/model";
 import { postingDate } from "../dates/calendar";
 import { refuse } from "../refusal";
+import { LONGEST_NOTE, optionalText } from "../text/fields";
 import { deleteWork } from "../work/unfinished";
 import { compose, type DocumentContent } from "./compose";
-import { COPY_PARTIES, issue, type Issued } from "./issue";
+import { COPY_PARTIES, issue, issueSaved, type Issued } from "./issue";
 import { jobOf, type DocumentType, type LedgerDocument } from "./model";
 import { insertDraft, loadDocument, loadWithLines, rewrite } from "./store";
 import { editedDocumentWork } from "./unfinished";
@@ -19,7 +21,8 @@ export interface NewDocument extends DocumentContent {
 
 export const createDocument = operation(async (writing, input: NewDocument): Promise<number> => {
   if (!input.contactId) refuse("contactRequired", { field: "contactId" });
-  const draft = await insertDraft(writing.sql, (await compose(writing, input, input)).document);
+  const { document } = await compose(writing, input, input);
+  const draft = await insertDraft(writing.sql, { ...document, undated: flag(input.draft && !input.date) });
   if (!input.draft) await issue(writing, draft);
   return draft.id;
 });
@@ -34,7 +37,7 @@ export interface Revision extends DocumentContent {
   issue?: boolean;
 }
 
-/** Replaces a document's content. An issued one keeps its number. */
+/** Replaces a document's content. An issued one keeps its number, and its date unless another is given. */
 export const reviseDocument = operation(async (writing, revision: Revision): Promise<void> => {
   const { sql, today } = writing;
   const stored = await loadWithLines(sql, revision.id);
@@ -47,11 +50,17 @@ export const reviseDocument = operation(async (writing, revision: Revision): Pro
     ]);
     if (deposit) refuse("hasDeposit", { field: "contactId" });
   }
-  const content = { ...revision, date: revision.date ?? stored.issueDate };
-  const revised = await rewrite(sql, id, (await compose(writing, stored, content, stored)).document);
-  if (stored.state === "issued") {
+  const isIssued = stored.state === "issued";
+  const date = revision.date ?? (isIssued ? stored.issueDate : undefined);
+  const { document } = await compose(writing, stored, { ...revision, date }, stored);
+  const revised = await rewrite(sql, id, { ...document, undated: flag(!date && !revision.issue) });
+  if (isIssued) {
     if (revised.issueDate !== stored.issueDate) postingDate(revised.issueDate, today);
-    await sql.run(`UPDATE documents SET ${COPY_PARTIES} WHERE id = ?`, [id]);
+    // What the contact was sent, and agreed to, is no longer what it says.
+    await sql.run(
+      `UPDATE documents SET ${COPY_PARTIES}, accepted = 0, unsent = 1, terms = NULL WHERE id = ?`,
+      [id],
+    );
   } else if (revision.issue) {
     await issue(writing, revised);
   }
@@ -59,7 +68,7 @@ export const reviseDocument = operation(async (writing, revision: Revision): Pro
 
 export const issueDocument = operation(async (writing, id: number): Promise<Issued> => {
   const document = await loadWithLines(writing.sql, id);
-  return document.state === "draft" ? issue(writing, document) : refuse("notDraft");
+  return document.state === "draft" ? issueSaved(writing, document) : refuse("notDraft");
 });
 
 export const deleteDocument = operation(async ({ sql }, id: number): Promise<void> => {
@@ -68,6 +77,17 @@ export const deleteDocument = operation(async ({ sql }, id: number): Promise<voi
   // The next document may be given the same id.
   await deleteWork(sql, editedDocumentWork(id));
 });
+
+/** No figure depends on either, so they can be changed on any document. */
+export const changeNotes = operation(
+  async ({ sql }, { id, reference, notes }: Pick<LedgerDocument, "id" | "reference" | "notes">) => {
+    await loadDocument(sql, id);
+    await updateRow(sql, "documents", id, "reference, notes", [
+      optionalText(reference, "reference"),
+      optionalText(notes, "notes", LONGEST_NOTE),
+    ]);
+  },
+);
 
 export const acceptQuote = operation(async ({ sql }, id: number): Promise<void> => {
   const { type, state } = await loadDocument(sql, id);

@@ -25,7 +25,7 @@ export interface SourceLine extends DocumentLine {
 /** A document, with what its followers, or its returns, have taken of it. Cancelled ones have taken nothing. */
 export interface Source extends LedgerDocument {
   lines: SourceLine[];
-  taken: { total: Money; rounding: Money };
+  taken: { total: Money; rounding: Money; corrected: boolean };
 }
 
 const NOTHING: Taken = { qty: 0, share: 0, net: 0, vat: 0 };
@@ -35,9 +35,11 @@ export async function loadSource(
   document: LedgerDocument,
   by: "followers" | "returns",
 ): Promise<Source> {
-  const takers = `SELECT id, total, rounding FROM documents INDEXED BY documents_by_source
+  const takers = `SELECT id, total, rounding, corrects_id AS correctsId FROM documents INDEXED BY documents_by_source
     WHERE source_id = ? AND state = 'issued' AND type ${by === "returns" ? "=" : "<>"} 'return'`;
-  const others = await sql.all<Source["taken"]>(takers, [document.id]);
+  const others = await sql.all<Pick<LedgerDocument, "total" | "rounding" | "correctsId">>(takers, [
+    document.id,
+  ]);
   const sums = await sql.all<Taken & { position: number }>(
     `SELECT source_position AS position, sum(qty) AS qty, sum(share) AS share, sum(net) AS net, sum(vat) AS vat
      FROM (${takers}) CROSS JOIN document_lines ON document_id = id GROUP BY source_position`,
@@ -51,11 +53,12 @@ export async function loadSource(
     taken: {
       total: sumOf(others, ({ total }) => total),
       rounding: sumOf(others, ({ rounding }) => rounding),
+      corrected: others.some(({ correctsId }) => correctsId !== null),
     },
   };
 }
 
-export const qtyLeft = ({ qty, taken }: SourceLine): Quantity => qty - taken.qty;
+export const qtyLeft = ({ qty, taken }: SourceLine): Quantity => Math.max(0, qty - taken.qty);
 
 /** All that is left of each line. */
 export const piecesLeft = ({ lines }: Source): Piece[] =>
@@ -106,7 +109,9 @@ export function priceFollower(source: Source, taking: Taking): Priced {
 
   if (total !== undefined) return applyBill(lines, { total }, includeVat);
   if (isWhole) return totalled(lines, source.rounding);
-  if (source.side === "purchase" || !takesTheRest(source, pieces)) return totalled(lines);
+  // A corrected part has left the order's prices, and the last part must not undo that.
+  if (source.side === "purchase" || source.taken.corrected || !takesTheRest(source, pieces))
+    return totalled(lines);
   return totalled(lines, Math.max(0, source.total - source.taken.total) - totalsOf(lines).total);
 }
 

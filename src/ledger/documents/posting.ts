@@ -3,7 +3,7 @@ import { inBaseCurrency } from "../money/exchangeRate";
 import { sumOf, type Money, type Quantity } from "../money/units";
 import { opposite, settlingDirection, type MoneyDirection } from "../payments/model";
 import type { StockChange } from "../stock/model";
-import { unitsOf, type Kind, type PricedDocument } from "./model";
+import { isBooked, unitsOf, type Kind, type PricedDocument } from "./model";
 
 /** Money that changes hands with a document: an invoice's own payment, or a return's refund. */
 export interface Tender {
@@ -52,7 +52,6 @@ export function arrivalsOf({ lines, currency, rate }: Goods, { baseCurrency }: S
 export function postingOf(document: Postable, tenders: readonly Tender[], shop: Shop): Posting {
   const { type, side, warehouseId, movesStock, total } = document;
   const sign = stockSign(document);
-  const isBooked = type === "invoice" || type === "return";
   const direction = type === "return" ? opposite(settlingDirection(side)) : settlingDirection(side);
   const isPurchase = side === "purchase" && (type === "invoice" || (type === "delivery" && movesStock === 1));
   return {
@@ -61,9 +60,9 @@ export function postingOf(document: Postable, tenders: readonly Tender[], shop: 
         ? [{ productId: line.productId, warehouseId, qty: sign * unitsOf(line) }]
         : [],
     ),
-    debt: isBooked ? (type === "return" ? 0 - total : total) : null,
+    debt: isBooked(document) ? (type === "return" ? 0 - total : total) : null,
     payments: tenders.filter(({ amount }) => amount > 0).map((tender) => ({ ...tender, direction })),
-    unpaid: isBooked ? total - sumOf(tenders, ({ amount }) => amount) : 0,
+    unpaid: isBooked(document) ? total - sumOf(tenders, ({ amount }) => amount) : 0,
     arrivals: isPurchase ? arrivalsOf(document, shop) : [],
   };
 }

@@ -10,7 +10,7 @@ import { refuse } from "../refusal";
 import { LONGEST_NOTE, optionalText } from "../text/fields";
 import { compose, type Composed, type DocumentContent } from "./compose";
 import { issue, type Issued } from "./issue";
-import type { PricedDocument } from "./model";
+import { ON_ITS_OWN, type PricedDocument } from "./model";
 import { loadSource, priceReturn, type Piece, type Source } from "./pieces";
 import { insertDraft, loadDocument } from "./store";
 
@@ -42,10 +42,10 @@ export const returnInvoiceLines = operation(async (writing, input: InvoiceReturn
   const references = await lookUp(sql, { accountId: input.refundAccountId, warehouseId: input.warehouseId });
   const document: PricedDocument = {
     ...invoice,
+    ...ON_ITS_OWN,
     ...priceReturn(await loadSource(sql, invoice, "returns"), input.lines),
     type: "return",
     sourceId: invoice.id,
-    jobId: null,
     goodsDate: invoice.goodsDate ?? invoice.issueDate,
     warehouseId: input.warehouseId === undefined ? invoice.warehouseId : references.warehouseId,
     issueDate,
@@ -86,7 +86,7 @@ async function postReturn(
   const refunds = account !== null || document.contactId === null;
   const amount = refundable(document.total, debt?.open ?? 0);
   return issue(writing, await insertDraft(writing.sql, document), {
-    againstEntryId: debt?.id,
+    againstEntryIds: debt && [debt.id],
     accountOf,
     tenders: refunds ? [{ accountId: accountIn(account, document.currency).id, amount }] : [],
   });

@@ -9,12 +9,15 @@ import { opposite, settlingDirection } from "../payments/model";
 import { accountIn, entryOfPayment, insertPayments } from "../payments/record";
 import { lookUp } from "../references";
 import type { LedgerDocument } from "./model";
+import { ownPaymentsOf, voidOwnPayments } from "./ownPayments";
 
 export interface GivingBack {
   /** All from this account. */
   refundAccountId?: number | null;
   /** Each part from the account that it came into. */
   refundAsPaid?: boolean;
+  /** In place of those: what was paid with it never changed hands, and is voided. Other money stays as credit. */
+  neverPaid?: boolean;
 }
 
 /** What one payment had settled. `id` is its entry's, and means nothing for a walk-in. */
@@ -25,11 +28,7 @@ interface Part {
 }
 
 async function withdraw(sql: Sql, documentId: number, entry: Entry | undefined): Promise<Part[]> {
-  if (!entry) {
-    return sql.all("SELECT id, account_id AS accountId, amount FROM payments WHERE document_id = ?", [
-      documentId,
-    ]);
-  }
+  if (!entry) return ownPaymentsOf(sql, documentId);
   return (await withdrawEntry(sql, entry.id)).flatMap(({ id, accountId, amount }) =>
     accountId === null ? [] : [{ id, accountId, amount }],
   );
@@ -40,11 +39,12 @@ export async function unpost(
   writing: Writing,
   { id: documentId, type, contactId, side, currency }: LedgerDocument,
   date: IsoDate,
-  { refundAccountId, refundAsPaid }: GivingBack,
+  { refundAccountId, refundAsPaid, neverPaid }: GivingBack,
 ): Promise<void> {
   const { sql } = writing;
   const entry = await findEntry(sql, "document_id", documentId);
   const paid = await withdraw(sql, documentId, entry);
+  if (neverPaid) return voidOwnPayments(writing, await ownPaymentsOf(sql, documentId));
   if (entry && !refundAccountId && !refundAsPaid) return;
 
   const { account, accountOf } = await lookUp(sql, { accountId: refundAccountId, tenders: paid });

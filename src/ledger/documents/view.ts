@@ -120,7 +120,7 @@ function loadSettlings(sql: Sql, id: number, entryId: number | null): Promise<Se
        FROM allocated CROSS JOIN entries ON id = other
        UNION ALL
        SELECT 'payment', date, amount, id, NULL FROM payments
-       WHERE document_id = $id AND (contact_id IS NULL OR kind = 'givenBack')
+       WHERE document_id = $id AND (contact_id IS NULL OR kind = 'givenBack') AND NOT voided
      )
      SELECT s.kind, s.date, s.amount, m.id AS paymentId, m.kind AS paymentKind, m.direction AS moneyDirection,
        a.id AS accountId, a.name AS accountName, d.id AS documentId, d.number

@@ -1,6 +1,8 @@
-import { raiseNextNumber } from "@/ledger/documents/numbers";
+import { correctDocument } from "@/ledger/documents/correct";
+import { setNextNumber } from "@/ledger/documents/numbers";
 import {
   acceptQuote,
+  changeNotes,
   createDocument,
   deleteDocument,
   issueDocument,
@@ -58,7 +60,23 @@ export const DOCUMENTS = [
   }),
   move(issueDocument, 1, (w) => w.id("documents", "state = 'draft'")),
   move(deleteDocument, 1, (w) => w.id("documents", "state = 'draft'")),
-  move(raiseNextNumber, 1, (w) => ({ prefix: w.dice.pick(["INV", "QUO"]), next: w.dice.between(1, 20_000) })),
+  move(setNextNumber, 1, (w) => ({
+    prefix: w.dice.pick(["INV", "QUO"]),
+    year: w.dice.pick(["2025", "2026"]),
+    next: w.dice.between(1, 20_000),
+  })),
+  move(changeNotes, 1, async (w) => ({ id: await w.id("documents"), reference: w.name("Ref"), notes: null })),
+  move(correctDocument, 5, async (w) => {
+    const id = await w.id("documents", "state = 'issued' AND type IN ('invoice', 'delivery')");
+    const { side = "sale", contact_id } = (await w.row(`SELECT * FROM documents WHERE id = ${id}`)) ?? {};
+    const contactId = w.dice.chance(0.8) ? (contact_id ?? 0) : (await w.party(side)).contactId;
+    const own = await w.rows<{ qty: number }>(
+      `SELECT product_id AS productId, description, qty FROM document_lines WHERE document_id = ${id}`,
+    );
+    const repriced = own.map((line) => ({ ...line, unitPrice: w.price() }));
+    const mended = w.dice.chance(0.5) ? await content(w, side, contactId) : { lines: repriced };
+    return { ...mended, id, contactId: contactId || null, paidInFull: w.dice.chance(0.5) };
+  }),
   move(acceptQuote, 1, (w) => w.id("documents", "type = 'quote'")),
   move(returnWithoutInvoice, 2, async (w) => {
     const side = w.side();

@@ -49,7 +49,9 @@ export const FOLLOWERS = [
   move(cancelDocument, 6, async (w) => {
     const id = await w.id("documents", "state = 'issued'");
     const refundAccountId = await accountOf(w, id);
-    return { id, ...w.dice.pick([{}, { refundAccountId }, { refundAsPaid: true }]) };
+    const countOrders = w.dice.maybe(0.3, { goods: "afterAll", money: "before" } as const);
+    const money = w.dice.pick([{}, { refundAccountId }, { refundAsPaid: true }, { neverPaid: true }]);
+    return { id, countOrders, ...money };
   }),
   move(returnInvoiceLines, 5, async (w) => {
     const invoiceId = await w.id("documents", "type = 'invoice' AND state = 'issued'");

@@ -16,7 +16,7 @@ async function contentOf(session: Session, step: Step): Promise<DocumentContent>
   return {
     contactId: session.contacts.optional(step.contact)?.id,
     warehouseId: session.warehouses.optional(step.warehouse),
-    date: step.date,
+    date: step.date ?? session.book.today,
     dueDate: step.due,
     rate: step.rate,
     bill: {
