@@ -9,6 +9,7 @@ import documents from "./documents.json";
 import exporting from "./exports.json";
 import form from "./form.json";
 import importing from "./import.json";
+import keypad from "./keypad.json";
 import lines from "./lines.json";
 import native from "./native.json";
 import onboarding from "./onboarding.json";
@@ -44,6 +45,7 @@ export const en = {
   exports: exporting,
   form,
   import: importing,
+  keypad,
   lines,
   native,
   onboarding,
