@@ -133,7 +133,7 @@ test("a sale takes codes, fractions, a discount, a bare amount, a new customer a
 
   await search(page, "pages");
   await tap(page, /^Pagès tea/);
-  await expect(shown(page, "Not enough here: 0 left. Back room has 7.")).toBeVisible();
+  await expect(shown(page, "None here. Back room has 7.")).toBeVisible();
   await tap(page, "Remove Pagès tea");
   await tap(page, "Undo");
 

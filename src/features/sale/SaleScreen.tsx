@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
+import type { Portion } from "@/ledger/picking/portion";
 import type { Product } from "@/ledger/products/model";
 import { haptics } from "@/services/haptics";
 import { LineList, LineTotals, withProduct } from "@/shared/business/lines";
@@ -49,14 +50,14 @@ function Till({ kept }: { kept: WorkState<Cart> }): ReactElement {
   const searching = text.trim() !== "";
   const showsPad = !searching && !keyboardIsUp;
 
-  function add(product: Product): void {
+  function add(product: Product, portion?: Portion): void {
     haptics.tick();
-    sale.changeLines((lines) => withProduct(lines, product, "sale"));
+    sale.changeLines((lines) => withProduct(lines, product, "sale", portion));
     setLastAdded(product.id);
   }
 
-  function addFound(product: Product): void {
-    add(product);
+  function addFound(product: Product, portion: Portion): void {
+    add(product, portion);
     setText("");
     Keyboard.dismiss();
   }

@@ -20,6 +20,9 @@ export function totalled(lines: DocumentLine[], rounding: Money = 0): Priced {
   return Object.assign(totals, { lines });
 }
 
+export const roundedTo = (total: Money, step: Money): Money =>
+  roundedRatio([total], checkPositive(step, "roundTo")) * step;
+
 /** Takes an amount off lines that are priced, and rounds their total. */
 export function applyBill(lines: DocumentLine[], bill: Bill, pricesIncludeVat: boolean): Priced {
   const amountOf = (line: DocumentLine): Money => shownAmount(line, pricesIncludeVat);
@@ -54,8 +57,5 @@ export function applyBill(lines: DocumentLine[], bill: Bill, pricesIncludeVat: b
   const after = sharing(off);
   if (bill.roundTo === undefined) return totalled(after);
   const { total } = totalsOf(after);
-  return totalled(
-    after,
-    roundedRatio([total], checkPositive(bill.roundTo, "roundTo")) * bill.roundTo - total,
-  );
+  return totalled(after, roundedTo(total, bill.roundTo) - total);
 }

@@ -2,12 +2,15 @@ import { flag } from "@/database/sql";
 import type { Terms } from "../business/model";
 import type { Side } from "../contacts/model";
 import type { Currency } from "../money/currency";
-import { checkPrice, scaledPrice, type UnitPrice } from "../money/unitPrice";
+import { checkPrice, fineOf, fromFine, priceFor, scaledPrice, type UnitPrice } from "../money/unitPrice";
 import {
   checkPercent,
   checkPositive,
   checkSigned,
+  HUNDRED_PERCENT,
   ONE_UNIT,
+  roundedRatio,
+  type Money,
   type Percent,
   type Quantity,
 } from "../money/units";
@@ -99,6 +102,35 @@ export function usualPrice(
   return side === "sale"
     ? { unitPrice: known?.salePrice ?? perPack(product.salePrice), discount: listPercent }
     : { unitPrice: known?.purchasePrice ?? perPack(product.purchasePrice), discount: 0 };
+}
+
+/** What one unit comes to after the discount. */
+export const netPrice = ({ unitPrice, discount }: UsualPrice): UnitPrice =>
+  scaledPrice(unitPrice, HUNDRED_PERCENT - discount, HUNDRED_PERCENT);
+
+export const amountAt = (qty: Quantity, price: UsualPrice): Money => amountOf({ ...price, qty, vatRate: 0 });
+
+/** The nearest price at which a line with a discount below 100 % comes to an amount. */
+export const priceForAmount = (amount: Money, qty: Quantity, discount: Percent): UnitPrice =>
+  scaledPrice(priceFor(amount, qty), HUNDRED_PERCENT, HUNDRED_PERCENT - discount);
+
+const PRICES_TRIED = 500n;
+
+/**
+ * Terms that come to exactly this amount. Past 1,000 units a price's last decimal may be too coarse, and then a
+ * slightly higher price with a slightly higher discount does it. Null where there are none.
+ */
+export function termsForAmount(amount: Money, qty: Quantity, discount: Percent): UsualPrice | null {
+  const nearest = priceForAmount(amount, qty, discount);
+  if (amountAt(qty, { unitPrice: nearest, discount }) === amount) return { unitPrice: nearest, discount };
+  for (let more = 0n; more < PRICES_TRIED; more++) {
+    const unitPrice = fromFine(fineOf(nearest) + more);
+    const whole = amountAt(qty, { unitPrice, discount: 0 });
+    if (whole <= amount) continue;
+    const terms = { unitPrice, discount: roundedRatio([whole - amount, HUNDRED_PERCENT], whole) };
+    if (amountAt(qty, terms) === amount) return terms;
+  }
+  return null;
 }
 
 export const usualVatRate = (product: PricedProduct | null, { noVat, defaultVat }: PriceTerms): Percent =>

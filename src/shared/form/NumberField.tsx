@@ -13,18 +13,25 @@ import {
 import { useField, type Binding } from "./useField";
 
 type NumberFieldProps<Values extends FieldValues, Value = number> = Binding<Values, Value | null> &
-  Omit<NumberInputProps, "value" | "onChange" | "error" | "ref" | "onUnreadable" | "submitted">;
+  Omit<NumberInputProps, "value" | "onChange" | "error" | "ref" | "onUnreadable" | "submitted"> & {
+    /** Called after the owner has changed it, for the fields that follow from it. */
+    onTyped?: () => void;
+  };
 
 function useNumberField<Values extends FieldValues, Value = number>({
   form,
   name,
+  onTyped,
   ...input
 }: NumberFieldProps<Values, Value>): NumberInputProps<Value> {
   const { value, onChange, error, focusRef, submitCount } = useField<Values, Value | null>({ form, name });
   return {
     ...input,
     value,
-    onChange,
+    onChange(typed) {
+      onChange(typed);
+      onTyped?.();
+    },
     error,
     ref: focusRef,
     submitted: submitCount > 0,

@@ -6,7 +6,7 @@ import { KeyboardAvoidingView } from "@/shared/keyboard";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { haptics } from "@/services/haptics";
 import { makeStyles, size, space } from "@/shared/theme";
-import { Button, IconButton, Spinner, Text } from "../components";
+import { IconButton, Spinner, Text } from "../components";
 import { DirectionView } from "../components/DirectionView";
 import { Gradient } from "../components/Gradient";
 import { Overlay } from "../components/Overlay";
@@ -88,8 +88,7 @@ function Panel({ onCode, onClose, continuous, children }: Omit<ScannerProps, "vi
         </View>
         <View style={[styles.controls, { paddingBottom: insets.bottom + space.md }]}>
           {children}
-          <TypedCode onCode={onCode} />
-          {continuous && <Button label={t("common.done")} onPress={onClose} />}
+          <TypedCode onCode={onCode} onDone={continuous ? onClose : undefined} />
         </View>
       </KeyboardAvoidingView>
       <ToastHost place={{ top: barHeight }} />

@@ -1,4 +1,4 @@
-import { barcodeKey } from "@/ledger/text/barcode";
+import { keysOf } from "@/ledger/codes/gtin";
 
 /** A camera reports a code several times a second, and misses a frame or two while it focuses. */
 const OUT_OF_VIEW_MS = 1500;
@@ -7,9 +7,10 @@ const OUT_OF_VIEW_MS = 1500;
 export function watchSightings(): (code: string, now: number) => boolean {
   const lastSeen = new Map<string, number>();
   return (code, now) => {
-    const key = barcodeKey(code);
-    const before = lastSeen.get(key) ?? -Infinity;
-    lastSeen.set(key, now);
+    // One box may show its number both as a barcode and in a GS1 code.
+    const keys = keysOf(code);
+    const before = Math.max(...keys.map((key) => lastSeen.get(key) ?? -Infinity));
+    for (const key of keys) lastSeen.set(key, now);
     return now - before > OUT_OF_VIEW_MS;
   };
 }

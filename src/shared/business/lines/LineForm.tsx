@@ -1,27 +1,44 @@
-import { useRef, type ReactElement, type ReactNode } from "react";
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { amountOf } from "@/ledger/documents/totals";
-import { checkSigned, type Money } from "@/ledger/money/units";
-import { attempted } from "@/ledger/refusal";
+import { scaledPrice } from "@/ledger/money/unitPrice";
+import { checkSigned, ONE_UNIT } from "@/ledger/money/units";
+import { unitsIn } from "@/ledger/picking/portion";
 import { LONGEST_NOTE } from "@/ledger/text/fields";
-import { Amount, Detail, Inline } from "@/shared/components";
+import { Chips, Inline } from "@/shared/components";
+import { useTrade } from "@/shared/data";
 import {
   FormSheet,
-  PriceField,
+  MoneyField,
   PercentField,
+  PriceField,
   QuantityField,
   rules,
   TextField,
   useAppForm,
 } from "@/shared/form";
+import { useFormat } from "@/shared/format/useFormat";
+import {
+  exactTerms,
+  fromTotal,
+  totalOf,
+  type Figures,
+  type LineValues,
+  type Measure,
+  type SavedLine,
+  type TotalSets,
+} from "./lineValues";
 import type { LineSetting } from "./preview";
 
 const schema = z.object({
   description: rules.text(LONGEST_NOTE),
+  unit: rules.optionalText(),
+  measure: z.int(),
   qty: rules.quantity(),
   unitPrice: rules.price(),
+  total: rules.money().nullable(),
   discount: rules
     .percent()
     .nullable()
@@ -29,72 +46,154 @@ const schema = z.object({
   vatRate: rules.percent(),
 });
 
-const checkedAmount = (terms: z.output<typeof schema>): Money => checkSigned(amountOf(terms), "unitPrice");
-
 interface LineFormProps {
   title: string;
   saveLabel: string;
   pricing: LineSetting;
-  start: z.input<typeof schema>;
-  unit?: string | null;
-  focus?: keyof z.input<typeof schema>;
+  start: LineValues;
+  /** Of a product. Free text has none, and its unit can be typed. */
+  measures: readonly Measure[];
+  totalSets?: TotalSets;
+  focus?: "description" | "qty" | "unitPrice";
   beside?: ReactNode;
-  onSave: (values: z.output<typeof schema>) => void;
+  onSave: (line: SavedLine) => void;
   onClose: () => void;
 }
 
-export function LineForm({ pricing, start, unit, focus, onSave, ...sheet }: LineFormProps): ReactElement {
+const EDITED = { shouldDirty: true, shouldValidate: true };
+
+export function LineForm(props: LineFormProps): ReactElement {
+  const { pricing, start, measures, totalSets = "unitPrice", focus, onSave, ...sheet } = props;
   const { t } = useTranslation();
-  const { currency, pricesIncludeVat } = pricing;
-  const form = useAppForm(schema, { ...start, discount: start.discount || null });
-  const typed = schema.safeParse({ ...useWatch({ control: form.control }), description: sheet.title });
-  const amount = typed.success && attempted(() => checkedAmount(typed.data));
+  const format = useFormat();
+  const { usesVat } = useTrade();
+  const { currency, pricesIncludeVat, shows } = pricing;
+  const form = useAppForm(schema, {
+    ...start,
+    discount: (!shows && start.discount) || null,
+    total: start.total ?? totalOf(start),
+  });
+  const values = { ...start, ...useWatch({ control: form.control }) };
+  // A cost has a discount only to make a typed total exact.
+  const [byTotal, setByTotal] = useState(start.total !== null || (!!shows && !!start.discount));
   const saved = useRef(false);
 
-  function save(values: z.output<typeof schema>): void {
-    checkedAmount(values);
+  function set(figures: Partial<Figures>): void {
+    for (const [name, value] of Object.entries(figures)) form.setValue(name as keyof Figures, value, EDITED);
+  }
+
+  /** A typed total stays while the figure that it sets is left alone. Otherwise it follows the others. */
+  function follow(typed: keyof Figures | "measure"): void {
+    const holds = typed === "total" || (byTotal && typed !== totalSets && typed !== "measure");
+    setByTotal(holds);
+    set(holds ? fromTotal(form.getValues(), totalSets) : { total: totalOf(form.getValues()) });
+  }
+
+  /** A usual price becomes the new measure's, and a typed one keeps its price for a stock unit. */
+  function changeMeasure(at: number): void {
+    const { measure, unitPrice } = form.getValues();
+    const [from, to] = [measures[measure], measures[at]];
+    const sizeOf = (each: Measure | undefined): number => each?.pack?.size ?? ONE_UNIT;
+    form.setValue("measure", at, EDITED);
+    if (to?.usual && (unitPrice === null || unitPrice === from?.usual?.unitPrice)) {
+      const isUsual = (values.discount ?? 0) === (from?.usual?.discount ?? 0);
+      set({ unitPrice: to.usual.unitPrice, ...(isUsual && { discount: to.usual.discount || null }) });
+    } else if (unitPrice !== null) set({ unitPrice: scaledPrice(unitPrice, sizeOf(to), sizeOf(from)) });
+    follow("measure");
+  }
+
+  const { pack, label } = measures[values.measure] ?? {};
+  const isWorth = byTotal && totalSets === "qty" && fromTotal(values, "qty").qty !== undefined;
+  const exact = byTotal && !isWorth ? exactTerms(values) : null;
+
+  function totalHint(): string | undefined {
+    if (exact) return shows ? undefined : t("lines.exactBy", { percent: format.percent(exact.discount) });
+    if (totalSets === "qty") return t("lines.worthHint");
+    const reached = totalOf(values);
+    if (!byTotal || reached === null || values.total === null || reached === values.total) return undefined;
+    return t("lines.nearest", { amount: format.money(reached, currency) });
+  }
+
+  function save({ total, ...line }: z.output<typeof schema>): void {
+    unitsIn({ pack, qty: line.qty });
+    checkSigned(amountOf(line), "unitPrice");
     // A second tap may come before the sheet has gone.
-    if (!saved.current) onSave(values);
+    if (!saved.current) onSave({ ...line, ...exact, worth: isWorth ? total : null });
     saved.current = true;
     sheet.onClose();
   }
 
   const field = { form, onSubmitEditing: () => void form.submit(save)() };
+  const description = !shows && (
+    <TextField
+      {...field}
+      name="description"
+      label={t("lines.description")}
+      autoFocus={focus === "description"}
+    />
+  );
+  const isFree = measures.length === 0;
   return (
     <FormSheet {...sheet} form={form} onSave={save}>
-      <TextField
-        {...field}
-        name="description"
-        label={t("lines.description")}
-        autoFocus={focus === "description"}
-      />
+      {isFree && description}
+      {measures.length > 1 && (
+        <Chips
+          label={t("lines.unit")}
+          options={measures.map((measure, value) => ({ value, label: measure.label || t("lines.single") }))}
+          value={values.measure}
+          onChange={changeMeasure}
+        />
+      )}
       <Inline>
         <QuantityField
           {...field}
           name="qty"
+          onTyped={() => follow("qty")}
           label={t("common.quantity")}
-          unit={unit}
+          unit={measures.length === 1 ? label : undefined}
           autoFocus={focus === "qty"}
         />
-        <PriceField
-          {...field}
-          name="unitPrice"
-          label={t(pricesIncludeVat ? "lines.priceWithVat" : "common.price")}
-          currency={currency}
-          autoFocus={focus === "unitPrice"}
-        />
+        {shows !== "quantities" && (
+          <PriceField
+            {...field}
+            name="unitPrice"
+            onTyped={() => follow("unitPrice")}
+            label={t(
+              shows ? "lines.cost" : pricesIncludeVat && usesVat ? "lines.priceWithVat" : "common.price",
+            )}
+            currency={currency}
+            autoFocus={focus === "unitPrice"}
+          />
+        )}
       </Inline>
-      <Inline>
-        <PercentField {...field} name="discount" label={t("lines.discount")} placeholder="0" />
-        <PercentField {...field} name="vatRate" label={t("common.vat")} />
-      </Inline>
-      <Detail
-        strong
-        label={t("lines.lineTotal")}
-        value={
-          typeof amount === "number" ? <Amount variant="figure" value={amount} currency={currency} /> : "–"
-        }
-      />
+      {shows !== "quantities" && (
+        <Inline>
+          {!shows && (
+            <PercentField
+              {...field}
+              name="discount"
+              onTyped={() => follow("discount")}
+              label={t("lines.discount")}
+              placeholder="0"
+            />
+          )}
+          <MoneyField
+            {...field}
+            name="total"
+            onTyped={() => follow("total")}
+            label={t("lines.lineTotal")}
+            currency={currency}
+            hint={totalHint()}
+          />
+        </Inline>
+      )}
+      {!shows && (isFree || usesVat || !!start.vatRate) && (
+        <Inline>
+          {isFree && <TextField {...field} name="unit" label={t("lines.unit")} autoCapitalize="none" />}
+          {(usesVat || !!start.vatRate) && <PercentField {...field} name="vatRate" label={t("common.vat")} />}
+        </Inline>
+      )}
+      {!isFree && description}
     </FormSheet>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { shownAmount } from "@/ledger/documents/totals";
@@ -6,45 +6,53 @@ import { ONE_UNIT } from "@/ledger/money/units";
 import { Amount, FittedText, Icon, IconButton, Text, Touchable } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
 import { makeStyles, radius, space } from "@/shared/theme";
+import { LastTimeOffer } from "./LastTimeOffer";
 import type { LineSetting, PricedLine } from "./preview";
+import type { LineActions } from "./useLineActions";
 import { useLineMessages } from "./useLineMessages";
 
 interface LineRowProps {
   row: PricedLine;
   pricing: LineSetting;
-  onEdit: (focus?: "qty") => void;
-  onStep: (units: 1 | -1) => void;
-  onRemove: () => void;
+  actions: LineActions;
+  beneath?: (row: PricedLine) => ReactNode;
 }
 
-export function LineRow({ row, pricing, onEdit, onStep, onRemove }: LineRowProps): ReactElement {
+export const LineRow = memo(function LineRow({ row, pricing, actions, beneath }: LineRowProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
-  const { problem, notes } = useLineMessages(row, pricing);
-  const { line, unitPrice, amounts, unit, discount } = row;
-  const name = line.description;
+  const { line, unitPrice, amounts, unit, discount, problem, notes, lastTime } = row;
+  const { currency, shows } = pricing;
+  const { key, description: name } = line;
   const qty = format.qty(line.qty);
-  const price = unitPrice === null ? null : format.money(unitPrice, pricing.currency);
-  const each = price && (unit ? t("lines.perUnit", { price, unit }) : t("lines.each", { price }));
+  const isPriced = shows !== "quantities";
+
+  function eachText(): string | null {
+    if (!isPriced || unitPrice === null) return unit;
+    const price = format.money(unitPrice, currency);
+    if (unit) return t("lines.perUnit", { price, unit });
+    return line.qty !== ONE_UNIT || discount > 0 ? t("lines.each", { price }) : null;
+  }
+  const each = eachText();
 
   return (
     <View testID="line" style={styles.row}>
       <View style={styles.top}>
-        <Touchable accessibilityHint={t("lines.edit")} onPress={() => onEdit()} style={styles.main}>
+        <Touchable accessibilityHint={t("lines.edit")} onPress={() => actions.edit(row)} style={styles.main}>
           <Text variant="row" numberOfLines={2}>
             {name}
           </Text>
           <View style={styles.figures}>
-            {amounts && (
+            {isPriced && amounts && (
               <Amount
                 color="accent"
                 value={shownAmount(amounts, pricing.pricesIncludeVat)}
-                currency={pricing.currency}
+                currency={currency}
               />
             )}
-            {(line.qty !== ONE_UNIT || discount > 0) && !!each && <Text variant="meta">{each}</Text>}
-            {discount > 0 && (
+            {!!each && <Text variant="meta">{each}</Text>}
+            {discount > 0 && !shows && (
               <Text variant="meta">{t("lines.off", { percent: format.percent(discount) })}</Text>
             )}
           </View>
@@ -56,14 +64,18 @@ export function LineRow({ row, pricing, onEdit, onStep, onRemove }: LineRowProps
               repeatable
               icon="minus"
               label={t("lines.fewer", { name })}
-              onPress={() => onStep(-1)}
+              onPress={() => actions.step(key, -1)}
             />
           ) : (
-            <IconButton icon="trash-can-outline" label={t("lines.remove", { name })} onPress={onRemove} />
+            <IconButton
+              icon="trash-can-outline"
+              label={t("lines.remove", { name })}
+              onPress={() => actions.remove(line)}
+            />
           )}
           <Touchable
             aria-label={t("lines.quantityOf", { name, qty })}
-            onPress={() => onEdit("qty")}
+            onPress={() => actions.edit(row, "qty")}
             style={styles.qty}
           >
             <View style={styles.box}>
@@ -77,15 +89,28 @@ export function LineRow({ row, pricing, onEdit, onStep, onRemove }: LineRowProps
             repeatable
             icon="plus"
             label={t("lines.more", { name })}
-            onPress={() => onStep(1)}
+            onPress={() => actions.step(key, 1)}
           />
         </View>
       </View>
+      {(!!problem || notes.length > 0) && <Remarks row={row} pricing={pricing} />}
+      {lastTime && (
+        <LastTimeOffer {...{ row, lastTime, pricing }} onUse={(changes) => actions.change(key, changes)} />
+      )}
+      {beneath && <View style={styles.beneath}>{beneath(row)}</View>}
+    </View>
+  );
+});
+
+function Remarks({ row, pricing }: Pick<LineRowProps, "row" | "pricing">): ReactElement {
+  const { problem, notes } = useLineMessages(row, pricing);
+  return (
+    <>
       {!!problem && <Remark tone="danger" message={problem} />}
       {notes.map((note) => (
         <Remark key={note} tone="warning" message={note} />
       ))}
-    </View>
+    </>
   );
 }
 
@@ -125,4 +150,5 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingEnd: space.sm,
   },
   message: { flex: 1 },
+  beneath: { gap: space.xs, paddingBottom: space.sm, paddingEnd: space.sm },
 }));

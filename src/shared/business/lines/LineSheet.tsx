@@ -4,48 +4,44 @@ import { contactById } from "@/ledger/contacts/search";
 import { ONE_UNIT } from "@/ledger/money/units";
 import { Button } from "@/shared/components";
 import { useLedgerQuery, useShop } from "@/shared/data";
+import { editingOf } from "./editing";
 import { LineForm } from "./LineForm";
 import { withChange, withLine, type ChangeLines } from "./model";
-import type { PricedLine, LineSetting } from "./preview";
+import type { LineSetting, PricedLine, PricedLines } from "./preview";
 
 interface SheetOfLines {
-  pricing: LineSetting;
   onChange: ChangeLines;
   onClose: () => void;
 }
 
-export function LineSheet(
-  props: SheetOfLines & { row: PricedLine; focus?: "qty"; onRemove: () => void },
-): ReactElement {
-  const { row, focus, pricing, onChange, onRemove, onClose } = props;
+interface LineSheetProps extends SheetOfLines {
+  row: PricedLine;
+  priced: Pick<PricedLines, "pricing" | "terms">;
+  focus?: "qty";
+  onRemove?: () => void;
+}
+
+/** Edits one line. It is open while mounted. */
+export function LineSheet({ row, priced, focus, onChange, onRemove, onClose }: LineSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { key, description, qty } = row.line;
+  const { changesOf, ...editing } = editingOf(row, priced.terms);
   return (
     <LineForm
-      title={t("lines.edit")}
+      {...editing}
+      title={row.line.productId === null ? t("lines.edit") : row.line.description}
       saveLabel={t("common.done")}
-      pricing={pricing}
-      unit={row.unit}
+      pricing={priced.pricing}
       focus={focus ?? (row.unitPrice === null ? "unitPrice" : undefined)}
-      start={{ description, qty, discount: row.discount, unitPrice: row.unitPrice, vatRate: row.vatRate }}
-      beside={<Button variant="danger" label={t("common.remove")} onPress={onRemove} />}
+      beside={onRemove && <Button variant="danger" label={t("common.remove")} onPress={onRemove} />}
       onClose={onClose}
-      onSave={({ unitPrice, vatRate, discount, ...terms }) => {
-        // What was left as it stood goes on following the product and the contact.
-        const repriced = unitPrice !== row.unitPrice;
-        const typed = {
-          ...(repriced && { own: { price: unitPrice, currency: pricing.currency } }),
-          ...(vatRate !== row.vatRate && { vatRate }),
-          ...((repriced || discount !== row.discount) && { discount }),
-        };
-        onChange((lines) => withChange(lines, key, () => ({ ...terms, ...typed })));
-      }}
+      onSave={(saved) => onChange((lines) => withChange(lines, row.line.key, () => changesOf(saved)))}
     />
   );
 }
 
 interface FreeLineSheetProps extends SheetOfLines {
   title: string;
+  pricing: LineSetting;
   /** With one, the sheet opens on the price, so an amount alone is enough. */
   description?: string;
 }
@@ -63,21 +59,25 @@ export function FreeLineSheet({
   const { data: contact } = useLedgerQuery(contactById, pricing.contactId ?? 0, { keepPrevious: false });
   if (contact === undefined) return null;
   const usualVat = contact?.noVat ? 0 : defaultVat;
+  const blank = { unit: "", measure: 0, qty: ONE_UNIT, discount: 0, unitPrice: null, total: null };
   return (
     <LineForm
       title={title}
       saveLabel={t("common.add")}
       pricing={pricing}
+      measures={[]}
       focus={description ? "unitPrice" : "description"}
-      start={{ description, qty: ONE_UNIT, discount: 0, unitPrice: null, vatRate: usualVat }}
+      start={{ ...blank, description, vatRate: usualVat }}
       onClose={onClose}
-      onSave={({ unitPrice, vatRate, ...terms }) => {
-        const own = { price: unitPrice, currency: pricing.currency };
-        const typedVat = vatRate === usualVat ? null : vatRate;
+      onSave={({ description: typed, unit, qty, unitPrice, discount, vatRate }) =>
         onChange((lines) =>
-          withLine(lines, { ...terms, vatRate: typedVat, productId: null, listed: null, own }),
-        );
-      }}
+          withLine(lines, {
+            ...{ productId: null, description: typed, unit: unit ?? undefined, qty, discount, listed: null },
+            own: { price: unitPrice, currency: pricing.currency },
+            vatRate: vatRate === usualVat ? null : vatRate,
+          }),
+        )
+      }
     />
   );
 }

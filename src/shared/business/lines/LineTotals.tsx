@@ -4,11 +4,13 @@ import type { Totals } from "@/ledger/documents/totals";
 import { Amount, Banner, Card, Detail, Divider } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
 import type { PricedLines, LineSetting } from "./preview";
+import { totalProblem } from "./useLineMessages";
 
-type Totalled = Pick<PricedLines, "bands"> & {
-  totals: Totals | null;
-  pricing: Pick<LineSetting, "currency">;
-};
+type Totalled = Pick<PricedLines, "bands"> &
+  Partial<Pick<PricedLines, "refusal">> & {
+    totals: Totals | null;
+    pricing: Pick<LineSetting, "currency">;
+  };
 
 /** Net, VAT by rate and the total. */
 export function LineTotals({ priced }: { priced: Totalled }): ReactElement {
@@ -16,7 +18,7 @@ export function LineTotals({ priced }: { priced: Totalled }): ReactElement {
   const format = useFormat();
   const { totals, bands, pricing } = priced;
   const { currency } = pricing;
-  if (!totals) return <Banner kind="error" message={t("lines.totalTooLarge")} />;
+  if (!totals) return <Banner kind="error" message={totalProblem(t, priced.refusal)} />;
   return (
     <Card testID="totals">
       {totals.amountOff > 0 && (

@@ -1,14 +1,14 @@
+export { AddLinesSheet } from "./AddLinesSheet";
+export { BillSheet } from "./BillSheet";
+export { choiceFor } from "./choice";
+export { LineList, LineRows } from "./LineList";
+export { LineRow } from "./LineRow";
 export { FreeLineSheet } from "./LineSheet";
-export { LineList } from "./LineList";
 export { LineTotals } from "./LineTotals";
-export {
-  billSchema,
-  linesSchema,
-  linesFromDocument,
-  withProduct,
-  type ChangeLines,
-  type Line,
-} from "./model";
+export { linesSchema, linesFromDocument, withProduct, type ChangeLines, type Line } from "./model";
 export type { PricedLine, PricedLines, LineSetting } from "./preview";
+export { TotalButton } from "./TotalButton";
+export { billSchema, type TypedBill } from "./typedBill";
+export { useLineActions } from "./useLineActions";
 export { useLinesProblem } from "./useLineMessages";
 export { usePricedLines } from "./usePricedLines";

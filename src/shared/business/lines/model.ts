@@ -1,10 +1,10 @@
 import { z } from "zod";
 import type { Side } from "@/ledger/contacts/model";
 import type { DocumentLine } from "@/ledger/documents/model";
-import type { LinePack } from "@/ledger/documents/pricing";
 import type { Currency } from "@/ledger/money/currency";
 import type { UnitPrice } from "@/ledger/money/unitPrice";
-import { ONE_UNIT } from "@/ledger/money/units";
+import { ONE_UNIT, sumOf, type Quantity } from "@/ledger/money/units";
+import type { Portion } from "@/ledger/picking/portion";
 import { priceOnSide, type Product } from "@/ledger/products/model";
 
 export const priceSchema = z.string().regex(/^\d+(\.\d{1,3})?$/) as z.ZodType<UnitPrice>;
@@ -19,8 +19,8 @@ const lineSchema = z.object({
   unit: z.string().optional(),
   discount: z.int().nullable(),
   vatRate: z.int().nullable(),
-  /** A price that was typed or stored. It counts only while the document is in that currency. */
-  own: z.object({ price: priceSchema, currency: z.string() }).nullable(),
+  /** An `OwnPrice`, which was typed or stored. */
+  own: z.object({ price: priceSchema, currency: z.string(), forQty: z.int().optional() }).nullable(),
   /** The product's own terms when the line was added, in the base currency. */
   listed: z.object({ price: priceSchema, vatRate: z.int() }).nullable(),
   /** It comes from a stored document, which may keep a product that has since been archived. */
@@ -30,9 +30,7 @@ const lineSchema = z.object({
 /** For the schema of unfinished work that holds lines. */
 export const linesSchema = z.array(lineSchema);
 
-export const billSchema = z
-  .object({ off: z.int(), offPercent: z.int(), roundTo: z.int(), total: z.int() })
-  .partial();
+export { billSchema } from "./typedBill";
 
 /** A line as it is being written. `previewLines` works out what it comes to. */
 export type Line = z.infer<typeof lineSchema>;
@@ -58,21 +56,55 @@ export function withLineAt(lines: readonly Line[], line: Line, at: number): Line
   return [...lines.slice(0, at), ...withLine(lines, line).slice(-1), ...lines.slice(at)];
 }
 
+export type LineProduct = Pick<Product, "id" | "name" | "salePrice" | "purchasePrice" | "vatRate">;
+
+const hasOwnTerms = ({ own, discount, vatRate }: Line): boolean => !!own || !!discount || vatRate !== null;
+
+/**
+ * The line that one more of a product joins. What is sold on terms of its own, such as a dented tin at half price,
+ * is never joined. Nor does a weight join another.
+ */
+export function lineJoined(
+  lines: readonly Line[],
+  productId: number,
+  side: Side,
+  { pack, qty, own }: Portion = {},
+): Line | undefined {
+  if (qty !== undefined || own) return undefined;
+  return lines.findLast(
+    (line) =>
+      line.productId === productId &&
+      line.pack?.name === pack?.name &&
+      line.pack?.size === pack?.size &&
+      (side === "purchase" || !hasOwnTerms(line)),
+  );
+}
+
 /** One more on the product's line in that pack, or a new line for it. */
-export function withProduct(lines: readonly Line[], product: Product, side: Side, pack?: LinePack): Line[] {
-  const line = lines.findLast((each) => each.productId === product.id && each.pack?.name === pack?.name);
+export function withProduct(
+  lines: readonly Line[],
+  product: LineProduct,
+  side: Side,
+  portion: Portion = {},
+): Line[] {
+  const line = lineJoined(lines, product.id, side, portion);
   if (line) return withChange(lines, line.key, ({ qty }) => ({ qty: qty + ONE_UNIT }));
+  const { pack, qty = ONE_UNIT, own = null } = portion;
   return withLine(lines, {
     productId: product.id,
     description: product.name,
-    qty: ONE_UNIT,
+    qty,
     pack: pack && { name: pack.name, size: pack.size },
     discount: null,
     vatRate: null,
-    own: null,
+    own,
     listed: { price: priceOnSide(product, side), vatRate: product.vatRate },
   });
 }
+
+/** How many of a product the lines hold in that pack, or without one in stock units. */
+export const qtyOn = (lines: readonly Line[], productId: number, packName?: string): Quantity =>
+  sumOf(lines, (line) => (line.productId === productId && line.pack?.name === packName ? line.qty : 0));
 
 /** A document's lines, to edit (`stored`) or to copy into a new one. */
 export function linesFromDocument(

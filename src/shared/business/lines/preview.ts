@@ -1,9 +1,10 @@
 import type { Side } from "@/ledger/contacts/model";
 import { applyBill } from "@/ledger/documents/bill";
-import type { LineFacts, ProductFacts } from "@/ledger/documents/lineFacts";
+import { lastPriceOf, type LineFacts, type ProductFacts } from "@/ledger/documents/lineFacts";
 import type { Bill, DocumentLine, Priced } from "@/ledger/documents/model";
-import { postingOf } from "@/ledger/documents/posting";
 import {
+  amountAt,
+  netPrice,
   priceLine,
   termsFor,
   usualPrice,
@@ -11,16 +12,20 @@ import {
   type LineInput,
   type PriceTerms,
   type ShopTerms,
+  type UsualPrice,
 } from "@/ledger/documents/pricing";
 import { vatByRate, type VatBand } from "@/ledger/documents/totals";
 import type { Currency } from "@/ledger/money/currency";
 import { NO_PRICE, type UnitPrice } from "@/ledger/money/unitPrice";
-import type { Percent, Quantity } from "@/ledger/money/units";
+import { ONE_UNIT, type Money, type Percent, type Quantity } from "@/ledger/money/units";
+import { qtyWorth, unitsIn } from "@/ledger/picking/portion";
 import { priceOnSide } from "@/ledger/products/model";
+import type { ContactRef } from "@/ledger/references";
 import { attempted, Refusal } from "@/ledger/refusal";
 import type { StockLevel } from "@/ledger/stock/levels";
 import { shortagesOf } from "@/ledger/stock/shortages";
 import type { Line } from "./model";
+import { billFor, type TypedBill } from "./typedBill";
 
 export interface LineSetting {
   side: Side;
@@ -31,16 +36,26 @@ export interface LineSetting {
   pricesIncludeVat: boolean;
   /** The warehouse that the goods leave, which turns on the warning about short stock. */
   leavingWarehouseId?: number;
-  bill?: Bill;
+  bill?: TypedBill;
+  /**
+   * For goods that move without a document: `costs` has no VAT and shows no discount, and `quantities` no prices either.
+   * Archived goods can still be moved and taken out, so `quantities` takes them.
+   */
+  shows?: "costs" | "quantities";
 }
 
 /** Why a line cannot be saved. */
-export type LineProblem = "needsPrice" | "archived" | "tooLarge" | "partOfPack";
+export type LineProblem = "needsPrice" | "archived" | "deleted" | "tooLarge" | "partOfPack";
 
 export type LineNote =
   | { kind: "deleted" | "lastPrice" | "noPrice" }
   | { kind: "repriced"; was: UnitPrice }
   | { kind: "short"; here: Quantity; elsewhere: StockLevel | undefined };
+
+/** What the contact last paid, where that is not what the line has, or not what they would be charged next time. */
+export interface LastTime extends UsualPrice {
+  inUse: boolean;
+}
 
 export interface PricedLine {
   line: Line;
@@ -53,23 +68,28 @@ export interface PricedLine {
   discount: Percent;
   /** Before anything is taken off the bill. Null for a line that has no price yet, or too large an amount. */
   amounts: DocumentLine | null;
+  /** In stock units. Null with a problem in the quantity. */
+  units: Quantity | null;
+  lastTime: LastTime | undefined;
   problem: LineProblem | undefined;
   notes: LineNote[];
 }
 
 export interface PricedLines {
   pricing: LineSetting;
+  terms: PriceTerms;
   rows: PricedLine[];
   /** Of the lines that have an amount. Null when the ledger would refuse them, for `refusal`. */
   totals: Priced | null;
   refusal: Refusal | null;
   bands: VatBand[];
-  /** For the ledger, so that it saves what was shown. Null while a line has a problem or the total is refused. */
+  /** These two are for the ledger, so that it saves what was shown. Null while a line or the total has a problem. */
   inputs: LineInput[] | null;
+  bill: Bill;
 }
 
 /** Stands in for a product that is still being read, or has been deleted. */
-const asListed = ({ productId, description, listed }: Line, { defaultVat }: ShopTerms): ProductFacts => ({
+const asListed = ({ productId, description, listed }: Line, { defaultVat }: PriceTerms): ProductFacts => ({
   id: productId ?? 0,
   kind: "service",
   name: description,
@@ -84,32 +104,58 @@ const asListed = ({ productId, description, listed }: Line, { defaultVat }: Shop
   lastPrices: [],
 });
 
-function previewLine(
+function lastTimeOf(
   line: Line,
-  found: ProductFacts | null | undefined,
+  product: ProductFacts,
+  now: UsualPrice,
   terms: PriceTerms,
-  shop: ShopTerms,
-): PricedLine {
-  const product = found ?? asListed(line, shop);
-  const own = line.own?.currency === terms.currency ? line.own.price : null;
+): LastTime | undefined {
+  const last = lastPriceOf(product, line.pack);
+  if (!last || line.own?.forQty === line.qty) return undefined;
+  // The little by which "50 worth" moved a price makes it no other price.
+  const isLast = (price: UsualPrice | null): boolean =>
+    !!price &&
+    (netPrice(price) === netPrice(last) ||
+      (last.qty % ONE_UNIT !== 0 && portionIsFair(amountAt(last.qty, last), last.qty, netPrice(price))));
+  const inUse = isLast(now);
+  if (inUse && (terms.side === "purchase" || isLast(usualPrice(product, line.pack, terms)))) return undefined;
+  return { unitPrice: last.unitPrice, discount: last.discount, inUse };
+}
+
+const portionIsFair = (amount: Money, qty: Quantity, price: UnitPrice): boolean =>
+  price !== NO_PRICE && attempted(() => qtyWorth(amount, price)) === qty;
+
+interface LineTermsNow extends PriceTerms, Pick<LineSetting, "shows"> {}
+
+function ownPriceOf({ own, qty }: Line, { currency, shows }: LineTermsNow): UnitPrice | null {
+  if (shows === "quantities") return NO_PRICE;
+  return own?.currency === currency && (own.forQty ?? qty) === qty ? own.price : null;
+}
+
+function previewLine(line: Line, found: ProductFacts | null | undefined, terms: LineTermsNow): PricedLine {
+  const { shows } = terms;
+  const product = found ?? asListed(line, terms);
+  const own = ownPriceOf(line, terms);
   const usual = own === null && (found || line.listed) ? usualPrice(product, line.pack, terms) : null;
-  const last = product.lastPrices.find(({ packSize }) => packSize === (line.pack?.size ?? null));
+  const last = lastPriceOf(product, line.pack);
   const unitPrice = own ?? usual?.unitPrice ?? last?.unitPrice ?? null;
   const discount = line.discount ?? usual?.discount ?? 0;
-  const vatRate = line.vatRate ?? usualVatRate(product, terms);
+  const vatRate = shows ? 0 : (line.vatRate ?? usualVatRate(product, terms));
   const priced =
     unitPrice &&
     attempted(() =>
       priceLine({ ...line, unitPrice, discount, vatRate }, { ...terms, product: () => product }),
     );
+  const units = attempted(() => unitsIn({ pack: line.pack, qty: line.qty }));
 
   const notes: LineNote[] = [];
   if (usual?.unitPrice === NO_PRICE) notes.push({ kind: "noPrice" });
   else if (usual && line.listed && line.listed.price !== priceOnSide(product, terms.side))
     notes.push({ kind: "repriced", was: line.listed.price });
   else if (own === null && !usual && last) notes.push({ kind: "lastPrice" });
-  if (found === null) notes.push({ kind: "deleted" });
+  if (found === null && !shows) notes.push({ kind: "deleted" });
 
+  const isBarred = product.archived && !line.stored && shows !== "quantities";
   return {
     line,
     product: found ?? undefined,
@@ -118,9 +164,30 @@ function previewLine(
     vatRate,
     discount,
     amounts: priced instanceof Refusal ? null : priced,
-    problem: product.archived && !line.stored ? "archived" : problemOf(priced),
+    units: units instanceof Refusal ? null : units,
+    lastTime: unitPrice && !shows ? lastTimeOf(line, product, { unitPrice, discount }, terms) : undefined,
+    problem: found === null && shows ? "deleted" : isBarred ? "archived" : problemOf(priced),
     notes,
   };
+}
+
+const lastPreviews = new WeakMap<
+  Line,
+  { found: ProductFacts | null | undefined; terms: string; row: PricedLine }
+>();
+
+/** A line that has not changed keeps its row, so a tap prices one line and redraws one. */
+function rowOf(
+  line: Line,
+  found: ProductFacts | null | undefined,
+  terms: LineTermsNow,
+  key: string,
+): PricedLine {
+  const last = lastPreviews.get(line);
+  if (last && last.found === found && last.terms === key) return last.row;
+  const row = previewLine(line, found, terms);
+  lastPreviews.set(line, { found, terms: key, row });
+  return row;
 }
 
 function problemOf(priced: DocumentLine | Refusal | null): LineProblem | undefined {
@@ -129,27 +196,37 @@ function problemOf(priced: DocumentLine | Refusal | null): LineProblem | undefin
   return undefined;
 }
 
-function noteShortages(
-  rows: PricedLine[],
-  lines: DocumentLine[],
-  warehouseId: number,
-  currency: Currency,
-): void {
-  const leaving = { type: "delivery", side: "sale", movesStock: 1, total: 0, rate: null } as const;
-  const { movements } = postingOf({ ...leaving, lines, warehouseId, currency }, [], {
-    baseCurrency: currency,
-  });
+function withShortages(rows: PricedLine[], warehouseId: number): PricedLine[] {
+  const leaving = rows.flatMap(({ product, units }) =>
+    product?.kind === "product" && units ? [{ productId: product.id, warehouseId, qty: -units }] : [],
+  );
   const levels = rows.flatMap(({ product }) => product?.levels ?? []);
-  const short = new Map(shortagesOf(movements, levels).map(({ productId, inStock }) => [productId, inStock]));
-  for (const { product, notes } of rows) {
-    const here = product && short.get(product.id);
-    if (!product || here === undefined) continue;
-    const [elsewhere] = product.levels
-      .filter((level) => level.warehouseId !== warehouseId && level.qty > 0)
-      .sort((one, other) => other.qty - one.qty);
-    notes.push({ kind: "short", here, elsewhere });
-  }
+  const short = new Map(shortagesOf(leaving, levels).map(({ productId, inStock }) => [productId, inStock]));
+  return rows.map((row) => {
+    const here = row.product && short.get(row.product.id);
+    return here === undefined ? row : shortRow(row, warehouseId, here);
+  });
 }
+
+const shortRows = new WeakMap<PricedLine, { warehouseId: number; row: PricedLine }>();
+
+function shortRow(row: PricedLine, warehouseId: number, here: Quantity): PricedLine {
+  const last = shortRows.get(row);
+  if (last?.warehouseId === warehouseId) return last.row;
+  const [elsewhere] = (row.product?.levels ?? [])
+    .filter((level) => level.warehouseId !== warehouseId && level.qty > 0)
+    .sort((one, other) => other.qty - one.qty);
+  const short: PricedLine = { ...row, notes: [...row.notes, { kind: "short", here, elsewhere }] };
+  shortRows.set(row, { warehouseId, row: short });
+  return short;
+}
+
+/** The terms on which the lines of a setting are priced. */
+export const termsOf = (
+  shop: ShopTerms,
+  { side, currency, pricesIncludeVat }: LineSetting,
+  contact: ContactRef | null,
+): PriceTerms => ({ ...termsFor(shop, side, contact), currency, pricesIncludeVat });
 
 /** What the ledger will make of the lines, with a problem in place of each refusal. `facts` may still lack the newest. */
 export function previewLines(
@@ -158,14 +235,17 @@ export function previewLines(
   shop: ShopTerms,
   facts: LineFacts | undefined,
 ): PricedLines {
-  const { side, currency, pricesIncludeVat, leavingWarehouseId, bill = {} } = pricing;
-  const terms = { ...termsFor(shop, side, facts?.contact ?? null), currency, pricesIncludeVat };
+  const { pricesIncludeVat, leavingWarehouseId, shows } = pricing;
+  const terms = { ...termsOf(shop, pricing, facts?.contact ?? null), shows };
+  const termsKey = JSON.stringify(terms);
   const productOf = ({ productId }: Line): ProductFacts | null | undefined =>
     productId === null ? undefined : facts?.products[productId];
-  const rows = lines.map((line) => previewLine(line, productOf(line), terms, shop));
+  const plain = lines.map((line) => rowOf(line, productOf(line), terms, termsKey));
+  const rows = leavingWarehouseId === undefined ? plain : withShortages(plain, leavingWarehouseId);
   const counted = rows.flatMap(({ amounts }) => amounts ?? []);
-  if (leavingWarehouseId !== undefined) noteShortages(rows, counted, leavingWarehouseId, currency);
 
+  const asked = attempted(() => billFor(pricing.bill ?? {}, counted, pricing.currency));
+  const bill = asked instanceof Refusal ? {} : asked;
   const whole = attempted(() => applyBill(counted, bill, pricesIncludeVat));
   const totals = whole instanceof Refusal ? null : whole;
   const inputOf = ({ line, unit, unitPrice, vatRate, discount }: PricedLine): LineInput => ({
@@ -180,10 +260,12 @@ export function previewLines(
   });
   return {
     pricing,
+    terms,
     rows,
     totals,
     refusal: whole instanceof Refusal ? whole : null,
     bands: vatByRate(totals?.lines ?? []),
     inputs: !totals || rows.some(({ problem }) => problem) ? null : rows.map(inputOf),
+    bill,
   };
 }

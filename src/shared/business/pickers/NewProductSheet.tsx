@@ -3,17 +3,19 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { addProduct } from "@/ledger/products/operations";
-import { productsByIds, type FoundProduct } from "@/ledger/products/search";
+import { offeredProduct, type OfferedProduct } from "@/ledger/picking/offered";
 import { Banner, Inline } from "@/shared/components";
-import { useBook, useLedgerOperation, useShop } from "@/shared/data";
+import { useBook, useLedgerOperation, useShop, useTrade } from "@/shared/data";
 import { FormSheet, PercentField, QuantityField, rules, TextField, useAppForm } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
+import { LabelField } from "./LabelField";
 import { ProductKindField, SalePriceField } from "./ProductBasics";
 import type { ProductSeed } from "./productChoice";
 
 const schema = z.object({
   name: rules.text(),
   kind: z.enum(["product", "service"]),
+  unit: rules.optionalText(),
   salePrice: rules.price(),
   vatRate: rules.percent(),
   stock: rules.quantity("notNegative").nullable(),
@@ -23,7 +25,7 @@ interface NewProductSheetProps extends ProductSeed {
   /** For a caller that moves stock itself, so the form asks for neither a kind nor opening stock. */
   goodsOnly?: boolean;
   onClose: () => void;
-  onAdded: (product: FoundProduct) => void;
+  onAdded: (product: OfferedProduct) => void;
 }
 
 /** The few fields that a product needs in order to be sold now. */
@@ -33,20 +35,22 @@ export function NewProductSheet(props: NewProductSheetProps): ReactElement {
   const format = useFormat();
   const book = useBook();
   const { defaultVat } = useShop();
+  const { usesVat } = useTrade();
   const add = useLedgerOperation(addProduct);
   const form = useAppForm(schema, {
     name,
     kind: "product",
+    unit: "",
     salePrice: null,
     vatRate: defaultVat,
     stock: null,
   });
-  const kind = useWatch({ control: form.control, name: "kind" });
+  const [kind, unit] = useWatch({ control: form.control, name: ["kind", "unit"] });
 
   async function save({ stock, ...fields }: z.output<typeof schema>): Promise<void> {
     const openingStock = stock && fields.kind === "product" ? { qty: stock } : undefined;
     const id = await add.run({ ...fields, barcode, openingStock });
-    const [product] = await productsByIds(book, [id]);
+    const product = await offeredProduct(book, id);
     onClose();
     if (product) onAdded(product);
   }
@@ -62,11 +66,12 @@ export function NewProductSheet(props: NewProductSheetProps): ReactElement {
       <TextField form={form} name="name" label={t("common.name")} autoFocus={!barcode} />
       <Inline>
         <SalePriceField form={form} name="salePrice" />
-        <PercentField form={form} name="vatRate" label={t("common.vat")} />
+        {usesVat && <PercentField form={form} name="vatRate" label={t("common.vat")} />}
       </Inline>
+      <LabelField form={form} name="unit" of="unit" kind={kind} />
       {!goodsOnly && !barcode && <ProductKindField form={form} name="kind" />}
       {!goodsOnly && kind === "product" && (
-        <QuantityField form={form} name="stock" label={t("pickers.stockNow")} />
+        <QuantityField form={form} name="stock" label={t("pickers.stockNow")} unit={unit} />
       )}
     </FormSheet>
   );

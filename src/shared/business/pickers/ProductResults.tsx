@@ -1,47 +1,37 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { priceOnSide } from "@/ledger/products/model";
-import { findProducts, type FoundProduct } from "@/ledger/products/search";
-import { Amount, Button, EmptyState, PagedList, Row } from "@/shared/components";
-import { useLedgerPages, useShop } from "@/shared/data";
-import { useFormat } from "@/shared/format/useFormat";
+import { offeredProducts } from "@/ledger/picking/offered";
+import { Button, EmptyState, PagedList } from "@/shared/components";
+import { useLedgerPages } from "@/shared/data";
 import { NewProductSheet } from "./NewProductSheet";
-import { seedOf, type ProductChoice } from "./productChoice";
+import { OfferedRow, type QtyOf } from "./OfferedRow";
+import { dealingIn, seedOf, type ProductChoice } from "./productChoice";
 import { useFreeLimit } from "./useFreeLimit";
 
+interface ProductResultsProps extends ProductChoice {
+  text: string;
+  /** For a list that stays open, to mark what has been added. */
+  qtyOf?: QtyOf;
+}
+
 /** The products that match what is typed, and a button that creates one. It scrolls by itself. */
-export function ProductResults(props: ProductChoice & { text: string }): ReactElement {
-  const { text, onPick, side = "sale", goodsOnly, withArchived, beforeLeaving } = props;
+export function ProductResults({ text, qtyOf, ...choice }: ProductResultsProps): ReactElement {
+  const { onPick, goodsOnly, withArchived, beforeLeaving } = choice;
   const { t } = useTranslation();
-  const format = useFormat();
-  const { baseCurrency } = useShop();
   const [adding, setAdding] = useState(false);
   const withRoom = useFreeLimit("products", beforeLeaving);
-  const found = useLedgerPages(findProducts, { text, goodsOnly, withArchived });
+  const dealing = dealingIn(choice);
+  const found = useLedgerPages(offeredProducts, { text, dealing, goodsOnly, withArchived, first: "usual" });
+  const usual = new Set(found.firstPage?.leading);
   const seed = seedOf(text.trim());
-
-  const renderRow = (product: FoundProduct): ReactElement => (
-    <Row
-      title={product.name}
-      meta={product.sku && format.code(product.sku)}
-      pill={[
-        ...(product.archived ? [{ label: t("common.archived") }] : []),
-        ...(product.stock < 0 ? [{ label: t("pickers.belowZero"), tone: "danger" as const }] : []),
-      ]}
-      value={<Amount value={priceOnSide(product, side)} currency={baseCurrency} />}
-      valueMeta={
-        product.kind === "product" ? t("pickers.inStock", { qty: format.qty(product.stock) }) : undefined
-      }
-      onPress={() => onPick(product)}
-    />
-  );
 
   return (
     <>
       <PagedList
         query={found}
         keyOf={({ id }) => id}
-        renderRow={renderRow}
+        headingOf={({ id }) => (usual.size > 0 ? t(usual.has(id) ? "pickers.usual" : "pickers.others") : "")}
+        renderRow={(product) => <OfferedRow {...{ product, choice, qtyOf }} />}
         empty={
           <EmptyState icon="magnify" title={t(text.trim() ? "common.noMatches" : "pickers.noProducts")} />
         }
@@ -55,7 +45,12 @@ export function ProductResults(props: ProductChoice & { text: string }): ReactEl
         }
       />
       {adding && (
-        <NewProductSheet {...seed} goodsOnly={goodsOnly} onClose={() => setAdding(false)} onAdded={onPick} />
+        <NewProductSheet
+          {...seed}
+          goodsOnly={goodsOnly}
+          onClose={() => setAdding(false)}
+          onAdded={(product) => onPick(product, {}, false)}
+        />
       )}
     </>
   );

@@ -20,8 +20,8 @@ function OpenProductSheet({ title, onClose, onPick, ...filters }: ProductSheetPr
   const choice: ProductChoice = {
     ...filters,
     beforeLeaving: onClose,
-    onPick: (product) => {
-      onPick(product);
+    onPick: (...picked) => {
+      onPick(...picked);
       onClose();
     },
   };

@@ -1,10 +1,12 @@
 export { AccountField, AccountPicker, AccountSheet, useAccountChoice } from "./AccountPicker";
 export { ContactField, ContactPicker } from "./ContactPicker";
 export { ContactSheet } from "./ContactSheet";
+export { LabelField } from "./LabelField";
 export { NewProductSheet } from "./NewProductSheet";
 export { ProductKindField, SalePriceField } from "./ProductBasics";
 export { ProductResults } from "./ProductResults";
 export { ProductSearchBar } from "./ProductSearchBar";
 export { ProductSheet } from "./ProductSheet";
+export { ScaleLabelSheet } from "./ScaleLabelSheet";
 export { useFreeLimit } from "./useFreeLimit";
 export { useWarehouseChoice, WarehouseField, WarehousePicker } from "./WarehousePicker";
