@@ -1,4 +1,5 @@
 export { BATCH_ICONS } from "./batchIcons";
 export { ProductRow } from "./ProductRow";
 export { RateInput } from "./RateInput";
-export { USUAL_PACKS, useQuantityText } from "./useQuantityText";
+export { USUAL_PACKS } from "./quantityText";
+export { useQuantityText } from "./useQuantityText";
