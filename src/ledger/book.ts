@@ -15,6 +15,8 @@ export interface Book {
   database: Database;
   today: IsoDate;
   countOrder?: CountOrder;
+  /** Refuses with `drawerShort` to take a cash account below zero, for the screen to ask. */
+  mindsCash?: boolean;
 }
 
 export interface Reading {
@@ -24,7 +26,7 @@ export interface Reading {
 
 type Finish<Item> = (writing: Writing, items: Item[]) => Promise<void>;
 
-export interface Writing extends Reading, Pick<Book, "countOrder"> {
+export interface Writing extends Reading, Pick<Book, "countOrder" | "mindsCash"> {
   business: Terms;
   /** Calls `finish` once at the end of the operation, with all the items that its steps have given for it. */
   beforeCommit<Item>(finish: Finish<Item>, items: readonly Item[]): void;
@@ -65,7 +67,7 @@ const REMEMBER_FORM = `REPLACE INTO saved_forms
 export function operation<Input = void, Result = void>(
   write: (writing: Writing, input: Input) => Promise<Result>,
 ): Operation<Input, Result> {
-  return registered<Operation<Input, Result>>("operation", ({ database, today, countOrder }, input, token) =>
+  return registered<Operation<Input, Result>>("operation", ({ database, ...given }, input, token) =>
     database.write(async (sql) => {
       const business =
         (await first<Terms & { earlierResult: string | null; endsWork: Flag }>(sql, OPENING, {
@@ -74,9 +76,10 @@ export function operation<Input = void, Result = void>(
       if (business.earlierResult !== null)
         return (JSON.parse(business.earlierResult) as { result: Result }).result;
 
-      const result = await whole({ sql, today, countOrder, business }, (writing) => write(writing, input));
+      const result = await whole({ ...given, sql, business }, (writing) => write(writing, input));
       if (token) await sql.run(REMEMBER_FORM, [token, JSON.stringify({ result })]);
       if (token && business.endsWork) await sql.run("DELETE FROM unfinished_work WHERE token = ?", [token]);
+      const { today } = given;
       // A later date was written by a clock that ran ahead, and would hold back the call for a backup.
       const since = (date: IsoDate | null): IsoDate => (date === null || date > today ? today : date);
       const { unsavedSince, unfiledSince } = business;

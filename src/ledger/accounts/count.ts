@@ -114,7 +114,7 @@ export const countAccount = operation(async ({ sql, today }, input: CountInput):
   const date = postingDate(input.date, today);
   // The later count's difference already holds this one's. A count dated after today comes of a wrong clock.
   const latest = await lastCountBefore(sql, account.id, addDays(today, 1));
-  if (latest && latest.date > date) refuse("countedLater", { field: "date" });
+  if (latest && latest.date > date) refuse("countedLater", { field: "date", name: account.name });
 
   const summary = await summarise(sql, account, date);
   const difference = checkSigned(counted - summary.expected, "counted");

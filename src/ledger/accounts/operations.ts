@@ -9,8 +9,8 @@ import { refuse } from "../refusal";
 import { requiredName } from "../text/fields";
 import { fold } from "../text/search";
 import type { AccountKind } from "./model";
+import { noteMoneyMoved } from "./moved";
 import { loadAccount } from "./queries";
-import { noteMoneyMoved } from "./takeUp";
 
 export interface AccountFields {
   name: string;

@@ -8,16 +8,10 @@ import type { AccountRef } from "../references";
 import { EFFECT } from "./purpose";
 import { loadAccount } from "./queries";
 
-interface MoneyMoved {
+export interface MoneyMoved {
   accountId: number;
   date: IsoDate;
   change: Money;
-}
-
-/** A count that came after this change takes it up, so that the account stays as counted. */
-export function noteMoneyMoved(writing: Writing, moved: MoneyMoved): void {
-  if (moved.date <= writing.business.countedUntil && writing.countOrder !== "afterAll")
-    writing.beforeCommit(takeUpInCounts, [moved]);
 }
 
 /** Books what a count found over or short. Gives the payment's id, and null when that is 0. */
@@ -39,7 +33,8 @@ const firstCount = (when: string): string => `(SELECT c.id FROM account_counts c
   WHERE c.account_id = accountId AND c.date ${when} day AND c.date <= $today
     AND (SELECT voided FROM payments WHERE id = c.payment_id) IS NOT 1 ORDER BY c.date, c.id LIMIT 1)`;
 
-async function takeUpInCounts(
+/** A count that came after these changes takes them up, so that the account stays as counted. */
+export async function takeUpInCounts(
   { sql, today, countOrder }: Writing,
   moved: readonly MoneyMoved[],
 ): Promise<void> {

@@ -1,5 +1,5 @@
 import { first, type Sql } from "@/database/sql";
-import { noteMoneyMoved } from "../accounts/takeUp";
+import { noteMoneyMoved } from "../accounts/moved";
 import { operation, type Writing } from "../book";
 import { checkNotFiled } from "../business/filedPeriods";
 import { onSide, type Side } from "../contacts/model";
@@ -104,13 +104,21 @@ export const recordPayment = operation((writing, input: PaymentInput) => enterPa
 
 /** Gives the contact's entry that it withdrew, which leaves that side to be settled. */
 export async function withdrawPayment(writing: Writing, id: number): Promise<Entry | undefined> {
-  const { sql } = writing;
-  const payment = await loadPayment(sql, id);
+  const payment = await loadPayment(writing.sql, id);
   if (payment.voided) refuse("alreadyVoided");
   if (!canBeVoided(payment)) refuse("cannotVoidAlone");
   if (payment.vat > 0) await checkNotFiled(writing, payment.date);
+  return markVoided(writing, payment);
+}
+
+/** As if it had never been made, so a later count takes it up. */
+export async function markVoided(
+  writing: Writing,
+  { id, transferId }: Pick<Payment, "id" | "transferId">,
+): Promise<Entry | undefined> {
+  const { sql } = writing;
   // A transfer is voided as a pair. Money that moves an archived account off zero brings it back.
-  const pair = { id: payment.transferId ?? id };
+  const pair = { id: transferId ?? id };
   const voided = await sql.all<Pick<Payment, "accountId" | "date" | "direction" | "amount">>(
     `UPDATE payments SET voided = 1 WHERE id = $id OR transfer_id = $id
      RETURNING account_id AS accountId, date, direction, amount`,

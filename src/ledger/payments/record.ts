@@ -1,4 +1,4 @@
-import { noteMoneyMoved } from "../accounts/takeUp";
+import { noteMoneyMoved } from "../accounts/moved";
 import type { Writing } from "../book";
 import type { NewEntry } from "../debts/entries";
 import type { Currency } from "../money/currency";
@@ -18,8 +18,8 @@ export async function insertPayments(
     const { account, date, documentId } = payment;
     notArchived(account);
     // Money that comes with today's document is changing hands now, which is after any count unless the owner says so.
-    if (documentId === undefined || date !== writing.today || writing.countOrder === "before")
-      noteMoneyMoved(writing, { accountId: account.id, date, change: effectOf(payment) });
+    const happensNow = documentId !== undefined && date === writing.today && writing.countOrder !== "before";
+    noteMoneyMoved(writing, { accountId: account.id, date, change: effectOf(payment), happensNow });
   }
   const ids = await storePayments(writing.sql, payments);
   return payments.map((payment, at) => ({ ...payment, id: ids[at] as number }));

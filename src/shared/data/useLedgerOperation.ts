@@ -4,8 +4,9 @@ import { useIsFocused } from "expo-router";
 import { useEffect, useRef } from "react";
 import type { Operation } from "@/ledger/book";
 import { toast } from "../components/Toast";
+import { useFormat } from "../format/useFormat";
 import { useErrorMessage } from "../i18n/useErrorMessage";
-import { askingAboutCounts } from "./askingAboutCounts";
+import { askingFirst } from "./askingFirst";
 import { useBook } from "./useBook";
 
 interface SaveOptions {
@@ -43,6 +44,7 @@ export function useLedgerOperation<Input, Result>(
 ): LedgerOperation<Input, Result> {
   const book = useBook();
   const refresh = useRefreshLedger();
+  const format = useFormat();
   const messageOf = useErrorMessage();
   const focused = useIsFocused();
   const last = useRef<{ input: string; token: string } | null>(null);
@@ -64,7 +66,9 @@ export function useLedgerOperation<Input, Result>(
 
   const { mutateAsync, isPending, error } = useMutation({
     mutationFn: (call: { input: Input; token: string }) =>
-      askingAboutCounts(book, (answered) => operation(answered, call.input, call.token)),
+      askingFirst({ ...book, mindsCash: true }, format, (answered) =>
+        operation(answered, call.input, call.token),
+      ),
     onSuccess: () => {
       if (repeatable) renew();
       void refresh();
