@@ -1,4 +1,4 @@
-import { isDate, isOneOf } from "./checks";
+import { isDate, isFlag, isOneOf } from "./checks";
 import type { SchemaPart } from "./part";
 
 const IS_TONE = isOneOf("tone", "friendly", "firm", "final", "notDue");
@@ -10,7 +10,7 @@ export const REMINDERS: SchemaPart = {
       id INTEGER PRIMARY KEY AUTOINCREMENT,
       contact_id INTEGER NOT NULL REFERENCES contacts ON DELETE CASCADE,
       date TEXT NOT NULL CHECK (${isDate("date")}),
-      channel TEXT NOT NULL CHECK (${isOneOf("channel", "whatsapp", "sms", "copy")}),
+      channel TEXT NOT NULL CHECK (${isOneOf("channel", "whatsapp", "sms", "copy", "picture")}),
       tone TEXT NOT NULL CHECK (${IS_TONE}),
       amount INTEGER NOT NULL CHECK (amount > 0)
     ) STRICT`,
@@ -29,6 +29,8 @@ export const REMINDERS: SchemaPart = {
       language TEXT NOT NULL,
       tone TEXT NOT NULL CHECK (${IS_TONE}),
       text TEXT NOT NULL CHECK (text <> ''),
+      -- 0 on one from before wordings were searched for a customer's own name and figures.
+      checked INTEGER NOT NULL DEFAULT 0 CHECK (${isFlag("checked")}),
       PRIMARY KEY (language, tone)
     ) STRICT, WITHOUT ROWID`,
   },

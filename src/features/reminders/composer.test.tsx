@@ -86,7 +86,7 @@ test("without WhatsApp or a number: asks for one, keeps the text through failure
   fireEvent.changeText(screen.getByLabelText("Phone"), "07400 123456");
   for (const [outcome, why] of [
     ["failed", /SMS app could not be opened/],
-    ["cancelled", /SMS was cancelled/],
+    ["cancelled", /It was not sent/],
   ]) {
     sender.outcome = outcome;
     await press("SMS");
@@ -113,6 +113,52 @@ test("an edited message is held back once a payment has made it wrong", async ()
   await press("Write it again");
   await press("WhatsApp");
   expect(sender.sent[0].text).toContain("£100.00 is overdue");
+});
+
+test("typing on does not make an old amount right", async () => {
+  const { book } = await open("07400 123456");
+  fireEvent.changeText(screen.getByLabelText("Message"), "Please pay £150");
+  await pay(book, 1, 50_00);
+  await press("WhatsApp");
+  fireEvent.changeText(screen.getByLabelText("Message"), "Please pay £150!");
+  await press("WhatsApp");
+  expect(screen.getByText(/has changed since you edited/)).toBeOnTheScreen();
+  expect([sender.sent, await logOf(book)]).toEqual([[], []]);
+});
+
+test("a number that is a digit short is asked about, as it would be used", async () => {
+  await open("0740012345");
+  await press("WhatsApp");
+  expect(screen.getByText("Send to +44 740012345?")).toBeOnTheScreen();
+  await press("Change the number");
+  expect(sender.sent).toEqual([]);
+  fireEvent.changeText(screen.getByLabelText("Phone"), "07400123456");
+  expect(screen.getByText(/It goes to \+44 7400 123456/)).toBeOnTheScreen();
+  await press("WhatsApp");
+  expect(sender.sent).toMatchObject([{ phone: "+447400123456" }]);
+});
+
+test("a number typed in a round is kept when a promise ends the turn", async () => {
+  const { book } = await open(null, "/chase");
+  fireEvent.changeText(screen.getByLabelText("Phone"), "07400 123456");
+  await press(/Promise to pay/);
+  await press("In 3 days");
+  await press("Save");
+  await settle();
+  expect(screen.getByText("Nobody to chase right now")).toBeOnTheScreen();
+  expect((await contactProfile(book, 1)).phone).toBe("07400 123456");
+});
+
+test("where the phone does not tell, an SMS is logged only once the owner says that it went", async () => {
+  sender.outcome = "unknown";
+  const { book } = await open("07400 123456");
+  await press("SMS");
+  expect(await logOf(book)).toEqual([]);
+  await press("Not sent");
+  expect(await logOf(book)).toEqual([]);
+  await press("SMS");
+  await press("Yes, it was sent");
+  expect(await logOf(book)).toMatchObject([{ channel: "sms" }]);
 });
 
 test("alerts: no question at launch, one after a save, a tap opens Collections, and Settings tells of a refusal", async () => {

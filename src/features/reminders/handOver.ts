@@ -1,23 +1,30 @@
 import type { Book } from "@/ledger/book";
-import { logReminder, withdrawReminder } from "@/ledger/reminders/log";
+import { checkReminder, logReminder, withdrawReminder } from "@/ledger/reminders/log";
 import type { Reminder } from "@/ledger/reminders/model";
-import type { Outgoing, ReminderSender } from "@/services/reminders/types";
+import type { HandOver } from "@/services/reminders/types";
 
 type Outcome = { outcome: "opened"; reminderId: number } | { outcome: "cancelled" | "failed" };
 
+interface Delivery {
+  send: () => Promise<HandOver>;
+  /** Asks the owner, where the phone does not tell. */
+  wasSent: () => Promise<boolean>;
+}
+
 /**
- * Logs first, for two reasons: the log refuses an amount that is no longer owed before anything leaves, and
- * the phone may end this app while the other one is in front. What was not handed over is then withdrawn.
+ * Nothing leaves for an amount that is no longer owed. WhatsApp and a copy are logged first, since the phone
+ * may end this app while the other is in front. An SMS or a picture is logged once it is known to have gone.
  */
 export async function handOver(
   book: Book,
-  sender: ReminderSender,
-  reminder: Pick<Reminder, "contactId" | "tone" | "amount">,
-  message: Outgoing,
+  reminder: Omit<Reminder, "id" | "date">,
+  { send, wasSent }: Delivery,
 ): Promise<Outcome> {
-  const reminderId = await logReminder(book, { ...reminder, channel: message.channel });
-  const outcome = await sender.send(message).catch(() => "failed" as const);
-  if (outcome === "opened") return { outcome, reminderId };
-  await withdrawReminder(book, reminderId);
-  return { outcome };
+  const logsFirst = reminder.channel === "whatsapp" || reminder.channel === "copy";
+  const loggedId = await (logsFirst ? logReminder : checkReminder)(book, reminder);
+  const told = await send().catch(() => "failed" as const);
+  if (told === "opened" || (told === "unknown" && (await wasSent())))
+    return { outcome: "opened", reminderId: loggedId ?? (await logReminder(book, reminder)) };
+  if (loggedId !== null) await withdrawReminder(book, loggedId);
+  return { outcome: told === "failed" ? told : "cancelled" };
 }

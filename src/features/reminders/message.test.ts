@@ -8,6 +8,7 @@ import { reminderHistory } from "@/ledger/reminders/log";
 import { reminderFacts } from "@/ledger/reminders/owed";
 import { roundStep } from "@/ledger/reminders/round";
 import { FakeSender } from "@/services/reminders/fake";
+import { phoneResolverFor } from "@/shared/business/reminders/phoneNumber";
 import { translatorFor } from "@/shared/i18n/translator";
 import { newBook } from "../../../tests/support/book";
 import { addDebtor, invoice, pay } from "../../../tests/support/debtors";
@@ -15,8 +16,7 @@ import { replay } from "../../../tools/replay/replay";
 import { Session } from "../../../tools/replay/session";
 import { nodeDriver } from "../../../tools/sqlite/nodeDriver";
 import { handOver } from "./handOver";
-import { NO_EXTRAS, templateOf, withExtras, wordingOf, writeMessage } from "./message";
-import { phoneResolverFor } from "./phoneNumber";
+import { templateOf, withExtra, writeMessage } from "./message";
 import { smsParts } from "./smsParts";
 
 const BOTH = { invoices: true, paymentDetails: true };
@@ -27,10 +27,12 @@ async function sourceFor(book, contactId, language = "en", country = "US") {
     business: { name: "Corner Shop", paymentDetails: "IBAN DE02 1203" },
     translator: await translatorFor(language, country),
     templates: {},
+    setAside: {},
+    payBy: null,
   };
 }
 
-const messageOf = (source, extras = NO_EXTRAS, tone = source.facts.suggestedTone) =>
+const messageOf = (source, extras = {}, tone = source.facts.suggestedTone) =>
   writeMessage(source, templateOf(source, tone), extras);
 
 describe("the message", () => {
@@ -80,22 +82,25 @@ IBAN DE02 1203`);
     const book = await newBook();
     const contactId = await addContact(book, { name: "Ann" });
     for (let count = 0; count < 18; count++) await invoice(book, contactId, 10_00, 5);
-    const text = messageOf(await sourceFor(book, contactId), { ...NO_EXTRAS, invoices: true });
+    const text = messageOf(await sourceFor(book, contactId), { invoices: true });
     expect(text.match(/INV-/g)).toHaveLength(15);
     expect(text.endsWith("\nand 3 more: €30.00")).toBe(true);
   });
 
-  test("keeps the owner's edits through the switches, and gives them as a template", async () => {
+  test("keeps the owner's edits through the switches", async () => {
     const book = await newBook();
     const contactId = await addDebtor(book, { name: "Ann" }, 100_00, 10);
     await invoice(book, contactId, 70_00, -5);
     const source = await sourceFor(book, contactId);
     const edited = "Hi Ann, €100.00 please!\n\nYour whole balance is €170.00.";
-    const full = withExtras(source, edited, BOTH);
+    const full = withExtra(source, withExtra(source, edited, "invoices", true), "paymentDetails", true);
     expect(full).toContain("How to pay");
-    expect(withExtras(source, full, NO_EXTRAS)).toBe(edited);
-    expect(wordingOf(source, full)).toBe("Hi {name}, {amount} please!");
-    expect(writeMessage(source, "{amount} of {balance}", NO_EXTRAS)).toBe("€100.00 of €170.00");
+    const retitled = full.replace("Open invoices", "Bills");
+    expect(withExtra(source, retitled, "paymentDetails", false)).toContain("Bills");
+    expect(withExtra(source, withExtra(source, retitled, "invoices", false), "paymentDetails", false)).toBe(
+      edited,
+    );
+    expect(writeMessage(source, "{amount} of {balance}")).toBe("€100.00 of €170.00");
   });
 });
 
@@ -108,11 +113,14 @@ test.each([
   ["GB", "+44 (0)7400 123456", "+447400123456"],
   ["NP", "९८४१२३४५६७", "+9779841234567"],
   ["AQ", "+44 7400 123456", "+447400123456"],
+  ["GB", "0740012345", null],
+  ["GB", "06 12 34 56 78", null],
   ["GB", null, null],
   ["GB", "123", null],
   ["GB", "ask Ann", null],
 ])("in %s the number %s is %s", async (country, typed, phone) => {
-  expect((await phoneResolverFor(country))(typed)).toBe(phone);
+  const resolved = (await phoneResolverFor(country))(typed);
+  expect(resolved?.isValid ? resolved.number : null).toBe(phone);
 });
 
 test.each([
@@ -134,7 +142,8 @@ test("only what was handed over is logged, and nothing leaves for money that is 
   const contactId = await addDebtor(book, { name: "Ann" }, 100_00, 10);
   const sender = new FakeSender();
   const message = { channel: "sms", phone: "+447400123456", text: "Pay" };
-  const send = () => handOver(book, sender, { contactId, tone: "firm", amount: 100_00 }, message);
+  const delivery = { send: () => sender.send(message), wasSent: async () => false };
+  const send = () => handOver(book, { contactId, channel: "sms", tone: "firm", amount: 100_00 }, delivery);
   for (const outcome of ["cancelled", "failed", "opened"]) {
     sender.outcome = outcome;
     expect(await send()).toMatchObject({ outcome });

@@ -3,30 +3,27 @@ import type { OpenDebt } from "@/ledger/debts/open";
 import type { Money } from "@/ledger/money/units";
 import type { ReminderTone } from "@/ledger/reminders/model";
 import type { ReminderFacts } from "@/ledger/reminders/owed";
-import {
-  fillTemplate,
-  markOf,
-  PLACEHOLDERS,
-  templateFrom,
-  type OwnTemplates,
-  type TemplateValues,
-} from "@/ledger/reminders/templates";
+import { fillTemplate, markOf, PLACEHOLDERS, type TemplateValues } from "@/ledger/reminders/templates";
 import type { Translator } from "@/shared/i18n/translator";
+import { stemsFrom } from "./words";
+
+export type Wordings = Partial<Record<ReminderTone, string>>;
 
 /** All that a message is written from, in the customer's language. */
 export interface MessageSource {
   facts: ReminderFacts;
-  business: Pick<Business, "name" | "paymentDetails">;
+  business: Pick<Business, "name" | "phone" | "address" | "taxNumber" | "paymentDetails">;
   translator: Translator;
-  templates: OwnTemplates;
+  templates: Wordings;
+  /** The owner's wordings that are not sent until they have been looked over. */
+  setAside: Wordings;
+  /** The owner's payment code for this amount, in a form that a message can carry. */
+  payBy: string | null;
 }
 
-export interface Extras {
-  invoices: boolean;
-  paymentDetails: boolean;
-}
-
-export const NO_EXTRAS: Extras = { invoices: false, paymentDetails: false };
+const EXTRAS = ["invoices", "paymentDetails", "payLink"] as const;
+export type Extra = (typeof EXTRAS)[number];
+export type Extras = Partial<Record<Extra, boolean>>;
 
 /** The rest are summed in one line, which keeps the message readable and the link short. */
 const MOST_INVOICES_LISTED = 15;
@@ -39,7 +36,7 @@ const plainSpaces = (text: string): string => text.replace(/[\u00a0\u202f]/g, " 
 const moneyOf = ({ translator, facts }: MessageSource, amount: Money): string =>
   plainSpaces(translator.format.money(amount, facts.contact.currency));
 
-function valuesOf(source: MessageSource): TemplateValues {
+export function valuesOf(source: MessageSource): TemplateValues {
   const { facts, business, translator } = source;
   return {
     name: facts.contact.name,
@@ -50,12 +47,20 @@ function valuesOf(source: MessageSource): TemplateValues {
   };
 }
 
+export const standardTemplate = ({ t }: Translator, tone: ReminderTone): string =>
+  t(`reminders.text.${tone}`, MARKS);
+
 export const templateOf = ({ templates, translator }: MessageSource, tone: ReminderTone): string =>
-  templates[tone] ?? translator.t(`reminders.text.${tone}`, MARKS);
+  templates[tone] ?? standardTemplate(translator, tone);
 
 function balanceNote(source: MessageSource): string {
   const { facts, translator } = source;
   return facts.balance > facts.amount ? translator.t("reminders.text.balance", { ...valuesOf(source) }) : "";
+}
+
+function depositNote(source: MessageSource): string {
+  const { held } = source.facts;
+  return held > 0 ? source.translator.t("reminders.text.deposit", { amount: moneyOf(source, held) }) : "";
 }
 
 function invoiceLine(source: MessageSource, { number, kind, open, dueDate }: OpenDebt): string {
@@ -83,27 +88,42 @@ function invoiceList(source: MessageSource): string {
 const howToPay = ({ business, translator }: MessageSource): string =>
   business.paymentDetails ? `${translator.t("reminders.text.howToPay")}\n${business.paymentDetails}` : "";
 
+const WRITERS: Record<Extra, (source: MessageSource) => string> = {
+  invoices: invoiceList,
+  paymentDetails: howToPay,
+  payLink: ({ payBy }) => payBy ?? "",
+};
+
 const joined = (...paragraphs: (string | false)[]): string => paragraphs.filter(Boolean).join(PARAGRAPH);
 
-const without = (text: string, ...paragraphs: string[]): string =>
-  paragraphs.filter(Boolean).reduce((rest, paragraph) => rest.replace(PARAGRAPH + paragraph, ""), text);
+/** The first paragraph is the message itself, and always stays. */
+export const withoutParagraphs = (text: string, goes: (paragraph: string) => boolean): string =>
+  text
+    .split(PARAGRAPH)
+    .filter((paragraph, at) => at === 0 || !goes(paragraph))
+    .join(PARAGRAPH);
 
-/** Adds or takes away the two optional paragraphs, and leaves whatever the owner has typed. */
-export function withExtras(source: MessageSource, text: string, extras: Extras): string {
-  const [invoices, details] = [invoiceList(source), howToPay(source)];
+const without = (text: string, added: readonly string[]): string =>
+  withoutParagraphs(text, (paragraph) => added.some((each) => stemsFrom(paragraph, each)));
+
+/** An edited message without the paragraphs that the app added, also where those were edited. */
+export const bodyOf = (source: MessageSource, text: string): string =>
+  without(
+    text,
+    [balanceNote, depositNote, ...Object.values(WRITERS)].map((write) => write(source)),
+  );
+
+/** Adds or takes away one optional paragraph, and leaves whatever else the owner has typed. */
+export function withExtra(source: MessageSource, text: string, extra: Extra, isOn: boolean): string {
+  const paragraph = WRITERS[extra](source);
+  return joined(without(text, [paragraph]), isOn && paragraph);
+}
+
+export function writeMessage(source: MessageSource, template: string, extras: Extras = {}): string {
   return joined(
-    without(text, invoices, details),
-    extras.invoices && invoices,
-    extras.paymentDetails && details,
+    fillTemplate(template, valuesOf(source)),
+    !template.includes(markOf("balance")) && balanceNote(source),
+    depositNote(source),
+    ...EXTRAS.map((extra) => !!extras[extra] && WRITERS[extra](source)),
   );
 }
-
-export function writeMessage(source: MessageSource, template: string, extras: Extras): string {
-  const statesBalance = template.includes(markOf("balance"));
-  const body = joined(fillTemplate(template, valuesOf(source)), !statesBalance && balanceNote(source));
-  return withExtras(source, body, extras);
-}
-
-/** An edited message as a template: without the paragraphs that are added to it, and with placeholders. */
-export const wordingOf = (source: MessageSource, text: string): string =>
-  templateFrom(without(withExtras(source, text, NO_EXTRAS), balanceNote(source)), valuesOf(source));

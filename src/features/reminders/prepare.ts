@@ -1,18 +1,19 @@
 import type { Book } from "@/ledger/book";
 import { businessDetails } from "@/ledger/business/queries";
 import { refuse } from "@/ledger/refusal";
-import type { Channel } from "@/ledger/reminders/model";
 import { reminderFacts, type ReminderFacts } from "@/ledger/reminders/owed";
 import { roundStep, type Round, type RoundStep } from "@/ledger/reminders/round";
 import { ownTemplates } from "@/ledger/reminders/templates";
 import { reminderSender } from "@/services/reminders";
+import type { TextChannel } from "@/services/reminders/types";
+import { phoneResolverFor, type PhoneResolver } from "@/shared/business/reminders/phoneNumber";
 import { translatorFor } from "@/shared/i18n/translator";
 import type { MessageSource } from "./message";
-import { phoneResolverFor, type PhoneResolver } from "./phoneNumber";
+import { sortWordings } from "./wording";
 
 /** Read as one, so that the composer never shows a message in the wrong language or a button that then goes. */
 export interface PreparedReminder extends MessageSource {
-  channels: Channel[];
+  channels: TextChannel[];
   resolvePhone: PhoneResolver;
 }
 
@@ -23,8 +24,8 @@ async function prepare(book: Book, facts: ReminderFacts): Promise<PreparedRemind
     reminderSender.channels(),
     phoneResolverFor(business.country),
   ]);
-  const templates = await ownTemplates(book, translator.language);
-  return { facts, business, translator, templates, channels, resolvePhone };
+  const wordings = sortWordings({ business, translator }, await ownTemplates(book, translator.language));
+  return { facts, business, translator, ...wordings, payBy: null, channels, resolvePhone };
 }
 
 /** Null when the contact owes nothing. */

@@ -55,6 +55,11 @@ export const jobIsOpen = (jobId: string, contactId: string): string => `EXISTS (
 // These are for `entries e`.
 export const IS_HELD = `(e.job_id IS NOT NULL AND e.open < 0 AND ${jobIsOpen("e.job_id", "e.contact_id")})`;
 
+/** What is held of one side's deposits, as an amount above zero. Both arguments are SQL. */
+export const heldOn = (contactId: string, side: string): string => `(
+  SELECT coalesce(-sum(e.open), 0) FROM entries e INDEXED BY unused_deposits
+  WHERE e.contact_id = ${contactId} AND e.side = ${side} AND ${IS_HELD})`;
+
 export const ALLOCATION_COLUMNS = `e.kind = 'payment' AS isPayment, iif(e.job_id IS NULL, 0, ${IS_HELD}) AS held,
   iif(e.kind = 'invoice', (SELECT job_id FROM documents WHERE id = e.document_id), e.job_id) AS jobId`;
 

@@ -1,18 +1,34 @@
 import { insertRow } from "@/database/rows";
-import { operation, query } from "../book";
+import { operation, query, type Reading } from "../book";
 import type { IsoDate } from "../dates/calendar";
+import type { Money } from "../money/units";
 import { refuse } from "../refusal";
 import { loadFollowUps } from "./followUps";
 import type { Reminder } from "./model";
 import { loadOwed } from "./owed";
 
-/** Refused unless the amount is what is owed at this moment, so a stale screen cannot chase money that is paid. */
+type Asked = { contactId: number; amount: Money };
+
+async function checkAsked({ sql, today }: Reading, { contactId, amount }: Asked): Promise<null> {
+  const owed = (await loadOwed(sql, today, contactId)) ?? refuse("nothingOwed");
+  return owed.amount === amount ? null : refuse("amountChanged");
+}
+
+/** Refuses unless the amount is what is owed at this moment, so a stale screen cannot chase money that is paid. */
+export const checkReminder = query(checkAsked);
+
+/** Refused like `checkReminder`. */
 export const logReminder = operation(
-  async ({ sql, today }, reminder: Omit<Reminder, "id" | "date">): Promise<number> => {
+  async (writing, reminder: Omit<Reminder, "id" | "date">): Promise<number> => {
     const { contactId, channel, tone, amount } = reminder;
-    const owed = (await loadOwed(sql, today, contactId)) ?? refuse("nothingOwed");
-    if (owed.amount !== amount) refuse("amountChanged");
-    return insertRow(sql, "reminders", { contact_id: contactId, date: today, channel, tone, amount });
+    await checkAsked(writing, reminder);
+    return insertRow(writing.sql, "reminders", {
+      contact_id: contactId,
+      date: writing.today,
+      channel,
+      tone,
+      amount,
+    });
   },
 );
 

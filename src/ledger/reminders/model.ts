@@ -1,7 +1,7 @@
 import type { IsoDate } from "../dates/calendar";
 import type { Money } from "../money/units";
 
-export type Channel = "whatsapp" | "sms" | "copy";
+export type Channel = "whatsapp" | "sms" | "copy" | "picture";
 
 export const OVERDUE_TONES = ["friendly", "firm", "final"] as const;
 /** Someone who is not late has one wording, which never says "overdue". */

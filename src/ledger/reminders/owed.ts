@@ -3,6 +3,7 @@ import { query } from "../book";
 import type { Contact } from "../contacts/model";
 import { loadContact } from "../contacts/operations";
 import type { IsoDate } from "../dates/calendar";
+import { heldOn } from "../debts/entries";
 import { loadOpenDebts, type OpenDebt } from "../debts/open";
 import type { Money } from "../money/units";
 import { loadFollowUps, promiseState } from "./followUps";
@@ -11,6 +12,7 @@ import { suggestTone, type ReminderTone } from "./model";
 export interface Owed {
   /** A reminder asks for what is overdue, or for the whole balance when nothing is. */
   amount: Money;
+  /** All open debts. A held deposit pays none of them, so it is not taken off. */
   balance: Money;
   oldestDueDate: IsoDate;
   /** The oldest due date's, and 0 or less when nothing is overdue. */
@@ -35,6 +37,7 @@ export async function loadOwed(sql: Sql, today: IsoDate, contactId: number): Pro
 
 export interface ReminderFacts extends Owed {
   contact: Contact;
+  held: Money;
   remindedOn: IsoDate | null;
   promisedFor: IsoDate | null;
   suggestedTone: ReminderTone;
@@ -50,14 +53,15 @@ export async function loadReminderFacts(
   if (!owed) return null;
   const [{ remindedOn = null, promisedFor = null } = {}] = await loadFollowUps(sql, contactId);
   // Today's are left out, so that sending the same reminder another way does not harden it.
-  const { timesReminded } = await one<{ timesReminded: number }>(
+  const { timesReminded, held } = await one<{ timesReminded: number; held: Money }>(
     sql,
-    "SELECT count(DISTINCT date) AS timesReminded FROM reminders WHERE contact_id = ? AND date > ? AND date < ?",
-    [contactId, owed.oldestDueDate, today],
+    `SELECT count(DISTINCT date) AS timesReminded, ${heldOn("$contactId", "'sale'")} AS held
+     FROM reminders WHERE contact_id = $contactId AND date > $since AND date < $today`,
+    { contactId, since: owed.oldestDueDate, today },
   );
   const brokePromise = promiseState(promisedFor, today) === "broken";
   const suggestedTone = suggestTone({ daysLate: owed.daysLate, timesReminded, brokePromise });
-  return { ...owed, contact, remindedOn, promisedFor, suggestedTone };
+  return { ...owed, contact, held, remindedOn, promisedFor, suggestedTone };
 }
 
 /** All that a reminder to this customer states. Null when they owe nothing. */

@@ -166,10 +166,12 @@ describe("the owner's templates", () => {
   test("are kept by language and tone until reset", async () => {
     const book = await newBook();
     await saveTemplate(book, { language: "es", tone: "firm", text: " Debe {amount} " });
-    expect(await ownTemplates(book, "es")).toEqual({ firm: "Debe {amount}" });
-    expect(await ownTemplates(book, "en")).toEqual({});
+    expect((await ownTemplates(book, "es")).templates).toEqual([
+      { tone: "firm", text: "Debe {amount}", checked: 1 },
+    ]);
+    expect((await ownTemplates(book, "en")).templates).toEqual([]);
     await resetTemplate(book, { language: "es", tone: "firm" });
-    expect(await ownTemplates(book, "es")).toEqual({});
+    expect((await ownTemplates(book, "es")).templates).toEqual([]);
   });
 
   test.each([

@@ -1,3 +1,5 @@
+import { packed } from "@/database/packed";
+import type { Flag } from "@/database/sql";
 import { operation, query } from "../book";
 import { refuse } from "../refusal";
 import { LONGEST_NOTE, optionalText } from "../text/fields";
@@ -46,7 +48,7 @@ interface TemplateKey {
 
 export const saveTemplate = operation(
   async ({ sql }, { language, tone, text }: TemplateKey & { text: string }): Promise<void> =>
-    sql.run("INSERT OR REPLACE INTO reminder_templates VALUES (?, ?, ?)", [
+    sql.run("INSERT OR REPLACE INTO reminder_templates VALUES (?, ?, ?, 1)", [
       language,
       tone,
       checkTemplate(text, "text"),
@@ -57,12 +59,19 @@ export const resetTemplate = operation(({ sql }, { language, tone }: TemplateKey
   sql.run("DELETE FROM reminder_templates WHERE language = ? AND tone = ?", [language, tone]),
 );
 
-export type OwnTemplates = Partial<Record<ReminderTone, string>>;
+export interface OwnTemplates {
+  templates: { tone: ReminderTone; text: string; checked: Flag }[];
+  /** Whose names an unchecked one may hold. Empty when there is none. */
+  customerNames: string[];
+}
 
 export const ownTemplates = query(async ({ sql }, language: string): Promise<OwnTemplates> => {
-  const rows = await sql.all<{ tone: ReminderTone; text: string }>(
-    "SELECT tone, text FROM reminder_templates WHERE language = ?",
+  const templates = await sql.all<OwnTemplates["templates"][number]>(
+    "SELECT tone, text, checked FROM reminder_templates WHERE language = ?",
     [language],
   );
-  return Object.fromEntries(rows.map(({ tone, text }) => [tone, text]));
+  const customers = templates.every(({ checked }) => checked)
+    ? []
+    : await packed<{ name: string }>(sql, ["name"], "SELECT name FROM contacts WHERE type <> 'supplier'");
+  return { templates, customerNames: customers.map(({ name }) => name) };
 });

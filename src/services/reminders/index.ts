@@ -1,8 +1,7 @@
 import { isAvailableAsync, sendSMSAsync } from "expo-sms";
 import { Linking } from "react-native";
-import type { Channel } from "@/ledger/reminders/model";
 import { clipboard } from "../clipboard";
-import type { ReminderSender } from "./types";
+import type { ReminderSender, TextChannel } from "./types";
 
 const WHATSAPP = "whatsapp://send";
 
@@ -12,7 +11,7 @@ export const reminderSender: ReminderSender = {
     const [hasWhatsApp, hasSms] = await Promise.all(
       [Linking.canOpenURL(WHATSAPP), isAvailableAsync()].map((answer) => answer.catch(() => false)),
     );
-    const channels: Channel[] = [];
+    const channels: TextChannel[] = [];
     if (hasWhatsApp) channels.push("whatsapp");
     if (hasSms) channels.push("sms");
     return [...channels, "copy"];
@@ -25,10 +24,10 @@ export const reminderSender: ReminderSender = {
           `${WHATSAPP}?phone=${message.phone.replace("+", "")}&text=${encodeURIComponent(message.text)}`,
         );
         return "opened";
-      case "sms":
-        return (await sendSMSAsync([message.phone], message.text)).result === "cancelled"
-          ? "cancelled"
-          : "opened";
+      case "sms": {
+        const { result } = await sendSMSAsync([message.phone], message.text);
+        return result === "sent" ? "opened" : result;
+      }
       case "copy":
         await clipboard.copy(message.text);
         return "opened";

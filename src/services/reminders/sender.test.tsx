@@ -40,7 +40,7 @@ test("the text survives the WhatsApp link, and a link that fails rejects", async
 
 test.each([
   ["sent", "opened"],
-  ["unknown", "opened"],
+  ["unknown", "unknown"],
   ["cancelled", "cancelled"],
 ])("an SMS that expo-sms calls %s is %s", async (result, outcome) => {
   jest.mocked(sendSMSAsync).mockResolvedValue({ result });

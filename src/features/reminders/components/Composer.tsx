@@ -36,10 +36,7 @@ export function Composer({ reminder, onSent, onSkip, ...screen }: ComposerProps)
     facts,
     message,
     phone,
-    onNoPhone() {
-      phone.showError();
-      phoneInput.current?.focus();
-    },
+    onNoPhone: () => phoneInput.current?.focus(),
     onSent() {
       allowLeaving();
       onSent?.();
@@ -58,7 +55,7 @@ export function Composer({ reminder, onSent, onSkip, ...screen }: ComposerProps)
     >
       <DebtCard facts={facts} />
       {phone.isAsked && (
-        <Field label={t("common.phone")} hint={t("reminders.phoneHint")} error={phone.error}>
+        <Field label={t("common.phone")} hint={phone.hint} error={phone.error}>
           <Input
             ref={phoneInput}
             aria-label={t("common.phone")}

@@ -2,13 +2,14 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { updateContact } from "@/ledger/contacts/operations";
-import { PickerSheet, Row, Rows, SwitchRow } from "@/shared/components";
+import { Banner, PickerSheet, Row, Rows, SwitchRow } from "@/shared/components";
 import { useLedgerOperation } from "@/shared/data";
 import { LANGUAGE_OPTIONS } from "@/shared/form/PlaceFields";
 import { LANGUAGE_NAMES } from "@/shared/i18n";
 import { PromiseRow } from "@/shared/business/reminders";
 import type { Message } from "../hooks/useMessage";
-import { templateOf, wordingOf, type MessageSource } from "../message";
+import { templateOf, type Extra, type MessageSource } from "../message";
+import { wordingOf } from "../wording";
 import { WordingSheet } from "./WordingSheet";
 
 export function MessageOptions({
@@ -19,7 +20,7 @@ export function MessageOptions({
   message: Message;
 }): ReactElement {
   const { t } = useTranslation();
-  const { facts, business, translator, templates } = source;
+  const { facts, business, translator, templates, setAside } = source;
   const { tone, text, extras, isEdited, isStale } = message;
   const contactId = facts.contact.id;
   const update = useLedgerOperation(updateContact, { repeatable: true });
@@ -27,22 +28,28 @@ export function MessageOptions({
   const close = (): void => setSheet(null);
   const keepsEdits = isEdited && !isStale;
   const details = { icon: "bank-outline", title: t("reminders.addPaymentDetails") } as const;
+  const switchOf = (extra: Extra): { checked: boolean; onChange: (isOn: boolean) => void } => ({
+    checked: !!extras[extra],
+    onChange: (isOn) => message.switchExtra(extra, isOn),
+  });
 
   return (
     <>
+      {setAside[tone] !== undefined && !keepsEdits && (
+        <Banner
+          kind="warning"
+          message={t("reminders.wording.setAside")}
+          action={{ label: t("reminders.wording.lookOver"), onPress: () => setSheet("wording") }}
+        />
+      )}
       <Rows>
         <SwitchRow
           icon="format-list-bulleted"
           title={t("reminders.listInvoices")}
-          checked={extras.invoices}
-          onChange={(invoices) => message.changeExtras({ invoices })}
+          {...switchOf("invoices")}
         />
         {business.paymentDetails ? (
-          <SwitchRow
-            {...details}
-            checked={extras.paymentDetails}
-            onChange={(paymentDetails) => message.changeExtras({ paymentDetails })}
-          />
+          <SwitchRow {...details} {...switchOf("paymentDetails")} />
         ) : (
           <Row
             {...details}
@@ -68,7 +75,8 @@ export function MessageOptions({
         <WordingSheet
           source={source}
           tone={tone}
-          initial={keepsEdits ? wordingOf(source, text) : templateOf(source, tone)}
+          initial={keepsEdits ? wordingOf(source, text) : (setAside[tone] ?? templateOf(source, tone))}
+          isFromMessage={keepsEdits || setAside[tone] !== undefined}
           onChanged={message.dropEdits}
           onClose={close}
         />

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Channel } from "@/ledger/reminders/model";
+import type { TextChannel } from "@/services/reminders/types";
 import { Banner, Button, Inline } from "@/shared/components";
 import { CHANNEL_ICONS } from "@/shared/business/reminders";
 import type { Sending } from "../hooks/useSending";
 
 interface SendButtonsProps {
-  channels: Channel[];
+  channels: TextChannel[];
   sending: Sending;
   onSkip?: () => void;
 }
@@ -16,7 +16,7 @@ export function SendButtons({ channels, sending, onSkip }: SendButtonsProps): Re
   const { send, busyWith, problem } = sending;
   const [main = "copy", ...others] = channels;
 
-  const buttonFor = (channel: Channel): ReactElement => (
+  const buttonFor = (channel: TextChannel): ReactElement => (
     <Button
       key={channel}
       compact={channel !== main}

@@ -14,27 +14,35 @@ import { Button, Card, Chip, confirm, Field, Input, Text } from "@/shared/compon
 import { useLedgerOperation } from "@/shared/data";
 import { FormSheet, rules, useAppForm, useField } from "@/shared/form";
 import { space } from "@/shared/theme";
-import { NO_EXTRAS, writeMessage, type MessageSource } from "../message";
+import { writeMessage, type MessageSource } from "../message";
+import { faultIn } from "../wording";
 import { messageStyle } from "./textStyle";
-
-const schema = z.object({ text: rules.checkedBy(checkTemplate) });
 
 interface WordingSheetProps {
   source: MessageSource;
   tone: ReminderTone;
   initial: string;
+  /** `initial` was once a message to one customer. */
+  isFromMessage: boolean;
   onChanged: () => void;
   onClose: () => void;
 }
 
 /** The owner's own template for one tone in one language. */
-export function WordingSheet({ source, tone, initial, onChanged, onClose }: WordingSheetProps): ReactElement {
+export function WordingSheet(props: WordingSheetProps): ReactElement {
+  const { source, tone, initial, isFromMessage, onChanged, onClose } = props;
   const { t } = useTranslation();
   const { language, direction } = source.translator;
   const save = useLedgerOperation(saveTemplate);
   const reset = useLedgerOperation(resetTemplate);
-  const form = useAppForm(schema, { text: initial });
-  const { value, onChange, error, focusRef } = useField<z.input<typeof schema>, string>({
+  const isGeneral = z.string().superRefine((text, context) => {
+    const fault = faultIn(source, text, isFromMessage);
+    if (fault) context.addIssue(t(`reminders.wording.faults.${fault.kind}`, { text: fault.text }));
+  });
+  const form = useAppForm(z.object({ text: isGeneral.pipe(rules.checkedBy(checkTemplate)) }), {
+    text: initial,
+  });
+  const { value, onChange, error, focusRef } = useField<{ text: string }, string>({
     form,
     name: "text",
   });
@@ -66,7 +74,7 @@ export function WordingSheet({ source, tone, initial, onChanged, onClose }: Word
       onClose={onClose}
       onSave={({ text }) => save.run({ language, tone, text }).then(finish)}
       beside={
-        !!source.templates[tone] && (
+        !!(source.templates[tone] ?? source.setAside[tone]) && (
           <Button variant="danger" label={t("reminders.wording.reset")} onPress={() => void offerToReset()} />
         )
       }
@@ -96,7 +104,7 @@ export function WordingSheet({ source, tone, initial, onChanged, onClose }: Word
       </View>
       <Card>
         <Text variant="caption">{t("reminders.wording.preview")}</Text>
-        <Text>{writeMessage(source, value, NO_EXTRAS)}</Text>
+        <Text>{writeMessage(source, value)}</Text>
       </Card>
     </FormSheet>
   );

@@ -1,9 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { Preference } from "@/ledger/business/preferences";
 import type { ReminderTone } from "@/ledger/reminders/model";
 import { confirm } from "@/shared/components";
 import { usePreference } from "@/shared/data";
-import { NO_EXTRAS, templateOf, withExtras, writeMessage, type Extras, type MessageSource } from "../message";
+import { templateOf, withExtra, writeMessage, type Extra, type Extras, type MessageSource } from "../message";
 
 export interface Message {
   text: string;
@@ -17,17 +18,20 @@ export interface Message {
   /** Runs a change that rewrites the message, asking first if that would lose typing. */
   rewriting: (change: () => void) => Promise<void>;
   chooseTone: (tone: ReminderTone) => void;
-  changeExtras: (changes: Partial<Extras>) => void;
+  switchExtra: (extra: Extra, isOn: boolean) => void;
 }
 
+const EXTRAS_CHOSEN: Preference<Extras> = { name: "reminderExtras", unset: {} };
+
 export function useMessage(source: MessageSource): Message {
-  const [extras, setExtras] = usePreference({ name: "reminderExtras", unset: NO_EXTRAS });
+  const [chosenExtras, setExtras] = usePreference(EXTRAS_CHOSEN);
+  const extras = { payLink: true, ...chosenExtras };
   const { t } = useTranslation();
-  const { amount, balance, suggestedTone } = source.facts;
+  const { amount, balance, held, suggestedTone } = source.facts;
   const [chosenTone, setChosenTone] = useState<ReminderTone | null>(null);
   const [edited, setEdited] = useState<{ text: string; figures: string } | null>(null);
   const tone = suggestedTone === "notDue" ? suggestedTone : (chosenTone ?? suggestedTone);
-  const figures = `${amount} of ${balance}`;
+  const figures = [amount, balance, held].join();
   const written = writeMessage(source, templateOf(source, tone), extras);
 
   async function rewriting(change: () => void): Promise<void> {
@@ -47,14 +51,14 @@ export function useMessage(source: MessageSource): Message {
     extras,
     isEdited: edited !== null,
     isStale: edited !== null && edited.figures !== figures,
-    edit: (text) => setEdited(text === written ? null : { text, figures }),
+    // More typing does not bring an old amount up to date.
+    edit: (text) => setEdited(text === written ? null : { text, figures: edited?.figures ?? figures }),
     dropEdits: () => setEdited(null),
     rewriting,
     chooseTone: (next) => void (next !== tone && rewriting(() => setChosenTone(next))),
-    changeExtras(changes) {
-      const next = { ...extras, ...changes };
-      setExtras(next);
-      if (edited) setEdited({ ...edited, text: withExtras(source, edited.text, next) });
+    switchExtra(extra, isOn) {
+      setExtras({ ...extras, [extra]: isOn });
+      if (edited) setEdited({ ...edited, text: withExtra(source, edited.text, extra, isOn) });
     },
   };
 }

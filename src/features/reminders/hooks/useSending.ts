@@ -4,7 +4,8 @@ import { withdrawReminder } from "@/ledger/reminders/log";
 import type { Channel } from "@/ledger/reminders/model";
 import type { ReminderFacts } from "@/ledger/reminders/owed";
 import { reminderSender } from "@/services/reminders";
-import { toast } from "@/shared/components";
+import type { HandOver, TextChannel } from "@/services/reminders/types";
+import { confirm, toast } from "@/shared/components";
 import { useBook, useRefreshLedger } from "@/shared/data";
 import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
 import { handOver } from "../handOver";
@@ -12,7 +13,9 @@ import type { Message } from "./useMessage";
 import type { Phone } from "./usePhone";
 
 export interface Sending {
-  send: (channel: Channel) => void;
+  send: (channel: TextChannel) => void;
+  /** `share` offers the picture to other apps. */
+  sendPicture: (share: () => Promise<void>) => void;
   busyWith: Channel | null;
   /** Why the last try did not go. */
   problem: string | null;
@@ -41,28 +44,19 @@ export function useSending({ facts, message, phone, onNoPhone, onSent }: Parts):
     );
   }
 
-  /** Gives the problem, if there is one to show above the buttons. */
-  async function attempt(channel: Channel): Promise<string | null> {
-    const text = message.text.trim();
-    if (text === "") return t("reminders.messageEmpty");
-    if (message.isStale) return t("refusals.amountChanged");
-    const number = await phone.keep();
-    const outgoing = channel === "copy" ? { channel, text } : number && { channel, text, phone: number };
-    if (!outgoing) {
-      onNoPhone();
-      return null;
-    }
-
+  /** These give the problem, if there is one to show above the buttons. */
+  async function deliver(channel: Channel, send: () => Promise<HandOver>): Promise<string | null> {
     const { contact, amount } = facts;
-    const result = await handOver(
-      book,
-      reminderSender,
-      { contactId: contact.id, tone: message.tone, amount },
-      outgoing,
-    );
-    if (result.outcome !== "opened") {
-      return result.outcome === "failed" ? t(`reminders.failed.${channel}`) : t("reminders.smsCancelled");
-    }
+    const wasSent = (): Promise<boolean> =>
+      confirm({
+        title: t("reminders.wasSent.title", { name: contact.name }),
+        confirmLabel: t("reminders.wasSent.yes"),
+        cancelLabel: t("reminders.wasSent.no"),
+      });
+    const reminder = { contactId: contact.id, channel, tone: message.tone, amount };
+    const result = await handOver(book, reminder, { send, wasSent });
+    if (result.outcome !== "opened")
+      return result.outcome === "failed" ? t(`reminders.failed.${channel}`) : t("reminders.notSent");
     toast(t(`reminders.handedFor.${channel}`, { name: contact.name }), {
       action: { label: t("common.undo"), onPress: () => undo(result.reminderId) },
     });
@@ -70,15 +64,35 @@ export function useSending({ facts, message, phone, onNoPhone, onSent }: Parts):
     return null;
   }
 
-  async function send(channel: Channel): Promise<void> {
+  async function deliverText(channel: TextChannel): Promise<string | null> {
+    const text = message.text.trim();
+    if (text === "") return t("reminders.messageEmpty");
+    if (message.isStale) return t("refusals.amountChanged");
+    if (channel === "copy") return deliver(channel, () => reminderSender.send({ channel, text }));
+    const number = await phone.settle();
+    if (number === null) {
+      onNoPhone();
+      return null;
+    }
+    await phone.keep();
+    return deliver(channel, () => reminderSender.send({ channel, text, phone: number }));
+  }
+
+  async function once(channel: Channel, attempt: () => Promise<string | null>): Promise<void> {
     if (underWay.current) return;
     underWay.current = true;
     setBusyWith(channel);
-    setProblem(await attempt(channel).catch(messageOf));
+    setProblem(await attempt().catch(messageOf));
     await refresh();
     underWay.current = false;
     setBusyWith(null);
   }
 
-  return { send: (channel) => void send(channel), busyWith, problem };
+  return {
+    send: (channel) => void once(channel, () => deliverText(channel)),
+    sendPicture: (share) =>
+      void once("picture", () => deliver("picture", () => share().then(() => "unknown"))),
+    busyWith,
+    problem,
+  };
 }
