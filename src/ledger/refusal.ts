@@ -71,6 +71,7 @@ export type RefusalCode =
   | "receivedDiffers"
   | "accountNotEmpty"
   | "countedLater"
+  | "expenseOrAdvance"
   // Documents
   | "offAboveLines"
   | "totalAboveLines"
@@ -104,6 +105,12 @@ export type RefusalCode =
   // Stock
   | "countedThatDay"
   | "barcodeTaken"
+  | "skuTaken"
+  | "nothingCounted"
+  | "countUnsure"
+  | "beingCounted"
+  | "noPriceChanges"
+  | "pricesChangedSince"
   | "kindFixed"
   | "serviceHasNoStock"
   | "sameWarehouse"

@@ -5,7 +5,7 @@ const AREAS: readonly (readonly [RegExp, Area])[] = [
   [/^(index|onboarding)/, "today"],
   [/^(contact|collections|remind|chase|statement)/, "contacts"],
   [/^(sale|quick-sale|collect|pay|refund|account)/, "money"],
-  [/^(product|stock|warehouse|transfer|count|scan)/, "stock"],
+  [/^(product|price|stock|warehouse|transfer|count|scan)/, "stock"],
   [/^(document|return)/, "documents"],
 ];
 
