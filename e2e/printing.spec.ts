@@ -1,6 +1,6 @@
 import { execFileSync } from "node:child_process";
 import type { Page } from "@playwright/test";
-import { documentPage } from "@/features/documents/paper/documentPage";
+import { documentPage } from "@/shared/business/papers/documentPage";
 import type { Book } from "@/ledger/book";
 import { updateBusiness } from "@/ledger/business/operations";
 import { businessDetails } from "@/ledger/business/queries";
@@ -62,7 +62,7 @@ async function htmlOf(book: Book, id: number, { language = "en" as Language, spl
     format: createFormat(language, "US"),
   };
   const content = documentPage(await documentView(book, id), (await businessDetails(book))!, translator);
-  return withPageRule(renderPage(content, translator, splitTables), "letter");
+  return withPageRule(renderPage(content, translator, { splitTables }), "letter");
 }
 
 test("Share as PDF prints a two-line invoice with its parties, VAT by rate, and paid and due", async ({

@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
-import { documentPage } from "@/features/documents/paper/documentPage";
-import { documentText } from "@/features/documents/paper/documentText";
+import { documentPage } from "@/shared/business/papers/documentPage";
+import { documentText } from "@/shared/business/papers/documentText";
 import { businessDetails } from "@/ledger/business/queries";
 import { documentView } from "@/ledger/documents/view";
 import { addProduct } from "@/ledger/products/operations";
@@ -43,7 +43,7 @@ describe.each(LANGUAGES)("in %s", (language) => {
 
     const translator = await translatorFor(language);
     const invoice = [await documentView(book, 1), await businessDetails(book), translator];
-    const html = renderPage(documentPage(...invoice), translator, false);
+    const html = renderPage(documentPage(...invoice), translator);
     expect(html).toContain(`lang="${language}" dir="${translator.direction}"`);
     for (const shared of [html, documentText(...invoice)]) {
       expect(shared).toContain(written("documents.kinds.sale.invoice"));

@@ -10,11 +10,12 @@ import {
   setNextNumber,
   type Series,
 } from "@/ledger/documents/numbers";
+import { kindName } from "@/shared/business/papers";
 import { QueryView, Row, Rows, Screen, Section, Text, toast } from "@/shared/components";
 import { useBook, useLedgerOperation, useLedgerQuery } from "@/shared/data";
 import { FormSheet, IntegerField, rules, useAppForm } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
-import { kindName, TYPE_ICONS } from "./labels";
+import { TYPE_ICONS } from "./labels";
 
 export function NumbersScreen(): ReactElement {
   const { t } = useTranslation();

@@ -37,6 +37,8 @@ export const INVARIANTS = {
     SELECT d.source_id AS id FROM documents d CROSS JOIN document_lines part ON part.document_id = d.id
       LEFT JOIN document_lines whole ON whole.document_id = d.source_id AND whole.position = part.source_position
     WHERE d.type <> 'order' AND d.state = 'issued' AND d.source_id IS NOT NULL AND d.corrects_id IS NULL
+      -- A supplier may send more than was ordered.
+      AND (d.side, (SELECT type FROM documents WHERE id = d.source_id)) <> ('purchase', 'order')
     GROUP BY d.source_id, d.type = 'return', part.source_position
     HAVING sum(part.qty) > coalesce(whole.qty, 0)`,
   ),

@@ -8,11 +8,13 @@ import { reverseMovements } from "../stock/movements";
 import { disturbCosts } from "./issue";
 import { isBooked, type DocumentType, type LedgerDocument, type StoredDocument } from "./model";
 import { loadWithLines, noteProgress } from "./store";
-import { unpost, type GivingBack } from "./unpost";
+import { refundHeldDeposits, unpost, type GivingBack } from "./unpost";
 
 /** Without a way to give it back, the money that settled it is kept as credit. */
 export interface Cancellation extends GivingBack {
   id: number;
+  /** Of a quote or an order: its job's held deposits go back, each from the account that it came into. */
+  refundDeposits?: boolean;
   /** Where its goods and its money stand to their counts, which may have been made at different hours. */
   countOrders?: Record<"goods" | "money", CountOrder>;
 }
@@ -55,13 +57,14 @@ export function answering(writing: Writing, countOrder: CountOrder | undefined):
 }
 
 export const cancelDocument = operation(
-  async (writing, { id, countOrders, ...givingBack }: Cancellation): Promise<void> => {
+  async (writing, { id, countOrders, refundDeposits, ...givingBack }: Cancellation): Promise<void> => {
     const { sql, today } = writing;
     const document = await loadWithLines(sql, id);
     const { type, side, contactId, sourceId, issueDate } = document;
     await checkCancellable(writing, document);
 
     const date = laterOf(today, issueDate);
+    if (refundDeposits) await refundHeldDeposits(writing, document, date);
     await strikeOut(answering(writing, countOrders?.goods), document, date);
     await takeBackDeliveredPrices(writing, { documentId: id });
     if (sourceId !== null && type !== "return") {

@@ -1,5 +1,5 @@
 import { flag } from "@/database/sql";
-import { operation, query } from "../book";
+import { operation } from "../book";
 import { checkDueDate, postingDate, type IsoDate } from "../dates/calendar";
 import { settle } from "../debts/settle";
 import type { ExchangeRate } from "../money/exchangeRate";
@@ -15,7 +15,7 @@ import {
   type FollowerType,
   type LedgerDocument,
 } from "./model";
-import { loadSource, priceFollower, type Source, type Taking } from "./pieces";
+import { loadSource, priceFollower, type Taking } from "./pieces";
 import { insertDraft, loadDocument, noteProgress } from "./store";
 
 /** Parts are for an order. New prices and a total are for a purchase that becomes an invoice. */
@@ -46,11 +46,6 @@ export function followerOf(source: LedgerDocument, type: FollowerType): Document
     notes: null,
   };
 }
-
-/** A document with what is left of each line. */
-export const leftToConvert = query(async ({ sql }, id: number): Promise<Source> =>
-  loadSource(sql, await loadDocument(sql, id), "followers"),
-);
 
 /** Issues a follower at once, and gives it. */
 export const convertDocument = operation(async (writing, conversion: Conversion): Promise<Issued> => {

@@ -15,6 +15,7 @@ import { enterStock } from "../stock/receive";
 import { cancelDocument } from "./cancel";
 import { convertDocument } from "./convert";
 import { correctDocument } from "./correct";
+import { countsSince } from "./countsSince";
 import { createDocument } from "./operations";
 import { recordSale } from "./sale";
 import { documentView } from "./view";
@@ -239,6 +240,10 @@ test.each([
   await sell();
   const { id } = await sell();
   await countBoth(s, counted, 48_000, 10_00);
+  expect(await countsSince(s.book, id)).toEqual([
+    { of: "goods", name: "Rice", date: counted },
+    { of: "money", name: "Cash", date: counted },
+  ]);
   await cancelDocument(s.book, { id, ...how });
   const after = await figures(s);
   expect(after).toMatchObject({ stock, accounts: [cash, 0] });

@@ -127,7 +127,7 @@ async function inPlaceOf(
  * Finds for each line the source's line that it takes: one that the old document took, or else another of the
  * source's. Free text that was reworded takes what the old document's free text has left.
  */
-function linked(
+export function linked(
   lines: readonly DocumentLine[],
   taken: readonly DocumentLine[],
   offered: readonly DocumentLine[],

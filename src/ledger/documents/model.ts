@@ -85,8 +85,6 @@ export interface LedgerDocument extends DocumentHead, Totals {
   id: number;
   state: DocumentState;
   status: DocumentStatus;
-  /** Of an issued invoice, also when it is converted. */
-  paymentState: PaymentState | null;
   number: string | null;
   /** It has a follower that is not cancelled. */
   followed: Flag;
@@ -116,19 +114,14 @@ export const DOCUMENT_COLUMNS = `d.id, d.type, d.side, d.state, d.number, d.cont
   d.corrects_id AS correctsId, d.repeat_id AS repeatId, d.undated, d.unsent,
   d.moves_stock AS movesStock, d.prices_include_vat AS pricesIncludeVat, d.bill, d.amount_off AS amountOff, d.subtotal,
   d.vat_total AS vatTotal, d.rounding, d.total, d.reference, d.notes,
-  ${OPEN_AMOUNT} AS open, ${STATUS} AS status, ${PAYMENT_STATE} AS paymentState`;
+  ${OPEN_AMOUNT} AS open, ${STATUS} AS status`;
 
 /** Worded as the index `pending_orders` is. */
 export const IS_PENDING_ORDER = "d.type = 'order' AND d.state <> 'cancelled' AND NOT d.converted";
 
 /** Its followers that are not cancelled, as `f`, for after a FROM. */
-export const FOLLOWERS = `documents f INDEXED BY documents_by_source
+const FOLLOWERS = `documents f INDEXED BY documents_by_source
   WHERE f.source_id = d.id AND f.state = 'issued' AND f.type <> 'return'`;
-
-/** Of an order's line `l`, the quantity that those have not taken. */
-export const QTY_LEFT = `(l.qty - iif(d.followed, (
-  SELECT coalesce(sum(qty), 0) FROM document_lines
-  WHERE source_position = l.position AND document_id IN (SELECT id FROM ${FOLLOWERS})), 0))`;
 
 /** Selects `followed` and `converted` as they follow from history. A correction may take more than a line has. */
 export const PROGRESS = `EXISTS (SELECT 1 FROM ${FOLLOWERS}),

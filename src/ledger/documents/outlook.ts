@@ -1,21 +1,44 @@
 import { overCreditLimit } from "../contacts/creditLimit";
 import { monthOf, type IsoDate } from "../dates/calendar";
-import { sumOf, type Money } from "../money/units";
+import { HUNDRED_PERCENT, ONE_UNIT, roundedRatio, sumOf, type Money, type Percent } from "../money/units";
 import type { StockChange } from "../stock/model";
 import { shortagesOf, type NamedShortage } from "../stock/shortages";
 import { followerOf } from "./convert";
 import type { ListedDocument } from "./listed";
-import { nextTypesOf, type FollowerType } from "./model";
+import { nextTypesOf, unitsOf, type FollowerType } from "./model";
+import { priceFollower, qtyLeft, type Piece, type Taking } from "./pieces";
 import { postingOf, stockSign, type Postable, type Posting } from "./posting";
-import type { DocumentView } from "./view";
+import type { DocumentView, Settling } from "./view";
 
 /** What has settled an invoice or a return that stands. */
-export function settledParts({ settlings }: DocumentView): { byMoney: Money; byCredit: Money } {
-  return {
-    byMoney: sumOf(settlings, ({ kind, amount }) => (kind === "payment" ? amount : 0)),
-    byCredit: sumOf(settlings, ({ kind, amount }) => (kind === "payment" ? 0 : amount)),
-  };
+export type SettledParts = Record<"deposit" | "money" | "credit" | "withheld" | "writtenOff", Money>;
+
+function partOf({ kind, isDeposit, withheld }: Settling): keyof SettledParts {
+  if (kind === "payment") return isDeposit ? "deposit" : "money";
+  if (kind === "writeOff") return withheld ? "withheld" : "writtenOff";
+  return "credit";
 }
+
+export function settledParts({ settlings }: DocumentView): SettledParts {
+  const parts = { deposit: 0, money: 0, credit: 0, withheld: 0, writtenOff: 0 };
+  for (const settling of settlings) parts[partOf(settling)] += settling.amount;
+  return parts;
+}
+
+/** What changed hands with the document itself. */
+export const ownPayments = ({ settlings }: DocumentView): Settling[] =>
+  settlings.filter(({ isOwn }) => isOwn);
+
+export const depositsOf = ({ deposits }: DocumentView, part: "amount" | "held"): Money =>
+  sumOf(deposits, (deposit) => deposit[part]);
+
+/** A job takes deposits through its quote or order that is still open. */
+export const takesDeposit = ({ type, state, converted }: DocumentView): boolean =>
+  (type === "quote" || type === "order") && state === "issued" && !converted;
+
+/** A percentage of its total. */
+export const depositShare = ({ total }: DocumentView, percent: Percent): Money =>
+  roundedRatio([total, percent], HUNDRED_PERCENT);
 
 /** The account of its latest payment, which is where money most likely goes back from. */
 export const paidInto = ({ settlings }: DocumentView): number | null =>
@@ -27,13 +50,16 @@ export const hasWriteOff = ({ settlings }: DocumentView): boolean =>
 export const canBeReturned = (view: DocumentView): boolean =>
   view.type === "invoice" && view.state === "issued";
 
-/** What the main button will do, and what to warn of before it is tapped. */
-export interface NextStep {
-  /** Null for a draft invoice or delivery note, which is issued first. */
-  convertsTo: FollowerType | null;
+export interface Warnings {
   short: NamedShortage[];
   /** How far the customer's balance would pass their credit limit. */
   overLimit: Money;
+}
+
+/** What the main button will do, and what to warn of before it is tapped. */
+export interface NextStep extends Warnings {
+  /** Null for a draft invoice or delivery note, which is issued first. */
+  convertsTo: FollowerType | null;
 }
 
 /** Neither its stock nor its debt depends on the base currency. */
@@ -52,19 +78,44 @@ function shortagesIn(
   }));
 }
 
-export function nextStepOf(view: DocumentView): NextStep | null {
-  if (view.state === "cancelled" || view.converted) return null;
-  const issues = view.state === "draft" && view.movesStock === 1;
-  const convertsTo = issues ? null : (nextTypesOf(view)[0] ?? null);
-  if (!issues && !convertsTo) return null;
+/** What a follower that takes these pieces, by default all that is left, would meet. */
+export function outlookOfFollower(view: DocumentView, to: FollowerType, taking: Taking = {}): Warnings {
+  return warningsOf(view, { ...followerOf(view, to), ...priceFollower(view, taking) });
+}
 
-  const { movements, debt } = postingAs(convertsTo ? { ...view, ...followerOf(view, convertsTo) } : view);
+function warningsOf(view: DocumentView, issued: Postable): Warnings {
+  const { movements, debt } = postingAs(issued);
   const { creditLimit = null, balance: receivable = 0 } = view.contact ?? {};
   return {
-    convertsTo,
     short: shortagesIn(view, movements),
     overLimit: view.side === "sale" ? overCreditLimit({ creditLimit, receivable }, debt ?? 0) : 0,
   };
+}
+
+export function nextStepOf(view: DocumentView): NextStep | null {
+  if (view.state === "cancelled" || view.converted) return null;
+  if (view.state === "draft" && view.movesStock) return { convertsTo: null, ...warningsOf(view, view) };
+  const ways = nextTypesOf(view);
+  // An order goes on in the way that its last part went.
+  const lastWay = view.chain.findLast(({ sourceId }) => sourceId === view.id)?.type;
+  const convertsTo = ways.find((way) => way === lastWay) ?? ways[0];
+  return convertsTo ? { convertsTo, ...outlookOfFollower(view, convertsTo) } : null;
+}
+
+/** As much of what is left of an order as its warehouse holds, line by line. A pack is not broken for it. */
+export function piecesInStock(view: DocumentView): Piece[] {
+  const here = view.levels.filter(({ warehouseId }) => warehouseId === view.warehouseId);
+  const stock = new Map(here.map(({ productId, qty }) => [productId, qty]));
+  return view.lines.flatMap((line, position) => {
+    let qty = qtyLeft(line);
+    if (line.isGoods && line.productId) {
+      const held = Math.max(0, stock.get(line.productId) ?? 0);
+      if (unitsOf({ ...line, qty }) > held)
+        qty = line.packSize ? Math.floor(held / line.packSize) * ONE_UNIT : held;
+      stock.set(line.productId, held - unitsOf({ ...line, qty }));
+    }
+    return qty > 0 ? [{ position, qty }] : [];
+  });
 }
 
 /** What cancelling an issued document will do. */
@@ -80,21 +131,26 @@ export interface CancellationOutlook {
   short: NamedShortage[];
   /** To be given back or kept as credit. */
   money: Money;
+  /** The deposits that settled it, or that are held for it. */
+  deposit: Money;
   /** A return leaves an earlier month's VAT as it was. */
   returnIsBetter: boolean;
 }
 
 export function cancellationOutlook(view: DocumentView, today: IsoDate): CancellationOutlook {
   const isInvoice = view.type === "invoice";
-  const follower = view.chain.find(({ sourceId }) => sourceId === view.id) ?? null;
+  const follower = view.chain.findLast(({ sourceId }) => sourceId === view.id) ?? null;
+  const source = view.chain.find(({ id }) => id === view.sourceId) ?? null;
+  const { money, deposit } = settledParts(view);
   const reversals = postingAs(view).movements.map((movement) => ({ ...movement, qty: -movement.qty }));
   return {
     waitsFor: isInvoice ? (view.returns.find(({ state }) => state === "issued") ?? null) : follower,
     takesAlong: isInvoice ? follower : null,
-    reopens: view.type === "return" ? null : (view.chain.find(({ id }) => id === view.sourceId) ?? null),
+    reopens: view.type === "return" ? null : source,
     goodsGo: reversals.length > 0 ? (stockSign(view) > 0 ? -1 : 1) : null,
     short: shortagesIn(view, reversals),
-    money: settledParts(view).byMoney,
+    money: money + deposit,
+    deposit: deposit + depositsOf(view, "held"),
     returnIsBetter: isInvoice && monthOf(view.issueDate) < monthOf(today),
   };
 }

@@ -37,13 +37,12 @@ export async function loadSource(
 ): Promise<Source> {
   const takers = `SELECT id, total, rounding, corrects_id AS correctsId FROM documents INDEXED BY documents_by_source
     WHERE source_id = ? AND state = 'issued' AND type ${by === "returns" ? "=" : "<>"} 'return'`;
-  const others = await sql.all<Pick<LedgerDocument, "total" | "rounding" | "correctsId">>(takers, [
-    document.id,
-  ]);
-  const sums = await sql.all<Taken & { position: number }>(
+  const read = async <Row>(select: string): Promise<Row[]> =>
+    by === "returns" || document.followed ? sql.all(select, [document.id]) : [];
+  const others = await read<Pick<LedgerDocument, "total" | "rounding" | "correctsId">>(takers);
+  const sums = await read<Taken & { position: number }>(
     `SELECT source_position AS position, sum(qty) AS qty, sum(share) AS share, sum(net) AS net, sum(vat) AS vat
      FROM (${takers}) CROSS JOIN document_lines ON document_id = id GROUP BY source_position`,
-    [document.id],
   );
   const taken = new Map(sums.map(({ position, ...sum }) => [position, sum]));
   const lines = await loadLines(sql, document.id);

@@ -4,7 +4,10 @@ import type { Kind } from "./model";
 
 /** The editor's kept work. That of a new document holds its type and side. */
 export const newDocumentWork = (key: string): WorkName => ({ kind: "newDocument", key });
-export const editedDocumentWork = (id: number): WorkName => ({ kind: "editedDocument", key: String(id) });
+export const editedDocumentWork = (id: number): Required<WorkName> => ({
+  kind: "editedDocument",
+  key: String(id),
+});
 
 export interface Unfinished extends Kind {
   key: string;

@@ -2,13 +2,13 @@ import type { Sql } from "@/database/sql";
 import type { Writing } from "../book";
 import type { IsoDate } from "../dates/calendar";
 import type { Allocation } from "../debts/allocation";
-import { addEntries, findEntry, type Entry } from "../debts/entries";
+import { addEntries, addEntry, findEntry, IS_HELD, type Entry } from "../debts/entries";
 import { allocate, withdrawEntry } from "../debts/settle";
 import { sumOf, type Money } from "../money/units";
 import { opposite, settlingDirection } from "../payments/model";
-import { accountIn, entryOfPayment, insertPayments } from "../payments/record";
+import { accountIn, entryOfPayment, insertPayment, insertPayments } from "../payments/record";
 import { lookUp } from "../references";
-import type { LedgerDocument } from "./model";
+import { jobOf, type LedgerDocument } from "./model";
 import { ownPaymentsOf, voidOwnPayments } from "./ownPayments";
 
 export interface GivingBack {
@@ -69,6 +69,32 @@ export async function unpost(
     if (!entry) continue;
     const [id = 0] = await addEntries(sql, entry, givenBack.map(entryOfPayment));
     await keepHistoryLevel(sql, entry, { id, amount, date }, own);
+  }
+}
+
+/** Each goes back from the account that it came into, and its refund meets no other credit. */
+export async function refundHeldDeposits(
+  writing: Writing,
+  document: LedgerDocument,
+  date: IsoDate,
+): Promise<void> {
+  const { sql } = writing;
+  const { id: documentId, contactId, side, currency } = document;
+  const held = await sql.all<Part>(
+    `SELECT e.id, account_id AS accountId, -e.open AS amount FROM entries e CROSS JOIN payments m ON m.id = payment_id
+     WHERE e.job_id = ? AND e.contact_id = ? AND ${IS_HELD}`,
+    [jobOf(document), contactId],
+  );
+  if (contactId === null) return;
+  const { accountOf } = await lookUp(sql, { tenders: held });
+  const direction = opposite(settlingDirection(side));
+  for (const { id: creditId, accountId, amount } of held) {
+    const refund = await insertPayment(writing, {
+      ...{ kind: "givenBack", account: accountOf(accountId) },
+      ...{ direction, amount, date, contactId, side, documentId },
+    });
+    const debtId = await addEntry(sql, { contactId, side, currency }, entryOfPayment(refund));
+    await allocate(sql, [{ debtId, creditId, amount }]);
   }
 }
 

@@ -3,11 +3,16 @@ import { CASH, linesFor, MAIN, newBook, refusalOf } from "../../../tests/support
 import { updateBusiness } from "../business/operations";
 import { addContact, updateContact } from "../contacts/operations";
 import { writeOffDebt } from "../debts/operations";
+import { recordPayment } from "../payments/operations";
 import { addProduct } from "../products/operations";
+import { enterStock } from "../stock/receive";
 import { cancelDocument } from "./cancel";
 import { convertDocument } from "./convert";
-import { createDocument, issueDocument, reviseDocument } from "./operations";
-import { cancellationOutlook, nextStepOf, settledParts } from "./outlook";
+import { noteShared } from "./letterhead";
+import { acceptQuote, changeNotes, createDocument, issueDocument, reviseDocument } from "./operations";
+import { cancellationOutlook, nextStepOf, piecesInStock, settledParts } from "./outlook";
+import { lastOrderOf } from "./queries";
+import { billWithReference } from "./reference";
 import { returnInvoiceLines } from "./returns";
 import { recordSale } from "./sale";
 import { documentView } from "./view";
@@ -46,14 +51,14 @@ test("each step shows the whole chain, without cancelled followers", async () =>
   expect(await refusalOf(documentView(book, 99))).toBe("notFound");
 });
 
-test("an issued document keeps its parties, and a draft follows the records", async () => {
+test("an issued document keeps its parties but for blanks, and a draft follows the records", async () => {
   const [issued, draft] = [await write("invoice"), await write("invoice", { draft: true })];
   await updateContact(book, { id: contactId, name: "Ann Wu", address: "2 New Road" });
   await updateBusiness(book, { name: "Bigger Shop", taxNumber: "DE1" });
   expect(await documentView(book, issued)).toMatchObject({
     contactName: "Ann Lee",
     contact: { name: "Ann Lee", address: "1 Old Road" },
-    business: { name: "Corner Shop", taxNumber: null },
+    business: { name: "Corner Shop", taxNumber: "DE1" },
   });
   expect(await documentView(book, draft)).toMatchObject({
     contactName: "Ann Wu",
@@ -97,15 +102,104 @@ test("an invoice says what settled it", async () => {
     const { id } = await recordSale(book, { contactId, lines: linesFor(10_00), accountId: CASH, paid });
     await close(await documentView(book, id));
     const view = await documentView(book, id);
-    return [view.open, view.closedBy, settledParts(view)];
+    return [
+      view.settled,
+      Object.entries(settledParts(view))
+        .filter(([, part]) => part > 0)
+        .flat(),
+    ];
   };
   const giveBack = ({ id }) =>
     returnInvoiceLines(book, { invoiceId: id, lines: [{ position: 0, qty: 1_000 }], refundAccountId: CASH });
   const writeOff = ({ entryId }) => writeOffDebt(book, { entryId });
-  expect(await closing(10_00, () => {})).toEqual([0, null, { byMoney: 10_00, byCredit: 0 }]);
-  expect(await closing(0, giveBack)).toEqual([0, "return", { byMoney: 0, byCredit: 10_00 }]);
-  expect(await closing(4_00, giveBack)).toEqual([0, "paymentAndReturn", { byMoney: 4_00, byCredit: 6_00 }]);
-  expect(await closing(4_00, writeOff)).toEqual([0, "writeOff", { byMoney: 4_00, byCredit: 6_00 }]);
+  const withhold = ({ entryId }) => writeOffDebt(book, { entryId, withheld: true });
+  expect(await closing(0, () => {})).toEqual(["unpaid", []]);
+  expect(await closing(10_00, () => {})).toEqual(["paid", ["money", 10_00]]);
+  expect(await closing(0, giveBack)).toEqual(["return", ["credit", 10_00]]);
+  expect(await closing(4_00, giveBack)).toEqual(["paymentAndReturn", ["money", 4_00, "credit", 6_00]]);
+  expect(await closing(4_00, writeOff)).toEqual(["writeOff", ["money", 4_00, "writtenOff", 6_00]]);
+  expect(await closing(4_00, withhold)).toEqual(["paid", ["money", 4_00, "withheld", 6_00]]);
+});
+
+test("a quote is sent once it is shared, and an edit takes back both that and its acceptance", async () => {
+  const id = await write("quote", { notes: "Valid for 14 days" });
+  const standing = async () => (await documentView(book, id)).standing;
+  expect(await standing()).toBe("unsent");
+  await noteShared(book, id);
+  expect(await standing()).toBe("sent");
+  await acceptQuote(book, id);
+  expect(await standing()).toBe("accepted");
+  await reviseDocument(book, { id, contactId, lines: rice, notes: "Valid for 14 days" });
+  expect(await standing()).toBe("unsent");
+
+  const invoice = await convertDocument(book, { id, to: "invoice" });
+  expect((await documentView(book, invoice.id)).notes).toBeNull();
+  await changeNotes(book, { id: invoice.id, reference: "PO-1", notes: "Thank you" });
+  expect(await documentView(book, invoice.id)).toMatchObject({ reference: "PO-1", notes: "Thank you" });
+});
+
+test.each([
+  [{}, "2026-02-03", "2026-03-05"],
+  [{ dueDate: "2026-01-13" }, "2026-02-03", "2026-02-10"],
+  [{ dueDate: "2026-02-28" }, "2026-02-03", "2026-02-28"],
+  [{ date: "2026-01-06" }, "2026-01-06", "2026-02-05"],
+])(
+  "a draft saved on 6 January with %j and issued on 3 February is of %s, due %s",
+  async (dates, issueDate, dueDate) => {
+    await updateContact(book, { id: contactId, paymentTermDays: 30 });
+    book.today = "2026-01-06";
+    const id = await write("invoice", { ...dates, draft: true });
+    await issueDocument({ ...book, today: "2026-02-03" }, id);
+    expect(await documentView(book, id)).toMatchObject({ issueDate, dueDate, undated: 0 });
+  },
+);
+
+test("an order offers what is in stock, and then warns only of what is left", async () => {
+  const [{ productId }] = rice;
+  await enterStock(book, { lines: [{ productId, qty: 25_000 }] });
+  const cases = { productId, qty: 3_000, pack: { name: "Case", size: 12_000 } };
+  const id = await write("order", { lines: [cases, { productId, qty: 5_000 }, ...linesFor(1_00)] });
+  const lines = piecesInStock(await documentView(book, id));
+  expect(lines.map(({ qty }) => qty)).toEqual([2_000, 3_000, 1_000]);
+
+  await convertDocument(book, { id, to: "delivery", lines });
+  const rest = await documentView(book, id);
+  expect(piecesInStock(rest)).toEqual([]);
+  expect(nextStepOf(rest)).toMatchObject({ convertsTo: "delivery", short: [{ inStock: 0, after: -14_000 }] });
+  await enterStock(book, { lines: [{ productId, qty: 14_000 }] });
+  expect(nextStepOf(await documentView(book, id)).short).toEqual([]);
+  expect((await lastOrderOf(book, { contactId, side: "sale" })).id).toBe(id);
+});
+
+test("a cancelled order gives back its own deposit, and no other job's", async () => {
+  const [other, id] = [await write("order"), await write("order")];
+  for (const depositFor of [other, id])
+    await recordPayment(book, { contactId, accountId: CASH, direction: "in", amount: 10_00, depositFor });
+  const debt = await write("invoice");
+  expect(await outlookOf(id)).toMatchObject({ deposit: 10_00, money: 0 });
+  await cancelDocument(book, { id, refundDeposits: true });
+  expect(await documentView(book, id)).toMatchObject({
+    deposits: [{ amount: 0, held: 0 }],
+    settlings: [{ paymentKind: "givenBack", amount: 10_00 }],
+  });
+  expect((await documentView(book, other)).deposits).toMatchObject([{ amount: 10_00, held: 10_00 }]);
+  expect((await documentView(book, debt)).settled).toBe("unpaid");
+});
+
+test("a supplier's number is known on their own bills that stand", async () => {
+  const mill = await addContact(book, { name: "Mill", type: "supplier" });
+  const buy = (type) => write(type, { side: "purchase", contactId: mill, reference: "BB 4471" });
+  const known = (more) => billWithReference(book, { contactId: mill, reference: " bb 4471", ...more });
+  await convert(await buy("order"));
+  expect(await known()).toBeNull();
+  const id = await buy("invoice");
+  expect([await known(), await known({ exceptId: id }), await known({ contactId })]).toMatchObject([
+    { id },
+    null,
+    null,
+  ]);
+  await cancelDocument(book, { id });
+  expect(await known()).toBeNull();
 });
 
 describe("before cancelling", () => {

@@ -1,4 +1,4 @@
-import type { Paper } from "./types";
+import type { Paper, Strip } from "./types";
 
 /** In points, 72 to the inch. */
 export const PAPER_SIZES: Record<Paper, { width: number; height: number }> = {
@@ -10,4 +10,8 @@ export const MARGIN_POINTS = 36;
 /** Android's WebView and browsers take the page's size and margins from CSS. */
 export function withPageRule(html: string, paper: Paper): string {
   return `${html}<style>@page { size: ${paper}; margin: ${MARGIN_POINTS}pt; }</style>`;
+}
+
+export function withStripRule(html: string, { width, height, margin }: Strip): string {
+  return `${html}<style>@page { size: ${width}mm ${height}mm; margin: ${margin}mm; }</style>`;
 }

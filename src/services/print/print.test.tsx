@@ -1,10 +1,10 @@
 import { File, Paths } from "expo-file-system";
-import { printToFileAsync } from "expo-print";
+import { printAsync, printToFileAsync } from "expo-print";
 import { Platform } from "react-native";
 import { printer } from ".";
 import { shareFile } from "../files/outbox";
 
-jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
+jest.mock("expo-print", () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock("../files/outbox", () => ({ ...jest.requireActual("../files/outbox"), shareFile: jest.fn() }));
 
 const invoice = { html: "<p>Invoice</p>", title: "INV-2026-0007", paper: "a4" };
@@ -36,4 +36,15 @@ test("a PDF that cannot be made is reported, and nothing is shared", async () =>
   jest.mocked(printToFileAsync).mockRejectedValue(new Error("WebView crashed"));
   await expect(printer.sharePdf(invoice)).rejects.toThrow("WebView crashed");
   expect(shareFile).not.toHaveBeenCalled();
+});
+
+test("a receipt goes to the print dialog as a narrow PDF, and closing the dialog is no failure", async () => {
+  const print = () => printer.printStrip(invoice, { width: 58, height: 127, margin: 5 });
+  jest.mocked(printToFileAsync).mockResolvedValue({ uri: "file:///receipt.pdf" });
+  jest.mocked(printAsync).mockRejectedValueOnce({ code: "ERR_PRINT_INCOMPLETE" });
+  await print();
+  expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width: 164, height: 360 }));
+  expect(printAsync).toHaveBeenCalledWith({ uri: "file:///receipt.pdf" });
+  jest.mocked(printAsync).mockRejectedValueOnce(new Error("No printing service"));
+  await expect(print()).rejects.toThrow("No printing service");
 });

@@ -7,7 +7,7 @@ setI18n(i18n);
 
 export { LANGUAGES, LANGUAGE_NAMES, type Direction, type Language } from "./languages";
 export { phoneLanguage } from "./phone";
-export { i18n, setLanguage, translatorFor, type Translator } from "./translator";
+export { i18n, setLanguage, setTaxName, translatorFor, type Translator } from "./translator";
 
 function watchLanguage(onChange: () => void): () => void {
   i18n.on("languageChanged", onChange);

@@ -2,7 +2,7 @@ import { expect, test, vi } from "vitest";
 import { Refusal } from "@/ledger/refusal";
 import { MISSING_STRING } from "../../../tests/support/missingStrings";
 import { errorMessage } from "./errorMessage";
-import { i18n, setLanguage, translatorFor } from "./translator";
+import { i18n, setLanguage, setTaxName, translatorFor } from "./translator";
 
 test.each(["O'Neil & <Sons> {{x}} $t(y)", "{{amount}} $& $1 $t(refusals.notFound)"])(
   "%s survives a message",
@@ -56,4 +56,15 @@ test("a missing string or value is logged in the words that fail a test", () => 
   expect(i18n.t("refusals.archived", { name: null })).toContain("{{name}}");
   expect(log.mock.calls).toEqual(Array(2).fill([expect.stringMatching(MISSING_STRING)]));
   log.mockRestore();
+});
+
+test("the owner's name for the tax takes the place of VAT, in any language and not in users' text", async () => {
+  const [english, french] = [await translatorFor("en"), await translatorFor("fr")];
+  setTaxName("sales tax");
+  expect(english.t("lines.vatOn", { rate: "7%", net: "VAT 1" })).toBe("Sales tax 7% on VAT 1");
+  expect(english.t("lines.priceWithVat")).toBe("Price with sales tax");
+  setTaxName("TPS $&");
+  expect(french.t("common.vat")).toBe("TPS $&");
+  setTaxName(null);
+  expect(french.t("common.vat")).toBe("TVA");
 });

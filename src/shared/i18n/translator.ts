@@ -24,6 +24,24 @@ function missing(what: string, shown: string): string {
   return shown;
 }
 
+let taxName: string | null = null;
+
+/** Every string then says the owner's name for the tax, such as GST, where it has its language's word for VAT. */
+export function setTaxName(name: string | null): void {
+  if (name === taxName) return;
+  taxName = name;
+  i18n.emit("languageChanged", i18n.language);
+}
+
+function withTaxName(text: string, language: string): string {
+  const name = taxName;
+  if (name === null) return text;
+  const usual = i18n.getResource(language, "translation", "common.vat") as string;
+  return text.replaceAll(usual, (_, at: number) =>
+    at === 0 ? name.charAt(0).toUpperCase() + name.slice(1) : name,
+  );
+}
+
 /**
  * Fills placeholders in one pass. i18next's own interpolation searches the text again after each value,
  * so a contact named "{{amount}}" would be rewritten.
@@ -31,13 +49,16 @@ function missing(what: string, shown: string): string {
 const onePassPlaceholders = {
   type: "i18nFormat" as const,
   parse: (text: string, values: Record<string, unknown>, language: string): string =>
-    anchored(text, language).replace(/\{\{(\w+)\}\}/g, (placeholder: string, name: string) => {
-      const value = values[name];
-      if (name === "count" && typeof value === "number") return createFormat(language).count(value);
-      return value === undefined || value === null
-        ? missing(`value in "${text}"`, placeholder)
-        : String(value);
-    }),
+    anchored(withTaxName(text, language), language).replace(
+      /\{\{(\w+)\}\}/g,
+      (placeholder: string, name: string) => {
+        const value = values[name];
+        if (name === "count" && typeof value === "number") return createFormat(language).count(value);
+        return value === undefined || value === null
+          ? missing(`value in "${text}"`, placeholder)
+          : String(value);
+      },
+    ),
 };
 
 export const i18n = createInstance().use(onePassPlaceholders);

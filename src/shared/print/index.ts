@@ -1,2 +1,3 @@
-export type { Column, Fact, Party, PrintedPage, Table } from "./model";
+export type { Column, Fact, Item, Party, Picture, PrintedPage, Table } from "./model";
 export { useSharing } from "./useSharing";
+export { ROLL_WIDTHS, type RollWidth } from "./model";

@@ -2,10 +2,10 @@ import type { Table } from "./model";
 
 // In CSS pixels, and on the safe side for US Letter, the shorter paper.
 const PAGE_HEIGHT = 850;
-const LETTERHEAD_HEIGHT = 330;
+const LETTERHEAD_HEIGHT = 430;
 const LINE_HEIGHT = 17;
 const ROW_PADDING = 11;
-const LETTERS_A_LINE = 36;
+const LETTERS_A_LINE = 28;
 
 function heightOf(row: readonly string[]): number {
   const linesOf = (cell: string): number =>

@@ -1,39 +1,9 @@
 import type { Translator } from "../i18n/translator";
 import { html, type Html } from "./html";
-import {
-  present,
-  withValues,
-  type Fact,
-  type Optional,
-  type Party,
-  type PrintedPage,
-  type Table,
-} from "./model";
+import { present, withValues, type PrintedPage, type Table } from "./model";
 import { rowsByPage } from "./pageBreaks";
+import { documentOf, factList, isolated, logoOf, nameOf, note, party, pictureOf } from "./parts";
 import { styleSheet } from "./style";
-
-/** Each piece of text finds its own direction, so an Arabic name cannot reorder the figures beside it. */
-const isolated = (text: string): Html => html`<bdi>${text}</bdi>`;
-
-function party({ name, address, phone, taxNumber }: Party, { t, format }: Translator): Html {
-  const details = [
-    address,
-    phone && format.code(phone),
-    taxNumber && t("print.taxNumber", { number: format.code(taxNumber) }),
-  ];
-  return html`<p class="name">${isolated(name)}</p>
-    ${details.map((detail) => detail && html`<p>${isolated(detail)}</p>`)}`;
-}
-
-const factList = (facts?: Optional<Fact>): Html =>
-  html`<div class="facts">
-    ${withValues(facts).map(
-      ({ label, value, strong }) =>
-        html`<div class="fact ${strong && "strong"}">
-          <span class="label">${label}</span><span class="value">${isolated(value)}</span>
-        </div>`,
-    )}
-  </div>`;
 
 function table({ heading, columns, rows, sums }: Table, splitTables: boolean): Html {
   const cells = (row: readonly string[]): Html[] =>
@@ -69,42 +39,43 @@ function table({ heading, columns, rows, sums }: Table, splitTables: boolean): H
   </section>`;
 }
 
-/** A whole HTML page. `splitTables` is for WebKit, which prints a table's headings only once. */
-export function renderPage(page: PrintedPage, translator: Translator, splitTables: boolean = false): string {
+export interface Layout {
+  /** A data URI. */
+  logo?: string | null;
+  /** For WebKit, which prints a table's headings only once. */
+  splitTables?: boolean;
+}
+
+/** A longer note goes under the totals, which then stay with the last lines. */
+const fitsBesideTotals = ({ value }: { value: string }): boolean =>
+  value.length <= 240 && value.split("\n").length <= 5;
+
+/** A whole HTML page. */
+export function renderPage(page: PrintedPage, translator: Translator, layout: Layout = {}): string {
   const { title, subtitle, stamp, from, to, signatures } = page;
-  const name = [title, subtitle, stamp].filter(Boolean).join(" · ");
-  return html`<!doctype html>
-    <html lang="${translator.language}" dir="${translator.direction}">
-      <head>
-        <meta charset="utf-8" />
-        <title>${name}</title>
-        ${styleSheet(name)}
-      </head>
-      <body>
-        <header>
-          <div>${party(from, translator)}</div>
-          <div class="title">
-            <h1>${title}</h1>
-            ${subtitle && html`<p class="name">${isolated(subtitle)}</p>`}
-            ${stamp && html`<p class="stamp">${stamp}</p>`}
-          </div>
-        </header>
-        <div class="parties">
-          <div>${to && [html`<h2>${to.label}</h2>`, party(to, translator)]}</div>
-          ${factList(page.facts)}
+  const notes = withValues(page.notes);
+  return documentOf(
+    page,
+    translator,
+    styleSheet(nameOf(page)),
+    html`<header>
+        <div>${logoOf(layout.logo)}${party(from, translator)}</div>
+        <div class="title">
+          <h1>${title}</h1>
+          ${subtitle && html`<p class="name">${isolated(subtitle)}</p>`}
+          ${stamp && html`<p class="stamp">${stamp}</p>`}
         </div>
-        ${present(page.tables).map((each) => table(each, splitTables))}
-        <div class="ending">
-          <div>
-            ${withValues(page.notes).map(
-              ({ label, value }) =>
-                html`<h2>${label}</h2>
-                  <p class="note">${isolated(value)}</p>`,
-            )}
-          </div>
-          ${factList(page.totals)}
-        </div>
-        ${signatures && html`<div class="signatures">${signatures.map((label) => html`<div>${label}</div>`)}</div>`}
-      </body>
-    </html>`.source;
+      </header>
+      <div class="parties">
+        <div>${to && [html`<h2>${to.label}</h2>`, party(to, translator)]}</div>
+        ${factList(page.facts)}
+      </div>
+      ${present(page.tables).map((each) => table(each, layout.splitTables ?? false))}
+      <div class="ending">
+        <div>${notes.filter(fitsBesideTotals).map(note)}${pictureOf(page)}</div>
+        ${factList(page.totals, page.footnote)}
+      </div>
+      <section>${notes.filter((each) => !fitsBesideTotals(each)).map(note)}</section>
+      ${signatures && html`<div class="signatures">${signatures.map((label) => html`<div>${label}</div>`)}</div>`}`,
+  );
 }

@@ -59,6 +59,26 @@ export const styleSheet = (footer: string): Html =>
       font-size: 14px;
       font-weight: 700;
     }
+    .logo {
+      display: block;
+      max-width: 220px;
+      max-height: 72px;
+      margin-bottom: 8px;
+    }
+    figure {
+      width: 132px;
+      font-size: 10px;
+      text-align: center;
+      color: #475569;
+    }
+    figure img {
+      width: 100%;
+    }
+    .footnote {
+      margin-top: 4px;
+      font-size: 10px;
+      color: #475569;
+    }
     .title {
       flex: none;
       max-width: 50%;
@@ -148,7 +168,7 @@ export const styleSheet = (footer: string): Html =>
       white-space: nowrap;
     }
     .figure {
-      padding-inline-start: 18px;
+      padding-inline-start: 10px;
       text-align: end;
       font-variant-numeric: tabular-nums;
     }

@@ -1,4 +1,6 @@
+import { addDays } from "@/ledger/dates/calendar";
 import { correctDocument } from "@/ledger/documents/correct";
+import { noteShared, setLogo } from "@/ledger/documents/letterhead";
 import { setNextNumber } from "@/ledger/documents/numbers";
 import {
   acceptQuote,
@@ -8,6 +10,8 @@ import {
   issueDocument,
   reviseDocument,
 } from "@/ledger/documents/operations";
+import { INTERVALS } from "@/ledger/documents/repeatDates";
+import { repeatingInvoices, repeatInvoice, stopRepeating, takeTurns } from "@/ledger/documents/repeats";
 import { returnWithoutInvoice } from "@/ledger/documents/returns";
 import { recordSale } from "@/ledger/documents/sale";
 import type { World } from "../world";
@@ -77,6 +81,21 @@ export const DOCUMENTS = [
     const mended = w.dice.chance(0.5) ? await content(w, side, contactId) : { lines: repriced };
     return { ...mended, id, contactId: contactId || null, paidInFull: w.dice.chance(0.5) };
   }),
+  move(noteShared, 1, (w) => w.id("documents")),
+  move(setLogo, 1, (w) =>
+    w.dice.pick(["data:image/png;base64,AAAA", "data:image/png;base64,BBBB", "logo.png"]),
+  ),
+  move(repeatInvoice, 2, async (w) => ({
+    invoiceId: await w.id("documents", "type = 'invoice' AND side = 'sale' AND state = 'issued'"),
+    every: w.dice.pick(INTERVALS),
+    nextDate: addDays(w.book.today, w.dice.between(-20, 3)),
+    lastDate: w.dice.maybe(0.2, w.book.today) ?? null,
+  })),
+  move(takeTurns, 2, async (w) => ({
+    turns: (await repeatingInvoices(w.book)).ready.filter(() => w.dice.chance(0.7)).slice(0, 3),
+    as: w.dice.pick(["issued", "issued", "draft", "skipped"] as const),
+  })),
+  move(stopRepeating, 1, (w) => w.id("repeats", "id % 3 = 0")),
   move(acceptQuote, 1, (w) => w.id("documents", "type = 'quote'")),
   move(returnWithoutInvoice, 2, async (w) => {
     const side = w.side();

@@ -51,7 +51,7 @@ export const FOLLOWERS = [
     const refundAccountId = await accountOf(w, id);
     const countOrders = w.dice.maybe(0.3, { goods: "afterAll", money: "before" } as const);
     const money = w.dice.pick([{}, { refundAccountId }, { refundAsPaid: true }, { neverPaid: true }]);
-    return { id, countOrders, ...money };
+    return { id, countOrders, refundDeposits: w.dice.chance(0.5), ...money };
   }),
   move(returnInvoiceLines, 5, async (w) => {
     const invoiceId = await w.id("documents", "type = 'invoice' AND state = 'issued'");

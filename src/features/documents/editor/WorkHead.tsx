@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import { addDays } from "@/ledger/dates/calendar";
 import { LONGEST_NAME, LONGEST_NOTE } from "@/ledger/text/fields";
 import { ContactPicker, WarehousePicker } from "@/shared/business/pickers";
+import { dueDateLabel } from "@/shared/business/papers";
 import { Button, Field, Inline, Input, Row, Rows, Sheet } from "@/shared/components";
 import { useBook } from "@/shared/data";
 import { DateInput } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
-import { dueDateLabel } from "../labels";
 import type { Editing } from "./useWork";
 
 /** Everything but the lines. */

@@ -2,10 +2,11 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ListedDocument } from "@/ledger/documents/listed";
+import { kindName } from "@/shared/business/papers";
 import { Amount, Row } from "@/shared/components";
 import { useBook } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { kindName, statusPills, TYPE_ICONS } from "../labels";
+import { statusPills, TYPE_ICONS } from "../labels";
 
 export function DocumentRow({ document }: { document: ListedDocument }): ReactElement {
   const { t } = useTranslation();

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { SIDES } from "@/ledger/contacts/model";
 import { LIST_STATUSES } from "@/ledger/documents/list";
 import { DOCUMENT_TYPES } from "@/ledger/documents/model";
+import { kindName } from "@/shared/business/papers";
 import { Chip, ChipBar, FilterChip } from "@/shared/components";
 import { PeriodPicker } from "@/shared/form";
-import { kindName } from "../labels";
 import { changeFilter, type Filter } from "./useFilter";
 
 export function Filters({ filter }: { filter: Filter }): ReactElement {

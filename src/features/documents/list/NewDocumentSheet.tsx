@@ -2,8 +2,9 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SIDES, type Side } from "@/ledger/contacts/model";
 import { DOCUMENT_TYPES } from "@/ledger/documents/model";
+import { kindName } from "@/shared/business/papers";
 import { Row, Rows, Segmented, Sheet } from "@/shared/components";
-import { kindName, TYPE_ICONS } from "../labels";
+import { TYPE_ICONS } from "../labels";
 import { openNewDocument } from "../routes";
 
 /** It is open while mounted. */

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { WAITING_STATUSES, type WaitingCounts } from "@/ledger/documents/list";
 import type { Unfinished } from "@/ledger/documents/unfinished";
+import { kindName } from "@/shared/business/papers";
 import { Card, ChipBar, Row, Rows, Text } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
 import { space } from "@/shared/theme";
-import { kindName } from "../labels";
 import { openNewDocument } from "../routes";
 import { changeFilter } from "./useFilter";
 

@@ -4,9 +4,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { nextTypesOf, type DocumentType } from "@/ledger/documents/model";
 import type { DocumentView } from "@/ledger/documents/view";
+import { kindName } from "@/shared/business/papers";
 import { Icon, Text, Touchable } from "@/shared/components";
 import { makeStyles, radius, space } from "@/shared/theme";
-import { kindName, TYPE_ICONS } from "../labels";
+import { TYPE_ICONS } from "../labels";
 
 /** The steps that the chain can still take. */
 function stepsAhead({ chain }: DocumentView): DocumentType[] {

@@ -9,6 +9,7 @@ import { editedDocumentWork } from "@/ledger/documents/unfinished";
 import type { DocumentView } from "@/ledger/documents/view";
 import { keptWork } from "@/ledger/work/unfinished";
 import { LineTotals } from "@/shared/business/lines";
+import { lineAmount, lineTerms } from "@/shared/business/papers";
 import {
   Amount,
   Banner,
@@ -22,8 +23,6 @@ import {
 } from "@/shared/components";
 import { useLedgerQuery, wholeList } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { lineAmount } from "../paper/documentPage";
-import { lineTerms } from "../paper/documentText";
 import { ChainStrip } from "./ChainStrip";
 import { Overview } from "./Overview";
 import { Settlings } from "./Settlings";

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { DocumentView } from "@/ledger/documents/view";
+import { kindName } from "@/shared/business/papers";
 import { ActionSheet, Screen } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
 import { CancelSheet } from "../corrections/CancelSheet";
-import { kindName } from "../labels";
 import { WithDocument } from "../WithDocument";
 import { DocumentBody } from "./DocumentBody";
 import { NextStepBar } from "./NextStepBar";

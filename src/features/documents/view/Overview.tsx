@@ -5,12 +5,13 @@ import { StyleSheet, View } from "react-native";
 import { isOverdue } from "@/ledger/documents/listed";
 import { canBeRevised } from "@/ledger/documents/operations";
 import type { DocumentView } from "@/ledger/documents/view";
+import { contactLabel, dueDateLabel } from "@/shared/business/papers";
 import { Amount, Detail, Pill, Row, Rows, Summary } from "@/shared/components";
 import { useBook } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { useWarehouseChoice } from "@/shared/business/pickers";
 import { space } from "@/shared/theme";
-import { contactLabel, dueDateLabel, statusPills } from "../labels";
+import { statusPills } from "../labels";
 
 /** Who it is for, where it stands and what it comes to. */
 export function Overview({ view }: { view: DocumentView }): ReactElement {

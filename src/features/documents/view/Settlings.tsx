@@ -2,9 +2,10 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { DocumentView, Settling } from "@/ledger/documents/view";
+import { kindName } from "@/shared/business/papers";
 import { Amount, Row, Rows, Section } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
-import { kindName, TYPE_ICONS } from "../labels";
+import { TYPE_ICONS } from "../labels";
 
 /** The payments, credits and returns against a document, each opening its record. */
 export function Settlings({ view }: { view: DocumentView }): ReactElement {

@@ -6,14 +6,12 @@ import { canBeReturned } from "@/ledger/documents/outlook";
 import { newDocumentWork } from "@/ledger/documents/unfinished";
 import type { DocumentView } from "@/ledger/documents/view";
 import { keepWork } from "@/ledger/work/unfinished";
+import { usePapers } from "@/shared/business/papers";
 import { toast, type SheetAction } from "@/shared/components";
 import { useBook, useDeletion, useLedgerOperation, useShop } from "@/shared/data";
 import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
-import { useSharing } from "@/shared/print";
 import { copyOf } from "../editor/work";
-import { kindName, TYPE_ICONS } from "../labels";
-import { documentPage } from "../paper/documentPage";
-import { documentText } from "../paper/documentText";
+import { TYPE_ICONS } from "../labels";
 import { openNewDocument } from "../routes";
 
 type Offered = SheetAction | false;
@@ -31,7 +29,7 @@ export function useDocumentActions(view: DocumentView, onCancel: () => void): Do
   const book = useBook();
   const shop = useShop();
   const messageOf = useErrorMessage();
-  const { sharePdf, shareText } = useSharing(view.contact?.language);
+  const { sharePdf, shareText } = usePapers();
   const accepting = useLedgerOperation(acceptQuote);
   const remove = useDeletion(deleteDocument, "/documents");
   const { id, contactId, side, state } = view;
@@ -69,13 +67,12 @@ export function useDocumentActions(view: DocumentView, onCancel: () => void): Do
       {
         icon: "file-pdf-box",
         label: t("print.sharePdf"),
-        onPress: () => sharePdf((translator) => documentPage(view, shop, translator)),
+        onPress: () => sharePdf(id),
       },
       {
         icon: "message-text-outline",
         label: t("print.shareText"),
-        onPress: () =>
-          shareText((translator) => documentText(view, shop, translator), view.number ?? kindName(t, view)),
+        onPress: () => shareText(id),
       },
     ],
     likely: collect || edit,

@@ -1,0 +1,3 @@
+export { contactLabel, dueDateLabel, inUnitOf, kindName, lineAmount, lineTerms } from "./names";
+export { ReferenceWarning } from "./ReferenceWarning";
+export { usePapers } from "./usePapers";

@@ -1,0 +1,2 @@
+export { documentPage } from "./documentPage";
+export { documentText } from "./documentText";
