@@ -13,9 +13,12 @@ export interface Cut {
   nextEdge: string;
 }
 
+/** Within 64 bits, since in a browser expo-sqlite binds a larger whole number as null. */
+const FAR_END = 9e18;
+
 /** By a whole number that leads an index. Rows with the same number stay together. */
 export const byRows = (table: string, key: string, rows: number): Cut => ({
-  whole: { after: -Number.MAX_VALUE, last: Number.MAX_VALUE },
+  whole: { after: -FAR_END, last: FAR_END },
   nextEdge: `SELECT ${key} FROM ${table} WHERE ${key} > edge ORDER BY ${key} LIMIT 1 OFFSET ${rows}`,
 });
 
