@@ -1,0 +1,1 @@
+export { PaymentCodeScreen as default } from "@/features/payments/PaymentCodeScreen";

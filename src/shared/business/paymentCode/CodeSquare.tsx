@@ -1,0 +1,14 @@
+import type { ReactElement } from "react";
+import Svg, { Path, Rect } from "react-native-svg";
+import { drawingOf } from "./drawing";
+
+/** Black on white in any theme, since not every bank's reader takes the reverse. */
+export default function CodeSquare({ text, width }: { text: string; width: number }): ReactElement {
+  const { size, path } = drawingOf(text);
+  return (
+    <Svg width={width} height={width} viewBox={`0 0 ${size} ${size}`}>
+      <Rect width={size} height={size} fill="white" />
+      <Path d={path} fill="black" />
+    </Svg>
+  );
+}

@@ -1,0 +1,3 @@
+export { CodeCard } from "./CodeCard";
+export { PaymentCodeButton } from "./PaymentCodeButton";
+export { paymentCodeFor } from "./payloads";
