@@ -13,8 +13,8 @@ export interface Cut {
   nextEdge: string;
 }
 
-/** Within 64 bits, since in a browser expo-sqlite binds a larger whole number as null. */
-const FAR_END = 9e18;
+/** In a browser expo-sqlite gives a larger whole number back as a bigint, and past 64 bits binds it as null. */
+const FAR_END = Number.MAX_SAFE_INTEGER;
 
 /** By a whole number that leads an index. Rows with the same number stay together. */
 export const byRows = (table: string, key: string, rows: number): Cut => ({
