@@ -5,6 +5,10 @@ import type { SchemaPart } from "./part";
 export const unitsOfLine = (line: string): string =>
   `coalesce(${line}.qty * ${line}.pack_size / 1000, ${line}.qty)`;
 
+/** All but the plain sales invoices, which are most of a book. A query that reads their indexes says the same. */
+export const RARE_DOCUMENT = "(type <> 'invoice' OR side <> 'sale' OR stage IS NOT NULL)";
+export const STAGE = "ifnull(stage, '')";
+
 export const DOCUMENTS: SchemaPart = {
   tables: {
     documents: `(
@@ -113,6 +117,13 @@ export const DOCUMENTS: SchemaPart = {
       done_early TEXT NOT NULL DEFAULT '[]' CHECK (json_valid(done_early))
     ) STRICT`,
 
+    // Names under which a contact's older documents still stand, for the search.
+    former_names: `(
+      contact_id INTEGER NOT NULL REFERENCES contacts ON DELETE CASCADE,
+      name TEXT NOT NULL,
+      PRIMARY KEY (contact_id, name)
+    ) STRICT, WITHOUT ROWID`,
+
     logo: `(
       only_row INTEGER PRIMARY KEY CHECK (only_row = 1),
       -- A data URI, so that a page prints it without reading a file.
@@ -129,11 +140,14 @@ export const DOCUMENTS: SchemaPart = {
     CREATE INDEX corrections ON documents (corrects_id) WHERE corrects_id IS NOT NULL;
     CREATE INDEX documents_by_repeat ON documents (repeat_id, issue_date) WHERE repeat_id IS NOT NULL;
     CREATE INDEX pending_orders ON documents (issue_date) WHERE type = 'order' AND state <> 'cancelled' AND NOT converted;
-    CREATE INDEX documents_by_stage ON documents (stage, type, side, issue_date) WHERE stage IS NOT NULL;
-    CREATE INDEX staged_by_contact ON documents (contact_id, side, type, stage, issue_date)
-      WHERE contact_id IS NOT NULL AND stage IS NOT NULL;
-    CREATE INDEX rarer_by_contact ON documents (contact_id, side, type, issue_date)
-      WHERE (type <> 'invoice' OR side <> 'sale');
+    CREATE INDEX rare_documents ON documents (side, type, ${STAGE}, issue_date) WHERE ${RARE_DOCUMENT};
+    CREATE INDEX rare_by_contact ON documents (contact_id, side, type, ${STAGE}, issue_date) WHERE ${RARE_DOCUMENT};
+    CREATE INDEX references_by_date ON documents (issue_date, reference, contact_id) WHERE reference IS NOT NULL;
     CREATE INDEX documents_by_reference ON documents (reference COLLATE NOCASE) WHERE reference IS NOT NULL;
     CREATE INDEX unpriced_lines ON document_lines (product_id) WHERE purchase_price = '0';`,
+  triggers: `
+    CREATE TRIGGER contact_renamed AFTER UPDATE OF name ON contacts
+    WHEN new.name <> old.name AND EXISTS (SELECT 1 FROM documents WHERE contact_id = old.id) BEGIN
+      INSERT INTO former_names VALUES (old.id, old.name) ON CONFLICT DO NOTHING;
+    END;`,
 };

@@ -2,13 +2,14 @@ import { beforeAll, describe, expect, test } from "vitest";
 import { CASH, linesFor, newBook } from "../../../tests/support/book";
 import { allRows } from "../../../tests/support/pages";
 import { SIDES } from "../contacts/model";
-import { addContact } from "../contacts/operations";
+import { addContact, updateContact } from "../contacts/operations";
 import { addDays } from "../dates/calendar";
 import { cancelDocument } from "./cancel";
 import { convertDocument } from "./convert";
 import { findDocuments, LIST_STATUSES, waitingDocuments } from "./list";
 import { isOverdue } from "./listed";
 import { DOCUMENT_TYPES } from "./model";
+import { setNextNumber } from "./numbers";
 import { acceptQuote, createDocument } from "./operations";
 import { returnWithoutInvoice } from "./returns";
 import { recordSale } from "./sale";
@@ -27,7 +28,7 @@ beforeAll(async () => {
   for (let round = 0; round < 45; round++) {
     // Out of order, with ties, and across the new year.
     const then = { ...book, today: addDays(TODAY, -((round * 7) % 30)) };
-    const name = round === 3 ? "Pagès 100%" : `Trader ${round}`;
+    const name = round === 3 ? "Pagès 100%" : `Trader ${round % 4 ? "North" : "South"} ${round}`;
     const contactId = await addContact(book, { name, type: "both", paymentTermDays: 10 });
     const side = SIDES[round % 2];
     const type = DOCUMENT_TYPES[(round >> 1) % 4];
@@ -84,8 +85,7 @@ test.each([undefined, ...LIST_STATUSES])("status %s goes with every other filter
       expect(await allPages({ ...filter, ...period })).toEqual(
         wanted.filter(({ issueDate }) => issueDate >= period.from && issueDate <= period.to),
       );
-      // The first matches many contacts, and the second a few.
-      for (const words of [["Trader"], ["Trader", "1"]]) {
+      for (const words of [["Trader"], ["South", "Trader"]]) {
         expect(await allPages({ ...filter, text: words.join(" ") })).toEqual(
           wanted.filter(({ contactName }) => words.every((word) => contactName?.includes(word))),
         );
@@ -116,6 +116,46 @@ describe("searching", () => {
       expect(await numbersFound(number.slice(0, typed)), number.slice(0, typed)).toContain(number);
     expect(await numbersFound("INV-2025")).not.toContain("INV-2026-0012");
     expect(await numbersFound("INV", { type: "quote" })).toEqual([]);
+  });
+
+  test("what the text names outright comes first, and once", async () => {
+    const shop = await newBook(TODAY);
+    const [bob, mill] = [
+      await addContact(shop, { name: "Bob Ray" }),
+      await addContact(shop, { name: "Mill", type: "supplier" }),
+    ];
+    const sell = async (next, contactId) => {
+      await setNextNumber(shop, { prefix: "INV", year: "2026", next });
+      await recordSale(shop, { contactId, lines: linesFor(1_00), accountId: CASH });
+    };
+    const buy = (reference) =>
+      createDocument(shop, {
+        type: "invoice",
+        side: "purchase",
+        contactId: mill,
+        lines: linesFor(1_00),
+        reference,
+      });
+    await sell(458, bob);
+    await sell(1383);
+    for (let next = 13_830; next < 13_840; next++) await sell(next, bob);
+    await buy("BB 4471/26");
+    await buy("BB 44710");
+    await buy("458");
+    await updateContact(shop, { id: bob, name: "Robert Ltd" });
+    const found = async (text) => (await allRows(shop, findDocuments, { text })).map(({ number }) => number);
+
+    expect(await found("INV-2026-1383")).toEqual([
+      "INV-2026-1383",
+      ...[9, 8, 7, 6, 5, 4, 3, 2, 1, 0].map((last) => `INV-2026-1383${last}`),
+    ]);
+    for (const text of ["4471", "bb 4471"])
+      expect(await found(text)).toEqual(["PIN-2026-0001", "PIN-2026-0002"]);
+    expect(await found("mill 4471")).toEqual(["PIN-2026-0001"]);
+    for (const text of ["bob 458", "458 robert", "bob inv 458"])
+      expect(await found(text)).toEqual(["INV-2026-0458"]);
+    expect(await found("bob 1383")).toEqual([]);
+    expect(await found("bob ray")).toHaveLength(11);
   });
 
   test("a reference, an accented name and signs are taken as typed", async () => {

@@ -41,6 +41,10 @@ const GATHER_COUNTS = `
   WHERE reason = 'adjust' AND batch_id IN (SELECT id FROM stock_batches WHERE kind = 'count')
   UNION ALL SELECT product_id, warehouse_id, date, NULL FROM matched_counts ORDER BY date`;
 
+const GATHER_FORMER_NAMES = `
+  INSERT INTO former_names
+  SELECT DISTINCT contact_id, contact_name FROM documents JOIN contacts c ON c.id = contact_id WHERE contact_name <> c.name`;
+
 const dropping = (...tables: string[]): string => tables.map((table) => `DROP TABLE ${table};`).join("");
 
 export async function toVersion3(sql: Sql, report: Progress): Promise<void> {
@@ -53,6 +57,7 @@ export async function toVersion3(sql: Sql, report: Progress): Promise<void> {
     else await sql.script(`CREATE TABLE ${table} ${definition}`);
   }
   await sql.script(LINK_CHAINS + GATHER_COUNTS);
+  await sql.script(GATHER_FORMER_NAMES);
   await splitDrafts(sql);
   await sql.script(dropping("matched_counts", "drafts"));
 }
