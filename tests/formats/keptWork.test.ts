@@ -2,11 +2,13 @@ import { expect, test } from "vitest";
 import { openDatabase } from "@/database/open";
 import { appendRows } from "@/database/rows";
 import { workSchema } from "@/features/documents/editor/work";
-import { COUNT_WORK } from "@/features/stock/countWork";
 import { deviceNote } from "@/ledger/business/deviceNotes";
 import { businessDetails } from "@/ledger/business/queries";
 import { recordSale } from "@/ledger/documents/sale";
 import { editedDocumentWork, newDocumentWork, unfinishedDocuments } from "@/ledger/documents/unfinished";
+import { productDetail } from "@/ledger/products/detail";
+import { applyCount } from "@/ledger/stock/counting";
+import { openCounts } from "@/ledger/stock/openCounts";
 import { keptWork } from "@/ledger/work/unfinished";
 import { CART } from "@/store/cart";
 import { nodeDriver } from "../../tools/sqlite/nodeDriver";
@@ -58,14 +60,17 @@ test("a kept cart fits today's screen, and goes when it is saved", async () => {
   expect(await keptWork(book, CART)).toBeNull();
 });
 
-test("so does a kept count", async () => {
-  const warehouse = { id: 1, name: "Main" };
-  const line = { id: 1, name: "Rice", unit: "kg", counted: 9000, expected: 10_000 };
-  const book = await migrated({ count: { warehouse, lines: [{ ...line, purchasePrice: 1_20 }] } });
-  expect(await read(book, COUNT_WORK, COUNT_WORK.schema)).toMatchObject({
-    warehouse,
-    lines: [{ ...line, purchasePrice: "120" }],
-  });
+test("a kept count goes on, also in a warehouse that was deleted and whose name was taken again", async () => {
+  const line = { id: 1, name: "Rice", unit: "kg", purchasePrice: 1_20, counted: 9000, expected: 0 };
+  const book = await migrated(
+    { count: { warehouse: { id: 2, name: "Shed" }, lines: [line, { ...line, id: 7 }] } },
+    `INSERT INTO warehouses (name, deleted) VALUES ('Shed', 1), ('Shed', 0);
+     INSERT INTO products (kind, name, vat_rate, purchase_price, sale_price, min_stock, search)
+       VALUES ('product', 'Rice', 0, 120, 200, 0, 'rice');`,
+  );
+  expect(await openCounts(book)).toEqual([{ warehouseId: 2, name: "Shed (2)", productCount: 1 }]);
+  await applyCount(book, 2);
+  expect((await productDetail(book, 1)).levels).toMatchObject([{ qty: 0 }, { qty: 9000 }, { qty: 0 }]);
 });
 
 test("and unsaved documents, of which the new ones are offered latest first", async () => {

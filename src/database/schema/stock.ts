@@ -21,7 +21,7 @@ export const STOCK: SchemaPart = {
       undone INTEGER NOT NULL DEFAULT 0 CHECK (${isFlag("undone")})
     ) STRICT`,
 
-    // Rows are only ever added. A cancellation or an undo adds a reversal.
+    // A quantity never changes: a cancellation or an undo adds a reversal. Only a mistyped price is mended in place.
     stock_movements: `(
       id INTEGER PRIMARY KEY,
       product_id INTEGER NOT NULL REFERENCES products,
@@ -49,13 +49,31 @@ export const STOCK: SchemaPart = {
       batch_id INTEGER REFERENCES stock_batches
     ) STRICT`,
 
+    // What has been counted and not yet applied. A product that is counted again gets a new row.
+    open_counts: `(
+      id INTEGER PRIMARY KEY,
+      product_id INTEGER NOT NULL REFERENCES products ON DELETE CASCADE,
+      warehouse_id INTEGER NOT NULL REFERENCES warehouses,
+      date TEXT NOT NULL CHECK (${isDate("date")}),
+      counted INTEGER NOT NULL CHECK (counted >= 0),
+      -- The book's stock at that moment, with what was entered later and had happened by then.
+      expected INTEGER NOT NULL,
+      -- What the book changed by between two parts of a tally. Null when nothing moved.
+      moved INTEGER,
+      last_movement_id INTEGER NOT NULL,
+      ${staysExact("expected")}
+    ) STRICT`,
+
     // Purchase prices that the owner took from a delivery, so that undoing it can take them back.
     delivered_prices: `(
       id INTEGER PRIMARY KEY,
       product_id INTEGER NOT NULL REFERENCES products ON DELETE CASCADE,
+      -- Null for the product itself.
+      pack_id INTEGER REFERENCES packs ON DELETE CASCADE,
       document_id INTEGER REFERENCES documents,
       batch_id INTEGER REFERENCES stock_batches,
-      earlier_price TEXT NOT NULL CHECK (${isDecimal("earlier_price")}),
+      -- Null for a pack that had none of its own.
+      earlier_price TEXT CHECK (${isDecimal("earlier_price")}),
       price TEXT NOT NULL CHECK (${isDecimal("price")}),
       CHECK ((document_id IS NULL) <> (batch_id IS NULL))
     ) STRICT`,
@@ -77,6 +95,10 @@ export const STOCK: SchemaPart = {
     CREATE INDEX stock_movements_by_document ON stock_movements (document_id) WHERE document_id IS NOT NULL;
     CREATE INDEX stock_movements_by_batch ON stock_movements (batch_id) WHERE batch_id IS NOT NULL;
     CREATE INDEX stock_counts_by_product ON stock_counts (product_id, warehouse_id, date);
+    CREATE UNIQUE INDEX one_open_count ON open_counts (product_id, warehouse_id);
+    CREATE INDEX open_counts_by_warehouse ON open_counts (warehouse_id);
+    CREATE INDEX prices_by_product ON delivered_prices (product_id);
+    CREATE INDEX prices_by_pack ON delivered_prices (pack_id) WHERE pack_id IS NOT NULL;
     CREATE INDEX prices_by_document ON delivered_prices (document_id) WHERE document_id IS NOT NULL;
     CREATE INDEX prices_by_batch ON delivered_prices (batch_id) WHERE batch_id IS NOT NULL;`,
   triggers: `

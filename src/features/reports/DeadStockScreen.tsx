@@ -15,20 +15,41 @@ export function DeadStockScreen(): ReactElement {
   const { baseCurrency } = useShop();
   const query = useLedgerPages(deadStock, {});
   const value = query.firstPage?.ranking;
+  const noneDead = (
+    <EmptyState
+      icon="check-circle-outline"
+      tone="success"
+      title={t("reports.dead.empty")}
+      message={t("reports.dead.emptyHint", { count: DEAD_AFTER_DAYS })}
+    />
+  );
   return (
     <ReportScreen
       name="dead"
       covers={book.today}
       query={query}
       csvOf={() => async (csv, target) =>
-        csv.writeDeadStock(target, (await deadStock(book, { whole: true })).rows, baseCurrency)
+        csv.writeDeadStock(
+          target,
+          (await deadStock(book, { whole: true })).rows.filter(({ isNew }) => !isNew),
+          baseCurrency,
+        )
       }
     >
       <PagedList
         query={query}
         keyOf={({ productId }) => productId}
-        header={!!value?.products.length && <StockValueCard value={value} />}
-        headingOf={() => t("reports.dead.hint", { count: DEAD_AFTER_DAYS })}
+        header={
+          value &&
+          (value.products.length > value.newCount ? (
+            <StockValueCard value={value} />
+          ) : (
+            value.newCount > 0 && noneDead
+          ))
+        }
+        headingOf={({ isNew }) =>
+          t(isNew ? "stock.tooNewToBeDead" : "reports.dead.hint", { count: DEAD_AFTER_DAYS })
+        }
         renderRow={(product) => (
           <StockRow
             product={product}
@@ -39,14 +60,7 @@ export function DeadStockScreen(): ReactElement {
             }
           />
         )}
-        empty={
-          <EmptyState
-            icon="check-circle-outline"
-            tone="success"
-            title={t("reports.dead.empty")}
-            message={t("reports.dead.emptyHint", { count: DEAD_AFTER_DAYS })}
-          />
-        }
+        empty={noneDead}
       />
     </ReportScreen>
   );

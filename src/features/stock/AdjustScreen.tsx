@@ -1,57 +1,58 @@
 import type { ReactElement } from "react";
-import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import type { z } from "zod";
 import { ADJUSTMENT_REASONS, adjustStock } from "@/ledger/stock/adjust";
-import { WarehouseField } from "@/shared/business/pickers";
-import { useBook, useLedgerOperation } from "@/shared/data";
-import { SegmentedField, useAppForm } from "@/shared/form";
-import { MovementForm } from "./components/MovementForm";
-import { StockChange } from "./components/StockChange";
-import { WithStart, type Start } from "./components/WithStart";
-import { shortLines, useStockLevels } from "./hooks/useStockLevels";
-import { adjustmentSchema, blankMovement } from "./validation";
+import { WarehousePicker } from "@/shared/business/pickers";
+import { Segmented } from "@/shared/components";
+import { useLedgerOperation } from "@/shared/data";
+import { withId, WithStart, type Start } from "./components/WithStart";
+import { MovingScreen } from "./moving/MovingScreen";
+import { StockChange } from "./moving/StockChange";
+import { useMoving } from "./moving/useMoving";
+import { inStockUnits, useQuantities } from "./moving/useQuantities";
+import { adjustmentSchema, blankMoving, STOCK_WORK } from "./moving/work";
 
 export function AdjustScreen(): ReactElement {
   const { t } = useTranslation();
-  return <WithStart title={t("stock.adjust.title")}>{(start) => <AdjustForm {...start} />}</WithStart>;
+  return <WithStart title={t("stock.adjust.title")}>{(start) => <TakingOut {...start} />}</WithStart>;
 }
 
-function AdjustForm({ product, warehouses, source }: Start): ReactElement {
+function TakingOut({ product, warehouses, byDefault, source = byDefault }: Start): ReactElement {
   const { t } = useTranslation();
-  const { today } = useBook();
-  const adjust = useLedgerOperation(adjustStock);
-  const form = useAppForm(adjustmentSchema, {
-    ...blankMovement(source.id, today, product),
-    reason: "spoilage",
-  });
-  const [lines, warehouseId] = useWatch({ control: form.control, name: ["lines", "warehouseId"] });
-  const levelOf = useStockLevels(lines);
+  const work = useMoving<z.infer<typeof adjustmentSchema>>(
+    {
+      ...STOCK_WORK.adjustment,
+      schema: adjustmentSchema,
+      blank: { ...blankMoving(source.id, product), reason: "spoilage" },
+    },
+    product,
+  );
+  const { reason, date, note } = work.content;
+  const warehouse = withId(warehouses, work.content.warehouseId) ?? source;
+  const priced = useQuantities(work.content.lines, warehouse.id);
+  const adjust = useLedgerOperation(adjustStock, { token: work.token });
   return (
-    <MovementForm
-      form={form}
+    <MovingScreen
       title={t("stock.adjust.title")}
-      withArchived
-      onSave={async (adjustment) => `/stock/${await adjust.run(adjustment)}` as const}
+      {...{ work, priced }}
+      warehouseId={warehouse.id}
+      onSave={async (lines) =>
+        `/stock/${await adjust.run({ reason, warehouseId: warehouse.id, lines: inStockUnits(lines), date: date ?? undefined, note })}` as const
+      }
+      busy={adjust.busy}
       savedMessage={t("stock.adjust.saved")}
-      short={shortLines(lines, warehouseId, levelOf)}
       above={
         <>
-          <SegmentedField
-            form={form}
-            name="reason"
+          <Segmented
             label={t("stock.adjust.reason")}
             options={ADJUSTMENT_REASONS.map((value) => ({ value, label: t(`stock.kinds.${value}`) }))}
+            value={reason}
+            onChange={(chosen) => work.set({ reason: chosen })}
           />
-          <WarehouseField form={form} name="warehouseId" />
+          <WarehousePicker value={warehouse.id} onChange={({ id }) => work.set({ warehouseId: id })} />
         </>
       }
-      beneathLine={({ productId, qty }) => (
-        <StockChange
-          warehouseName={warehouses.find(({ id }) => id === warehouseId)?.name}
-          before={levelOf(productId, warehouseId)}
-          change={-(qty ?? 0)}
-        />
-      )}
+      beneath={(row) => <StockChange {...{ row, warehouse }} rows={priced.rows} sign={-1} />}
     />
   );
 }

@@ -1,15 +1,16 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { NO_PRICE, worth } from "@/ledger/money/unitPrice";
 import { sumOf } from "@/ledger/money/units";
-import { batchDetail, type BatchDetail, type BatchMovement } from "@/ledger/stock/batches";
+import { batchDetail, movementValue, type BatchDetail } from "@/ledger/stock/batches";
 import { useQuantityText } from "@/shared/business/stock";
 import {
   Amount,
   Banner,
+  Button,
   Card,
   Detail,
+  Inline,
   LoadingScreen,
   PagedList,
   Row,
@@ -28,16 +29,13 @@ export function BatchScreen(): ReactElement {
   return <LoadingScreen title={t("stock.title")} query={batch} />;
 }
 
-const valueOf = (movement: BatchMovement): number =>
-  movement.worth ?? worth(movement.qty, movement.unitCost ?? NO_PRICE);
-
 function LoadedBatch({ batch }: { batch: BatchDetail }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { plain, signed } = useQuantityText();
+  const { inPacks, signed } = useQuantityText();
   const placeOf = useBatchPlace();
   const { baseCurrency } = useShop();
-  const { kind, date, note, undone, supplierName } = batch;
+  const { id, kind, date, note, undone, supplierName } = batch;
   const isTransfer = kind === "transfer";
   const rows = batch.movements.filter(({ qty }) => !isTransfer || qty > 0);
 
@@ -51,7 +49,9 @@ function LoadedBatch({ batch }: { batch: BatchDetail }): ReactElement {
         {!isTransfer && (
           <Detail
             label={t("stock.value")}
-            value={<Amount value={sumOf(rows, valueOf)} currency={baseCurrency} struck={undone === 1} />}
+            value={
+              <Amount value={sumOf(rows, movementValue)} currency={baseCurrency} struck={undone === 1} />
+            }
           />
         )}
         {!!note && <Text color="secondary">{note}</Text>}
@@ -60,10 +60,28 @@ function LoadedBatch({ batch }: { batch: BatchDetail }): ReactElement {
   );
 
   return (
-    <Screen title={t(`stock.kinds.${kind}`)} scroll={false} footer={!undone && <UndoButton batch={batch} />}>
+    <Screen
+      title={t(`stock.kinds.${kind}`)}
+      scroll={false}
+      footer={
+        !undone &&
+        rows.length > 0 && (
+          <Inline>
+            <UndoButton batch={batch} />
+            {kind === "entry" && (
+              <Button
+                icon="pencil-outline"
+                label={t("stock.entry.correct")}
+                onPress={() => router.navigate(`/stock/${id}/correct`)}
+              />
+            )}
+          </Inline>
+        )
+      }
+    >
       <PagedList
         query={wholeList(rows)}
-        keyOf={({ id }) => id}
+        keyOf={(movement) => movement.id}
         renderRow={(movement) => (
           <Row
             title={movement.name}
@@ -72,13 +90,17 @@ function LoadedBatch({ batch }: { batch: BatchDetail }): ReactElement {
                 ? t("lines.each", { price: format.money(movement.unitCost, baseCurrency) })
                 : null
             }
-            value={(isTransfer ? plain : signed)(movement.qty, movement.unit)}
-            valueMeta={movement.unitCost ? format.money(valueOf(movement), baseCurrency) : undefined}
+            value={
+              kind === "entry" || isTransfer
+                ? inPacks(movement.qty, movement)
+                : signed(movement.qty, movement.unit)
+            }
+            valueMeta={movement.unitCost ? format.money(movementValue(movement), baseCurrency) : undefined}
             onPress={() => router.navigate(`/products/${movement.productId}`)}
           />
         )}
         header={header}
-        empty={null}
+        empty={<Text color="muted">{t("stock.count.explained")}</Text>}
       />
     </Screen>
   );

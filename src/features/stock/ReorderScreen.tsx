@@ -2,10 +2,11 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { FoundContact } from "@/ledger/contacts/search";
-import { lineFacts, type ProductFacts } from "@/ledger/documents/lineFacts";
+import { lastPriceOf, lineFacts } from "@/ledger/documents/lineFacts";
 import { createDocument } from "@/ledger/documents/operations";
-import { NO_PRICE, type UnitPrice } from "@/ledger/money/unitPrice";
-import { ONE_UNIT, type Quantity } from "@/ledger/money/units";
+import { termsFor, usualPrice } from "@/ledger/documents/pricing";
+import { NO_PRICE } from "@/ledger/money/unitPrice";
+import { asOrdered } from "@/ledger/products/packSizes";
 import { lowStock, type Urgency } from "@/ledger/stock/low";
 import { ContactSheet } from "@/shared/business/pickers";
 import { useQuantityText } from "@/shared/business/stock";
@@ -22,15 +23,13 @@ import {
 import { useBook, useLedgerOperation, useLedgerPages, useShop } from "@/shared/data";
 import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
 
-const qtyOf = ({ reorderQty }: Urgency): Quantity => reorderQty || ONE_UNIT;
-
 /** Turns the low-stock list, as it was filtered, into a draft purchase order. */
 export function ReorderScreen(): ReactElement {
   const { t } = useTranslation();
-  const { plain } = useQuantityText();
+  const { inPacks, toOrder } = useQuantityText();
   const book = useBook();
   const messageOf = useErrorMessage();
-  const { baseCurrency } = useShop();
+  const shop = useShop();
   const params = useLocalSearchParams<{ text?: string; category?: string; warehouseId?: string }>();
   const warehouseId = Number(params.warehouseId) || undefined;
   const low = useLedgerPages(lowStock, { text: params.text, category: params.category || null, warehouseId });
@@ -44,24 +43,22 @@ export function ReorderScreen(): ReactElement {
   const tickAll = (ticked: boolean): void =>
     setTicks(Object.fromEntries(products.map(({ productId }) => [productId, ticked])));
 
-  async function order({ id: contactId, currency }: FoundContact): Promise<void> {
-    // Product prices are in the base currency. In another, the last price with this supplier stands in.
-    const abroad = currency !== baseCurrency;
-    const { products: facts } = await lineFacts(book, {
+  async function order({ id: contactId }: FoundContact): Promise<void> {
+    const { contact, products: facts } = await lineFacts(book, {
       productIds: chosen.map(({ productId }) => productId),
-      contactId: abroad ? contactId : null,
+      contactId,
       side: "purchase",
       pricesIncludeVat: 0,
     });
-    const priceOf = (product?: ProductFacts | null): UnitPrice | undefined =>
-      abroad
-        ? product?.lastPrices.find(({ packSize }) => packSize === null)?.unitPrice
-        : product?.purchasePrice;
-    const lines = chosen.map((product) => ({
-      productId: product.productId,
-      qty: qtyOf(product),
-      unitPrice: priceOf(facts[product.productId]) ?? NO_PRICE,
-    }));
+    const terms = termsFor(shop, "purchase", contact);
+    const lines = chosen.flatMap(({ productId, reorderQty }) => {
+      const product = facts[productId];
+      if (!product) return [];
+      const { qty, pack } = asOrdered(reorderQty, product.packs);
+      // Product prices are in the base currency. In another, the last price with this supplier stands in.
+      const price = usualPrice(product, pack, terms) ?? lastPriceOf(product, pack);
+      return [{ productId, qty, pack, unitPrice: price?.unitPrice ?? NO_PRICE }];
+    });
     const id = await create.run({
       type: "order",
       side: "purchase",
@@ -95,14 +92,14 @@ export function ReorderScreen(): ReactElement {
         renderRow={(product) => (
           <CheckboxRow
             title={product.name}
-            meta={t("pickers.inStock", { qty: plain(product.stock) })}
+            meta={t("pickers.inStock", { qty: inPacks(product.stock, product) })}
             pill={
               product.onOrder > 0 && {
-                label: t("stock.reorder.onOrder", { qty: plain(product.onOrder) }),
+                label: t("stock.reorder.onOrder", { qty: inPacks(product.onOrder, product) }),
                 tone: "success",
               }
             }
-            value={plain(qtyOf(product), product.unit)}
+            value={toOrder(product.reorderQty, product)}
             checked={isTicked(product)}
             onChange={(ticked) => setTicks({ ...ticks, [product.id]: ticked })}
           />

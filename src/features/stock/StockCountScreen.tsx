@@ -1,154 +1,148 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ProductResults, ProductSearchBar, WarehousePicker } from "@/shared/business/pickers";
-import {
-  Banner,
-  Button,
-  confirm,
-  EmptyState,
-  PagedList,
-  Screen,
-  Segmented,
-  Spinner,
-} from "@/shared/components";
-import { wholeList } from "@/shared/data";
+import { discardCount } from "@/ledger/stock/counting";
+import { openCounts, type CountedProduct, type OpenCount } from "@/ledger/stock/openCounts";
+import { ProductResults, ProductSearchBar } from "@/shared/business/pickers";
+import type { ProductChoice } from "@/shared/business/pickers/productChoice";
+import { Button, Chips, confirm, LoadingScreen, Screen, Segmented } from "@/shared/components";
+import { useLedgerOperation, useLedgerQuery } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { CountedRow } from "./components/CountedRow";
-import { CountReview } from "./components/CountReview";
-import { CountSheet } from "./components/CountSheet";
-import { LastScanned } from "./components/LastScanned";
-import { Uncounted } from "./components/Uncounted";
-import { WithStart, type Start } from "./components/WithStart";
-import type { CountedProduct } from "./countWork";
-import { useCount, type CountInProgress } from "./hooks/useCount";
-
-const GOODS = { side: "purchase", goodsOnly: true, withArchived: true } as const;
+import { withId, WithStart, type Start } from "./components/WithStart";
+import { CountedSoFar, ToCount } from "./count/CountLists";
+import { CountReview } from "./count/CountReview";
+import { CountSheet } from "./count/CountSheet";
+import { useTally } from "./count/useTally";
 
 export function StockCountScreen(): ReactElement {
   const { t } = useTranslation();
-  return <WithStart title={t("stock.kinds.count")}>{(start) => <KeptCount {...start} />}</WithStart>;
-}
-
-function KeptCount({ product, source }: Start): ReactElement {
-  const { t } = useTranslation();
-  const count = useCount(source);
-  if (count.ready) return <Counting count={count} first={product} />;
+  const title = t("stock.kinds.count");
+  const open = useLedgerQuery(openCounts);
   return (
-    <Screen title={t("stock.kinds.count")}>
-      <Spinner />
-    </Screen>
+    <WithStart title={title}>
+      {(start) =>
+        open.data ? <Counting {...start} open={open.data} /> : <LoadingScreen title={title} query={open} />
+      }
+    </WithStart>
   );
 }
 
 function Counting({
-  count,
-  first,
-}: {
-  count: CountInProgress;
-  first: CountedProduct | undefined;
-}): ReactElement {
+  product,
+  warehouses,
+  byDefault,
+  source,
+  open,
+}: Start & { open: OpenCount[] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { warehouse, lines } = count;
+  const countedIn = (id: number): number =>
+    open.find(({ warehouseId }) => warehouseId === id)?.productCount ?? 0;
+  const [warehouse, setWarehouse] = useState(source ?? withId(warehouses, open[0]?.warehouseId) ?? byDefault);
+  const productCount = countedIn(warehouse.id);
   const [text, setText] = useState("");
-  const [tab, setTab] = useState<"toCount" | "counted">(lines.length > 0 ? "counted" : "toCount");
-  const [asking, setAsking] = useState(first);
+  const [tab, setTab] = useState<"toCount" | "counted">(productCount > 0 ? "counted" : "toCount");
+  const [asking, setAsking] = useState<CountedProduct | undefined>(product);
   const [reviewing, setReviewing] = useState(false);
-  const [latest] = lines;
-  if (reviewing) return <CountReview count={count} onBack={() => setReviewing(false)} />;
+  const tally = useTally(warehouse.id);
+  const discard = useLedgerOperation(discardCount, { repeatable: true });
+  if (reviewing) return <CountReview {...{ warehouse, productCount }} onBack={() => setReviewing(false)} />;
 
   async function askToDiscard(): Promise<void> {
     const question = { title: t("stock.count.discardQuestion"), message: t("stock.count.discardHint") };
     if (await confirm({ ...question, confirmLabel: t("shell.unsaved.discard"), destructive: true }))
-      count.discard();
+      discard.attempt(warehouse.id);
   }
 
-  function tally(product: CountedProduct): void {
-    count.tally(product);
-    setTab("counted");
-  }
+  const choice: ProductChoice = {
+    side: "purchase",
+    goodsOnly: true,
+    withArchived: true,
+    withoutPrices: true,
+    warehouseId: warehouse.id,
+    onPick(picked, portion, byCode) {
+      if (!byCode) return setAsking(picked);
+      tally.add(picked, portion);
+      setTab("counted");
+    },
+  };
 
-  const header = (
-    <>
-      {count.resumed && !!latest && (
-        <Banner message={t("stock.count.resumed", { warehouse: warehouse.name })} />
-      )}
-      {!latest && <WarehousePicker value={warehouse.id} onChange={count.chooseWarehouse} />}
-      <Segmented<typeof tab>
-        label={t("stock.kinds.count")}
-        options={[
-          { value: "toCount", label: t("stock.count.toCount") },
-          { value: "counted", label: t("stock.count.countedSoFar", { number: format.count(lines.length) }) },
-        ]}
-        value={tab}
-        onChange={setTab}
-      />
-    </>
+  const warehouseChoice = warehouses.length > 1 && (
+    <Chips
+      label={t("common.warehouse")}
+      options={warehouses.map(({ id, name }) => ({ value: id, label: name }))}
+      value={warehouse.id}
+      onChange={(id) => setWarehouse(withId(warehouses, id) ?? warehouse)}
+    />
   );
+  const list = {
+    warehouseId: warehouse.id,
+    onPick: setAsking,
+    header: (
+      <>
+        {warehouseChoice}
+        <Segmented<typeof tab>
+          label={t("stock.kinds.count")}
+          options={[
+            { value: "toCount", label: t("stock.count.toCount") },
+            {
+              value: "counted",
+              label: t("stock.count.countedSoFar", { number: format.count(productCount) }),
+            },
+          ]}
+          value={tab}
+          onChange={setTab}
+        />
+      </>
+    ),
+  };
 
   return (
     <Screen
       title={t("stock.kinds.count")}
-      subtitle={warehouse.name}
+      subtitle={warehouses.length > 1 ? warehouse.name : undefined}
       scroll={false}
       actions={
-        latest && [
-          { icon: "delete-outline", label: t("stock.count.discard"), onPress: () => void askToDiscard() },
-        ]
+        productCount > 0
+          ? [
+              {
+                icon: "trash-can-outline",
+                label: t("stock.count.discard"),
+                onPress: () => void askToDiscard(),
+              },
+            ]
+          : []
       }
       toolbar={
-        <ProductSearchBar
-          {...GOODS}
-          continuous
-          text={text}
-          onChangeText={setText}
-          onPick={tally}
-          scanned={
-            latest && (
-              <LastScanned
-                key={latest.id}
-                product={latest}
-                qty={latest.counted}
-                onChange={(qty) => count.retally(latest, Math.max(0, qty ?? 0))}
-              />
-            )
-          }
-        />
+        <ProductSearchBar {...choice} continuous text={text} onChangeText={setText} scanned={tally.field} />
       }
       footer={
-        <Button label={t("stock.count.review")} disabled={!latest} onPress={() => setReviewing(true)} />
+        <Button
+          label={t("stock.count.review")}
+          disabled={productCount === 0}
+          onPress={() => setReviewing(true)}
+        />
       }
     >
       {text.trim() ? (
-        <ProductResults {...GOODS} text={text} onPick={setAsking} />
+        <ProductResults {...choice} text={text} />
       ) : tab === "toCount" ? (
-        <Uncounted key={String(count.resumed)} count={count} header={header} onPick={setAsking} />
+        <ToCount {...list} />
       ) : (
-        <PagedList
-          query={wholeList(lines)}
-          keyOf={({ id }) => id}
-          renderRow={(line) => <CountedRow line={line} onPress={() => setAsking(line)} />}
-          header={header}
-          empty={
-            <EmptyState
-              icon="barcode-scan"
-              title={t("stock.count.nothingYet")}
-              message={t("stock.count.how")}
-            />
-          }
-        />
+        <CountedSoFar {...list} />
       )}
       {asking && (
         <CountSheet
-          count={count}
+          warehouse={warehouse}
           product={asking}
           onClose={() => setAsking(undefined)}
           onCounted={() => {
             setText("");
             // Someone who came to count one product goes straight on to its difference.
-            if (asking === first && !latest) setReviewing(true);
+            if (asking.id === product?.id && productCount === 0) setReviewing(true);
           }}
-        />
+        >
+          {asking.id === product?.id && warehouseChoice}
+        </CountSheet>
       )}
     </Screen>
   );

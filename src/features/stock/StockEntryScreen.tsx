@@ -1,138 +1,162 @@
-import type { Href } from "expo-router";
-import { useEffect, useEffectEvent, type ReactElement } from "react";
-import { useWatch } from "react-hook-form";
+import { useLocalSearchParams, type Href } from "expo-router";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { contactById } from "@/ledger/contacts/search";
-import { NO_PRICE } from "@/ledger/money/unitPrice";
-import { enterStock } from "@/ledger/stock/receive";
-import { AccountField, ContactField, WarehouseField } from "@/shared/business/pickers";
+import type { LineInput } from "@/ledger/documents/pricing";
+import { sumOf } from "@/ledger/money/units";
+import { batchDetail, type BatchDetail } from "@/ledger/stock/batches";
+import { correctStockEntry, enterStock } from "@/ledger/stock/receive";
+import { ContactPicker, WarehousePicker } from "@/shared/business/pickers";
+import { Amount, Detail, EmptyState, Inline, LoadingScreen, Screen } from "@/shared/components";
 import { useBook, useLedgerOperation, useLedgerQuery, useShop } from "@/shared/data";
-import { PriceField, SegmentedField, SwitchField, TextField, useAppForm } from "@/shared/form";
-import { useFormat } from "@/shared/format/useFormat";
-import { EntryTotals } from "./components/EntryTotals";
-import { MovementForm } from "./components/MovementForm";
-import { StockChange } from "./components/StockChange";
-import { WithStart, type Start } from "./components/WithStart";
-import { useStockLevels } from "./hooks/useStockLevels";
-import { blankMovement, entrySchema, lineOf, type ValidEntry } from "./validation";
+import { withId, WithStart, type Start } from "./components/WithStart";
+import { Billing } from "./entry/Billing";
+import { NewCost } from "./entry/NewCost";
+import { AwaitedOrders, ReceivedOrder, withoutOrder } from "./entry/Orders";
+import { useReceiving } from "./entry/useReceiving";
+import { blankStockEntry, stockEntryFrom, stockEntrySchema } from "./entry/work";
+import { MovingScreen } from "./moving/MovingScreen";
+import { StockChange } from "./moving/StockChange";
+import { useMoving } from "./moving/useMoving";
+import { blankMoving, STOCK_WORK } from "./moving/work";
 
 export function StockEntryScreen(): ReactElement {
   const { t } = useTranslation();
-  return <WithStart title={t("stock.kinds.entry")}>{(start) => <Receiving {...start} />}</WithStart>;
+  return <WithStart title={t("stock.kinds.entry")}>{(start) => <Delivery {...start} />}</WithStart>;
 }
 
-function Receiving({ product, warehouse, warehouses }: Start): ReactElement {
+export function CorrectStockEntryScreen(): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { today } = useBook();
+  const title = t("stock.entry.correctTitle");
+  const read = useLedgerQuery(batchDetail, Number(useLocalSearchParams<{ id: string }>().id));
+  const batch = read.data;
+  if (!batch) return <LoadingScreen title={title} query={read} />;
+  if (batch.kind === "entry" && !batch.undone)
+    return <WithStart title={title}>{(start) => <Delivery {...start} corrected={batch} />}</WithStart>;
+  return (
+    <Screen title={title}>
+      <EmptyState
+        icon="undo"
+        tone="neutral"
+        title={t(batch.undone ? "refusals.alreadyUndone" : "refusals.notFound")}
+      />
+    </Screen>
+  );
+}
+
+function Delivery({
+  product,
+  warehouses,
+  byDefault,
+  named = byDefault,
+  corrected,
+}: Start & { corrected?: BatchDetail }): ReactElement {
+  const { t } = useTranslation();
   const { baseCurrency } = useShop();
-  const enter = useLedgerOperation(enterStock);
-  const form = useAppForm(entrySchema, {
-    ...blankMovement(warehouse.id, today, product),
-    supplierId: null,
-    invoice: "none",
-    accountId: null,
-    reference: "",
-  });
-  const [lines, warehouseId, supplierId, invoice] = useWatch({
-    control: form.control,
-    name: ["lines", "warehouseId", "supplierId", "invoice"],
-  });
-  const levelOf = useStockLevels(lines);
-  const { data: supplier } = useLedgerQuery(contactById, supplierId ?? 0, { enabled: supplierId !== null });
-  const invoiced = invoice !== "none";
-  const currency = invoiced && supplier ? supplier.currency : baseCurrency;
-  const inBase = currency === baseCurrency;
+  const { today } = useBook();
+  const portion = { pack: product?.packs.findLast(({ purchasePrice }) => purchasePrice !== null) };
+  const work = useMoving(
+    {
+      ...STOCK_WORK.entry,
+      key: corrected && String(corrected.id),
+      schema: stockEntrySchema,
+      blank: corrected
+        ? stockEntryFrom(corrected, baseCurrency)
+        : blankStockEntry(blankMoving(named.id, product, portion)),
+    },
+    product,
+    portion,
+  );
+  const { content, set, token } = work;
+  const receiving = useReceiving(content, corrected);
+  const { priced, supplier, order, billing, currency } = receiving;
+  const warehouse = withId(warehouses, content.warehouseId) ?? named;
+  const enter = useLedgerOperation(enterStock, { token });
+  const correct = useLedgerOperation(correctStockEntry, { token });
 
-  // A purchase price is in the base currency, so it is no cost in another. Typed costs stay.
-  // They are told apart here, before each field has read its text again in the new currency.
-  const untyped = lines.map((line) => line.unitCost === (inBase ? null : lineOf(line.product).unitCost));
-  const followCurrency = useEffectEvent(() => {
-    for (const [at, line] of lines.entries()) {
-      if (untyped[at]) form.setValue(`lines.${at}.unitCost`, inBase ? lineOf(line.product).unitCost : null);
-    }
-  });
-  useEffect(() => followCurrency(), [inBase]);
-
-  const dropInvoice = useEffectEvent(() => form.setValue("invoice", "none"));
-  useEffect(() => {
-    if (supplierId === null) dropInvoice();
-  }, [supplierId]);
-
-  async function save({ invoice: terms, accountId, reference, ...entry }: ValidEntry): Promise<Href> {
-    const saved = await enter.run({
-      ...entry,
-      lines: entry.lines.map(({ productId, qty, unitCost, setsPurchasePrice }) => ({
-        productId,
-        qty,
-        unitCost: unitCost ?? undefined,
-        setsPurchasePrice,
-      })),
-      invoice: terms === "none" ? undefined : { reference, accountId: terms === "paid" ? accountId : null },
-    });
-    return "batchId" in saved ? `/stock/${saved.batchId}` : `/documents/${saved.invoice.id}`;
+  async function save(lines: LineInput[]): Promise<Href> {
+    const stockEntry = receiving.stockEntryOf(lines, warehouse.id);
+    const saved = await (corrected
+      ? correct.run({ ...stockEntry, date: content.date ?? today, batchId: corrected.id })
+      : enter.run(stockEntry));
+    return "batchId" in saved ? `/stock/${saved.batchId}` : `/documents/${saved.document.id}`;
   }
 
+  function missing(): string | undefined {
+    if (billing === "paid" && content.accountId === null) return t("refusals.accountRequired");
+    return receiving.needsRate && content.rate === null ? t("stock.rate.required") : undefined;
+  }
+
+  function chooseSupplier(supplierId: number | null): void {
+    if (supplierId !== content.supplierId)
+      set({ ...withoutOrder(content, order), supplierId, rate: null, withoutVat: false });
+  }
+
+  const undoneOf = (productId: number | null): number =>
+    sumOf(corrected?.movements ?? [], (each) =>
+      each.productId === productId && each.warehouseId === warehouse.id ? each.qty : 0,
+    );
+
   return (
-    <MovementForm
-      form={form}
-      title={t("stock.kinds.entry")}
+    <MovingScreen
+      title={t(corrected ? "stock.entry.correctTitle" : "stock.kinds.entry")}
+      {...{ work, priced }}
+      warehouseId={warehouse.id}
       onSave={save}
-      savedMessage={t("stock.entry.saved")}
-      newLine={(picked) => ({ ...lineOf(picked), ...(!inBase && { unitCost: null }) })}
-      above={<WarehouseField form={form} name="warehouseId" />}
-      besideQuantity={(at) => (
-        <PriceField
-          form={form}
-          name={`lines.${at}.unitCost`}
-          label={t("stock.entry.unitCost")}
-          currency={currency}
-        />
-      )}
-      beneathLine={({ productId, qty, unitCost, product: { purchasePrice } }, at) => (
+      missing={missing()}
+      busy={enter.busy || correct.busy}
+      savedMessage={t(corrected ? "stock.entry.corrected" : "stock.entry.saved")}
+      replacesRecord={!!corrected}
+      above={
         <>
-          <StockChange
-            warehouseName={warehouses.find(({ id }) => id === warehouseId)?.name}
-            before={levelOf(productId, warehouseId)}
-            change={qty ?? 0}
-          />
-          {inBase && unitCost !== null && unitCost !== purchasePrice && (
-            <SwitchField
-              form={form}
-              name={`lines.${at}.setsPurchasePrice`}
-              label={t("stock.entry.setPrice")}
-              hint={
-                purchasePrice !== NO_PRICE
-                  ? t("stock.entry.priceNow", { price: format.money(purchasePrice, currency) })
-                  : undefined
-              }
+          <Inline minWidth={160}>
+            <ContactPicker
+              side="purchase"
+              label={t("stock.entry.supplier")}
+              value={supplier?.id ?? null}
+              onChange={({ id }) => chooseSupplier(id)}
+              onClear={() => chooseSupplier(null)}
             />
+            {warehouses.length > 1 && (
+              <WarehousePicker value={warehouse.id} onChange={({ id }) => set({ warehouseId: id })} />
+            )}
+          </Inline>
+          {order ? (
+            <ReceivedOrder {...{ work, order }} waiting={receiving.waiting} />
+          ) : (
+            <AwaitedOrders work={work} />
           )}
         </>
+      }
+      beneath={(row) => (
+        <>
+          <StockChange
+            {...{ row, warehouse }}
+            rows={priced.rows}
+            sign={1}
+            undone={undoneOf(row.line.productId)}
+          />
+          <NewCost
+            row={row}
+            arrival={receiving.arrivals.get(row.line.key)}
+            follows={content.follows[row.line.productId ?? 0]}
+            onChange={(follows) =>
+              set({ follows: { ...content.follows, [row.line.productId ?? 0]: follows } })
+            }
+          />
+        </>
       )}
+      total={
+        content.lines.length > 0 &&
+        priced.totals && (
+          <Detail
+            strong
+            label={t("common.total")}
+            value={<Amount variant="figure" value={priced.totals.total} currency={currency} />}
+          />
+        )
+      }
     >
-      <ContactField
-        form={form}
-        name="supplierId"
-        side="purchase"
-        label={t("stock.entry.supplier")}
-        optional
-      />
-      {supplierId !== null && (
-        <SegmentedField
-          form={form}
-          name="invoice"
-          label={t("stock.entry.invoice")}
-          hint={t(`stock.entry.invoiceHints.${invoice}`)}
-          options={(["none", "owed", "paid"] as const).map((value) => ({
-            value,
-            label: t(`stock.entry.invoices.${value}`),
-          }))}
-        />
-      )}
-      {invoice === "paid" && <AccountField form={form} name="accountId" currency={currency} />}
-      {invoiced && <TextField form={form} name="reference" label={t("stock.entry.reference")} />}
-      <EntryTotals lines={lines} currency={currency} invoiced={invoiced} />
-    </MovementForm>
+      <Billing {...{ work, receiving }} />
+    </MovingScreen>
   );
 }

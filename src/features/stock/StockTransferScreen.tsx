@@ -1,26 +1,26 @@
 import { useState, type ReactElement } from "react";
-import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { transferStock } from "@/ledger/stock/transfer";
 import type { Warehouse } from "@/ledger/stock/warehouses";
-import { WarehouseField } from "@/shared/business/pickers";
+import { WarehousePicker } from "@/shared/business/pickers";
 import { EmptyState, Inline, Screen } from "@/shared/components";
-import { useBook, useLedgerOperation } from "@/shared/data";
-import { useAppForm } from "@/shared/form";
-import { MovementForm } from "./components/MovementForm";
-import { StockChange } from "./components/StockChange";
+import { useLedgerOperation } from "@/shared/data";
 import { WarehouseSheet } from "./components/WarehouseSheet";
-import { WithStart, type Start } from "./components/WithStart";
-import { shortLines, useStockLevels } from "./hooks/useStockLevels";
-import { blankMovement, transferSchema } from "./validation";
+import { withId, WithStart, type Start } from "./components/WithStart";
+import { MovingScreen } from "./moving/MovingScreen";
+import { StockChange } from "./moving/StockChange";
+import { useMoving } from "./moving/useMoving";
+import { inStockUnits, useQuantities } from "./moving/useQuantities";
+import { blankMoving, STOCK_WORK, transferSchema } from "./moving/work";
 
 export function StockTransferScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <WithStart title={t("stock.kinds.transfer")}>
       {(start) => {
-        const destination = start.warehouses.find(({ id }) => id !== start.source.id);
-        return destination ? <TransferForm {...start} destination={destination} /> : <OneWarehouse />;
+        const source = start.source ?? start.byDefault;
+        const destination = start.warehouses.find(({ id }) => id !== source.id);
+        return destination ? <Transferring {...start} {...{ source, destination }} /> : <OneWarehouse />;
       }}
     </WithStart>
   );
@@ -41,57 +41,61 @@ function OneWarehouse(): ReactElement {
   );
 }
 
-function TransferForm({
+function Transferring({
   product,
   warehouses,
   source,
   destination,
-}: Start & { destination: Warehouse }): ReactElement {
+}: Start & Record<"source" | "destination", Warehouse>): ReactElement {
   const { t } = useTranslation();
-  const { today } = useBook();
-  const transfer = useLedgerOperation(transferStock);
-  const form = useAppForm(transferSchema, {
-    ...blankMovement(source.id, today, product),
-    toWarehouseId: destination.id,
-  });
-  const [lines, from, to] = useWatch({
-    control: form.control,
-    name: ["lines", "warehouseId", "toWarehouseId"],
-  });
-  const levelOf = useStockLevels(lines);
-  const nameOf = (id: number | null): string | undefined => warehouses.find((each) => each.id === id)?.name;
+  const work = useMoving(
+    {
+      ...STOCK_WORK.transfer,
+      schema: transferSchema,
+      blank: { ...blankMoving(source.id, product), toWarehouseId: destination.id },
+    },
+    product,
+  );
+  const { date, note } = work.content;
+  const from = withId(warehouses, work.content.warehouseId) ?? source;
+  const to = withId(warehouses, work.content.toWarehouseId) ?? destination;
+  const priced = useQuantities(work.content.lines, from.id);
+  const transfer = useLedgerOperation(transferStock, { token: work.token });
+  const route = { fromWarehouseId: from.id, toWarehouseId: to.id };
 
   return (
-    <MovementForm
-      form={form}
+    <MovingScreen
       title={t("stock.kinds.transfer")}
-      withArchived
-      onSave={async ({ warehouseId, ...rest }) =>
-        `/stock/${await transfer.run({ ...rest, fromWarehouseId: warehouseId })}` as const
+      {...{ work, priced }}
+      warehouseId={from.id}
+      onSave={async (lines) =>
+        `/stock/${await transfer.run({ ...route, lines: inStockUnits(lines), date: date ?? undefined, note })}` as const
       }
+      busy={transfer.busy}
       savedMessage={t("stock.transfer.saved")}
-      short={shortLines(lines, from, levelOf)}
       above={
-        <Inline minWidth={160}>
+        <Inline>
           {/* Choosing the other side's warehouse swaps the two. */}
-          <WarehouseField
-            form={form}
-            name="warehouseId"
+          <WarehousePicker
             label={t("stock.transfer.from")}
-            onChosen={({ id }) => id === to && form.setValue("toWarehouseId", from)}
+            value={from.id}
+            onChange={({ id }) =>
+              work.set({ warehouseId: id, toWarehouseId: id === to.id ? from.id : to.id })
+            }
           />
-          <WarehouseField
-            form={form}
-            name="toWarehouseId"
+          <WarehousePicker
             label={t("stock.transfer.to")}
-            onChosen={({ id }) => id === from && form.setValue("warehouseId", to)}
+            value={to.id}
+            onChange={({ id }) =>
+              work.set({ toWarehouseId: id, warehouseId: id === from.id ? to.id : from.id })
+            }
           />
         </Inline>
       }
-      beneathLine={({ productId, qty }) => (
+      beneath={(row) => (
         <>
-          <StockChange warehouseName={nameOf(from)} before={levelOf(productId, from)} change={-(qty ?? 0)} />
-          <StockChange warehouseName={nameOf(to)} before={levelOf(productId, to)} change={qty ?? 0} />
+          <StockChange row={row} rows={priced.rows} warehouse={from} sign={-1} />
+          <StockChange row={row} rows={priced.rows} warehouse={to} sign={1} />
         </>
       )}
     />

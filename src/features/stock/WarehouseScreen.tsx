@@ -2,6 +2,8 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { listProducts } from "@/ledger/products/list";
+import { discardCount } from "@/ledger/stock/counting";
+import { openCounts } from "@/ledger/stock/openCounts";
 import { warehouseHoldings, type Holding } from "@/ledger/stock/holdings";
 import { deleteWarehouse, setDefaultWarehouse } from "@/ledger/stock/warehouses";
 import {
@@ -9,6 +11,7 @@ import {
   Amount,
   Button,
   Card,
+  confirm,
   EmptyState,
   Inline,
   PagedList,
@@ -47,16 +50,27 @@ function LoadedWarehouse({ holding }: { holding: Holding }): ReactElement {
   const [sheet, setSheet] = useState<"menu" | "rename" | null>(null);
   const products = useLedgerPages(listProducts, { warehouseId: id, text });
   const makeDefault = useLedgerOperation(setDefaultWarehouse);
+  const discard = useLedgerOperation(discardCount);
+  const { data: counts } = useLedgerQuery(openCounts);
   const remove = useDeletion(deleteWarehouse, "/warehouses");
   const isEmpty = inStock + negative === 0;
 
   async function askToDelete(): Promise<void> {
     if (!isEmpty) return toast(t("refusals.warehouseNotEmpty"), { tone: "error" });
-    await remove(id, {
-      title: t("products.deleteQuestion", { name }),
-      message: t("stock.warehouses.deleteHint"),
-      done: t("products.deleted", { name }),
-    });
+    const askAndDelete = (): void =>
+      void remove(id, {
+        title: t("products.deleteQuestion", { name }),
+        message: t("stock.warehouses.deleteHint"),
+        done: t("products.deleted", { name }),
+      });
+    const count = counts?.find(({ warehouseId }) => warehouseId === id)?.productCount;
+    if (!count) return askAndDelete();
+    const question = {
+      title: t("refusals.beingCounted"),
+      message: t("stock.warehouses.countHint", { count }),
+    };
+    if (await confirm({ ...question, confirmLabel: t("stock.count.discard"), destructive: true }))
+      discard.attempt(id, askAndDelete);
   }
 
   const figures = [

@@ -66,7 +66,7 @@ export const cancelDocument = operation(
     const date = laterOf(today, issueDate);
     if (refundDeposits) await refundHeldDeposits(writing, document, date);
     await strikeOut(answering(writing, countOrders?.goods), document, date);
-    await takeBackDeliveredPrices(writing, { documentId: id });
+    takeBackDeliveredPrices(writing, { documentId: id });
     if (sourceId !== null && type !== "return") {
       await sql.run("UPDATE documents SET closed = 0 WHERE id = ?", [sourceId]);
       await noteProgress(sql, sourceId);

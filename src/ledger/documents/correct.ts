@@ -4,6 +4,7 @@ import { findEntry } from "../debts/entries";
 import { settle, withdrawEntry } from "../debts/settle";
 import { sumOf, type Money } from "../money/units";
 import type { Payment } from "../payments/model";
+import { correctDeliveredPrices } from "../prices/mistyped";
 import { takeBackDeliveredPrices } from "../prices/purchasePrices";
 import { refuse } from "../refusal";
 import { answering, checkCancellable, strikeOut } from "./cancel";
@@ -70,7 +71,7 @@ export async function correct(writing: Writing, correction: Correction): Promise
       old.id,
     ]);
   await strikeOut(mending, old, old.issueDate);
-  await takeBackDeliveredPrices(writing, { documentId: old.id });
+  takeBackDeliveredPrices(writing, { documentId: old.id });
   const entry = await findEntry(sql, "document_id", old.id);
   const settledBy = entry ? await withdrawEntry(sql, entry.id) : [];
   await voidOwnPayments(
@@ -83,6 +84,8 @@ export async function correct(writing: Writing, correction: Correction): Promise
     accountOf: references.accountOf,
     againstEntryIds: settledBy.map(({ id }) => id),
   });
+  if (old.side === "purchase")
+    await correctDeliveredPrices(writing, { documentId: old.id }, { documentId: draft.id });
   await noteProgress(sql, draft.id);
   if (old.contactId !== null) await settle(sql, { contactId: old.contactId, side: old.side });
   return issued;
@@ -123,19 +126,21 @@ async function inPlaceOf(
   return { ...copy, correctsId, goodsDate, movesStock, lines };
 }
 
+type Linkable = Pick<DocumentLine, "productId" | "packSize" | "description" | "sourcePosition">;
+
 /**
  * Finds for each line the source's line that it takes: one that the old document took, or else another of the
  * source's. Free text that was reworded takes what the old document's free text has left.
  */
-export function linked(
-  lines: readonly DocumentLine[],
-  taken: readonly DocumentLine[],
-  offered: readonly DocumentLine[],
-): DocumentLine[] {
+export function linked<Line extends Linkable>(
+  lines: readonly Line[],
+  taken: readonly Linkable[],
+  offered: readonly Linkable[],
+): Line[] {
   const result = lines.map((line) => ({ ...line }));
   const used = new Set<number | null>([null]);
-  function link(among: readonly DocumentLine[], keyOf: (line: DocumentLine) => string): void {
-    const free = new Map<string, DocumentLine[]>();
+  function link(among: readonly Linkable[], keyOf: (line: Linkable) => string): void {
+    const free = new Map<string, Linkable[]>();
     for (const line of among.filter(({ sourcePosition }) => !used.has(sourcePosition)))
       free.set(keyOf(line), [...(free.get(keyOf(line)) ?? []), line]);
     for (const line of result) {
@@ -143,8 +148,8 @@ export function linked(
       used.add(line.sourcePosition);
     }
   }
-  const product = ({ productId, packSize }: DocumentLine): string => `${productId} ${packSize}`;
-  const wording = (line: DocumentLine): string => `${product(line)} ${line.description}`;
+  const product = ({ productId, packSize }: Linkable): string => `${productId} ${packSize}`;
+  const wording = (line: Linkable): string => `${product(line)} ${line.description}`;
   link(taken, wording);
   link(offered, wording);
   link(taken, product);

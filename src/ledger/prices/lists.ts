@@ -7,6 +7,7 @@ import { checkPercent, type Percent } from "../money/units";
 import { lookUp } from "../references";
 import { refuse } from "../refusal";
 import { requiredName } from "../text/fields";
+import { fold } from "../text/search";
 
 export interface PriceList {
   id: number;
@@ -28,7 +29,7 @@ export interface PriceListFields extends Partial<PriceList> {
   prices?: readonly ListPrice[];
 }
 
-export async function loadPriceList(sql: Sql, id: number): Promise<PriceList> {
+async function loadPriceList(sql: Sql, id: number): Promise<PriceList> {
   return (await first<PriceList>(sql, "SELECT * FROM price_lists WHERE id = ?", [id])) ?? refuse("notFound");
 }
 
@@ -49,6 +50,11 @@ export const savePriceList = operation(async ({ sql, business }, list: PriceList
   const name = requiredName(list.name);
   const percent = checkPercent(list.percent ?? 0, "percent");
   let { id } = list;
+  const others = await sql.all<{ name: string }>(
+    "SELECT name FROM price_lists WHERE contact_id IS NULL AND id IS NOT ?",
+    [id ?? null],
+  );
+  if (others.some((other) => fold(other.name) === fold(name))) refuse("nameTaken", { field: "name", name });
   if (id === undefined) {
     const currency = checkCurrency(list.currency ?? business.baseCurrency);
     id = await insertRow(sql, "price_lists", { name, currency, percent });
@@ -60,4 +66,33 @@ export const savePriceList = operation(async ({ sql, business }, list: PriceList
     await putListPrices(sql, id, list.prices);
   }
   return id;
+});
+
+export interface ProductPrices {
+  listId: number;
+  productId: number;
+  /** They replace all that the list had for the product and its packs. */
+  prices: readonly Omit<ListPrice, "productId">[];
+}
+
+export const setListPrices = operation(
+  async ({ sql }, { listId, productId, prices }: ProductPrices): Promise<void> => {
+    await loadPriceList(sql, listId);
+    await sql.run(
+      `DELETE FROM list_prices WHERE product_id = ? AND list_id = ?
+       AND coalesce(pack_id, 0) NOT IN (SELECT value FROM json_each(?))`,
+      [productId, listId, JSON.stringify(prices.map(({ packId }) => packId ?? 0))],
+    );
+    await putListPrices(
+      sql,
+      listId,
+      prices.map((price) => ({ ...price, productId })),
+    );
+  },
+);
+
+/** Its customers go back to the products' own prices. Documents keep the prices that they have. */
+export const deletePriceList = operation(async ({ sql }, id: number): Promise<void> => {
+  await loadPriceList(sql, id);
+  await sql.run("DELETE FROM price_lists WHERE id = ?", [id]);
 });

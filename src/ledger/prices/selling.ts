@@ -24,7 +24,7 @@ export interface StoredPrice {
 const TABLES = Object.keys(PLACES) as PriceTable[];
 
 /** Selects every stored price that customers pay, with its `productId`. */
-export const SELLING_PRICES = Object.entries(PLACES)
+const SELLING_PRICES = Object.entries(PLACES)
   .map(
     ([table, { column, productId }]) =>
       `SELECT '${table}' AS place, id, ${column} AS price, ${productId} AS productId FROM ${table} WHERE ${column} NOTNULL`,
@@ -38,6 +38,24 @@ export async function writeSellingPrices(sql: Sql, prices: readonly StoredPrice[
       .map(({ id, price }) => [id, checkPrice(price, "price")]);
     await updateRows(sql, table, PLACES[table].column, rows);
   }
+}
+
+/** Those of these that are the price stored now. */
+export async function stillHaving<Price extends StoredPrice>(
+  sql: Sql,
+  prices: readonly Price[],
+): Promise<Price[]> {
+  const stored = TABLES.map(
+    (table) =>
+      `WHEN '${table}' THEN (SELECT ${PLACES[table].column} FROM ${table} WHERE id = given.value ->> 1)`,
+  );
+  const same = await packed<{ at: number }>(
+    sql,
+    ["at"],
+    `SELECT key AS at FROM json_each(?) given WHERE value ->> 2 = CASE value ->> 0 ${stored.join(" ")} END`,
+    [JSON.stringify(prices.map(({ place, id, price }) => [place, id, price]))],
+  );
+  return same.flatMap(({ at }) => prices[at] ?? []);
 }
 
 /** For when "my prices include VAT" is switched: customers go on paying the same, by product, pack or list. */

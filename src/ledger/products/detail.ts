@@ -5,6 +5,7 @@ import { addDays, laterOf, type IsoDate, type IsoMonth } from "../dates/calendar
 import type { Currency } from "../money/currency";
 import type { UnitPrice } from "../money/unitPrice";
 import { sumOf, type Money, type Quantity } from "../money/units";
+import { LIST_NAME } from "../prices/model";
 import { refuse } from "../refusal";
 import { costAndProfit } from "../reports/profit";
 import { movementsOfProduct } from "../stock/ofProduct";
@@ -14,19 +15,39 @@ import { FOUND_PRODUCT_COLUMNS, type FoundProduct } from "./search";
 
 const CHART_DAYS = 90;
 
+export interface PriceOnList {
+  listId: number;
+  /** The list's, or its customer's. */
+  name: string;
+  currency: Currency;
+  packId: number | null;
+  price: UnitPrice;
+}
+
+const LIST_PRICES = `(SELECT json_group_array(json_object('listId', l.id, 'name', ${LIST_NAME}, 'currency', l.currency,
+    'packId', pack_id, 'price', price) ORDER BY l.contact_id NOTNULL, l.id, pack_id)
+  FROM list_prices CROSS JOIN price_lists l ON l.id = list_id WHERE product_id = p.id)`;
+
 export interface ProductDetail extends FoundProduct, Pace {
   /** Every warehouse, the default first. */
   levels: { warehouseId: number; name: string; qty: Quantity }[];
   /** The total stock at the end of each day on which it changed. The last point is the stock now. */
   chart: { date: IsoDate; value: Quantity }[];
   daysLeft: number | null;
+  /** The first above 0 that it ever had. */
+  firstPurchasePrice: UnitPrice | null;
+  listPrices: PriceOnList[];
 }
 
 export const productDetail = query(async ({ sql, today }, id: number): Promise<ProductDetail> => {
   const product = withPacksRead(
-    (await first<PacksUnread<FoundProduct> & Pace>(
+    (await first<
+      PacksUnread<FoundProduct> & Pace & Pick<ProductDetail, "firstPurchasePrice"> & { listPrices: string }
+    >(
       sql,
-      `SELECT ${FOUND_PRODUCT_COLUMNS}, ${PACE_COLUMNS} FROM products p WHERE id = $id`,
+      `SELECT ${FOUND_PRODUCT_COLUMNS}, ${PACE_COLUMNS}, first_purchase_price AS firstPurchasePrice,
+         ${LIST_PRICES} AS listPrices
+       FROM products p WHERE id = $id`,
       { id, paceStart: paceStart(today) },
     )) ?? refuse("notFound"),
   );
@@ -38,6 +59,7 @@ export const productDetail = query(async ({ sql, today }, id: number): Promise<P
   );
   return {
     ...product,
+    listPrices: JSON.parse(product.listPrices),
     levels,
     chart: await chartOf(sql, product, today),
     daysLeft: daysLeft(product, today),

@@ -12,6 +12,8 @@ export interface ProductFilter {
   category?: string | null;
   /** Only products whose stock there is not 0. */
   warehouseId?: number | null;
+  /** Keeps those at 0 there too. */
+  withZero?: boolean;
 }
 
 export interface ListedProduct extends FoundProduct {
@@ -26,14 +28,14 @@ const STOCK_HERE = `(SELECT qty ${LEVELS} AND warehouse_id = $warehouseId)`;
 const IS_NEGATIVE = `EXISTS (SELECT 1 ${LEVELS} AND qty < 0 AND coalesce(warehouse_id = $warehouseId, 1))`;
 
 /** For `products p`, with the parameters of `filtering`. */
-export const LISTED_COLUMNS = `${FOUND_PRODUCT_COLUMNS}, ${STOCK_HERE} AS stockHere, ${IS_NEGATIVE} AS negative`;
+export const LISTED_COLUMNS = `${FOUND_PRODUCT_COLUMNS}, iif($warehouseId, coalesce(${STOCK_HERE}, 0), NULL) AS stockHere, ${IS_NEGATIVE} AS negative`;
 
 export function filtering(filter: ProductFilter): { where: string; params: Record<string, SqlValue> } {
-  const { text = "", category = null, warehouseId = null } = filter;
+  const { text = "", category = null, warehouseId = null, withZero } = filter;
   const words = matchingWords("p.search", text);
   return {
     where: `${words.where} AND ($category IS NULL OR p.category = $category)
-      AND ($warehouseId IS NULL OR ${STOCK_HERE} <> 0)`,
+      AND ($warehouseId IS NULL OR ${withZero ? "true" : `${STOCK_HERE} <> 0`})`,
     params: { ...words.params, category, warehouseId },
   };
 }
@@ -43,25 +45,25 @@ const VIEWS = {
   current: "(NOT p.archived OR $warehouseId IS NOT NULL)",
   negative: IS_NEGATIVE,
   archived: "p.archived",
+  uncounted: `p.kind = 'product' AND (NOT p.archived OR ${STOCK_HERE} <> 0)
+    AND NOT EXISTS (SELECT 1 FROM open_counts WHERE product_id = p.id AND warehouse_id = $warehouseId)`,
 };
 
 export interface ProductListing extends ProductFilter {
   view?: keyof typeof VIEWS;
-  exceptIds?: readonly number[];
   after?: NameCursor;
 }
 
 /** By name. */
 export const listProducts = query(
   async ({ sql }, listing: ProductListing): Promise<Page<ListedProduct, NameCursor>> => {
-    const { view = "current", exceptIds = [], after = BEFORE_ALL_NAMES } = listing;
+    const { view = "current", after = BEFORE_ALL_NAMES } = listing;
     const { where, params } = filtering(listing);
     const rows = await sql.all<PacksUnread<ListedProduct> & NameCursor>(
       `SELECT ${LISTED_COLUMNS}, p.search FROM products p
        WHERE (p.search, p.id) > ($search, $id) AND ${where} AND ${VIEWS[view]}
-         AND p.id NOT IN (SELECT value FROM json_each($exceptIds))
        ORDER BY p.search, p.id LIMIT ${PAGE_SIZE}`,
-      { ...params, ...after, exceptIds: JSON.stringify(exceptIds) },
+      { ...params, ...after },
     );
     return pageOf(rows.map(withPacksRead), ({ search, id }) => ({ search, id }));
   },

@@ -5,14 +5,16 @@ import { checkRoom } from "../business/plan";
 import { withChanges } from "../changes";
 import { checkPrice, NO_PRICE, type UnitPrice } from "../money/unitPrice";
 import { checkNotNegative, checkPercent, type Percent, type Quantity } from "../money/units";
+import { mendFirstPrice } from "../prices/mistyped";
 import { setPurchasePrices } from "../prices/purchasePrices";
 import { refuse } from "../refusal";
 import { receiveStock } from "../stock/receive";
 import { optionalText, requiredName } from "../text/fields";
 import { searchText } from "../text/search";
 import { checkBarcodes, barcodeValues } from "./barcodes";
-import { packsOf, PRODUCT_COLUMNS, type Pack, type Product, type ProductKind } from "./model";
+import { packsOf, PRODUCT_COLUMNS, withPacksRead, type Pack, type Product, type ProductKind } from "./model";
 import { insertPacks, replacePacks, type PackFields } from "./packs";
+import { checkSkus, hasNewSku } from "./skus";
 
 export interface ProductFields {
   name: string;
@@ -66,6 +68,7 @@ export async function insertProducts(
   });
   await checkRoom(writing, "products", rows.length);
   await checkBarcodes(writing.sql, products, null);
+  await checkSkus(writing.sql, products);
   const ids = await insertRows(
     writing.sql,
     "products",
@@ -92,18 +95,32 @@ export const addProduct = operation(
   },
 );
 
+export interface ProductChanges extends Partial<ProductFields> {
+  id: number;
+  /** The purchase price that it had was never true, so all that was costed at it is mended. */
+  wasMistyped?: boolean;
+}
+
 /** What is left out stays as it is. */
 export const updateProduct = operation(
-  async (writing, { id, ...changes }: Partial<ProductFields> & { id: number }): Promise<void> => {
+  async (writing, { id, wasMistyped, ...changes }: ProductChanges): Promise<void> => {
     const { sql } = writing;
     const before = await loadProduct(sql, id);
     const after = withChanges(before, changes);
     if (after.kind !== before.kind && (await isInUse(sql, id))) refuse("kindFixed", { field: "kind" });
+    if (after.kind === "service") await sql.run("DELETE FROM open_counts WHERE product_id = ?", [id]);
     await checkBarcodes(sql, [after], id);
+    if (hasNewSku(after, before)) await checkSkus(sql, [after]);
     await updateRow(sql, "products", id, COLUMNS, valuesOf(writing, after));
     await replacePacks(sql, after, before.packs);
-    if (after.purchasePrice !== before.purchasePrice)
-      await setPurchasePrices(writing, new Map([[id, after.purchasePrice]]));
+    if (after.purchasePrice === before.purchasePrice) return;
+    await setPurchasePrices(writing, new Map([[id, after.purchasePrice]]));
+    if (wasMistyped)
+      await mendFirstPrice(writing, {
+        productId: id,
+        wrong: before.purchasePrice,
+        right: after.purchasePrice,
+      });
   },
 );
 
@@ -122,6 +139,10 @@ export async function updateProducts(
   const differIn = (field: keyof Product): Product[] =>
     changed.filter((after, at) => after[field] !== products[at]?.[field]);
   await checkBarcodes(sql, differIn("barcode"), null);
+  await checkSkus(
+    sql,
+    changed.filter((after, at) => hasNewSku(after, products[at])),
+  );
   await updateRows(
     sql,
     "products",
@@ -154,7 +175,7 @@ export async function loadProduct(sql: Sql, id: number): Promise<Product & { pac
       `SELECT ${PRODUCT_COLUMNS}, ${packsOf()} AS packs FROM products p WHERE id = ?`,
       [id],
     )) ?? refuse("notFound");
-  return { ...row, packs: JSON.parse(row.packs) };
+  return withPacksRead(row);
 }
 
 /** Lines have no index by product, which every sale would pay for. So this is only for rare operations. */

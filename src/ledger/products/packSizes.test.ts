@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { buyingPack, inWholePacks, packsToHold } from "./packSizes";
+import { asOrdered, buyingPack, inWholePacks } from "./packSizes";
 
 const HALF = { name: "Half", size: 500, purchasePrice: null };
 const DOZEN = { name: "Dozen", size: 12_000, purchasePrice: null };
@@ -19,5 +19,7 @@ test("goods are ordered in whole packs of the kind that has a purchase price", (
   expect(buyingPack([HALF])).toBeUndefined();
   expect(buyingPack([DOZEN, CARTON])).toBe(CARTON);
   expect(buyingPack([{ ...DOZEN, purchasePrice: "900" }, CARTON]).name).toBe("Dozen");
-  expect([0, 1, 144_000, 144_001].map((units) => packsToHold(units, CARTON))).toEqual([0, 1000, 1000, 2000]);
+  expect([0, 1, 144_000, 144_001].map((units) => asOrdered(units, [CARTON]).qty)).toEqual([
+    1000, 1000, 1000, 2000,
+  ]);
 });

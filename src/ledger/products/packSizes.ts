@@ -1,11 +1,19 @@
+import { scaledPrice, type UnitPrice } from "../money/unitPrice";
 import { ONE_UNIT, type Quantity } from "../money/units";
-import type { Pack } from "./model";
+import type { Pack, Product } from "./model";
 
 type Sized = Pick<Pack, "name" | "size">;
 
 /** The packs that hold more than one unit, largest first. Stock is counted and ordered in these. */
 export const bulkPacks = <Each extends Sized>(packs: readonly Each[]): Each[] =>
   packs.filter(({ size }) => size > ONE_UNIT).sort((a, b) => b.size - a.size);
+
+/** Its own, or else its size times the product's. */
+export const packPrice = <Which extends "purchasePrice" | "salePrice">(
+  product: Pick<Product, Which>,
+  pack: Pick<Pack, "size" | Which>,
+  which: Which,
+): UnitPrice => pack[which] ?? scaledPrice(product[which], pack.size, ONE_UNIT);
 
 export interface InPacks<Each> {
   pack: Each;
@@ -32,8 +40,10 @@ export function buyingPack(packs: readonly Pack[]): Pack | undefined {
   return bulk.find(({ purchasePrice }) => purchasePrice !== null) ?? bulk[0];
 }
 
-/** How many whole packs it takes to hold some units, as a quantity. */
-export function packsToHold(units: Quantity, { size }: Sized): Quantity {
+/** Some units as a line of an order: whole packs where the product is bought in them, and one at the least. */
+export function asOrdered(units: Quantity, packs: readonly Pack[]): { qty: Quantity; pack?: Pack } {
+  const pack = buyingPack(packs);
+  const size = pack?.size ?? ONE_UNIT;
   const loose = units % size;
-  return ((units - loose) / size + Math.sign(loose)) * ONE_UNIT;
+  return { qty: Math.max(1, (units - loose) / size + Math.sign(loose)) * ONE_UNIT, pack };
 }

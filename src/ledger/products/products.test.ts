@@ -40,7 +40,7 @@ test("the list is searched and filtered", async () => {
   expect(await names({ view: "archived" })).toEqual(["Old tea"]);
   expect(await names({ view: "negative" })).toEqual(["5 kg Rice"]);
   expect(await names({ view: "negative", warehouseId: back })).toEqual([]);
-  expect(await names({ warehouseId: MAIN, exceptIds: [rice] })).toEqual(["Old tea"]);
+  expect(await names({ warehouseId: MAIN })).toEqual(["5 kg Rice", "Old tea"]);
   expect((await listProducts(book, { warehouseId: back })).rows).toMatchObject([
     { stock: 1000, stockHere: 3000 },
   ]);

@@ -1,8 +1,7 @@
-import { first, flag, type Flag } from "@/database/sql";
+import { flag, type Flag } from "@/database/sql";
 import { query } from "../book";
 import type { Quantity } from "../money/units";
 import { PAGE_SIZE, pageOf, type Page } from "../paging";
-import { barcodeKey } from "../text/barcode";
 import { BEFORE_ALL_NAMES, type NameCursor } from "../text/cursor";
 import { matchingWords } from "../text/search";
 import {
@@ -66,15 +65,6 @@ export const findProducts = query(
     return pageOf(rows.map(withPacksRead), ({ search, id }) => ({ search, id }));
   },
 );
-
-/** The product that a scanned or typed code stands for, archived or not: by barcode, else by a SKU that only it has. */
-export const productByCode = query(async ({ sql }, code: string): Promise<FoundProduct | null> => {
-  const select = `SELECT ${FOUND_PRODUCT_COLUMNS} FROM products p WHERE`;
-  const byBarcode = await first<FoundRow>(sql, `${select} barcode_key = ?`, [barcodeKey(code)]);
-  if (byBarcode) return withPacksRead(byBarcode);
-  const [bySku, another] = await sql.all<FoundRow>(`${select} sku = ? COLLATE NOCASE LIMIT 2`, [code.trim()]);
-  return bySku && !another ? withPacksRead(bySku) : null;
-});
 
 /** Deleted ones are left out. */
 export const productsByIds = query(async ({ sql }, ids: readonly number[]): Promise<FoundProduct[]> => {

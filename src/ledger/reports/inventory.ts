@@ -1,15 +1,17 @@
 import { packed } from "@/database/packed";
-import type { Sql, SqlParams } from "@/database/sql";
+import type { Flag, Sql, SqlParams } from "@/database/sql";
 import { addDays, type IsoDate } from "../dates/calendar";
 import { NO_PRICE, worth } from "../money/unitPrice";
 import { sumOf, type Money, type Quantity } from "../money/units";
 import { PRODUCT_COLUMNS, TOTAL_STOCK, type Product } from "../products/model";
 import { rankedQuery } from "../products/ranking";
-import { IS_OF_SALE, movementsOfProduct, NEWEST_FIRST } from "../stock/ofProduct";
+import { FIRST_MOVED_ON, IS_OF_SALE, movementsOfProduct, NEWEST_FIRST } from "../stock/ofProduct";
 
 interface InStock extends Pick<Product, "purchasePrice" | "salePrice"> {
   productId: number;
   stock: Quantity;
+  /** Of dead stock: it first came in too lately to have gone dead. */
+  isNew: Flag;
 }
 
 export interface StockValue {
@@ -20,20 +22,25 @@ export interface StockValue {
 export type ValuedProduct = Product & InStock & StockValue;
 
 export interface ValuedStock extends StockValue {
-  /** Highest value at purchase price first. */
   products: (InStock & StockValue)[];
 }
 
-/** The products in stock that meet a condition on `products p`. */
-async function valueStock(sql: Sql, where: string, params?: SqlParams): Promise<ValuedStock> {
+/** The products in stock that meet a condition on `products p`, highest value at purchase price first. */
+async function valueStock(
+  sql: Sql,
+  where: string,
+  params?: SqlParams,
+  isNew: string = "0",
+): Promise<(InStock & StockValue)[]> {
   const inStock = await packed<InStock>(
     sql,
-    ["productId", "stock", "purchasePrice", "salePrice"],
-    `SELECT p.id AS productId, ${TOTAL_STOCK} AS stock, purchase_price AS purchasePrice, sale_price AS salePrice
+    ["productId", "stock", "purchasePrice", "salePrice", "isNew"],
+    `SELECT p.id AS productId, ${TOTAL_STOCK} AS stock, purchase_price AS purchasePrice, sale_price AS salePrice,
+       ${isNew} AS isNew
      FROM products p WHERE ${where} AND stock > 0`,
     params,
   );
-  const products = inStock
+  return inStock
     .map((row) =>
       Object.assign(row, {
         atPurchase: worth(row.stock, row.purchasePrice),
@@ -41,12 +48,12 @@ async function valueStock(sql: Sql, where: string, params?: SqlParams): Promise<
       }),
     )
     .sort((a, b) => b.atPurchase - a.atPurchase);
-  return {
-    products,
-    atPurchase: sumOf(products, ({ atPurchase }) => atPurchase),
-    atSale: sumOf(products, ({ atSale }) => atSale),
-  };
 }
+
+const totalsOf = (products: readonly StockValue[]): StockValue => ({
+  atPurchase: sumOf(products, ({ atPurchase }) => atPurchase),
+  atSale: sumOf(products, ({ atSale }) => atSale),
+});
 
 export interface InventoryValue extends ValuedStock {
   /** How many have no purchase price. */
@@ -57,10 +64,10 @@ export interface InventoryValue extends ValuedStock {
 export const inventoryValue = rankedQuery<{ unpricedOnly?: boolean }, InventoryValue, Product>({
   columns: PRODUCT_COLUMNS,
   async rank({ sql }, { unpricedOnly }) {
-    const { products, ...totals } = await valueStock(sql, "1");
+    const products = await valueStock(sql, "1");
     const unpriced = products.filter(({ purchasePrice }) => purchasePrice === NO_PRICE);
     return {
-      ...totals,
+      ...totalsOf(products),
       products: unpricedOnly && unpriced.length > 0 ? unpriced : products,
       unpriced: unpriced.length,
     };
@@ -82,14 +89,24 @@ const IS_SALE = `m.reason IN ('sale', 'delivery') AND m.qty < 0 AND ${IS_OF_SALE
 const JUST_SOLD = `SELECT m.product_id FROM stock_movements m WHERE m.date >= $since AND ${IS_SALE}
   AND m.id > (SELECT max(id) FROM stock_movements) - 4 * (SELECT count(*) FROM products)`;
 
-export const deadStock = rankedQuery<object, ValuedStock, Product & LastSold>({
+export interface DeadStock extends ValuedStock {
+  /** New products follow the rest, and are outside the totals. */
+  newCount: number;
+}
+
+export const deadStock = rankedQuery<object, DeadStock, Product & LastSold>({
   columns: `${PRODUCT_COLUMNS},
     (SELECT m.date FROM ${movementsOfProduct("p.id")} AND ${IS_SALE} ${NEWEST_FIRST} LIMIT 1) AS lastSoldOn`,
-  rank: ({ sql, today }) =>
-    valueStock(
+  async rank({ sql, today }) {
+    const since = addDays(today, -DEAD_AFTER_DAYS);
+    const unsold = await valueStock(
       sql,
       `p.id NOT IN (${JUST_SOLD})
        AND NOT EXISTS (SELECT 1 FROM ${movementsOfProduct("p.id")} AND m.date >= $since AND ${IS_SALE})`,
-      { since: addDays(today, -DEAD_AFTER_DAYS) },
-    ),
+      { since },
+      `${FIRST_MOVED_ON} >= $since`,
+    );
+    const [dead, fresh] = [unsold.filter(({ isNew }) => !isNew), unsold.filter(({ isNew }) => isNew)];
+    return { ...totalsOf(dead), products: [...dead, ...fresh], newCount: fresh.length };
+  },
 });

@@ -18,6 +18,7 @@ interface MovementRow extends DateCursor {
   qty: Quantity;
   reason: MovementReason;
   warehouseName: string;
+  warehouseDeleted: Flag;
   /** It has a document or a batch, never both. */
   documentId: number | null;
   number: string | null;
@@ -41,6 +42,16 @@ export interface MovementListing {
   after?: MovementCursor;
 }
 
+const isOfCount = (movement: string): string =>
+  `(SELECT kind FROM stock_batches WHERE id = ${movement}.batch_id) IS 'count'`;
+
+/** A count that took up a late entry has several movements of one product, which are listed as one. */
+const alongside = (
+  movement: string,
+): string => `FROM stock_movements other INDEXED BY stock_movements_by_product
+  WHERE (other.product_id, other.date, other.warehouse_id, other.batch_id, other.reason) =
+    (${movement}.product_id, ${movement}.date, ${movement}.warehouse_id, ${movement}.batch_id, ${movement}.reason)`;
+
 /** Newest first. The balance runs backwards from the stock now, so no page reads older history. */
 export const movementsOf = query(
   async ({ sql }, listing: MovementListing): Promise<Page<Movement, MovementCursor>> => {
@@ -55,12 +66,14 @@ export const movementsOf = query(
       )),
     };
     const rows = await sql.all<MovementRow>(
-      `SELECT listed.id, listed.date, listed.qty, listed.reason, w.name AS warehouseName, listed.document_id AS documentId, d.number,
+      `SELECT listed.id, listed.date, iif(${isOfCount("listed")}, (SELECT sum(qty) ${alongside("listed")}), listed.qty) AS qty,
+         listed.reason, w.name AS warehouseName, w.deleted AS warehouseDeleted, listed.document_id AS documentId, d.number,
          listed.batch_id AS batchId, b.kind AS batchKind, coalesce(d.contact_name, c.name) AS contactName,
          coalesce(b.undone, d.state = 'cancelled') AS reversed
        FROM (
          SELECT * FROM ${movementsOfProduct("$productId")}
            AND (m.date, m.id) < ($date, $id) AND coalesce(m.warehouse_id = $warehouseId, 1)
+           AND NOT (${isOfCount("m")} AND EXISTS (SELECT 1 ${alongside("m")} AND other.id > m.id))
          ${NEWEST_FIRST} LIMIT ${PAGE_SIZE}
        ) listed CROSS JOIN warehouses w ON w.id = listed.warehouse_id
          LEFT JOIN documents d ON d.id = listed.document_id LEFT JOIN stock_batches b ON b.id = listed.batch_id

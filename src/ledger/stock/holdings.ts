@@ -12,16 +12,25 @@ export interface Holding extends Warehouse {
   value: Money;
 }
 
+interface Level {
+  warehouseId: number;
+  qty: Quantity;
+  price: UnitPrice;
+}
+
 /** The default comes first. */
 export const warehouseHoldings = query(async ({ sql }): Promise<Holding[]> => {
-  const levels = await packed<{ warehouseId: number; qty: Quantity; price: UnitPrice }>(
+  const warehouses = await loadWarehouses(sql);
+  const levels = new Map(warehouses.map(({ id }): [number, Level[]] => [id, []]));
+  for (const level of await packed<Level>(
     sql,
     ["warehouseId", "qty", "price"],
     `SELECT warehouse_id AS warehouseId, qty, purchase_price AS price
      FROM stock_levels CROSS JOIN products p ON p.id = product_id WHERE qty <> 0`,
-  );
-  return (await loadWarehouses(sql)).map((warehouse) => {
-    const here = levels.filter(({ warehouseId }) => warehouseId === warehouse.id);
+  ))
+    levels.get(level.warehouseId)?.push(level);
+  return warehouses.map((warehouse) => {
+    const here = levels.get(warehouse.id) ?? [];
     const held = here.filter(({ qty }) => qty > 0);
     return {
       ...warehouse,

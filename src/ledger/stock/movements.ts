@@ -6,6 +6,7 @@ import type { DeliveryId } from "../prices/purchasePrices";
 import type { StockChange } from "./model";
 import { insertBatch, insertMovements, type MovementSource, type NewBatch, type NewMovement } from "./store";
 import { takeUpInCounts } from "./takeUp";
+import { bringBackWarehouses } from "./warehouses";
 
 interface Cause extends MovementSource {
   /** For a reversal, the date of what it reverses. */
@@ -33,17 +34,13 @@ export async function moveStock(
   const { sql, today, countOrder } = writing;
   const { reason, withCustomer, happenedOn: date = cause.date, costsFrom: since = date } = cause;
   const productIds = [...new Set(movements.map(({ productId }) => productId))];
-  const warehouseIds = JSON.stringify([...new Set(movements.map(({ warehouseId }) => warehouseId))]);
+  const warehouseIds = [...new Set(movements.map(({ warehouseId }) => warehouseId))];
   const met = await one<{ deleted: Flag; movedSince: string }>(sql, WHAT_THEY_MEET, {
-    warehouseIds,
+    warehouseIds: JSON.stringify(warehouseIds),
     productIds: JSON.stringify(productIds),
     date,
   });
-  if (met.deleted) {
-    await sql.run("UPDATE warehouses SET deleted = 0 WHERE id IN (SELECT value FROM json_each(?))", [
-      warehouseIds,
-    ]);
-  }
+  if (met.deleted) await bringBackWarehouses(sql, warehouseIds);
   await insertMovements(sql, cause, movements);
 
   const happensNow = withCustomer && date === today && countOrder !== "before";

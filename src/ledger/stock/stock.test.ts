@@ -1,24 +1,27 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { CASH, MAIN, newBook, refusalOf } from "../../../tests/support/book";
+import { CASH, linesFor, MAIN, newBook, refusalOf } from "../../../tests/support/book";
 import { allRows } from "../../../tests/support/pages";
 import { auditBooks } from "../audit/audit";
 import { addContact } from "../contacts/operations";
 import { addDays } from "../dates/calendar";
 import { cancelDocument } from "../documents/cancel";
+import { createDocument } from "../documents/operations";
 import { recordSale } from "../documents/sale";
 import { productDetail, productProfit } from "../products/detail";
 import { addProduct } from "../products/operations";
+import { deadStock } from "../reports/inventory";
 import { profitByProduct } from "../reports/profit";
 import { adjustStock } from "./adjust";
-import { batchDetail, listBatches, undoBatch } from "./batches";
+import { batchDetail, undoBatch } from "./batches";
 import { countStock } from "./count";
 import { movementsOf } from "./history";
 import { warehouseHoldings } from "./holdings";
+import { stockLog } from "./log";
 import { enterStock } from "./receive";
 import { shortagesAfter } from "./shortages";
 import { transferStock } from "./transfer";
-import { addWarehouse, allWarehouses, deleteWarehouse } from "./warehouses";
+import { addWarehouse, allWarehouses, deleteWarehouse, renameWarehouse } from "./warehouses";
 
 async function shop(fields = {}) {
   const book = await newBook();
@@ -123,7 +126,7 @@ describe("undoing", () => {
     await deleteWarehouse(book, back);
     await undoBatch(book, id);
     expect(await allWarehouses(book)).toHaveLength(2);
-    expect((await listBatches(book, {})).rows[0]).toMatchObject({
+    expect((await stockLog(book, {})).rows[0]).toMatchObject({
       kind: "transfer",
       warehouseName: "Back",
       toWarehouseName: "Main",
@@ -163,13 +166,6 @@ test("a cost becomes the purchase price only when asked, saved, and in the base 
   expect(await price()).toBe("260");
   await enterStock(book, { lines: setting("270"), supplierId: local, invoice: { accountId: CASH } });
   expect(await detail()).toMatchObject({ purchasePrice: "270", stock: 4000 });
-});
-
-test("a sale made during a count is not lost", async () => {
-  const { book, productId, of, detail } = await shop({ openingStock: { qty: 10_000 } });
-  await recordSale(book, { accountId: CASH, lines: of(2000) });
-  await countStock(book, { lines: [{ productId, counted: 9000, expected: 10_000 }] });
-  expect((await detail()).stock).toBe(7000);
 });
 
 test("a count takes up what is dated before it, in its own warehouse and until it is undone", async () => {
@@ -216,15 +212,6 @@ test("a count that agreed with the book takes up back-dating too, and asks about
   expect((await detail()).stock).toBe(5000);
 });
 
-test("an unfinished count brings back its deleted warehouse, where a new one is refused", async () => {
-  const { book, productId, back: warehouseId, detail } = await shop();
-  await deleteWarehouse(book, warehouseId);
-  const line = { productId, counted: 4000 };
-  expect(await refusalOf(countStock(book, { warehouseId, lines: [line] }))).toBe("notFound");
-  await countStock(book, { warehouseId, lines: [{ ...line, expected: 0 }] });
-  expect((await detail()).levels).toMatchObject([{ qty: 0 }, { name: "Back", qty: 4000 }]);
-});
-
 test("a product's first purchase price stays when its delivery is undone, and a later one goes back", async () => {
   const { book, of, detail } = await shop({ purchasePrice: "0" });
   for (const unitCost of ["250", "300"]) {
@@ -232,4 +219,80 @@ test("a product's first purchase price stays when its delivery is undone, and a 
     await undoBatch(book, batchId);
     expect((await detail()).purchasePrice).toBe("250");
   }
+});
+
+test("a deleted warehouse never comes back beside another of its name", async () => {
+  const { book, productId, back, of } = await shop({ openingStock: { qty: 5000 } });
+  const names = async () => (await allWarehouses(book)).map(({ name }) => name);
+  await transferStock(book, { fromWarehouseId: MAIN, toWarehouseId: back, lines: of(3000) });
+  const emptying = await transferStock(book, { fromWarehouseId: back, toWarehouseId: MAIN, lines: of(3000) });
+  await deleteWarehouse(book, back);
+  expect((await movementsOf(book, { productId })).rows[1]).toMatchObject({
+    warehouseName: "Back",
+    warehouseDeleted: 1,
+  });
+  expect(await addWarehouse(book, "back")).toBe(back);
+
+  await deleteWarehouse(book, back);
+  await renameWarehouse(book, { id: await addWarehouse(book, "Van"), name: "Back" });
+  await undoBatch(book, emptying);
+  expect(await names()).toEqual(["Main", "back (2)", "Back"]);
+});
+
+test("the log has every delivery, owed or not, in the order of its dates and across pages", async () => {
+  const { book, of } = await shop();
+  const supplierId = await addContact(book, { name: "Mill", type: "supplier" });
+  const made = [];
+  for (let at = 1; at <= 70; at++) {
+    const date = addDays(book.today, -(at % 4));
+    const invoice = at % 3 === 0 ? {} : undefined;
+    await enterStock(book, { date, supplierId, invoice, lines: of(at * 1000, { unitCost: "200" }) });
+    made.push({
+      date,
+      qty: at * 1000,
+      supplierName: "Mill",
+      productName: "Rice",
+      number: invoice ? expect.stringMatching(/^PIN/) : null,
+    });
+  }
+  await createDocument(book, {
+    type: "invoice",
+    side: "purchase",
+    contactId: supplierId,
+    lines: linesFor(5_00),
+  });
+  await recordSale(book, { accountId: CASH, lines: of(1000) });
+  expect(await allRows(book, stockLog, {})).toMatchObject(
+    made.sort((a, b) => b.date.localeCompare(a.date) || b.qty - a.qty),
+  );
+});
+
+test("a count that took up an entry shows the difference that is left, once", async () => {
+  const { book, productId, of } = await shop({ openingStock: { qty: 10_000 } });
+  const id = await countStock(book, { lines: [{ productId, counted: 15_000 }] });
+  const shown = async () => [
+    (await batchDetail(book, id)).movements.map(({ qty }) => qty),
+    (await stockLog(book, {})).rows[0].qty,
+    (await allMovements(book, { productId }))
+      .filter(({ batchId }) => batchId === id)
+      .map(({ qty, balance }) => [qty, balance]),
+  ];
+  await enterStock(book, { date: "2026-01-13", lines: of(3000) });
+  expect(await shown()).toEqual([[2000], 2000, [[2000, 15_000]]]);
+  await enterStock(book, { date: "2026-01-13", lines: of(2000) });
+  expect(await shown()).toEqual([[], null, [[0, 15_000]]]);
+});
+
+test("goods that first came in within 90 days stand apart from dead stock", async () => {
+  const { book, productId, of } = await shop();
+  await enterStock(book, { date: addDays(book.today, -90), lines: of(1000) });
+  const tea = await addProduct(book, { name: "Tea", purchasePrice: "50" });
+  await enterStock(book, { date: addDays(book.today, -91), lines: [{ productId: tea, qty: 1000 }] });
+  expect(await deadStock(book, {})).toMatchObject({
+    ranking: { atPurchase: 50, newCount: 1 },
+    rows: [
+      { productId: tea, isNew: 0 },
+      { productId, isNew: 1 },
+    ],
+  });
 });

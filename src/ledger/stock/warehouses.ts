@@ -31,9 +31,31 @@ async function freeName(sql: Sql, typed: string, ownId?: number): Promise<string
 /** The default comes first. */
 export const allWarehouses = query(({ sql }): Promise<Warehouse[]> => loadWarehouses(sql));
 
-export const addWarehouse = operation(async ({ sql }, name: string): Promise<number> =>
-  insertRow(sql, "warehouses", { name: await freeName(sql, name) }),
-);
+const loadDeleted = (sql: Sql): Promise<Pick<Warehouse, "id" | "name">[]> =>
+  sql.all("SELECT id, name FROM warehouses WHERE deleted ORDER BY id DESC");
+
+const revive = (sql: Sql, id: number, name: string): Promise<void> =>
+  sql.run("UPDATE warehouses SET deleted = 0, name = ? WHERE id = ?", [name, id]);
+
+/** A deleted one of that name comes back, so that its history and any later movement are of the same warehouse. */
+export const addWarehouse = operation(async ({ sql }, typed: string): Promise<number> => {
+  const name = await freeName(sql, typed);
+  const earlier = (await loadDeleted(sql)).find((each) => fold(each.name) === fold(name));
+  if (!earlier) return insertRow(sql, "warehouses", { name });
+  await revive(sql, earlier.id, name);
+  return earlier.id;
+});
+
+/** For deleted ones that a movement touches. One whose name another has taken since gets a number after it. */
+export async function bringBackWarehouses(sql: Sql, ids: readonly number[]): Promise<void> {
+  const taken = new Set((await loadWarehouses(sql)).map(({ name }) => fold(name)));
+  for (const { id, name } of (await loadDeleted(sql)).filter((each) => ids.includes(each.id))) {
+    let free = name;
+    for (let number = 2; taken.has(fold(free)); number++) free = `${name} (${number})`;
+    taken.add(fold(free));
+    await revive(sql, id, free);
+  }
+}
 
 export const renameWarehouse = operation(
   async ({ sql }, { id, name }: { id: number; name: string }): Promise<void> => {
@@ -53,5 +75,7 @@ export const deleteWarehouse = operation(async ({ sql }, id: number): Promise<vo
   if (await first(sql, "SELECT 1 FROM stock_levels WHERE warehouse_id = ? AND qty <> 0 LIMIT 1", [id])) {
     refuse("warehouseNotEmpty");
   }
+  if (await first(sql, "SELECT 1 FROM open_counts WHERE warehouse_id = ? LIMIT 1", [id]))
+    refuse("beingCounted");
   await sql.run("UPDATE warehouses SET deleted = 1 WHERE id = ?", [id]);
 });

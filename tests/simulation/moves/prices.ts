@@ -1,5 +1,7 @@
-import { savePriceList } from "@/ledger/prices/lists";
+import { changeablePrices, changePrices, undoPriceChanges } from "@/ledger/prices/change";
+import { deletePriceList, savePriceList, setListPrices } from "@/ledger/prices/lists";
 import { keepCustomerPrice, openOwnList } from "@/ledger/prices/ownPrices";
+import { repriced } from "@/ledger/prices/rules";
 import type { World } from "../world";
 import { move } from "./move";
 
@@ -9,6 +11,22 @@ async function listPrice(w: World) {
 }
 
 export const PRICES = [
+  move(setListPrices, 1, async (w) => {
+    const price = await listPrice(w);
+    return {
+      listId: await w.id("price_lists"),
+      productId: price.productId,
+      prices: w.dice.chance(0.7) ? [price] : [],
+    };
+  }),
+  move(deletePriceList, 1, (w) => w.id("price_lists")),
+  move(changePrices, 1, async (w) => {
+    const rule = { by: w.dice.pick(["rise", "cut", "margin"] as const), percent: 12_500 };
+    const of = w.dice.pick(["products", "customers", await w.id("price_lists")] as const);
+    const prices = await changeablePrices(w.book, { of });
+    return { rule, changes: prices.map((old) => ({ ...old, was: old.price, price: repriced(old, rule) })) };
+  }),
+  move(undoPriceChanges, 1, (w) => w.id("bulk_changes", "kind = 'prices' AND NOT undone")),
   move(openOwnList, 1, async (w) => (await w.party("sale")).contactId),
   move(keepCustomerPrice, 1, async (w) => ({ ...(await w.party("sale")), ...(await listPrice(w)) })),
   move(savePriceList, 2, async (w) => ({

@@ -34,6 +34,7 @@ export const PRODUCTS = [
     return {
       id,
       purchasePrice: w.dice.pick(["0" as const, w.price(), w.price()]),
+      wasMistyped: w.dice.chance(0.4),
       kind: w.dice.maybe(0.2, "service" as const),
       packs: w.dice.maybe(0.4, [kept ?? [], newPack(w)].flat()),
     };

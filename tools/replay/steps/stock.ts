@@ -21,9 +21,10 @@ export const STOCK_STEPS: Steps = {
       warehouseId: session.warehouses.optional(step.warehouse),
       date: step.date,
       supplierId: session.contacts.optional(step.supplier)?.id,
-      invoice: step.invoice ? { rate: step.rate } : undefined,
+      rate: step.rate,
+      invoice: step.invoice ? {} : undefined,
     });
-    if (step.invoice && "invoice" in received) session.documents.set(step.invoice, received.invoice);
+    if (step.invoice && "document" in received) session.documents.set(step.invoice, received.document);
   },
   transfer: (session, step) =>
     session.save(transferStock, {

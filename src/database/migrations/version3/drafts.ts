@@ -1,5 +1,6 @@
 import { insertRow } from "../../rows";
 import type { Sql } from "../../sql";
+import { openKeptCount } from "./openCount";
 
 interface OldLine {
   discount: number;
@@ -19,19 +20,13 @@ const pricedLine = ({ discount, vatRate, own, listed, ...line }: OldLine): objec
   listed: listed === null ? null : { price: String(listed), vatRate },
 });
 
-const countedLine = (line: { purchasePrice: number }): object => ({
-  ...line,
-  purchasePrice: String(line.purchasePrice),
-});
-
-const withLines = <Line>(content: Content, convert: (line: Line) => object): Content =>
-  Array.isArray(content.lines) ? { ...content, lines: content.lines.map(convert) } : content;
+const withPricedLines = (content: Content): Content =>
+  Array.isArray(content.lines) ? { ...content, lines: content.lines.map(pricedLine) } : content;
 
 function workOf(name: string, content: Content): { kind: string; key: string; content: Content } {
   const [first, second, ...rest] = name.split(" ");
   const key = rest.join(" ");
-  if (first === "count") return { kind: "count", key, content: withLines(content, countedLine) };
-  const priced = withLines(content, pricedLine);
+  const priced = withPricedLines(content);
   if (first !== "document") return { kind: name, key, content: priced };
   if (second === "edit") return { kind: "editedDocument", key, content: priced };
   return { kind: "newDocument", key, content: { ...priced, side: rest[0], type: rest[1] } };
@@ -39,6 +34,7 @@ function workOf(name: string, content: Content): { kind: string; key: string; co
 
 /** One table held unfinished work, a preference and the device's notes, told apart by their names. */
 export async function splitDrafts(sql: Sql): Promise<void> {
+  await openKeptCount(sql);
   await sql.script(`
     INSERT INTO device_notes SELECT substr(name, 8), content FROM drafts WHERE name GLOB 'device *';
     INSERT INTO preferences SELECT name, content FROM drafts WHERE name = 'reminderExtras'`);

@@ -1,19 +1,19 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { productsByIds, type FoundProduct } from "@/ledger/products/search";
-import { stockLevelsOf, type StockLevel } from "@/ledger/stock/levels";
+import { offeredProduct, type OfferedProduct } from "@/ledger/picking/offered";
 import { allWarehouses, type Warehouse } from "@/ledger/stock/warehouses";
 import { LoadingScreen } from "@/shared/components";
 import { useLedgerQuery } from "@/shared/data";
 
-/** What a stock form opens with, from the route's `productId` and `warehouseId`. */
+/** What a stock screen opens with, from the route's `productId` and `warehouseId`. */
 export interface Start {
-  product: FoundProduct | undefined;
+  product: OfferedProduct | undefined;
   warehouses: Warehouse[];
-  /** The one that the route names, else the default. */
-  warehouse: Warehouse;
-  /** The one that the route names, else the one that holds most of the product, else the default. */
-  source: Warehouse;
+  byDefault: Warehouse;
+  /** The one that the route names. */
+  named: Warehouse | undefined;
+  /** That, or else the one that holds most of the product. */
+  source: Warehouse | undefined;
 }
 
 interface WithStartProps {
@@ -23,29 +23,27 @@ interface WithStartProps {
 
 export function WithStart({ title, children }: WithStartProps): ReactElement {
   const params = useLocalSearchParams<{ productId?: string; warehouseId?: string }>();
-  const ids = params.productId ? [Number(params.productId)] : [];
-  const products = useLedgerQuery(productsByIds, ids);
-  const levels = useLedgerQuery(stockLevelsOf, ids);
+  const productId = Number(params.productId) || 0;
+  const found = useLedgerQuery(offeredProduct, productId, { enabled: productId > 0 });
   const all = useLedgerQuery(allWarehouses);
 
   const [byDefault] = all.data ?? [];
-  if (!all.data || !byDefault || !products.data || !levels.data)
-    return (
-      <LoadingScreen
-        title={title}
-        icon="package-variant-closed"
-        query={[products, levels].find(({ data }) => !data) ?? all}
-      />
-    );
-  const withId = (id: number | undefined): Warehouse | undefined => all.data.find((each) => each.id === id);
-  const named = withId(Number(params.warehouseId));
+  if (!all.data || !byDefault || (productId > 0 && found.data === undefined))
+    return <LoadingScreen title={title} query={all.data ? found : all} />;
+  const product = found.data?.kind === "product" ? found.data : undefined;
+  const [fullest] = (product?.levels ?? []).filter(({ qty }) => qty > 0).sort((a, b) => b.qty - a.qty);
+  const named = withId(all.data, Number(params.warehouseId));
   return children({
-    product: products.data.find(({ kind }) => kind === "product"),
+    product,
     warehouses: all.data,
-    warehouse: named ?? byDefault,
-    source: named ?? withId(fullest(levels.data)) ?? byDefault,
+    byDefault,
+    named,
+    source: named ?? withId(all.data, fullest?.warehouseId),
   });
 }
 
-const fullest = (levels: readonly StockLevel[]): number | undefined =>
-  levels.filter(({ qty }) => qty > 0).sort((a, b) => b.qty - a.qty)[0]?.warehouseId;
+/** Undefined also for one that has been deleted since it was chosen. */
+export const withId = (
+  warehouses: readonly Warehouse[],
+  id: number | null | undefined,
+): Warehouse | undefined => warehouses.find((each) => each.id === id);

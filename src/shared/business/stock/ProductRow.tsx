@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import type { ListedProduct } from "@/ledger/products/list";
-import { FittedText, Row, type PillProps } from "@/shared/components";
+import { Amount, FittedText, Row } from "@/shared/components";
 import { useShop } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { useQuantityText } from "./useQuantityText";
 
-/** A product with its stock, in the warehouse that the list is filtered by or else in all. */
+/** A product with its price and its stock, in the warehouse that the list is filtered by or else in all. */
 export function ProductRow({
   product,
   onPress,
@@ -16,33 +17,43 @@ export function ProductRow({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const quantity = useQuantityText();
   const { baseCurrency } = useShop();
-  const { name, sku, category, unit, negative, archived } = product;
-  const stock = product.stockHere ?? product.stock;
+  const { name, sku, category, archived } = product;
   const isService = product.kind === "service";
-  const price = format.money(product.salePrice, baseCurrency);
-
-  const pills: PillProps[] = [];
-  if (negative) pills.push({ label: t("stock.negative"), tone: "danger" });
-  else if (product.low === 1)
-    pills.push({ label: t(product.stock > 0 ? "stock.low" : "stock.out"), tone: "warning" });
-  if (isService) pills.push({ label: t("products.service") });
-  if (archived) pills.push({ label: t("common.archived") });
-
   return (
     <Row
       icon={isService ? "hand-heart-outline" : "package-variant-closed"}
       title={name}
-      meta={[sku && format.code(sku), category].filter(Boolean).join(" · ")}
-      pill={pills}
-      value={
-        <FittedText variant="row" color={stock < 0 ? "danger" : "text"}>
-          {isService ? price : quantity.plain(stock, unit)}
-        </FittedText>
+      meta={[archived === 1 && t("common.archived"), sku && format.code(sku), category]
+        .filter(Boolean)
+        .join(" · ")}
+      pill={
+        product.negative === 1 &&
+        (product.stockHere ?? product.stock) >= 0 && { label: t("stock.negative"), tone: "danger" }
       }
-      valueMeta={isService ? undefined : price}
+      value={
+        <View style={styles.figures}>
+          <Amount value={product.salePrice} currency={baseCurrency} />
+          {!isService && <StockText product={product} />}
+        </View>
+      }
       onPress={onPress}
     />
   );
 }
+
+function StockText({ product }: { product: ListedProduct }): ReactElement {
+  const { t } = useTranslation();
+  const { inPacks } = useQuantityText();
+  const stock = product.stockHere ?? product.stock;
+  const level = stock < 0 ? "belowZero" : stock === 0 ? "none" : product.low ? "low" : "enough";
+  return (
+    <FittedText variant="meta" color={LEVEL_COLORS[level]}>
+      {t(`stock.levels.${level}`, { qty: inPacks(Math.abs(stock), product) })}
+    </FittedText>
+  );
+}
+
+const LEVEL_COLORS = { belowZero: "danger", none: "warning", low: "warning", enough: "muted" } as const;
+
+const styles = StyleSheet.create({ figures: { maxWidth: "100%", alignItems: "flex-end", gap: 2 } });

@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import { ONE_UNIT, type Quantity } from "@/ledger/money/units";
 import type { Pack } from "@/ledger/products/model";
-import { inWholePacks } from "@/ledger/products/packSizes";
+import { asOrdered, inWholePacks } from "@/ledger/products/packSizes";
 import type { Format } from "@/shared/format/createFormat";
 
 /** The catalogue has these names in every plural form. Any other name is the owner's, and stays as typed. */
@@ -21,6 +21,8 @@ export interface QuantityText {
   packs: (qty: Quantity, name: string) => string;
   /** Stock units as "3 cartons + 7". */
   inPacks: (units: Quantity, product: Packaged) => string;
+  /** What is ordered to get that many stock units: "4 cartons". */
+  toOrder: (units: Quantity, product: Packaged & { packs: readonly Pack[] }) => string;
 }
 
 export function quantityText({ t, format }: { t: TFunction; format: Format }): QuantityText {
@@ -41,6 +43,10 @@ export function quantityText({ t, format }: { t: TFunction; format: Format }): Q
     plain,
     signed: (qty, unit) => withUnit(qty > 0 ? format.code(`+${format.qty(qty)}`) : format.qty(qty), unit),
     packs,
+    toOrder(units, product) {
+      const { qty, pack } = asOrdered(units, product.packs);
+      return pack ? packs(qty, pack.name) : plain(qty, product.unit);
+    },
     inPacks(units, product) {
       const whole = inWholePacks(units, product.packs);
       if (!whole) return plain(units, product.unit);

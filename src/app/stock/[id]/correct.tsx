@@ -1,0 +1,1 @@
+export { CorrectStockEntryScreen as default } from "@/features/stock/StockEntryScreen";

@@ -1,0 +1,80 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { LONGEST_NAME } from "@/ledger/text/fields";
+import { LineTotals } from "@/shared/business/lines";
+import { ReferenceWarning } from "@/shared/business/papers/ReferenceWarning";
+import { AccountPicker } from "@/shared/business/pickers";
+import { RateInput } from "@/shared/business/stock";
+import { Field, Input, Rows, Segmented, SwitchRow } from "@/shared/components";
+import { useTrade } from "@/shared/data";
+import type { MovingWork } from "../moving/useMoving";
+import type { Receiving } from "./useReceiving";
+import { BILLING, type StockEntryWork } from "./work";
+
+interface BillingProps {
+  work: Pick<MovingWork<StockEntryWork>, "content" | "set">;
+  receiving: Receiving;
+}
+
+/** Whether the supplier is owed or paid for a delivery, with all that their bill needs. */
+export function Billing({ work: { content, set }, receiving }: BillingProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { usesVat } = useTrade();
+  const { supplier, billing, order, isDocument, currency, needsRate, priced } = receiving;
+  if (!supplier) return null;
+  const hasVat = (priced.totals?.vatTotal ?? 0) > 0;
+  const hints = [
+    t(`stock.entry.billingHints.${billing === "none" && order ? "later" : billing}`),
+    isDocument && usesVat && t("stock.entry.costsAreNet"),
+  ];
+  return (
+    <>
+      <Field label={t("stock.entry.billing")} hint={hints.filter(Boolean).join(" ")}>
+        <Segmented
+          label={t("stock.entry.billing")}
+          options={BILLING.map((value) => ({ value, label: t(`stock.entry.billings.${value}`) }))}
+          value={billing}
+          onChange={(chosen) => set({ billing: chosen })}
+        />
+      </Field>
+      {billing === "paid" && (
+        <AccountPicker
+          currency={currency}
+          value={content.accountId}
+          onChange={({ id }) => set({ accountId: id })}
+          onPreselect={(accountId) => set({ accountId })}
+        />
+      )}
+      {billing !== "none" && (
+        <Field label={t("stock.entry.reference")}>
+          <Input
+            aria-label={t("stock.entry.reference")}
+            autoCorrect={false}
+            maxLength={LONGEST_NAME}
+            value={content.reference}
+            onChangeText={(reference) => set({ reference })}
+          />
+        </Field>
+      )}
+      {billing !== "none" && <ReferenceWarning contactId={supplier.id} reference={content.reference} />}
+      {isDocument && (hasVat || content.withoutVat) && (
+        <Rows>
+          <SwitchRow
+            title={t("stock.entry.withoutVat")}
+            checked={content.withoutVat}
+            onChange={(withoutVat) => set({ withoutVat })}
+          />
+        </Rows>
+      )}
+      {needsRate && (
+        <RateInput
+          currency={currency}
+          total={priced.totals?.total ?? 0}
+          value={content.rate}
+          onChange={(rate) => set({ rate })}
+        />
+      )}
+      {(hasVat || !!priced.totals?.amountOff) && <LineTotals priced={priced} />}
+    </>
+  );
+}
