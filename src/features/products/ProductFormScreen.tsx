@@ -1,22 +1,31 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { looksMistyped } from "@/ledger/prices/mistyped";
 import { productDetail, type ProductDetail } from "@/ledger/products/detail";
 import { addProduct, updateProduct } from "@/ledger/products/operations";
-import { LoadingScreen, toast } from "@/shared/components";
-import { useLedgerOperation, useLedgerQuery, useShop } from "@/shared/data";
+import { choose, LoadingScreen, toast } from "@/shared/components";
+import { useLedgerOperation, useLedgerQuery, useShop, useTrade } from "@/shared/data";
 import { FormScreen, useAppForm } from "@/shared/form";
+import { useFormat } from "@/shared/format/useFormat";
 import { useGoBack } from "@/shared/navigation";
 import { useFreeLimit } from "@/shared/business/pickers";
 import { ProductFields } from "./components/ProductFields";
-import { productSchema, valuesOf, type ProductValues, type ValidProduct } from "./validation";
+import {
+  productSchema,
+  valuesOf,
+  withoutServicePacks,
+  type ProductValues,
+  type ValidProduct,
+} from "./validation";
 
 export function NewProductScreen(): ReactElement {
   const { barcode } = useLocalSearchParams<{ barcode?: string }>();
   const { defaultVat } = useShop();
+  const { keepsStock } = useTrade();
   const [{ round, start }, setForm] = useState({
     round: 0,
-    start: valuesOf({ barcode, vatRate: defaultVat }),
+    start: valuesOf({ barcode, kind: keepsStock ? "product" : "service", vatRate: defaultVat }),
   });
   return (
     <NewProductForm
@@ -39,7 +48,8 @@ function NewProductForm({ start, onAnother }: NewProductFormProps): ReactElement
   const form = useAppForm(productSchema, start);
   const add = useLedgerOperation(addProduct);
 
-  function save({ openingStock, warehouseId, ...fields }: ValidProduct): Promise<number> {
+  function save(values: ValidProduct): Promise<number> {
+    const { openingStock, warehouseId, ...fields } = withoutServicePacks(values);
     const qty = fields.kind === "product" ? openingStock : 0;
     return add.run({ ...fields, openingStock: { qty, warehouseId: warehouseId ?? undefined } });
   }
@@ -83,13 +93,28 @@ function EditProductForm({ product }: { product: ProductDetail }): ReactElement 
   const { t } = useTranslation();
   const form = useAppForm(productSchema, valuesOf(product));
   const update = useLedgerOperation(updateProduct);
+  const format = useFormat();
+  const { baseCurrency } = useShop();
+
+  /** Goods have been costed at a first price that is far from the new one, so it may have been a slip. */
+  async function wasMistyped({ purchasePrice }: ValidProduct): Promise<boolean> {
+    const { firstMovedOn, firstPurchasePrice, purchasePrice: was } = product;
+    if (firstMovedOn === null || was !== firstPurchasePrice || !looksMistyped(was, purchasePrice))
+      return false;
+    const answer = await choose({
+      title: t("products.mistyped.title", { price: format.money(was, baseCurrency) }),
+      message: t("products.mistyped.message", { price: format.money(purchasePrice, baseCurrency) }),
+      options: [{ value: true, label: t("products.mistyped.yes") }],
+      cancelLabel: t("products.mistyped.no"),
+    });
+    return answer ?? false;
+  }
+
+  const save = async (fields: ValidProduct): Promise<void> =>
+    update.run({ ...withoutServicePacks(fields), id: product.id, wasMistyped: await wasMistyped(fields) });
+
   return (
-    <FormScreen
-      form={form}
-      title={t("products.edit")}
-      icon="tag-outline"
-      onSave={(fields) => update.run({ ...fields, id: product.id })}
-    >
+    <FormScreen form={form} title={t("products.edit")} icon="tag-outline" onSave={save}>
       <ProductFields form={form} kindFixed={product.firstMovedOn !== null} />
     </FormScreen>
   );

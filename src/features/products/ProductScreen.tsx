@@ -17,6 +17,7 @@ import {
 import { useLedgerPages, useLedgerQuery } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { MovementRow } from "./components/MovementRow";
+import { OtherPrices } from "./components/OtherPrices";
 import { ProductFacts } from "./components/ProductFacts";
 import { ProductMenu } from "./components/ProductMenu";
 import { ProfitCard } from "./components/ProfitCard";
@@ -53,6 +54,7 @@ function LoadedProduct({ product }: { product: ProductDetail }): ReactElement {
       {archived === 1 && <Banner title={t("common.archived")} message={t("products.archivedHint")} />}
       {isGoods && <StockCard product={product} />}
       <ProductFacts product={product} />
+      <OtherPrices product={product} />
       <ProfitCard product={product} />
       {isGoods && (
         <Section title={t("products.movements")}>

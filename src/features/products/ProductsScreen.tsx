@@ -2,8 +2,8 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { listProducts, type ProductFilter } from "@/ledger/products/list";
-import { Button, EmptyState, Inline, PagedList, Screen } from "@/shared/components";
-import { useLedgerPages } from "@/shared/data";
+import { ActionSheet, Button, EmptyState, Inline, PagedList, Screen } from "@/shared/components";
+import { useLedgerPages, useTrade } from "@/shared/data";
 import { useFreeLimit } from "@/shared/business/pickers";
 import { ProductRow } from "@/shared/business/stock";
 import { LowStockList } from "./components/LowStockList";
@@ -15,6 +15,8 @@ export function ProductsScreen(): ReactElement {
   // The filters live in the route, so a link such as Today's low-stock card replaces them all.
   const params = useLocalSearchParams<{ filter?: string; category?: string; warehouseId?: string }>();
   const [text, setText] = useState("");
+  const [menuOpen, setMenuOpen] = useState(false);
+  const { keepsStock } = useTrade();
   const withRoom = useFreeLimit("products");
   const view = VIEWS.find((each) => each === params.filter);
   const filter = { text, category: params.category || null, warehouseId: Number(params.warehouseId) || null };
@@ -25,6 +27,7 @@ export function ProductsScreen(): ReactElement {
       title={t("shell.tabs.products")}
       icon="tag-multiple-outline"
       scroll={false}
+      actions={[{ icon: "dots-vertical", label: t("common.moreActions"), onPress: () => setMenuOpen(true) }]}
       toolbar={
         <>
           <ProductSearch text={text} onChangeText={setText} />
@@ -33,12 +36,41 @@ export function ProductsScreen(): ReactElement {
       }
       footer={
         <Inline>
-          <Button variant="secondary" label={t("stock.title")} onPress={() => router.navigate("/stock")} />
+          {keepsStock && (
+            <Button variant="secondary" label={t("stock.title")} onPress={() => router.navigate("/stock")} />
+          )}
           <Button label={t("products.add")} onPress={add} />
         </Inline>
       }
     >
       {view === "low" ? <LowStockList filter={filter} /> : <ProductList view={view} filter={filter} />}
+      {menuOpen && (
+        <ActionSheet
+          visible
+          title={t("shell.tabs.products")}
+          onClose={() => setMenuOpen(false)}
+          actions={[
+            {
+              icon: "trending-up",
+              label: t("prices.change.title"),
+              hint: t("prices.change.hint"),
+              onPress: () =>
+                router.navigate({ pathname: "/prices/change", params: { category: filter.category ?? "" } }),
+            },
+            {
+              icon: "format-list-bulleted",
+              label: t("prices.lists.title"),
+              hint: t("prices.lists.hint"),
+              onPress: () => router.navigate("/prices"),
+            },
+            {
+              icon: "file-import-outline",
+              label: t("products.import"),
+              onPress: () => router.navigate("/import"),
+            },
+          ]}
+        />
+      )}
     </Screen>
   );
 }

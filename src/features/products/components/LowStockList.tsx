@@ -48,8 +48,8 @@ export function LowStockList({ filter }: { filter: ProductFilter }): ReactElemen
 
 function LowRow({ product }: { product: LowProduct }): ReactElement {
   const { t } = useTranslation();
-  const { plain } = useQuantityText();
-  const { id, name, unit, stock, minStock, daysLeft, reorderQty, onOrder, negative } = product;
+  const { plain, inPacks, toOrder } = useQuantityText();
+  const { id, name, stock, minStock, daysLeft, reorderQty, onOrder, negative } = product;
 
   const pills: PillProps[] = [];
   if (negative) pills.push({ label: t("stock.negative"), tone: "danger" });
@@ -57,9 +57,12 @@ function LowRow({ product }: { product: LowProduct }): ReactElement {
   if (stock > 0 && daysLeft !== null)
     pills.push({ label: t("stock.daysLeft", { count: daysLeft }), tone: "warning" });
   if (onOrder > 0)
-    pills.push({ label: t("stock.reorder.onOrder", { qty: plain(onOrder) }), tone: "success" });
+    pills.push({ label: t("stock.reorder.onOrder", { qty: inPacks(onOrder, product) }), tone: "success" });
   if (reorderQty > 0)
-    pills.push({ label: t("stock.reorder.suggested", { qty: plain(reorderQty) }), tone: "accent" });
+    pills.push({
+      label: t("stock.reorder.suggested", { qty: toOrder(reorderQty, product) }),
+      tone: "accent",
+    });
 
   return (
     <Row
@@ -67,7 +70,7 @@ function LowRow({ product }: { product: LowProduct }): ReactElement {
       pill={pills}
       value={
         <FittedText variant="row" color={stock < 0 ? "danger" : "text"}>
-          {plain(stock, unit)}
+          {inPacks(stock, product)}
         </FittedText>
       }
       valueMeta={t("stock.minimumOf", { qty: plain(minStock) })}

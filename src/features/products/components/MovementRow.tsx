@@ -29,6 +29,8 @@ export function MovementRow({ movement, unit, showWarehouse }: MovementRowProps)
   const isReversal = reason === "reversal";
   const kind = isReversal ? null : batchKind;
 
+  const namesWarehouse = showWarehouse || batchKind === "transfer" || movement.warehouseDeleted === 1;
+
   const pills: PillProps[] = [];
   if (movement.reversed && !isReversal)
     pills.push({ label: t(batchKind ? "stock.undone" : "stock.cancelled") });
@@ -39,13 +41,13 @@ export function MovementRow({ movement, unit, showWarehouse }: MovementRowProps)
       icon={kind ? BATCH_ICONS[kind] : DOCUMENT_ICONS[reason]}
       tone={movement.reversed ? "neutral" : qty > 0 ? "success" : "accent"}
       title={kind ? t(`stock.kinds.${kind}`) : t(`stock.reasons.${reason}`)}
-      meta={[number && format.code(number), contactName, showWarehouse && warehouseName]
+      meta={[number && format.code(number), contactName, namesWarehouse && warehouseName]
         .filter(Boolean)
         .join(" · ")}
       pill={pills}
       value={
         <FittedText variant="row" color={qty > 0 ? "success" : "text"}>
-          {signed(qty, unit)}
+          {qty === 0 ? t("stock.count.matches") : signed(qty, unit)}
         </FittedText>
       }
       valueMeta={t("products.stockAfter", { qty: plain(balance) })}

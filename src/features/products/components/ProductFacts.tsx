@@ -4,7 +4,7 @@ import type { UnitPrice } from "@/ledger/money/unitPrice";
 import { marginOf } from "@/ledger/products/margin";
 import type { Product } from "@/ledger/products/model";
 import { Amount, Card, Detail } from "@/shared/components";
-import { useShop } from "@/shared/data";
+import { useShop, useTrade } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 
 export function ProductFacts({ product }: { product: Product }): ReactElement {
@@ -12,11 +12,12 @@ export function ProductFacts({ product }: { product: Product }): ReactElement {
   const format = useFormat();
   const { baseCurrency, pricesIncludeVat } = useShop();
   const { salePrice, purchasePrice, vatRate, sku, barcode, category } = product;
+  const { usesVat } = useTrade();
   const margin = marginOf(product, pricesIncludeVat === 1);
   return (
     <Card>
       <Detail
-        label={t(pricesIncludeVat ? "lines.priceWithVat" : "pickers.salePrice")}
+        label={t(pricesIncludeVat && usesVat ? "lines.priceWithVat" : "pickers.salePrice")}
         value={<Amount value={salePrice} currency={baseCurrency} />}
       />
       <Detail
@@ -35,7 +36,7 @@ export function ProductFacts({ product }: { product: Product }): ReactElement {
           }
         />
       )}
-      <Detail label={t("common.vat")} value={format.percent(vatRate)} />
+      {usesVat && <Detail label={t("common.vat")} value={format.percent(vatRate)} />}
       {!!category && <Detail label={t("common.category")} value={category} />}
       {!!sku && <Detail label={t("products.sku")} value={format.code(sku)} />}
       {!!barcode && <Detail label={t("products.barcode")} value={format.code(barcode)} />}

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { labelsInUse, type ProductFilter } from "@/ledger/products/list";
 import { allWarehouses } from "@/ledger/stock/warehouses";
 import { Chip, ChipBar, FilterChip } from "@/shared/components";
-import { useLedgerQuery } from "@/shared/data";
+import { useLedgerQuery, useTrade } from "@/shared/data";
 
 export const VIEWS = ["low", "negative", "archived"] as const;
 export type ProductView = (typeof VIEWS)[number];
@@ -20,7 +20,8 @@ export function ProductFilters({ view, category, warehouseId, onChange }: Produc
   const { t } = useTranslation();
   const { data: categories = [] } = useLedgerQuery(labelsInUse, "category");
   const { data: warehouses = [] } = useLedgerQuery(allWarehouses);
-  const [low, ...otherViews] = VIEWS.map((each) => (
+  const { keepsStock } = useTrade();
+  const [low, negative, archived] = VIEWS.map((each) => (
     <Chip
       key={each}
       kind="checkbox"
@@ -31,7 +32,7 @@ export function ProductFilters({ view, category, warehouseId, onChange }: Produc
   ));
   return (
     <ChipBar>
-      {low}
+      {keepsStock && low}
       {(categories.length > 0 || !!category) && (
         <FilterChip
           label={t("common.category")}
@@ -48,7 +49,8 @@ export function ProductFilters({ view, category, warehouseId, onChange }: Produc
           onChange={(value) => onChange({ warehouseId: String(value ?? "") })}
         />
       )}
-      {otherViews}
+      {keepsStock && negative}
+      {archived}
     </ChipBar>
   );
 }

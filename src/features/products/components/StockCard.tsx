@@ -11,7 +11,7 @@ import { useFormat } from "@/shared/format/useFormat";
 export function StockCard({ product }: { product: ProductDetail }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { plain } = useQuantityText();
+  const { plain, inPacks } = useQuantityText();
   const { id, stock, minStock, unit, daysLeft, recentlySold, chart, levels } = product;
   const [first] = chart;
   const negative = levels.some(({ qty }) => qty < 0);
@@ -21,7 +21,7 @@ export function StockCard({ product }: { product: ProductDetail }): ReactElement
       caption: t("stock.inStock"),
       value: (
         <FittedText variant="figure" color={stock < 0 ? "danger" : "text"}>
-          {plain(stock, unit)}
+          {inPacks(stock, product)}
         </FittedText>
       ),
     },
@@ -38,6 +38,9 @@ export function StockCard({ product }: { product: ProductDetail }): ReactElement
       )}
       <Card>
         <Summary figures={figures} />
+        {inPacks(stock, product) !== plain(stock, unit) && (
+          <Text variant="meta">{t("products.inAll", { qty: plain(stock, unit) })}</Text>
+        )}
         {first && (
           <>
             <LineChart
@@ -70,7 +73,7 @@ export function StockCard({ product }: { product: ProductDetail }): ReactElement
               icon="warehouse"
               title={name}
               pill={qty < 0 && { label: t("stock.negative"), tone: "danger" }}
-              value={plain(qty, unit)}
+              value={inPacks(qty, product)}
             />
           ))}
         </Rows>

@@ -1,0 +1,1 @@
+export { ChangePricesScreen as default } from "@/features/prices/ChangePricesScreen";

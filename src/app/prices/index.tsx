@@ -1,0 +1,1 @@
+export { PriceListsScreen as default } from "@/features/prices/PriceListsScreen";
