@@ -8,10 +8,11 @@ import { recordSale } from "@/ledger/documents/sale";
 import { addProduct } from "@/ledger/products/operations";
 import { fillSmallShop } from "../tests/support/shops";
 import { newBackupAt, quietJob } from "../tools/backup/files";
+import { withBookFile } from "../tools/browser/buildBook";
 import { nodeDriver } from "../tools/sqlite/nodeDriver";
 import { expect, expectAccessible, openApp, openFileAsItIs, openFreshInstall, test, TODAY } from "./support";
 import { backUp, chooseBackup } from "./support/backups";
-import { fill, sheet, tap } from "./support/steps";
+import { fill, sheet, shown, tap } from "./support/steps";
 
 async function trade(book: Book) {
   const contactId = await addContact(book, { name: "Zoë 😀" });
@@ -27,6 +28,21 @@ async function otherShopsBackup() {
   const path = test.info().outputPath("other.json");
   await writeBackup(book, newBackupAt(path), quietJob);
   return readFileSync(path);
+}
+
+/** A copy of a database in which the first page of a table or index is zeros. */
+async function damagedCopy(original: string, part: string) {
+  const file = test.info().outputPath("damaged.db");
+  copyFileSync(original, file);
+  const driver = nodeDriver(file);
+  await driver.script("PRAGMA journal_mode = DELETE");
+  const [{ at, size }] = await driver.all(
+    "SELECT pgoffset AS at, pgsize AS size FROM dbstat WHERE name = ?",
+    [part],
+  );
+  await driver.close();
+  writeFileSync(file, readFileSync(file).fill(0, at, at + size));
+  return file;
 }
 
 async function expectShop(page: Page, name: string) {
@@ -162,18 +178,40 @@ test("books from a newer version are explained, and a backup restores over them"
   await expectShop(page, "Harbour Stores");
 });
 
-test("the first release's books open in the app's own SQLite, and pass the check", async ({ page }) => {
-  const file = test.info().outputPath("version-1.db");
-  copyFileSync("tests/formats/version-1.db", file);
-  const driver = nodeDriver(file);
-  await driver.script("PRAGMA journal_mode = DELETE");
-  await driver.close();
-
-  await openFileAsItIs(page, file);
+test("the first release's books open though an index is damaged, and pass the check", async ({ page }) => {
+  await openFileAsItIs(page, await damagedCopy("tests/formats/version-1.db", "documents_by_date"));
   await expectShop(page, "Shop 79");
+  await tap(page, /Back up and restore/);
+  const [released, updated] = ["tests/formats/version-1.backup.json", await backUp(page)].map(
+    (path) => JSON.parse(readFileSync(path, "utf8")).tables,
+  );
+  for (const table of ["document_lines", "stock_movements"])
+    expect(updated[table].rows).toHaveLength(released[table].rows.length);
+  await tap(page, "Back");
   await tap(page, /^Check my books/);
   await tap(page, "Check now");
   await expect(page.getByText("Everything adds up")).toBeVisible();
+});
+
+test("books that have lost a page are backed up and repaired, with what is missing named", async ({
+  page,
+}) => {
+  await withBookFile({ today: TODAY, prepare: trade }, async (file) =>
+    openFileAsItIs(page, await damagedCopy(file, "document_lines")),
+  );
+  await page.goto("/backup");
+  await tap(page, "Back up now");
+  await expect(page.getByText("Lines of documents")).toBeVisible();
+  await expect(page.getByText("INV-2026-0001")).toBeVisible();
+  await expectAccessible(page);
+
+  await tap(page, "Repair my books");
+  await tap(page, "Start");
+  await tap(page, "Use the repaired books");
+  await expect(page.getByTestId("sold")).toContainText("$50.00");
+  await page.goto("/check-books");
+  await tap(page, /INV-2026-0001/);
+  await expect(shown(page, "Zoë 😀")).toBeVisible();
 });
 
 test("damaged books are never replaced unasked, and the browser is asked to keep its storage", async ({

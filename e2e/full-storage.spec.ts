@@ -1,7 +1,9 @@
-import { readFileSync } from "node:fs";
+import { copyFileSync, readFileSync } from "node:fs";
 import type { Page } from "@playwright/test";
 import { addProduct } from "@/ledger/products/operations";
+import { placeBook } from "../tools/browser/placeBook";
 import { BLANK_PAGE } from "../tools/browser/server";
+import { nodeDriver } from "../tools/sqlite/nodeDriver";
 import { expect, openApp, test } from "./support";
 import { chooseBackup } from "./support/backups";
 import { shown, tap } from "./support/steps";
@@ -39,4 +41,24 @@ test("on full storage the books open, a sale and a restore say why they fail, an
   await page.goto("/check-books");
   await tap(page, "Check now");
   await expect(page.getByText("Everything adds up")).toBeVisible();
+});
+
+test("on full storage an update of old books says so, offers no empty books, and works once there is room", async ({
+  page,
+  webServer,
+}) => {
+  const file = test.info().outputPath("version-2.db");
+  copyFileSync("tests/formats/version-2.db", file);
+  const driver = nodeDriver(file);
+  await driver.script("PRAGMA journal_mode = DELETE");
+  await driver.close();
+  await placeBook(page, webServer, file);
+  const makeRoom = await leaveRoom(page, 60_000);
+
+  await page.goto("/");
+  await expect(page.getByText("storage is full")).toBeVisible();
+  await expect(page.getByText("Start with empty books")).toBeHidden();
+  await makeRoom();
+  await tap(page, "Try again");
+  await expect(page.getByRole("button", { name: "Quick sale" })).toBeVisible();
 });

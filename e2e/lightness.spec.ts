@@ -41,3 +41,12 @@ test("charts, the scanner, printing, import and phone numbers are not loaded at 
   };
   expect(Object.keys(marks).filter((part) => code.includes(marks[part]))).toEqual(["app"]);
 });
+
+test("Today is shown before zod has run, which every form and the restore screen need", async ({ page }) => {
+  const zodHasRun = () => page.evaluate(() => "__zod_globalRegistry" in globalThis);
+  await openApp(page);
+  await expect(page.getByTestId("sold")).toContainText("$0.00");
+  expect(await zodHasRun()).toBe(false);
+  await page.getByRole("button", { name: "Quick sale" }).click();
+  await expect.poll(zodHasRun).toBe(true);
+});

@@ -16,12 +16,21 @@ export interface Driver extends Sql {
   close(): Promise<void>;
 }
 
+/** A file that is read in pieces. */
+export interface ByteSource {
+  /** In bytes. */
+  readonly size: number;
+  read(offset: number, length: number): Promise<Uint8Array>;
+}
+
 /** The folder that holds the databases. */
 export interface DatabaseFiles {
   /** Creates the file if there is none. */
   open(name: string): Promise<Driver>;
   /** Deletes a closed database, if there is one. */
   remove(name: string): Promise<void>;
+  /** A database's own bytes, for when SQLite cannot read them. Nothing may write to it meanwhile. */
+  bytesOf(name: string): Promise<ByteSource>;
 }
 
 export async function first<Row>(sql: Sql, statement: string, params?: SqlParams): Promise<Row | undefined> {

@@ -79,18 +79,29 @@ export function operation<Input = void, Result = void>(
       const result = await whole({ ...given, sql, business }, (writing) => write(writing, input));
       if (token) await sql.run(REMEMBER_FORM, [token, JSON.stringify({ result })]);
       if (token && business.endsWork) await sql.run("DELETE FROM unfinished_work WHERE token = ?", [token]);
-      const { today } = given;
-      // A later date was written by a clock that ran ahead, and would hold back the call for a backup.
-      const since = (date: IsoDate | null): IsoDate => (date === null || date > today ? today : date);
-      const { unsavedSince, unfiledSince } = business;
-      if (since(unsavedSince) !== unsavedSince || since(unfiledSince) !== unfiledSince) {
-        await sql.run("UPDATE business SET unsaved_since = ?, unfiled_since = ?", [
-          since(unsavedSince),
-          since(unfiledSince),
-        ]);
-      }
+      await noteWork({ sql, today: given.today }, [business.unsavedSince, business.unfiledSince]);
       return result;
     }),
+  );
+}
+
+const WORK_DONE = new WeakMap<Sql, number>();
+
+/** Grows with each piece of work on a connection, so that a backup can tell whether any came after it. */
+export const workDoneIn = (sql: Sql): number => WORK_DONE.get(sql) ?? 0;
+
+/** Marks the books as holding work that no backup has. Given the two dates as they stand, it seldom has to write. */
+export async function noteWork({ sql, today }: Reading, since: (IsoDate | null)[] = [null]): Promise<void> {
+  WORK_DONE.set(sql, workDoneIn(sql) + 1);
+  // A later date was written by a clock that ran ahead, and would hold back the call for a backup.
+  if (since.every((date) => date !== null && date <= today)) return;
+  const [unsaved, unfiled] = ["unsaved_since", "unfiled_since"].map(
+    (date) => `min(coalesce(${date}, $today), $today)`,
+  );
+  await sql.run(
+    `UPDATE business SET (unsaved_since, unfiled_since) = (${unsaved}, ${unfiled})
+     WHERE (unsaved_since, unfiled_since) IS NOT (${unsaved}, ${unfiled})`,
+    { today },
   );
 }
 
@@ -119,7 +130,7 @@ async function whole<Result>(
   }
 }
 
-/** One transaction that is no work which a backup would miss, such as keeping the cart. It takes no token. */
+/** One transaction that is not in itself work for a backup, such as noting an alert. It takes no token. */
 export function housekeeping<Input = void, Result = void>(
   write: (writing: Reading, input: Input) => Promise<Result>,
 ): Query<Input, Result> {

@@ -1,6 +1,14 @@
 import { useQuery } from "@tanstack/react-query";
 import { router, SplashScreen } from "expo-router";
-import { lazy, Suspense, useEffect, useState, type ReactElement, type ReactNode } from "react";
+import {
+  lazy,
+  Suspense,
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { AppLock } from "@/features/lock/AppLock";
 import type { Book } from "@/ledger/book";
 import type { Business } from "@/ledger/business/model";
@@ -9,7 +17,7 @@ import { toast } from "@/shared/components";
 import { BookContext, ShopContext } from "@/shared/data/useBook";
 import { SampleContext } from "@/shared/data/useSample";
 import { ShelfContext, type Announcement } from "@/shared/data/useShelf";
-import { i18n, phoneLanguage, setLanguage } from "@/shared/i18n";
+import { i18n, phoneLanguage, setLanguage, setTaxName } from "@/shared/i18n";
 import { useOpenBook } from "./useOpenBook";
 import { useToday } from "./useToday";
 
@@ -17,11 +25,20 @@ const OpeningFailed = lazy(async () => ({
   default: (await import("@/features/backup/OpeningFailed")).OpeningFailed,
 }));
 
+const Updating = lazy(async () => ({ default: (await import("@/features/backup/Updating")).Updating }));
+
 /** Holds the splash screen until the book is open and its language is loaded. */
 export function BookProvider({ children }: { children: ReactNode }): ReactElement | null {
   const today = useToday();
   const { opened, shelf, changeBooks, sample } = useOpenBook(today);
   if (!opened) return null;
+  if ("migratedPercent" in opened) {
+    return (
+      <WithoutBooks>
+        <Updating percent={opened.migratedPercent} />
+      </WithoutBooks>
+    );
+  }
   return (
     <ShelfContext value={{ shelf, today, changeBooks }}>
       {"error" in opened ? (
@@ -38,16 +55,20 @@ export function BookProvider({ children }: { children: ReactNode }): ReactElemen
   );
 }
 
-function Unopened({ error }: { error: unknown }): ReactElement | null {
+/** For what stands in for the app while it has no books, and so no language but the phone's. */
+function WithoutBooks({ children }: { children: ReactNode }): ReactElement | null {
   const ready = useLanguageOf(null, 0);
   useEffect(() => void (ready && SplashScreen.hideAsync()), [ready]);
-  if (!ready) return null;
+  return ready ? <Suspense>{children}</Suspense> : null;
+}
+
+function Unopened({ error }: { error: unknown }): ReactElement {
   return (
-    <AppLock>
-      <Suspense>
+    <WithoutBooks>
+      <AppLock>
         <OpeningFailed error={error} />
-      </Suspense>
-    </AppLock>
+      </AppLock>
+    </WithoutBooks>
   );
 }
 
@@ -87,6 +108,7 @@ function ShopProvider({ database, today, turn, announce, children }: ShopProvide
 function useLanguageOf(business: Business | null | undefined, turn: number): boolean {
   const [ready, setReady] = useState(false);
   const [beforeOnboarding] = useState(() => (turn > 0 ? i18n.language : phoneLanguage()));
+  useLayoutEffect(() => setTaxName(business?.taxName ?? null), [business?.taxName]);
   const language = business === null ? beforeOnboarding : business?.language;
 
   useEffect(() => {

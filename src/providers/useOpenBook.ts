@@ -5,6 +5,7 @@ import { expoFiles } from "@/database/expoFiles";
 import { Shelf } from "@/ledger/backup/shelf";
 import { businessDetails } from "@/ledger/business/queries";
 import { localDateOf, type IsoDate } from "@/ledger/dates/calendar";
+import type { Progress } from "@/ledger/progress";
 import { SampleFile } from "@/ledger/sample/sampleFile";
 import { keepStorage } from "@/services/storage";
 import { dismissToast } from "@/shared/components/Toast";
@@ -20,7 +21,7 @@ interface Shown {
 }
 
 /** `turn` counts how often the books have been changed since the app started. */
-type Opened = (Shown & { turn: number }) | { error: unknown };
+type Opened = (Shown & { turn: number }) | { error: unknown } | { migratedPercent: number };
 
 interface OpenBook extends Omit<ShelfAccess, "today"> {
   /** Undefined while the books are being opened. */
@@ -33,8 +34,8 @@ const shelf = new Shelf(expoFiles);
 const sampleFile = new SampleFile(expoFiles);
 
 /** Books with a business always come first, so the sample shop can never hide them. */
-async function firstShown(): Promise<Shown> {
-  const own = await shelf.open();
+async function firstShown(migrating: Progress): Promise<Shown> {
+  const own = await shelf.open(migrating);
   const isSetUp = await businessDetails({ database: own, today: localDateOf(new Date()) });
   const sample = isSetUp ? null : await sampleFile.resume();
   return sample ? { database: sample, waiting: own } : { database: own };
@@ -47,7 +48,12 @@ export function useOpenBook(today: IsoDate): OpenBook {
 
   useEffect(() => {
     keepStorage();
-    firstShown().then(
+    let percent = -1;
+    firstShown((share) => {
+      const migratedPercent = Math.round(100 * share);
+      if (migratedPercent !== percent) setOpened({ migratedPercent });
+      percent = migratedPercent;
+    }).then(
       (first) => setOpened({ ...first, turn: 0 }),
       (error: unknown) => setOpened({ error }),
     );

@@ -1,8 +1,9 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { readFileSync } from "node:fs";
+import { mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { expect, test } from "vitest";
+import { fileBackup } from "@/ledger/backup/automatic";
 import { Shelf } from "@/ledger/backup/shelf";
 import { checkBooks } from "@/ledger/audit/checkBooks";
 import { writeBackup } from "@/ledger/backup/write";
@@ -10,10 +11,11 @@ import { setPro } from "@/ledger/business/operations";
 import { newBackupAt, quietJob } from "../../tools/backup/files";
 import { Dice } from "../../tools/ledger/dice";
 import { nodeFiles } from "../../tools/sqlite/nodeFiles";
-import { rowsOf, scratchFolder } from "../support/backups";
+import { restored, rowsOf, scratchFolder } from "../support/backups";
+import { folderAt } from "../support/folder";
 import { fillSmallShop } from "../support/shops";
 
-/** For each of the four kinds of work. */
+/** For each of the five kinds of work. */
 const KILLS = Number(process.env.KILLS ?? 3);
 const TIME_LIMIT = KILLS * 30_000;
 /** The small shop's documents. */
@@ -39,7 +41,7 @@ async function killDuring(work, folder, dice) {
 
 async function withBooks(folder, look) {
   const shelf = new Shelf(nodeFiles(folder));
-  const book = { database: await shelf.open(), today: "2026-03-16" };
+  const book = { shelf, database: await shelf.open(), today: "2026-03-16" };
   await look(book);
   expect((await checkBooks(book, () => undefined)).verdict).toBe("sound");
   await shelf.close();
@@ -69,6 +71,35 @@ test.each(["sales", "restores"])(
       });
     }
     expect(new Set(numbers).size, "a number was used twice").toBe(numbers.length);
+  },
+  TIME_LIMIT,
+);
+
+test(
+  "killed during automatic backups, the last confirmed one restores, no sale is lost, and no half file stays",
+  async () => {
+    const folder = scratchFolder();
+    const card = join(folder, "card");
+    mkdirSync(card);
+    writeFileSync(join(card, "photo.jpg"), "mine");
+    await withBooks(folder, fillSmallShop);
+    const restores = async (name) => (await restored(readFileSync(join(card, name)))).close();
+    const dice = new Dice(3);
+    const said = [];
+    for (let kill = 0; kill < KILLS; kill++) {
+      said.push(...(await killDuring("backups", folder, dice)));
+      const { filed } = said.findLast((news) => news.filed) ?? {};
+      if (filed) await restores(filed);
+    }
+
+    await withBooks(folder, async (book) => {
+      const held = (await rowsOf(book, "SELECT number FROM documents")).map(({ number }) => number);
+      expect(held).toEqual(expect.arrayContaining(said.flatMap(({ number }) => number ?? [])));
+      await fileBackup(book.shelf, "2027-01-01", folderAt(card, "last.json"), quietJob);
+    });
+    const left = readdirSync(card);
+    expect(left).toEqual(expect.arrayContaining(["last.json", "photo.jpg"]));
+    for (const name of left.filter((each) => each !== "photo.jpg")) await restores(name);
   },
   TIME_LIMIT,
 );

@@ -2,10 +2,13 @@
 import { copyFileSync, mkdirSync, writeSync } from "node:fs";
 import { join } from "node:path";
 import { BOOK_FILE } from "@/database/fileName";
+import { fileBackup } from "@/ledger/backup/automatic";
 import { Shelf } from "@/ledger/backup/shelf";
+import { addDays } from "@/ledger/dates/calendar";
 import { recordSale } from "@/ledger/documents/sale";
 import { backupAt, quietJob } from "../../tools/backup/files";
 import { nodeFiles } from "../../tools/sqlite/nodeFiles";
+import { folderAt } from "../support/folder";
 import { fillEmptyShop } from "../support/shops";
 
 const [work, folder, inBackup] = process.argv.slice(2);
@@ -44,6 +47,21 @@ async function trade(restores) {
   }
 }
 
+/** Sells while each backup is made, on a new day each time, so that old files are also being deleted. */
+async function backUpDaily() {
+  const shelf = new Shelf(nodeFiles(folder));
+  const book = { database: await shelf.open(), today };
+  for (let count = 0; ; count++) {
+    const day = addDays(shelf.settings.get().filed.at(-1)?.on ?? today, 1);
+    const name = `${day} ${process.pid}-${count}.json`;
+    const filing = fileBackup(shelf, day, folderAt(join(folder, "card"), name), quietJob);
+    const { number } = await recordSale(book, { contactId: 1, lines: [{ productId: 1, qty: 1000 }] });
+    say({ number });
+    await filing;
+    say({ filed: name });
+  }
+}
+
 function newPhone(count) {
   const phone = join(folder, `${process.pid}-${count}`);
   mkdirSync(phone);
@@ -74,5 +92,11 @@ async function update() {
   }
 }
 
-const WORK = { installs: install, updates: update, sales: () => trade(false), restores: () => trade(true) };
+const WORK = {
+  backups: backUpDaily,
+  installs: install,
+  updates: update,
+  sales: () => trade(false),
+  restores: () => trade(true),
+};
 void WORK[work]();

@@ -42,7 +42,9 @@ export function contentsOf(database) {
     for (const { name, keys } of await backedUpTables(sql)) {
       contents[name] = await sql.all(`SELECT * FROM ${name} ORDER BY ${keys.map((key) => `"${key}"`)}`);
     }
-    contents.business = contents.business.map(({ is_pro, unsaved_since, last_backup_on, ...own }) => own);
+    contents.business = contents.business.map(
+      ({ is_pro, unsaved_since, unfiled_since, last_backup_on, ...own }) => own,
+    );
     return contents;
   });
 }

@@ -15,9 +15,13 @@ export async function deleteDatabaseAsync(name) {
 
 export async function openDatabaseAsync(name) {
   if (!databases.has(name)) databases.set(name, new BetterSqlite(":memory:"));
-  const database = databases.get(name);
+  let database = databases.get(name);
   return {
-    execAsync: async (text) => void database.exec(text),
+    async execAsync(text) {
+      // Connections share one here, so a reader in the background is given its snapshot as a copy.
+      if (text.includes("query_only")) database = new BetterSqlite(database.serialize());
+      database.exec(text);
+    },
     closeAsync: async () => {},
     async prepareAsync(text) {
       const statement = database.prepare(text);

@@ -4,13 +4,13 @@ import { join } from "node:path";
 import { parseArgs } from "node:util";
 import { openDatabase } from "@/database/open";
 import type { Driver } from "@/database/sql";
-import { writeBackup } from "@/ledger/backup/write";
+import { writeBackup, type WrittenBackup } from "@/ledger/backup/write";
 import { localDateOf } from "@/ledger/dates/calendar";
 import { newBackupAt, quietJob } from "../backup/files";
 import { nodeDriver } from "../sqlite/nodeDriver";
 import { replay } from "./replay";
 import { Session } from "./session";
-import { startFrom } from "./startFrom";
+import { backUpDatabase, startFrom } from "./startFrom";
 
 /** A commit walks every page that is in memory, so the app's small pages would take a third of a long replay. */
 async function inMemory(): Promise<Driver> {
@@ -19,20 +19,32 @@ async function inMemory(): Promise<Driver> {
   return driver;
 }
 
+const USAGE = `Usage: npm run replay -- FILE [--db PATH] [--backup PATH] [--from BOOKS]
+       npm run replay -- --from BOOKS --backup PATH`;
+
+/** Says what the app would say of a backup's flaws. The standard output is the scenario's. */
+function tell({ loss, faults }: WrittenBackup): void {
+  const check = [...faults, ...(loss?.records ?? [])];
+  if (loss || check.length > 0) console.error(JSON.stringify({ missing: loss?.missing ?? [], check }));
+}
+
 async function main(scratch: string): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: { db: { type: "string" }, backup: { type: "string" }, from: { type: "string" } },
   });
   const [file] = positionals;
-  if (!file) throw new Error("Usage: npm run replay -- FILE [--db PATH] [--backup PATH] [--from BOOKS]");
+  const today = localDateOf(new Date());
+  if (!file && values.from && values.backup)
+    return tell(await backUpDatabase(values.from, values.backup, today));
+  if (!file) throw new Error(USAGE);
   const database = values.from
     ? await startFrom(values.from, values.db ?? join(scratch, "book.db"))
     : await openDatabase(values.db ? nodeDriver(values.db) : await inMemory());
-  const session = new Session({ database, today: localDateOf(new Date()) }, values.db);
+  const session = new Session({ database, today }, values.db);
   if (values.from) await session.meetBook();
   await replay(session, file, (outcome) => console.log(JSON.stringify(outcome)));
-  if (values.backup) await writeBackup(session.book, newBackupAt(values.backup), quietJob);
+  if (values.backup) tell(await writeBackup(session.book, newBackupAt(values.backup), quietJob));
   await session.book.database.close();
 }
 

@@ -1,14 +1,17 @@
 import { router, useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
 import { troubleOf } from "@/ledger/backup/trouble";
+import { businessDetails } from "@/ledger/business/queries";
 import type { HandOver } from "@/services/files";
+import { folders } from "@/services/folders";
 import { backupRequest } from "@/shared/business/safety/backupRequest";
 import { Banner, Button, Inline, Row, Rows, Screen, Text } from "@/shared/components";
-import { useShop } from "@/shared/data";
-import { useShelf } from "@/shared/data/useShelf";
+import { useLedgerQuery, useShop } from "@/shared/data";
+import { useDeviceSettings, useShelf } from "@/shared/data/useShelf";
 import { useFormat } from "@/shared/format/useFormat";
+import { Findings } from "./Findings";
+import { FolderRows } from "./FolderRows";
 import { KeyRows } from "./KeyRows";
 import type { MadeBackup } from "./makeBackup";
 import { SwitchBackRow } from "./SwitchRows";
@@ -46,21 +49,19 @@ export function BackupScreen(): ReactElement {
     <Screen title={t("shell.more.backup")} footer={footer()}>
       {error !== undefined && <Failure error={error} />}
       {result && fate !== "unknown" && <Outcome made={result} fate={fate} />}
+      {result?.written.salvaged && (
+        <Banner
+          kind="error"
+          message={t("backup.salvaged")}
+          action={{ label: t("safety.repair.title"), onPress: () => router.navigate("/restore-damaged") }}
+        />
+      )}
+      {result && <Findings {...result.written} linked={!result.written.salvaged} />}
       <LastBackup />
       <Text color="secondary">{t("backup.why")}</Text>
       {percent === null && (
         <>
-          {/* Android's share sheet may have no way to save a file. */}
-          {Platform.OS === "android" && (
-            <Rows>
-              <Row
-                icon="folder-download-outline"
-                title={t("backup.toFolder.title")}
-                meta={t("backup.toFolder.hint")}
-                onPress={saveToFolder}
-              />
-            </Rows>
-          )}
+          {folders && <FolderRows folders={folders} onSaveOnce={saveToFolder} />}
           <KeyRows />
           <Rows>
             <Row
@@ -83,10 +84,9 @@ const OUTCOMES = {
   unknown: { kind: "info", words: "ask" },
 } as const;
 
-function Outcome({ made: { name, written }, fate }: { made: MadeBackup; fate: HandOver }): ReactElement {
+function Outcome({ made: { name }, fate }: { made: MadeBackup; fate: HandOver }): ReactElement {
   const { t } = useTranslation();
   const { kind, words } = OUTCOMES[fate];
-  if (!written.restorable) return <Banner kind="error" message={t("backup.unsound")} />;
   return (
     <Banner kind={kind} title={t(`backup.${words}.title`)} message={t(`backup.${words}.hint`, { name })} />
   );
@@ -95,7 +95,10 @@ function Outcome({ made: { name, written }, fate }: { made: MadeBackup; fate: Ha
 function LastBackup(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { lastBackupOn, unsavedSince } = useShop();
+  const hasFolder = useDeviceSettings().filed.some(({ checked }) => checked);
+  // Keeping a cart or a count is work too, and reloads no screen.
+  const shop = useShop();
+  const { lastBackupOn, unsavedSince } = useLedgerQuery(businessDetails).data ?? shop;
   const holdsAll = lastBackupOn !== null && unsavedSince === null;
   return (
     <Rows>
@@ -105,12 +108,13 @@ function LastBackup(): ReactElement {
         title={
           lastBackupOn
             ? t("shell.more.lastBackup", { date: format.date(lastBackupOn) })
-            : t("shell.more.noBackup")
+            : t(hasFolder ? "backup.noCopy" : "shell.more.noBackup")
         }
         meta={
           holdsAll
             ? t("backup.upToDate")
-            : unsavedSince && t("backup.unsaved", { date: format.date(unsavedSince) })
+            : unsavedSince &&
+              t(hasFolder ? "backup.notOffPhone" : "backup.unsaved", { date: format.date(unsavedSince) })
         }
       />
     </Rows>
@@ -120,6 +124,6 @@ function LastBackup(): ReactElement {
 function Failure({ error }: { error: unknown }): ReactElement {
   const { t } = useTranslation();
   const trouble = troubleOf(error);
-  if (trouble === "damaged") return <Banner kind="error" message={t("safety.check.damaged")} />;
+  if (trouble === "damaged") return <Banner kind="error" message={t("safety.repair.hopeless")} />;
   return <Banner kind="error" message={t(trouble === "diskFull" ? "backup.diskFull" : "backup.failed")} />;
 }

@@ -3,8 +3,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { repairTotals } from "@/ledger/audit/audit";
 import { checkBooks, SUBJECTS, type CheckResult } from "@/ledger/audit/checkBooks";
+import { LOSS } from "@/ledger/backup/loss";
 import { Banner, Button, EmptyState, Row, Rows, Screen, toast } from "@/shared/components";
-import { useBook, useLedgerOperation } from "@/shared/data";
+import { useBook, useLedgerOperation, usePreference } from "@/shared/data";
+import { Findings, RecordRows } from "./Findings";
 import { useLongWork } from "./useLongWork";
 import { WorkProgress } from "./WorkProgress";
 
@@ -15,10 +17,18 @@ const ICONS = {
   stock: "package-variant-closed",
 } as const;
 
+const BANNERS = {
+  sound: "success",
+  repairable: "warning",
+  unrepairable: "warning",
+  damaged: "error",
+} as const;
+
 export function CheckBooksScreen(): ReactElement {
   const { t } = useTranslation();
   const book = useBook();
   const { percent, result, error, start, cancel } = useLongWork<CheckResult>();
+  const [loss, setLoss] = usePreference(LOSS);
   const repair = useLedgerOperation(repairTotals, { repeatable: true });
 
   const check = (): void => start((report) => checkBooks(book, report));
@@ -33,6 +43,8 @@ export function CheckBooksScreen(): ReactElement {
   function footer(): ReactElement {
     if (percent !== null)
       return <WorkProgress label={t("safety.check.working")} percent={percent} onCancel={cancel} />;
+    if (result?.verdict === "damaged")
+      return <Button label={t("safety.repair.title")} onPress={() => router.navigate("/restore-damaged")} />;
     if (result?.verdict === "repairable") {
       return <Button label={t("safety.check.repair")} busy={repair.busy} onPress={repairAndCheck} />;
     }
@@ -42,6 +54,7 @@ export function CheckBooksScreen(): ReactElement {
   return (
     <Screen title={t("shell.more.checkBooks")} icon="shield-check-outline" footer={footer()}>
       {error !== undefined && <Banner kind="error" message={t("safety.check.failed")} />}
+      <Findings linked loss={loss} faults={[]} onDealtWith={() => setLoss(null)} />
       {result ? (
         <Report result={result} />
       ) : (
@@ -58,18 +71,10 @@ export function CheckBooksScreen(): ReactElement {
 function Report({ result }: { result: CheckResult }): ReactElement {
   const { t } = useTranslation();
   const { verdict } = result;
-  const message = t(`safety.check.${verdict}`);
   return (
     <>
-      {verdict === "sound" || verdict === "repairable" ? (
-        <Banner kind={verdict === "sound" ? "success" : "warning"} message={message} />
-      ) : (
-        <Banner
-          kind="error"
-          message={message}
-          action={{ label: t("backup.restore.title"), onPress: () => router.navigate("/restore") }}
-        />
-      )}
+      <Banner kind={BANNERS[verdict]} message={t(`safety.check.${verdict}`)} />
+      {result.verdict !== "damaged" && <RecordRows linked records={result.records} />}
       {result.verdict !== "damaged" && (
         <Rows>
           {SUBJECTS.map((subject) => (

@@ -14,7 +14,11 @@ export function Comparison({ exportDate, incoming, current }: StagedBackup): Rea
   const format = useFormat();
   const { today } = useShelf();
   const sides = [
-    { heading: t("backup.restore.inFile"), date: exportDate, books: incoming },
+    {
+      heading: t(exportDate ? "backup.restore.inFile" : "backup.restore.repaired"),
+      date: exportDate ?? today,
+      books: incoming,
+    },
     ...(current ? [{ heading: t("backup.restore.onDevice"), date: today, books: current }] : []),
   ];
 

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { troubleOf } from "@/ledger/backup/trouble";
 import { Button, EmptyState, Row, Rows, Screen, Text } from "@/shared/components";
 import { useShelf } from "@/shared/data/useShelf";
+import { RepairScreen } from "./RepairScreen";
 import { RestoreScreen } from "./RestoreScreen";
 import { StartEmptyRow, SwitchBackRow } from "./SwitchRows";
 
@@ -19,11 +20,12 @@ const EXPLANATIONS = {
 export function OpeningFailed({ error }: { error: unknown }): ReactElement {
   const { t } = useTranslation();
   const { shelf } = useShelf();
-  const [restoring, setRestoring] = useState(false);
+  const [way, setWay] = useState<"repair" | "restore">();
   const trouble = troubleOf(error);
   const booksAreSound = trouble === "elsewhere" || trouble === "diskFull";
 
-  if (restoring) return <RestoreScreen onBack={() => setRestoring(false)} />;
+  if (way === "repair") return <RepairScreen onBack={() => setWay(undefined)} />;
+  if (way === "restore") return <RestoreScreen onBack={() => setWay(undefined)} />;
   return (
     <Screen
       title={t("shell.openFailed")}
@@ -33,11 +35,19 @@ export function OpeningFailed({ error }: { error: unknown }): ReactElement {
       <EmptyState icon="database-alert-outline" tone="warning" title={t(EXPLANATIONS[trouble])} />
       {!booksAreSound && (
         <Rows>
+          {trouble !== "newer" && (
+            <Row
+              icon="wrench-outline"
+              title={t("safety.repair.title")}
+              meta={t("safety.repair.hint")}
+              onPress={() => setWay("repair")}
+            />
+          )}
           <Row
             icon="backup-restore"
             title={t("backup.restore.title")}
             meta={t("backup.restore.rowHint")}
-            onPress={() => setRestoring(true)}
+            onPress={() => setWay("restore")}
           />
           {shelf.replaced && <SwitchBackRow />}
           {trouble !== "newer" && <StartEmptyRow />}

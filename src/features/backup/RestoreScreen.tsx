@@ -5,10 +5,12 @@ import { BadBackup, LARGEST_BACKUP_GB, type BackupProblem } from "@/ledger/backu
 import type { StagedBackup } from "@/ledger/backup/shelf";
 import { troubleOf } from "@/ledger/backup/trouble";
 import { Banner, Button, EmptyState, Rows, Screen, SwitchRow, toast } from "@/shared/components";
+import { useShelf } from "@/shared/data/useShelf";
 import { useFormat } from "@/shared/format/useFormat";
 import { i18n, LANGUAGE_NAMES, useLanguage } from "@/shared/i18n";
 import { firstSpoken } from "@/shared/i18n/languages";
 import { Comparison } from "./Comparison";
+import { Findings } from "./Findings";
 import { KeyField } from "./KeyField";
 import { useStaging } from "./useStaging";
 import { useSwitchBooks } from "./useSwitchBooks";
@@ -103,6 +105,7 @@ interface StagedProps {
 function Staged({ frame, staged, onChoose }: StagedProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { today } = useShelf();
   const { incoming, current, exportDate } = staged;
   const itsLanguage = firstSpoken([incoming.language]);
   const differs = itsLanguage !== useLanguage();
@@ -116,7 +119,7 @@ function Staged({ frame, staged, onChoose }: StagedProps): ReactElement {
   function restore(): void {
     const question = current && {
       title: t("backup.restore.question", { name: current.name }),
-      message: t("backup.restore.questionHint", { date: format.date(exportDate) }),
+      message: t("backup.restore.questionHint", { date: format.date(exportDate ?? today) }),
       confirmLabel: t("backup.restore.replace"),
       destructive: true,
     };
@@ -141,6 +144,7 @@ function Staged({ frame, staged, onChoose }: StagedProps): ReactElement {
       {current && current.businessId !== incoming.businessId && (
         <Banner kind="warning" message={t("backup.restore.otherBusiness")} />
       )}
+      <Findings {...staged} />
       <Comparison {...staged} />
       {differs && (
         <Rows>

@@ -1,6 +1,5 @@
 import type { Shelf } from "@/ledger/backup/shelf";
-import { writeBackup, type WrittenBackup } from "@/ledger/backup/write";
-import type { Book } from "@/ledger/book";
+import type { IsoDate } from "@/ledger/dates/calendar";
 import type { Progress } from "@/ledger/progress";
 import { cryptography } from "@/services/crypto";
 import { files, type OutgoingFile } from "@/services/files";
@@ -9,22 +8,21 @@ import { backupKind, timedTitle } from "@/shared/business/safety/backupNames";
 
 export interface MadeBackup {
   name: string;
-  written: WrittenBackup;
+  written: Awaited<ReturnType<Shelf["backUp"]>>;
   /** Absent when it went straight into a folder. */
   outgoing?: OutgoingFile;
 }
 
 export async function backUpToShare(
   shelf: Shelf,
-  book: Book,
+  today: IsoDate,
   shop: string,
   report: Progress,
 ): Promise<MadeBackup> {
-  const key = shelf.settings.keyInUse();
   // The date comes first, since a long name is cut short.
-  const file = await files.create(`${book.today} ${shop}`, backupKind(key));
+  const file = await files.create(`${today} ${shop}`, backupKind(shelf.settings.keyInUse()));
   try {
-    const written = await writeBackup(book, file, { ...cryptography, report }, key);
+    const written = await shelf.backUp(today, file, { ...cryptography, report });
     report(1);
     return { name: file.name, written, outgoing: file };
   } catch (error) {
@@ -36,7 +34,7 @@ export async function backUpToShare(
 /** Undefined when the owner picks no folder. */
 export async function backUpToFolder(
   shelf: Shelf,
-  book: Book,
+  today: IsoDate,
   shop: string,
   report: Progress,
 ): Promise<MadeBackup | undefined> {
@@ -44,10 +42,9 @@ export async function backUpToFolder(
   if (!picked) return undefined;
   const folder = await folders?.open(picked);
   if (!folder) throw new Error("The folder cannot be used");
-  const key = shelf.settings.keyInUse();
-  const file = await folder.create(timedTitle(shop), backupKind(key));
+  const file = await folder.create(timedTitle(shop), backupKind(shelf.settings.keyInUse()));
   try {
-    return { name: file.name, written: await writeBackup(book, file, { ...cryptography, report }, key) };
+    return { name: file.name, written: await shelf.backUp(today, file, { ...cryptography, report }) };
   } catch (error) {
     // Half a file must not be taken for a backup.
     await folder.remove(file.name).catch(() => undefined);

@@ -29,9 +29,10 @@ export function useBackUp(): BackingUp {
 
   async function settle({ written }: MadeBackup, outcome: HandOver): Promise<void> {
     setFate(outcome);
+    // Until the books are repaired, they must not be taken for ones that a backup holds in full.
+    const lacksRecords = written.salvaged && !!written.loss?.missing.length;
     // The file is out. A disk too full to note that only means that Today asks again.
-    if (outcome === "sent" && written.restorable)
-      await markBackedUp(book, written).then(refresh, () => undefined);
+    if (outcome === "sent" && !lacksRecords) await markBackedUp(book, written).then(refresh, () => undefined);
   }
 
   function handOver(made: MadeBackup): void {
@@ -43,13 +44,13 @@ export function useBackUp(): BackingUp {
   }
 
   async function makeAndShare(report: Progress): Promise<MadeBackup> {
-    const made = await backUpToShare(shelf, book, name, report);
+    const made = await backUpToShare(shelf, book.today, name, report);
     handOver(made);
     return made;
   }
 
   async function makeInFolder(report: Progress): Promise<MadeBackup | undefined> {
-    const made = await backUpToFolder(shelf, book, name, report);
+    const made = await backUpToFolder(shelf, book.today, name, report);
     if (made) await settle(made, "sent");
     return made;
   }

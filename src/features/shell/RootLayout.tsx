@@ -5,6 +5,7 @@ import { AlertScheduler } from "@/shared/business/alerts/AlertScheduler";
 import { ShopContext } from "@/shared/data/useBook";
 import { useIsSample } from "@/shared/data/useSample";
 import { LatePurchaseWatcher } from "@/shared/business/pro/LatePurchaseWatcher";
+import { BackupScheduler } from "@/shared/business/safety/BackupScheduler";
 import { AreaContext } from "@/shared/theme";
 import { areaOf } from "./areas";
 import { NotInSampleScreen } from "./NotInSampleScreen";
@@ -31,6 +32,7 @@ function Watchers(): ReactElement | null {
     <>
       <LatePurchaseWatcher />
       <AlertScheduler />
+      <BackupScheduler />
     </>
   );
 }

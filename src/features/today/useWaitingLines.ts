@@ -1,9 +1,9 @@
 import { keptWork } from "@/ledger/work/unfinished";
 import { useLedgerQuery } from "@/shared/data";
-import { CART } from "@/store/cart";
+import type { Cart } from "@/store/cart";
 
-/** How many lines the kept cart has. */
+/** How many lines the kept cart has. It does without the cart's schema, so that zod is not loaded before Today. */
 export function useWaitingLines(): number {
-  const { data } = useLedgerQuery(keptWork, { kind: CART.kind });
-  return CART.schema.safeParse(data?.content).data?.lines.length ?? 0;
+  const { data } = useLedgerQuery(keptWork, { kind: "cart" });
+  return (data?.content as Partial<Cart> | null | undefined)?.lines?.length ?? 0;
 }

@@ -2,15 +2,16 @@ import { inRanges } from "@/database/ranges";
 import type { Sql } from "@/database/sql";
 import { operation, query } from "../book";
 import type { Progress } from "../progress";
-import { MOST_NAMED, type Check, type Faults } from "./check";
+import { isAboutValues, MOST_NAMED, type Check, type Faults } from "./check";
 import { INVARIANTS, type InvariantName } from "./invariants";
-import { recomputeTotals, RUNNING_TOTALS, type TotalName } from "./runningTotals";
+import { rework } from "./repair";
+import { RUNNING_TOTALS, type TotalName } from "./runningTotals";
 
 export type Finding = Faults &
   Pick<Check, "of"> &
   ({ check: TotalName; repairable: true } | { check: InvariantName; repairable: false });
 
-async function findingsOf(
+export async function findingsOf(
   sql: Sql,
   checks: Record<string, Check>,
   report: Progress = () => undefined,
@@ -18,7 +19,9 @@ async function findingsOf(
   const findings = new Map<string, Finding>();
   const named = Object.entries(checks).map(([check, each]) => ({ ...each, check }));
   await inRanges(sql, named, report, async ({ check, of, find }, range) => {
-    const faults = await find(sql, range);
+    const faults = await find(sql, range).catch((error: unknown) =>
+      isAboutValues(error) ? { count: 1, ids: [] } : Promise.reject(error),
+    );
     if (faults.count === 0) return;
     const earlier = findings.get(check) ?? { count: 0, ids: [] };
     findings.set(check, {
@@ -42,4 +45,4 @@ export const auditHistory = (sql: Sql, report?: Progress): Promise<Finding[]> =>
 
 export const auditBooks = query(({ sql }): Promise<Finding[]> => audit(sql));
 
-export const repairTotals = operation(({ sql }): Promise<void> => recomputeTotals(sql));
+export const repairTotals = operation(({ sql }): Promise<void> => rework(sql));

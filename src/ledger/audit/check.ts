@@ -1,5 +1,7 @@
+import { isBadData } from "@/database/faults";
 import type { Cut, Range } from "@/database/ranges";
 import { one, type Sql, type SqlParams } from "@/database/sql";
+import { Refusal } from "../refusal";
 
 /** A table whose rows have an id by which the owner can be told of them. */
 export type Records =
@@ -20,6 +22,10 @@ export interface Check {
 }
 
 export const MOST_NAMED = 20;
+
+/** A stored figure is past all reason, so that working with it fails. */
+export const isAboutValues = (error: unknown): boolean =>
+  isBadData(error) || error instanceof Refusal || error instanceof RangeError || error instanceof SyntaxError;
 
 /** `faults` selects an `id` for each fault. */
 export async function faultsOf(sql: Sql, faults: string, params?: SqlParams): Promise<Faults> {

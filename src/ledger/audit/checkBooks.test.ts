@@ -38,6 +38,7 @@ test("a fault in history is reported under its subject, and no repair hides it",
   expect(await checkBooks(book, () => undefined)).toEqual({
     verdict: "unrepairable",
     faults: { documents: 1, debts: 0, accounts: 0, stock: 0 },
+    records: [{ of: "documents", id: 1, name: "INV-2026-0001", date: "2026-01-15" }],
   });
 });
 

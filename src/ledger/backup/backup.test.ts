@@ -1,12 +1,16 @@
 import { createHash } from "node:crypto";
-import { describe, expect, test } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 import { backupOf, busyBook, contentsOf, memoryFile, restored, rowsOf } from "../../../tests/support/backups";
 import { CASH, linesFor, newBook } from "../../../tests/support/book";
 import { quietJob } from "../../../tools/backup/files";
+import { nodeDriver } from "../../../tools/sqlite/nodeDriver";
 import { auditBooks } from "../audit/audit";
+import { notePreference } from "../business/preferences";
 import { businessDetails } from "../business/queries";
 import { addContact, deleteContact } from "../contacts/operations";
 import { recordSale } from "../documents/sale";
+import { keepWork, keptWork } from "../work/unfinished";
+import { loadBackup } from "./load";
 import { markBackedUp, writeBackup } from "./write";
 
 const sell = (book) => recordSale(book, { lines: linesFor(500), accountId: CASH });
@@ -112,11 +116,56 @@ describe("a backup", () => {
     expect(await rowsOf({ database }, "SELECT change FROM account_totals")).toEqual([{ change: 500 }]);
   });
 
-  test("of books whose history is at fault says that it cannot be restored", async () => {
+  test("of books with a line that does not add up restores, and names that document on both phones", async () => {
     const book = await newBook();
     await sell(book);
-    expect((await writeBackup(book, memoryFile(), quietJob)).restorable).toBe(true);
-    await change(book, "UPDATE document_lines SET unit_price = 501");
-    expect((await writeBackup(book, memoryFile(), quietJob)).restorable).toBe(false);
+    await sell(book);
+    expect((await writeBackup(book, memoryFile(), quietJob)).faults).toEqual([]);
+    await change(book, "UPDATE document_lines SET unit_price = unit_price + 1 WHERE document_id = 2");
+    const named = [{ of: "documents", id: 2, name: "INV-2026-0002", date: book.today }];
+    const file = memoryFile();
+    expect((await writeBackup(book, file, quietJob)).faults).toEqual(named);
+
+    const onFaults = vi.fn();
+    const database = await loadBackup(nodeDriver(), file, quietJob, onFaults);
+    expect(onFaults).toHaveBeenCalledWith(named);
+    expect(await contentsOf(database)).toEqual(await contentsOf(book.database));
+  });
+
+  test("holds unfinished work, which counts as unsaved until then, as a note of the device does not", async () => {
+    const book = await newBook();
+    const snapshot = await writeBackup(book, memoryFile(), quietJob);
+    await notePreference(book, { name: "tab", value: 1 });
+    await markBackedUp(book, snapshot);
+    expect((await businessDetails(book)).unsavedSince).toBeNull();
+
+    await keepWork(book, { kind: "count", key: "1", token: "t", content: { 7: 12_000 } });
+    expect((await businessDetails(book)).unsavedSince).toBe(book.today);
+    const database = await restored((await backupOf(book)).text);
+    expect((await keptWork({ ...book, database }, { kind: "count", key: "1" })).content).toEqual({
+      7: 12_000,
+    });
+  });
+
+  test("takes a row of several megabytes", async () => {
+    const book = await newBook();
+    await keepWork(book, { kind: "count", token: "t", content: "é".repeat(2e6) });
+    const database = await restored((await backupOf(book)).text);
+    expect((await keptWork({ ...book, database }, { kind: "count" })).content).toHaveLength(2e6);
+  });
+
+  test("restores with a damaged letter, also from a phone that swallows the quote after it", async () => {
+    const book = await newBook();
+    await change(book, "UPDATE business SET name = CAST(x'53686fc3' AS TEXT)");
+    const swallowing = (sql) => ({
+      ...sql,
+      all: async (...statement) =>
+        (await sql.all(...statement)).map((row) =>
+          row.bytes ? { ...row, text: row.text.replace('\ufffd"', "â") } : row,
+        ),
+    });
+    const database = { read: (work) => book.database.read((sql) => work(swallowing(sql))) };
+    const { text } = await backupOf({ ...book, database });
+    expect((await businessDetails({ ...book, database: await restored(text) })).name).toBe("Sho\ufffd");
   });
 });

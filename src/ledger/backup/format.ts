@@ -1,3 +1,4 @@
+import type { ByteSource } from "@/database/sql";
 import type { IsoDate } from "../dates/calendar";
 import { partOf, type Progress } from "../progress";
 
@@ -20,10 +21,7 @@ export const TABLE_END = "]}";
 export const lastLine = (checksum: string): string => `},"checksum":"${checksum}"}`;
 export const LAST_LINE = /^\},"checksum":"([0-9a-f]{64})"\}$/;
 
-export interface BackupSource {
-  /** In bytes. */
-  readonly size: number;
-  read(offset: number, length: number): Promise<Uint8Array>;
+export interface BackupSource extends ByteSource {
   /** Fetches a file that is not yet at hand. */
   arrive?(report: Progress): Promise<void>;
 }

@@ -25,7 +25,11 @@ async function legacyFrom(sql: Sql, owner: string, numbers: string): Promise<Leg
 
 /** Undefined for books that have no business yet. */
 export const legacyOf = (book: Sql): Promise<Legacy | undefined> =>
-  legacyFrom(book, "business", "(SELECT id AS business_id, n.* FROM business, number_sequences n)");
+  legacyFrom(
+    book,
+    "business",
+    "(SELECT id AS business_id, n.* FROM business, number_sequences n WHERE last_used > 0)",
+  );
 
 export const recall = (device: Sql): Promise<Legacy | undefined> =>
   legacyFrom(device, "device", "used_numbers");

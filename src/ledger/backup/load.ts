@@ -3,35 +3,43 @@ import { isBadData } from "@/database/faults";
 import { formatVersion, openDatabase } from "@/database/open";
 import { insertion } from "@/database/rows";
 import { first, type Driver, type Sql } from "@/database/sql";
+import { SCHEMA_VERSION } from "@/database/version";
 import { audit } from "../audit/audit";
-import { recomputeTotals } from "../audit/runningTotals";
+import { faultsIn, nameRecords, type NamedRecord } from "../audit/names";
+import { setAside } from "../audit/setAside";
 import { partOf, type Progress } from "../progress";
 import { BadBackup, reject, stepOf, type BackupSource, type Job } from "./format";
+import { mendBooks } from "./mend";
 import { parseJson, readHeader, readTables } from "./read";
+import { fillScratch } from "./scratch";
 import { backedUpTables, COUNTERS, holdsInexactNumber, quoted, type Table } from "./tables";
-
-/** The file is scratch until it has passed every check, so it needs no journal on the disk. */
-const WHILE_LOADING = "PRAGMA journal_mode = MEMORY; PRAGMA foreign_keys = OFF";
 
 /**
  * Fills a new, empty database from a backup, brings it to today's format and checks it. The books come out
  * without Pro. When the file is refused, the connection is closed and what it holds is to be thrown away.
  */
-export async function loadBackup(driver: Driver, file: BackupSource, job: Job): Promise<Database> {
+export async function loadBackup(
+  driver: Driver,
+  file: BackupSource,
+  job: Job,
+  onFaults?: (records: NamedRecord[]) => void,
+): Promise<Database> {
   try {
     const { schemaVersion, exportDate } = await readHeader(file);
     if ((await formatVersion(driver)) !== 0)
       throw new Error("A backup is loaded only into an empty database");
-    const asExported = await openDatabase(driver, { version: schemaVersion });
-    await driver.script(WHILE_LOADING);
-    const intact = await asExported.write((sql) => fill(sql, file, stepOf(job, 0, 0.6)));
-    await driver.script("PRAGMA journal_mode = DELETE");
-
-    const database = await openDatabase(driver);
-    await database.write(async (sql) => {
-      await check(sql, intact, partOf(job.report, 0.6, 1));
-      await sql.run("UPDATE business SET is_pro = 0, unsaved_since = NULL, last_backup_on = ?", [exportDate]);
-    });
+    await openDatabase(driver, { version: schemaVersion });
+    const loaded = schemaVersion < SCHEMA_VERSION ? 0.35 : 0.55;
+    const intact = await fillScratch(driver, (sql) => fill(sql, file, stepOf(job, 0, loaded)));
+    const database = await openDatabase(driver, { report: partOf(job.report, loaded, 0.55) });
+    const faults = await check(database, intact, partOf(job.report, 0.55, 1));
+    onFaults?.(faults);
+    await database.write((sql) =>
+      sql.run(
+        "UPDATE business SET is_pro = 0, unsaved_since = NULL, unfiled_since = NULL, last_backup_on = ?",
+        [exportDate],
+      ),
+    );
     return database;
   } catch (error) {
     await driver.close().catch(() => undefined);
@@ -46,12 +54,7 @@ export async function loadBackup(driver: Driver, file: BackupSource, job: Job): 
  * than to keep up.
  */
 async function fill(sql: Sql, file: BackupSource, job: Job): Promise<boolean> {
-  const setAside = await sql.all<{ type: string; name: string; definition: string }>(
-    `SELECT type, name, sql AS definition FROM sqlite_schema
-     WHERE type IN ('index', 'trigger') AND sql IS NOT NULL ORDER BY rowid`,
-  );
-  await sql.script(setAside.map(({ type, name }) => `DROP ${type} "${name}"`).join(";"));
-
+  const putBack = await setAside(sql, "type IN ('index', 'trigger')");
   const tables = await backedUpTables(sql);
   const awaited = new Map(tables.map((table) => [table.name, table]));
   let current: Table | undefined;
@@ -72,26 +75,26 @@ async function fill(sql: Sql, file: BackupSource, job: Job): Promise<boolean> {
   for (const name of awaited.keys()) reject("missingTable", name);
   for (const table of tables) if (await holdsInexactNumber(sql, table)) reject("damaged");
 
-  for (const [at, { definition }] of setAside.entries()) {
-    job.report(0.85 + (0.15 * at) / setAside.length);
-    await sql.script(definition);
-  }
+  await putBack(partOf(job.report, 0.85, 1));
   return intact;
 }
 
 const isNested = (rows: string): boolean =>
   (parseJson(rows) as unknown[]).flat().some((value) => typeof value === "object" && value !== null);
 
-/** The checksum is judged last, so that a changed file is refused for its most telling fault. */
-async function check(sql: Sql, intact: boolean, report: Progress): Promise<void> {
-  if (!(await first(sql, "SELECT 1 FROM business"))) reject("missingTable", "business");
-  let findings = await audit(sql, report);
-  if (intact && findings.some(({ repairable }) => repairable)) {
-    // These totals were already wrong on the phone that made the file. That must not cost the owner their books.
-    await recomputeTotals(sql);
-    findings = await audit(sql);
-  }
-  if (findings.some((finding) => finding.check === "references")) reject("brokenReference");
-  if (findings.length > 0) reject("wrongTotals");
-  if (!intact) reject("changed");
+/**
+ * A file that was changed on its way is refused, for its most telling fault. One that is as it was written has only
+ * the faults that the books had. Those must not cost the owner their books, so they are mended or named.
+ */
+async function check(database: Database, intact: boolean, report: Progress): Promise<NamedRecord[]> {
+  if (!(await database.read((sql) => first(sql, "SELECT 1 FROM business"))))
+    reject("missingTable", "business");
+  const findings = await database.read((sql) => audit(sql, partOf(report, 0, 0.9)));
+  const hasBrokenReference = findings.some((finding) => finding.check === "references");
+  if (!intact)
+    reject(hasBrokenReference ? "brokenReference" : findings.length > 0 ? "wrongTotals" : "changed");
+  if (!hasBrokenReference && !findings.some(({ repairable }) => repairable))
+    return database.read((sql) => nameRecords(sql, findings));
+  await mendBooks(database, { missing: [], records: [] }, partOf(report, 0.9, 1));
+  return database.read(faultsIn);
 }

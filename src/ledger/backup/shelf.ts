@@ -1,26 +1,35 @@
-import type { Database } from "@/database/database";
+import { serialise, type Database } from "@/database/database";
 import { isDamage, MissingDatabaseError } from "@/database/faults";
 import { BOOK_FILE, BOOK_FILES } from "@/database/fileName";
 import { formatVersion, openDatabase } from "@/database/open";
 import { createQueue } from "@/database/queue";
 import type { DatabaseFiles, Driver } from "@/database/sql";
+import type { NamedRecord } from "../audit/names";
+import { workDoneIn } from "../book";
 import type { IsoDate } from "../dates/calendar";
+import { partOf, type Progress } from "../progress";
 import { refuse } from "../refusal";
 import { DeviceRecord, readPointer, writePointer, type Pointer } from "./deviceRecord";
 import { DeviceSettings } from "./deviceSettings";
 import { findBooks, stamp } from "./findBooks";
-import { stepOf, type BackupSource, type Job } from "./format";
+import { stepOf, type BackupSource, type BackupTarget, type Job } from "./format";
 import { deviceNotesOf, inherit, keepDeviceNotes, legacyOf, recall, remember } from "./legacy";
+import type { Loss } from "./loss";
 import { summaryOf, type BookSummary } from "./summary";
 import { losesWork, replacing, stakeOf, UNREADABLE, type Replacing, type Stake } from "./unsavedWork";
+import type { WrittenBackup } from "./write";
 
 export interface StagedBackup {
-  exportDate: IsoDate;
+  /** Null for what was salvaged from the books in use. */
+  exportDate: IsoDate | null;
   incoming: BookSummary;
   /** Null before onboarding, and when the books in use cannot be read. */
   current: BookSummary | null;
   /** The business has given out numbers on this device, so those since the backup are known. */
   knowsNumbers: boolean;
+  /** Records that disagree with others, as they did on the phone that they come from. */
+  faults: NamedRecord[];
+  loss: Loss | null;
 }
 
 export interface Switching {
@@ -29,6 +38,21 @@ export interface Switching {
   /** The owner has agreed to lose the earlier books, whose work is in no backup. */
   giveUpWork?: boolean;
 }
+
+/** What work in the background has of the books. */
+export interface Background {
+  /** The books as they stood when it began, on a connection of its own. */
+  copy: Database;
+  inUse: Database;
+  moment: number;
+  /** Throws once the owner asks anything else of the shelf. */
+  report: Progress;
+}
+
+export class GaveWay extends Error {}
+
+/** Backups are rare and their code is large, so none of it is loaded at the start. */
+const tools = (): Promise<typeof import("./tools")> => import("./tools");
 
 const FIRST_POINTER: Pointer = { current: BOOK_FILE, previous: null, replacedOn: null, switches: 0 };
 
@@ -47,7 +71,8 @@ function unlessDamaged(error: unknown): null {
 export class Shelf {
   readonly settings: DeviceSettings;
   private readonly device: DeviceRecord;
-  private readonly queue = createQueue();
+  private readonly turns = createQueue();
+  private waiting = 0;
   private pointer: Pointer | undefined;
   private current: Database | undefined;
   private staged: Database | undefined;
@@ -65,43 +90,98 @@ export class Shelf {
     return this.pointer?.previous ? { on: this.pointer.replacedOn } : null;
   }
 
-  /** Opens the books in use. When that fails, they can still be replaced. */
-  open(): Promise<Database> {
+  /** Opens the books in use. When that fails, they can still be replaced. `report` hears of a migration. */
+  open(report?: Progress): Promise<Database> {
     return this.queue(async () => {
       await this.settings.load();
       const found = (await this.device.read(readPointer)) ?? (await findBooks(this.files));
       const { current } = (this.pointer = found ?? FIRST_POINTER);
       await this.clearSpare();
-      return this.use(found ? await this.openKept(current) : await this.openNew(current));
+      if (!found) return this.use(await this.openNew(current));
+
+      let isMigrating = false;
+      const migrating: Progress = (share) => {
+        isMigrating = true;
+        report?.(share);
+      };
+      return this.openKept(current, migrating).then(
+        (database) => this.use(database),
+        (error: unknown) =>
+          isMigrating && isDamage(error) ? this.migrateBySalvage(migrating, error) : Promise.reject(error),
+      );
     });
+  }
+
+  /** Writes the books in use to an empty file, or all that can be read of them when they are damaged. */
+  backUp(today: IsoDate, file: BackupTarget, job: Job): Promise<WrittenBackup & { salvaged: boolean }> {
+    return this.queue(async () => {
+      const { writeBackup, DamagedBooks } = await tools();
+      const key = this.settings.keyInUse();
+      try {
+        if (this.current)
+          return {
+            ...(await writeBackup({ database: this.current, today }, file, job, key)),
+            salvaged: false,
+          };
+      } catch (error) {
+        if (!(error instanceof DamagedBooks)) throw error;
+      }
+      try {
+        const moment = (await this.current?.read(async (sql) => workDoneIn(sql))) ?? 0;
+        const database = await this.salvageIntoSpare(partOf(job.report, 0, 0.7));
+        return {
+          ...(await writeBackup({ database, today }, file, stepOf(job, 0.7, 1), key)),
+          moment,
+          salvaged: true,
+        };
+      } finally {
+        await this.clearSpare();
+      }
+    });
+  }
+
+  /** For long work that no sale may wait for. It needs a log (WAL), which a browser's SQLite lacks. */
+  inBackground<Result>(work: (background: Background) => Promise<Result>): Promise<Result> {
+    return this.queue(() =>
+      this.peek(this.knownPointer().current, async (driver) => {
+        const inUse = this.current ?? refuse("notFound");
+        const moment = await inUse.read(async (sql) => {
+          // A snapshot begins with its first read.
+          await driver.script("PRAGMA query_only = ON; BEGIN; SELECT count(*) FROM sqlite_schema");
+          return workDoneIn(sql);
+        });
+        const report = (): void => {
+          if (this.waiting > 1) throw new GaveWay();
+        };
+        return work({ copy: serialise(driver), inUse, moment, report });
+      }),
+    );
   }
 
   /** Loads and checks a backup in the spare file. Nothing else changes until `restoreStaged`. */
   stage(picked: BackupSource, job: Job, key: string | null = null): Promise<StagedBackup> {
-    return this.queue(async () => {
-      const [{ loadBackup }, { readHeader, unwrap }] = await Promise.all([
-        import("./load"),
-        import("./read"),
-      ]);
+    return this.staging(async () => {
+      const { loadBackup, readHeader, unwrap } = await tools();
       const arrival = picked.arrive ? 0.1 : 0;
       const file = await unwrap(picked, key ?? this.settings.get().backupKey, stepOf(job, 0, arrival));
       const { exportDate } = await readHeader(file);
-      const spare = await this.clearSpare();
-      try {
-        this.staged = await loadBackup(await this.files.open(spare), file, stepOf(job, arrival, 1));
-        this.stagedKey = key;
-        const incoming = (await this.staged.read(summaryOf)) ?? refuse("notSetUp");
-        const known = await this.device.read(recall);
-        return {
-          knowsNumbers: !!known?.numbers.some(([businessId]) => businessId === incoming.businessId),
-          exportDate,
-          incoming,
-          current: (await this.current?.read(summaryOf).catch(unlessDamaged)) ?? null,
-        };
-      } catch (error) {
-        await this.clearSpare();
-        throw error;
-      }
+      const spare = await this.files.open(await this.clearSpare());
+      let faults: NamedRecord[] = [];
+      this.staged = await loadBackup(spare, file, stepOf(job, arrival, 1), (found) => (faults = found));
+      this.stagedKey = key;
+      return { exportDate, faults };
+    });
+  }
+
+  /** Like `stage`, with all that can be read of the books in use in place of a backup. */
+  stageSalvage(report: Progress): Promise<StagedBackup> {
+    return this.staging(async () => {
+      const { faultsIn } = await tools();
+      const database = await this.salvageIntoSpare(partOf(report, 0, 0.9));
+      return {
+        exportDate: null,
+        faults: await database.read((sql) => faultsIn(sql, partOf(report, 0.9, 1))),
+      };
     });
   }
 
@@ -157,6 +237,62 @@ export class Shelf {
     });
   }
 
+  private queue<Result>(work: () => Promise<Result>): Promise<Result> {
+    this.waiting++;
+    return this.turns(() => work().finally(() => this.waiting--));
+  }
+
+  private staging(fill: () => Promise<Pick<StagedBackup, "exportDate" | "faults">>): Promise<StagedBackup> {
+    return this.queue(async () => {
+      try {
+        const filled = await fill();
+        const staged = this.staged ?? refuse("notFound");
+        const incoming = (await staged.read(summaryOf)) ?? refuse("notSetUp");
+        const known = await this.device.read(recall);
+        return {
+          ...filled,
+          incoming,
+          current: (await this.current?.read(summaryOf).catch(unlessDamaged)) ?? null,
+          knowsNumbers: !!known?.numbers.some(([businessId]) => businessId === incoming.businessId),
+          loss: await staged.read((await tools()).lossOf),
+        };
+      } catch (error) {
+        await this.clearSpare();
+        throw error;
+      }
+    });
+  }
+
+  private async salvageIntoSpare(report: Progress): Promise<Database> {
+    const { salvage } = await tools();
+    const businessIds = new Set((await this.device.read(recall))?.numbers.map(([businessId]) => businessId));
+    const fromFile = async (): Promise<Database> =>
+      salvage(
+        await this.files.bytesOf(this.knownPointer().current),
+        async () => this.files.open(await this.clearSpare()),
+        report,
+        businessIds.size === 1 ? [...businessIds][0] : undefined,
+      );
+    // The latest saves are still in the log. Closing a file that would not open has moved them already.
+    const fromBooksInUse = this.current?.read((sql) =>
+      sql.script("PRAGMA wal_checkpoint(TRUNCATE)").then(fromFile),
+    );
+    this.staged = await (fromBooksInUse ?? fromFile());
+    return this.staged;
+  }
+
+  /** Old books that were in use until the update must not be shut by a damaged index. Any loss is the owner's to accept. */
+  private async migrateBySalvage(report: Progress, damage: unknown): Promise<Database> {
+    try {
+      const salvaged = await this.salvageIntoSpare(report);
+      if ((await salvaged.read((await tools()).lossOf)) || losesWork(await this.weigh())) throw damage;
+      return await this.switchTo(salvaged, spareFile(this.knownPointer()), null, {});
+    } catch (error) {
+      await this.clearSpare();
+      throw error;
+    }
+  }
+
   /** Takes books into use. The device's record follows each of their saves, and no save waits for that. */
   private use(database: Database): Database {
     const follow = (): void => {
@@ -189,7 +325,7 @@ export class Shelf {
   }
 
   /** SQLite takes a file that is gone or emptied for a new one. */
-  private async openKept(name: string): Promise<Database> {
+  private async openKept(name: string, report?: Progress): Promise<Database> {
     const driver = await this.files.open(name);
     try {
       if ((await formatVersion(driver)) === 0) throw new MissingDatabaseError(name);
@@ -197,7 +333,7 @@ export class Shelf {
       await driver.close();
       throw error;
     }
-    return openDatabase(driver);
+    return openDatabase(driver, { report });
   }
 
   private async peek<Result>(name: string, look: (driver: Driver) => Promise<Result>): Promise<Result> {
@@ -218,6 +354,7 @@ export class Shelf {
     const spare = spareFile(this.knownPointer());
     const staged = this.staged;
     this.staged = undefined;
+    this.stagedKey = null;
     await staged?.close();
     await this.files.remove(spare);
     return spare;
@@ -230,7 +367,11 @@ export class Shelf {
     });
   }
 
-  private async pointerAfter(name: string, today: IsoDate, { giveUpWork }: Switching): Promise<Pointer> {
+  private async pointerAfter(
+    name: string,
+    today: IsoDate | null,
+    { giveUpWork }: Switching,
+  ): Promise<Pointer> {
     const { current, previous, replacedOn, switches } = this.knownPointer();
     const isSwap = name === previous;
     const stakes = isSwap ? replacing(await this.stakeInUse(), null) : await this.weigh();
@@ -242,7 +383,12 @@ export class Shelf {
     return { current: name, ...kept, switches: switches + 1 };
   }
 
-  private async switchTo(next: Database, name: string, today: IsoDate, how: Switching): Promise<Database> {
+  private async switchTo(
+    next: Database,
+    name: string,
+    today: IsoDate | null,
+    how: Switching,
+  ): Promise<Database> {
     const before = this.knownPointer();
     const after = await this.pointerAfter(name, today, how);
     const replaced = this.current;

@@ -18,18 +18,25 @@ export const UNREADABLE: Stake = { name: null, since: null, documents: 0, paymen
 /** Books that cannot be read may hold anything. */
 export const holdsWork = ({ name, since }: Stake): boolean => name === null || since !== null;
 
+export const HAS_LOST_ITS_BUSINESS =
+  "SELECT 1 FROM accounts WHERE NOT EXISTS (SELECT 1 FROM business) LIMIT 1";
+
 /** Null for books without a business, which hold nothing. It reads any format, so they need no migration for it. */
 export async function stakeOf(sql: Sql): Promise<Stake | null> {
-  const stake = await first<Stake>(
-    sql,
-    `SELECT name, unsaved_since AS since,
+  try {
+    const stake = await first<Stake>(
+      sql,
+      `SELECT name, unsaved_since AS since,
        (SELECT count(*) FROM documents WHERE issue_date >= unsaved_since) AS documents,
        (SELECT count(*) FROM payments WHERE date >= unsaved_since) AS payments,
        (SELECT number FROM documents WHERE issue_date >= unsaved_since AND number IS NOT NULL
         ORDER BY issue_date DESC, id DESC LIMIT 1) AS lastNumber
      FROM business`,
-  ).catch(() => UNREADABLE);
-  return stake ?? null;
+    );
+    return stake ?? ((await first(sql, HAS_LOST_ITS_BUSINESS)) ? UNREADABLE : null);
+  } catch {
+    return UNREADABLE;
+  }
 }
 
 /** What becomes of the books in use and the earlier ones when new books arrive. There is room to keep one of them. */

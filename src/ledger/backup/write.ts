@@ -1,8 +1,10 @@
 import { formatVersion } from "@/database/open";
-import { one, type Sql, type SqlValue } from "@/database/sql";
-import { auditHistory } from "../audit/audit";
-import { housekeeping, type Book } from "../book";
+import { first, one, type Sql, type SqlValue } from "@/database/sql";
+import { faultsIn, type NamedRecord } from "../audit/names";
+import { DamagedBooks, isSoundFile } from "../audit/soundFile";
+import { housekeeping, workDoneIn, type Book } from "../book";
 import type { IsoDate } from "../dates/calendar";
+import { partOf } from "../progress";
 import { Checksum } from "./checksum";
 import {
   FORMAT,
@@ -14,6 +16,7 @@ import {
   type BackupTarget,
   type Job,
 } from "./format";
+import { lossOf, type Loss } from "./loss";
 import { protect } from "./protection";
 import { backedUpTables, quoted, type Table } from "./tables";
 
@@ -21,18 +24,20 @@ const ROWS_A_PAGE = 2000;
 
 export interface Snapshot {
   takenOn: IsoDate;
-  /** The connection's count of changed rows at that moment. */
-  changes: number;
+  /** How much work the books in use had seen then, by `workDoneIn`. */
+  moment: number;
 }
 
 export interface WrittenBackup extends Snapshot {
-  /** False when the books themselves have a fault for which a restore would refuse the file. */
-  restorable: boolean;
+  /** Records that disagree with others. They are in the file as they are. */
+  faults: NamedRecord[];
+  /** What damage has cost these books, unless the owner has dealt with it. */
+  loss: Loss | null;
 }
 
 /**
  * Writes the books to an empty file, protected if there is a key, and reads it back. Nothing else uses the database
- * while it is copied.
+ * while it is copied. Books whose file is damaged are rejected with `DamagedBooks`, before anything is written.
  */
 export async function writeBackup(
   { database, today }: Book,
@@ -40,7 +45,7 @@ export async function writeBackup(
   job: Job,
   key: string | null = null,
 ): Promise<WrittenBackup> {
-  const file = key === null ? target : await protect(target, key, job);
+  let file = target;
   const pieces: { length: number; digest: string }[] = [];
   async function write(text: string): Promise<void> {
     const bytes = new TextEncoder().encode(text);
@@ -49,10 +54,11 @@ export async function writeBackup(
   }
 
   const written = await database.read(async (sql) => {
-    await writeTables(sql, today, write, stepOf(job, 0, 0.6));
-    const faults = await auditHistory(sql, stepOf(job, 0.6, 0.9).report);
-    const { changes } = await one<{ changes: number }>(sql, "SELECT total_changes() AS changes");
-    return { takenOn: today, changes, restorable: faults.length === 0 };
+    if (!(await isSoundFile(sql, partOf(job.report, 0, 0.35)))) throw new DamagedBooks();
+    const faults = await faultsIn(sql, partOf(job.report, 0.35, 0.55));
+    if (key !== null) file = await protect(target, key, job);
+    await writeTables(sql, today, write, stepOf(job, 0.55, 0.9));
+    return { takenOn: today, moment: workDoneIn(sql), faults, loss: await lossOf(sql) };
   });
   await file.end?.();
 
@@ -67,13 +73,17 @@ export async function writeBackup(
   return written;
 }
 
-/** For when the file has been handed over. Work done since the snapshot still counts as unsaved. */
-export const markBackedUp = housekeeping(({ sql }, { takenOn, changes }: Snapshot): Promise<void> =>
-  sql.run(
-    `UPDATE business SET last_backup_on = $takenOn,
-       unsaved_since = iif(total_changes() = $changes OR unsaved_since IS NULL, NULL, $takenOn)`,
-    { takenOn, changes },
-  ),
+/**
+ * For when the file is known to have arrived. Work done since the snapshot still counts as unsaved. A folder may be on
+ * the phone itself, so a file there does not end the call for a backup.
+ */
+export const markBackedUp = housekeeping(
+  ({ sql }, { takenOn, moment, to }: Snapshot & { to?: "folder" }): Promise<void> => {
+    const since = workDoneIn(sql) === moment ? null : takenOn;
+    return to === "folder"
+      ? sql.run("UPDATE business SET unfiled_since = ?", [since])
+      : sql.run("UPDATE business SET unsaved_since = ?, last_backup_on = ?", [since, takenOn]);
+  },
 );
 
 async function writeTables(
@@ -117,17 +127,23 @@ async function writeTables(
 }
 
 /** SQLite builds the text, so a page is one value and one round trip. */
-function pageOfRows(
+async function pageOfRows(
   sql: Sql,
   { name, columns, keys }: Table,
   after: SqlValue[],
 ): Promise<{ text: string; rows: number }> {
   const rest = after.length > 0 ? `WHERE (${quoted(keys)}) > (${keys.map(() => "?").join(", ")})` : "";
-  return one(
+  const page = `(SELECT group_concat(line, ',' || char(10)) AS text, count(*) AS rows FROM (
+      SELECT json_array(${quoted(columns)}) AS line FROM "${name}" ${rest} ORDER BY ${quoted(keys)} LIMIT ${ROWS_A_PAGE}
+    ) HAVING count(*) > 0)`;
+  const { text, rows, bytes } = await one<{ text: string; rows: number; bytes: number }>(
     sql,
-    `SELECT group_concat(line, ',' || char(10)) AS text, count(*) AS rows FROM (
-       SELECT json_array(${quoted(columns)}) AS line FROM "${name}" ${rest} ORDER BY ${quoted(keys)} LIMIT ${ROWS_A_PAGE}
-     ) HAVING count(*) > 0`,
+    `SELECT text, rows, octet_length(text) AS bytes FROM ${page}`,
     after,
   );
+  if (text.length === bytes || (await first(sql, "SELECT 1 WHERE json_valid(?)", [`[${text}]`])))
+    return { text, rows };
+  // A damaged letter is no UTF-8, and Android then takes the quote after it for a part of it.
+  const { raw } = await one<{ raw: Uint8Array }>(sql, `SELECT CAST(text AS BLOB) AS raw FROM ${page}`, after);
+  return { text: new TextDecoder().decode(raw), rows };
 }

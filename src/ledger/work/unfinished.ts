@@ -1,5 +1,5 @@
 import { first, type Sql } from "@/database/sql";
-import { housekeeping, query } from "../book";
+import { housekeeping, noteWork, query } from "../book";
 
 export interface WorkName {
   /** Such as "cart" or "count". */
@@ -26,13 +26,16 @@ export const keptWork = query(
 );
 
 export const keepWork = housekeeping(
-  ({ sql }, { kind, key = "", token, content }: UnfinishedWork): Promise<void> =>
+  async (reading, { kind, key = "", token, content }: UnfinishedWork): Promise<void> => {
     // A late write must not bring back work that has been saved meanwhile.
-    sql.run(
+    await reading.sql.run(
       `REPLACE INTO unfinished_work SELECT $kind, $key, $token, $content
        WHERE NOT EXISTS (SELECT 1 FROM saved_forms WHERE token = $token)`,
       { kind, key, token, content: JSON.stringify(content) },
-    ),
+    );
+    // Hours of counting are as much work as a sale.
+    await noteWork(reading);
+  },
 );
 
 export const deleteWork = (sql: Sql, { kind, key = "" }: WorkName): Promise<void> =>

@@ -4,6 +4,7 @@ export const FILE_TYPES: Record<FileKind, { mimeType: string; UTI: string }> = {
   json: { mimeType: "application/json", UTI: "public.json" },
   ledger: { mimeType: "application/octet-stream", UTI: "public.data" },
   csv: { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
+  png: { mimeType: "image/png", UTI: "public.png" },
   pdf: { mimeType: "application/pdf", UTI: "com.adobe.pdf" },
 };
 

@@ -1,6 +1,6 @@
 import type { Progress } from "@/ledger/progress";
 
-export type FileKind = "json" | "ledger" | "csv" | "pdf";
+export type FileKind = "json" | "ledger" | "csv" | "pdf" | "png";
 
 /** Android and browsers do not tell what became of a file. */
 export type HandOver = "sent" | "dismissed" | "unknown";

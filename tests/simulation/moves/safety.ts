@@ -4,5 +4,5 @@ import { move } from "./move";
 
 export const SAFETY = [
   move(repairTotals, 1, () => undefined),
-  move(markBackedUp, 1, (w) => ({ takenOn: w.book.today, changes: 0 })),
+  move(markBackedUp, 1, (w) => ({ takenOn: w.book.today, moment: 0 })),
 ];

@@ -2,9 +2,12 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { daysBetween } from "@/ledger/dates/calendar";
+import { useAutomatic } from "@/shared/business/safety/automatic";
+import { FolderTroubleRow } from "@/shared/business/safety/FolderTroubleRow";
 import { Row, Rows } from "@/shared/components";
 import { useBook, useShop } from "@/shared/data";
 import { useIsSample } from "@/shared/data/useSample";
+import { useDeviceSettings } from "@/shared/data/useShelf";
 
 const PATIENCE_DAYS = 7;
 
@@ -13,17 +16,25 @@ export function BackupPrompt(): ReactElement | null {
   const { unsavedSince } = useShop();
   const { today } = useBook();
   const isSample = useIsSample();
+  const { folder } = useDeviceSettings();
+  const trouble = useAutomatic((automatic) => automatic.trouble);
   const days = unsavedSince ? daysBetween(unsavedSince, today) : 0;
-  if (isSample || days <= PATIENCE_DAYS) return null;
+  const isOverdue = days > PATIENCE_DAYS;
+  if (isSample || (!isOverdue && !trouble)) return null;
+  // A folder may be on the phone itself, and be lost with it.
+  const isFiled = !!folder && !trouble;
   return (
     <Rows>
-      <Row
-        icon="shield-alert-outline"
-        tone="warning"
-        title={t("today.backUp")}
-        meta={t("today.unsavedDays", { count: days })}
-        onPress={() => router.navigate("/backup")}
-      />
+      {trouble && <FolderTroubleRow trouble={trouble} />}
+      {isOverdue && (
+        <Row
+          icon="shield-alert-outline"
+          tone="warning"
+          title={t(isFiled ? "backup.sendCopy" : "today.backUp")}
+          meta={isFiled ? t("backup.sendCopyHint") : t("today.unsavedDays", { count: days })}
+          onPress={() => router.navigate("/backup")}
+        />
+      )}
     </Rows>
   );
 }
