@@ -6,19 +6,19 @@ import { recordPayment } from "@/ledger/payments/operations";
 import { addProduct } from "@/ledger/products/operations";
 import { CASH, linesFor } from "../tests/support/book";
 import { expect, expectAccessible, openApp, test } from "./support";
-import { button, field, pick, shown, tap } from "./support/steps";
+import { button, field, pick, sheet, shown, tap } from "./support/steps";
 
 test.use({ permissions: ["clipboard-read", "clipboard-write"] });
 
 const figures = (page: Page) => page.getByRole("group");
 const copied = (page: Page) => expect.poll(() => page.evaluate(() => navigator.clipboard.readText()));
 /** Rows are recycled, so only their place on screen gives their order. */
-const entries = (page: Page) =>
+const rows = (page: Page) =>
   expect.poll(() =>
     page
       .getByRole("button", { name: /\$.*\$/ })
-      .evaluateAll((rows) =>
-        rows
+      .evaluateAll((all) =>
+        all
           .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
           .map((row) => row.innerText.replace(/[^\x20-\x7e·]+/g, " ").trim()),
       ),
@@ -59,8 +59,7 @@ test("a whole day: sale, collection, expense, deposit, voided mistake, and a clo
   await expectAccessible(page);
   await tap(page, "Money out");
   await field(page, "Amount").fill("30");
-  await tap(page, /^Category/);
-  await pick(page, "Wages");
+  await page.getByRole("checkbox", { name: "Wages" }).click();
   await expectAccessible(page);
   await button(page, "Save").dblclick();
   await expect(figures(page)).toHaveText(["Cash and bank$1,220.00"]);
@@ -77,6 +76,8 @@ test("a whole day: sale, collection, expense, deposit, voided mistake, and a clo
   await expect(shown(page, "This takes Cash below zero, to -$29.00.")).toBeVisible();
   await field(page, "Note").fill("Mistake");
   await tap(page, "Save");
+  await expect(sheet(page)).toContainText("Cash holds only $70.00");
+  await tap(page, "Save anyway");
   await expect(shown(page, "Below zero")).toBeVisible();
   await tap(page, /^Mistake/);
   await tap(page, "Void");
@@ -110,12 +111,12 @@ test("a whole day: sale, collection, expense, deposit, voided mistake, and a clo
   await tap(page, "Done");
 
   await expect(figures(page)).toContainText([
-    "Balance$67.50Last checked Mar 16, 2026",
+    "$67.50Last checked Mar 16, 2026",
     "Money in$250.00",
     "Money out$182.50",
   ]);
   await page.setViewportSize({ width: 390, height: 1400 });
-  await entries(page).toEqual([
+  await rows(page).toEqual([
     "Shortage -$2.50 $67.50",
     "Mistake Voided -$99.00 $70.00",
     "Transfer to Bank -$150.00 $70.00",
@@ -125,8 +126,9 @@ test("a whole day: sale, collection, expense, deposit, voided mistake, and a clo
     "Owner s money put in $50.00 $50.00",
   ]);
   await expectAccessible(page);
+  await tap(page, "Search");
   await page.getByRole("searchbox").fill("wages");
-  await entries(page).toEqual(["Wages -$30.00 $220.00"]);
+  await rows(page).toEqual(["Wages -$30.00 $220.00"]);
   await page.getByRole("searchbox").fill("0002");
   await tap(page, /^Sale/);
   await expect(page).toHaveURL(/\/documents\/2$/);
@@ -165,6 +167,7 @@ test("a new account takes a transfer in another currency, which is corrected, vo
   await expect(page.getByRole("alert")).toContainText("enter the amount received too");
   await field(page, "Amount received").fill("1500");
   await tap(page, "Save");
+  await tap(page, "Save anyway");
   await expect(figures(page)).toHaveText(["Cash and bank-$10.00¥1,500"]);
   await expect(button(page, /^Cash Default/)).toContainText("Below zero");
 
@@ -190,7 +193,7 @@ test("a new account takes a transfer in another currency, which is corrected, vo
   await expect(button(page, "Money out")).toHaveCount(0);
 });
 
-test("an entry says what it does to a contact, and a count points at the entry that is missing", async ({
+test("a payment says what it does to a contact, and a count points at the one that is missing", async ({
   page,
 }) => {
   await openApp(page, {
@@ -217,7 +220,7 @@ test("an entry says what it does to a contact, and a count points at the entry t
   await field(page, "Counted").fill("26");
   await tap(page, "Add a missing entry");
   await expect(page.getByRole("textbox", { name: "Amount" })).toHaveValue("4.00");
-  await tap(page, /^Category/);
+  await tap(page, "More");
   await page.getByRole("searchbox").fill("Tea & <milk>");
   await pick(page, "Add “Tea & <milk>”");
   await tap(page, "Save");
@@ -232,7 +235,7 @@ test("an entry says what it does to a contact, and a count points at the entry t
   await tap(page, "After the count");
   await expect(page.getByRole("status")).toContainText("corrected");
   await page.goto(`/accounts/${CASH}`);
-  await entries(page).toEqual([
+  await rows(page).toEqual([
     "Tea & <milk> -$5.00 $25.00",
     "Tea & <milk> Voided -$4.00 $30.00",
     "Ann Lee Debt collected $30.00 $30.00",

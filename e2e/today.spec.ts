@@ -1,6 +1,9 @@
+import { addAccount } from "@/ledger/accounts/operations";
 import { addContact } from "@/ledger/contacts/operations";
 import { recordSale } from "@/ledger/documents/sale";
-import { expect, expectAccessible, openApp, openFreshInstall, test } from "./support";
+import { CASH, linesFor } from "../tests/support/book";
+import { countTaps, expect, expectAccessible, openApp, openFreshInstall, test } from "./support";
+import { button, field, figure, part, sheet, shown, tap } from "./support/steps";
 
 test("acceptance check 1: after onboarding Today shows its prompts, with one warehouse and one cash account", async ({
   page,
@@ -20,11 +23,8 @@ test("acceptance check 1: after onboarding Today shows its prompts, with one war
 
   await page.goto("/warehouses");
   await expect(page.getByRole("button", { name: /^Main/ })).toHaveCount(1);
-  await page.goto("/sale");
-  await page.getByRole("button", { name: "Account: Cash" }).click();
-  await expect(page.getByRole("dialog").getByRole("radio")).toHaveText([/Cash\$0.00/]);
-  // A second warehouse would bring its picker.
-  await expect(page.getByText("Main")).toHaveCount(0);
+  await page.goto("/accounts");
+  await expect(page.getByRole("button", { name: /\$0\.00/ })).toHaveText([/Cash.*Default/]);
 });
 
 test("midnight moves Today on: takings restart, a debt turns overdue and a backup is asked for", async ({
@@ -58,11 +58,80 @@ test("midnight moves Today on: takings restart, a debt turns overdue and a backu
 
   for (const [card, route] of [
     [/Overdue/, "/collections"],
-    [/Pending orders/, "/documents?status=pending"],
+    [/Cash and bank/, "/accounts"],
     [/Back up your books/, "/backup"],
   ] as const) {
     await page.getByRole("button", { name: card }).click();
     await expect(page).toHaveURL(route);
     await page.goto("/");
   }
+});
+
+test("an expense takes three taps, and in the evening all accounts are closed in one pass", async ({
+  page,
+}) => {
+  await page.clock.install();
+  await openApp(page, {
+    async prepare(book) {
+      await addAccount(book, { name: "Bank", kind: "bank", openingBalance: 500_00 });
+      await addContact(book, {
+        name: "Mill",
+        type: "supplier",
+        openingBalances: [{ side: "purchase", amount: 70_00 }],
+      });
+      await addContact(book, { name: "Garage", type: "supplier" });
+      await recordSale(book, { accountId: CASH, lines: linesFor(100_00) });
+    },
+  });
+  await expect(button(page, /You owe suppliers/)).toContainText("$70.00");
+  await expect(button(page, "New invoice")).toBeVisible();
+  await expect(button(page, /Low stock|Stock entry|Close the day/)).toHaveCount(0);
+
+  const taps = await countTaps(page, async () => {
+    await tap(page, "Expense");
+    await expect(field(page, "Amount")).toBeFocused();
+    await page.keyboard.type("12");
+    await page.getByRole("checkbox", { name: "Transport" }).click();
+    await expect(page.getByText("VAT")).toHaveCount(0);
+    await tap(page, "Save");
+  });
+  expect(taps).toBe(3);
+  await expect(button(page, /Cash and bank/)).toContainText("$588.00");
+
+  await tap(page, "Expense");
+  await field(page, "Amount").fill("8");
+  await tap(page, /^Contact/);
+  await sheet(page).getByText("Garage").click();
+  await tap(page, "Save");
+  await expect(sheet(page)).toContainText("You owe Garage nothing");
+  await tap(page, "An expense");
+
+  await expect(button(page, /Cash and bank/)).toContainText("$580.00");
+  await page.clock.fastForward("06:00:00");
+  await tap(page, /^Close the day/);
+  await field(page, "Counted").fill("75");
+  await tap(page, "Bank: Same");
+  await expectAccessible(page);
+  await tap(page, "Close the day");
+  await expect(shown(page, /Cash: \$5\.00 short\s+Bank: It agrees\./)).toBeVisible();
+  await tap(page, "Done");
+  await expect(button(page, /Cash and bank/)).toContainText("$575.00");
+  await expect(button(page, /^Close the day/)).toHaveCount(0);
+
+  await page.goto("/reports/earnings");
+  await expect(figure(page, "Profit")).toContainText("$75.00");
+});
+
+test("a clock that jumped is noticed, and its sale is moved to today", async ({ page }) => {
+  await openApp(page, {
+    prepare: (book) =>
+      recordSale({ ...book, today: "2031-07-01" }, { accountId: CASH, lines: linesFor(10_00) }),
+  });
+  await expect(shown(page, "You have records dated as late as Jul 1, 2031")).toBeVisible();
+  await tap(page, "Mend the dates");
+  await expect(shown(page, "What is dated Jul 1, 2031 happened on")).toBeVisible();
+  await tap(page, "Move the records");
+  await tap(sheet(page), "Move the records");
+  await expect(part(page, "sold")).toContainText("$10.00");
+  await expect(button(page, "Mend the dates")).toHaveCount(0);
 });

@@ -1,6 +1,9 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { csvWords } from "@/features/reports/csvWords";
+import { statementCsv } from "@/features/reports/readStatements";
+import { addAccount } from "@/ledger/accounts/operations";
+import { transferMoney } from "@/ledger/accounts/transfer";
 import { addContact } from "@/ledger/contacts/operations";
 import { cancelDocument } from "@/ledger/documents/cancel";
 import { createDocument } from "@/ledger/documents/operations";
@@ -69,15 +72,47 @@ test("invoices have a row for each VAT rate, and add up to the monthly report", 
   );
 });
 
-test("payments name what they settled, and leave out the voided", async () => {
+test("payments name what they settled and a transfer's other account, and leave out the voided", async () => {
   const book = await tradingShop();
   const out = { accountId: CASH, direction: "out" };
-  await recordPayment(book, { ...out, amount: 5_00, category: "rent", note: '-x, "y"' });
+  await recordPayment(book, { ...out, amount: 5_00, vat: 80, category: "rent", note: '-x, "y"' });
   await recordPayment(book, { ...out, amount: 7_00 });
   await voidPayment(book, 3);
+  const toAccountId = await addAccount(book, { name: "Bank", kind: "bank" });
+  await transferMoney(book, { fromAccountId: CASH, toAccountId, amount: 9_00, note: "a;=1+1;b" });
   expect((await written((target) => csv.writePayments(target, book, JANUARY))).lines.slice(1)).toEqual([
-    "2026-01-15,Cash,Payment,'=1+1,INV-2026-0001,,,24.35,EUR",
-    `2026-01-15,Cash,Payment,,,Rent,"'-x, ""y""",-5.00,EUR`,
+    "2026-01-15,Cash,Payment,'=1+1,INV-2026-0001,,,24.35,EUR,,",
+    `2026-01-15,Cash,Payment,,,Rent,"'-x, ""y""",-5.00,EUR,-0.80,`,
+    "2026-01-15,Cash,Transfer,,,,a;'=1+1;b,-9.00,EUR,,Bank",
+    "2026-01-15,Bank,Transfer,,,,a;'=1+1;b,9.00,EUR,,Cash",
+  ]);
+});
+
+test("the rows of Earnings and of VAT add up to their results", async () => {
+  const book = await tradingShop();
+  const out = { accountId: CASH, direction: "out" };
+  await recordPayment(book, { ...out, amount: 11_90, vat: 1_90, category: "=Fuel" });
+  await recordPayment(book, { ...out, amount: 4_00 });
+  await recordPayment(book, { ...out, amount: 50_00, category: "drawings" });
+  const voice = await translatorFor("en");
+  const linesOf = async (name) =>
+    (await written((target) => statementCsv(voice, book, { name, period: JANUARY })(csv, target))).lines;
+  expect(await linesOf("earnings")).toEqual([
+    "\ufeffItem,Category,Amount,Currency",
+    "Sales,,105.00,EUR",
+    "Cost of goods sold,,-3.00,EUR",
+    "Expenses,'=Fuel,-10.00,EUR",
+    "Expenses,No category,-4.00,EUR",
+    "Profit,,88.00,EUR",
+    "Owner’s drawings,,50.00,EUR",
+  ]);
+  expect(await linesOf("vat")).toEqual([
+    "\ufeffItem,VAT rate,Net,VAT amount,Currency",
+    "VAT on sales,7,5.00,0.35,EUR",
+    "VAT on sales,19,100.00,19.00,EUR",
+    "VAT on purchases,,,0.00,EUR",
+    "VAT in expenses,,,-1.90,EUR",
+    "To pay,,,17.45,EUR",
   ]);
 });
 
@@ -137,10 +172,10 @@ test.each(LANGUAGES)("what is exported in %s can be imported again", async (lang
 
 test("guarded text never starts a formula, and comes back as it was", () => {
   fc.assert(
-    fc.property(fc.string({ unit: fc.constantFrom(..."'=+-@1a") }), (text) => {
-      expect(guarded(text)).not.toMatch(/^[=+\-@]/);
+    fc.property(fc.string({ unit: fc.constantFrom(...`'=+-@1a;\n "`) }), (text) => {
+      for (const cell of guarded(text).split(/[;\n]/)) expect(cell).not.toMatch(/^[=+\-@]/);
       expect(unguarded(guarded(text))).toBe(text);
     }),
-    { seed: 1 },
+    { seed: 1, numRuns: 2000 },
   );
 });

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { CASH, linesFor, MAIN, newBook, refusalOf } from "../../tests/support/book";
-import { countAccount } from "./accounts/count";
+import { countAccount } from "../../tests/support/counts";
 import { addAccount, updateAccount } from "./accounts/operations";
 import { accountFlow } from "./accounts/period";
 import { transferMoney } from "./accounts/transfer";

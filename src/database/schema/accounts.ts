@@ -10,6 +10,9 @@ const countPayment = (sign: 1 | -1): string => `
     ${sign} * iif(new.direction = 'in', new.amount, 0), ${sign} * iif(new.direction = 'out', new.amount, 0)
   ) ON CONFLICT DO UPDATE SET money_in = money_in + excluded.money_in, money_out = money_out + excluded.money_out;`;
 
+/** For `payments`: money out, and the kinds that can bring some of it back. */
+export const IS_SPENT_OR_BACK = "(direction = 'out' OR kind = 'givenBack' OR kind = 'difference')";
+
 export const ACCOUNTS: SchemaPart = {
   tables: {
     accounts: `(
@@ -75,6 +78,7 @@ export const ACCOUNTS: SchemaPart = {
     CREATE INDEX payments_by_account ON payments (account_id, date);
     CREATE INDEX payments_by_document ON payments (document_id) WHERE document_id IS NOT NULL;
     CREATE INDEX payments_besides_trade ON payments (date) WHERE side IS NULL;
+    CREATE INDEX payments_spent ON payments (date) WHERE ${IS_SPENT_OR_BACK};
     CREATE INDEX payments_by_transfer ON payments (transfer_id) WHERE transfer_id IS NOT NULL;
     CREATE INDEX payments_by_category ON payments (direction, category) WHERE category IS NOT NULL AND NOT voided;
     CREATE INDEX counts_by_date ON account_counts (date);

@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
-import { useDeferredValue, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { accountEntries } from "@/ledger/accounts/entries";
-import { accountDetails, type AccountDetails } from "@/ledger/accounts/queries";
-import { addMonths, type Period } from "@/ledger/dates/calendar";
+import { useState, type ReactElement } from "react";
+import { accountPayments } from "@/ledger/accounts/payments";
+import { accountFlow } from "@/ledger/accounts/period";
+import { addMonths } from "@/ledger/dates/calendar";
 import {
   Banner,
   EmptyState,
@@ -14,71 +13,74 @@ import {
   Section,
 } from "@/shared/components";
 import { useBook, useLedgerPages, useLedgerQuery } from "@/shared/data";
-import { useRunningPeriod } from "@/shared/form";
+import { usePeriod } from "@/shared/form/useRunningPeriod";
 import { AccountMenu } from "./components/AccountMenu";
-import { AccountOverview } from "./components/AccountOverview";
-import { EntryButtons } from "./components/EntryButtons";
-import { EntryRow } from "./components/EntryRow";
+import { AccountOverview, BalanceHero } from "./components/AccountOverview";
 import { KIND_ICONS } from "./components/look";
+import { MoneyButtons } from "./components/MoneyButtons";
+import { PaymentRow } from "./components/PaymentRow";
 import { useVoice } from "./hooks/useVoice";
 import { searchLabels } from "./wording";
 
-/** A keystroke reads this far back, however old the book is. Older entries are searched on request. */
+/** A keystroke reads this far back, however old the book is. Older payments are searched on request. */
 const MONTHS_SEARCHED = 12;
 
 export function AccountScreen(): ReactElement {
-  const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const account = useLedgerQuery(accountDetails, Number(id) || 0, { keepPrevious: false });
-  return account.data ? (
-    <Entries account={account.data} />
-  ) : (
-    <LoadingScreen title={t("common.account")} query={account} />
-  );
+  const accountId = Number(useLocalSearchParams<{ id: string }>().id) || 0;
+  return <Account key={accountId} accountId={accountId} />;
 }
 
-function Entries({ account }: { account: AccountDetails }): ReactElement {
+function Account({ accountId }: { accountId: number }): ReactElement {
   const { t, format } = useVoice();
   const { today } = useBook();
-  const [chosenPeriod, setPeriod] = useState<Period>();
-  const [typed, setTyped] = useState("");
+  const [period, setPeriod] = usePeriod("thisMonth");
+  // Null while the search is closed.
+  const [typed, setTyped] = useState<string | null>(null);
   const [searchesAll, setSearchesAll] = useState(false);
-  const [menuOpen, setMenuOpen] = useState(false);
+  // Null until it is first opened. It then stays mounted, since its saves outlast its sheet.
+  const [menuOpen, setMenuOpen] = useState<boolean | null>(null);
 
-  const thisMonth = useRunningPeriod("thisMonth");
-  const period = chosenPeriod ?? thisMonth;
   const to = period.to < today ? period.to : null;
-  const text = useDeferredValue(typed.trim());
-  const yearAgo = addMonths(to ?? today, -MONTHS_SEARCHED);
-  const from = !searchesAll && (account.firstEntryOn ?? today) < yearAgo ? yearAgo : null;
+  const text = typed?.trim();
+  const from = searchesAll ? null : addMonths(to ?? today, -MONTHS_SEARCHED);
   const search = text ? { text, from, labels: searchLabels(t), decimalSign: format.decimalSign } : null;
-  const entries = useLedgerPages(accountEntries, { accountId: account.id, to, search });
+  // Reads are answered in turn, so the rows are there when the page is first drawn.
+  const payments = useLedgerPages(accountPayments, { accountId, to, search });
+  const flow = useLedgerQuery(accountFlow, { accountId, ...period });
+  if (!flow.data) return <LoadingScreen title={t("common.account")} query={flow} />;
 
+  const { account } = flow.data;
+  const searching = typed !== null;
   return (
     <Screen
       title={account.name}
       icon={KIND_ICONS[account.kind]}
       scroll={false}
-      actions={[{ icon: "dots-vertical", label: t("common.moreActions"), onPress: () => setMenuOpen(true) }]}
+      back={searching ? () => setTyped(null) : undefined}
+      actions={[
+        ...(account.isUsed && !searching
+          ? [{ icon: "magnify" as const, label: t("common.search"), onPress: () => setTyped("") }]
+          : []),
+        { icon: "dots-vertical", label: t("common.moreActions"), onPress: () => setMenuOpen(true) },
+      ]}
+      hero={!searching && <BalanceHero account={account} />}
       toolbar={
-        !!account.isUsed && (
-          <SearchBar label={t("accounts.searchEntries")} value={typed} onChangeText={setTyped} />
+        searching && (
+          <SearchBar autoFocus label={t("accounts.searchPayments")} value={typed} onChangeText={setTyped} />
         )
       }
-      footer={!account.archived && !search && <EntryButtons accountId={account.id} />}
+      footer={!account.archived && !searching && <MoneyButtons accountId={accountId} />}
     >
       <PagedList
-        query={entries}
+        query={payments}
         keyOf={({ id }) => id}
         headingOf={({ date }) => format.date(date)}
-        renderRow={(entry) => <EntryRow entry={entry} />}
+        renderRow={(payment) => <PaymentRow payment={payment} />}
         header={
-          (!search || to) && (
+          (!searching || to) && (
             <>
-              {!search && <AccountOverview account={account} period={period} onPeriodChange={setPeriod} />}
-              <Section
-                title={to ? t("accounts.entriesUpTo", { date: format.date(to) }) : t("accounts.entries")}
-              />
+              {!searching && <AccountOverview flow={flow.data} period={period} onPeriodChange={setPeriod} />}
+              {to && <Section title={t("accounts.paymentsUpTo", { date: format.date(to) })} />}
             </>
           )
         }
@@ -88,13 +90,14 @@ function Entries({ account }: { account: AccountDetails }): ReactElement {
           ) : (
             <EmptyState
               icon="cash-multiple"
-              title={t("accounts.noEntries")}
-              message={account.isUsed || account.archived ? undefined : t("accounts.noEntriesHint")}
+              title={t("accounts.noPayments")}
+              message={account.isUsed || account.archived ? undefined : t("accounts.noPaymentsHint")}
             />
           )
         }
         footer={
-          search?.from && (
+          search?.from &&
+          (account.firstPaymentOn ?? today) < search.from && (
             <Banner
               message={t("accounts.searchedSince", { date: format.date(search.from) })}
               action={{ label: t("accounts.searchOlder"), onPress: () => setSearchesAll(true) }}
@@ -102,7 +105,9 @@ function Entries({ account }: { account: AccountDetails }): ReactElement {
           )
         }
       />
-      <AccountMenu account={account} visible={menuOpen} onClose={() => setMenuOpen(false)} />
+      {menuOpen !== null && (
+        <AccountMenu account={account} visible={menuOpen} onClose={() => setMenuOpen(false)} />
+      )}
     </Screen>
   );
 }

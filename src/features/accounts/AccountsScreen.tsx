@@ -17,14 +17,14 @@ import {
   type PillProps,
 } from "@/shared/components";
 import { useLedgerQuery } from "@/shared/data";
-import { EntryButtons } from "./components/EntryButtons";
+import { MoneyButtons } from "./components/MoneyButtons";
 import { COUNT_ICONS, KIND_ICONS } from "./components/look";
 
 export function AccountsScreen(): ReactElement {
   const { t } = useTranslation();
   const accounts = useLedgerQuery(allAccounts);
   return (
-    <Screen title={t("accounts.title")} icon="wallet-outline" footer={<EntryButtons />}>
+    <Screen title={t("accounts.title")} icon="wallet-outline" footer={<MoneyButtons />}>
       <QueryView query={accounts}>{(all) => <Overview accounts={all} />}</QueryView>
     </Screen>
   );
@@ -35,7 +35,6 @@ function Overview({ accounts }: { accounts: Account[] }): ReactElement {
   const open = accounts.filter(({ archived }) => !archived);
   const archived = accounts.filter((account) => account.archived);
   const currencies = [...new Set(open.map(({ currency }) => currency))];
-  const toCount = open.find(({ kind }) => kind === "cash") ?? open[0];
   return (
     <>
       <Card>
@@ -63,14 +62,12 @@ function Overview({ accounts }: { accounts: Account[] }): ReactElement {
         />
       </Rows>
       <Rows>
-        {toCount && (
-          <Row
-            icon={COUNT_ICONS[toCount.kind]}
-            title={t(`accounts.count.title.${toCount.kind}`)}
-            meta={t(`accounts.count.hint.${toCount.kind}`)}
-            onPress={() => router.navigate(`/accounts/close?accountId=${toCount.id}`)}
-          />
-        )}
+        <Row
+          icon={COUNT_ICONS.cash}
+          title={t("accounts.count.title.cash")}
+          meta={t("accounts.count.hint")}
+          onPress={() => router.navigate("/accounts/close")}
+        />
         <Row
           icon="swap-horizontal"
           title={t("accounts.transfer.title")}

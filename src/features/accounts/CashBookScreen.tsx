@@ -1,26 +1,38 @@
 import { useLocalSearchParams } from "expo-router";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { cashBook, cashBookOutline, type CashBookOutline } from "@/ledger/accounts/cashBook";
-import { isIsoDate } from "@/ledger/dates/calendar";
+import { balancePoints } from "@/ledger/accounts/period";
 import type { Money } from "@/ledger/money/units";
 import type { MoneyDirection } from "@/ledger/payments/model";
-import { Amount, Banner, Button, EmptyState, Inline, PagedList, Row, Screen } from "@/shared/components";
+import { LineChart } from "@/shared/charts";
+import {
+  Amount,
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  Inline,
+  PagedList,
+  Row,
+  Screen,
+} from "@/shared/components";
 import { useBook, useLedgerQuery, useShop } from "@/shared/data";
-import { PeriodPicker, useRunningPeriod } from "@/shared/form";
+import { PeriodPicker } from "@/shared/form";
+import { usePeriod } from "@/shared/form/useRunningPeriod";
 import { useSharing } from "@/shared/print";
 import { cashBookPage, cashBookText } from "./cashBookPages";
 import { Figures } from "./components/Figures";
 import { flowFigures, periodText } from "./figures";
 import { useVoice } from "./hooks/useVoice";
 
+const CHART_HEIGHT = 88;
+
 export function CashBookScreen(): ReactElement {
   const { t, format } = useVoice();
   const book = useBook();
   const shop = useShop();
-  const { id, from = "", to = "" } = useLocalSearchParams<{ id: string; from?: string; to?: string }>();
-  const [chosen, setPeriod] = useState(isIsoDate(from) && isIsoDate(to) && from <= to ? { from, to } : null);
-  const thisMonth = useRunningPeriod("thisMonth");
-  const period = chosen ?? thisMonth;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const [period, setPeriod] = usePeriod("thisMonth");
   const of = { accountId: Number(id) || 0, ...period };
   const outline = useLedgerQuery(cashBookOutline, of);
   const { sharePdf, shareText, busy } = useSharing();
@@ -44,7 +56,7 @@ export function CashBookScreen(): ReactElement {
       subtitle={read?.account.name}
       icon="book-open-outline"
       scroll={false}
-      toolbar={<PeriodPicker value={period} onChange={setPeriod} />}
+      toolbar={<PeriodPicker value={period} onChange={setPeriod} stepsFrom="thisMonth" />}
       footer={
         read && (
           <Inline>
@@ -77,6 +89,7 @@ export function CashBookScreen(): ReactElement {
 function Totals({ outline }: { outline: CashBookOutline }): ReactElement {
   const { t, format } = useVoice();
   const { account, period, grains } = outline;
+  const money = (amount: Money): string => format.money(amount, account.currency);
   const holds = [
     t("form.labelled", { label: t("print.sharePdf"), value: t(`accounts.cashBook.grains.${grains.pdf}`) }),
     t("form.labelled", { label: t("print.shareText"), value: t(`accounts.cashBook.grains.${grains.text}`) }),
@@ -88,7 +101,17 @@ function Totals({ outline }: { outline: CashBookOutline }): ReactElement {
         figures={flowFigures(t, outline)}
         currency={account.currency}
       />
-      {grains.text !== "entry" && <Banner message={[t("accounts.cashBook.summed"), ...holds].join("\n")} />}
+      {outline.days.length > 0 && (
+        <Card>
+          <LineChart
+            points={balancePoints(outline, period)}
+            height={CHART_HEIGHT}
+            formatValue={money}
+            summary={t("accounts.chartSummary", { from: money(outline.opening), to: money(outline.closing) })}
+          />
+        </Card>
+      )}
+      {grains.text !== "payment" && <Banner message={[t("accounts.cashBook.summed"), ...holds].join("\n")} />}
     </>
   );
 }

@@ -1,58 +1,47 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
-import { closingSummary, countAccount, lastCount } from "@/ledger/accounts/count";
-import type { Account } from "@/ledger/accounts/model";
-import { accountDetails } from "@/ledger/accounts/queries";
-import { Inline, LoadingScreen, QueryView, Text } from "@/shared/components";
+import { closeDay, closingSummaries, type Closing, type ClosingSummary } from "@/ledger/accounts/count";
+import type { IsoDate } from "@/ledger/dates/calendar";
+import { LoadingScreen, Text } from "@/shared/components";
 import { useBook, useLedgerOperation, useLedgerQuery } from "@/shared/data";
-import { DateField, FormScreen, MoneyField, TextField, useAppForm } from "@/shared/form";
-import { AccountField, useAccountChoice } from "@/shared/business/pickers";
-import { CountResult, type Counted } from "./components/CountResult";
-import { Figures } from "./components/Figures";
+import { DateInput, FormScreen, useAppForm } from "@/shared/form";
+import { CountCard } from "./components/CountCard";
+import { CountResult } from "./components/CountResult";
 import { COUNT_ICONS } from "./components/look";
-import { WhereToLook } from "./components/WhereToLook";
-import { closingFigures, periodText } from "./figures";
 import { useVoice } from "./hooks/useVoice";
-import { countSchema } from "./validation";
-import { verdictOf } from "./wording";
+import { countsSchema } from "./validation";
+import { closingKind } from "./wording";
 
-/** Closes the day of a cash account, or checks a bank account against its statement. */
+/** Counts every account in one pass, or with `accountId` only that one. */
 export function CloseDayScreen(): ReactElement {
-  const { t } = useTranslation();
-  const { accountId } = useLocalSearchParams<{ accountId?: string }>();
-  const account = useLedgerQuery(accountDetails, Number(accountId) || null);
-  const [counted, setCounted] = useState<Counted>();
-  if (counted) return <CountResult {...counted} />;
-  if (!account.data) return <LoadingScreen title={t("accounts.count.title.cash")} query={account} />;
-  return <CountForm start={account.data} onCounted={setCounted} />;
+  const { t } = useVoice();
+  const accountId = Number(useLocalSearchParams<{ accountId?: string }>().accountId) || undefined;
+  // A count that runs past midnight is still that of the day on which it began.
+  const [date, setDate] = useState(useBook().today);
+  const [closings, setClosings] = useState<Closing[]>();
+  const summaries = useLedgerQuery(closingSummaries, { accountId, date }, { enabled: !closings });
+  if (closings) return <CountResult closings={closings} />;
+  if (!summaries.data) return <LoadingScreen title={t("accounts.count.title.cash")} query={summaries} />;
+  return <CountForm summaries={summaries.data} date={date} onDateChange={setDate} onClosed={setClosings} />;
 }
 
-function CountForm({
-  start,
-  onCounted,
-}: {
-  start: Account;
-  onCounted: (counted: Counted) => void;
-}): ReactElement {
-  const { t, format } = useVoice();
+interface CountFormProps {
+  summaries: ClosingSummary[];
+  date: IsoDate;
+  onDateChange: (date: IsoDate) => void;
+  onClosed: (closings: Closing[]) => void;
+}
+
+function CountForm({ summaries, date, onDateChange, onClosed }: CountFormProps): ReactElement {
+  const { t } = useVoice();
   const { today } = useBook();
-  const save = useLedgerOperation(countAccount);
-  const form = useAppForm(countSchema, { accountId: start.id, date: today, counted: null, note: "" });
-  const [accountId, date, counted] = useWatch({
-    control: form.control,
-    name: ["accountId", "date", "counted"],
+  const save = useLedgerOperation(closeDay);
+  // An account may be added or archived while the form waits, which must not shift what was typed.
+  const [accountIds] = useState(() => summaries.map(({ account }) => account.id));
+  const form = useAppForm(countsSchema, {
+    counts: accountIds.map((accountId) => ({ accountId, counted: null, note: "" })),
   });
-  const account = useAccountChoice(accountId).account ?? start;
-  const { id, kind, currency } = account;
-  const summary = useLedgerQuery(
-    closingSummary,
-    { accountId: id, date: date ?? today },
-    { keepPrevious: false },
-  );
-  const last = useLedgerQuery(lastCount, id, { keepPrevious: false }).data;
-  const difference = summary.data && counted !== null ? counted - summary.data.expected : null;
+  const kind = closingKind(summaries);
   const title = t(`accounts.count.title.${kind}`);
 
   return (
@@ -61,48 +50,15 @@ function CountForm({
       title={title}
       icon={COUNT_ICONS[kind]}
       saveLabel={title}
-      footer={
-        difference !== null && (
-          <Text
-            aria-live="polite"
-            variant="section"
-            align="center"
-            color={difference === 0 ? "success" : "warning"}
-          >
-            {verdictOf({ t, format }, difference, currency)}
-          </Text>
-        )
-      }
-      onSave={save.run}
-      onSaved={(closing) => onCounted({ account, closing })}
+      onSave={({ counts }) => save.run({ counts, date })}
+      onSaved={onClosed}
     >
-      <Inline minWidth={160}>
-        <AccountField form={form} name="accountId" />
-        <DateField form={form} name="date" label={t("common.date")} max={today} />
-      </Inline>
-      <QueryView query={summary}>
-        {(sums) => (
-          <Figures
-            caption={periodText(format, sums)}
-            figures={closingFigures(t, account, sums)}
-            currency={currency}
-          />
-        )}
-      </QueryView>
-      <MoneyField
-        form={form}
-        name="counted"
-        currency={currency}
-        signed={kind === "bank"}
-        label={t(`accounts.count.counted.${kind}`)}
-        hint={last ? t("accounts.count.last", { date: format.date(last.date) }) : undefined}
-      />
-      {summary.data && !!difference && (
-        <>
-          <WhereToLook account={account} period={summary.data} difference={difference} />
-          <TextField form={form} name="note" label={t("common.note")} multiline />
-        </>
-      )}
+      <DateInput label={t("common.date")} value={date} max={today} onChange={onDateChange} />
+      {accountIds.map((id, at) => {
+        const summary = summaries.find(({ account }) => account.id === id);
+        return summary && <CountCard key={id} {...{ form, at, summary }} alone={accountIds.length === 1} />;
+      })}
+      {accountIds.length > 1 && <Text variant="meta">{t("accounts.count.leaveEmpty")}</Text>}
     </FormScreen>
   );
 }

@@ -2,14 +2,15 @@ import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import type { z } from "zod";
+import { categoriesToOffer, isBuiltInCategory } from "@/ledger/accounts/categories";
 import { paymentToCorrect } from "@/ledger/accounts/correction";
-import { allAccounts } from "@/ledger/accounts/queries";
 import { contactById } from "@/ledger/contacts/search";
 import { isIsoDate } from "@/ledger/dates/calendar";
 import { defaultSide, type MoneyDirection, type Payment } from "@/ledger/payments/model";
 import { correctPayment, recordPayment } from "@/ledger/payments/operations";
 import { LoadingScreen } from "@/shared/components";
-import { useBook, useLedgerOperation, useLedgerQuery, useShop } from "@/shared/data";
+import { useBook, useLedgerOperation, useLedgerQuery, useShop, useTrade } from "@/shared/data";
 import {
   DateField,
   FormScreen,
@@ -19,61 +20,95 @@ import {
   useAppForm,
   useDateFollowsToday,
 } from "@/shared/form";
+import { askIfExpense } from "@/shared/business/payments/askIfExpense";
 import { AccountField, ContactField, useAccountChoice } from "@/shared/business/pickers";
 import { CategoryField } from "./components/CategoryField";
-import { AccountWarnings, ContactOutcome, CorrectionNote } from "./components/Consequences";
+import { ContactOutcome, CorrectionNote, GoesNegative } from "./components/Consequences";
+import { ExpenseVat, statedVat } from "./components/ExpenseVat";
 import { showCorrected } from "./showCorrected";
-import { entrySchema, type EntryValues } from "./validation";
+import { moneySchema, type MoneyValues } from "./validation";
 
-type EntryParams = Partial<Record<"accountId" | "direction" | "amount" | "date" | "correct", string>>;
+type MoneyParams = Partial<
+  Record<"accountId" | "currency" | "direction" | "amount" | "category" | "date" | "correct", string>
+>;
 
-export function MoneyInOutScreen(): ReactElement {
+/** Money out, with nothing to decide but its amount and category. */
+export function ExpenseScreen(): ReactElement {
+  return <MoneyInOutScreen isExpense />;
+}
+
+export function MoneyInOutScreen({ isExpense }: { isExpense?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { today } = useBook();
-  const params = useLocalSearchParams<EntryParams>();
+  const params = useLocalSearchParams<MoneyParams>();
   const corrected = useLedgerQuery(paymentToCorrect, Number(params.correct) || 0, {
     enabled: !!params.correct,
   });
 
+  const direction = params.direction === "in" && !isExpense ? "in" : "out";
+  // Read first, so that the chips are in place when the form shows.
+  useLedgerQuery(categoriesToOffer, direction);
   // The amount that the form starts with is in its account's currency, which must be known by then.
-  const accounts = useLedgerQuery(allAccounts);
-  if (!accounts.data) return <LoadingScreen title={t("common.account")} query={accounts} />;
+  const { account, read } = useAccountChoice(Number(params.accountId) || null, params.currency);
+  if (!read.data) return <LoadingScreen title={t("common.account")} query={read} />;
 
   if (params.correct) {
-    if (!corrected.data) return <LoadingScreen title={t("accounts.entry.correct")} query={corrected} />;
+    if (!corrected.data) return <LoadingScreen title={t("accounts.form.correct")} query={corrected} />;
     const { payment } = corrected.data;
     if (payment.kind === "transfer") return <Redirect href={`/accounts/transfer?correct=${payment.id}`} />;
     // Collect knows which debts the payment settled.
     if (payment.contactId !== null) return <Redirect href={`/collect?correct=${payment.id}`} />;
-    return <MoneyFields start={{ ...payment, side: "sale", note: payment.note ?? "" }} replaced={payment} />;
+    const { note, vat } = payment;
+    return (
+      <MoneyFields
+        start={{
+          ...payment,
+          side: "sale",
+          note: note ?? "",
+          vatBy: vat ? "typed" : "none",
+          vat: vat || null,
+        }}
+        replaced={payment}
+      />
+    );
   }
   return (
     <MoneyFields
+      isExpense={isExpense}
       start={{
-        direction: params.direction === "in" ? "in" : "out",
-        amount: /^\d{1,15}$/.test(params.amount ?? "") ? Number(params.amount) : null,
-        accountId: Number(params.accountId) || null,
+        direction,
+        amount: account && /^\d{1,15}$/.test(params.amount ?? "") ? Number(params.amount) : null,
+        accountId: account?.id ?? null,
         date: params.date && isIsoDate(params.date) ? params.date : today,
-        category: null,
+        category: params.category && isBuiltInCategory(params.category) ? params.category : null,
         contactId: null,
         side: "sale",
         note: "",
+        vatBy: "none",
+        vat: null,
       }}
     />
   );
 }
 
-function MoneyFields({ start, replaced }: { start: EntryValues; replaced?: Payment }): ReactElement {
+interface MoneyFieldsProps {
+  start: MoneyValues;
+  replaced?: Payment;
+  isExpense?: boolean;
+}
+
+function MoneyFields({ start, replaced, isExpense }: MoneyFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { today } = useBook();
-  const { baseCurrency } = useShop();
+  const { baseCurrency, defaultVat } = useShop();
+  const { usesVat } = useTrade();
   const record = useLedgerOperation(recordPayment);
   const correct = useLedgerOperation(correctPayment);
-  const form = useAppForm(entrySchema, start);
+  const form = useAppForm(moneySchema, start);
   useDateFollowsToday(form, !replaced && start.amount === null);
-  const [direction, amount, accountId, contactId, side, date] = useWatch({
+  const [direction, amount, accountId, contactId, side, category] = useWatch({
     control: form.control,
-    name: ["direction", "amount", "accountId", "contactId", "side", "date"],
+    name: ["direction", "amount", "accountId", "contactId", "side", "category"],
   });
   const found = useLedgerQuery(contactById, contactId ?? 0, {
     enabled: contactId !== null,
@@ -82,6 +117,15 @@ function MoneyFields({ start, replaced }: { start: EntryValues; replaced?: Payme
   const contact = found.data ?? undefined;
   const { account } = useAccountChoice(accountId, contact?.currency);
   const move = { direction, amount: amount ?? 0 };
+  const currency = contact?.currency ?? account?.currency ?? replaced?.currency ?? baseCurrency;
+  const mayHoldVat = (usesVat || !!replaced?.vat) && direction === "out" && contactId === null;
+  const statesVat = mayHoldVat && (category !== "vat" || !!replaced?.vat);
+
+  async function save(values: z.output<typeof moneySchema>): Promise<number> {
+    const entered = { ...values, vat: statesVat ? statedVat(values, defaultVat) : 0 };
+    const payment = contact ? await askIfExpense(entered, contact) : entered;
+    return replaced ? correct.run({ ...payment, id: replaced.id }) : record.run(payment);
+  }
 
   function turn(to: MoneyDirection): void {
     if (to === direction) return;
@@ -92,46 +136,49 @@ function MoneyFields({ start, replaced }: { start: EntryValues; replaced?: Payme
   return (
     <FormScreen
       form={form}
-      title={t(replaced ? "accounts.entry.correct" : `accounts.money.${direction}`)}
-      icon={direction === "in" ? "tray-arrow-down" : "tray-arrow-up"}
-      onSave={(entered) => (replaced ? correct.run({ ...entered, id: replaced.id }) : record.run(entered))}
+      title={t(
+        replaced ? "accounts.form.correct" : isExpense ? "today.expense" : `accounts.money.${direction}`,
+      )}
+      icon={direction === "in" ? "cash-plus" : "cash-minus"}
+      onSave={save}
       onSaved={replaced && showCorrected}
     >
       {replaced && <CorrectionNote payment={replaced} />}
-      <SegmentedField
-        form={form}
-        name="direction"
-        label={t("accounts.entry.direction")}
-        options={(["in", "out"] as const).map((value) => ({ value, label: t(`accounts.money.${value}`) }))}
-        onChosen={turn}
-      />
+      {!isExpense && (
+        <SegmentedField
+          form={form}
+          name="direction"
+          label={t("accounts.form.direction")}
+          options={(["in", "out"] as const).map((value) => ({ value, label: t(`accounts.money.${value}`) }))}
+          onChosen={turn}
+        />
+      )}
       <MoneyField
         form={form}
         name="amount"
         label={t("common.amount")}
-        currency={contact?.currency ?? account?.currency ?? replaced?.currency ?? baseCurrency}
+        currency={currency}
         autoFocus={start.amount === null}
       />
-      {account && (
-        <AccountWarnings {...move} account={account} date={date} replaced={replaced ? [replaced] : []} />
-      )}
-      <CategoryField form={form} name="category" direction={direction} />
+      <CategoryField form={form} name="category" direction={direction} hasContact={contactId !== null} />
+      {statesVat && <ExpenseVat form={form} currency={currency} />}
       <AccountField form={form} name="accountId" currency={contact?.currency} />
+      {account && <GoesNegative {...move} account={account} replaced={replaced ? [replaced] : []} />}
       <ContactField
         form={form}
         name="contactId"
         optional
-        placeholder={t("accounts.entry.optional")}
+        placeholder={t("accounts.form.optional")}
         onChosen={({ type }) => form.setValue("side", defaultSide(type, direction))}
       />
       {contact?.type === "both" && (
         <SegmentedField
           form={form}
           name="side"
-          label={t("accounts.entry.side")}
+          label={t("accounts.form.side")}
           options={(["sale", "purchase"] as const).map((value) => ({
             value,
-            label: t(`accounts.entry.sides.${value}`),
+            label: t(`accounts.form.sides.${value}`),
           }))}
         />
       )}

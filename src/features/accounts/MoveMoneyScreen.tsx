@@ -12,7 +12,7 @@ import { EmptyState, LoadingScreen, Screen } from "@/shared/components";
 import { useBook, useLedgerOperation, useLedgerQuery } from "@/shared/data";
 import { DateField, FormScreen, MoneyField, TextField, useAppForm, useDateFollowsToday } from "@/shared/form";
 import { AccountField } from "@/shared/business/pickers";
-import { AccountWarnings, CorrectionNote } from "./components/Consequences";
+import { CorrectionNote, GoesNegative } from "./components/Consequences";
 import { useVoice } from "./hooks/useVoice";
 import { showCorrected } from "./showCorrected";
 import { transferSchema } from "./validation";
@@ -75,9 +75,9 @@ function TransferForm({ title, accounts, start, sent, got }: TransferFormProps):
     note: sent?.note ?? "",
   });
   useDateFollowsToday(form, !sent);
-  const [fromId, toId, amount, date] = useWatch({
+  const [fromId, toId, amount] = useWatch({
     control: form.control,
-    name: ["fromAccountId", "toAccountId", "amount", "date"],
+    name: ["fromAccountId", "toAccountId", "amount"],
   });
   const from = accounts.find(({ id }) => id === fromId) ?? start.from;
   const to = accounts.find(({ id }) => id === toId) ?? start.to;
@@ -128,11 +128,10 @@ function TransferForm({ title, accounts, start, sent, got }: TransferFormProps):
           label={t("accounts.transfer.received")}
         />
       )}
-      <AccountWarnings
+      <GoesNegative
         account={from}
         direction="out"
         amount={amount ?? 0}
-        date={date}
         replaced={sent && got ? [sent, got] : []}
       />
       <DateField form={form} name="date" label={t("common.date")} max={today} />

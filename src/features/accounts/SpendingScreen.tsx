@@ -1,7 +1,6 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { monthSpending, type Spending } from "@/ledger/accounts/spending";
-import { addMonths, monthOf } from "@/ledger/dates/calendar";
+import { spending, type Spending } from "@/ledger/accounts/spending";
 import { HUNDRED_PERCENT, roundedRatio } from "@/ledger/money/units";
 import {
   Amount,
@@ -9,14 +8,14 @@ import {
   Detail,
   Divider,
   EmptyState,
-  IconButton,
   ProgressBar,
   QueryView,
   Screen,
   Text,
 } from "@/shared/components";
-import { useBook, useLedgerQuery } from "@/shared/data";
-import { useLastDay } from "@/shared/form";
+import { useLedgerQuery } from "@/shared/data";
+import { PeriodPicker } from "@/shared/form";
+import { usePeriod } from "@/shared/form/useRunningPeriod";
 import { categoryName } from "@/shared/format/categoryName";
 import { space } from "@/shared/theme";
 import { useVoice } from "./hooks/useVoice";
@@ -24,45 +23,16 @@ import { useVoice } from "./hooks/useVoice";
 const ONE_PERCENT = HUNDRED_PERCENT / 100;
 
 export function SpendingScreen(): ReactElement {
-  const { t, format } = useVoice();
-  const { today } = useBook();
-  const [monthsBack, setMonthsBack] = useState(0);
-  const month = monthOf(addMonths(today, -monthsBack));
-  const lastMonth = monthOf(useLastDay());
-  const spending = useLedgerQuery(monthSpending, month);
+  const { t } = useVoice();
+  const [period, setPeriod] = usePeriod("thisMonth");
+  const query = useLedgerQuery(spending, period);
   return (
     <Screen
       title={t("accounts.spending.title")}
       icon="chart-bar"
-      toolbar={
-        <View style={styles.line}>
-          <IconButton
-            repeatable
-            icon="chevron-left"
-            label={t("accounts.spending.previous")}
-            onPress={() => setMonthsBack(monthsBack + 1)}
-          />
-          <Text
-            role="heading"
-            aria-level={2}
-            aria-live="polite"
-            variant="section"
-            align="center"
-            style={styles.fill}
-          >
-            {format.month(month)}
-          </Text>
-          <IconButton
-            repeatable
-            icon="chevron-right"
-            label={t("accounts.spending.next")}
-            disabled={month >= lastMonth}
-            onPress={() => setMonthsBack(monthsBack - 1)}
-          />
-        </View>
-      }
+      toolbar={<PeriodPicker value={period} onChange={setPeriod} stepsFrom="thisMonth" />}
     >
-      <QueryView query={spending}>
+      <QueryView query={query}>
         {(currencies) =>
           currencies.length === 0 ? (
             <EmptyState icon="chart-bar" title={t("accounts.spending.none")} />

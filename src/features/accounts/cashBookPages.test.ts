@@ -5,12 +5,12 @@ import { translatorFor } from "@/shared/i18n/translator";
 import { CASH, newBook } from "../../../tests/support/book";
 import { cashBookPage, cashBookText } from "./cashBookPages";
 
-test("a cash book reads the same entry by entry, by day and by month", async () => {
+test("a cash book reads the same payment by payment, by day and by month", async () => {
   const book = await newBook("2026-01-15");
-  const entry = { accountId: CASH, date: "2026-01-10" };
-  await recordPayment(book, { ...entry, direction: "in", amount: 20_00, date: "2025-12-31" });
-  await recordPayment(book, { ...entry, direction: "in", amount: 9_00, note: "O'Neil & <Sons> {{x}}" });
-  await recordPayment(book, { ...entry, direction: "out", amount: 4_00, category: "bankFees" });
+  const payment = { accountId: CASH, date: "2026-01-10" };
+  await recordPayment(book, { ...payment, direction: "in", amount: 20_00, date: "2025-12-31" });
+  await recordPayment(book, { ...payment, direction: "in", amount: 9_00, note: "O'Neil & <Sons> {{x}}" });
+  await recordPayment(book, { ...payment, direction: "out", amount: 4_00, category: "bankFees" });
   const listed = await cashBook(book, { accountId: CASH, from: "2026-01-01", to: book.today, form: "text" });
   const voice = await translatorFor("en", "US");
   const byDay = { ...listed, grain: "day" };

@@ -3,24 +3,24 @@ import type { Flow } from "@/ledger/accounts/period";
 import type { Money } from "@/ledger/money/units";
 import type { Column, Party, PrintedPage } from "@/shared/print";
 import { figureLines, flowFigures, periodText } from "./figures";
-import { describeEntry, type Voice } from "./wording";
+import { describePayment, type Voice } from "./wording";
 
 interface BookLine extends Flow {
   when: string;
-  /** Only an entry has any. */
+  /** Only a payment has any. */
   details?: string;
 }
 
 function linesOf(voice: Voice, book: CashBook): BookLine[] {
   const { format } = voice;
   switch (book.grain) {
-    case "entry":
-      return book.entries.map((entry) => ({
-        when: format.date(entry.date),
-        details: describeEntry(voice, entry).join(" · "),
-        moneyIn: Math.max(entry.effect, 0),
-        moneyOut: Math.max(-entry.effect, 0),
-        closing: entry.balance,
+    case "payment":
+      return book.payments.map((payment) => ({
+        when: format.date(payment.date),
+        details: describePayment(voice, payment).join(" · "),
+        moneyIn: Math.max(payment.effect, 0),
+        moneyOut: Math.max(-payment.effect, 0),
+        closing: payment.balance,
       }));
     case "day":
       return book.days.map((day) => ({ ...day, when: format.date(day.date) }));
@@ -36,7 +36,7 @@ export function cashBookPage(voice: Voice, shop: Party, book: CashBook): Printed
   const moved = (amount: Money): string => (amount === 0 ? "" : figure(amount));
   const columns: Column[] = [
     { label: t(book.grain === "month" ? "accounts.cashBook.month" : "common.date"), kind: "code" },
-    { label: book.grain === "entry" ? t("accounts.cashBook.details") : "", kind: "text" },
+    { label: book.grain === "payment" ? t("accounts.cashBook.details") : "", kind: "text" },
     { label: t("accounts.money.in"), kind: "figure" },
     { label: t("accounts.money.out"), kind: "figure" },
     { label: t("common.balance"), kind: "figure" },
@@ -85,7 +85,7 @@ export function cashBookText(voice: Voice, shopName: string, book: CashBook): st
     [t("accounts.cashBook.title"), name, periodText(format, book.period)].join(" · "),
     "",
     ...figureLines(voice, flowFigures(t, book), currency),
-    ...(book.grain === "entry" ? [] : [""]),
+    ...(book.grain === "payment" ? [] : [""]),
     ...lines,
   ].join("\n");
 }

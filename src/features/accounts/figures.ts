@@ -1,10 +1,9 @@
 import type { Closing, ClosingLine, ClosingSummary } from "@/ledger/accounts/count";
-import type { Account } from "@/ledger/accounts/model";
 import type { PeriodFlow } from "@/ledger/accounts/period";
 import type { Period } from "@/ledger/dates/calendar";
 import type { Currency } from "@/ledger/money/currency";
 import type { Money } from "@/ledger/money/units";
-import { verdictOf, type Voice } from "./wording";
+import { verdictsOf, type Voice } from "./wording";
 
 /** A line of a summary, the same on screen and in what is shared. */
 export interface Figure {
@@ -23,11 +22,8 @@ export const flowFigures = (t: Voice["t"], flow: PeriodFlow): Figure[] => [
 const ALWAYS_SHOWN: readonly ClosingLine[] = ["sales", "collected", "otherIn", "moneyOut"];
 const SHOWN_WHEN_USED: readonly ClosingLine[] = ["transfersIn", "transfersOut", "differences"];
 
-export function closingFigures(
-  t: Voice["t"],
-  { kind }: Account,
-  summary: ClosingSummary | Closing,
-): Figure[] {
+export function closingFigures(t: Voice["t"], summary: ClosingSummary | Closing): Figure[] {
+  const { kind } = summary.account;
   const lines = [...ALWAYS_SHOWN, ...SHOWN_WHEN_USED.filter((line) => summary.lines[line] !== 0)];
   const labelOf = (line: ClosingLine): string =>
     line === "sales" && kind === "bank" ? t("accounts.count.bankSales") : t(`accounts.count.lines.${line}`);
@@ -50,12 +46,17 @@ export const figureLines = ({ t, format }: Voice, figures: Figure[], currency: C
 export const periodText = (format: Voice["format"], period: Period): string =>
   period.from === period.to ? format.date(period.to) : format.period(period);
 
-export const closingText = (voice: Voice, shopName: string, account: Account, closing: Closing): string =>
+export const closingCaption = (format: Voice["format"], closing: Closing): string =>
+  `${closing.account.name} · ${periodText(format, closing)}`;
+
+export const closingText = (voice: Voice, shopName: string, closings: readonly Closing[]): string =>
   [
     shopName,
-    `${account.name} · ${periodText(voice.format, closing)}`,
-    "",
-    ...figureLines(voice, closingFigures(voice.t, account, closing), account.currency),
-    "",
-    verdictOf(voice, closing.difference, account.currency),
+    ...closings.flatMap((closing) => [
+      closingCaption(voice.format, closing),
+      "",
+      ...figureLines(voice, closingFigures(voice.t, closing), closing.account.currency),
+      "",
+    ]),
+    ...verdictsOf(voice, closings),
   ].join("\n");

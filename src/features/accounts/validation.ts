@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { LONGEST_NOTE } from "@/ledger/text/fields";
 import { rules } from "@/shared/form";
+import { i18n } from "@/shared/i18n";
 
 const dated = { date: rules.date(), note: rules.optionalText(LONGEST_NOTE) };
 
@@ -14,7 +15,7 @@ export const accountSchema = z.object({
     .transform((amount) => amount ?? 0),
 });
 
-export const entrySchema = z.object({
+export const moneySchema = z.object({
   ...dated,
   direction: z.enum(["in", "out"]),
   amount: rules.money("positive"),
@@ -22,8 +23,10 @@ export const entrySchema = z.object({
   category: z.string().nullable(),
   contactId: rules.choice().nullable(),
   side: z.enum(["sale", "purchase"]),
+  vatBy: z.enum(["none", "rate", "typed"]),
+  vat: rules.money().nullable(),
 });
-export type EntryValues = z.input<typeof entrySchema>;
+export type MoneyValues = z.input<typeof moneySchema>;
 
 export const transferSchema = z.object({
   ...dated,
@@ -34,4 +37,13 @@ export const transferSchema = z.object({
   received: z.number().nullable(),
 });
 
-export const countSchema = z.object({ ...dated, accountId: rules.choice(), counted: rules.money("signed") });
+export const countsSchema = z
+  .object({
+    counts: z.array(
+      z.object({ accountId: z.number(), counted: rules.money("signed").nullable(), note: dated.note }),
+    ),
+  })
+  .refine(({ counts }) => counts.some(({ counted }) => counted !== null), {
+    path: ["counts", 0, "counted"],
+    error: () => i18n.t("form.required"),
+  });

@@ -1,5 +1,7 @@
 import { CATEGORY_KEYS } from "@/ledger/accounts/categories";
+import type { Closing, ClosingSummary } from "@/ledger/accounts/count";
 import type { AccountRow } from "@/ledger/accounts/lines";
+import type { AccountKind } from "@/ledger/accounts/model";
 import { PURPOSES } from "@/ledger/accounts/purpose";
 import type { Currency } from "@/ledger/money/currency";
 import type { Money } from "@/ledger/money/units";
@@ -8,9 +10,9 @@ import type { Translator } from "@/shared/i18n/translator";
 
 export type Voice = Pick<Translator, "t" | "format">;
 
-/** What an entry was, most telling part first. Never empty. */
-export function describeEntry({ t, format }: Voice, entry: AccountRow): [string, ...string[]] {
-  const { purpose, direction, category, note, contactName, documentNumber, otherAccountName } = entry;
+/** What a payment was, most telling part first. Never empty. */
+export function describePayment({ t, format }: Voice, payment: AccountRow): [string, ...string[]] {
+  const { purpose, direction, category, note, contactName, documentNumber, otherAccountName } = payment;
   const what =
     otherAccountName === null
       ? t(`accounts.purposes.${purpose}`)
@@ -38,3 +40,14 @@ export function verdictOf({ t, format }: Voice, difference: Money, currency: Cur
   const amount = format.money(Math.abs(difference), currency);
   return t(difference < 0 ? "accounts.count.short" : "accounts.count.over", { amount });
 }
+
+/** Each is named by its account where there are several. */
+export const verdictsOf = (voice: Voice, closings: readonly Closing[]): string[] =>
+  closings.map(({ account, difference }) => {
+    const value = verdictOf(voice, difference, account.currency);
+    return closings.length > 1 ? voice.t("form.labelled", { label: account.name, value }) : value;
+  });
+
+/** Only bank accounts make it a check of statements. */
+export const closingKind = (summaries: readonly ClosingSummary[]): AccountKind =>
+  summaries.some(({ account }) => account.kind === "cash") ? "cash" : "bank";

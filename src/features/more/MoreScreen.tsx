@@ -2,7 +2,7 @@ import { router, type Href } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Row, Rows, Screen, Section, type IconName } from "@/shared/components";
-import { useShop } from "@/shared/data";
+import { useShop, useTrade } from "@/shared/data";
 import { useIsSample } from "@/shared/data/useSample";
 import { useFormat } from "@/shared/format/useFormat";
 import { AreaContext, type Area } from "@/shared/theme";
@@ -11,6 +11,7 @@ export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { name, lastBackupOn, isPro } = useShop();
+  const { keepsStock } = useTrade();
   const isSample = useIsSample();
   return (
     <Screen title={t("shell.tabs.more")} subtitle={name} icon="storefront-outline">
@@ -18,7 +19,7 @@ export function MoreScreen(): ReactElement {
         <Rows>
           <Destination name="accounts" href="/accounts" icon="wallet-outline" area="money" />
           <Destination name="collections" href="/collections" icon="account-cash-outline" area="contacts" />
-          <Destination name="warehouses" href="/warehouses" icon="warehouse" area="stock" />
+          {keepsStock && <Destination name="warehouses" href="/warehouses" icon="warehouse" area="stock" />}
           <Destination name="reports" href="/reports" icon="chart-box-outline" />
         </Rows>
       </Section>

@@ -1,20 +1,28 @@
 import { router } from "expo-router";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, Button, Row, Rows, Screen, Section } from "@/shared/components";
-import { useBook, useShop } from "@/shared/data";
-import { namedPeriod, PeriodPicker } from "@/shared/form";
+import { useBook, useShop, useTrade } from "@/shared/data";
+import { PeriodPicker } from "@/shared/form";
+import { usePeriod } from "@/shared/form/useRunningPeriod";
+import { useFormat } from "@/shared/format/useFormat";
 import { useCsvExport, type CsvWriting } from "./hooks/useCsvExport";
+import { statementCsv } from "./readStatements";
 import { periodLabel } from "./reports";
 
-type FileName = "invoices" | "payments" | "receivables" | "payables";
+type FileName = "earnings" | "vat" | "invoices" | "payments" | "receivables" | "payables";
 
 export function AccountantScreen(): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const book = useBook();
   const { isPro } = useShop();
+  const { usesVat, keepsStock } = useTrade();
   const { start, busyWith } = useCsvExport();
-  const [period, setPeriod] = useState(() => namedPeriod("lastMonth", book.today));
+  const [period, setPeriod] = usePeriod("lastMonth");
+
+  const statementRow = (name: "earnings" | "vat"): ReactElement =>
+    fileRow(name, periodLabel(period), statementCsv({ t, format }, book, { name, period, keepsStock }));
 
   function fileRow(name: FileName, covers: string, writing: CsvWriting): ReactElement {
     const label = t(`exports.${name}`);
@@ -46,8 +54,10 @@ export function AccountantScreen(): ReactElement {
         />
       )}
       <Section title={t("exports.forPeriod")}>
-        <PeriodPicker value={period} onChange={setPeriod} />
+        <PeriodPicker value={period} onChange={setPeriod} stepsFrom="lastMonth" />
         <Rows>
+          {statementRow("earnings")}
+          {usesVat && statementRow("vat")}
           {fileRow("invoices", periodLabel(period), (csv, target) => csv.writeInvoices(target, book, period))}
           {fileRow("payments", periodLabel(period), (csv, target) => csv.writePayments(target, book, period))}
         </Rows>

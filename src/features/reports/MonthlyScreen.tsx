@@ -2,12 +2,13 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SIDES, type Side } from "@/ledger/contacts/model";
-import { endOfMonth, monthOf, type IsoMonth } from "@/ledger/dates/calendar";
+import { endOfMonth, laterOf, type Period } from "@/ledger/dates/calendar";
 import type { Currency } from "@/ledger/money/currency";
-import { monthlyFigures, monthsOf, yearsWithFigures, type MonthFigures } from "@/ledger/reports/monthly";
+import { monthlyFigures, monthsOf, type MonthFigures } from "@/ledger/reports/monthly";
 import { Amount, Chips, PagedList, Row } from "@/shared/components";
-import { useBook, useLedgerQuery, useShop } from "@/shared/data";
-import { useLastDay } from "@/shared/form";
+import { useLedgerQuery, useShop, useTrade } from "@/shared/data";
+import { PeriodPicker } from "@/shared/form";
+import { usePeriod } from "@/shared/form/useRunningPeriod";
 import { useFormat } from "@/shared/format/useFormat";
 import { MonthlyOverview } from "./components/MonthlyOverview";
 import { NothingInPeriod } from "./components/NothingInPeriod";
@@ -17,14 +18,10 @@ import { periodLabel } from "./reports";
 export function MonthlyScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { today } = useBook();
   const { baseCurrency } = useShop();
-  const [year, setYear] = useState<string | null>(null);
+  const [period, setPeriod] = usePeriod("last12Months");
   const [chosenCurrency, setCurrency] = useState<Currency>(baseCurrency);
-  const months: IsoMonth[] = monthsOf(year, today, useLastDay());
-  const range = { from: months[0] ?? monthOf(today), to: months[months.length - 1] ?? monthOf(today) };
-  const query = useLedgerQuery(monthlyFigures, range, { keepPrevious: false });
-  const { data: years = [] } = useLedgerQuery(yearsWithFigures);
+  const query = useLedgerQuery(monthlyFigures, period, { keepPrevious: false });
 
   const currencies = [...new Set(query.data?.map((row) => row.currency))].sort();
   const currency = currencies.includes(chosenCurrency) ? chosenCurrency : (currencies[0] ?? baseCurrency);
@@ -34,20 +31,10 @@ export function MonthlyScreen(): ReactElement {
   return (
     <ReportScreen
       name="monthly"
-      covers={periodLabel(range)}
+      covers={periodLabel(period)}
       query={query}
       csvOf={(all) => (csv, target) => csv.writeMonthly(target, all)}
-      toolbar={
-        <Chips
-          label={t("form.period")}
-          options={[
-            { value: null, label: t("reports.monthly.last12") },
-            ...years.map((value) => ({ value, label: value })),
-          ]}
-          value={year}
-          onChange={setYear}
-        />
-      }
+      toolbar={<PeriodPicker value={period} onChange={setPeriod} stepsFrom="last12Months" />}
     >
       <PagedList
         query={{ ...query, data: rows }}
@@ -63,32 +50,43 @@ export function MonthlyScreen(): ReactElement {
                   onChange={setCurrency}
                 />
               )}
-              <MonthlyOverview months={months} figures={figures} currency={currency} />
+              <MonthlyOverview months={monthsOf(period)} figures={figures} currency={currency} />
             </>
           )
         }
         headingOf={({ month }) => format.month(month.month)}
-        renderRow={({ month, side }) => <SideRow figures={month} side={side} />}
+        renderRow={({ month, side }) => <SideRow figures={month} side={side} period={period} />}
         empty={<NothingInPeriod name="monthly" />}
       />
     </ReportScreen>
   );
 }
 
-function SideRow({ figures, side }: { figures: MonthFigures; side: Side }): ReactElement {
+function SideRow({
+  figures,
+  side,
+  period,
+}: {
+  figures: MonthFigures;
+  side: Side;
+  period: Period;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const name = side === "sale" ? "sales" : "purchases";
-  const from = `${figures.month}-01`;
+  const from = laterOf(`${figures.month}-01`, period.from);
+  const to = endOfMonth(from) < period.to ? endOfMonth(from) : period.to;
+  const vat = figures[`${name}Vat`];
+  const showsVat = useTrade().usesVat || vat !== 0;
   return (
     <Row
       icon={side === "sale" ? "cash-register" : "truck-outline"}
       title={t(`reports.monthly.${name}`)}
       value={<Amount value={figures[name]} currency={figures.currency} />}
-      valueMeta={t("reports.monthly.vat", { amount: format.money(figures[`${name}Vat`], figures.currency) })}
-      onPress={() =>
-        router.navigate(`/documents?status=booked&side=${side}&from=${from}&to=${endOfMonth(from)}`)
+      valueMeta={
+        showsVat ? t("reports.monthly.vat", { amount: format.money(vat, figures.currency) }) : undefined
       }
+      onPress={() => router.navigate(`/documents?status=booked&side=${side}&from=${from}&to=${to}`)}
     />
   );
 }

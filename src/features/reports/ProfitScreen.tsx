@@ -1,22 +1,21 @@
 import { router } from "expo-router";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Period } from "@/ledger/dates/calendar";
 import { profitByProduct, type ProductProfit, type ProfitTotals } from "@/ledger/reports/profit";
 import { Amount, Banner, Card, PagedList, Row, Summary } from "@/shared/components";
 import { useBook, useLedgerPages, useShop } from "@/shared/data";
-import { PeriodPicker, useRunningPeriod } from "@/shared/form";
+import { PeriodPicker } from "@/shared/form";
+import { usePeriod } from "@/shared/form/useRunningPeriod";
 import { useFormat } from "@/shared/format/useFormat";
 import { NothingInPeriod } from "./components/NothingInPeriod";
 import { ReportScreen } from "./components/ReportScreen";
-import { periodLabel } from "./reports";
+import { behindRoute, periodLabel } from "./reports";
 
 export function ProfitScreen(): ReactElement {
   const { t } = useTranslation();
   const book = useBook();
-  const [chosen, setPeriod] = useState<Period>();
-  const thisMonth = useRunningPeriod("thisMonth");
-  const period = chosen ?? thisMonth;
+  const [period, setPeriod] = usePeriod("thisMonth");
   const query = useLedgerPages(profitByProduct, period);
   const totals = query.firstPage?.ranking.totals;
   return (
@@ -27,12 +26,23 @@ export function ProfitScreen(): ReactElement {
       csvOf={() => async (csv, target) =>
         csv.writeProfit(target, (await profitByProduct(book, { ...period, whole: true })).rows)
       }
-      toolbar={<PeriodPicker value={period} onChange={setPeriod} />}
+      toolbar={<PeriodPicker value={period} onChange={setPeriod} stepsFrom="thisMonth" />}
     >
       <PagedList
         query={query}
         keyOf={({ productId, currency }) => `${productId} ${currency}`}
-        header={totals && <Totals totals={totals} />}
+        header={
+          <>
+            {totals && <Totals totals={totals} period={period} />}
+            <Banner
+              message={t("reports.profit.onlyProducts")}
+              action={{
+                label: t("reports.profit.openEarnings"),
+                onPress: () => router.navigate(`/reports/earnings?from=${period.from}&to=${period.to}`),
+              }}
+            />
+          </>
+        }
         headingOf={({ isBase }) => (isBase ? "" : t("reports.profit.otherCurrencies"))}
         renderRow={(row) => <ProductRow row={row} />}
         empty={<NothingInPeriod name="profit" />}
@@ -41,7 +51,7 @@ export function ProfitScreen(): ReactElement {
   );
 }
 
-function Totals({ totals }: { totals: ProfitTotals }): ReactElement {
+function Totals({ totals, period }: { totals: ProfitTotals; period: Period }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { baseCurrency } = useShop();
@@ -59,6 +69,10 @@ function Totals({ totals }: { totals: ProfitTotals }): ReactElement {
         <Banner
           kind="warning"
           message={t("reports.profit.leftOut", { amount: format.money(totals.uncosted, baseCurrency) })}
+          action={{
+            label: t("reports.earnings.open.uncosted"),
+            onPress: () => router.navigate(behindRoute("uncosted", baseCurrency, period)),
+          }}
         />
       )}
     </>

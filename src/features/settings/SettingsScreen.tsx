@@ -2,17 +2,19 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Row, Rows, Screen, Section } from "@/shared/components";
-import { useShop } from "@/shared/data";
+import { useShop, useTrade } from "@/shared/data";
 import { useIsSample } from "@/shared/data/useSample";
 import { useFormat } from "@/shared/format/useFormat";
 import { RestorePurchaseRow } from "@/shared/business/pro/RestorePurchaseRow";
 import { canLock, LockSwitch } from "@/shared/business/safety/LockRows";
 import { LanguageRow } from "./LanguageRow";
+import { TradeSwitches } from "./TradeSwitches";
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const shop = useShop();
+  const { usesVat, keepsStock } = useTrade();
   const isSample = useIsSample();
   const pricing = { currency: shop.baseCurrency, vat: format.percent(shop.defaultVat) };
 
@@ -27,10 +29,20 @@ export function SettingsScreen(): ReactElement {
             onPress={() => router.navigate("/settings/business")}
           />
           <Row
-            icon="percent-outline"
-            title={t("settings.pricing")}
-            meta={t(shop.pricesIncludeVat ? "settings.vatIncluded" : "settings.vatAdded", pricing)}
+            icon={usesVat ? "percent-outline" : "cash"}
+            title={t(usesVat ? "settings.pricing" : "common.currency")}
+            meta={
+              usesVat
+                ? t(shop.pricesIncludeVat ? "settings.vatIncluded" : "settings.vatAdded", pricing)
+                : shop.baseCurrency
+            }
             onPress={() => router.navigate("/settings/pricing")}
+          />
+          <Row
+            icon="qrcode"
+            title={t("payments.code.title")}
+            meta={t("payments.code.settingsHint")}
+            onPress={() => router.navigate("/settings/payment-code")}
           />
           <Row
             icon="pound"
@@ -38,6 +50,7 @@ export function SettingsScreen(): ReactElement {
             onPress={() => router.navigate("/settings/numbers")}
           />
         </Rows>
+        <TradeSwitches />
       </Section>
       <Section title={t("shell.more.app")}>
         <Rows>
@@ -45,7 +58,7 @@ export function SettingsScreen(): ReactElement {
           <Row
             icon="bell-outline"
             title={t("settings.alerts")}
-            meta={t("settings.alertsHint")}
+            meta={keepsStock ? t("settings.alertsHint") : undefined}
             onPress={() => router.navigate("/settings/alerts")}
           />
           {canLock && !isSample && <LockSwitch />}

@@ -1,18 +1,21 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { todayFigures } from "@/ledger/today/queries";
 import { LockOffer } from "@/shared/business/safety/LockRows";
 import { Button, Inline, QueryView, Screen } from "@/shared/components";
-import { useBook, useLedgerQuery, useShop } from "@/shared/data";
+import { useBook, useLedgerQuery, useShop, useTrade } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { AreaContext } from "@/shared/theme";
+import { AreaContext, space } from "@/shared/theme";
 import { useLastSale } from "@/store/lastSale";
 import { BackupPrompt } from "./components/BackupPrompt";
-import { CountCards } from "./components/CountCards";
+import { ClockNotice } from "./components/ClockNotice";
+import { CloseDayOffer } from "./components/CloseDayOffer";
 import { OverdueCard } from "./components/OverdueCard";
 import { SaleConfirmation } from "./components/SaleConfirmation";
 import { OtherTakings, TakingsHero } from "./components/Takings";
+import { Tiles } from "./components/Tiles";
 import { TrendCard } from "./components/TrendCard";
 import { useWaitingLines } from "./useWaitingLines";
 
@@ -33,9 +36,11 @@ export function TodayScreen(): ReactElement {
       <QueryView query={figures}>
         {(data) => (
           <>
+            <ClockNotice />
+            {data.hasDrawerToCount === 1 && <CloseDayOffer />}
             <OtherTakings takings={data.takings} />
             <OverdueCard figures={data} />
-            <CountCards figures={data} />
+            <Tiles figures={data} />
             <BackupPrompt />
             <LockOffer figures={data} />
             <TrendCard figures={data} />
@@ -50,6 +55,7 @@ function Actions(): ReactElement {
   const { t } = useTranslation();
   const { sale } = useLastSale();
   const { today } = useBook();
+  const { keepsStock } = useTrade();
   const waiting = useWaitingLines();
   const saleLabel = waiting > 0 ? t("today.continueSale", { count: waiting }) : t("sale.title");
   return (
@@ -66,21 +72,50 @@ function Actions(): ReactElement {
             onPress={() => router.navigate("/collect")}
           />
         </AreaContext>
-        <AreaContext value="stock">
-          <Button
-            compact
-            variant="secondary"
-            icon="package-down"
-            label={t("today.stockEntry")}
-            onPress={() => router.navigate("/stock/entry")}
-          />
-        </AreaContext>
+        {keepsStock ? (
+          <AreaContext value="stock">
+            <Button
+              compact
+              variant="secondary"
+              icon="package-down"
+              label={t("today.stockEntry")}
+              onPress={() => router.navigate("/stock/entry")}
+            />
+          </AreaContext>
+        ) : (
+          <AreaContext value="documents">
+            <Button
+              compact
+              variant="secondary"
+              icon="file-document-plus-outline"
+              label={t("today.newInvoice")}
+              onPress={() => router.navigate("/documents/new?type=invoice&side=sale")}
+            />
+          </AreaContext>
+        )}
       </Inline>
-      <Button
-        icon={waiting > 0 && !sale ? "cart-arrow-right" : "cart-plus"}
-        label={sale ? t("today.nextSale") : saleLabel}
-        onPress={() => router.navigate("/sale")}
-      />
+      <View style={styles.last}>
+        <Button
+          compact
+          variant="secondary"
+          icon="cash-minus"
+          label={t("today.expense")}
+          style={styles.expense}
+          onPress={() => router.navigate("/accounts/expense")}
+        />
+        <Button
+          icon={waiting > 0 && !sale ? "cart-arrow-right" : "cart-plus"}
+          label={sale ? t("today.nextSale") : saleLabel}
+          style={styles.sale}
+          onPress={() => router.navigate("/sale")}
+        />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  last: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  expense: { flexGrow: 1, maxWidth: "100%" },
+  sale: { flexGrow: 6, flexBasis: 130 },
+});

@@ -7,7 +7,7 @@ import { loadFlow, type AccountPeriod, type DayFlow, type Flow, type PeriodFlow 
 import { loadAccount } from "./queries";
 
 /** What one line of a cash book stands for. */
-export type Grain = "entry" | "day" | "month";
+export type Grain = "payment" | "day" | "month";
 
 /** About 150 printed pages, and a message that WhatsApp takes whole. Either holds a year of days. */
 const MOST_LINES = { pdf: 5000, text: 400 } as const;
@@ -22,7 +22,7 @@ export interface CashBookOutline extends PeriodFlow {
 
 export type CashBook = Omit<CashBookOutline, "grains"> &
   (
-    | { grain: "entry"; entries: AccountLine[] }
+    | { grain: "payment"; payments: AccountLine[] }
     | { grain: "day" }
     | { grain: "month"; months: (Flow & { month: IsoMonth })[] }
   );
@@ -30,14 +30,14 @@ export type CashBook = Omit<CashBookOutline, "grains"> &
 async function outline(sql: Sql, { accountId, from, to }: AccountPeriod): Promise<CashBookOutline> {
   const account = await loadAccount(sql, accountId);
   const flow = await loadFlow(sql, account, { from, to });
-  const { entries } = await one<{ entries: number }>(
+  const { payments } = await one<{ payments: number }>(
     sql,
-    `SELECT count(*) AS entries FROM (
+    `SELECT count(*) AS payments FROM (
        SELECT 1 FROM payments WHERE account_id = ? AND date BETWEEN ? AND ? AND NOT voided LIMIT ${MOST_LINES.pdf + 1})`,
     [accountId, from, to],
   );
   const grainFor = (most: number): Grain =>
-    entries <= most ? "entry" : flow.days.length <= most ? "day" : "month";
+    payments <= most ? "payment" : flow.days.length <= most ? "day" : "month";
   const grains = { pdf: grainFor(MOST_LINES.pdf), text: grainFor(MOST_LINES.text) };
   return { ...flow, account, period: { from, to }, grains };
 }
@@ -61,7 +61,7 @@ export const cashBookOutline = query(({ sql }, of: AccountPeriod): Promise<CashB
   outline(sql, of),
 );
 
-/** Oldest first, without voided entries. A period with more entries than fit is summed by day, or by month. */
+/** Oldest first, without voided payments. A period with more payments than fit is summed by day, or by month. */
 export const cashBook = query(
   async ({ sql }, { form, ...of }: AccountPeriod & { form: CashBookForm }): Promise<CashBook> => {
     const { grains, ...totals } = await outline(sql, of);
@@ -73,6 +73,6 @@ export const cashBook = query(
       { accountId: of.accountId, ...totals.period },
     );
     let balance = totals.opening;
-    return { ...totals, grain, entries: rows.map((row) => ({ ...row, balance: (balance += row.effect) })) };
+    return { ...totals, grain, payments: rows.map((row) => ({ ...row, balance: (balance += row.effect) })) };
   },
 );

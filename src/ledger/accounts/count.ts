@@ -1,45 +1,22 @@
 import { insertRow } from "@/database/rows";
-import { first, type Sql } from "@/database/sql";
-import { operation, query } from "../book";
-import { addDays, postingDate, startOfMonth, type IsoDate, type Period } from "../dates/calendar";
+import { one } from "@/database/sql";
+import { operation, query, type Reading, type Writing } from "../book";
+import {
+  addDays,
+  AFTER_ALL_DATES,
+  postingDate,
+  startOfMonth,
+  type IsoDate,
+  type Period,
+} from "../dates/calendar";
 import { checkNotNegative, checkSigned, sumOf, type Money } from "../money/units";
 import { notArchived } from "../references";
 import { refuse } from "../refusal";
-import type { Account } from "./model";
-import { closingBalance } from "./period";
+import { lastCountOf, type Account } from "./model";
+import { movedAfter } from "./period";
 import { EFFECT, PURPOSE, type Purpose } from "./purpose";
-import { loadAccount } from "./queries";
+import { loadAccount, loadAccounts } from "./queries";
 import { storeDifference } from "./takeUp";
-
-export interface AccountCount {
-  date: IsoDate;
-  counted: Money;
-  /** Below zero for a shortage. */
-  difference: Money;
-  /** The difference's entry. */
-  paymentId: number | null;
-}
-
-/** Voiding a difference takes its count back. */
-async function lastCountBefore(
-  sql: Sql,
-  accountId: number,
-  date: IsoDate | null,
-): Promise<AccountCount | null> {
-  const count = await first<AccountCount>(
-    sql,
-    `SELECT c.date, c.counted, coalesce(${EFFECT}, 0) AS difference, c.payment_id AS paymentId
-     FROM account_counts c LEFT JOIN payments m ON m.id = c.payment_id
-     WHERE c.account_id = ? AND c.date < coalesce(?, '9999') AND m.voided IS NOT 1
-     ORDER BY c.date DESC, c.id DESC LIMIT 1`,
-    [accountId, date],
-  );
-  return count ?? null;
-}
-
-export const lastCount = query(({ sql }, accountId: number): Promise<AccountCount | null> =>
-  lastCountBefore(sql, accountId, null),
-);
 
 const LINE_OF = {
   sale: "sales",
@@ -60,23 +37,38 @@ export type ClosingLine = (typeof LINE_OF)[Purpose];
 
 /** The opening balance and the lines add up to what is expected. */
 export interface ClosingSummary extends Period {
+  account: Account;
+  /** Its last count up to today. One dated later comes of a wrong clock. */
+  lastCountOn: IsoDate | null;
   opening: Money;
   /** Money that left is below zero. */
   lines: Record<ClosingLine, Money>;
   expected: Money;
 }
 
-/** A drawer is summed up for the day, and a bank account since its last check or else for the month. */
-async function summarise(sql: Sql, account: Account, to: IsoDate): Promise<ClosingSummary> {
-  let from = to;
-  if (account.kind === "bank") {
-    const earlier = await lastCountBefore(sql, account.id, to);
-    from = earlier ? addDays(earlier.date, 1) : startOfMonth(to);
-  }
-  const sums = await sql.all<{ purpose: Purpose; change: Money }>(
-    `SELECT ${PURPOSE} AS purpose, sum(${EFFECT}) AS change FROM payments m
-     WHERE m.account_id = ? AND m.date BETWEEN ? AND ? GROUP BY 1`,
-    [account.id, from, to],
+/** For `payments m`: what was found on the day `$to`, which a new count of that day replaces. */
+const IS_REPLACED = "m.kind = 'difference' AND m.date = $to";
+
+/**
+ * A drawer is summed up for the day, and a bank account since its last check or else for the month.
+ * Money that a wrong clock dated after today has moved all the same, so a count of today takes it in.
+ */
+async function summarise({ sql, today }: Reading, account: Account, to: IsoDate): Promise<ClosingSummary> {
+  const until = to === today ? AFTER_ALL_DATES : to;
+  const { lastCountOn, earlierCountOn, since } = await one<
+    Record<"lastCountOn" | "earlierCountOn", IsoDate | null> & { since: Money }
+  >(
+    sql,
+    `SELECT ${lastCountOf("$id", "c.date <= $today")} AS lastCountOn, ${lastCountOf("$id", "c.date < $to")} AS earlierCountOn,
+       ${movedAfter("$id", "$until")} AS since`,
+    { id: account.id, today, to, until },
+  );
+  const sinceChecked = earlierCountOn ? addDays(earlierCountOn, 1) : startOfMonth(to);
+  const from = account.kind === "bank" ? sinceChecked : to;
+  const sums = await sql.all<{ purpose: Purpose; change: Money; replaced: Money }>(
+    `SELECT ${PURPOSE} AS purpose, sum(${EFFECT}) AS change, sum(iif(${IS_REPLACED}, ${EFFECT}, 0)) AS replaced
+     FROM payments m WHERE m.account_id = $id AND m.date BETWEEN $from AND $until GROUP BY 1`,
+    { id: account.id, from, to, until },
   );
   const lines = {
     sales: 0,
@@ -87,38 +79,67 @@ async function summarise(sql: Sql, account: Account, to: IsoDate): Promise<Closi
     transfersOut: 0,
     differences: 0,
   };
-  for (const { purpose, change } of sums) lines[LINE_OF[purpose]] += change;
-  const expected = await closingBalance(sql, account, to);
-  return { from, to, opening: expected - sumOf(sums, ({ change }) => change), lines, expected };
+  for (const { purpose, change, replaced } of sums) lines[LINE_OF[purpose]] += change - replaced;
+  const opening = account.balance - since - sumOf(sums, ({ change }) => change);
+  const expected = opening + sumOf(Object.values(lines), (change) => change);
+  return { account, lastCountOn, from, to, opening, lines, expected };
 }
 
-export const closingSummary = query(
-  async ({ sql }, { accountId, date }: { accountId: number; date: IsoDate }): Promise<ClosingSummary> =>
-    summarise(sql, await loadAccount(sql, accountId), date),
+/** Of one account, or without one of all that are in use, drawers first. */
+export const closingSummaries = query(
+  async (reading, { accountId, date }: { accountId?: number; date: IsoDate }): Promise<ClosingSummary[]> => {
+    const accounts = accountId
+      ? [notArchived(await loadAccount(reading.sql, accountId))]
+      : (await loadAccounts(reading.sql)).filter(({ archived }) => !archived);
+    const summaries: ClosingSummary[] = [];
+    for (const kind of ["cash", "bank"]) {
+      for (const account of accounts.filter((each) => each.kind === kind))
+        summaries.push(await summarise(reading, account, date));
+    }
+    return summaries;
+  },
 );
 
-export interface CountInput {
-  accountId: number;
-  /** What the drawer holds, or the statement's balance, at the end of that day. */
-  counted: Money;
+export interface DayCounts {
+  /** What each drawer holds, or its statement's balance, at the end of that day. Null passes an account by. */
+  counts: readonly { accountId: number; counted: Money | null; note?: string | null }[];
   date?: IsoDate;
-  note?: string | null;
 }
 
-export type Closing = ClosingSummary & AccountCount;
+export interface Closing extends ClosingSummary {
+  counted: Money;
+  /** Below zero for a shortage. */
+  difference: Money;
+  /** The difference's payment. */
+  paymentId: number | null;
+}
 
-/** Closes a day or checks a statement. The difference is worked out here, so a late sale cannot falsify it. */
-export const countAccount = operation(async ({ sql, today }, input: CountInput): Promise<Closing> => {
-  const account = notArchived(await loadAccount(sql, input.accountId));
-  const counted = (account.kind === "cash" ? checkNotNegative : checkSigned)(input.counted, "counted");
-  const date = postingDate(input.date, today);
-  // The later count's difference already holds this one's. A count dated after today comes of a wrong clock.
-  const latest = await lastCountBefore(sql, account.id, addDays(today, 1));
-  if (latest && latest.date > date) refuse("countedLater", { field: "date", name: account.name });
+/** The differences are worked out here, so a late sale cannot falsify them. */
+export const closeDay = operation(async (writing, { counts, ...day }: DayCounts): Promise<Closing[]> => {
+  const { sql, today } = writing;
+  const date = postingDate(day.date, today);
+  const closings: Closing[] = [];
+  for (const [at, { accountId, counted, note }] of counts.entries()) {
+    if (counted === null) continue;
+    const field = `counts.${at}.counted`;
+    const account = notArchived(await loadAccount(sql, accountId));
+    (account.kind === "cash" ? checkNotNegative : checkSigned)(counted, field);
+    const summary = await summarise(writing, account, date);
+    // The later count's difference already holds this one's.
+    if ((summary.lastCountOn ?? date) > date) refuse("countedLater", { field, name: account.name });
+    const difference = checkSigned(counted - summary.expected, field);
 
-  const summary = await summarise(sql, account, date);
-  const difference = checkSigned(counted - summary.expected, "counted");
-  const paymentId = await storeDifference(sql, difference, { account, date, note: input.note });
-  await insertRow(sql, "account_counts", { account_id: account.id, date, counted, payment_id: paymentId });
-  return { ...summary, date, counted, difference, paymentId };
+    await dropCounts(writing, accountId, date);
+    const paymentId = await storeDifference(sql, difference, { account, date, note });
+    await insertRow(sql, "account_counts", { account_id: accountId, date, counted, payment_id: paymentId });
+    closings.push({ ...summary, counted, difference, paymentId });
+  }
+  return closings;
 });
+
+/** Counting a day again replaces what was found before, so money that turns up was never short. */
+async function dropCounts({ sql }: Writing, id: number, to: IsoDate): Promise<void> {
+  const day = { id, to };
+  await sql.run(`UPDATE payments AS m SET voided = 1 WHERE m.account_id = $id AND ${IS_REPLACED}`, day);
+  await sql.run("DELETE FROM account_counts WHERE account_id = $id AND date = $to", day);
+}

@@ -1,9 +1,9 @@
 import { beforeEach, expect, test } from "vitest";
 import { CASH, linesFor, newBook, refusalOf } from "../../../tests/support/book";
+import { countAccount } from "../../../tests/support/counts";
 import { addContact } from "../contacts/operations";
 import { returnWithoutInvoice } from "../documents/returns";
 import { correctPayment, recordPayment } from "../payments/operations";
-import { countAccount } from "./count";
 import { addAccount, updateAccount } from "./operations";
 import { transferMoney } from "./transfer";
 

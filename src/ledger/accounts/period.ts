@@ -1,10 +1,10 @@
-import { one, type Sql } from "@/database/sql";
+import type { Sql } from "@/database/sql";
 import { query } from "../book";
 import { addDays, type IsoDate, type Period } from "../dates/calendar";
 import type { DayBalance } from "../debts/history";
 import { sumOf, type Money } from "../money/units";
 import type { Account } from "./model";
-import { loadAccount } from "./queries";
+import { loadAccount, type AccountDetails } from "./queries";
 
 export interface AccountPeriod extends Period {
   accountId: number;
@@ -27,44 +27,40 @@ export interface PeriodFlow extends Flow {
   days: DayFlow[];
 }
 
-/** The balance at the end of a day. It walks back from the running total, so it never reads the years before. */
-export async function closingBalance(sql: Sql, account: Account, date: IsoDate): Promise<Money> {
-  const { since } = await one<{ since: Money }>(
-    sql,
-    "SELECT coalesce(sum(money_in - money_out), 0) AS since FROM account_days WHERE account_id = ? AND date > ?",
-    [account.id, date],
-  );
-  return account.balance - since;
-}
+/** What an account has gained since the end of a day. Both are SQL. */
+export const movedAfter = (accountId: string, date: string): string =>
+  `(SELECT coalesce(sum(money_in - money_out), 0) FROM account_days WHERE account_id = ${accountId} AND date > ${date})`;
 
+/** It walks back from the running total, so it never reads the years before. */
 export async function loadFlow(sql: Sql, account: Account, { from, to }: Period): Promise<PeriodFlow> {
-  const closing = await closingBalance(sql, account, to);
   const moves = await sql.all<Omit<DayFlow, "closing">>(
     `SELECT date, money_in AS moneyIn, money_out AS moneyOut FROM account_days
-     WHERE account_id = ? AND date BETWEEN ? AND ? AND (money_in <> 0 OR money_out <> 0) ORDER BY date`,
-    [account.id, from, to],
+     WHERE account_id = ? AND date >= ? AND (money_in <> 0 OR money_out <> 0) ORDER BY date`,
+    [account.id, from],
   );
-  const moneyIn = sumOf(moves, (day) => day.moneyIn);
-  const moneyOut = sumOf(moves, (day) => day.moneyOut);
-  const opening = closing - moneyIn + moneyOut;
-  let balance = opening;
-  const days = moves.map((day) => ({ ...day, closing: (balance += day.moneyIn - day.moneyOut) }));
+  const opening = account.balance - sumOf(moves, (day) => day.moneyIn - day.moneyOut);
+  let closing = opening;
+  const days = moves
+    .filter(({ date }) => date <= to)
+    .map((day) => ({ ...day, closing: (closing += day.moneyIn - day.moneyOut) }));
+  const [moneyIn, moneyOut] = [sumOf(days, (day) => day.moneyIn), sumOf(days, (day) => day.moneyOut)];
   return { opening, moneyIn, moneyOut, closing, days };
 }
 
+export interface AccountFlow extends PeriodFlow {
+  account: AccountDetails;
+}
+
 export const accountFlow = query(
-  async (
-    { sql },
-    { accountId, ...period }: AccountPeriod,
-  ): Promise<PeriodFlow & { points: DayBalance[] }> => {
-    const flow = await loadFlow(sql, await loadAccount(sql, accountId), period);
-    const points = [
-      { date: addDays(period.from, -1), value: flow.opening },
-      ...flow.days
-        .filter(({ date }) => date < period.to)
-        .map(({ date, closing }) => ({ date, value: closing })),
-      { date: period.to, value: flow.closing },
-    ];
-    return { ...flow, points };
+  async ({ sql }, { accountId, ...period }: AccountPeriod): Promise<AccountFlow> => {
+    const account = await loadAccount(sql, accountId);
+    return { ...(await loadFlow(sql, account, period)), account };
   },
 );
+
+/** For a chart: the balance from the day before the period to its end. */
+export const balancePoints = ({ opening, days, closing }: PeriodFlow, { from, to }: Period): DayBalance[] => [
+  { date: addDays(from, -1), value: opening },
+  ...days.filter(({ date }) => date < to).map((day) => ({ date: day.date, value: day.closing })),
+  { date: to, value: closing },
+];

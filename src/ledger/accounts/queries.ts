@@ -2,25 +2,28 @@ import { first, type Flag, type Sql } from "@/database/sql";
 import { query } from "../book";
 import type { IsoDate } from "../dates/calendar";
 import { refuse } from "../refusal";
-import { ACCOUNT_COLUMNS, type Account } from "./model";
+import { ACCOUNT_COLUMNS, lastCountOf, type Account } from "./model";
 
 /** Archived ones too. The default comes first. */
-export const allAccounts = query(({ sql }): Promise<Account[]> =>
-  sql.all(`SELECT ${ACCOUNT_COLUMNS} FROM accounts a ORDER BY archived, is_default DESC, id`),
-);
+export const loadAccounts = (sql: Sql): Promise<Account[]> =>
+  sql.all(`SELECT ${ACCOUNT_COLUMNS} FROM accounts a ORDER BY archived, is_default DESC, id`);
+
+export const allAccounts = query(({ sql }): Promise<Account[]> => loadAccounts(sql));
 
 export interface AccountDetails extends Account {
-  /** It has an entry, voided or not, so its currency is fixed and it cannot be deleted. */
+  /** It has a payment, voided or not, so its currency is fixed and it cannot be deleted. */
   isUsed: Flag;
-  firstEntryOn: IsoDate | null;
+  firstPaymentOn: IsoDate | null;
+  lastCountOn: IsoDate | null;
 }
 
 /** Null stands for the default account. */
 export async function loadAccount(sql: Sql, id: number | null): Promise<AccountDetails> {
   const account = await first<AccountDetails>(
     sql,
-    `SELECT *, firstEntryOn IS NOT NULL AS isUsed FROM (
-       SELECT ${ACCOUNT_COLUMNS}, (SELECT min(date) FROM payments WHERE account_id = a.id) AS firstEntryOn
+    `SELECT *, firstPaymentOn IS NOT NULL AS isUsed FROM (
+       SELECT ${ACCOUNT_COLUMNS}, (SELECT min(date) FROM payments WHERE account_id = a.id) AS firstPaymentOn,
+         ${lastCountOf("a.id")} AS lastCountOn
        FROM accounts a WHERE coalesce(a.id = ?, a.is_default))`,
     [id],
   );

@@ -9,7 +9,7 @@ import { DOCUMENT_NUMBER, OTHER_ACCOUNT_NAME } from "./lines";
 import type { Account } from "./model";
 import { PURPOSE } from "./purpose";
 
-export interface EntrySearch {
+export interface PaymentSearch {
   text: string;
   /** The earliest date to look at. Null reads all of the account's history. */
   from: IsoDate | null;
@@ -18,7 +18,7 @@ export interface EntrySearch {
   decimalSign: Parameters<typeof parseTypedNumber>[2];
 }
 
-function amountIn(word: string, account: Account, { decimalSign }: EntrySearch): Money | null {
+function amountIn(word: string, account: Account, { decimalSign }: PaymentSearch): Money | null {
   try {
     return Math.abs(parseTypedNumber(word, currencyDigits(account.currency), decimalSign));
   } catch (error) {
@@ -31,11 +31,11 @@ function amountIn(word: string, account: Account, { decimalSign }: EntrySearch):
  * A condition on `payments m`: each word is in its note, category, purpose, contact, number or other account, or
  * is its amount. SQLite folds only ASCII, so the period's distinct texts are matched here and sent back as lists.
  */
-export async function matchingEntries(
+export async function matchingPayments(
   sql: Sql,
   account: Account,
   period: Period,
-  search: EntrySearch,
+  search: PaymentSearch,
 ): Promise<{ where: string; params: Record<string, SqlValue> }> {
   const written = await sql.all<{ note: string | null; category: string | null }>(
     `SELECT DISTINCT note, category FROM payments

@@ -1,8 +1,9 @@
+import { IS_SPENT_OR_BACK } from "@/database/schema/accounts";
 import { query } from "../book";
-import { endOfMonth, type IsoMonth } from "../dates/calendar";
+import type { Period } from "../dates/calendar";
 import type { Currency } from "../money/currency";
 import { sumOf, type Money } from "../money/units";
-import { PURPOSE, type Purpose } from "./purpose";
+import type { Purpose } from "./purpose";
 
 export interface Spent {
   category: string | null;
@@ -18,16 +19,26 @@ export interface Spending {
   shares: Spent[];
 }
 
-/** A month's money out of all accounts, per currency with the base currency first. Transfers are no spending. */
-export const monthSpending = query(async ({ sql }, month: IsoMonth): Promise<Spending[]> => {
+/** For `payments m`: money that came back because its document was cancelled, or that a count found. */
+const CAME_BACK = "m.direction = 'in'";
+
+/**
+ * Money out of all accounts, per currency with the base currency first. Transfers are no spending, nor is giving
+ * back the money of a cancelled sale. What came back is taken off the money that had gone.
+ */
+export const spending = query(async ({ sql }, { from, to }: Period): Promise<Spending[]> => {
   const rows = await sql.all<Spent & { currency: Currency }>(
     `SELECT m.currency, m.category,
-       iif(m.category IS NULL, iif(m.side = 'purchase', 'supplierPayment', ${PURPOSE}), NULL) AS purpose,
-       sum(m.amount) AS amount
-     FROM accounts a CROSS JOIN payments m INDEXED BY payments_by_account ON m.account_id = a.id
-     WHERE m.date BETWEEN ? AND ? AND m.direction = 'out' AND m.kind <> 'transfer' AND NOT m.voided
-     GROUP BY 1, 2, 3 ORDER BY m.currency <> (SELECT base_currency FROM business), 1, 4 DESC, 2, 3`,
-    [`${month}-01`, endOfMonth(`${month}-01`)],
+       CASE WHEN m.category IS NOT NULL THEN NULL WHEN m.kind = 'difference' THEN 'shortage'
+         WHEN m.side = 'purchase' THEN 'supplierPayment' WHEN m.side = 'sale' THEN 'customerRefund' ELSE 'otherOut'
+       END AS purpose,
+       sum(iif(${CAME_BACK}, -m.amount, m.amount)) AS amount
+     FROM payments m INDEXED BY payments_spent
+     WHERE ${IS_SPENT_OR_BACK} AND m.date BETWEEN ? AND ? AND NOT m.voided AND m.kind <> 'transfer'
+       AND (m.kind <> 'givenBack' OR ${CAME_BACK})
+     GROUP BY 1, 2, 3 HAVING sum(iif(${CAME_BACK}, -m.amount, m.amount)) > 0
+     ORDER BY m.currency <> (SELECT base_currency FROM business), 1, 4 DESC, 2, 3`,
+    [from, to],
   );
   return [...new Set(rows.map(({ currency }) => currency))].map((currency) => {
     const shares = rows.filter((row) => row.currency === currency);

@@ -5,6 +5,7 @@ import type { IsoDate } from "../dates/calendar";
 import type { Money } from "../money/units";
 import { storePayments } from "../payments/store";
 import type { AccountRef } from "../references";
+import { COUNT_STANDS } from "./model";
 import { EFFECT } from "./purpose";
 import { loadAccount } from "./queries";
 
@@ -28,10 +29,10 @@ export async function storeDifference(
   return id;
 }
 
-/** Voiding a difference takes its count back. A count dated after today comes of a wrong clock. */
+/** A count dated after today comes of a wrong clock. */
 const firstCount = (when: string): string => `(SELECT c.id FROM account_counts c
   WHERE c.account_id = accountId AND c.date ${when} day AND c.date <= $today
-    AND (SELECT voided FROM payments WHERE id = c.payment_id) IS NOT 1 ORDER BY c.date, c.id LIMIT 1)`;
+    AND ${COUNT_STANDS} ORDER BY c.date, c.id LIMIT 1)`;
 
 /** A count that came after these changes takes them up, so that the account stays as counted. */
 export async function takeUpInCounts(

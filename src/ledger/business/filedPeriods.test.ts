@@ -10,6 +10,7 @@ import { correctPayment, recordPayment, voidPayment } from "../payments/operatio
 import { addProduct } from "../products/operations";
 import { vatReport } from "../reports/vat";
 import { enterStock } from "../stock/receive";
+import { filedPeriods, markAsFiled, reopenPeriod } from "./filedPeriods";
 
 const FEBRUARY = { from: "2026-02-01", to: "2026-02-28" };
 const date = "2026-02-10";
@@ -26,9 +27,7 @@ beforeEach(async () => {
   contactId = await addContact(book, { name: "Ann", type: "both" });
   invoiceId = await write("invoice");
   expenseId = await recordPayment(book, { ...EXPENSE, date });
-  await book.database.write((sql) =>
-    sql.run("INSERT INTO filed_periods VALUES ($from, $to, '2026-03-10')", FEBRUARY),
-  );
+  await markAsFiled(book, FEBRUARY);
   filed = await vatReport(book, FEBRUARY);
 });
 
@@ -68,4 +67,14 @@ test("it takes whatever leaves its VAT as it was", async () => {
   await recordPayment(book, { accountId: CASH, direction: "in", amount: 5_00, contactId, date });
   await giveBack();
   expect(await vatReport(book, FEBRUARY)).toMatchObject([{ expenses: 2_00, toPay: 18_00 }]);
+});
+
+test("only a period that has ended and touches no other can be filed, and reopening frees it", async () => {
+  expect(await refusalOf(markAsFiled(book, { from: "2026-04-01", to: book.today }))).toBe("periodNotEnded");
+  expect(await refusalOf(markAsFiled(book, { from: "2026-01-01", to: "2026-03-31" }))).toBe("periodOverlaps");
+  await markAsFiled(book, { from: "2026-03-01", to: "2026-04-14" });
+  await reopenPeriod(book, FEBRUARY.from);
+  expect(await filedPeriods(book)).toEqual([{ from: "2026-03-01", to: "2026-04-14", filedOn: book.today }]);
+  await cancelDocument(book, { id: invoiceId });
+  expect(await vatReport(book, FEBRUARY)).toMatchObject([{ toPay: -2_00 }]);
 });

@@ -27,6 +27,8 @@ export interface Business {
   unsavedSince: IsoDate | null;
   unfiledSince: IsoDate | null;
   lastBackupOn: IsoDate | null;
+  /** The date of the latest record. It is after today when the phone's clock has jumped. */
+  lastRecordOn: IsoDate | null;
   /** What the books show of the trade. Screens ask `tradeOf`, which adds the owner's wishes. */
   hasVat: Flag;
   hasGoods: Flag;
@@ -60,7 +62,13 @@ const TRADE_COLUMNS = `
     AND (NOT archived OR EXISTS (SELECT 1 FROM stock_levels WHERE product_id = p.id AND qty > 0))) AS hasGoods,
   NOT EXISTS (SELECT 1 FROM products) AND NOT EXISTS (SELECT 1 FROM documents) AS isNew`;
 
-export const BUSINESS_COLUMNS = `${COMMON_COLUMNS}, ${TRADE_COLUMNS}, id, name, country, language, alert_hour AS alertHour,
+const LAST_RECORD = `(SELECT max(date) FROM (
+  SELECT max(issue_date) AS date FROM documents INDEXED BY documents_by_date WHERE state = 'issued'
+  UNION ALL SELECT (SELECT max(date) FROM account_days WHERE account_id = a.id AND money_in <> money_out) FROM accounts a
+  UNION ALL SELECT max(date) FROM receivable_days WHERE change <> 0
+  UNION ALL SELECT max(date) FROM stock_batches WHERE NOT undone))`;
+
+export const BUSINESS_COLUMNS = `${COMMON_COLUMNS}, ${TRADE_COLUMNS}, ${LAST_RECORD} AS lastRecordOn, id, name, country, language, alert_hour AS alertHour,
   low_stock_alerts AS lowStockAlerts, address, phone, email, tax_number AS taxNumber, tax_name AS taxName,
   payment_details AS paymentDetails, payment_term_days AS paymentTermDays, last_backup_on AS lastBackupOn,
   (SELECT json_group_object(preferences.name, json(value)) FROM preferences) AS preferences`;

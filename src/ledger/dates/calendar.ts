@@ -14,6 +14,8 @@ export interface Period {
   to: IsoDate;
 }
 
+export const AFTER_ALL_DATES = "9999";
+
 const ISO = "YYYY-MM-DD";
 
 export const localDateOf = (instant: Date): IsoDate => dayjs(instant).format(ISO);

@@ -1,4 +1,3 @@
-import type { Sql } from "@/database/sql";
 import { query } from "../book";
 import type { Side } from "../contacts/model";
 import { addDays, type IsoDate } from "../dates/calendar";
@@ -48,18 +47,15 @@ export interface OpenTotal {
   overdueCount: number;
 }
 
-export function openTotals(sql: Sql, side: Side, today: IsoDate): Promise<OpenTotal[]> {
-  return sql.all(
-    `SELECT currency, sum(open) AS open, coalesce(sum(open) FILTER (WHERE due_date < $today), 0) AS overdue,
-       count(*) FILTER (WHERE due_date < $today) AS overdueCount
-     FROM entries WHERE side = $side AND open > 0 ${BY_CURRENCY}`,
-    { side, today },
-  );
-}
+/** Selects the `OpenTotal`s of a side, which is SQL, as of `$today`. */
+export const openTotalsOn = (side: string): string =>
+  `SELECT currency, sum(open) AS open, coalesce(sum(open) FILTER (WHERE due_date < $today), 0) AS overdue,
+     count(*) FILTER (WHERE due_date < $today) AS overdueCount
+   FROM entries WHERE side = ${side} AND open > 0 ${BY_CURRENCY}`;
 
 export const overdueOf = ({ upTo30, upTo60, over60 }: Record<Bucket, Money>): Money =>
   upTo30 + upTo60 + over60;
 
 export const openTotalsOf = query(({ sql, today }, side: Side): Promise<OpenTotal[]> =>
-  openTotals(sql, side, today),
+  sql.all(openTotalsOn("$side"), { side, today }),
 );

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { CASH, linesFor, newBook, refusalOf } from "../../../tests/support/book";
-import { countAccount } from "../accounts/count";
+import { countAccount } from "../../../tests/support/counts";
 import { addAccount } from "../accounts/operations";
 import { allAccounts } from "../accounts/queries";
 import { auditBooks } from "../audit/audit";

@@ -35,6 +35,8 @@ export type Heading =
   | "total"
   | "rounding"
   | "account"
+  | "otherAccount"
+  | "item"
   | "documents"
   | "note"
   | "amount"

@@ -1,4 +1,11 @@
 export { writeAgedBalances } from "./balances";
 export { writeInvoices } from "./invoices";
 export { writePayments } from "./payments";
-export { writeDeadStock, writeInventory, writeMonthly, writeProfit } from "./reports";
+export {
+  writeDeadStock,
+  writeEarnings,
+  writeInventory,
+  writeMonthly,
+  writeProfit,
+  writeVat,
+} from "./reports";

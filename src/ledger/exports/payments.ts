@@ -1,4 +1,5 @@
 import { isBuiltInCategory } from "../accounts/categories";
+import { OTHER_ACCOUNT_NAME } from "../accounts/lines";
 import { query, type Book } from "../book";
 import type { Period } from "../dates/calendar";
 import { PAYMENT_COLUMNS, type Payment } from "../payments/model";
@@ -7,6 +8,7 @@ import { appendPeriod, money, PIECE_ROWS, startCsv, text, type CsvTarget, type R
 interface ExportedPayment extends Payment {
   account: string;
   contact: string | null;
+  otherAccount: string | null;
   /** The numbers of the documents that it was made with or has settled. */
   documents: string | null;
 }
@@ -22,7 +24,7 @@ export const accountsWithPayments = query(({ sql }, { from, to }: Period): Promi
 export const paymentsOfAccount = query(
   ({ sql }, rest: RestOfPeriod & { accountId: number }): Promise<ExportedPayment[]> =>
     sql.all(
-      `SELECT ${PAYMENT_COLUMNS}, a.name AS account, c.name AS contact, coalesce(
+      `SELECT ${PAYMENT_COLUMNS}, a.name AS account, c.name AS contact, ${OTHER_ACCOUNT_NAME} AS otherAccount, coalesce(
        (SELECT number FROM documents WHERE id = m.document_id),
        (SELECT group_concat(d.number, ' ') FROM entries credit CROSS JOIN allocations ON credit_id = credit.id
           CROSS JOIN entries debt ON debt.id = debt_id CROSS JOIN documents d ON d.id = debt.document_id
@@ -49,6 +51,8 @@ export async function writePayments(target: CsvTarget, book: Book, period: Perio
     note: (row) => text(row.note),
     amount: (row) => money(row.direction === "in" ? row.amount : -row.amount, row.currency),
     currency: (row) => row.currency,
+    vat: (row) => money(row.vat > 0 ? -row.vat : null, row.currency),
+    otherAccount: (row) => text(row.otherAccount),
   });
   for (const { id: accountId } of await accountsWithPayments(book, period))
     await appendPeriod(append, period, (rest) => paymentsOfAccount(book, { ...rest, accountId }));

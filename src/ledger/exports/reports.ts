@@ -1,5 +1,7 @@
+import type { VatBand } from "../documents/totals";
 import type { Currency } from "../money/currency";
 import { priceToDecimal } from "../money/unitPrice";
+import type { Money } from "../money/units";
 import type { DeadProduct, ValuedProduct } from "../reports/inventory";
 import type { MonthFigures } from "../reports/monthly";
 import type { ProductProfit } from "../reports/profit";
@@ -52,5 +54,30 @@ export const writeProfit = (target: CsvTarget, products: readonly ProductProfit[
     revenue: (row) => money(row.revenue, row.currency),
     cost: (row) => money(row.cost, row.currency),
     profit: (row) => money(row.profit, row.currency),
+    currency: (row) => row.currency,
+  });
+
+/** A line of a report as it is worded for its reader. */
+export interface ReportRow extends Partial<Pick<VatBand, "vatRate" | "net">> {
+  item: string;
+  category?: string;
+  amount: Money;
+  currency: Currency;
+}
+
+export const writeEarnings = (target: CsvTarget, rows: readonly ReportRow[]): Promise<void> =>
+  writeCsv(target, rows, {
+    item: (row) => text(row.item),
+    category: (row) => text(row.category ?? null),
+    amount: (row) => money(row.amount, row.currency),
+    currency: (row) => row.currency,
+  });
+
+export const writeVat = (target: CsvTarget, rows: readonly ReportRow[]): Promise<void> =>
+  writeCsv(target, rows, {
+    item: (row) => text(row.item),
+    vatRate: ({ vatRate }) => (vatRate === undefined ? "" : thousandths(vatRate)),
+    net: (row) => money(row.net ?? null, row.currency),
+    vat: (row) => money(row.amount, row.currency),
     currency: (row) => row.currency,
   });

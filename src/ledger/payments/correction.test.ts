@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { CASH, linesFor, newBook } from "../../../tests/support/book";
-import { closingSummary } from "../accounts/count";
+import { closingSummary } from "../../../tests/support/counts";
 import { addAccount } from "../accounts/operations";
 import { auditBooks } from "../audit/audit";
 import { addContact } from "../contacts/operations";

@@ -1,3 +1,4 @@
+import type { Flag } from "@/database/sql";
 import { OUTSIDE_EARNINGS } from "../accounts/categories";
 import { query } from "../book";
 import type { Period } from "../dates/calendar";
@@ -23,7 +24,9 @@ export type EarningsPart = keyof typeof EARNINGS_PARTS;
  */
 const NOTES = ["uncosted", "freeText", "drawings", "ownUse", "spentOnGoods", "taxWithheld"] as const;
 
-export interface Earnings extends Record<EarningsPart | (typeof NOTES)[number], Money> {
+export type EarningsFigure = EarningsPart | (typeof NOTES)[number];
+
+export interface Earnings extends Record<EarningsFigure, Money> {
   currency: Currency;
   profit: Money;
 }
@@ -42,6 +45,10 @@ export const PART_OF_PAYMENT = `CASE WHEN kind = 'difference' THEN 'expenses' WH
 /** And what it adds to that figure. */
 export const AMOUNT_OF_PAYMENT = "iif(kind = 'difference' AND direction = 'in', -amount, amount - vat)";
 
+/** The same two for `entries` that are write-offs. */
+export const PART_OF_WRITE_OFF = "iif(withheld, 'taxWithheld', 'writeOffs')";
+export const AMOUNT_OF_WRITE_OFF = "iif(side = 'sale', -amount, amount)";
+
 const FIGURES = `
   WITH trade AS MATERIALIZED (
     SELECT currency, side, sum(net + rounding) AS whole, sum(goods) AS goods, sum(free_text) AS free_text,
@@ -57,7 +64,7 @@ const FIGURES = `
     UNION ALL SELECT ${BASE}, 'ownUse', own_use FROM stock_losses WHERE ${IN_PERIOD}
     UNION ALL SELECT currency, ${PART_OF_PAYMENT}, ${AMOUNT_OF_PAYMENT}
       FROM payments INDEXED BY payments_besides_trade WHERE side IS NULL AND ${IN_PERIOD} AND NOT voided
-    UNION ALL SELECT currency, iif(withheld, 'taxWithheld', 'writeOffs'), iif(side = 'sale', -amount, amount)
+    UNION ALL SELECT currency, ${PART_OF_WRITE_OFF}, ${AMOUNT_OF_WRITE_OFF}
       FROM entries INDEXED BY write_offs WHERE kind = 'writeOff' AND ${IN_PERIOD} AND NOT voided
   )
   SELECT currency, ${[...Object.keys(EARNINGS_PARTS), ...NOTES]
@@ -71,4 +78,23 @@ const FIGURES = `
 /** Per currency, the base currency first. It reads the period's daily totals, and no document. */
 export const earnings = query(({ sql }, { from, to }: Period): Promise<Earnings[]> =>
   sql.all(FIGURES, { from, to }),
+);
+
+export interface Expense {
+  currency: Currency;
+  /** Null for those without one, and for what counts found. */
+  category: string | null;
+  isDifference: Flag;
+  amount: Money;
+}
+
+/** The expenses of `earnings`, largest first. */
+export const expensesByCategory = query(({ sql }, { from, to }: Period): Promise<Expense[]> =>
+  sql.all(
+    `SELECT currency, category, kind = 'difference' AS isDifference, sum(${AMOUNT_OF_PAYMENT}) AS amount
+     FROM payments INDEXED BY payments_besides_trade
+     WHERE side IS NULL AND ${IN_PERIOD} AND NOT voided AND ${PART_OF_PAYMENT} = 'expenses'
+     GROUP BY 1, 2, 3 HAVING sum(${AMOUNT_OF_PAYMENT}) <> 0 ORDER BY 4 DESC, 2`,
+    { from, to },
+  ),
 );

@@ -71,7 +71,7 @@ async function hasRestOfMonth(sql: Sql, to: IsoDate): Promise<boolean> {
 }
 
 /** Whole months come from the running totals, and only the days at either end from the documents. */
-async function splitByMonth(sql: Sql, { from, to }: Period): Promise<Record<string, string>> {
+export async function splitByMonth(sql: Sql, { from, to }: Period): Promise<Record<string, string>> {
   const wholeFrom = from === startOfMonth(from) ? from : addMonths(startOfMonth(from), 1);
   const wholeTo = (await hasRestOfMonth(sql, to)) ? endOfMonth(to) : addDays(startOfMonth(to), -1);
   const hasWhole = wholeFrom < wholeTo;
@@ -85,6 +85,12 @@ async function splitByMonth(sql: Sql, { from, to }: Period): Promise<Record<stri
   };
 }
 
+/** Selects a period's sales of products, several rows for each. It takes what `splitByMonth` gives. */
+export const PRODUCT_SALES = `SELECT product_id, currency, qty, revenue, cost, uncosted FROM product_sales
+  WHERE month BETWEEN $firstMonth AND $lastMonth
+  UNION ALL ${salesBetween("$from", "$headEnd")}
+  UNION ALL ${salesBetween("$tailStart", "$to")}`;
+
 /** Highest revenue first, within the base currency and then within the others. */
 export const profitByProduct = rankedQuery<Period, ProfitReport, Pick<Product, "name">>({
   columns: "p.name",
@@ -94,12 +100,7 @@ export const profitByProduct = rankedQuery<Period, ProfitReport, Pick<Product, "
       ["productId", "currency", "isBase", "qty", "revenue", "cost", "uncosted"],
       `SELECT product_id AS productId, currency, currency = (SELECT base_currency FROM business) AS isBase,
          sum(qty) AS qty, sum(revenue) AS revenue, sum(cost) AS cost, sum(uncosted) AS uncosted
-       FROM (
-         SELECT product_id, currency, qty, revenue, cost, uncosted FROM product_sales
-         WHERE month BETWEEN $firstMonth AND $lastMonth
-         UNION ALL ${salesBetween("$from", "$headEnd")}
-         UNION ALL ${salesBetween("$tailStart", "$to")}
-       ) GROUP BY product_id, currency HAVING sum(qty) OR sum(revenue) OR sum(cost)
+       FROM (${PRODUCT_SALES}) GROUP BY product_id, currency HAVING sum(qty) OR sum(revenue) OR sum(cost)
        ORDER BY isBase DESC, revenue DESC, product_id`,
       await splitByMonth(sql, period),
     );

@@ -17,6 +17,8 @@ export interface ChartProps {
 interface ChartFrameProps extends Required<Omit<ChartProps, "formatValue">> {
   /** Shown above the plot until a point is touched. */
   captions: string[];
+  /** Beneath the plot. With one caption above, they name its top and its bottom, and so stand in the middle. */
+  beneath?: string;
   count: number;
   describe: (index: number) => string[];
   /** How far a point is from the plot's edge. */
@@ -27,7 +29,8 @@ interface ChartFrameProps extends Required<Omit<ChartProps, "formatValue">> {
 }
 
 export function ChartFrame(props: ChartFrameProps): ReactElement {
-  const { summary, height, touchable, captions, count, describe, placeOf, plot, axis, legend } = props;
+  const { summary, height, touchable, captions, beneath, count, describe, placeOf, plot, axis, legend } =
+    props;
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const [touchedAt, setTouchedAt] = useState<number | null>(null);
@@ -37,7 +40,7 @@ export function ChartFrame(props: ChartFrameProps): ReactElement {
 
   return (
     <View accessible role="img" aria-label={summary} style={styles.chart}>
-      <View style={styles.captions}>
+      <View style={[styles.captions, !!beneath && touched === null && styles.middle]}>
         {(touched === null ? captions : describe(touched)).map((caption, at) => (
           <Text key={at} variant="caption" color={touched === null ? "muted" : "text"}>
             {caption}
@@ -64,6 +67,11 @@ export function ChartFrame(props: ChartFrameProps): ReactElement {
             />
           )}
         </View>
+        {!!beneath && (
+          <Text variant="caption" color="muted" align="center">
+            {beneath}
+          </Text>
+        )}
         <View style={styles.axis}>{axis}</View>
       </DirectionView>
       {legend.length > 0 && (
@@ -83,6 +91,7 @@ export function ChartFrame(props: ChartFrameProps): ReactElement {
 const useStyles = makeStyles(({ colors }) => ({
   chart: { gap: space.xs },
   captions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: space.md },
+  middle: { justifyContent: "center" },
   plot: { overflow: "hidden" },
   marks: { pointerEvents: "none" },
   marker: { position: "absolute", top: 0, bottom: 0, width: 1, backgroundColor: colors.fieldBorder },

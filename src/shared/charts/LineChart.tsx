@@ -6,7 +6,7 @@ import { useFormat } from "../format/useFormat";
 import { useTheme } from "../theme";
 import { ChartFrame, type ChartProps } from "./ChartFrame";
 import { PLOT_HEIGHT, PLOT_INSET } from "./look";
-import { evenPoints, type DatedValue } from "./scale";
+import { evenPoints, floorOf, type DatedValue } from "./scale";
 
 const LinePlot = lazy(async () => ({ default: (await import("./Plots")).LinePlot }));
 
@@ -27,6 +27,8 @@ export function LineChart(props: LineChartProps): ReactElement {
   const format = useFormat();
   const drawn = evenPoints(points);
   const values = drawn.map(({ value }) => value);
+  // A level that is measured against another, as stock is against its minimum, is drawn from zero.
+  const floor = reference ? 0 : floorOf(values);
   const ends = [drawn[0]?.date, drawn.at(-1)?.date].filter((date) => date !== undefined);
   const [from, to] = ends;
   const writeDate = from && to && daysBetween(from, to) > DAYS_WITHOUT_YEAR ? format.date : format.shortDate;
@@ -40,13 +42,19 @@ export function LineChart(props: LineChartProps): ReactElement {
       height={height}
       touchable={touchable}
       count={drawn.length}
-      captions={from ? [t("charts.high", extreme(Math.max)), t("charts.low", extreme(Math.min))] : []}
+      captions={from ? [t("charts.high", extreme(Math.max))] : []}
+      beneath={from && t("charts.low", extreme(Math.min))}
       describe={(at) =>
         drawn.slice(at, at + 1).flatMap(({ date, value }) => [format.date(date), formatValue(value)])
       }
       placeOf={(at, width) => PLOT_INSET + (at * (width - 2 * PLOT_INSET)) / (drawn.length - 1)}
       plot={(width) => (
-        <LinePlot width={width} height={height} values={values} reference={reference?.value} />
+        <LinePlot
+          width={width}
+          height={height}
+          values={values.map((value) => value - floor)}
+          reference={reference?.value}
+        />
       )}
       legend={reference ? [{ label: reference.label, color: colors.warning }] : []}
       axis={ends.map((date, at) => (

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { addDays } from "@/ledger/dates/calendar";
-import { evenPoints, MOST_POINTS, scaleOf } from "./scale";
+import { evenPoints, floorOf, MOST_POINTS, scaleOf } from "./scale";
 
 test("a value holds over the days on which nothing changed", () => {
   const points = [
@@ -31,4 +31,10 @@ test("any history is drawn with few points, ends on its last value and fits its 
     }),
     { seed: 1 },
   );
+});
+
+test("a line's change takes most of its height, and zero stays in view where it is near", () => {
+  const [low, high] = [9_000_000_00, 9_303_000_00];
+  expect((high - low) / (high - floorOf([low, high]))).toBeGreaterThan(0.8);
+  expect([floorOf([5, 5]), floorOf([1, 100]), floorOf([-7, 3])]).toEqual([0, 0, 0]);
 });

@@ -23,6 +23,15 @@ export function scaleOf(values: readonly number[]): Scale {
   return { step: tallest / SECTIONS, above: Math.max(1, sectionsFor(top)), below: sectionsFor(depth) };
 }
 
+/** The share of a line's rise that is left clear beneath its lowest point. */
+const FOOTROOM = 0.12;
+
+/** Where a line's grid starts. Just under its lowest value, so that a change shows however large the level is. */
+export function floorOf(values: readonly number[]): number {
+  const [low, high] = [Math.min(...values), Math.max(...values)];
+  return low === high ? 0 : Math.max(0, low - (high - low) * FOOTROOM);
+}
+
 /**
  * Spreads a level such as a balance over evenly spaced days, from its first date to its last.
  * `points` are in order of date, and each value holds until the next.

@@ -1,12 +1,15 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { preferenceOf, setPreference } from "@/ledger/business/preferences";
 import type { Period } from "@/ledger/dates/calendar";
-import { Button, Chip, Inline, Sheet } from "../components";
-import { useBook } from "../data/useBook";
+import { Button, Chip, IconButton, Inline, Sheet } from "../components";
+import { useBook, useLedgerOperation, useShop } from "../data";
 import { useFormat } from "../format/useFormat";
 import { DateInput } from "./DateField";
-import { namedPeriod, PERIOD_NAMES } from "./periods";
+import { monthsIn, namedPeriod, PERIOD_NAMES, periodAfter, YEAR_STARTS_IN, type PeriodName } from "./periods";
+import { Select } from "./Select";
+import { useLastDay } from "./useRunningPeriod";
 
 interface PeriodPickerProps {
   /** Null is all time. */
@@ -14,77 +17,158 @@ interface PeriodPickerProps {
   onChange: (period: Period) => void;
   /** Adds "All time" to the choices. */
   onAllTime?: () => void;
+  /** Adds arrows to the month, quarter or year before and after. It is the name that the screen starts on. */
+  stepsFrom?: PeriodName;
+}
+
+interface Choice {
+  name?: PeriodName;
+  label: string;
+  period: Period | null;
 }
 
 /** A chip that names the period, and opens the usual periods above a pair of dates. */
-export function PeriodPicker({ value, onChange, onAllTime }: PeriodPickerProps): ReactElement {
+export function PeriodPicker({ value, onChange, onAllTime, stepsFrom }: PeriodPickerProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { today } = useBook();
-  const [custom, setCustom] = useState<Period | null>(null);
-  // In January this month is also this year, so the name that was tapped is remembered.
-  const [tapped, setTapped] = useState<string>();
+  const lastDay = useLastDay();
+  const yearStartsIn = preferenceOf(useShop(), YEAR_STARTS_IN);
+  const [open, setOpen] = useState(false);
+  // In January this month is also this quarter and this year, so the name that was tapped is remembered.
+  const [tapped, setTapped] = useState(stepsFrom);
 
-  const choices = [
-    ...PERIOD_NAMES.map((name) => ({ label: t(`form.periods.${name}`), period: namedPeriod(name, today) })),
+  const choices: Choice[] = [
+    ...PERIOD_NAMES.map((name) => ({
+      name,
+      label: t(`form.periods.${name}`),
+      period: namedPeriod(name, today, yearStartsIn, lastDay),
+    })),
     ...(onAllTime ? [{ label: t("form.allTime"), period: null }] : []),
   ];
-  const matches = choices.filter(({ period }) => isSame(period, value));
-  const chosen = matches.find(({ label }) => label === tapped) ?? matches[0];
-  const unnamed = value ? format.period(value) : t("form.allTime");
-  const shown = chosen ? chosen.label : unnamed;
+  const matches = choices.filter(({ period }) => period?.from === value?.from && period?.to === value?.to);
+  const spanOf = (name?: PeriodName): number | null => (value && name ? monthsIn(value, name) : null);
+  const chosen =
+    matches.find(({ name }) => name === tapped) ??
+    matches.find(({ name }) => spanOf(name) === spanOf(tapped)) ??
+    matches[0];
+  const months = value && monthsIn(value, chosen?.name);
+  const unnamed = !value ? t("form.allTime") : months === 1 ? format.month(value.from) : format.period(value);
+  const shown = chosen?.label ?? unnamed;
 
-  function choose(period: Period | null, label?: string): void {
-    setCustom(null);
-    setTapped(label);
+  function choose({ period, name }: Omit<Choice, "label">): void {
+    setOpen(false);
+    setTapped(name);
     if (period) onChange(period);
     else onAllTime?.();
   }
 
+  function arrow(way: "earlier" | "later"): ReactElement | undefined {
+    const next = value && months && periodAfter(value, way === "later" ? months : -months, today, lastDay);
+    return (
+      stepsFrom && (
+        <IconButton
+          repeatable
+          icon={way === "later" ? "chevron-right" : "chevron-left"}
+          label={t(`form.steps.${way}`)}
+          disabled={!next}
+          onPress={() => next && onChange(next)}
+        />
+      )
+    );
+  }
+
   return (
-    <View style={styles.picker}>
-      <Chip
-        kind="picker"
-        selected={value !== null}
-        icon="calendar-range"
-        label={shown}
-        accessibilityLabel={t("form.labelled", { label: t("form.period"), value: shown })}
-        onPress={() => setCustom(value ?? namedPeriod("thisMonth", today))}
-      />
-      <Sheet visible={custom !== null} onClose={() => setCustom(null)} title={t("form.period")}>
-        <Inline>
-          {choices.map((choice) => (
-            <Button
-              key={choice.label}
-              compact
-              variant="secondary"
-              icon={choice === chosen ? "check" : undefined}
-              label={choice.label}
-              onPress={() => choose(choice.period, choice.label)}
-            />
-          ))}
-        </Inline>
-        {custom && (
-          <Inline minWidth={160}>
-            <DateInput
-              label={t("form.from")}
-              value={custom.from}
-              onChange={(from) => setCustom({ from, to: from > custom.to ? from : custom.to })}
-            />
-            <DateInput
-              label={t("form.to")}
-              value={custom.to}
-              onChange={(to) => setCustom({ from: to < custom.from ? to : custom.from, to })}
-            />
-          </Inline>
-        )}
-        <Button label={t("form.showPeriod")} onPress={() => choose(custom)} />
-      </Sheet>
+    <View style={[styles.picker, stepsFrom && styles.stepped]}>
+      {arrow("earlier")}
+      <View style={styles.chip}>
+        <Chip
+          kind="picker"
+          selected={value !== null}
+          icon={stepsFrom ? undefined : "calendar-range"}
+          label={shown}
+          accessibilityLabel={t("form.labelled", { label: t("form.period"), value: shown })}
+          onPress={() => setOpen(true)}
+        />
+      </View>
+      {arrow("later")}
+      {open && (
+        <PeriodSheet
+          {...{ choices, chosen, yearStartsIn }}
+          start={value ?? namedPeriod("thisMonth", today)}
+          onChoose={choose}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ picker: { flexDirection: "row" } });
+interface PeriodSheetProps {
+  choices: Choice[];
+  chosen?: Choice;
+  yearStartsIn: number;
+  start: Period;
+  onChoose: (choice: Omit<Choice, "label">) => void;
+  onClose: () => void;
+}
 
-const isSame = (one: Period | null, other: Period | null): boolean =>
-  one?.from === other?.from && one?.to === other?.to;
+const MONTHS = Array.from({ length: 12 }, (_, at) => at + 1);
+
+function PeriodSheet({
+  choices,
+  chosen,
+  yearStartsIn,
+  start,
+  onChoose,
+  onClose,
+}: PeriodSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [custom, setCustom] = useState(start);
+  const keep = useLedgerOperation(setPreference, { repeatable: true });
+  return (
+    <Sheet visible onClose={onClose} title={t("form.period")}>
+      <Inline>
+        {choices.map((choice) => (
+          <Button
+            key={choice.label}
+            compact
+            variant="secondary"
+            icon={choice === chosen ? "check" : undefined}
+            label={choice.label}
+            onPress={() => onChoose(choice)}
+          />
+        ))}
+      </Inline>
+      <Select
+        label={t("form.yearStartsOn")}
+        options={MONTHS.map((value) => ({
+          value,
+          label: format.shortDate(`2001-${String(value).padStart(2, "0")}-01`),
+        }))}
+        value={yearStartsIn}
+        onChange={(value) => keep.attempt({ name: YEAR_STARTS_IN.name, value })}
+      />
+      <Inline minWidth={160}>
+        <DateInput
+          label={t("form.from")}
+          value={custom.from}
+          onChange={(from) => setCustom({ from, to: from > custom.to ? from : custom.to })}
+        />
+        <DateInput
+          label={t("form.to")}
+          value={custom.to}
+          onChange={(to) => setCustom({ from: to < custom.from ? to : custom.from, to })}
+        />
+      </Inline>
+      <Button label={t("form.showPeriod")} onPress={() => onChoose({ period: custom })} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { flexDirection: "row", alignItems: "center" },
+  stepped: { justifyContent: "space-between" },
+  chip: { flexShrink: 1 },
+});

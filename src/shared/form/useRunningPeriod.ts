@@ -1,15 +1,25 @@
-import { laterOf, type IsoDate, type Period } from "@/ledger/dates/calendar";
-import { lastDay } from "@/ledger/today/lastDay";
-import { useBook, useLedgerQuery } from "../data";
-import { namedPeriod } from "./periods";
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { preferenceOf } from "@/ledger/business/preferences";
+import { isIsoDate, laterOf, type IsoDate, type Period } from "@/ledger/dates/calendar";
+import { useBook, useShop } from "../data";
+import { namedPeriod, YEAR_STARTS_IN, type PeriodName } from "./periods";
 
-/** Where a running period ends: today, or later when the clock has been set back, so that it hides no entry. */
+/** Where a running period ends: today, or later when the clock has been set back, so that it hides no record. */
 export function useLastDay(): IsoDate {
   const { today } = useBook();
-  return laterOf(useLedgerQuery(lastDay).data ?? today, today);
+  return laterOf(useShop().lastRecordOn ?? today, today);
 }
 
-/** The period that a screen shows until the owner chooses one. It moves on at midnight. */
-export function useRunningPeriod(name: "thisMonth" | "last90Days"): Period {
-  return { from: namedPeriod(name, useBook().today).from, to: useLastDay() };
+/** A period by the owner's own year. It moves on at midnight. */
+export function useRunningPeriod(name: PeriodName): Period {
+  return namedPeriod(name, useBook().today, preferenceOf(useShop(), YEAR_STARTS_IN), useLastDay());
+}
+
+/** A screen's period: the one that the owner has picked, else its route's `from` and `to`, else the named one. */
+export function usePeriod(name: PeriodName): [Period, (period: Period) => void] {
+  const { from = "", to = "" } = useLocalSearchParams<Partial<Period>>();
+  const [chosen, choose] = useState(isIsoDate(from) && isIsoDate(to) && from <= to ? { from, to } : null);
+  const running = useRunningPeriod(name);
+  return [chosen ?? running, choose];
 }

@@ -1,4 +1,4 @@
-import { countAccount } from "@/ledger/accounts/count";
+import { closeDay } from "@/ledger/accounts/count";
 import {
   addAccount,
   archiveAccount,
@@ -7,7 +7,11 @@ import {
   updateAccount,
 } from "@/ledger/accounts/operations";
 import { correctTransfer, transferMoney } from "@/ledger/accounts/transfer";
+import { markAsFiled, reopenPeriod } from "@/ledger/business/filedPeriods";
+import { addDays } from "@/ledger/dates/calendar";
 import { correctPayment, recordPayment } from "@/ledger/payments/operations";
+import { likelyMoves } from "@/ledger/today/clock";
+import { daysAhead, mendDates } from "@/ledger/today/mendDates";
 import type { World } from "../world";
 import { move } from "./move";
 
@@ -47,11 +51,19 @@ export const ACCOUNTS = [
   move(setDefaultAccount, 1, (w) => w.id("accounts")),
   move(archiveAccount, 1, async (w) => ({ id: await w.id("accounts"), archived: w.dice.chance(0.6) })),
   move(deleteAccount, 1, (w) => w.id("accounts", "id NOT IN (SELECT account_id FROM payments)")),
-  move(countAccount, 2, async (w) => ({
-    accountId: await w.id("accounts"),
-    counted: w.money(),
+  move(closeDay, 2, async (w) => ({
+    counts: await w.several(async () => ({
+      accountId: await w.id("accounts", "NOT archived"),
+      counted: w.dice.maybe(0.8, w.money()) ?? null,
+    })),
     date: w.date(),
   })),
+  move(markAsFiled, 1, (w) => {
+    const to = addDays(w.book.today, -w.dice.between(0, 40));
+    return { from: addDays(to, -w.dice.between(0, 9)), to };
+  }),
+  move(reopenPeriod, 1, async (w) => (await w.row("SELECT first_day FROM filed_periods"))?.first_day ?? ""),
+  move(mendDates, 1, async (w) => ({ moves: likelyMoves(await daysAhead(w.book), w.book.today) })),
   move(transferMoney, 2, transfer),
   move(correctTransfer, 2, async (w) => ({
     ...(await transfer(w)),

@@ -1,72 +1,43 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { lastCount } from "@/ledger/accounts/count";
-import type { Account } from "@/ledger/accounts/model";
-import { accountFlow } from "@/ledger/accounts/period";
+import { StyleSheet, View } from "react-native";
+import type { AccountFlow } from "@/ledger/accounts/period";
+import type { AccountDetails } from "@/ledger/accounts/queries";
 import type { Period } from "@/ledger/dates/calendar";
-import type { Money } from "@/ledger/money/units";
-import { LineChart } from "@/shared/charts";
-import { ActionTiles, Amount, Banner, Card, QueryView, Summary, Text } from "@/shared/components";
-import { useLedgerQuery } from "@/shared/data";
+import { ActionTiles, Amount, Banner, Card, Summary, Text } from "@/shared/components";
 import { PeriodPicker } from "@/shared/form";
+import { space } from "@/shared/theme";
 import { useVoice } from "../hooks/useVoice";
 import { COUNT_ICONS } from "./look";
 
-const CHART_HEIGHT = 88;
+export function BalanceHero({ account }: { account: AccountDetails }): ReactElement {
+  const { t, format } = useVoice();
+  const { balance, currency, lastCountOn } = account;
+  return (
+    <View accessible role="group" style={styles.hero}>
+      <Amount variant="display" color="onGradient" value={balance} currency={currency} />
+      <Text variant="meta" color="onGradient" align="center">
+        {lastCountOn ? t("accounts.count.last", { date: format.date(lastCountOn) }) : t("common.balance")}
+      </Text>
+    </View>
+  );
+}
 
 interface AccountOverviewProps {
-  account: Account;
+  flow: AccountFlow;
   period: Period;
   onPeriodChange: (period: Period) => void;
 }
 
-export function AccountOverview({ account, period, onPeriodChange }: AccountOverviewProps): ReactElement {
+export function AccountOverview({ flow, period, onPeriodChange }: AccountOverviewProps): ReactElement {
   const { t, format } = useVoice();
-  const { id, kind, currency, balance, archived } = account;
-  const flow = useLedgerQuery(accountFlow, { accountId: id, ...period });
-  const count = useLedgerQuery(lastCount, id).data;
-  const money = (amount: Money): string => format.money(amount, currency);
-
+  const { id, kind, currency, balance, archived } = flow.account;
   return (
     <>
       {!!archived && <Banner message={t("accounts.archivedNote")} />}
       {balance < 0 && (
         <Banner kind="warning" title={t("accounts.negative")} message={t(`accounts.negativeNote.${kind}`)} />
       )}
-      <Card>
-        <View accessible role="group">
-          <Text variant="caption">{t("common.balance")}</Text>
-          <Amount
-            variant="display"
-            value={balance}
-            currency={currency}
-            color={balance < 0 ? "danger" : "text"}
-          />
-          {count && <Text variant="meta">{t("accounts.count.last", { date: format.date(count.date) })}</Text>}
-        </View>
-        <PeriodPicker value={period} onChange={onPeriodChange} />
-        <QueryView query={flow}>
-          {({ opening, moneyIn, moneyOut, closing, points, days }) => (
-            <>
-              <Summary
-                figures={[
-                  { caption: t("accounts.money.in"), value: money(moneyIn) },
-                  { caption: t("accounts.money.out"), value: money(moneyOut) },
-                ]}
-              />
-              {days.length > 0 && (
-                <LineChart
-                  points={points}
-                  height={CHART_HEIGHT}
-                  formatValue={money}
-                  summary={t("accounts.chartSummary", { from: money(opening), to: money(closing) })}
-                />
-              )}
-            </>
-          )}
-        </QueryView>
-      </Card>
       <ActionTiles
         actions={[
           !archived && {
@@ -86,6 +57,20 @@ export function AccountOverview({ account, period, onPeriodChange }: AccountOver
           },
         ]}
       />
+      <Card style={styles.flow}>
+        <PeriodPicker value={period} onChange={onPeriodChange} stepsFrom="thisMonth" />
+        <Summary
+          figures={[
+            { caption: t("accounts.money.in"), value: format.money(flow.moneyIn, currency) },
+            { caption: t("accounts.money.out"), value: format.money(flow.moneyOut, currency) },
+          ]}
+        />
+      </Card>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  hero: { alignItems: "center", marginTop: -space.sm },
+  flow: { gap: 0, paddingTop: space.xs, paddingBottom: space.md },
+});

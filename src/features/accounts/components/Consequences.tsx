@@ -1,13 +1,10 @@
 import type { ReactElement } from "react";
-import { lastCount } from "@/ledger/accounts/count";
 import type { Account } from "@/ledger/accounts/model";
 import type { Side } from "@/ledger/contacts/model";
 import type { FoundContact } from "@/ledger/contacts/search";
-import type { IsoDate } from "@/ledger/dates/calendar";
 import type { Money } from "@/ledger/money/units";
-import { settlingDirection, type MoneyDirection, type Payment } from "@/ledger/payments/model";
+import { effectOf, settlingDirection, type MoneyDirection, type Payment } from "@/ledger/payments/model";
 import { Banner } from "@/shared/components";
-import { useLedgerQuery } from "@/shared/data";
 import { useVoice } from "../hooks/useVoice";
 
 interface Move {
@@ -15,54 +12,26 @@ interface Move {
   amount: Money;
 }
 
-const intoAccount = ({ direction, amount }: Move): Money => (direction === "in" ? amount : -amount);
-
 export function CorrectionNote({ payment }: { payment: Payment }): ReactElement {
   const { t, format } = useVoice();
   const amount = format.money(payment.amount, payment.currency);
   return <Banner message={t("payments.correctNote", { amount, date: format.date(payment.date) })} />;
 }
 
-interface AccountWarningsProps extends Move {
+interface GoesNegativeProps extends Move {
   account: Account;
-  date: IsoDate | null;
   /** What the save voids. */
   replaced: readonly Payment[];
 }
 
-/** Says beforehand when money takes an account below zero, or may already be held by a count's difference. */
-export function AccountWarnings({ account, date, replaced, ...move }: AccountWarningsProps): ReactElement {
+export function GoesNegative({ account, replaced, ...move }: GoesNegativeProps): ReactElement | null {
   const { t, format } = useVoice();
-  const count = useLedgerQuery(lastCount, account.id, { keepPrevious: false }).data;
   const undone = replaced.find(({ accountId }) => accountId === account.id);
-  const change = intoAccount(move) - (undone ? intoAccount(undone) : 0);
+  const change = effectOf(move) - (undone ? effectOf(undone) : 0);
   const after = account.balance + change;
-  const mayExplain =
-    count &&
-    date !== null &&
-    date <= count.date &&
-    change * count.difference > 0 &&
-    undone?.id !== count.paymentId;
-  const money = (amount: Money): string => format.money(amount, account.currency);
-  return (
-    <>
-      {change < 0 && after < 0 && (
-        <Banner
-          kind="warning"
-          message={t("accounts.entry.goesNegative", { name: account.name, amount: money(after) })}
-        />
-      )}
-      {mayExplain && (
-        <Banner
-          kind="warning"
-          message={t("accounts.entry.alreadyCounted", {
-            amount: money(count.difference),
-            date: format.date(count.date),
-          })}
-        />
-      )}
-    </>
-  );
+  if (change >= 0 || after >= 0) return null;
+  const amount = format.money(after, account.currency);
+  return <Banner kind="warning" message={t("accounts.form.goesNegative", { name: account.name, amount })} />;
 }
 
 const OUTCOMES = {
@@ -75,7 +44,7 @@ interface ContactOutcomeProps extends Move {
   side: Side;
 }
 
-/** What the entry does to its contact's balance. */
+/** What the payment does to its contact's balance. */
 export function ContactOutcome({ contact, side, ...move }: ContactOutcomeProps): ReactElement {
   const { t, format } = useVoice();
   const now = side === "sale" ? contact.receivable : contact.payable;
@@ -84,8 +53,8 @@ export function ContactOutcome({ contact, side, ...move }: ContactOutcomeProps):
   const amount = format.money(Math.abs(after), contact.currency);
   return (
     <Banner
-      title={move.amount > 0 ? t(`accounts.entry.${outcome}`, { name: contact.name, amount }) : undefined}
-      message={t("accounts.entry.contactNow", { amount: format.money(now, contact.currency) })}
+      title={move.amount > 0 ? t(`accounts.form.${outcome}`, { name: contact.name, amount }) : undefined}
+      message={t("accounts.form.contactNow", { amount: format.money(now, contact.currency) })}
     />
   );
 }

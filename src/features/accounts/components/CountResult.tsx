@@ -1,6 +1,5 @@
 import { type ReactElement } from "react";
 import { type Closing } from "@/ledger/accounts/count";
-import type { Account } from "@/ledger/accounts/model";
 import { BackUpTheDay } from "@/shared/business/safety/BackUpTheDay";
 import { Banner, Button, Inline, Screen } from "@/shared/components";
 import { useShop } from "@/shared/data";
@@ -8,28 +7,24 @@ import { useGoBack } from "@/shared/navigation";
 import { useSharing } from "@/shared/print";
 import { Figures } from "./Figures";
 import { COUNT_ICONS } from "./look";
-import { closingFigures, closingText, periodText } from "../figures";
+import { closingCaption, closingFigures, closingText } from "../figures";
 import { useVoice } from "../hooks/useVoice";
-import { verdictOf } from "../wording";
+import { closingKind, verdictsOf } from "../wording";
 
-export interface Counted {
-  account: Account;
-  closing: Closing;
-}
-
-export function CountResult({ account, closing }: Counted): ReactElement {
+export function CountResult({ closings }: { closings: Closing[] }): ReactElement {
   const voice = useVoice();
   const { t, format } = voice;
   const shop = useShop();
   const goBack = useGoBack("/accounts");
   const { shareText, busy } = useSharing();
-  const title = t(`accounts.count.title.${account.kind}`);
-  const verdict = verdictOf(voice, closing.difference, account.currency);
-  const share = (): void => shareText((reader) => closingText(reader, shop.name, account, closing), title);
+  const kind = closingKind(closings);
+  const title = t(`accounts.count.title.${kind}`);
+  const verdicts = verdictsOf(voice, closings).join("\n");
+  const share = (): void => shareText((reader) => closingText(reader, shop.name, closings), title);
   return (
     <Screen
       title={title}
-      icon={COUNT_ICONS[account.kind]}
+      icon={COUNT_ICONS[kind]}
       footer={
         <Inline>
           <Button
@@ -43,17 +38,20 @@ export function CountResult({ account, closing }: Counted): ReactElement {
         </Inline>
       }
     >
-      {closing.difference === 0 ? (
-        <Banner kind="success" title={t("common.saved")} message={verdict} />
+      {closings.every(({ difference }) => difference === 0) ? (
+        <Banner kind="success" title={t("common.saved")} message={verdicts} />
       ) : (
-        <Banner kind="warning" title={verdict} message={t("accounts.count.recorded")} />
+        <Banner kind="warning" title={verdicts} message={t("accounts.count.recorded")} />
       )}
       <BackUpTheDay />
-      <Figures
-        caption={`${account.name} · ${periodText(format, closing)}`}
-        figures={closingFigures(t, account, closing)}
-        currency={account.currency}
-      />
+      {closings.map((closing) => (
+        <Figures
+          key={closing.account.id}
+          caption={closingCaption(format, closing)}
+          figures={closingFigures(t, closing)}
+          currency={closing.account.currency}
+        />
+      ))}
     </Screen>
   );
 }

@@ -9,9 +9,18 @@ interface FiguresProps {
   currency: Currency;
 }
 
-export function Figures({ caption, figures, currency }: FiguresProps): ReactElement {
+export function Figures(props: FiguresProps): ReactElement {
   return (
     <Card>
+      <FigureLines {...props} />
+    </Card>
+  );
+}
+
+/** For inside a `Card`. */
+export function FigureLines({ caption, figures, currency }: FiguresProps): ReactElement {
+  return (
+    <>
       <Text variant="caption">{caption}</Text>
       {figures.map(({ label, amount, strong }, at) => (
         <Fragment key={at}>
@@ -23,6 +32,6 @@ export function Figures({ caption, figures, currency }: FiguresProps): ReactElem
           />
         </Fragment>
       ))}
-    </Card>
+    </>
   );
 }

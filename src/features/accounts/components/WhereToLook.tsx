@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { accountEntries } from "@/ledger/accounts/entries";
+import { accountPayments } from "@/ledger/accounts/payments";
 import type { Account } from "@/ledger/accounts/model";
 import type { Period } from "@/ledger/dates/calendar";
 import { currencyDigits } from "@/ledger/money/currency";
@@ -9,7 +9,7 @@ import { toDecimal } from "@/ledger/money/decimal";
 import type { Money } from "@/ledger/money/units";
 import { Banner, Rows, Section } from "@/shared/components";
 import { useLedgerPages } from "@/shared/data";
-import { EntryRow } from "./EntryRow";
+import { PaymentRow } from "./PaymentRow";
 
 const MOST_SUSPECTS = 5;
 
@@ -19,17 +19,19 @@ interface WhereToLookProps {
   difference: Money;
 }
 
-/** A difference is most often an entry that is missing, or one of just that amount that should not be there. */
+/** A difference is most often a payment that is missing, or one of just that amount that should not be there. */
 export function WhereToLook({ account, period, difference }: WhereToLookProps): ReactElement {
   const { t } = useTranslation();
   const amount = Math.abs(difference);
   const text = toDecimal(amount, currencyDigits(account.currency));
-  const found = useLedgerPages(accountEntries, {
+  const found = useLedgerPages(accountPayments, {
     accountId: account.id,
     to: period.to,
     search: { text, from: period.from, labels: {}, decimalSign: "." },
   });
-  const suspects = (found.data ?? []).filter(({ effect }) => effect === -difference).slice(0, MOST_SUSPECTS);
+  const suspects = (found.data ?? [])
+    .filter(({ kind, effect }) => kind !== "difference" && effect === -difference)
+    .slice(0, MOST_SUSPECTS);
   const missing = {
     accountId: account.id,
     direction: difference < 0 ? "out" : "in",
@@ -49,8 +51,8 @@ export function WhereToLook({ account, period, difference }: WhereToLookProps): 
       {suspects.length > 0 && (
         <Section title={t("accounts.count.sameAmount")}>
           <Rows>
-            {suspects.map((entry) => (
-              <EntryRow key={entry.id} entry={entry} />
+            {suspects.map((payment) => (
+              <PaymentRow key={payment.id} payment={payment} />
             ))}
           </Rows>
         </Section>

@@ -43,6 +43,12 @@ export function PaymentCard({ details: { payment, otherHalf } }: { details: Paym
         />
       )}
       {category !== null && <Detail label={t("common.category")} value={categoryName(t, category)} />}
+      {payment.vat > 0 && (
+        <Detail
+          label={t("accounts.form.vatIncluded")}
+          value={<Amount value={payment.vat} currency={payment.currency} />}
+        />
+      )}
       {note !== null && <Detail label={t("common.note")} value={note} />}
     </Card>
   );

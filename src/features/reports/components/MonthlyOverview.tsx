@@ -6,6 +6,7 @@ import { sumOf, type Money } from "@/ledger/money/units";
 import type { MonthFigures } from "@/ledger/reports/monthly";
 import { BarChart } from "@/shared/charts";
 import { Card, Detail, Summary, Text } from "@/shared/components";
+import { useTrade } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 
 interface MonthlyOverviewProps {
@@ -21,6 +22,7 @@ export function MonthlyOverview({ months, figures, currency }: MonthlyOverviewPr
   const money = (amount: Money): string => format.money(amount, currency);
   const total = (name: Exclude<keyof MonthFigures, "month" | "currency">): string =>
     money(sumOf(figures, (row) => row[name]));
+  const showsVat = useTrade().usesVat || figures.some((row) => row.salesVat || row.purchasesVat);
   const bars = months.map((month) => {
     const { sales = 0, purchases = 0 } = figures.find((row) => row.month === month) ?? {};
     return { label: format.shortMonth(month), values: [sales, purchases] };
@@ -33,15 +35,17 @@ export function MonthlyOverview({ months, figures, currency }: MonthlyOverviewPr
           value: total(name),
         }))}
       />
-      <Text variant="meta">{t("reports.monthly.basis")}</Text>
+      <Text variant="meta">{t(showsVat ? "reports.monthly.basis" : "reports.monthly.plainBasis")}</Text>
       <BarChart
         bars={bars}
         series={[t("reports.monthly.sales"), t("reports.monthly.purchases")]}
         formatValue={money}
         summary={t("reports.monthly.summary", { sales: total("sales"), purchases: total("purchases") })}
       />
-      <Detail label={t("exports.columns.salesVat")} value={total("salesVat")} />
-      <Detail label={t("exports.columns.purchasesVat")} value={total("purchasesVat")} />
+      {showsVat &&
+        (["salesVat", "purchasesVat"] as const).map((name) => (
+          <Detail key={name} label={t(`exports.columns.${name}`)} value={total(name)} />
+        ))}
     </Card>
   );
 }

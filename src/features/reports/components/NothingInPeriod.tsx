@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/shared/components";
 import { REPORTS } from "../reports";
 
-export function NothingInPeriod({ name }: { name: "monthly" | "profit" }): ReactElement {
+export function NothingInPeriod({ name }: { name: "earnings" | "monthly" | "profit" }): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState

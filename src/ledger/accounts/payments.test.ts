@@ -2,14 +2,14 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { appendRows } from "@/database/rows";
 import { CASH, linesFor, newBook } from "../../../tests/support/book";
+import { closingSummary, countAccount } from "../../../tests/support/counts";
 import { allRows } from "../../../tests/support/pages";
 import { addContact } from "../contacts/operations";
 import { addDays } from "../dates/calendar";
 import { recordSale } from "../documents/sale";
 import { recordPayment, voidPayment } from "../payments/operations";
 import { cashBook } from "./cashBook";
-import { closingSummary } from "./count";
-import { accountEntries } from "./entries";
+import { accountPayments } from "./payments";
 import { addAccount } from "./operations";
 import { accountFlow } from "./period";
 import { accountDetails } from "./queries";
@@ -24,7 +24,7 @@ const searchFor = (text, from = null) => ({
 });
 const sum = (numbers) => numbers.reduce((all, each) => all + each, 0);
 
-const allLines = (book, input) => allRows(book, accountEntries, input);
+const allLines = (book, input) => allRows(book, accountPayments, input);
 
 const day = fc.integer({ min: -12, max: 0 }).map((days) => addDays(TODAY, days));
 const move = fc.record({
@@ -47,12 +47,12 @@ test("opening + in − out = closing for any period, and every running balance i
         const [from, to] = ends.sort();
         const book = await newBook(TODAY);
         const accountId = await addAccount(book, { name: "Bank", kind: "bank", openingBalance });
-        for (const { isTransfer, voided, ...entry } of moves) {
+        for (const { isTransfer, voided, ...payment } of moves) {
           const [fromAccountId, toAccountId] =
-            entry.direction === "in" ? [CASH, accountId] : [accountId, CASH];
+            payment.direction === "in" ? [CASH, accountId] : [accountId, CASH];
           const id = isTransfer
-            ? await transferMoney(book, { ...entry, fromAccountId, toAccountId })
-            : await recordPayment(book, { ...entry, accountId });
+            ? await transferMoney(book, { ...payment, fromAccountId, toAccountId })
+            : await recordPayment(book, { ...payment, accountId });
           if (voided) await voidPayment(book, id);
         }
 
@@ -81,7 +81,7 @@ test("opening + in − out = closing for any period, and every running balance i
         expect(await accountFlow(book, { accountId, from, to })).toMatchObject(flow);
         expect(await cashBook(book, { accountId, from, to, form: "pdf" })).toMatchObject({
           ...flow,
-          entries: counted,
+          payments: counted,
         });
         const summary = await closingSummary(book, { accountId, date: to });
         expect([summary.expected, summary.opening + sum(Object.values(summary.lines))]).toEqual([
@@ -117,7 +117,7 @@ test("a search finds notes, categories, contacts, numbers, accounts and amounts"
   for (const text of ["rent", "_", "pages miete", "' OR 1 --"]) expect(await found(text), text).toEqual([]);
 });
 
-test("a cash book with more entries than fit is summed by day, and then by month", async () => {
+test("a cash book with more payments than fit is summed by day, and then by month", async () => {
   const book = await newBook(TODAY);
   const rows = Array.from({ length: 6000 }, (_, at) => [
     "plain",
@@ -133,10 +133,28 @@ test("a cash book with more entries than fit is summed by day, and then by month
   const since = (days, form) =>
     cashBook(book, { accountId: CASH, from: addDays(TODAY, 1 - days), to: TODAY, form });
 
-  expect((await since(500, "pdf")).entries).toHaveLength(5000);
+  expect((await since(500, "pdf")).payments).toHaveLength(5000);
   expect(await since(501, "pdf")).toMatchObject({ grain: "day", opening: 990_00, closing: 6000_00 });
   expect((await since(366, "text")).grain).toBe("day");
   const { months } = await since(600, "text");
   expect(sum(months.map(({ moneyIn }) => moneyIn))).toBe(6000_00);
   expect(months.at(-1)).toEqual({ month: "2026-01", moneyIn: 150_00, moneyOut: 0, closing: 6000_00 });
+});
+
+test("a difference that was replaced is not listed, and one that the owner voided is", async () => {
+  const book = await newBook(TODAY);
+  const listed = async () =>
+    (await allLines(book, { accountId: CASH })).map((row) => [row.amount, row.voided]);
+  await countAccount(book, { accountId: CASH, counted: 50_00 });
+  await recordPayment(book, { accountId: CASH, direction: "in", amount: 20_00, date: "2026-01-14" });
+  const { paymentId } = await countAccount(book, { accountId: CASH, counted: 45_00 });
+  expect(await listed()).toEqual([
+    [25_00, 0],
+    [20_00, 0],
+  ]);
+  await voidPayment(book, paymentId);
+  expect(await listed()).toEqual([
+    [25_00, 1],
+    [20_00, 0],
+  ]);
 });

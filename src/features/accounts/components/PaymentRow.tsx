@@ -3,27 +3,27 @@ import type { ReactElement } from "react";
 import type { AccountLine } from "@/ledger/accounts/lines";
 import { Amount, Row, type IconName } from "@/shared/components";
 import { useVoice } from "../hooks/useVoice";
-import { describeEntry } from "../wording";
+import { describePayment } from "../wording";
 
-/** A long note is read on the entry's own screen. */
+/** A long note is read on the payment's own screen. */
 const LONGEST_META = 90;
 
 function iconOf({ kind, direction, documentId }: AccountLine): IconName {
   if (kind === "transfer") return "swap-horizontal";
   if (kind === "difference") return "scale-unbalanced";
   if (documentId !== null) return "receipt-text-outline";
-  return direction === "in" ? "tray-arrow-down" : "tray-arrow-up";
+  return direction === "in" ? "cash-plus" : "cash-minus";
 }
 
-export function EntryRow({ entry }: { entry: AccountLine }): ReactElement {
+export function PaymentRow({ payment }: { payment: AccountLine }): ReactElement {
   const voice = useVoice();
-  const { id, kind, direction, amount, currency, balance, documentId, voided } = entry;
-  const [title, ...rest] = describeEntry(voice, entry);
+  const { id, kind, direction, amount, currency, balance, documentId, voided } = payment;
+  const [title, ...rest] = describePayment(voice, payment);
   const meta = Array.from(rest.join(" · "));
   const cameIn = direction === "in" && !voided;
   return (
     <Row
-      icon={iconOf(entry)}
+      icon={iconOf(payment)}
       tone={kind === "difference" && !voided ? "warning" : cameIn ? "success" : "neutral"}
       title={title}
       meta={meta.slice(0, LONGEST_META).join("") + (meta.length > LONGEST_META ? "…" : "")}

@@ -5,7 +5,7 @@ import type { MoneyDirection } from "@/ledger/payments/model";
 import { Button, Inline } from "@/shared/components";
 
 /** Without an account, the form starts on the default one. */
-export function EntryButtons({ accountId }: { accountId?: number }): ReactElement {
+export function MoneyButtons({ accountId }: { accountId?: number }): ReactElement {
   const { t } = useTranslation();
   const open = (direction: MoneyDirection): void =>
     router.navigate({ pathname: "/accounts/entry", params: { accountId, direction } });

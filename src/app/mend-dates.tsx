@@ -1,0 +1,1 @@
+export { MendDatesScreen as default } from "@/features/today/MendDatesScreen";
