@@ -20,8 +20,8 @@ test("a double tap that closes a sheet does not save the sale beneath it", async
   await tap(page, /^Quantity of Rice/);
   await fill(sheet(page), { Quantity: "0.35" });
   await closeWith("Done");
-  await tap(page, "Amount");
-  await fill(sheet(page), { Price: "2×2.50" });
+  await tap(page, "Other item");
+  await fill(sheet(page), { Amount: "2×2.50" });
   await closeWith("Add");
   await tap(page, /^Scan/);
   await closeWith("Done");

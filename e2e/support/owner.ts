@@ -67,7 +67,13 @@ export class Owner {
     await tap(page, /^(Quick|Next) sale$/);
     for (const [name, qty] of Object.entries(basket)) {
       await tap(page, `Add ${name}`);
-      await this.editLine(name, { Quantity: qty });
+      // Goods that are weighed ask at once.
+      const weight = field(page, "Weight or sum");
+      await expect(weight.or(button(page, startingWith(`Quantity of ${name}:`)))).toBeVisible();
+      if (await weight.isVisible()) {
+        await weight.fill(qty);
+        await tap(sheet(page), startingWith(`${qty} \\D`));
+      } else await this.editLine(name, { Quantity: qty });
     }
   }
 

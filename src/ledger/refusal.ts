@@ -144,3 +144,9 @@ export function attempted<Result>(work: () => Result): Result | Refusal {
     throw error;
   }
 }
+
+/** For a preview that only needs to know whether there is a result. */
+export function unlessRefused<Result>(work: () => Result): Result | null {
+  const result = attempted(work);
+  return result instanceof Refusal ? null : result;
+}

@@ -4,8 +4,12 @@ import type { Money } from "@/ledger/money/units";
 
 export interface SavedSale extends Issued {
   change: Money;
-  /** What was left on credit, and to whom. */
-  credit: { amount: Money; name: string } | null;
+  /** The accounts that the money went into. */
+  paidInto: { name: string; amount: Money }[];
+  customerName: string | null;
+  /** What was not paid: the part that the customer's own credit covered, and the part that they now owe. */
+  fromCredit: Money;
+  owed: Money;
 }
 
 /** The sale that was just saved, which Today confirms until the owner moves on. */

@@ -14,7 +14,7 @@ const PICTURES: Record<string, [route: string, ...taps: (string | RegExp)[]]> = 
   collections: ["/collections"],
   invoice: ["/documents?type=invoice&status=converted", /^Station hotel INV-/],
   product: ["/products", /^Flour/],
-  sale: ["/sale", "Add Coffee", "Add Rice", "One more Rice", "Add Tea"],
+  sale: ["/sale", "Add Coffee", "One more Coffee", "Add Rice", /^1 kg/, "Add Tea"],
 };
 
 async function takePictures(page: Page): Promise<void> {

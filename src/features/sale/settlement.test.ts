@@ -1,28 +1,48 @@
 import { expect, test } from "vitest";
 import { overCreditLimit } from "@/ledger/contacts/creditLimit";
 import { CART, type Cart } from "@/store/cart";
-import { likelyTenders, settlementOf } from "./settlement";
+import { accountsFor, likelyTenders, settlementOf, splitInto } from "./settlement";
 
 const euros = (amount: number) => ({ amount, currency: "EUR" });
 
+const ACCOUNTS = [
+  { id: 1, name: "Cash", kind: "cash", currency: "EUR" },
+  { id: 2, name: "Mobile", kind: "bank", currency: "EUR" },
+  { id: 3, name: "Yen", kind: "cash", currency: "JPY" },
+] as const;
+
+const into = (...amounts: number[]) =>
+  amounts.flatMap((amount, at) => (amount > 0 ? [{ accountId: at + 1, amount }] : []));
+const split = (...amounts: number[]) => splitInto(into(...amounts), "EUR");
+
 test.each<[Partial<Cart>, object]>([
-  [{}, { paid: 10_00, change: 0, problem: undefined }],
-  [{ tendered: euros(20_00) }, { paid: 10_00, change: 10_00, problem: undefined }],
+  [{}, { tenders: into(10_00), change: 0, problem: undefined }],
+  [{ tendered: euros(20_00) }, { tenders: into(10_00), change: 10_00, problem: undefined }],
   [{ tendered: euros(9_99) }, { change: 0, problem: "tenderedShort" }],
-  [{ tendered: { amount: 5000, currency: "JPY" } }, { typed: null, change: 0 }],
+  [{ tendered: { amount: 5000, currency: "JPY" } }, { tendered: null, change: 0 }],
+  [
+    { tendered: euros(9_99), accountId: 2 },
+    { tenders: into(0, 10_00), problem: undefined },
+  ],
+  [{ accountId: 3 }, { tenders: into(10_00) }],
   [
     { method: "credit", tendered: euros(20_00), paid: euros(1_00) },
-    { paid: 0, onCredit: 10_00, change: 0 },
+    { tenders: [], unpaid: 10_00, change: 0 },
   ],
   [
     { method: "part", paid: euros(4_00) },
-    { paid: 4_00, onCredit: 6_00, problem: undefined },
+    { tenders: into(4_00), unpaid: 6_00, problem: undefined },
   ],
-  [{ method: "part", paid: euros(10_01) }, { problem: "paidAboveTotal" }],
+  [split(4_00, 6_00), { tenders: into(4_00, 6_00), unpaid: 0, problem: undefined }],
+  [split(0, 6_00), { tenders: into(0, 6_00), unpaid: 4_00 }],
+  [split(5_00, 6_00), { tenders: into(4_00, 6_00), change: 1_00 }],
+  [split(5_00, 10_00), { problem: "paidAboveTotal" }],
+  [split(0, 10_01), { problem: "paidAboveTotal" }],
   [{ method: "part", paid: euros(-1) }, { problem: "paidMissing" }],
   [{ method: "part" }, { problem: "paidMissing" }],
-])("a sale of 10.00 with %j settles as %j", (cart, expected) => {
-  expect(settlementOf({ ...CART.blank, ...cart }, 10_00, "EUR")).toMatchObject(expected);
+])("a sale of 10.00 with %j settles as %j", (changes, expected) => {
+  const cart = { ...CART.blank, ...changes };
+  expect(settlementOf(cart, 10_00, accountsFor(ACCOUNTS, "EUR", cart.accountId))).toMatchObject(expected);
 });
 
 test("only credit that ends above the limit is past it", () => {

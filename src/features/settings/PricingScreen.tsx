@@ -3,14 +3,15 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { updateBusiness } from "@/ledger/business/operations";
 import { baseCurrencyIsFixed } from "@/ledger/business/queries";
-import { Banner } from "@/shared/components";
-import { useLedgerOperation, useLedgerQuery, useShop } from "@/shared/data";
+import { useLedgerOperation, useLedgerQuery, useShop, useTrade } from "@/shared/data";
 import { CurrencyField, FormScreen, PercentField, SwitchField, useAppForm } from "@/shared/form";
 import { pricingSchema } from "./validation";
+import { VatConversion } from "./VatConversion";
 
 export function PricingScreen(): ReactElement {
   const { t } = useTranslation();
   const shop = useShop();
+  const { usesVat } = useTrade();
   const update = useLedgerOperation(updateBusiness);
   const { data: currencyFixed } = useLedgerQuery(baseCurrencyIsFixed);
   const includedNow = Boolean(shop.pricesIncludeVat);
@@ -18,8 +19,12 @@ export function PricingScreen(): ReactElement {
     baseCurrency: shop.baseCurrency,
     defaultVat: shop.defaultVat,
     pricesIncludeVat: includedNow,
+    convertPrices: true,
   });
-  const included = useWatch({ control: form.control, name: "pricesIncludeVat" });
+  const [included, defaultVat, converts] = useWatch({
+    control: form.control,
+    name: ["pricesIncludeVat", "defaultVat", "convertPrices"],
+  });
 
   return (
     <FormScreen form={form} title={t("settings.pricing")} icon="percent-outline" onSave={update.run}>
@@ -35,14 +40,16 @@ export function PricingScreen(): ReactElement {
         label={t("settings.defaultVat")}
         hint={t("settings.defaultVatHint")}
       />
-      <SwitchField
-        form={form}
-        name="pricesIncludeVat"
-        label={t("settings.pricesIncludeVat")}
-        hint={t("settings.pricesIncludeVatHint")}
-      />
-      {currencyFixed && included !== includedNow && (
-        <Banner kind="warning" message={t("settings.checkPrices")} />
+      {(usesVat || !!defaultVat) && (
+        <SwitchField
+          form={form}
+          name="pricesIncludeVat"
+          label={t("settings.pricesIncludeVat")}
+          hint={t("settings.pricesIncludeVatHint")}
+        />
+      )}
+      {included !== includedNow && (
+        <VatConversion converts={converts} onChange={(convert) => form.setValue("convertPrices", convert)} />
       )}
     </FormScreen>
   );

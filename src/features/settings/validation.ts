@@ -15,4 +15,5 @@ export const pricingSchema = z.object({
   baseCurrency: rules.choice<string>(),
   defaultVat: rules.percent(),
   pricesIncludeVat: z.boolean(),
+  convertPrices: z.boolean(),
 });

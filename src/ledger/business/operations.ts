@@ -4,6 +4,7 @@ import { withChanges } from "../changes";
 import { checkTermDays } from "../contacts/model";
 import { checkCurrency, type Currency } from "../money/currency";
 import { checkPercent, type Percent } from "../money/units";
+import { convertPricesForVat } from "../prices/selling";
 import { refuse } from "../refusal";
 import { LONGEST_NOTE, optionalText, requiredName } from "../text/fields";
 import { holdsAmounts, loadBusiness } from "./queries";
@@ -15,6 +16,8 @@ export interface BusinessChanges {
   country?: string;
   defaultVat?: Percent;
   pricesIncludeVat?: boolean;
+  /** With a change of that: the sale prices change so that customers pay what they did. */
+  convertPrices?: boolean;
   language?: string;
   alertHour?: number;
   lowStockAlerts?: boolean;
@@ -28,13 +31,16 @@ export interface BusinessChanges {
 }
 
 export const updateBusiness = operation(
-  async ({ sql, business }, changes: BusinessChanges): Promise<void> => {
+  async (writing, { convertPrices, ...changes }: BusinessChanges): Promise<void> => {
+    const { sql, business } = writing;
     const next = withChanges((await loadBusiness(sql)) ?? refuse("notSetUp"), changes);
     if (!Number.isInteger(next.alertHour) || next.alertHour < 0 || next.alertHour > 23) {
       refuse("settingInvalid", { field: "alertHour" });
     }
     if (next.baseCurrency !== business.baseCurrency)
       await rebase(sql, business.baseCurrency, next.baseCurrency);
+    if (convertPrices && flag(Boolean(next.pricesIncludeVat)) !== business.pricesIncludeVat)
+      await convertPricesForVat(writing, business.pricesIncludeVat === 1);
     await sql.run(
       `UPDATE business SET name = ?, base_currency = ?, country = ?, default_vat = ?, prices_include_vat = ?,
        language = ?, alert_hour = ?, low_stock_alerts = ?, address = ?, phone = ?, tax_number = ?, payment_details = ?,

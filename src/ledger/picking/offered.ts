@@ -109,8 +109,7 @@ async function leadingIds(sql: Sql, offer: Offer, { where, params }: Filter): Pr
   return JSON.parse(found?.ids ?? "[]");
 }
 
-/** The products that can be put on a line, at a contact's prices. */
-export const offeredProducts = query(async ({ sql }, offer: Offer): Promise<OfferedPage> => {
+export async function loadOfferedPage(sql: Sql, offer: Offer): Promise<OfferedPage> {
   const filter = filterOf(offer);
   const { leading, shown, ...name } = offer.after ?? {
     ...BEFORE_ALL_NAMES,
@@ -134,4 +133,9 @@ export const offeredProducts = query(async ({ sql }, offer: Offer): Promise<Offe
   const { search, id } = named.at(-1) ?? name;
   const next = named.length < rest ? null : { leading, shown: shown + ranked.length, search, id };
   return { rows, leading, next };
-});
+}
+
+/** The products that can be put on a line, at a contact's prices. */
+export const offeredProducts = query(({ sql }, offer: Offer): Promise<OfferedPage> =>
+  loadOfferedPage(sql, offer),
+);

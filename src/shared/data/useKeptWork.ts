@@ -1,7 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
-import { useStore } from "zustand";
+import { useStore, type StoreApi } from "zustand";
 import type { WorkName } from "@/ledger/work/unfinished";
 import { toast } from "../components/Toast";
 import { i18n } from "../i18n/translator";
@@ -13,6 +13,11 @@ import { createWorkStore, type WorkKind, type WorkState } from "./workStore";
  * is kept in the same transaction; if the screen then stays open, call `discard` to start the next.
  */
 export function useKeptWork<Content>(kind: WorkKind<Content>): WorkState<Content> {
+  return useStore(useWorkStore(kind));
+}
+
+/** The same without following it, for a screen whose parts each follow what they show. */
+export function useWorkStore<Content>(kind: WorkKind<Content>): StoreApi<WorkState<Content>> {
   const book = useBook();
   const client = useQueryClient();
   const [store] = useState(() =>
@@ -27,5 +32,5 @@ export function useKeptWork<Content>(kind: WorkKind<Content>): WorkState<Content
   );
   const focused = useIsFocused();
   useEffect(() => void (focused && store.getState().load()), [store, focused]);
-  return useStore(store);
+  return store;
 }

@@ -1,4 +1,5 @@
 export { AmountSheet } from "./AmountSheet";
 export { Keypad } from "./Keypad";
+export { Meanings } from "./Meanings";
 export { useKeyed } from "./useKeyed";
 export { useKeyedAmount } from "./useKeyedAmount";

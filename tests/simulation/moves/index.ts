@@ -10,6 +10,7 @@ import { PRODUCTS } from "./products";
 import { REMINDERS } from "./reminders";
 import { SAFETY } from "./safety";
 import { STOCK } from "./stock";
+import { TILL } from "./till";
 
 export { SET_UP } from "./business";
 
@@ -26,6 +27,7 @@ export const MOVES = [
   ...REMINDERS,
   ...SAFETY,
   ...STOCK,
+  ...TILL,
 ];
 
 /** Each move as often as its weight says. */

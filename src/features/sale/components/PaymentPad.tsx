@@ -1,125 +1,132 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Amount, Button, Chip, ChipBar, FittedText, Segmented, type IconName } from "@/shared/components";
+import { useStore } from "zustand";
+import { TotalButton } from "@/shared/business/lines";
+import { PaymentCodeButton } from "@/shared/business/paymentCode";
+import { Button, Chip, ChipBar, type IconName } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
 import { space } from "@/shared/theme";
-import type { Cart } from "@/store/cart";
-import type { Checkout } from "../hooks/useCheckout";
-import type { Sale, SaleSheet } from "../hooks/useSale";
+import { useSale } from "../hooks/useSale";
+import type { Till } from "../till";
+import { PayButtons } from "./PayButtons";
+import { SaleWarnings } from "./SaleWarnings";
 
-interface PadProps {
-  sale: Sale;
-  open: (sheet: SaleSheet) => void;
-}
-
-/** How the sale is paid, its total, and Save. */
-export function PaymentPad({ sale, checkout, open }: PadProps & { checkout: Checkout }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { cart, customer, currency, priced } = sale;
-  const vat = priced.totals?.vatTotal;
-
-  function choose(method: Cart["method"]): void {
-    sale.set({ method });
-    if (method === "part") open("payment");
-    if (method === "credit" && !customer) open("customer");
-  }
-
+/** Who buys, how it is paid, the total, and Save. */
+export function PaymentPad({ till, busy }: { till: Till; busy: boolean }): ReactElement {
   return (
-    <View>
-      <Segmented
-        label={t("sale.method")}
-        value={cart.method}
-        onChange={choose}
-        options={[
-          { value: "cash", label: t("sale.methods.cash") },
-          { value: "credit", label: t("sale.methods.credit") },
-          { value: "part", label: t("sale.methods.part") },
-        ]}
-      />
-      <Choices sale={sale} open={open} />
+    <View style={styles.pad}>
+      <SaleWarnings till={till} />
+      <Choices till={till} />
+      <PayButtons till={till} />
       <View style={styles.checkout}>
-        <View accessible role="group" aria-live="polite" testID="sale-total" style={styles.total}>
-          <FittedText variant="caption">
-            {vat ? t("sale.totalWithVat", { vat: format.money(vat, currency) }) : t("common.total")}
-          </FittedText>
-          {priced.totals ? (
-            <Amount variant="title" value={sale.total} currency={currency} />
-          ) : (
-            <FittedText variant="title">–</FittedText>
-          )}
-        </View>
-        <Button
-          label={t("sale.save")}
-          busy={checkout.busy}
-          disabled={cart.lines.length === 0 || !sale.known}
-          onPress={checkout.save}
-          style={styles.save}
-        />
+        <Total till={till} />
+        <SaveButton till={till} busy={busy} />
       </View>
     </View>
   );
 }
 
-function Choices({ sale, open }: PadProps): ReactElement {
+function Total({ till }: { till: Till }): ReactElement {
+  const { priced } = useSale();
+  const { store, open } = till;
+  return (
+    <TotalButton
+      testID="sale-total"
+      priced={priced}
+      onPress={() => store.getState().content.lines.length > 0 && open({ is: "bill" })}
+      style={styles.total}
+    />
+  );
+}
+
+function SaveButton({ till, busy }: { till: Till; busy: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const isEmpty = useStore(till.store, ({ content }) => content.lines.length === 0);
+  return (
+    <Button
+      label={t("sale.save")}
+      busy={busy}
+      disabled={isEmpty}
+      onPress={() => till.setStage("asked")}
+      style={styles.save}
+    />
+  );
+}
+
+function Choices({ till }: { till: Till }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { cart, customer, account, warehouse, currency, typed } = sale;
+  const { counter, warehouse, store, open } = till;
+  const date = useStore(store, ({ content }) => content.date);
 
   const picker = (
-    sheet: SaleSheet,
-    label: string,
+    is: "customer" | "warehouse" | "date",
+    icon: IconName,
     value: string | undefined,
     selected: boolean,
   ): ReactElement => (
     <Chip
       kind="picker"
-      icon={ICONS[sheet]}
-      label={value ?? label}
-      accessibilityLabel={value && t("form.labelled", { label, value })}
+      icon={icon}
+      label={value ?? t(`common.${is}`)}
+      accessibilityLabel={value && t("form.labelled", { label: t(`common.${is}`), value })}
       selected={selected}
-      // What is rarely changed takes little room until it is.
-      iconOnly={!selected && sheet !== "customer"}
-      onPress={() => open(sheet)}
+      onPress={() => open({ is })}
     />
   );
 
-  function paymentLabel(): string {
-    if (typed === null || sale.problem) return t(cart.method === "cash" ? "sale.tendered" : "sale.paidNow");
-    if (cart.method === "cash") return t("sale.changeOf", { amount: format.money(sale.change, currency) });
-    return t("sale.paidOf", { amount: format.money(typed, currency) });
-  }
-
-  const takesMoney = cart.method !== "credit";
   return (
     <ChipBar>
-      {takesMoney && (
-        <Chip icon="cash" label={paymentLabel()} selected={typed !== null} onPress={() => open("payment")} />
-      )}
-      {picker("customer", t("common.customer"), customer?.name, customer !== null)}
-      {takesMoney && picker("account", t("common.account"), account?.name, cart.accountId !== null)}
-      {sale.warehouses.length > 1 &&
-        picker("warehouse", t("common.warehouse"), warehouse?.name, !warehouse?.isDefault)}
-      {picker(
-        "date",
-        t("common.date"),
-        cart.date ? format.date(cart.date) : t("sale.today"),
-        cart.date !== null,
-      )}
+      {picker("customer", "account-outline", counter.customer?.name, counter.customer !== null)}
+      <PaymentChip till={till} />
+      <PaymentCode />
+      {counter.warehouses.length > 1 &&
+        picker("warehouse", "warehouse", warehouse?.name, !warehouse?.isDefault)}
+      {picker("date", "calendar-blank-outline", date ? format.date(date) : t("sale.today"), date !== null)}
     </ChipBar>
   );
 }
 
-const ICONS: Partial<Record<SaleSheet, IconName>> = {
-  customer: "account-outline",
-  account: "wallet-outline",
-  warehouse: "warehouse",
-  date: "calendar-blank-outline",
-};
+/** What goes with the way of paying: the cash given and its change, or what a split has paid. */
+function PaymentChip({ till }: { till: Till }): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { cart, account, currency, tendered, change, problem, total, unpaid } = useSale();
+  const isSplit = cart.method === "part";
+  if (!isSplit && (cart.method === "credit" || account?.kind !== "cash")) return null;
+
+  function wording(): string {
+    if (change > 0 || (tendered !== null && !problem))
+      return t("sale.changeOf", { amount: format.money(change, currency) });
+    return isSplit
+      ? t("sale.paidOf", { amount: format.money(problem ? 0 : total - unpaid, currency) })
+      : t("sale.tendered");
+  }
+  const label = wording();
+  return (
+    <Chip
+      icon="cash"
+      label={label}
+      selected={isSplit || tendered !== null}
+      onPress={() => till.open({ is: isSplit ? "split" : "tendered" })}
+    />
+  );
+}
+
+/** For what is paid other than in cash. A shop with no other account may still be paid by its code. */
+function PaymentCode(): ReactElement | null {
+  const { accounts, tenders, currency } = useSale();
+  const banks = accounts.filter(({ kind }) => kind === "bank");
+  const paid = tenders.find(
+    ({ accountId }) => banks.length === 0 || banks.some(({ id }) => id === accountId),
+  );
+  return paid && paid.amount > 0 ? <PaymentCodeButton amount={paid.amount} currency={currency} /> : null;
+}
 
 const styles = StyleSheet.create({
-  checkout: { flexDirection: "row", alignItems: "center", gap: space.md },
+  pad: { marginTop: -space.sm, marginBottom: -2 },
+  checkout: { flexDirection: "row", alignItems: "center", gap: space.md, paddingTop: space.sm },
   total: { flex: 1 },
   save: { minWidth: "40%", maxWidth: "55%" },
 });

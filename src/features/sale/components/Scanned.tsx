@@ -1,16 +1,18 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Amount, Row, Rows } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
-import type { Sale } from "../hooks/useSale";
+import { useSale } from "../hooks/useSale";
 
-/** Beneath the camera: the item that was added last, and the total so far. */
-export function Scanned({ sale, productId }: { sale: Sale; productId: number | null }): ReactElement | null {
+/** Beneath the camera: the item that was scanned last, and the total so far. */
+export function Scanned(): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const row = sale.priced.rows.findLast(({ line }) => line.productId === productId);
-  if (productId === null || !row) return null;
+  const { priced, total, currency } = useSale();
+  const row = priced.rows.at(-1);
+  const [before] = useState(row?.line);
+  if (!row || row.line === before) return null;
   return (
     <View aria-live="polite">
       <Rows>
@@ -18,11 +20,11 @@ export function Scanned({ sale, productId }: { sale: Sale; productId: number | n
           icon="check"
           tone="success"
           title={row.line.description}
-          meta={t("sale.inCart", { qty: format.qty(row.line.qty) })}
+          meta={t("sale.inCart", { qty: [format.qty(row.line.qty), row.unit].filter(Boolean).join(" ") })}
           pill={
             row.notes.some(({ kind }) => kind === "short") && { label: t("sale.shortPill"), tone: "warning" }
           }
-          value={sale.priced.totals && <Amount value={sale.total} currency={sale.currency} />}
+          value={priced.totals && <Amount value={total} currency={currency} />}
           valueMeta={t("common.total")}
         />
       </Rows>

@@ -1,185 +1,111 @@
-import type { ReactElement } from "react";
+import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions, View } from "react-native";
-import { BEST_SELLERS, bestSellers } from "@/ledger/products/bestSellers";
-import type { Product } from "@/ledger/products/model";
-import { FittedText, Icon, Text, Touchable, type IconName } from "@/shared/components";
-import { useLedgerQuery, useShop } from "@/shared/data";
-import { useFormat } from "@/shared/format/useFormat";
-import { useFreeLimit } from "@/shared/business/pickers";
-import { makeStyles, radius, space } from "@/shared/theme";
-import type { Sale, SaleSheet } from "../hooks/useSale";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { sumOf } from "@/ledger/money/units";
+import { useFreeLimit, type ProductChoice } from "@/shared/business/pickers";
+import { Chips, Text } from "@/shared/components";
+import { size, space } from "@/shared/theme";
+import type { TileChoice } from "../hooks/useTiles";
+import type { Till } from "../till";
+import { ProductTile, TILE_GAP, TILE_HEIGHT, ToolTile } from "./Tile";
 
-const TWO_ROWS_FROM = 600;
-const THREE_ROWS_FROM = 880;
-const NARROWEST = 96;
-const WIDEST = 168;
-const WIDTH_PER_LETTER = 5.5;
-/** With its share of the currency, the separators and the badge. */
-const WIDTH_PER_DIGIT = 18;
+/** Names that are longer than this on average get wider tiles, since they often differ only at the end. */
+const LONG_NAME = 20;
+const NARROWEST = { shortNames: 90, longNames: 112 };
+/** What the header, the search, the basket and the pad take of the screen. */
+const HEIGHT_OF_THE_REST = 400;
+/** Past this many, a search is quicker than a scroll. */
+const MOST_PRODUCTS = 240;
 
 interface TilesProps {
-  sale: Sale;
-  onAdd: (product: Product) => void;
-  open: (sheet: SaleSheet) => void;
+  till: Till;
+  choice: TileChoice;
+  onPick: ProductChoice["onPick"];
 }
 
-/** Best sellers, a tap each, in as many rows as the phone has room for. They scroll sideways. */
-export function Tiles({ sale, onAdd, open }: TilesProps): ReactElement {
-  const styles = useStyles();
+/** Best sellers first, a tap each. They take the room that they need, up to all but the basket's. */
+export function Tiles({ till, choice, onPick }: TilesProps): ReactElement {
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
-  const { data: products } = useLedgerQuery(bestSellers);
-  const rows = 1 + [TWO_ROWS_FROM, THREE_ROWS_FROM].filter((least) => height / fontScale >= least).length;
-
+  const { width, height, fontScale } = useWindowDimensions();
   const withRoom = useFreeLimit("products");
-  const tools = [
-    { icon: "dialpad", label: t("common.amount"), onPress: () => open("amount") },
-    products?.length === BEST_SELLERS
-      ? ({
-          icon: "view-grid-outline",
-          label: t("shell.tabs.products"),
-          onPress: () => open("products"),
-        } as const)
-      : ({
-          icon: "plus",
-          label: t("pickers.new.product"),
-          onPress: () => withRoom(() => open("newProduct")),
-        } as const),
-  ] as const;
+  const [screenfuls, setScreenfuls] = useState(1);
+  const { products, category, setCategory, loadMore } = choice;
+  const { store, terms, counter, open } = till;
+
+  const first = counter.tiles.rows;
+  const hasLongNames = sumOf(first, ({ name }) => name.length) > LONG_NAME * first.length;
+  const narrowest = NARROWEST[hasLongNames ? "longNames" : "shortNames"] * fontScale + TILE_GAP;
+  const columns = Math.max(
+    1,
+    Math.floor((Math.min(width, size.content) - 2 * space.lg + TILE_GAP) / narrowest),
+  );
+  const screenful = columns * (Math.ceil(Math.max(height - HEIGHT_OF_THE_REST, 0) / TILE_HEIGHT) + 1);
+  const wanted = Math.min(screenfuls * screenful, MOST_PRODUCTS);
+
+  const readMore = useEffectEvent(loadMore);
+  useEffect(() => {
+    if (products.length < wanted) readMore();
+  }, [products.length, wanted]);
 
   return (
     <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.columns}
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+        const isNearEnd = contentOffset.y + 2 * layoutMeasurement.height > contentSize.height;
+        if (isNearEnd && products.length >= wanted) setScreenfuls(screenfuls + 1);
+      }}
+      style={styles.tiles}
+      contentContainerStyle={styles.content}
     >
-      {columnsOf(tools, rows).map((column, at) => (
-        <View key={at} style={styles.column}>
-          {column.map((tool) => (
-            <ToolTile key={tool.icon} {...tool} />
-          ))}
-        </View>
-      ))}
-      {columnsOf(products ?? [], rows).map((column, at) => (
-        <View key={at} style={[styles.column, { width: widthFor(column) * fontScale }]}>
-          {column.map((product) => (
-            <ProductTile key={product.id} product={product} sale={sale} onPress={() => onAdd(product)} />
-          ))}
-        </View>
-      ))}
+      {counter.categories.length > 0 && (
+        <Chips
+          label={t("common.category")}
+          value={category}
+          options={[null, ...counter.categories].map((value) => ({ value, label: value ?? t("common.all") }))}
+          onChange={(chosen) => {
+            setCategory(chosen);
+            setScreenfuls(1);
+          }}
+        />
+      )}
+      <View style={styles.grid}>
+        <ToolTile
+          columns={columns}
+          icon="dialpad"
+          label={t("sale.otherItem")}
+          onPress={() => open({ is: "amount" })}
+        />
+        {products
+          .slice(0, wanted)
+          .flatMap((product) =>
+            [undefined, ...product.packs].map((pack) => (
+              <ProductTile
+                key={`${product.id} ${pack?.id}`}
+                {...{ store, terms, columns, product, pack, onPick }}
+              />
+            )),
+          )}
+        {products.length <= wanted && (
+          <ToolTile
+            columns={columns}
+            icon="plus"
+            label={t("pickers.new.product")}
+            onPress={() => withRoom(() => open({ is: "newProduct" }))}
+          />
+        )}
+      </View>
+      {wanted === MOST_PRODUCTS && products.length >= wanted && (
+        <Text variant="meta" align="center">
+          {t("sale.searchForMore")}
+        </Text>
+      )}
     </ScrollView>
   );
 }
 
-const columnsOf = <Tile,>(tiles: readonly Tile[], rows: number): Tile[][] =>
-  Array.from({ length: Math.ceil(tiles.length / rows) }, (_, at) => tiles.slice(at * rows, (at + 1) * rows));
-
-/** Long names often differ only at the end, so their column is wider. So is that of long prices. */
-function widthFor(column: readonly Product[]): number {
-  const widths = column.flatMap(({ name, salePrice }) => [
-    name.length * WIDTH_PER_LETTER,
-    String(salePrice).length * WIDTH_PER_DIGIT,
-  ]);
-  return Math.min(Math.max(NARROWEST, ...widths), WIDEST);
-}
-
-function ToolTile({
-  icon,
-  label,
-  onPress,
-}: {
-  icon: IconName;
-  label: string;
-  onPress: () => void;
-}): ReactElement {
-  const styles = useStyles();
-  return (
-    <Touchable onPress={onPress} style={[styles.tile, styles.tool]}>
-      <Icon name={icon} size={20} />
-      <Text variant="caption" color="secondary" align="center" numberOfLines={2}>
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
-
-function ProductTile({
-  product,
-  sale,
-  onPress,
-}: {
-  product: Product;
-  sale: Sale;
-  onPress: () => void;
-}): ReactElement {
-  const styles = useStyles();
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { baseCurrency } = useShop();
-  const inCart = sale.cart.lines.findLast(({ productId }) => productId === product.id);
-  return (
-    <Touchable
-      repeatable
-      aria-label={t("sale.addProduct", { name: product.name })}
-      onPress={onPress}
-      style={[styles.tile, styles.product, inCart && styles.inCart]}
-    >
-      <Text variant="caption" color="text" numberOfLines={2} style={styles.name}>
-        {product.name}
-      </Text>
-      <View style={styles.figures}>
-        <View style={styles.price}>
-          {sale.currency === baseCurrency && (
-            <FittedText variant="caption" color="accent">
-              {format.money(product.salePrice, baseCurrency)}
-            </FittedText>
-          )}
-        </View>
-        {inCart && (
-          <View style={styles.badge}>
-            <FittedText variant="caption" color="onGradient" align="center">
-              {format.qty(inCart.qty)}
-            </FittedText>
-          </View>
-        )}
-      </View>
-    </Touchable>
-  );
-}
-
-const useStyles = makeStyles(({ colors }) => ({
-  strip: { flexGrow: 0, marginHorizontal: -space.lg },
-  columns: { gap: 6, paddingHorizontal: space.lg },
-  column: { gap: 6 },
-  tile: { minHeight: 60, paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radius.field },
-  tool: {
-    width: 68,
-    flexGrow: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: 2,
-    paddingHorizontal: 2,
-    backgroundColor: colors.sunken,
-  },
-  product: {
-    justifyContent: "space-between",
-    borderWidth: 1,
-    borderColor: colors.accentTile,
-    backgroundColor: colors.accentTile,
-  },
-  inCart: { borderColor: colors.accent },
-  name: { fontSize: 13 },
-  figures: { flexDirection: "row", alignItems: "center", gap: 2 },
-  price: { flex: 1 },
-  badge: {
-    minWidth: 20,
-    maxWidth: "50%",
-    paddingHorizontal: space.xs,
-    marginEnd: -space.xs,
-    borderRadius: radius.round,
-    backgroundColor: colors.gradient[1],
-  },
-}));
+const styles = StyleSheet.create({
+  tiles: { flexGrow: 0, flexShrink: 1 },
+  content: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+  grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -TILE_GAP / 2 },
+});

@@ -1,80 +1,70 @@
-import type { Account } from "@/ledger/accounts/model";
-import { hasSide } from "@/ledger/contacts/model";
-import { contactById, type FoundContact } from "@/ledger/contacts/search";
+import { createContext, useContext } from "react";
+import { useStore } from "zustand";
+import { preferenceOf } from "@/ledger/business/preferences";
+import type { LineFacts } from "@/ledger/documents/lineFacts";
 import type { Currency } from "@/ledger/money/currency";
 import type { Money } from "@/ledger/money/units";
-import type { Warehouse } from "@/ledger/stock/warehouses";
-import { usePricedLines, type ChangeLines, type PricedLines } from "@/shared/business/lines";
-import { useAccountChoice, useWarehouseChoice } from "@/shared/business/pickers";
-import { useLedgerQuery, useShop } from "@/shared/data";
-import type { WorkState } from "@/shared/data/workStore";
+import { paidFromCredit } from "@/ledger/till/counter";
+import { ROUNDING } from "@/ledger/till/settings";
+import { usePricedLines, type LivePrices } from "@/shared/business/lines";
+import { useShop } from "@/shared/data";
 import type { Cart } from "@/store/cart";
-import { settlementOf, type Settlement } from "../settlement";
+import { accountsFor, settlementOf, type Accounts, type Settlement } from "../settlement";
+import type { Till } from "../till";
 
-export type SaleSheet =
-  "products" | "newProduct" | "amount" | "customer" | "account" | "warehouse" | "date" | "payment";
-
-/** The cart, with everything that it refers to as it is now. */
-export interface Sale extends Settlement {
+/** The basket, priced and settled. */
+export interface Sale extends Settlement, Accounts {
   cart: Cart;
-  set: (changes: Partial<Cart>) => void;
-  changeLines: ChangeLines;
-  priced: PricedLines;
+  priced: LivePrices;
   total: Money;
   currency: Currency;
-  /** Null for a walk-in, and for a chosen customer who can no longer be sold to. */
-  customer: FoundContact | null;
-  account: Account | null;
-  warehouse: Warehouse | undefined;
-  warehouses: Warehouse[];
-  /** What the cart chose that has since been deleted or archived. */
-  gone: ("contactId" | "warehouseId")[];
-  /** False while any of these is still being read. */
+  /** The part of what is unpaid that the customer's own credit covers. */
+  fromCredit: Money;
+  /** False while the customer or a price is still being read. */
   known: boolean;
-  /** Set when one of them could not be read. It reads them again. */
-  retry: (() => void) | null;
 }
 
-export function useSale({ content: cart, change }: WorkState<Cart>): Sale {
-  const { baseCurrency, pricesIncludeVat } = useShop();
-  const chosen = cart.contactId !== null;
-  const contactRead = useLedgerQuery(contactById, cart.contactId ?? 0, {
-    enabled: chosen,
-    keepPrevious: false,
-  });
-  const contact = chosen ? contactRead.data : null;
-  const customer = contact && !contact.archived && hasSide(contact.type, "sale") ? contact : null;
-  const currency = customer?.currency ?? baseCurrency;
-  const { account, read: accountsRead } = useAccountChoice(cart.accountId, currency);
-  const { warehouse, warehouses, read: warehousesRead } = useWarehouseChoice(cart.warehouseId);
-  const priced = usePricedLines(cart.lines, {
-    side: "sale",
-    currency,
-    contactId: customer?.id ?? null,
-    pricesIncludeVat: pricesIncludeVat === 1,
-    leavingWarehouseId: warehouse?.id,
-  });
+export const SaleContext = createContext<Sale | null>(null);
+
+export function useSale(): Sale {
+  const sale = useContext(SaleContext);
+  if (!sale) throw new Error("useSale needs the till above it");
+  return sale;
+}
+
+/** Works the sale out, once for each change of the cart. */
+export function useLiveSale({ store, counter, terms, warehouse }: Till, atHand: LineFacts): Sale {
+  const shop = useShop();
+  const cart = useStore(store, ({ content }) => content);
+  const { currency, pricesIncludeVat } = terms;
+  const { accountId, method, bill } = cart;
+  const choice = accountsFor(counter.accounts, currency, accountId);
+  const rounding = currency === shop.baseCurrency ? preferenceOf(shop, ROUNDING) : null;
+  const isRounded = rounding?.of === "all" || (method === "cash" && choice.account?.kind === "cash");
+  const roundTo = isRounded ? rounding?.step : undefined;
+  const { contactId } = counter.dealing;
+  const priced = usePricedLines(
+    cart.lines,
+    {
+      side: "sale",
+      currency,
+      contactId,
+      pricesIncludeVat,
+      leavingWarehouseId: warehouse?.id,
+      bill: { ...bill, roundTo },
+    },
+    atHand,
+  );
   const total = priced.totals?.total ?? 0;
-
-  const failed = [contactRead, accountsRead, warehousesRead].filter((read) => read.isLoadingError);
-  const gone: Sale["gone"] = [];
-  if (chosen && contact !== undefined && !customer) gone.push("contactId");
-  if (warehouse && warehouse.id !== (cart.warehouseId ?? warehouse.id)) gone.push("warehouseId");
-
+  const settlement = settlementOf(cart, total, choice);
   return {
-    ...settlementOf(cart, total, currency),
+    ...settlement,
+    ...choice,
     cart,
-    set: (changes) => change((last) => ({ ...last, ...changes })),
-    changeLines: (update) => change((last) => ({ ...last, lines: update(last.lines) })),
     priced,
     total,
     currency,
-    customer,
-    account: account ?? null,
-    warehouse,
-    warehouses,
-    gone,
-    known: priced.known && contact !== undefined && account !== undefined && warehouse !== undefined,
-    retry: failed.length > 0 ? () => failed.forEach((read) => void read.refetch()) : null,
+    fromCredit: counter.customer ? paidFromCredit(counter.customer, settlement.unpaid) : 0,
+    known: priced.known && counter.askedFor === cart.contactId,
   };
 }

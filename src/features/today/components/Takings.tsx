@@ -1,8 +1,9 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Takings } from "@/ledger/today/queries";
-import { Amount, Card, FittedText, Summary, Text } from "@/shared/components";
+import { Amount, Card, FittedText, Icon, Summary, Text, Touchable } from "@/shared/components";
 import { useShop } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { makeStyles, space } from "@/shared/theme";
@@ -20,7 +21,7 @@ export function TakingsHero({ takings }: { takings: readonly Takings[] | undefin
   );
 
   const column = (figure: "sold" | "received", caption: string): ReactElement => (
-    <View accessible role="group" testID={figure} style={styles.column}>
+    <View testID={figure} style={styles.column}>
       <Text variant="caption" color="onGradient" align="center">
         {caption}
       </Text>
@@ -31,11 +32,16 @@ export function TakingsHero({ takings }: { takings: readonly Takings[] | undefin
   );
 
   return (
-    <View style={styles.columns}>
+    <Touchable
+      accessibilityHint={t("sale.day.open")}
+      onPress={() => router.navigate("/sale/day")}
+      style={styles.columns}
+    >
       {column("sold", main.saleCount > 0 ? t("today.sales", { count: main.saleCount }) : t("today.sold"))}
       <View style={styles.divider} />
       {column("received", t("today.received"))}
-    </View>
+      <Icon name="chevron-right" color="onGradient" />
+    </Touchable>
   );
 }
 
@@ -60,7 +66,7 @@ export function OtherTakings({ takings }: { takings: readonly Takings[] }): Reac
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  columns: { flexDirection: "row", gap: space.md },
+  columns: { flexDirection: "row", alignItems: "center", gap: space.sm, marginEnd: -space.sm },
   column: { flex: 1, alignItems: "center" },
-  divider: { width: 1, backgroundColor: colors.glass },
+  divider: { width: 1, alignSelf: "stretch", backgroundColor: colors.glass },
 }));

@@ -29,10 +29,9 @@ export const LineRow = memo(function LineRow({ row, pricing, actions, beneath }:
   const isPriced = shows !== "quantities";
 
   function eachText(): string | null {
-    if (!isPriced || unitPrice === null) return unit;
+    if (!isPriced || unitPrice === null || (line.qty === ONE_UNIT && discount === 0)) return unit;
     const price = format.money(unitPrice, currency);
-    if (unit) return t("lines.perUnit", { price, unit });
-    return line.qty !== ONE_UNIT || discount > 0 ? t("lines.each", { price }) : null;
+    return unit ? t("lines.perUnit", { price, unit }) : t("lines.each", { price });
   }
   const each = eachText();
 

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Totals } from "@/ledger/documents/totals";
 import { Amount, Banner, Card, Detail, Divider } from "@/shared/components";
+import { useTrade } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import type { PricedLines, LineSetting } from "./preview";
 import { totalProblem } from "./useLineMessages";
@@ -18,6 +19,7 @@ export function LineTotals({ priced }: { priced: Totalled }): ReactElement {
   const format = useFormat();
   const { totals, bands, pricing } = priced;
   const { currency } = pricing;
+  const showsVat = useTrade().usesVat || bands.some(({ vatRate }) => vatRate > 0);
   if (!totals) return <Banner kind="error" message={totalProblem(t, priced.refusal)} />;
   return (
     <Card testID="totals">
@@ -27,18 +29,21 @@ export function LineTotals({ priced }: { priced: Totalled }): ReactElement {
           value={<Amount value={-totals.amountOff} currency={currency} />}
         />
       )}
-      <Detail label={t("lines.net")} value={<Amount value={totals.subtotal} currency={currency} />} />
-      {bands.map(({ vatRate, net, vat }) => (
-        <Detail
-          key={vatRate}
-          label={t("lines.vatOn", { rate: format.percent(vatRate), net: format.money(net, currency) })}
-          value={<Amount value={vat} currency={currency} />}
-        />
-      ))}
+      {showsVat && (
+        <Detail label={t("lines.net")} value={<Amount value={totals.subtotal} currency={currency} />} />
+      )}
+      {showsVat &&
+        bands.map(({ vatRate, net, vat }) => (
+          <Detail
+            key={vatRate}
+            label={t("lines.vatOn", { rate: format.percent(vatRate), net: format.money(net, currency) })}
+            value={<Amount value={vat} currency={currency} />}
+          />
+        ))}
       {totals.rounding !== 0 && (
         <Detail label={t("lines.rounding")} value={<Amount value={totals.rounding} currency={currency} />} />
       )}
-      <Divider />
+      {(showsVat || totals.amountOff > 0 || totals.rounding !== 0) && <Divider />}
       <Detail
         strong
         label={t("common.total")}

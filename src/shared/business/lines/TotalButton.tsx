@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { totalsOf } from "@/ledger/documents/totals";
 import { Amount, FittedText, Icon, Touchable } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
 import { space } from "@/shared/theme";
-import type { PricedLines } from "./preview";
+import { fullTotal, type PricedLines } from "./preview";
 
 interface TotalButtonProps {
   priced: PricedLines;
@@ -19,14 +18,13 @@ interface TotalButtonProps {
 export function TotalButton({ priced, onPress, style, testID }: TotalButtonProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { totals, rows, pricing } = priced;
+  const { totals, pricing } = priced;
   const { currency } = pricing;
 
   function caption(): string {
     if (!totals) return t("common.total");
     const { total, amountOff, rounding, vatTotal } = totals;
-    const full =
-      amountOff > 0 || rounding ? totalsOf(rows.flatMap(({ amounts }) => amounts ?? [])).total : total;
+    const full = amountOff > 0 || rounding ? fullTotal(priced) : total;
     if (full !== total)
       return t(amountOff > 0 ? "lines.totalWas" : "lines.totalRounded", {
         amount: format.money(full, currency),

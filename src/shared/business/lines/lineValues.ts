@@ -10,7 +10,7 @@ import type { LineTerms } from "@/ledger/documents/totals";
 import { NO_PRICE, type UnitPrice } from "@/ledger/money/unitPrice";
 import { checkSigned, HUNDRED_PERCENT, type Money, type Percent, type Quantity } from "@/ledger/money/units";
 import { qtyWorth } from "@/ledger/picking/portion";
-import { attempted, Refusal } from "@/ledger/refusal";
+import { unlessRefused } from "@/ledger/refusal";
 
 /** The numbers of a line's sheet. An empty or unreadable field is null. */
 export interface Figures {
@@ -46,14 +46,9 @@ export interface SavedLine extends LineTerms, Pick<LineValues, "description" | "
 /** What a typed total changes: the quantity of goods that are sold by the sum, and otherwise the price. */
 export type TotalSets = "qty" | "unitPrice";
 
-function orNull<Value>(work: () => Value): Value | null {
-  const value = attempted(work);
-  return value instanceof Refusal ? null : value;
-}
-
 export function totalOf({ qty, unitPrice, discount }: Omit<Figures, "total">): Money | null {
   if (qty === null || unitPrice === null) return null;
-  return orNull(() => checkSigned(amountAt(qty, { unitPrice, discount: discount ?? 0 }), "unitPrice"));
+  return unlessRefused(() => checkSigned(amountAt(qty, { unitPrice, discount: discount ?? 0 }), "unitPrice"));
 }
 
 /** The figure that follows from the typed total and the others. Empty while one of those is missing. */
@@ -62,12 +57,12 @@ export function fromTotal({ qty, unitPrice, discount, total }: Figures, sets: To
   if (total === null || total < 0 || off < 0 || off >= HUNDRED_PERCENT) return {};
   if (sets === "unitPrice") return qty && qty > 0 ? { unitPrice: priceForAmount(total, qty, off) } : {};
   const price = unitPrice && netPrice({ unitPrice, discount: off });
-  return price && price !== NO_PRICE && total > 0 ? { qty: orNull(() => qtyWorth(total, price)) } : {};
+  return price && price !== NO_PRICE && total > 0 ? { qty: unlessRefused(() => qtyWorth(total, price)) } : {};
 }
 
 /** The terms that reach a typed total which the price alone misses. */
 export function exactTerms(figures: Figures): UsualPrice | null {
   const { qty, discount, total } = figures;
   const isMissed = totalOf(figures) !== total && fromTotal(figures, "unitPrice").unitPrice;
-  return isMissed && qty && total ? orNull(() => termsForAmount(total, qty, discount ?? 0)) : null;
+  return isMissed && qty && total ? unlessRefused(() => termsForAmount(total, qty, discount ?? 0)) : null;
 }

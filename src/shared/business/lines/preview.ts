@@ -14,14 +14,14 @@ import {
   type ShopTerms,
   type UsualPrice,
 } from "@/ledger/documents/pricing";
-import { vatByRate, type VatBand } from "@/ledger/documents/totals";
+import { totalsOf, vatByRate, type VatBand } from "@/ledger/documents/totals";
 import type { Currency } from "@/ledger/money/currency";
 import { NO_PRICE, type UnitPrice } from "@/ledger/money/unitPrice";
 import { ONE_UNIT, type Money, type Percent, type Quantity } from "@/ledger/money/units";
 import { qtyWorth, unitsIn } from "@/ledger/picking/portion";
 import { priceOnSide } from "@/ledger/products/model";
 import type { ContactRef } from "@/ledger/references";
-import { attempted, Refusal } from "@/ledger/refusal";
+import { attempted, Refusal, unlessRefused } from "@/ledger/refusal";
 import type { StockLevel } from "@/ledger/stock/levels";
 import { shortagesOf } from "@/ledger/stock/shortages";
 import type { Line } from "./model";
@@ -123,7 +123,7 @@ function lastTimeOf(
 }
 
 const portionIsFair = (amount: Money, qty: Quantity, price: UnitPrice): boolean =>
-  price !== NO_PRICE && attempted(() => qtyWorth(amount, price)) === qty;
+  price !== NO_PRICE && unlessRefused(() => qtyWorth(amount, price)) === qty;
 
 interface LineTermsNow extends PriceTerms, Pick<LineSetting, "shows"> {}
 
@@ -146,7 +146,6 @@ function previewLine(line: Line, found: ProductFacts | null | undefined, terms: 
     attempted(() =>
       priceLine({ ...line, unitPrice, discount, vatRate }, { ...terms, product: () => product }),
     );
-  const units = attempted(() => unitsIn({ pack: line.pack, qty: line.qty }));
 
   const notes: LineNote[] = [];
   if (usual?.unitPrice === NO_PRICE) notes.push({ kind: "noPrice" });
@@ -164,7 +163,7 @@ function previewLine(line: Line, found: ProductFacts | null | undefined, terms: 
     vatRate,
     discount,
     amounts: priced instanceof Refusal ? null : priced,
-    units: units instanceof Refusal ? null : units,
+    units: unlessRefused(() => unitsIn({ pack: line.pack, qty: line.qty })),
     lastTime: unitPrice && !shows ? lastTimeOf(line, product, { unitPrice, discount }, terms) : undefined,
     problem: found === null && shows ? "deleted" : isBarred ? "archived" : problemOf(priced),
     notes,
@@ -221,12 +220,24 @@ function shortRow(row: PricedLine, warehouseId: number, here: Quantity): PricedL
   return short;
 }
 
-/** The terms on which the lines of a setting are priced. */
-export const termsOf = (
+const termsOf = (
   shop: ShopTerms,
   { side, currency, pricesIncludeVat }: LineSetting,
   contact: ContactRef | null,
 ): PriceTerms => ({ ...termsFor(shop, side, contact), currency, pricesIncludeVat });
+
+/** The lines that have an amount, before anything is taken off the bill. */
+export const countedLines = ({ rows }: Pick<PricedLines, "rows">): DocumentLine[] =>
+  rows.flatMap(({ amounts }) => amounts ?? []);
+
+export const fullTotal = (priced: PricedLines): Money =>
+  unlessRefused(() => totalsOf(countedLines(priced)).total) ?? 0;
+
+/** A supplier's total is a fact of their paper, so it stands while its lines are put right. */
+export function agreedTotal(priced: PricedLines, total: Money): TypedBill {
+  const { side, currency } = priced.pricing;
+  return { total, currency, agreedOn: side === "sale" ? fullTotal(priced) : undefined };
+}
 
 /** What the ledger will make of the lines, with a problem in place of each refusal. `facts` may still lack the newest. */
 export function previewLines(
@@ -242,10 +253,9 @@ export function previewLines(
     productId === null ? undefined : facts?.products[productId];
   const plain = lines.map((line) => rowOf(line, productOf(line), terms, termsKey));
   const rows = leavingWarehouseId === undefined ? plain : withShortages(plain, leavingWarehouseId);
-  const counted = rows.flatMap(({ amounts }) => amounts ?? []);
+  const counted = countedLines({ rows });
 
-  const asked = attempted(() => billFor(pricing.bill ?? {}, counted, pricing.currency));
-  const bill = asked instanceof Refusal ? {} : asked;
+  const bill = unlessRefused(() => billFor(pricing.bill ?? {}, counted, pricing.currency)) ?? {};
   const whole = attempted(() => applyBill(counted, bill, pricesIncludeVat));
   const totals = whole instanceof Refusal ? null : whole;
   const inputOf = ({ line, unit, unitPrice, vatRate, discount }: PricedLine): LineInput => ({

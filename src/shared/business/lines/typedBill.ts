@@ -25,14 +25,12 @@ export type TypedBill = z.infer<typeof billSchema>;
  * something away ends the agreement.
  */
 export function billFor(typed: TypedBill, lines: readonly DocumentLine[], currency: Currency): Bill {
-  const { agreedOn, currency: typedIn = currency, total, off, ...anyCurrency } = typed;
-  if (typedIn !== currency) return anyCurrency;
-  if (total === undefined) return off === undefined ? anyCurrency : { ...anyCurrency, off };
-  const added = agreedOn === undefined ? 0 : totalsOf(lines).total - agreedOn;
-  if (added < 0) return anyCurrency;
-  const full = total + added;
-  return {
-    total:
-      added > 0 && typed.roundTo ? Math.min(roundedTo(full, typed.roundTo), totalsOf(lines).total) : full,
-  };
+  const { agreedOn, currency: typedIn = currency, total, off, offPercent } = typed;
+  const full = totalsOf(lines).total;
+  // A small sale is never rounded away.
+  const roundTo = typed.roundTo && 2 * full >= typed.roundTo ? typed.roundTo : undefined;
+  const added = full - (agreedOn ?? full);
+  if (typedIn !== currency || added < 0) return { offPercent, roundTo };
+  if (total === undefined) return { off, offPercent, roundTo };
+  return { total: added > 0 && roundTo ? Math.min(roundedTo(total + added, roundTo), full) : total + added };
 }

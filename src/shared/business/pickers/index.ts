@@ -4,6 +4,7 @@ export { ContactSheet } from "./ContactSheet";
 export { LabelField } from "./LabelField";
 export { NewProductSheet } from "./NewProductSheet";
 export { ProductKindField, SalePriceField } from "./ProductBasics";
+export type { ProductChoice } from "./productChoice";
 export { ProductResults } from "./ProductResults";
 export { ProductSearchBar } from "./ProductSearchBar";
 export { ProductSheet } from "./ProductSheet";

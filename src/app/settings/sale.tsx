@@ -1,0 +1,1 @@
+export { SaleSettingsScreen as default } from "@/features/settings/SaleSettingsScreen";
