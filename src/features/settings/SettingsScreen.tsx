@@ -39,6 +39,12 @@ export function SettingsScreen(): ReactElement {
             onPress={() => router.navigate("/settings/pricing")}
           />
           <Row
+            icon="cart-outline"
+            title={t("sale.title")}
+            meta={t("sale.settings.summary")}
+            onPress={() => router.navigate("/settings/sale")}
+          />
+          <Row
             icon="qrcode"
             title={t("payments.code.title")}
             meta={t("payments.code.settingsHint")}
