@@ -119,13 +119,16 @@ export class Pages {
   }
 
   /**
-   * A page lists its cells, and they also lie end to end up to its last byte. Either may be damaged, so where they
-   * do lie so, that corrects the list.
+   * A page lists its cells, and they also lie end to end up to its last byte. That corrects a list whose cells do not
+   * account for the page.
    */
   private placesOfCells(bytes: Uint8Array, start: number, kind: Kind): number[] {
     const list = start + (kind.isLeaf ? 8 : 12);
     const length = Math.min(unsigned(bytes, start + 3, 2), this.pageBytes / 6);
     const listed = new Set(Array.from({ length }, (_, at) => unsigned(bytes, list + 2 * at, 2)));
+
+    const inCells = [...listed].reduce((sum, place) => sum + this.cellBytes(bytes, place, kind), 0);
+    if (inCells === this.bytesInUse(bytes, start)) return [...listed];
 
     const lying = new Set<number>();
     let gap = unsigned(bytes, start + 1, 2);
@@ -145,6 +148,18 @@ export class Pages {
     const unlisted = [...lying].filter((each) => !listed.has(each));
     const corrected = [...listed].flatMap((each) => (lying.has(each) ? each : (unlisted.pop() ?? [])));
     return [...corrected, ...unlisted.reverse()];
+  }
+
+  /** By the page's header: its content, less the gaps in that. */
+  private bytesInUse(bytes: Uint8Array, start: number): number {
+    let used = this.pageBytes - unsigned(bytes, start + 5, 2) - unsigned(bytes, start + 7, 1);
+    for (
+      let gap = unsigned(bytes, start + 1, 2), last = 0;
+      gap > last;
+      [last, gap] = [gap, unsigned(bytes, gap, 2)]
+    )
+      used -= unsigned(bytes, gap + 2, 2);
+    return used;
   }
 
   private cellBytes(bytes: Uint8Array, place: number, { hasRowids, isLeaf }: Kind): number {
