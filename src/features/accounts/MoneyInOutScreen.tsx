@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { z } from "zod";
+import { wouldBeAdvance } from "@/ledger/accounts/advance";
 import { categoriesToOffer, isBuiltInCategory } from "@/ledger/accounts/categories";
 import { paymentToCorrect } from "@/ledger/accounts/correction";
 import { contactById } from "@/ledger/contacts/search";
@@ -118,8 +119,10 @@ function MoneyFields({ start, replaced, isExpense }: MoneyFieldsProps): ReactEle
   const { account } = useAccountChoice(accountId, contact?.currency);
   const move = { direction, amount: amount ?? 0 };
   const currency = contact?.currency ?? account?.currency ?? replaced?.currency ?? baseCurrency;
-  const mayHoldVat = (usesVat || !!replaced?.vat) && direction === "out" && contactId === null;
-  const statesVat = mayHoldVat && (category !== "vat" || !!replaced?.vat);
+  const mayBeExpense = contact
+    ? wouldBeAdvance({ direction, contactId, side }, contact.payable)
+    : direction === "out" && contactId === null;
+  const statesVat = mayBeExpense && (!!replaced?.vat || (usesVat && category !== "vat"));
 
   async function save(values: z.output<typeof moneySchema>): Promise<number> {
     const entered = { ...values, vat: statesVat ? statedVat(values, defaultVat) : 0 };

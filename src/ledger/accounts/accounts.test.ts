@@ -253,6 +253,6 @@ test("money to a supplier who is owed nothing can be an expense in their name", 
   expect([0, -1, 1].map((owed) => wouldBeAdvance(payment, owed))).toEqual([true, true, false]);
   expect(wouldBeAdvance({ ...payment, depositFor: 1 }, 0)).toBe(false);
   expect(asExpense(payment, "Mill").note).toBe("Mill · Oil");
-  await recordPayment(book, asExpense(payment, "Mill"));
-  expect(await earnings(book, JANUARY)).toMatchObject([{ expenses: 9_00 }]);
+  await recordPayment(book, asExpense({ ...payment, vat: 1_50 }, "Mill"));
+  expect(await earnings(book, JANUARY)).toMatchObject([{ expenses: 7_50 }]);
 });

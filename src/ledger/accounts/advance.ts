@@ -4,13 +4,18 @@ import { LONGEST_NOTE } from "../text/fields";
 
 /** Money out to a supplier who is owed nothing stays with them as an advance, and is in no expense. */
 export const wouldBeAdvance = (
-  { direction, contactId, side, depositFor }: PaymentInput,
+  {
+    direction,
+    contactId,
+    side,
+    depositFor,
+  }: Pick<PaymentInput, "direction" | "contactId" | "side" | "depositFor">,
   owed: Money,
 ): boolean => direction === "out" && !!contactId && side === "purchase" && !depositFor && owed <= 0;
 
 /** An expense has no contact, so the supplier's name goes into its note. */
 export function asExpense(payment: PaymentInput, supplierName: string): PaymentInput {
-  const { accountId, direction, amount, date, category } = payment;
+  const { accountId, direction, amount, date, category, vat } = payment;
   const note = [supplierName, payment.note].filter(Boolean).join(" · ");
   return {
     accountId,
@@ -18,6 +23,7 @@ export function asExpense(payment: PaymentInput, supplierName: string): PaymentI
     amount,
     date,
     category,
+    vat,
     note: note.length > LONGEST_NOTE ? payment.note : note,
   };
 }

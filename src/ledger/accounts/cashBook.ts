@@ -2,9 +2,7 @@ import { one, type Sql } from "@/database/sql";
 import { query } from "../book";
 import { monthOf, type IsoMonth, type Period } from "../dates/calendar";
 import { ACCOUNT_ROWS, type AccountLine, type AccountRow } from "./lines";
-import type { Account } from "./model";
-import { loadFlow, type AccountPeriod, type DayFlow, type Flow, type PeriodFlow } from "./period";
-import { loadAccount } from "./queries";
+import { loadFlow, type AccountFlow, type AccountPeriod, type DayFlow, type Flow } from "./period";
 
 /** What one line of a cash book stands for. */
 export type Grain = "payment" | "day" | "month";
@@ -13,8 +11,7 @@ export type Grain = "payment" | "day" | "month";
 const MOST_LINES = { pdf: 5000, text: 400 } as const;
 export type CashBookForm = keyof typeof MOST_LINES;
 
-export interface CashBookOutline extends PeriodFlow {
-  account: Account;
+export interface CashBookOutline extends AccountFlow {
   period: Period;
   /** The finest that fits each form. */
   grains: Record<CashBookForm, Grain>;
@@ -28,8 +25,7 @@ export type CashBook = Omit<CashBookOutline, "grains"> &
   );
 
 async function outline(sql: Sql, { accountId, from, to }: AccountPeriod): Promise<CashBookOutline> {
-  const account = await loadAccount(sql, accountId);
-  const flow = await loadFlow(sql, account, { from, to });
+  const flow = await loadFlow(sql, { accountId, from, to });
   const { payments } = await one<{ payments: number }>(
     sql,
     `SELECT count(*) AS payments FROM (
@@ -39,7 +35,7 @@ async function outline(sql: Sql, { accountId, from, to }: AccountPeriod): Promis
   const grainFor = (most: number): Grain =>
     payments <= most ? "payment" : flow.days.length <= most ? "day" : "month";
   const grains = { pdf: grainFor(MOST_LINES.pdf), text: grainFor(MOST_LINES.text) };
-  return { ...flow, account, period: { from, to }, grains };
+  return { ...flow, period: { from, to }, grains };
 }
 
 function byMonth(days: readonly DayFlow[]): (Flow & { month: IsoMonth })[] {

@@ -1,9 +1,8 @@
-import { first, type Sql } from "@/database/sql";
+import type { Sql } from "@/database/sql";
 import { query } from "../book";
 import { AFTER_ALL_DATES, type IsoDate } from "../dates/calendar";
 import type { Money } from "../money/units";
 import { PAGE_SIZE, pageOf, type Page } from "../paging";
-import { refuse } from "../refusal";
 import { ACCOUNT_ROWS, type AccountLine, type AccountRow } from "./lines";
 import { ACCOUNT_COLUMNS } from "./model";
 import { movedAfter } from "./period";
@@ -33,16 +32,8 @@ interface PaymentsInput {
 const IS_SUPERSEDED = `m.kind = 'difference' AND m.voided AND NOT EXISTS (
   SELECT 1 FROM account_counts c WHERE c.account_id = m.account_id AND c.date = m.date AND c.payment_id = m.id)`;
 
-/** The place just after a day's last payment. */
-async function endOfDay(sql: Sql, accountId: number, date: IsoDate): Promise<PaymentCursor> {
-  const found = await first<{ balance: Money }>(
-    sql,
-    `SELECT balance - ${movedAfter("$accountId", "$date")} AS balance
-     FROM (SELECT ${ACCOUNT_COLUMNS} FROM accounts a WHERE a.id = $accountId)`,
-    { accountId, date },
-  );
-  return { date, id: Number.MAX_SAFE_INTEGER, ...(found ?? refuse("notFound")) };
-}
+const CLOSING_BALANCE = `(SELECT balance - ${movedAfter("$accountId", "$date")}
+  FROM (SELECT ${ACCOUNT_COLUMNS} FROM accounts a WHERE a.id = $accountId))`;
 
 /** For each row, the sum of the payments between it and the one above, which a search has left out. */
 async function skippedAbove(sql: Sql, accountId: number, start: Place, rows: Place[]): Promise<Money[]> {
@@ -70,20 +61,22 @@ export const accountPayments = query(
     { sql },
     { accountId, to, search, after }: PaymentsInput,
   ): Promise<Page<AccountLine, PaymentCursor>> => {
-    const start = after ?? (await endOfDay(sql, accountId, to ?? AFTER_ALL_DATES));
+    const start = after ?? { date: to ?? AFTER_ALL_DATES, id: Number.MAX_SAFE_INTEGER };
     const from = search?.from ?? "";
     const match =
       search &&
       (await matchingPayments(sql, await loadAccount(sql, accountId), { from, to: start.date }, search));
-    const rows = await sql.all<AccountRow>(
-      `${ACCOUNT_ROWS} AND m.date <= $date AND (m.date < $date OR m.id < $id) AND NOT (${IS_SUPERSEDED})
-         AND ${match?.where ?? "1"}
-       ORDER BY m.date DESC, m.id DESC LIMIT ${PAGE_SIZE}`,
+    const rows = await sql.all<AccountRow & { closing: Money }>(
+      `SELECT *, ${after ? "0" : CLOSING_BALANCE} AS closing FROM (
+         ${ACCOUNT_ROWS} AND m.date <= $date AND (m.date < $date OR m.id < $id) AND NOT (${IS_SUPERSEDED})
+           AND ${match?.where ?? "1"}
+         ORDER BY m.date DESC, m.id DESC LIMIT ${PAGE_SIZE}
+       ) ORDER BY date DESC, id DESC`,
       { accountId, from, date: start.date, id: start.id, ...match?.params },
     );
     const skipped = match ? await skippedAbove(sql, accountId, start, rows) : [];
 
-    let { balance } = start;
+    let balance = after?.balance ?? rows[0]?.closing ?? 0;
     const lines = rows.map((row, at) => {
       const line = { ...row, balance: balance - (skipped[at] ?? 0) };
       balance = line.balance - row.effect;

@@ -17,17 +17,14 @@ export interface AccountDetails extends Account {
   lastCountOn: IsoDate | null;
 }
 
-/** Null stands for the default account. */
+/** Selects the `AccountDetails` of `$id`, where null stands for the default account. */
+export const ACCOUNT_DETAILS = `SELECT *, firstPaymentOn IS NOT NULL AS isUsed FROM (
+  SELECT ${ACCOUNT_COLUMNS}, (SELECT min(date) FROM payments WHERE account_id = a.id) AS firstPaymentOn,
+    ${lastCountOf("a.id")} AS lastCountOn
+  FROM accounts a WHERE coalesce(a.id = $id, a.is_default))`;
+
 export async function loadAccount(sql: Sql, id: number | null): Promise<AccountDetails> {
-  const account = await first<AccountDetails>(
-    sql,
-    `SELECT *, firstPaymentOn IS NOT NULL AS isUsed FROM (
-       SELECT ${ACCOUNT_COLUMNS}, (SELECT min(date) FROM payments WHERE account_id = a.id) AS firstPaymentOn,
-         ${lastCountOf("a.id")} AS lastCountOn
-       FROM accounts a WHERE coalesce(a.id = ?, a.is_default))`,
-    [id],
-  );
-  return account ?? refuse("notFound");
+  return (await first<AccountDetails>(sql, ACCOUNT_DETAILS, { id })) ?? refuse("notFound");
 }
 
 export const accountDetails = query(({ sql }, id: number | null): Promise<AccountDetails> =>

@@ -20,5 +20,5 @@ export async function askIfExpense(
     })),
   });
   if (answer === null) refuse("expenseOrAdvance");
-  return answer === "expense" ? asExpense(payment, name) : payment;
+  return answer === "expense" ? asExpense(payment, name) : { ...payment, vat: 0 };
 }
