@@ -1,14 +1,7 @@
 import { addDebtor, pay } from "../tests/support/debtors";
 import { countTaps, expect, expectAccessible, openApp, setToday, test } from "./support";
+import { watchLinks } from "./support/links";
 import { button, tap } from "./support/steps";
-
-/** Notes the links that the app opens, in place of WhatsApp. */
-async function watchLinks(page) {
-  const links: URL[] = [];
-  await page.exposeFunction("noteLink", (link) => links.push(new URL(link)));
-  await page.addInitScript("window.open = (link) => void window.noteLink(link)");
-  return links;
-}
 
 const message = (page) => page.getByRole("textbox", { name: "Message" });
 
@@ -44,6 +37,7 @@ test("a reminder reaches WhatsApp in 3 taps from Today, and Collections remember
   await page.reload();
   await expect(button(page, /^Ann & Co.*Reminded 3 days ago/)).toBeVisible();
   await page.goto("/contacts/1");
+  await page.getByRole("radio", { name: "Reminders" }).click();
   await expect(button(page, /Opened in WhatsApp.*Mar 16, 2026.*\$450\.00/)).toBeVisible();
 });
 
@@ -95,6 +89,7 @@ test("an edited message becomes the owner's wording for other customers, until i
   await openApp(page, { prepare: lateCustomers, route: "/remind/4" });
   await message(page).fill("Hi Di, $200.00 please. Corner Shop");
   await page.getByRole("switch", { name: "List open invoices" }).click();
+  await message(page).fill((await message(page).inputValue()).replace("Open invoices", "Bills"));
   await tap(page, /Keep as my wording/);
   await expect(page.getByRole("textbox", { name: "My wording" })).toHaveValue(
     "Hi {name}, {amount} please. {business}",

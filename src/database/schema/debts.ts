@@ -79,6 +79,7 @@ export const DEBTS: SchemaPart = {
     CREATE INDEX deposits ON entries (job_id) WHERE job_id IS NOT NULL;
     CREATE INDEX unused_deposits ON entries (contact_id, side) WHERE job_id IS NOT NULL AND open < 0;
     CREATE INDEX write_offs ON entries (date) WHERE kind = 'writeOff';
+    CREATE INDEX write_offs_by_contact ON entries (contact_id, side) WHERE kind = 'writeOff';
     CREATE INDEX open_entries ON entries (contact_id, side, date) WHERE open <> 0;
     CREATE INDEX open_debts ON entries (side, currency, due_date, contact_id, open, kind) WHERE open > 0;
     CREATE INDEX allocations_by_credit ON allocations (credit_id);`,

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { SIDES } from "@/ledger/contacts/model";
 import { agingTotals, overdueOf } from "@/ledger/debts/aging";
 import { debtors, type DebtFilter } from "@/ledger/debts/debtors";
+import { heldDeposits } from "@/ledger/debts/deposits";
 import { Button, Chips, EmptyState, PagedList, QueryView, Screen, Segmented } from "@/shared/components";
 import { useLedgerPages, useLedgerQuery } from "@/shared/data";
 import { useRouteSide } from "@/shared/business/debts";
@@ -15,6 +16,7 @@ export function CollectionsScreen(): ReactElement {
   const side = useRouteSide();
   const [chosen, setChosen] = useState<DebtFilter | null>(null);
   const totals = useLedgerQuery(agingTotals, side, { keepPrevious: false });
+  const deposits = useLedgerQuery(heldDeposits, side, { keepPrevious: false }).data ?? [];
   const agings = totals.data ?? [];
   const usual = agings.some((aging) => overdueOf(aging) > 0) ? "overdue" : "all";
   const bucket = chosen ?? usual;
@@ -69,10 +71,17 @@ export function CollectionsScreen(): ReactElement {
             <PagedList
               query={owing}
               keyOf={({ contactId }) => contactId}
-              renderRow={(debtor) => <DebtorRow debtor={debtor} side={side} />}
+              renderRow={(debtor) => (
+                <DebtorRow
+                  debtor={debtor}
+                  side={side}
+                  held={deposits.find(({ contactId }) => contactId === debtor.contactId)?.held ?? 0}
+                />
+              )}
               header={
                 <AgingCard
                   agings={agings}
+                  deposits={deposits}
                   chosen={bucket}
                   onChoose={(next) => setChosen(next === bucket ? null : next)}
                 >

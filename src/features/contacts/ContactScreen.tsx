@@ -1,117 +1,131 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { Side } from "@/ledger/contacts/model";
+import { StyleSheet, View } from "react-native";
+import { sideShown } from "@/ledger/contacts/model";
 import type { ContactProfile } from "@/ledger/contacts/profile";
-import { contactHistory } from "@/ledger/debts/history";
-import { standingOf } from "@/ledger/debts/standing";
-import { HistoryEntryRow } from "@/shared/business/debts";
+import { contactHistory, type HistoryLine } from "@/ledger/debts/history";
+import { openDebts, type OpenDebt } from "@/ledger/debts/open";
+import { dialler } from "@/services/phone";
+import { HistoryEntryRow, useContactRoute } from "@/shared/business/debts";
 import { FollowUpSection } from "@/shared/business/reminders";
-import {
-  Banner,
-  Button,
-  EmptyState,
-  Inline,
-  PagedList,
-  QueryView,
-  Screen,
-  Section,
-} from "@/shared/components";
-import { useLedgerPages, useLedgerQuery } from "@/shared/data";
+import { Banner, Chips, EmptyState, LoadingScreen, PagedList, Screen, toast } from "@/shared/components";
+import { useLedgerPages, wholeList } from "@/shared/data";
+import type { Pages } from "@/shared/data/useLedgerQuery";
 import { useFormat } from "@/shared/format/useFormat";
+import { space } from "@/shared/theme";
 import { BalanceCard } from "./components/BalanceCard";
 import { BalanceChart } from "./components/BalanceChart";
 import { ContactDetails } from "./components/ContactDetails";
-import { ContactMenu } from "./components/ContactMenu";
-import { FirstOpenItems } from "./components/OpenItems";
+import { useContactMenu } from "./hooks/useContactMenu";
+import { OpenItemRow } from "./components/OpenItemRow";
 import { QuickActions } from "./components/QuickActions";
-import { WithContact } from "./components/WithContact";
 import { useEntryMenu } from "./hooks/useEntryMenu";
+import { GaveAndGot } from "./passbook/GaveAndGot";
 
-export function ContactScreen(): ReactElement {
+const PARTS = ["entries", "unpaid", "reminders", "chart", "details"] as const;
+type Part = (typeof PARTS)[number];
+
+export const ContactScreen = (): ReactElement => <LoadedPassbook firstPart="entries" />;
+export const UnpaidBillsScreen = (): ReactElement => <LoadedPassbook firstPart="unpaid" />;
+
+function LoadedPassbook({ firstPart }: { firstPart: Part }): ReactElement {
   const { t } = useTranslation();
-  return (
-    <WithContact title={t("common.contact")}>
-      {(contact, side) => <ContactSide contact={contact} side={side} />}
-    </WithContact>
-  );
+  const of = useContactRoute();
+  const history = useLedgerPages(contactHistory, of);
+  const contact = history.firstPage?.contact;
+  if (contact?.id !== of.contactId) return <LoadingScreen title={t("common.contact")} query={history} />;
+  return <Passbook key={contact.id} contact={contact} history={history} firstPart={firstPart} />;
 }
 
-function ContactSide({ contact, side }: { contact: ContactProfile; side: Side }): ReactElement {
+interface PassbookProps {
+  contact: ContactProfile;
+  history: Pages<HistoryLine>;
+  firstPart: Part;
+}
+
+/** The entries come with the contact. Each other part is read when it is chosen. */
+function Passbook({ contact, history, firstPart }: PassbookProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id, name, phone, archived } = contact;
+  const { id, name, phone } = contact;
+  const side = sideShown(contact.type, useContactRoute().side);
   const of = { contactId: id, side };
-  const standing = useLedgerQuery(standingOf, of);
-  const history = useLedgerPages(contactHistory, of);
+  const parts = PARTS.filter((each) => each !== "reminders" || side === "sale");
+  const [chosen, choose] = useState(firstPart);
+  const part = parts.includes(chosen) ? chosen : "entries";
+  const debts = useLedgerPages(openDebts, of, { enabled: part === "unpaid" });
   const entryMenu = useEntryMenu();
-  const [menuOpen, setMenuOpen] = useState(false);
-  const hasHistory = !!history.data?.length;
-  const query = `contactId=${id}&side=${side}`;
+  const contactMenu = useContactMenu(contact, side);
+  const { openCount } = contact.standings[side];
+
+  const call = (number: string): void =>
+    void dialler.call(number).catch(() => toast(t("contacts.callFailed"), { tone: "error" }));
+  const labelOf = (each: Part): string =>
+    each === "unpaid" && openCount > 0
+      ? t("contacts.unpaidCount", { number: format.count(openCount) })
+      : t(`contacts.parts.${each}`);
+
+  const withoutRows: Record<Part, ReactElement> = {
+    entries: (
+      <EmptyState
+        icon="book-open-outline"
+        title={t("contacts.noTransactions")}
+        message={t(`contacts.passbook.emptyHint.${side}`)}
+        action={{
+          label: t("contacts.opening.add"),
+          onPress: () => router.navigate(`/contacts/${id}/opening?side=${side}`),
+        }}
+      />
+    ),
+    unpaid: <EmptyState icon="check-circle-outline" tone="success" title={t("contacts.noOpenItems")} />,
+    reminders: <FollowUpSection contact={contact} />,
+    chart: <BalanceChart of={of} currency={contact.currency} />,
+    details: <ContactDetails contact={contact} />,
+  };
 
   return (
     <Screen
       title={name}
       subtitle={phone ? format.code(phone) : undefined}
       scroll={false}
-      actions={[{ icon: "dots-vertical", label: t("common.moreActions"), onPress: () => setMenuOpen(true) }]}
-      footer={
-        <Inline>
-          {!archived && (
-            <Button
-              variant="secondary"
-              label={t(side === "sale" ? "contacts.newSale" : "contacts.newPurchase")}
-              onPress={() =>
-                router.navigate(
-                  side === "sale"
-                    ? `/sale?contactId=${id}`
-                    : `/documents/new?type=invoice&side=purchase&contactId=${id}`,
-                )
-              }
-            />
-          )}
-          <Button label={t(`payments.settle.${side}`)} onPress={() => router.navigate(`/collect?${query}`)} />
-        </Inline>
-      }
+      actions={[
+        ...(phone
+          ? [{ icon: "phone-outline", label: t("contacts.call"), onPress: () => call(phone) } as const]
+          : []),
+        { icon: "dots-vertical", label: t("common.moreActions"), onPress: contactMenu.open },
+      ]}
+      footer={<GaveAndGot key={side} contact={contact} side={side} onSaved={() => choose("entries")} />}
     >
-      <PagedList
-        query={history}
-        keyOf={(line) => line.id}
-        renderRow={(line) => <HistoryEntryRow line={line} onActions={entryMenu.open} />}
+      <PagedList<HistoryLine | OpenDebt>
+        query={part === "entries" ? history : part === "unpaid" ? debts : wholeList([])}
+        keyOf={(row) => row.id}
+        renderRow={(row) =>
+          "daysLate" in row ? (
+            <OpenItemRow debt={row} onActions={entryMenu.open} />
+          ) : (
+            <HistoryEntryRow line={row} onActions={entryMenu.open} />
+          )
+        }
         header={
-          <>
-            {archived === 1 && <Banner message={t("contacts.archivedNote")} />}
-            <QueryView query={standing}>
-              {(figures) => (
-                <>
-                  <BalanceCard contact={contact} side={side} standing={figures} />
-                  <QuickActions contact={contact} side={side} />
-                  {figures.openCount > 0 && (
-                    <FirstOpenItems of={of} count={figures.openCount} onActions={entryMenu.open} />
-                  )}
-                </>
-              )}
-            </QueryView>
-            {side === "sale" && <FollowUpSection contact={contact} />}
-            {hasHistory && <BalanceChart of={of} currency={contact.currency} />}
-            <ContactDetails contact={contact} />
-            <Section title={t("contacts.transactions")} />
-          </>
+          <View style={styles.header}>
+            {contact.archived === 1 && <Banner message={t("contacts.archivedNote")} />}
+            <BalanceCard contact={contact} side={side} />
+            <QuickActions contact={contact} side={side} />
+            <Chips
+              label={t("contacts.show")}
+              options={parts.map((value) => ({ value, label: labelOf(value) }))}
+              value={part}
+              onChange={choose}
+            />
+          </View>
         }
-        empty={
-          <EmptyState
-            icon="book-open-outline"
-            title={t("contacts.noTransactions")}
-            message={t("contacts.noTransactionsHint")}
-            action={{
-              label: t("contacts.opening.add"),
-              onPress: () => router.navigate(`/contacts/${id}/opening?side=${side}`),
-            }}
-          />
-        }
+        empty={withoutRows[part]}
       />
-      <ContactMenu contact={contact} side={side} visible={menuOpen} onClose={() => setMenuOpen(false)} />
+      {contactMenu.sheet}
       {entryMenu.sheet}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ header: { gap: space.md, marginBottom: -space.sm } });

@@ -5,15 +5,15 @@ import { StyleSheet, View } from "react-native";
 import { CONTACT_SORTS, listContacts, type ContactSort } from "@/ledger/contacts/list";
 import { SIDES, typeOf } from "@/ledger/contacts/model";
 import {
+  Banner,
   Button,
-  Chip,
-  ChipBar,
   EmptyState,
   PagedList,
   PickerSheet,
   Screen,
   SearchBar,
   Segmented,
+  SwitchRow,
 } from "@/shared/components";
 import { useLedgerPages } from "@/shared/data";
 import { useRouteSide } from "@/shared/business/debts";
@@ -42,23 +42,32 @@ export function ContactsScreen(): ReactElement {
       title={t("shell.tabs.contacts")}
       icon="account-group-outline"
       scroll={false}
-      actions={[
-        {
-          icon: "hand-coin-outline",
-          label: t("collections.title"),
-          onPress: () => router.navigate(`/collections?side=${side}`),
-        },
-      ]}
       toolbar={
-        <>
+        <View style={styles.toolbar}>
           <Segmented
             label={t("contacts.type")}
             options={SIDES.map((value) => ({ value, label: t(`contacts.sides.${value}`) }))}
             value={side}
             onChange={(value) => router.setParams({ side: value })}
           />
-          <SearchBar value={text} onChangeText={setText} label={t("contacts.searchHint")} />
-        </>
+          <SearchBar
+            value={text}
+            onChangeText={setText}
+            label={t("contacts.searchHint")}
+            action={
+              <Button
+                compact
+                variant="plain"
+                label={t("contacts.sortShort")}
+                accessibilityLabel={t("form.labelled", {
+                  label: t("contacts.sort"),
+                  value: t(`contacts.sorts.${sort}`),
+                })}
+                onPress={() => setSorting(true)}
+              />
+            }
+          />
+        </View>
       }
       // While searching, the matches need what room the keyboard leaves.
       footer={(!searching || contacts.data?.length === 0) && <Button icon="plus" {...add} />}
@@ -68,28 +77,14 @@ export function ContactsScreen(): ReactElement {
         keyOf={({ id }) => id}
         renderRow={(contact) => <ContactRow contact={contact} side={side} />}
         header={
-          <View style={styles.header}>
-            {!searching && !archived && <SideTotals side={side} />}
-            <ChipBar>
-              <Chip
-                kind="picker"
-                icon="sort"
-                label={t(`contacts.sorts.${sort}`)}
-                accessibilityLabel={t("form.labelled", {
-                  label: t("contacts.sort"),
-                  value: t(`contacts.sorts.${sort}`),
-                })}
-                onPress={() => setSorting(true)}
-              />
-              <Chip
-                kind="checkbox"
-                icon="archive-outline"
-                label={t("common.archived")}
-                selected={archived}
-                onPress={() => setArchived(!archived)}
-              />
-            </ChipBar>
-          </View>
+          archived ? (
+            <Banner
+              message={t("contacts.showingArchived")}
+              action={{ label: t("contacts.showOthers"), onPress: () => setArchived(false) }}
+            />
+          ) : (
+            !searching && <SideTotals side={side} />
+          )
         }
         empty={
           searching || archived ? (
@@ -115,9 +110,20 @@ export function ContactsScreen(): ReactElement {
         options={CONTACT_SORTS.map((value) => ({ value, label: t(`contacts.sorts.${value}`) }))}
         value={sort}
         onSelect={setSort}
+        footer={
+          <SwitchRow
+            icon="archive-outline"
+            title={t("common.archived")}
+            checked={archived}
+            onChange={(isOn) => {
+              setArchived(isOn);
+              setSorting(false);
+            }}
+          />
+        }
       />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: space.xs, marginBottom: -space.sm } });
+const styles = StyleSheet.create({ toolbar: { gap: space.sm, marginTop: -space.xs } });

@@ -14,26 +14,18 @@ export function NewContactScreen(): ReactElement {
   const { today } = useBook();
   const params = useLocalSearchParams<{ type?: string }>();
   const type = CONTACT_TYPES.find((known) => known === params.type) ?? "customer";
-  const form = useAppForm(
-    contactSchema,
-    valuesOf({ name: "", type, currency: useShop().baseCurrency }, today),
-  );
+  const { baseCurrency: currency, paymentTermDays } = useShop();
+  const blank = { name: "", type, currency, paymentTermDays };
+  const form = useAppForm(contactSchema, valuesOf(blank, today));
   const add = useLedgerOperation(addContact);
   const usage = useLedgerQuery(planUsage).data;
 
-  /** Keeps what the next page of a debt book is likely to share with this one. */
+  /** The next page of a debt book is of the same kind and day. All else is the shop's own again. */
   async function addAndGoOn(values: ValidContact): Promise<void> {
-    const contact = contactOf(values);
-    await add.run(contact);
+    await add.run(contactOf(values));
     add.renew();
     toast(t("contacts.added", { name: values.name }));
-    const { currency, language, date } = values;
-    form.reset(
-      valuesOf(
-        { name: "", type: values.type, currency, language, paymentTermDays: contact.paymentTermDays },
-        date,
-      ),
-    );
+    form.reset(valuesOf({ ...blank, type: values.type }, values.date));
     // Resetting forgets the fields until they have rendered again.
     requestAnimationFrame(() => form.setFocus("name"));
   }

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Contact, Side } from "@/ledger/contacts/model";
+import { addDays } from "@/ledger/dates/calendar";
 import { addOpeningBalance } from "@/ledger/debts/operations";
 import { useBook, useLedgerOperation } from "@/shared/data";
 import { FormScreen, useAppForm } from "@/shared/form";
@@ -11,7 +12,7 @@ import { requiredOpening } from "./validation";
 export function OpeningBalanceScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <WithContact title={t("statement.opening")}>
+    <WithContact title={t("collections.entries.opening")}>
       {(contact, side) => <OpeningBalanceForm contact={contact} side={side} />}
     </WithContact>
   );
@@ -25,19 +26,24 @@ function OpeningBalanceForm({ contact, side }: { contact: Contact; side: Side })
   return (
     <FormScreen
       form={form}
-      title={t("statement.opening")}
+      title={t("collections.entries.opening")}
       subtitle={contact.name}
       onSave={({ date, dueDate, ...amounts }) =>
         add.run({
           amount: amounts[side] ?? 0,
           date,
-          dueDate: dueDate ?? undefined,
+          dueDate: dueDate ?? addDays(date, contact.paymentTermDays),
           contactId: contact.id,
           side,
         })
       }
     >
-      <OpeningFields form={form} sides={[side]} currency={contact.currency} />
+      <OpeningFields
+        form={form}
+        sides={[side]}
+        currency={contact.currency}
+        termDays={contact.paymentTermDays}
+      />
     </FormScreen>
   );
 }

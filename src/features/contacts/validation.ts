@@ -1,8 +1,10 @@
 import { z } from "zod";
-import { LONGEST_TERM_DAYS, sidesOf, type ContactType, type Side } from "@/ledger/contacts/model";
+import { hasSide, LONGEST_TERM_DAYS, sidesOf, type ContactType, type Side } from "@/ledger/contacts/model";
 import type { ContactFields, NewContact } from "@/ledger/contacts/operations";
+import { addDays } from "@/ledger/dates/calendar";
 import { LONGEST_NOTE } from "@/ledger/text/fields";
 import { rules } from "@/shared/form";
+import { i18n } from "@/shared/i18n/translator";
 
 export const CONTACT_TYPES = ["customer", "supplier", "both"] as const satisfies ContactType[];
 
@@ -27,9 +29,14 @@ export const contactSchema = z.object({
   type: z.enum(CONTACT_TYPES),
   name: rules.text(),
   phone: rules.optionalText(),
+  email: rules.optionalText().refine((email) => email === null || /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(email), {
+    error: () => i18n.t("contacts.emailInvalid"),
+  }),
   currency: rules.choice<string>(),
   paymentTermDays: rules.integer(0, LONGEST_TERM_DAYS).nullable(),
   creditLimit: rules.money().nullable(),
+  priceListId: rules.choice().nullable(),
+  noVat: z.boolean(),
   language: rules.choice<string>().nullable(),
   address: rules.optionalText(LONGEST_NOTE),
   taxNumber: rules.optionalText(),
@@ -49,9 +56,12 @@ export function valuesOf(
     type: contact.type,
     name: contact.name,
     phone: contact.phone ?? "",
+    email: contact.email ?? "",
     currency: contact.currency,
     paymentTermDays: contact.paymentTermDays ?? 0,
     creditLimit: contact.creditLimit ?? null,
+    priceListId: contact.priceListId ?? null,
+    noVat: !!contact.noVat,
     language: contact.language ?? null,
     address: contact.address ?? "",
     taxNumber: contact.taxNumber ?? "",
@@ -65,12 +75,14 @@ export function valuesOf(
 
 /** An amount typed for a side that the chosen type lacks is hidden, so it is not saved. */
 export function contactOf({ sale, purchase, date, dueDate, ...fields }: ValidContact): NewContact {
+  const paymentTermDays = fields.paymentTermDays ?? 0;
   return {
     ...fields,
-    paymentTermDays: fields.paymentTermDays ?? 0,
+    paymentTermDays,
+    priceListId: hasSide(fields.type, "sale") ? fields.priceListId : null,
     openingBalances: sidesOf(fields.type).flatMap((side) => {
       const amount = { sale, purchase }[side];
-      return amount ? [{ side, amount, date, dueDate: dueDate ?? undefined }] : [];
+      return amount ? [{ side, amount, date, dueDate: dueDate ?? addDays(date, paymentTermDays) }] : [];
     }),
   };
 }

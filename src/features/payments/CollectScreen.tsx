@@ -36,9 +36,21 @@ function Correction({ paymentId }: { paymentId: number }): ReactElement {
     return <LoadingScreen title={t("payments.correctTitle")} icon="hand-coin-outline" query={details} />;
   const { payment, party } = details.data;
   if (!party) return <Redirect href={`/payments/${paymentId}`} />;
-  const { side, contact, settled } = party;
+  const { side, contact, settled, job } = party;
   const isRefund = payment.direction !== settlingDirection(side);
-  const task = { side, isRefund, corrected: payment, debtIds: isRefund ? [] : settled.map(({ id }) => id) };
+  const idsOf = (entries: typeof settled): number[] => entries.map(({ id }) => id);
+  const task: PaymentTask = {
+    side,
+    isRefund,
+    corrected: payment,
+    debtIds: isRefund || job ? [] : idsOf(settled),
+  };
+  if (job)
+    task.deposit = {
+      jobId: job.id,
+      held: job.isOpen,
+      refundIds: idsOf(settled.filter((each) => each.isPayment)),
+    };
   return <LoadedForm firstContactId={contact.id} task={task} />;
 }
 

@@ -38,12 +38,17 @@ function linesOf(
   }
   const settled = party.settled.map((entry) => line(entryTitle(translator, entry), entry.allocated));
   if (party.unallocated > 0 && payment.direction === settlingDirection(party.side))
-    settled.push(line(t("payments.creditAfter"), party.unallocated));
-  return {
-    facts,
-    settled,
-    totals: [...totals, line(t("payments.balanceOn", { date: format.date(today) }), party.balance)],
-  };
+    settled.push(
+      line(
+        party.job?.isOpen
+          ? t("payments.depositFor", { number: format.code(party.job.number) })
+          : t("payments.creditAfter"),
+        party.unallocated,
+      ),
+    );
+  totals.push(line(t("payments.balanceOn", { date: format.date(today) }), party.balance));
+  if (party.held > 0) totals.push(line(t("statement.ofWhichHeld"), -party.held));
+  return { facts, settled, totals };
 }
 
 const numberOf = ({ t }: Translator, { payment }: Receipt): string =>

@@ -63,6 +63,10 @@ function depositNote(source: MessageSource): string {
   return held > 0 ? source.translator.t("reminders.text.deposit", { amount: moneyOf(source, held) }) : "";
 }
 
+/** What stands beside the amount that is asked for. */
+export const notesOn = (source: MessageSource): string[] =>
+  [balanceNote(source), depositNote(source)].filter(Boolean);
+
 function invoiceLine(source: MessageSource, { number, kind, open, dueDate }: OpenDebt): string {
   const { t, format } = source.translator;
   const unnumbered = t(kind === "opening" ? "reminders.text.opening" : "reminders.text.otherDebt");
@@ -108,10 +112,7 @@ const without = (text: string, added: readonly string[]): string =>
 
 /** An edited message without the paragraphs that the app added, also where those were edited. */
 export const bodyOf = (source: MessageSource, text: string): string =>
-  without(
-    text,
-    [balanceNote, depositNote, ...Object.values(WRITERS)].map((write) => write(source)),
-  );
+  without(text, [...notesOn(source), ...EXTRAS.map((extra) => WRITERS[extra](source))]);
 
 /** Adds or takes away one optional paragraph, and leaves whatever else the owner has typed. */
 export function withExtra(source: MessageSource, text: string, extra: Extra, isOn: boolean): string {

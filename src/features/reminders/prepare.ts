@@ -6,6 +6,9 @@ import { roundStep, type Round, type RoundStep } from "@/ledger/reminders/round"
 import { ownTemplates } from "@/ledger/reminders/templates";
 import { reminderSender } from "@/services/reminders";
 import type { TextChannel } from "@/services/reminders/types";
+import type { PaymentCode, PaymentRequest } from "@/shared/business/paymentCode/model";
+import { paymentCodeFor } from "@/shared/business/paymentCode/payloads";
+import { paymentText } from "@/shared/business/paymentCode/writing";
 import { phoneResolverFor, type PhoneResolver } from "@/shared/business/reminders/phoneNumber";
 import { translatorFor } from "@/shared/i18n/translator";
 import type { MessageSource } from "./message";
@@ -15,6 +18,13 @@ import { sortWordings } from "./wording";
 export interface PreparedReminder extends MessageSource {
   channels: TextChannel[];
   resolvePhone: PhoneResolver;
+  code: PaymentCode | null;
+}
+
+/** It names the invoice when only one is asked for. */
+function requestOf({ amount, contact, debts, daysLate }: ReminderFacts): PaymentRequest {
+  const [only, other] = debts.filter((debt) => daysLate <= 0 || debt.daysLate > 0);
+  return { amount, currency: contact.currency, reference: other ? null : only?.number };
 }
 
 async function prepare(book: Book, facts: ReminderFacts): Promise<PreparedReminder> {
@@ -25,7 +35,9 @@ async function prepare(book: Book, facts: ReminderFacts): Promise<PreparedRemind
     phoneResolverFor(business.country),
   ]);
   const wordings = sortWordings({ business, translator }, await ownTemplates(book, translator.language));
-  return { facts, business, translator, ...wordings, payBy: null, channels, resolvePhone };
+  const request = requestOf(facts);
+  const [code, payBy] = [paymentCodeFor(business, request), paymentText(translator, business, request)];
+  return { facts, business, translator, ...wordings, code, payBy, channels, resolvePhone };
 }
 
 /** Null when the contact owes nothing. */

@@ -27,7 +27,7 @@ import { AgingBar, HistoryEntryRow, ShareButtons, useContactRoute } from "@/shar
 import { PeriodPicker, useRunningPeriod } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
 import { useSharing } from "@/shared/print";
-import { MOST_LINES_AS_TEXT, statementPage, statementText } from "./writing";
+import { depositLines, MOST_LINES_AS_TEXT, statementPage, statementText } from "./writing";
 
 export function StatementScreen(): ReactElement {
   const { t } = useTranslation();
@@ -82,7 +82,10 @@ function Totals({ statement }: { statement: StatementSummary }): ReactElement {
         label={t("statement.closing")}
         value={<Amount variant="figure" value={closing} currency={currency} />}
       />
-      {closing > 0 && (
+      {depositLines(t, statement).map(({ label, amount }) => (
+        <Detail key={label} label={label} value={<Amount value={amount} currency={currency} />} />
+      ))}
+      {statement.unpaid > 0 && (
         <>
           <Divider />
           <Text variant="caption">{t("statement.agingOn", { date: format.date(statement.agedOn) })}</Text>

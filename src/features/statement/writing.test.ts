@@ -3,8 +3,10 @@ import { updateBusiness } from "@/ledger/business/operations";
 import { businessDetails } from "@/ledger/business/queries";
 import { addContact } from "@/ledger/contacts/operations";
 import { statementOf } from "@/ledger/debts/statement";
+import { createDocument } from "@/ledger/documents/operations";
 import { recordSale } from "@/ledger/documents/sale";
 import { recordPayment } from "@/ledger/payments/operations";
+import { paymentPicture } from "@/shared/business/paymentCode/writing";
 import { translatorFor } from "@/shared/i18n/translator";
 import { CASH, linesFor, newBook } from "../../../tests/support/book";
 import { statementPage, statementText } from "./writing";
@@ -52,7 +54,7 @@ Not due: €0.00
 
 Payment details
 IBAN DE02 1203`);
-  expect(statementPage(english, shop, statement).tables).toMatchObject([
+  expect((await statementPage(english, shop, statement)).tables).toMatchObject([
     {
       rows: [
         ["Mar 1, 2026", "Opening balance", "", "", "50.00"],
@@ -62,4 +64,51 @@ IBAN DE02 1203`);
     },
     { rows: [["0.00", "120.00", "0.00", "30.00"]] },
   ]);
+});
+
+const allOf = (book, contactId, side) => statementOf(book, { contactId, side, period: null });
+
+test("a supplier's statement says who owes whom, and a debt from the paper book has its own name", async () => {
+  const book = await newBook("2026-03-31");
+  const openingBalances = [{ side: "purchase", amount: 300_00, date: "2026-03-01" }];
+  const contactId = await addContact(book, { name: "Mill & Co", type: "supplier", openingBalances });
+  const shop = {
+    ...(await businessDetails(book)),
+    preferences: { payee: { scheme: "other", id: "https://pay.example" } },
+  };
+  const english = await translatorFor("en", "US");
+  const text = statementText(english, shop, await allOf(book, contactId, "purchase"));
+  expect(text).toContain(
+    "Corner Shop owes Mill & Co €300.00.\n\nOpening balance: €0.00\n\nMar 1, 2026 · Earlier debt: €300.00",
+  );
+  expect(text).not.toContain("pay.example");
+  await recordPayment(book, { contactId, amount: 320_00, accountId: CASH, direction: "out" });
+  const page = await statementPage(english, shop, await allOf(book, contactId, "purchase"));
+  expect(page).toMatchObject({
+    picture: null,
+    notes: [{ value: "Mill & Co owes Corner Shop €20.00." }, false],
+  });
+});
+
+test("a held deposit has its line, and the payment code asks for the unpaid bills", async () => {
+  const book = await newBook("2026-03-31");
+  const contactId = await addContact(book, { name: "Ann", currency: "EUR" });
+  await recordSale(book, { contactId, lines: linesFor(160_00) });
+  const depositFor = await createDocument(book, {
+    type: "quote",
+    side: "sale",
+    contactId,
+    lines: linesFor(3200_00),
+  });
+  await recordPayment(book, { contactId, amount: 1000_00, accountId: CASH, direction: "in", depositFor });
+  const payee = { scheme: "epc", id: "DE89370400440532013000", name: "Corner Shop" };
+  const shop = { ...(await businessDetails(book)), preferences: { payee } };
+  const english = await translatorFor("en", "US");
+  const statement = await allOf(book, contactId, "sale");
+  expect(statementText(english, shop, statement)).toMatch(
+    /Deposit: -€1,000.00\n\nClosing balance: -€840.00\nOf which deposit held: -€1,000.00\nUnpaid bills: €160.00\n\nAging.*IBAN: DE89 3704/s,
+  );
+  expect((await statementPage(english, shop, statement)).picture).toEqual(
+    await paymentPicture(english, shop, { amount: 160_00, currency: "EUR" }),
+  );
 });

@@ -3,7 +3,7 @@ import { latinDigits } from "../text/digits";
 import { fold, matchingWords } from "../text/search";
 import type { Contact } from "./model";
 
-export type Lookalike = Pick<Contact, "id" | "name" | "phone" | "archived">;
+export type Lookalike = Pick<Contact, "id" | "type" | "name" | "phone" | "archived">;
 
 /** Enough of a number to tell it apart, and short of any country or trunk prefix. */
 const PHONE_TAIL = 8;
@@ -29,7 +29,7 @@ export const likelyDuplicate = query(
     const [name, phone] = [nameKey(typed.name), phoneKey(typed.phone)];
     const words = matchingWords("search", name);
     const candidates = await sql.all<Lookalike>(
-      `SELECT id, name, phone, archived FROM contacts
+      `SELECT id, type, name, phone, archived FROM contacts
        WHERE id <> $exceptId AND (${name ? words.where : "0"} OR instr(search, $phone))
        ORDER BY instr(search, $phone) > 0 DESC, length(name) LIMIT ${MOST_CANDIDATES}`,
       { ...words.params, phone, exceptId: typed.exceptId ?? 0 },

@@ -1,10 +1,11 @@
 import { flag, type Flag } from "@/database/sql";
 import { query } from "../book";
+import { heldOn } from "../debts/entries";
 import { daysLateOf } from "../debts/open";
 import type { Currency } from "../money/currency";
 import type { Money } from "../money/units";
 import { PAGE_SIZE, pageOf, type Page } from "../paging";
-import { matchingWords } from "../text/search";
+import { matchingContacts } from "./matching";
 import { balanceOn, typeOf, type Side } from "./model";
 
 export const CONTACT_SORTS = ["name", "amount", "lateness"] as const;
@@ -18,6 +19,8 @@ export interface ListedContact {
   archived: Flag;
   /** On the side that is listed. */
   balance: Money;
+  /** The deposits in it that wait for their jobs. */
+  held: Money;
   /** Of its oldest due date: above 0 when overdue, and null with nothing open. */
   daysLate: number | null;
 }
@@ -29,7 +32,7 @@ export interface ContactListing {
   side: Side;
   sort: ContactSort;
   text?: string;
-  /** Lists the archived ones in place of the others. */
+  /** Lists the archived ones in place of the others. A search finds them in any case. */
   archived?: boolean;
   after?: ListCursor;
 }
@@ -47,7 +50,7 @@ function sortKeys(sort: ContactSort, side: Side): string[] {
       "iif(c.currency = (SELECT base_currency FROM business), '', c.currency)",
       `-abs(${balance})`,
     ],
-    lateness: [`iif(${balance} > 0, ${OLDEST_DUE_DATE}, '9999')`],
+    lateness: [`coalesce(${OLDEST_DUE_DATE}, '9999')`],
   };
   return [...leading[sort], "c.search", "c.id"];
 }
@@ -57,17 +60,17 @@ export const listContacts = query(
     { sql, today },
     { side, sort, text = "", archived, after }: ContactListing,
   ): Promise<Page<ListedContact, ListCursor>> => {
-    const words = matchingWords("c.search", text);
+    const words = matchingContacts(text);
     const keys = sortKeys(sort, side);
     const names = keys.map((_, at) => `key${at}`);
     const beyond = after ? `AND (${names.join(", ")}) > (${names.map((name) => `$${name}`).join(", ")})` : "";
     // The inner select sorts, so the other columns are worked out for one page only.
     const rows = await sql.all<ListedContact & { cursor: string }>(
-      `SELECT c.id, c.name, c.phone, c.currency, c.archived, ${balanceOn(side)} AS balance,
+      `SELECT c.id, c.name, c.phone, c.currency, c.archived, ${balanceOn(side)} AS balance, ${heldOn("c.id", "$side")} AS held,
          ${daysLateOf(OLDEST_DUE_DATE)} AS daysLate, json_array(${names.join(", ")}) AS cursor
        FROM (
          SELECT c.id, ${keys.map((key, at) => `${key} AS ${names[at]}`).join(", ")} FROM contacts c
-         WHERE c.type IN ('both', $type) AND c.archived = $archived AND ${words.where} ${beyond}
+         WHERE c.type IN ('both', $type) AND c.archived BETWEEN $archived AND $alsoArchived AND ${words.where} ${beyond}
          ORDER BY ${names.join(", ")} LIMIT ${PAGE_SIZE}
        ) page CROSS JOIN contacts c ON c.id = page.id ORDER BY ${names.join(", ")}`,
       {
@@ -75,6 +78,7 @@ export const listContacts = query(
         today,
         type: typeOf(side),
         archived: flag(archived),
+        alsoArchived: flag(archived || text.trim() !== ""),
         ...words.params,
         ...Object.fromEntries((after ?? []).map((value, at) => [`key${at}`, value])),
       },

@@ -60,3 +60,7 @@ export const checkTermDays = (days: number): number =>
   checkNotNegative(days, "paymentTermDays") > LONGEST_TERM_DAYS
     ? refuse("tooLarge", { field: "paymentTermDays" })
     : days;
+
+/** The side that was asked for if the contact has it, and else their only one. */
+export const sideShown = (type: ContactType, wanted: Side): Side =>
+  hasSide(type, wanted) ? wanted : wanted === "sale" ? "purchase" : "sale";

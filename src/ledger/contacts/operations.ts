@@ -9,7 +9,8 @@ import { checkNotNegative, type Money } from "../money/units";
 import { refuse } from "../refusal";
 import { LONGEST_NOTE, optionalText, requiredName } from "../text/fields";
 import { searchText } from "../text/search";
-import { checkTermDays, CONTACT_COLUMNS, hasSide, type Contact, type ContactType, type Side } from "./model";
+import { checkTermDays, CONTACT_COLUMNS, hasSide, type Contact, type ContactType } from "./model";
+import { loadProfile } from "./profile";
 
 export interface ContactFields {
   name: string;
@@ -96,13 +97,12 @@ export const addContact = operation(async (writing, contact: NewContact): Promis
 export const updateContact = operation(
   async (writing, { id, ...changes }: Partial<ContactFields> & { id: number }): Promise<void> => {
     const { sql } = writing;
-    const before = await loadContact(sql, id);
+    const before = await loadProfile(writing, id);
     const after = withChanges(before, changes);
-    const used = await sidesInUse(sql, id);
-    if (after.currency !== before.currency && (await currencyIsFixed(sql, id)))
+    if (after.currency !== before.currency && before.currencyIsFixed)
       refuse("currencyFixed", { field: "currency" });
     await checkPriceList(writing, after);
-    if (used.some((side) => !hasSide(after.type, side))) refuse("inUse", { field: "type" });
+    if (before.usedSides.some((side) => !hasSide(after.type, side))) refuse("inUse", { field: "type" });
     await updateRow(sql, "contacts", id, COLUMNS, valuesOf(writing, after));
   },
 );
@@ -131,10 +131,9 @@ export const archiveContact = operation(
   },
 );
 
-export const deleteContact = operation(async ({ sql }, id: number): Promise<void> => {
-  await loadContact(sql, id);
-  if ((await sidesInUse(sql, id)).length > 0) refuse("inUse");
-  await sql.run("DELETE FROM contacts WHERE id = ?", [id]);
+export const deleteContact = operation(async (writing, id: number): Promise<void> => {
+  if ((await loadProfile(writing, id)).usedSides.length > 0) refuse("inUse");
+  await writing.sql.run("DELETE FROM contacts WHERE id = ?", [id]);
 });
 
 export async function loadContact(sql: Sql, id: number): Promise<Contact> {
@@ -142,30 +141,4 @@ export async function loadContact(sql: Sql, id: number): Promise<Contact> {
     (await first<Contact>(sql, `SELECT ${CONTACT_COLUMNS} FROM contacts c WHERE id = ?`, [id])) ??
     refuse("notFound")
   );
-}
-
-/** The sides on which a contact has a document, an entry or a stock entry. */
-export async function sidesInUse(sql: Sql, id: number): Promise<Side[]> {
-  // Only in a WHERE does SQLite stop at the first answer.
-  const used = await sql.all<{ side: Side }>(
-    `WITH sides (side) AS (VALUES ('sale'), ('purchase'))
-     SELECT side FROM contacts c CROSS JOIN sides WHERE c.id = ? AND (
-       EXISTS (SELECT 1 FROM entries e WHERE contact_id = c.id AND e.side = sides.side)
-       OR EXISTS (SELECT 1 FROM documents d WHERE contact_id = c.id AND d.side = sides.side AND stage IS NOT NULL)
-       OR (sides.side = 'purchase' AND EXISTS (SELECT 1 FROM stock_batches WHERE supplier_id = c.id))
-     )`,
-    [id],
-  );
-  return used.map(({ side }) => side);
-}
-
-/** An opening balance that was voided does not fix it, so a wrong pick can be mended. */
-export async function currencyIsFixed(sql: Sql, id: number): Promise<boolean> {
-  const found = await first(
-    sql,
-    `SELECT 1 WHERE EXISTS (SELECT 1 FROM documents WHERE contact_id = $id)
-       OR EXISTS (SELECT 1 FROM entries WHERE contact_id = $id AND (kind = 'payment' OR NOT voided))`,
-    { id },
-  );
-  return found !== undefined;
 }

@@ -1,18 +1,22 @@
 import { first, flag } from "@/database/sql";
 import { query } from "../book";
+import { heldOn } from "../debts/entries";
 import type { Money } from "../money/units";
 import { PAGE_SIZE, pageOf, type Page } from "../paging";
 import { BEFORE_ALL_NAMES, type NameCursor } from "../text/cursor";
-import { matchingWords } from "../text/search";
+import { matchingContacts } from "./matching";
 import { balanceOn, CONTACT_COLUMNS, type Contact, type Side } from "./model";
 
 export interface FoundContact extends Contact {
   receivable: Money;
   payable: Money;
+  /** The deposits in `receivable` that wait for their jobs. */
+  heldOnSale: Money;
 }
 
 /** For `contacts c`. */
-export const FOUND_COLUMNS = `${CONTACT_COLUMNS}, ${balanceOn("sale")} AS receivable, ${balanceOn("purchase")} AS payable`;
+export const FOUND_COLUMNS = `${CONTACT_COLUMNS}, ${balanceOn("sale")} AS receivable, ${balanceOn("purchase")} AS payable,
+  ${heldOn("c.id", "'sale'")} AS heldOnSale`;
 
 export interface ContactSearch {
   text?: string;
@@ -28,7 +32,7 @@ export const findContacts = query(
     { sql },
     { text = "", side, withArchived, after }: ContactSearch,
   ): Promise<Page<FoundContact, NameCursor>> => {
-    const words = matchingWords("c.search", text);
+    const words = matchingContacts(text);
     const rows = await sql.all<FoundContact & NameCursor>(
       `SELECT ${FOUND_COLUMNS}, c.search FROM contacts c
        WHERE (c.search, c.id) > ($search, $id) AND ${words.where} AND c.type <> $otherType AND c.archived <= $archived

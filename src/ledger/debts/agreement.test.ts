@@ -59,7 +59,7 @@ async function pay(
   const { open } = await beforePayment(book, { contactId, side, correctedId });
   const debts = open.filter((entry) => entry.open > 0);
   const debtIds = debts.filter((_, at) => (pick >> at) & 1).map(({ id }) => id);
-  const left = previewPayment(open, amount, debtIds);
+  const { left } = previewPayment(open, { amount, debtIds });
   const payment = {
     contactId,
     side,

@@ -6,7 +6,7 @@ import type { IsoDate } from "../dates/calendar";
 import type { Currency } from "../money/currency";
 import type { Money } from "../money/units";
 import { PAGE_SIZE, pageOf, type Page } from "../paging";
-import { matchingWords } from "../text/search";
+import { matchingContacts } from "../contacts/matching";
 import { bucketEdges, IN_BUCKET, type Bucket } from "./aging";
 import { daysLateOf } from "./open";
 
@@ -51,7 +51,7 @@ function selectDebtors(
   today: IsoDate,
   { side, bucket, text = "", after }: DebtorSearch,
 ): [string, SqlParams] {
-  const words = matchingWords("c.search", text);
+  const words = matchingContacts(text);
   const matching = `FILTER (WHERE ${MATCHES[bucket]})`;
   return [
     `WITH owing AS (

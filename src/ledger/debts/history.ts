@@ -1,5 +1,7 @@
 import { one, type Sql } from "@/database/sql";
 import { query } from "../book";
+import { sideShown } from "../contacts/model";
+import { loadProfile, type ContactProfile } from "../contacts/profile";
 import { addDays, type IsoDate } from "../dates/calendar";
 import type { Money } from "../money/units";
 import { PAGE_SIZE, pageOf, type Page } from "../paging";
@@ -11,6 +13,10 @@ import { balanceNow, SIDE_BALANCE } from "./standing";
 export interface HistoryLine extends NumberedEntry {
   paymentKind: PaymentKind | null;
   paymentNote: string | null;
+  accountName: string | null;
+  /** What a document's first lines name, and how many more it has. */
+  goods: string | null;
+  moreGoods: number | null;
   /** The balance after it. A voided entry leaves that as it was. */
   balance: Money;
 }
@@ -18,10 +24,16 @@ export interface HistoryLine extends NumberedEntry {
 /** A line before its balance is known. */
 export type HistoryRow = Omit<HistoryLine, "balance">;
 
+const GOODS_NAMED = 3;
+
 /** For `entries e`. A payment's note is kept with the payment. */
 export const HISTORY_COLUMNS = `${NUMBERED_ENTRY_COLUMNS},
   (SELECT kind FROM payments WHERE id = e.payment_id) AS paymentKind,
-  (SELECT note FROM payments WHERE id = e.payment_id) AS paymentNote`;
+  (SELECT note FROM payments WHERE id = e.payment_id) AS paymentNote,
+  (SELECT name FROM accounts WHERE id = (SELECT account_id FROM payments WHERE id = e.payment_id)) AS accountName,
+  (SELECT group_concat(substr(description, 1, 80), ', ') FROM document_lines
+   WHERE document_id = e.document_id AND position < ${GOODS_NAMED}) AS goods,
+  (SELECT max(position) FROM document_lines WHERE document_id = e.document_id) - ${GOODS_NAMED - 1} AS moreGoods`;
 
 /** Selects one side's `HistoryRow`s. Add conditions with AND. */
 export const HISTORY_ROWS = `SELECT ${HISTORY_COLUMNS}
@@ -49,23 +61,29 @@ export interface HistoryCursor {
 
 const effectOf = ({ amount, voided }: HistoryRow): Money => (voided ? 0 : amount);
 
-/** Newest first, voided entries included. */
+export interface Passbook extends Page<HistoryLine, HistoryCursor> {
+  contact: ContactProfile;
+}
+
+/** All that a contact's page opens with, in two statements. Newest first, voided entries included. */
 export const contactHistory = query(
   async (
-    { sql },
-    { contactId, side, after }: OneSide & { after?: HistoryCursor },
-  ): Promise<Page<HistoryLine, HistoryCursor>> => {
-    const rows = await sql.all<HistoryRow>(
+    reading,
+    { contactId, after, ...wanted }: OneSide & { after?: HistoryCursor },
+  ): Promise<Passbook> => {
+    const contact = await loadProfile(reading, contactId);
+    const side = sideShown(contact.type, wanted.side);
+    const rows = await reading.sql.all<HistoryRow>(
       `${HISTORY_ROWS} AND (e.date, e.id) < ($date, $id) ORDER BY e.date DESC, e.id DESC LIMIT ${PAGE_SIZE}`,
       { contactId, side, date: after?.date ?? AFTER_ALL_DATES, id: after?.id ?? 0 },
     );
-    let balance = after?.balance ?? (await balanceNow(sql, { contactId, side }));
+    let { balance } = after ?? contact.standings[side];
     const lines = rows.map((row) => {
       const line = { ...row, balance };
       balance -= effectOf(row);
       return line;
     });
-    return pageOf(lines, ({ date, id }) => ({ date, id, balance }));
+    return { contact, ...pageOf(lines, ({ date, id }) => ({ date, id, balance })) };
   },
 );
 

@@ -1,8 +1,8 @@
-import type { Sql, SqlValue } from "@/database/sql";
+import type { Flag, Sql, SqlValue } from "@/database/sql";
 import { query } from "../book";
 import type { IsoDate } from "../dates/calendar";
 import { PAGE_SIZE, pageOf, type Page } from "../paging";
-import { ENTRY_COLUMNS, type Entry, type OneSide } from "./entries";
+import { ENTRY_COLUMNS, jobIsOpen, type Entry, type OneSide } from "./entries";
 
 /** An entry with the number of its invoice or return, where it has one. */
 export interface NumberedEntry extends Entry {
@@ -48,7 +48,8 @@ export const openDebts = query(
 
 /**
  * A side's open debts and credits, oldest first, as they would be without the entries that meet `condition`.
- * Nothing is allocated anew, so both can be open at once.
+ * Nothing is allocated anew, so both can be open at once. A deposit that this reopens is held again if its job is
+ * open, or was ended by one of those entries.
  */
 export async function loadOpenWithout(
   sql: Sql,
@@ -56,7 +57,7 @@ export async function loadOpenWithout(
   { contactId, side }: OneSide,
   condition: { where: string; params: Record<string, SqlValue> },
 ): Promise<OpenDebt[]> {
-  const rows = await sql.all<OpenDebt & { reopened: number }>(
+  const rows = await sql.all<OpenDebt & { reopened: number; heldThen: Flag }>(
     `WITH gone AS (SELECT id FROM entries WHERE ${condition.where}),
      parts (id, part) AS (
        SELECT id, open FROM entries INDEXED BY open_entries
@@ -64,11 +65,14 @@ export async function loadOpenWithout(
        UNION ALL SELECT debt_id, amount FROM gone CROSS JOIN allocations ON credit_id = gone.id
        UNION ALL SELECT credit_id, -amount FROM gone CROSS JOIN allocations ON debt_id = gone.id
      )
-     SELECT ${NUMBERED_ENTRY_COLUMNS}, ${daysLateOf("e.due_date")} AS daysLate, sum(part) AS reopened
+     SELECT ${NUMBERED_ENTRY_COLUMNS}, ${daysLateOf("e.due_date")} AS daysLate, sum(part) AS reopened,
+       e.job_id IS NOT NULL AND (${jobIsOpen("e.job_id", "e.contact_id")} OR EXISTS (
+         SELECT 1 FROM documents d CROSS JOIN entries later ON later.document_id = d.id
+         WHERE d.job_id = e.job_id AND later.kind = 'invoice' AND NOT later.voided AND later.id IN gone)) AS heldThen
      FROM parts CROSS JOIN entries e ON e.id = parts.id
      WHERE e.contact_id = $contactId AND e.side = $side AND e.id NOT IN gone
      GROUP BY e.id ORDER BY e.date, e.id`,
     { contactId, side, today, ...condition.params },
   );
-  return rows.map(({ reopened, ...entry }) => ({ ...entry, open: reopened }));
+  return rows.map(({ reopened, heldThen, ...entry }) => ({ ...entry, open: reopened, held: heldThen }));
 }

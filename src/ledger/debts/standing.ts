@@ -1,8 +1,9 @@
 import { one, type Sql } from "@/database/sql";
-import { query } from "../book";
+import { query, type Reading } from "../book";
+import type { Side } from "../contacts/model";
 import type { IsoDate } from "../dates/calendar";
 import type { Money } from "../money/units";
-import type { OneSide } from "./entries";
+import { heldOn, type OneSide } from "./entries";
 
 /** For a statement with `$contactId` and `$side`. */
 export const SIDE_BALANCE =
@@ -14,26 +15,50 @@ export async function balanceNow(sql: Sql, { contactId, side }: OneSide): Promis
 }
 
 export interface Standing {
-  /** Below zero for credit. */
+  /** Below zero for credit. It is `unpaid` less `held`, or less other credit when nothing is unpaid. */
   balance: Money;
+  unpaid: Money;
+  /** Deposits that wait for their jobs, and pay no other debt. */
+  held: Money;
   overdue: Money;
   openCount: number;
   oldestDueDate: IsoDate | null;
-  /** Null until an invoice left on credit has been paid off. */
-  usualDaysToPay: number | null;
+  /** The latest debt that was given up, and which money arriving now may be meant for. */
+  writeOff: { id: number; date: IsoDate; amount: Money } | null;
 }
 
-/** Where one side of a contact stands today. */
-export const standingOf = query(async ({ sql, today }, { contactId, side }: OneSide): Promise<Standing> => ({
-  ...(await one<Omit<Standing, "usualDaysToPay">>(
-    sql,
-    `SELECT ${SIDE_BALANCE} AS balance, coalesce(sum(open) FILTER (WHERE due_date < $today), 0) AS overdue,
-       count(*) AS openCount, min(due_date) AS oldestDueDate
-     FROM entries INDEXED BY open_entries WHERE contact_id = $contactId AND side = $side AND open <> 0 AND open > 0`,
-    { contactId, side, today },
-  )),
-  usualDaysToPay: await usualDaysToPay(sql, { contactId, side }),
-}));
+/** Credit that is no deposit. */
+export const freeCreditOf = ({ balance, unpaid, held }: Standing): Money => unpaid - held - balance;
+
+/** One side's `Standing` as JSON, for a statement with `$contactId` and `$today`. */
+export function standingOn(side: Side): string {
+  const own = `contact_id = $contactId AND side = '${side}'`;
+  return `(SELECT json_object(
+      'balance', coalesce((SELECT balance FROM contact_balances WHERE ${own}), 0),
+      'unpaid', coalesce(sum(open), 0), 'held', ${heldOn("$contactId", `'${side}'`)},
+      'overdue', coalesce(sum(open) FILTER (WHERE due_date < $today), 0),
+      'openCount', count(*), 'oldestDueDate', min(due_date),
+      'writeOff', json((
+        SELECT json_object('id', id, 'date', date, 'amount', -amount) FROM entries INDEXED BY write_offs_by_contact
+        WHERE ${own} AND kind = 'writeOff' AND NOT voided AND NOT withheld ORDER BY id DESC LIMIT 1)))
+    FROM entries INDEXED BY open_entries WHERE ${own} AND open <> 0 AND open > 0)`;
+}
+
+export async function loadStanding({ sql, today }: Reading, { contactId, side }: OneSide): Promise<Standing> {
+  const { standing } = await one<{ standing: string }>(sql, `SELECT ${standingOn(side)} AS standing`, {
+    contactId,
+    today,
+  });
+  return JSON.parse(standing) as Standing;
+}
+
+/** Where one side of a contact stands today. `usualDaysToPay` is null until an invoice left on credit is paid off. */
+export const standingOf = query(
+  async (reading, of: OneSide): Promise<Standing & { usualDaysToPay: number | null }> => ({
+    ...(await loadStanding(reading, of)),
+    usualDaysToPay: await usualDaysToPay(reading.sql, of),
+  }),
+);
 
 const RECENT_INVOICES = 20;
 

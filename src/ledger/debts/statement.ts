@@ -3,7 +3,7 @@ import { query, type Reading } from "../book";
 import type { Contact } from "../contacts/model";
 import { loadContact } from "../contacts/operations";
 import { addDays, type IsoDate, type Period } from "../dates/calendar";
-import type { Money } from "../money/units";
+import { sumOf, type Money } from "../money/units";
 import { PAGE_SIZE, pageOf, type Page } from "../paging";
 import { BUCKET_SUMS, bucketEdges, type Bucket } from "./aging";
 import { openAfterAllocating } from "./allocation";
@@ -28,8 +28,11 @@ export interface StatementSummary extends OneSide {
   opening: Money;
   lineCount: number;
   closing: Money;
-  /** Of what was open on the period's last day, so it adds up to a closing balance above zero. */
+  /** Of what was open on the period's last day, so with `held` taken off it adds up to a closing balance above zero. */
   aging: Record<Bucket, Money>;
+  unpaid: Money;
+  /** The deposits that were waiting for their jobs on that day. */
+  held: Money;
   /** That day, or today if it is later, since nothing is late before its day. */
   agedOn: IsoDate;
 }
@@ -67,7 +70,7 @@ async function loadSummary(
     opening: closing - change,
     lineCount,
     closing,
-    aging: await agingOn(sql, of, to, agedOn),
+    ...(await openOn(sql, of, to, agedOn)),
     agedOn,
   };
 }
@@ -106,21 +109,27 @@ export const statementOf = query(async (reading, request: StatementRequest): Pro
   lines: await loadLines(reading.sql, request),
 }));
 
-async function agingOn(
+async function openOn(
   sql: Sql,
   of: OneSide,
   date: IsoDate,
   agedOn: IsoDate,
-): Promise<Record<Bucket, Money>> {
+): Promise<Pick<StatementSummary, "aging" | "unpaid" | "held">> {
   const openThen = await loadOpenWithout(sql, date, of, {
     where: "contact_id = $contactId AND side = $side AND date > $today",
     params: {},
   });
   // A credit that has since gone to a later debt was still free on that day.
-  const debts = openAfterAllocating(openThen, []).filter(({ open }) => open > 0);
-  return one(
+  const entries = openAfterAllocating(openThen, []);
+  const debts = entries.filter(({ open }) => open > 0);
+  const aging = await one<Record<Bucket, Money>>(
     sql,
     `SELECT ${BUCKET_SUMS} FROM (SELECT value ->> 0 AS due_date, value ->> 1 AS open FROM json_each($debts))`,
     { ...bucketEdges(agedOn), debts: JSON.stringify(debts.map(({ dueDate, open }) => [dueDate, open])) },
   );
+  return {
+    aging,
+    unpaid: sumOf(debts, ({ open }) => open),
+    held: sumOf(entries, ({ open, held }) => (held ? -open : 0)),
+  };
 }

@@ -1,10 +1,10 @@
-import { first, type Sql } from "@/database/sql";
+import { first, one, type Flag, type Sql } from "@/database/sql";
 import { query } from "../book";
 import type { Contact, Side } from "../contacts/model";
 import { loadContact } from "../contacts/operations";
-import { findEntry } from "../debts/entries";
+import { findEntry, heldOn, jobIsOpen } from "../debts/entries";
 import { HISTORY_COLUMNS, type HistoryRow } from "../debts/history";
-import { balanceNow } from "../debts/standing";
+import { SIDE_BALANCE } from "../debts/standing";
 import type { Money } from "../money/units";
 import { refuse } from "../refusal";
 import { PAYMENT_COLUMNS, type Payment } from "./model";
@@ -29,6 +29,10 @@ interface ContactPart {
   unallocated: Money;
   /** Today's, on the payment's side. */
   balance: Money;
+  /** The deposits in that balance that wait for their jobs. */
+  held: Money;
+  /** Of a deposit: its quote or order, and whether that is still open. */
+  job: { id: number; number: string; isOpen: Flag } | null;
 }
 
 export interface PaymentDetails {
@@ -59,19 +63,32 @@ export const paymentDetails = query(({ sql }, id: number): Promise<PaymentDetail
 async function contactPartOf(sql: Sql, paymentId: number): Promise<ContactPart | null> {
   const entry = await findEntry(sql, "payment_id", paymentId);
   if (!entry) return null;
-  const { id, contactId, side } = entry;
+  const { id, contactId, side, jobId } = entry;
   const [own, other] = entry.amount < 0 ? ["credit_id", "debt_id"] : ["debt_id", "credit_id"];
   const settled = await sql.all<Settled>(
     `SELECT ${HISTORY_COLUMNS}, a.amount AS allocated
      FROM allocations a CROSS JOIN entries e ON e.id = a.${other} WHERE a.${own} = ? ORDER BY e.date, e.id`,
     [id],
   );
-  const balance = await balanceNow(sql, entry);
+  const totals = await one<Pick<ContactPart, "balance" | "held">>(
+    sql,
+    `SELECT ${SIDE_BALANCE} AS balance, ${heldOn("$contactId", "$side")} AS held`,
+    { contactId, side },
+  );
+  const job =
+    jobId === null
+      ? null
+      : await one<ContactPart["job"]>(
+          sql,
+          `SELECT id, number, ${jobIsOpen("$jobId", "$contactId")} AS isOpen FROM documents WHERE id = $jobId`,
+          { jobId, contactId },
+        );
   return {
     contact: await loadContact(sql, contactId),
     side,
     settled,
     unallocated: Math.abs(entry.open),
-    balance,
+    ...totals,
+    job,
   };
 }

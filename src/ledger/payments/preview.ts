@@ -1,13 +1,12 @@
 import { query } from "../book";
-import type { Contact } from "../contacts/model";
-import { loadContact } from "../contacts/operations";
+import { loadProfile, type ContactProfile } from "../contacts/profile";
 import { openAfterAllocating, type OpenEntry } from "../debts/allocation";
 import type { OneSide } from "../debts/entries";
 import { loadOpenWithout, type OpenDebt } from "../debts/open";
-import type { Money } from "../money/units";
+import { sumOf, type Money } from "../money/units";
 
 export interface BeforePayment {
-  contact: Contact;
+  contact: ContactProfile;
   /** Debts and credits, oldest first. */
   open: OpenDebt[];
 }
@@ -18,7 +17,7 @@ export const beforePayment = query(
     { sql, today },
     { correctedId, ...of }: OneSide & { correctedId: number | null },
   ): Promise<BeforePayment> => ({
-    contact: await loadContact(sql, of.contactId),
+    contact: await loadProfile({ sql, today }, of.contactId),
     open: await loadOpenWithout(sql, today, of, {
       where: "payment_id = $correctedId",
       params: { correctedId },
@@ -26,15 +25,36 @@ export const beforePayment = query(
   }),
 );
 
-/** No entry has this id. */
-const NEW_PAYMENT = 0;
+/** It is entered after all others, which decides whether a held deposit meets it. */
+const NEW_PAYMENT = Number.MAX_SAFE_INTEGER;
 
-/** What each entry would be left with, by its id, after a payment that settles `debtIds` first. */
+export interface PlannedPayment extends Pick<OpenEntry, "jobId" | "held"> {
+  /** Below zero for money that goes the other way. */
+  amount: Money;
+  /** The debts that it settles first. */
+  debtIds: readonly number[];
+}
+
+export interface Outcome {
+  /** What stays open on each entry, by its id. */
+  left: Map<number, Money>;
+  unpaid: Money;
+  /** Apart from `held`. */
+  credit: Money;
+  held: Money;
+}
+
 export function previewPayment(
   open: readonly OpenEntry[],
-  amount: Money,
-  debtIds: readonly number[],
-): Map<number, Money> {
-  const entries = [...open, { id: NEW_PAYMENT, open: -amount }];
-  return new Map(openAfterAllocating(entries, [[...debtIds, NEW_PAYMENT]]).map(({ id, open }) => [id, open]));
+  { amount, debtIds, ...job }: PlannedPayment,
+): Outcome {
+  const entries = [...open, { ...job, id: NEW_PAYMENT, open: -amount, isPayment: 1 as const }];
+  const after = openAfterAllocating(entries, [[...debtIds, NEW_PAYMENT]]);
+  const creditOf = (entry: OpenEntry): Money => Math.max(0, -entry.open);
+  return {
+    left: new Map(after.map((entry) => [entry.id, entry.open])),
+    unpaid: sumOf(after, (entry) => Math.max(0, entry.open)),
+    credit: sumOf(after, (entry) => (entry.held ? 0 : creditOf(entry))),
+    held: sumOf(after, (entry) => (entry.held ? creditOf(entry) : 0)),
+  };
 }

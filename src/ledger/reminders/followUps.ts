@@ -20,20 +20,21 @@ export function promiseState(promisedFor: IsoDate | null | undefined, today: Iso
 }
 
 const OPEN_DEBTS = `entries e INDEXED BY open_entries
-  WHERE e.contact_id = b.contact_id AND e.side = 'sale' AND e.open <> 0 AND e.open > 0`;
+  WHERE e.contact_id = c.id AND e.side = 'sale' AND e.open <> 0 AND e.open > 0`;
+
+/** For `contacts c`. */
+export const FOLLOW_UP_COLUMNS = `
+  (SELECT max(date) FROM reminders WHERE contact_id = c.id AND date >= (SELECT min(e.date) FROM ${OPEN_DEBTS})) AS remindedOn,
+  (SELECT p.date FROM promises p WHERE p.contact_id = c.id AND EXISTS (
+     SELECT 1 FROM ${OPEN_DEBTS} AND e.id <= p.last_entry_id AND e.due_date <= p.covers_due_by)) AS promisedFor`;
 
 const EVER_CHASED = "SELECT DISTINCT contact_id FROM reminders UNION ALL SELECT contact_id FROM promises";
 
-/** Those of the customers who owe something and were ever chased, or those of one. */
+/** Those of the customers who have an open debt and were ever chased, or those of one. */
 export function loadFollowUps(sql: Sql, contactId?: number): Promise<FollowUp[]> {
-  const who = contactId === undefined ? EVER_CHASED : "?";
   return sql.all(
-    `SELECT b.contact_id AS contactId,
-       (SELECT max(date) FROM reminders WHERE contact_id = b.contact_id
-          AND date >= (SELECT min(e.date) FROM ${OPEN_DEBTS})) AS remindedOn,
-       (SELECT p.date FROM promises p WHERE p.contact_id = b.contact_id AND EXISTS (
-          SELECT 1 FROM ${OPEN_DEBTS} AND e.id <= p.last_entry_id AND e.due_date <= p.covers_due_by)) AS promisedFor
-     FROM contact_balances b WHERE b.side = 'sale' AND b.balance > 0 AND b.contact_id IN (${who})`,
+    `SELECT c.id AS contactId, ${FOLLOW_UP_COLUMNS} FROM contacts c
+     WHERE c.id IN (${contactId === undefined ? EVER_CHASED : "?"}) AND EXISTS (SELECT 1 FROM ${OPEN_DEBTS})`,
     contactId === undefined ? [] : [contactId],
   );
 }

@@ -43,6 +43,7 @@ export function Header({ title, subtitle, icon, actions = [], back, hero }: Head
   // The sides grow alike, which centres the title until it needs their room.
   return (
     <Gradient
+      of="header"
       style={[
         styles.header,
         { paddingTop: insets.top + space.sm, paddingHorizontal: Math.max(insets.left, insets.right) },

@@ -35,7 +35,7 @@ test.each(
       [ink, tile],
       [colors.text, tile],
     ]),
-    ...colors.gradient.map((end) => [colors.onGradient, end]),
+    ...[...colors.gradient, ...colors.header].map((end) => [colors.onGradient, end]),
     [colors.secondary, colors.line],
   ];
   expect(pairs.filter(([ink, ground]) => contrast(ink, ground) < 4.5)).toEqual([]);

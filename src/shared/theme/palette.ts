@@ -5,6 +5,8 @@ export type Scheme = "light" | "dark";
 interface Hue {
   /** White text passes WCAG AA on both ends. */
   gradient: readonly [string, string];
+  /** Where the header's differs from the body's. */
+  header?: readonly [string, string];
   light: { accent: string; accentTile: string; page: string };
   dark: { accent: string; accentTile: string; page: string };
 }
@@ -20,10 +22,12 @@ const HUES: Record<Area, Hue> = {
     light: { accent: "#047857", accentTile: "#D1FAE5", page: "#F3FAF6" },
     dark: { accent: "#6EE7B7", accentTile: "#0B3D30", page: "#091419" },
   },
+  // Red in a page's body means late or destructive, so the hue stays in the header and the rest is ink.
   contacts: {
-    gradient: ["#D93854", "#BE123C"],
-    light: { accent: "#BE123C", accentTile: "#FFE4E6", page: "#FDF6F7" },
-    dark: { accent: "#FDA4AF", accentTile: "#521A2C", page: "#150F1A" },
+    header: ["#D93854", "#BE123C"],
+    gradient: ["#566A8F", "#33415F"],
+    light: { accent: "#33415F", accentTile: "#E3E8F3", page: "#FBF7F8" },
+    dark: { accent: "#C3CFEA", accentTile: "#2F3C5A", page: "#150F1A" },
   },
   stock: {
     gradient: ["#0B7EB2", "#075985"],
@@ -84,15 +88,15 @@ const DARK: typeof LIGHT = {
   scrim: "rgba(0, 0, 0, 0.65)",
 };
 
-export type Colors = typeof LIGHT & Hue["light"] & Pick<Hue, "gradient"> & { focus: string };
-
-/** Around a field, these hues would be taken for an error. */
-const NEAR_RED: readonly Area[] = ["contacts", "documents"];
+export type Colors = typeof LIGHT &
+  Hue["light"] &
+  Required<Pick<Hue, "gradient" | "header">> & { focus: string };
 
 export function colorsOf(area: Area, scheme: Scheme): Colors {
+  const { gradient, header = gradient } = HUES[area];
   const colors = { ...(scheme === "dark" ? DARK : LIGHT), ...HUES[area][scheme] };
-  const focus = NEAR_RED.includes(area) ? colors.secondary : colors.accent;
-  return { ...colors, focus, gradient: HUES[area].gradient };
+  // Around a field, the documents' orange would be taken for an error.
+  return { ...colors, focus: area === "documents" ? colors.secondary : colors.accent, gradient, header };
 }
 
 /** What a colour says. `accent` is the hue of the area. */

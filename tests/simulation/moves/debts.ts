@@ -1,7 +1,9 @@
 import { releaseDeposit } from "@/ledger/debts/deposits";
+import { recordOnCredit } from "@/ledger/debts/onCredit";
 import { addOpeningBalance, voidEntry, writeOffDebt } from "@/ledger/debts/operations";
 import { settlingDirection } from "@/ledger/payments/model";
 import { correctPayment, recordPayment, voidPayment } from "@/ledger/payments/operations";
+import { recordShortPayment } from "@/ledger/payments/short";
 import type { World } from "../world";
 import { move } from "./move";
 
@@ -46,6 +48,27 @@ export const DEBTS = [
       "type IN ('quote', 'order') AND state = 'issued' AND NOT converted",
     );
     return { ...(await paymentFor(w, "documents", depositFor)), depositFor };
+  }),
+  move(recordShortPayment, 1, async (w) => {
+    const entryId = await w.id("entries", "open > 0");
+    const closes = [entryId];
+    return {
+      ...(await paymentFor(w, "entries", entryId)),
+      debtIds: closes,
+      closes,
+      withheld: w.dice.chance(0.5),
+    };
+  }),
+  move(recordOnCredit, 2, async (w) => {
+    const side = w.side();
+    return {
+      contactId: (await w.party(side)).contactId,
+      side,
+      amount: w.money(),
+      vatRate: w.dice.pick([0, 7_700, 20_000]),
+      description: "Goods",
+      date: w.date(),
+    };
   }),
   move(releaseDeposit, 1, deposit),
   move(voidPayment, 3, (w) => w.id("payments", "NOT voided")),

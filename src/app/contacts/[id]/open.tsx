@@ -1,1 +1,1 @@
-export { OpenItemsScreen as default } from "@/features/contacts/OpenItemsScreen";
+export { UnpaidBillsScreen as default } from "@/features/contacts/ContactScreen";

@@ -3,20 +3,24 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { BUCKETS, overdueOf, type Aging, type Bucket } from "@/ledger/debts/aging";
 import type { DebtFilter } from "@/ledger/debts/debtors";
-import { Amount, Card, Summary, Text, Touchable } from "@/shared/components";
+import type { HeldDeposits } from "@/ledger/debts/deposits";
+import { sumOf } from "@/ledger/money/units";
+import { Amount, Card, Detail, Summary, Text, Touchable } from "@/shared/components";
 import { AgingBar, BucketMark } from "@/shared/business/debts";
 import { makeStyles, radius, space } from "@/shared/theme";
 
 interface AgingCardProps {
   /** One for each currency. */
   agings: readonly Aging[];
+  /** They lower balances, and none of these debts. */
+  deposits: readonly HeldDeposits[];
   chosen: DebtFilter;
   onChoose: (bucket: Bucket) => void;
   /** Beneath the card. */
   children: ReactNode;
 }
 
-export function AgingCard({ agings, chosen, onChoose, children }: AgingCardProps): ReactElement {
+export function AgingCard({ agings, deposits, chosen, onChoose, children }: AgingCardProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   return (
@@ -25,6 +29,7 @@ export function AgingCard({ agings, chosen, onChoose, children }: AgingCardProps
         {agings.map((aging) => {
           const { currency } = aging;
           const overdue = overdueOf(aging);
+          const held = sumOf(deposits, (each) => (each.currency === currency ? each.held : 0));
           return (
             <View key={currency} style={styles.currency}>
               <Summary
@@ -47,12 +52,18 @@ export function AgingCard({ agings, chosen, onChoose, children }: AgingCardProps
                 ]}
               />
               <AgingBar aging={aging} />
+              {held > 0 && (
+                <Detail
+                  label={t("collections.heldTotal")}
+                  value={<Amount value={held} currency={currency} />}
+                />
+              )}
             </View>
           );
         })}
         <View role="radiogroup" aria-label={t("collections.aging")} style={styles.tiles}>
           {BUCKETS.map((bucket) => {
-            const held = agings.filter((aging) => aging[bucket] > 0);
+            const filled = agings.filter((aging) => aging[bucket] > 0);
             return (
               <Touchable
                 key={bucket}
@@ -67,7 +78,7 @@ export function AgingCard({ agings, chosen, onChoose, children }: AgingCardProps
                     {t(`collections.buckets.${bucket}`)}
                   </Text>
                 </View>
-                {(held.length > 0 ? held : agings.slice(0, 1)).map((aging) => (
+                {(filled.length > 0 ? filled : agings.slice(0, 1)).map((aging) => (
                   <Amount key={aging.currency} value={aging[bucket]} currency={aging.currency} />
                 ))}
               </Touchable>

@@ -4,17 +4,19 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { Side } from "@/ledger/contacts/model";
 import type { Debtor } from "@/ledger/debts/debtors";
+import type { Money } from "@/ledger/money/units";
 import { Amount, Button, Pill, SwipeRow, Text, Touchable } from "@/shared/components";
-import { Avatar, duePill } from "@/shared/business/debts";
+import { Avatar, duePill, heldPill } from "@/shared/business/debts";
 import { useFormat } from "@/shared/format/useFormat";
 import { FollowUpNotes } from "@/shared/business/reminders";
 import { space } from "@/shared/theme";
 
 /** The row opens a customer's reminder, and the initial opens the contact. */
-export function DebtorRow({ debtor, side }: { debtor: Debtor; side: Side }): ReactElement {
+export function DebtorRow({ debtor, side, held }: { debtor: Debtor; side: Side; held: Money }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { contactId, name, amount, balance, currency, daysLate, archived } = debtor;
+  const deposit = heldPill({ t, format }, held, currency);
   const openContact = (): void => router.navigate(`/contacts/${contactId}?side=${side}`);
   const settle = {
     label: t(`payments.settle.${side}`),
@@ -49,6 +51,7 @@ export function DebtorRow({ debtor, side }: { debtor: Debtor; side: Side }): Rea
           <View style={styles.wrapping}>
             <Pill {...duePill(t, daysLate)} />
             {side === "sale" && <FollowUpNotes contactId={contactId} />}
+            {deposit && <Pill {...deposit} />}
             {archived === 1 && <Pill label={t("common.archived")} />}
           </View>
         </Touchable>

@@ -1,34 +1,33 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SIDES, type Side } from "@/ledger/contacts/model";
 import type { ContactProfile } from "@/ledger/contacts/profile";
-import type { Standing } from "@/ledger/debts/standing";
-import { Amount, Banner, Card, Segmented, Summary, Text } from "@/shared/components";
+import { freeCreditOf } from "@/ledger/debts/standing";
+import { WriteOffOffer } from "@/shared/business/debts";
+import { FollowUpPills } from "@/shared/business/reminders";
+import { Amount, Banner, Card, Detail, Pill, Segmented, Summary } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
-
-interface BalanceCardProps {
-  contact: ContactProfile;
-  side: Side;
-  standing: Standing;
-}
+import { space } from "@/shared/theme";
 
 /** A contact with both sides shows both balances, which are never netted, and the rest follows the chosen one. */
-export function BalanceCard({ contact, side, standing }: BalanceCardProps): ReactElement {
+export function BalanceCard({ contact, side }: { contact: ContactProfile; side: Side }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { type, balances, currency, creditLimit } = contact;
-  const { overdue, usualDaysToPay } = standing;
-  const limit = side === "sale" ? creditLimit : null;
+  const { type, standings, currency, creditLimit, remindedOn, promisedFor } = contact;
+  const { unpaid, held, overdue, writeOff } = standings[side];
+  const credit = freeCreditOf(standings[side]);
+  const overLimit = side === "sale" && creditLimit !== null ? unpaid - creditLimit : 0;
+  const isChased = side === "sale" && !!(remindedOn ?? promisedFor);
 
   function balanceOf(of: Side): { caption: string; value: ReactElement } {
-    const balance = balances[of];
-    const owed = t(`contacts.owed.${of}`);
+    const { balance } = standings[of];
     // Beside the other side's figure, "In credit" would not say whose it is, so a minus does.
-    const signed = type === "both" || balance > 0;
+    const owed = (type === "both" || (balance > 0 && held === 0)) && t(`contacts.owed.${of}`);
+    const signed = owed || (held > 0 && t("common.balance"));
     return {
-      caption: signed ? owed : t(balance < 0 ? "contacts.inCredit" : "contacts.settled"),
+      caption: signed || t(balance < 0 ? "contacts.inCredit" : "contacts.settled"),
       value: (
         <Amount
           variant={type === "both" ? "title" : "display"}
@@ -40,23 +39,14 @@ export function BalanceCard({ contact, side, standing }: BalanceCardProps): Reac
     };
   }
 
-  const facts = [
-    overdue > 0 && {
-      caption: t("collections.overdue"),
-      value: <Amount color="danger" value={overdue} currency={currency} />,
-    },
-    usualDaysToPay !== null && {
-      caption: t("contacts.usuallyPaidIn"),
-      value: <Text variant="row">{t("contacts.days", { count: usualDaysToPay })}</Text>,
-    },
-    limit !== null && {
-      caption: t("contacts.creditLimit"),
-      value: <Amount value={limit} currency={currency} />,
-    },
-  ].filter((fact) => fact !== false);
+  const parts = [
+    { label: t("contacts.parts.unpaid"), amount: unpaid },
+    { label: t("collections.held"), amount: -held },
+    { label: t("contacts.inCredit"), amount: -credit },
+  ].filter(({ amount }) => held > 0 && amount !== 0);
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <View testID="balance">
         <Summary figures={(type === "both" ? SIDES : [side]).map(balanceOf)} />
       </View>
@@ -68,13 +58,32 @@ export function BalanceCard({ contact, side, standing }: BalanceCardProps): Reac
           onChange={(value) => router.setParams({ side: value })}
         />
       )}
-      {facts.length > 0 && <Summary figures={facts} />}
-      {limit !== null && balances.sale > limit && (
+      {parts.map(({ label, amount }) => (
+        <Detail key={label} label={label} value={<Amount value={amount} currency={currency} />} />
+      ))}
+      {(overdue > 0 || isChased) && (
+        <View style={styles.pills}>
+          {overdue > 0 && (
+            <Pill
+              tone="danger"
+              label={t("contacts.overdueAmount", { amount: format.money(overdue, currency) })}
+            />
+          )}
+          {isChased && <FollowUpPills remindedOn={remindedOn} promisedFor={promisedFor} />}
+        </View>
+      )}
+      {overLimit > 0 && (
         <Banner
           kind="warning"
-          message={t("contacts.overLimit", { amount: format.money(balances.sale - limit, currency) })}
+          message={t("contacts.overLimit", { amount: format.money(overLimit, currency) })}
         />
       )}
+      {credit > 0 && writeOff && <WriteOffOffer writeOff={writeOff} currency={currency} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, paddingVertical: space.md },
+  pills: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
+});

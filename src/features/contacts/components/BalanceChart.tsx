@@ -2,10 +2,11 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { OneSide } from "@/ledger/debts/entries";
 import { balanceHistory } from "@/ledger/debts/history";
+import { standingOf } from "@/ledger/debts/standing";
 import type { Currency } from "@/ledger/money/currency";
 import type { Money } from "@/ledger/money/units";
 import { LineChart } from "@/shared/charts";
-import { Card, QueryView, Section, Segmented } from "@/shared/components";
+import { Card, Detail, QueryView, Segmented } from "@/shared/components";
 import { useLedgerQuery } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 
@@ -16,35 +17,37 @@ export function BalanceChart({ of, currency }: { of: OneSide; currency: Currency
   const format = useFormat();
   const [days, setDays] = useState<number | null>(DAYS.quarter);
   const history = useLedgerQuery(balanceHistory, { ...of, days });
+  const usualDays = useLedgerQuery(standingOf, of).data?.usualDaysToPay;
   const money = (amount: Money = 0): string => format.money(amount, currency);
   return (
-    <Section title={t("contacts.history")}>
-      <Card>
-        <Segmented<number | null>
-          label={t("form.period")}
-          options={[
-            ...(["month", "quarter", "year"] as const).map((span) => ({
-              value: DAYS[span],
-              label: t(`contacts.spans.${span}`),
-            })),
-            { value: null, label: t("common.all") },
-          ]}
-          value={days}
-          onChange={setDays}
-        />
-        <QueryView query={history}>
-          {(points) => (
-            <LineChart
-              points={points}
-              formatValue={money}
-              summary={t("contacts.historySummary", {
-                from: money(points[0]?.value),
-                to: money(points.at(-1)?.value),
-              })}
-            />
-          )}
-        </QueryView>
-      </Card>
-    </Section>
+    <Card>
+      <Segmented<number | null>
+        label={t("form.period")}
+        options={[
+          ...(["month", "quarter", "year"] as const).map((span) => ({
+            value: DAYS[span],
+            label: t(`contacts.spans.${span}`),
+          })),
+          { value: null, label: t("common.all") },
+        ]}
+        value={days}
+        onChange={setDays}
+      />
+      <QueryView query={history}>
+        {(points) => (
+          <LineChart
+            points={points}
+            formatValue={money}
+            summary={t("contacts.historySummary", {
+              from: money(points[0]?.value),
+              to: money(points.at(-1)?.value),
+            })}
+          />
+        )}
+      </QueryView>
+      {typeof usualDays === "number" && (
+        <Detail label={t("contacts.usuallyPaidIn")} value={t("contacts.days", { count: usualDays })} />
+      )}
+    </Card>
   );
 }

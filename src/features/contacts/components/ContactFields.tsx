@@ -1,8 +1,12 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { hasSide, sidesOf } from "@/ledger/contacts/model";
 import type { ContactProfile } from "@/ledger/contacts/profile";
+import { AddressBookButton } from "@/shared/business/pickers/AddressBookButton";
+import { DuplicateWarning } from "@/shared/business/pickers/DuplicateWarning";
+import { ContactPriceFields } from "@/shared/business/prices";
 import { Inline, Section } from "@/shared/components";
 import { useShop } from "@/shared/data";
 import {
@@ -15,7 +19,6 @@ import {
   type AppForm,
 } from "@/shared/form";
 import { CONTACT_TYPES, type ContactValues, type ValidContact } from "../validation";
-import { DuplicateWarning } from "./DuplicateWarning";
 import { OpeningFields } from "./OpeningFields";
 
 interface ContactFieldsProps {
@@ -27,11 +30,14 @@ interface ContactFieldsProps {
 export function ContactFields({ form, stored }: ContactFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { baseCurrency } = useShop();
-  const [type, chosenCurrency] = useWatch({ control: form.control, name: ["type", "currency"] });
+  const [type, chosenCurrency, termDays] = useWatch({
+    control: form.control,
+    name: ["type", "currency", "paymentTermDays"],
+  });
   const currency = chosenCurrency ?? baseCurrency;
   const usedSides = stored?.usedSides ?? [];
   const types = CONTACT_TYPES.filter((each) => usedSides.every((side) => hasSide(each, side)));
-  const currencyFixed = usedSides.length > 0;
+  const currencyFixed = !!stored?.currencyIsFixed;
   return (
     <>
       {types.length > 1 && (
@@ -45,6 +51,15 @@ export function ContactFields({ form, stored }: ContactFieldsProps): ReactElemen
           }))}
         />
       )}
+      {!stored && (
+        <AddressBookButton
+          onPicking={(pick) =>
+            void pick.then((person) =>
+              form.reset({ ...form.getValues(), ...person }, { keepDefaultValues: true }),
+            )
+          }
+        />
+      )}
       <TextField
         form={form}
         name="name"
@@ -53,8 +68,10 @@ export function ContactFields({ form, stored }: ContactFieldsProps): ReactElemen
         autoCapitalize="words"
       />
       <TextField form={form} name="phone" label={t("common.phone")} inputMode="tel" />
-      <DuplicateWarning form={form} stored={stored} />
-      {!stored && <OpeningFields form={form} sides={sidesOf(type)} currency={currency} />}
+      <TwinWarning form={form} stored={stored} />
+      {!stored && (
+        <OpeningFields form={form} sides={sidesOf(type)} currency={currency} termDays={termDays ?? 0} />
+      )}
       <Inline>
         <IntegerField
           form={form}
@@ -78,6 +95,12 @@ export function ContactFields({ form, stored }: ContactFieldsProps): ReactElemen
         disabled={currencyFixed}
         hint={currencyFixed ? t("refusals.currencyFixed") : undefined}
       />
+      <ContactPriceFields
+        form={form}
+        names={{ list: "priceListId", noVat: "noVat" }}
+        currency={currency}
+        isCustomer={hasSide(type, "sale")}
+      />
       <Section title={t("contacts.details")} />
       <LanguageField
         form={form}
@@ -85,6 +108,14 @@ export function ContactFields({ form, stored }: ContactFieldsProps): ReactElemen
         optional
         placeholder={t("contacts.businessLanguage")}
         hint={t("contacts.languageHint")}
+      />
+      <TextField
+        form={form}
+        name="email"
+        label={t("contacts.email")}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
       />
       <TextField form={form} name="address" label={t("contacts.address")} multiline />
       <TextField
@@ -96,5 +127,20 @@ export function ContactFields({ form, stored }: ContactFieldsProps): ReactElemen
       />
       <TextField form={form} name="note" label={t("common.note")} multiline />
     </>
+  );
+}
+
+/** On its own, so that typing a name does not draw the whole form again. */
+function TwinWarning({ form, stored }: ContactFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const [name, phone] = useWatch({ control: form.control, name: ["name", "phone"] });
+  return (
+    <DuplicateWarning
+      {...{ name, phone, stored }}
+      actionFor={(twin) => ({
+        label: t("contacts.openContact", { name: twin.name }),
+        onPress: () => router.navigate(`/contacts/${twin.id}`),
+      })}
+    />
   );
 }

@@ -3,38 +3,45 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Side } from "@/ledger/contacts/model";
 import type { ContactProfile } from "@/ledger/contacts/profile";
-import { dialler } from "@/services/phone";
-import { ActionTiles, toast, type SheetAction } from "@/shared/components";
+import { freeCreditOf } from "@/ledger/debts/standing";
+import { ActionTiles, type SheetAction } from "@/shared/components";
 
 export function QuickActions({ contact, side }: { contact: ContactProfile; side: Side }): ReactElement {
   const { t } = useTranslation();
-  const { id, phone, balances } = contact;
+  const { id, archived } = contact;
+  const standing = contact.standings[side];
+  const isSale = side === "sale";
   const actions: (SheetAction | false)[] = [
-    phone !== null && {
-      icon: "phone-outline",
-      label: t("contacts.call"),
-      onPress: () => void dialler.call(phone).catch(() => toast(t("contacts.callFailed"), { tone: "error" })),
+    !archived && {
+      icon: isSale ? "cart-outline" : "truck-outline",
+      label: t(isSale ? "contacts.newSale" : "contacts.newPurchase"),
+      onPress: () =>
+        router.navigate(
+          isSale ? `/sale?contactId=${id}` : `/documents/new?type=invoice&side=purchase&contactId=${id}`,
+        ),
     },
-    side === "sale" &&
-      balances.sale > 0 && {
+    {
+      icon: "hand-coin-outline",
+      label: t(`payments.settle.${side}`),
+      onPress: () => router.navigate(`/collect?contactId=${id}&side=${side}`),
+    },
+    isSale &&
+      standing.openCount > 0 && {
         icon: "message-text-outline",
         label: t("contacts.remind"),
         onPress: () => router.navigate(`/remind/${id}`),
       },
-    balances[side] < 0 && {
-      icon: "cash-refund",
-      label: t("payments.refund"),
-      onPress: () => router.navigate(`/collect?contactId=${id}&side=${side}&refund=1`),
-    },
+    // After a write-off, what looks like credit is most likely that debt being paid after all.
+    freeCreditOf(standing) > 0 &&
+      !standing.writeOff && {
+        icon: "cash-refund",
+        label: t("payments.refund"),
+        onPress: () => router.navigate(`/collect?contactId=${id}&side=${side}&refund=1`),
+      },
     {
       icon: "text-box-outline",
       label: t("statement.title"),
       onPress: () => router.navigate(`/contacts/${id}/statement?side=${side}`),
-    },
-    {
-      icon: "pencil-outline",
-      label: t("common.edit"),
-      onPress: () => router.navigate(`/contacts/${id}/edit`),
     },
   ];
   return <ActionTiles actions={actions} />;

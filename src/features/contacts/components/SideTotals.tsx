@@ -33,4 +33,6 @@ export function SideTotals({ side }: { side: Side }): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: space.md } });
+const styles = StyleSheet.create({
+  card: { minHeight: 48, paddingHorizontal: space.md, paddingVertical: 6, marginVertical: -space.xs },
+});

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { hasSide, type Side } from "@/ledger/contacts/model";
+import { sideShown, type Side } from "@/ledger/contacts/model";
 import { contactProfile, type ContactProfile } from "@/ledger/contacts/profile";
 import { LoadingScreen } from "@/shared/components";
 import { useLedgerQuery } from "@/shared/data";
@@ -16,6 +16,5 @@ export function WithContact({ title, children }: WithContactProps): ReactElement
   const { contactId, side } = useContactRoute();
   const profile = useLedgerQuery(contactProfile, contactId, { keepPrevious: false });
   if (!profile.data) return <LoadingScreen title={title} query={profile} />;
-  const otherSide = side === "sale" ? "purchase" : "sale";
-  return children(profile.data, hasSide(profile.data.type, side) ? side : otherSide);
+  return children(profile.data, sideShown(profile.data.type, side));
 }

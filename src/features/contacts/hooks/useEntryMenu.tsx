@@ -22,15 +22,17 @@ export function useEntryMenu(): EntryMenu {
   const writeOff = useLedgerOperation(writeOffDebt, { repeatable: true });
   const withdraw = useLedgerOperation(voidEntry);
 
-  async function askToWriteOff(debt: NumberedEntry): Promise<void> {
+  async function askToWriteOff(debt: NumberedEntry, withheld: boolean): Promise<void> {
     const amount = format.money(debt.open, debt.currency);
+    const words = withheld ? "withheld" : "writeOff";
     const agreed = await confirm({
-      title: t("contacts.writeOff.title", { amount }),
+      title: t(`contacts.${words}.title`, { amount }),
       message: t("contacts.writeOff.message", { amount, item: entryTitle({ t, format }, debt) }),
-      confirmLabel: t("contacts.writeOff.action"),
-      destructive: true,
+      confirmLabel: t(`contacts.${words}.action`),
+      destructive: !withheld,
     });
-    if (agreed) writeOff.attempt({ entryId: debt.id }, () => toast(t("contacts.writeOff.done", { amount })));
+    if (agreed)
+      writeOff.attempt({ entryId: debt.id, withheld }, () => toast(t(`contacts.${words}.done`, { amount })));
   }
 
   async function askToVoid({ id, kind, amount, currency }: NumberedEntry): Promise<void> {
@@ -63,10 +65,15 @@ export function useEntryMenu(): EntryMenu {
               router.navigate(`/collect?contactId=${entry.contactId}&side=${entry.side}&entryId=${entry.id}`),
           },
           entry.open > 0 && {
+            icon: "bank-outline",
+            label: t("contacts.withheld.action"),
+            onPress: () => askToWriteOff(entry, true),
+          },
+          entry.open > 0 && {
             icon: "eraser",
             label: t("contacts.writeOff.action"),
             destructive: true,
-            onPress: () => askToWriteOff(entry),
+            onPress: () => askToWriteOff(entry, false),
           },
           (entry.kind === "opening" || entry.kind === "writeOff") && {
             icon: "cancel",

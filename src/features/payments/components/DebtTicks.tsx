@@ -2,17 +2,18 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { OpenDebt } from "@/ledger/debts/open";
 import type { Money } from "@/ledger/money/units";
-import { previewPayment } from "@/ledger/payments/preview";
 import { Amount, Banner, Button, CheckboxRow, Rows, Section, type PillProps } from "@/shared/components";
 import { duePill, entryTitle } from "@/shared/business/debts";
 import { useFormat } from "@/shared/format/useFormat";
 
 interface DebtTicksProps {
-  open: readonly OpenDebt[];
-  amount: Money;
-  /** While null, the debts that the amount reaches show as ticked. */
-  ticks: ReadonlySet<number> | null;
-  onChange: (ticks: Set<number> | null) => void;
+  debts: readonly OpenDebt[];
+  /** What the payment leaves on each, by its id. */
+  left: ReadonlyMap<number, Money>;
+  ticked: ReadonlySet<number>;
+  /** What is left on the ticked ones is closed too. */
+  closes: boolean;
+  onChange: (ticks: Set<number>) => void;
   /** Debts that show even when they are far down the list. */
   alwaysShown: readonly number[];
 }
@@ -20,16 +21,20 @@ interface DebtTicksProps {
 const AT_A_TIME = 20;
 
 /** The open debts, each with what this payment would leave owing on it. */
-export function DebtTicks({ open, amount, ticks, onChange, alwaysShown }: DebtTicksProps): ReactElement {
+export function DebtTicks({
+  debts,
+  left,
+  ticked,
+  closes,
+  onChange,
+  alwaysShown,
+}: DebtTicksProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [count, setCount] = useState(AT_A_TIME);
-  const debts = open.filter((entry) => entry.open > 0);
   if (debts.length === 0) return <Banner message={t("payments.depositHint")} />;
 
-  const left = previewPayment(open, amount, [...(ticks ?? [])]);
-  const reached = debts.filter((debt) => left.get(debt.id) !== debt.open).map(({ id }) => id);
-  const ticked = ticks ?? new Set(reached);
+  const spillsOver = debts.some(({ id, open }) => !ticked.has(id) && left.get(id) !== open);
   const pinned = new Set(alwaysShown.slice(0, count));
   const shown = debts.filter(({ id }, at) => at < count || pinned.has(id));
 
@@ -41,6 +46,8 @@ export function DebtTicks({ open, amount, ticks, onChange, alwaysShown }: DebtTi
 
   function outcomeOf(debt: OpenDebt): PillProps[] {
     const rest = left.get(debt.id) ?? debt.open;
+    if (rest > 0 && closes && ticked.has(debt.id))
+      return [{ label: t("payments.rest.closed"), tone: "success" }];
     if (rest === debt.open) return [];
     if (rest === 0) return [{ label: t("payments.paidInFull"), tone: "success", icon: "check" }];
     return [
@@ -52,7 +59,7 @@ export function DebtTicks({ open, amount, ticks, onChange, alwaysShown }: DebtTi
   const tickAll = { label: t("common.all"), onPress: () => onChange(new Set(debts.map(({ id }) => id))) };
   return (
     <Section
-      title={t("contacts.openItems")}
+      title={t("contacts.parts.unpaid")}
       action={debts.length > 1 ? (ticked.size > 0 ? clear : tickAll) : undefined}
     >
       <Rows>
@@ -68,7 +75,7 @@ export function DebtTicks({ open, amount, ticks, onChange, alwaysShown }: DebtTi
           />
         ))}
       </Rows>
-      {reached.some((id) => !ticked.has(id)) && <Banner message={t("payments.spillsOver")} />}
+      {spillsOver && <Banner message={t("payments.spillsOver")} />}
       {shown.length < debts.length && (
         <Button
           compact

@@ -3,16 +3,20 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { Contact } from "@/ledger/contacts/model";
 import { sumOf, type Money } from "@/ledger/money/units";
-import type { BeforePayment } from "@/ledger/payments/preview";
-import { Amount, Banner, Button, Detail, Inline } from "@/shared/components";
+import { previewPayment, type BeforePayment } from "@/ledger/payments/preview";
+import { Banner, Button, Inline } from "@/shared/components";
 import { useBook } from "@/shared/data";
 import { DateField, FormScreen, MoneyField, TextField, useAppForm, useDateFollowsToday } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
+import { WriteOffOffer } from "@/shared/business/debts";
+import { PaymentCodeButton } from "@/shared/business/paymentCode";
 import { AccountField, ContactPicker, useAccountChoice } from "@/shared/business/pickers";
 import { useSavePayment } from "../hooks/useSavePayment";
 import { titleKeyOf, type PaymentTask } from "../task";
 import { paymentSchema } from "../validation";
 import { DebtTicks } from "./DebtTicks";
+import { OutcomeLines } from "./OutcomeLines";
+import { RestChoice, type Rest } from "./RestChoice";
 
 interface PaymentFormProps extends BeforePayment {
   task: PaymentTask;
@@ -29,10 +33,14 @@ export function PaymentForm({ task, contact, open, onContactChange }: PaymentFor
   const { save, leave } = useSavePayment(task, contact);
 
   const [ticks, setTicks] = useState(task.debtIds.length > 0 ? new Set(task.debtIds) : null);
-  const ticked = open.filter((entry) => entry.open > 0 && ticks?.has(entry.id));
-  const balance = sumOf(open, (entry) => entry.open);
-  const inFull = Math.max(0, isRefund ? -balance : balance);
-  const suggested = (ticks ? sumOf(ticked, (debt) => debt.open) : inFull) || null;
+  const [chosenRest, setRest] = useState<Rest>("owed");
+  const deposit = corrected?.contactId === contact.id ? task.deposit : undefined;
+  const debts = open.filter((entry) => entry.open > 0);
+  const chosen = debts.filter(({ id }) => ticks?.has(id));
+  const debtIds = chosen.map(({ id }) => id);
+  const before = previewPayment(open, { amount: 0, debtIds: [] });
+  const inFull = deposit ? 0 : isRefund ? before.credit || before.held : before.unpaid;
+  const suggested = (ticks ? sumOf(chosen, (debt) => debt.open) : inFull) || null;
 
   const { account } = useAccountChoice(corrected?.accountId ?? null, currency);
   const form = useAppForm(paymentSchema, {
@@ -43,7 +51,18 @@ export function PaymentForm({ task, contact, open, onContactChange }: PaymentFor
   });
   useDateFollowsToday(form, !corrected);
   const amount = useWatch({ control: form.control, name: "amount" });
-  const balanceAfter = balance + (isRefund ? 1 : -1) * Math.max(0, amount ?? 0);
+  const paid = Math.max(0, amount ?? 0);
+  const after = previewPayment(open, {
+    ...deposit,
+    amount: isRefund ? -paid : paid,
+    debtIds: deposit?.refundIds ?? debtIds,
+  });
+  const leftOn = ({ id }: { id: number }): Money => after.left.get(id) ?? 0;
+  // Until a tick is changed, the payment is for the debts that it reaches.
+  const meant = ticks ? chosen : debts.filter((debt) => leftOn(debt) !== debt.open);
+  const short = corrected || isRefund || paid === 0 ? 0 : sumOf(meant, leftOn);
+  const rest = short > 0 ? chosenRest : "owed";
+  const { writeOff } = contact.standings[side];
 
   // A new payment's amount follows the ticks and the contact until it is typed over.
   const lastSuggested = useRef(suggested);
@@ -57,6 +76,7 @@ export function PaymentForm({ task, contact, open, onContactChange }: PaymentFor
     if (next.id === contact.id) return;
     if (next.currency !== currency) form.setValue("amount", null);
     setTicks(null);
+    setRest("owed");
     onContactChange(next.id);
   }
 
@@ -72,10 +92,10 @@ export function PaymentForm({ task, contact, open, onContactChange }: PaymentFor
   }
 
   function standing(): string {
-    if (balance === 0) return t("contacts.settled");
-    return t(balance > 0 ? `payments.owing.${side}` : "payments.holdsCredit", {
-      amount: money(Math.abs(balance)),
-    });
+    if (before.unpaid > 0) return t(`payments.owing.${side}`, { amount: money(before.unpaid) });
+    return before.credit > 0
+      ? t("payments.holdsCredit", { amount: money(before.credit) })
+      : t("contacts.settled");
   }
 
   return (
@@ -87,21 +107,13 @@ export function PaymentForm({ task, contact, open, onContactChange }: PaymentFor
       onSave={(values) =>
         save(
           values,
-          ticked.map(({ id }) => id),
+          debtIds,
+          rest !== "owed" && { closes: meant.map(({ id }) => id), withheld: rest === "withheld" },
         )
       }
       onSaved={leave}
       footer={
-        <Detail
-          label={t(balanceAfter < 0 ? "payments.creditAfter" : "payments.stillOwed")}
-          value={
-            <Amount
-              value={Math.abs(balanceAfter)}
-              currency={currency}
-              color={balanceAfter > 0 ? "text" : "success"}
-            />
-          }
-        />
+        <OutcomeLines {...after} unpaid={after.unpaid - (rest === "owed" ? 0 : short)} currency={currency} />
       }
     >
       {corrected && (
@@ -125,18 +137,33 @@ export function PaymentForm({ task, contact, open, onContactChange }: PaymentFor
           )
         }
       />
-      {isRefund && balanceAfter > 0 && (
-        <Banner kind="warning" message={t("payments.refundAboveCredit", { amount: money(balanceAfter) })} />
+      {isRefund && after.unpaid > before.unpaid && (
+        <Banner
+          kind="warning"
+          message={t("payments.refundAboveCredit", { amount: money(after.unpaid - before.unpaid) })}
+        />
+      )}
+      {writeOff && !isRefund && !corrected && (after.credit > 0 || debts.length === 0) && (
+        <WriteOffOffer writeOff={writeOff} currency={currency} />
+      )}
+      {short > 0 && <RestChoice amount={money(short)} value={rest} onChange={setRest} />}
+      {side === "sale" && !isRefund && !corrected && (
+        <PaymentCodeButton
+          amount={amount}
+          currency={currency}
+          reference={meant.length === 1 ? meant[0]?.number : null}
+        />
       )}
       <Inline minWidth={160}>
         <AccountField form={form} name="accountId" currency={currency} />
         <DateField form={form} name="date" label={t("common.date")} max={today} />
       </Inline>
-      {!isRefund && (
+      {!isRefund && !deposit && (
         <DebtTicks
-          open={open}
-          amount={Math.max(0, amount ?? 0)}
-          ticks={ticks}
+          debts={debts}
+          left={after.left}
+          ticked={new Set(meant.map(({ id }) => id))}
+          closes={rest !== "owed"}
           onChange={setTicks}
           alwaysShown={task.debtIds}
         />

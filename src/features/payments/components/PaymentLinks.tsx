@@ -1,9 +1,11 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { releaseDeposit } from "@/ledger/debts/deposits";
 import type { PaymentDetails, Settled } from "@/ledger/payments/details";
 import { settlingDirection } from "@/ledger/payments/model";
-import { Amount, Button, Row, Rows, Section } from "@/shared/components";
+import { Amount, Button, confirm, Row, Rows, Section } from "@/shared/components";
+import { useLedgerOperation } from "@/shared/data";
 import { Avatar, entryIcon, entryTitle, recordRoute } from "@/shared/business/debts";
 import { useFormat } from "@/shared/format/useFormat";
 
@@ -17,6 +19,7 @@ export function PaymentLinks({ details: { payment, party } }: { details: Payment
   const { documentId, documentNumber, currency, direction } = payment;
   const settled = party?.settled ?? [];
   const credit = party && direction === settlingDirection(party.side) ? party.unallocated : 0;
+  const isHeld = credit > 0 && !!party?.job?.isOpen;
   const showsDocument = documentNumber !== null && !settled.some((entry) => entry.documentId === documentId);
   return (
     <>
@@ -31,6 +34,13 @@ export function PaymentLinks({ details: { payment, party } }: { details: Payment
                 value: format.money(party.balance, currency),
               })}
               onPress={() => router.navigate(`/contacts/${party.contact.id}?side=${party.side}`)}
+            />
+          )}
+          {party?.job && (
+            <Row
+              icon="file-document-outline"
+              title={t("payments.depositFor", { number: format.code(party.job.number) })}
+              onPress={() => router.navigate(`/documents/${party.job?.id}`)}
             />
           )}
           {showsDocument && (
@@ -52,11 +62,12 @@ export function PaymentLinks({ details: { payment, party } }: { details: Payment
             {credit > 0 && (
               <Row
                 icon="wallet-outline"
-                title={t("payments.creditAfter")}
+                title={t(isHeld ? "collections.held" : "payments.creditAfter")}
                 value={<Amount value={credit} currency={currency} />}
               />
             )}
           </Rows>
+          {isHeld && <ReleaseButton paymentId={payment.id} amount={format.money(credit, currency)} />}
           {count < settled.length && (
             <Button
               compact
@@ -69,6 +80,22 @@ export function PaymentLinks({ details: { payment, party } }: { details: Payment
       )}
     </>
   );
+}
+
+function ReleaseButton({ paymentId, amount }: { paymentId: number; amount: string }): ReactElement {
+  const { t } = useTranslation();
+  const release = useLedgerOperation(releaseDeposit);
+  const label = t("payments.release.action");
+
+  async function ask(): Promise<void> {
+    const question = {
+      title: t("payments.release.title", { amount }),
+      message: t("payments.release.message"),
+    };
+    if (await confirm({ ...question, confirmLabel: label })) release.attempt(paymentId);
+  }
+
+  return <Button compact variant="secondary" label={label} busy={release.busy} onPress={() => void ask()} />;
 }
 
 function SettledRow({ entry }: { entry: Settled }): ReactElement {

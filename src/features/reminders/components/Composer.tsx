@@ -79,7 +79,7 @@ export function Composer({ reminder, onSent, onSkip, ...screen }: ComposerProps)
         direction={reminder.translator.direction}
         countsParts={channels.includes("sms")}
       />
-      <MessageOptions source={reminder} message={message} />
+      <MessageOptions source={reminder} message={message} onPicture={sending.sendPicture} />
     </Screen>
   );
 }

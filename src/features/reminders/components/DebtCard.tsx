@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { ReminderFacts } from "@/ledger/reminders/owed";
 import { Amount, Card, Icon, Pill, Text } from "@/shared/components";
-import { Avatar, duePill } from "@/shared/business/debts";
+import { Avatar, duePill, heldPill } from "@/shared/business/debts";
 import { useFormat } from "@/shared/format/useFormat";
 import { FollowUpPills } from "@/shared/business/reminders";
 import { space } from "@/shared/theme";
@@ -14,6 +14,7 @@ export function DebtCard({ facts }: { facts: ReminderFacts }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { contact, amount, balance, daysLate, remindedOn, promisedFor } = facts;
+  const deposit = heldPill({ t, format }, facts.held, contact.currency);
   return (
     <Card testID="debt" style={styles.card} onPress={() => router.navigate(`/contacts/${contact.id}`)}>
       <Avatar name={contact.name} />
@@ -25,7 +26,7 @@ export function DebtCard({ facts }: { facts: ReminderFacts }): ReactElement {
           {contact.phone !== null && <Text variant="meta">{format.code(contact.phone)}</Text>}
         </View>
         <View style={styles.wrapping}>
-          <Amount value={amount} currency={contact.currency} variant="figure" color="accent" />
+          <Amount value={amount} currency={contact.currency} variant="figure" />
           {balance > amount && (
             <Text variant="meta">
               {t("collections.ofTotal", { amount: format.money(balance, contact.currency) })}
@@ -35,6 +36,7 @@ export function DebtCard({ facts }: { facts: ReminderFacts }): ReactElement {
         <View style={styles.wrapping}>
           <Pill {...duePill(t, daysLate)} />
           <FollowUpPills remindedOn={remindedOn} promisedFor={promisedFor} />
+          {deposit && <Pill {...deposit} />}
         </View>
       </View>
       <Icon name="chevron-right" color="muted" />

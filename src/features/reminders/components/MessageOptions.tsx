@@ -8,23 +8,26 @@ import { LANGUAGE_OPTIONS } from "@/shared/form/PlaceFields";
 import { LANGUAGE_NAMES } from "@/shared/i18n";
 import { PromiseRow } from "@/shared/business/reminders";
 import type { Message } from "../hooks/useMessage";
-import { templateOf, type Extra, type MessageSource } from "../message";
+import type { Sending } from "../hooks/useSending";
+import { templateOf, type Extra } from "../message";
+import type { PreparedReminder } from "../prepare";
 import { wordingOf } from "../wording";
+import { PictureSheet } from "./PictureSheet";
 import { WordingSheet } from "./WordingSheet";
 
-export function MessageOptions({
-  source,
-  message,
-}: {
-  source: MessageSource;
+interface MessageOptionsProps {
+  source: PreparedReminder;
   message: Message;
-}): ReactElement {
+  onPicture: Sending["sendPicture"];
+}
+
+export function MessageOptions({ source, message, onPicture }: MessageOptionsProps): ReactElement {
   const { t } = useTranslation();
-  const { facts, business, translator, templates, setAside } = source;
+  const { facts, business, translator, templates, setAside, code, payBy } = source;
   const { tone, text, extras, isEdited, isStale } = message;
   const contactId = facts.contact.id;
   const update = useLedgerOperation(updateContact, { repeatable: true });
-  const [sheet, setSheet] = useState<"wording" | "language" | null>(null);
+  const [sheet, setSheet] = useState<"wording" | "language" | "picture" | null>(null);
   const close = (): void => setSheet(null);
   const keepsEdits = isEdited && !isStale;
   const details = { icon: "bank-outline", title: t("reminders.addPaymentDetails") } as const;
@@ -43,6 +46,17 @@ export function MessageOptions({
         />
       )}
       <Rows>
+        {code && (
+          <Row
+            icon="qrcode"
+            title={t("reminders.picture.title")}
+            meta={t("reminders.picture.hint")}
+            onPress={() => setSheet("picture")}
+          />
+        )}
+        {payBy !== null && (
+          <SwitchRow icon="link-variant" title={t("reminders.addPayLink")} {...switchOf("payLink")} />
+        )}
         <SwitchRow
           icon="format-list-bulleted"
           title={t("reminders.listInvoices")}
@@ -80,6 +94,9 @@ export function MessageOptions({
           onChanged={message.dropEdits}
           onClose={close}
         />
+      )}
+      {sheet === "picture" && code && (
+        <PictureSheet source={source} code={code} onSend={onPicture} onClose={close} />
       )}
       <PickerSheet
         visible={sheet === "language"}

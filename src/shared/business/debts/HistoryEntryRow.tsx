@@ -1,8 +1,10 @@
 import { router } from "expo-router";
+import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { HistoryLine } from "@/ledger/debts/history";
 import { Amount, Row } from "@/shared/components";
+import { useBook } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { recordRoute } from "./routes";
 import { entryIcon, entryTitle } from "./wording";
@@ -13,11 +15,25 @@ interface HistoryEntryRowProps {
   onActions?: (line: HistoryLine) => void;
 }
 
-/** An entry over the balance that it left. */
+const LONGEST_GOODS = 40;
+
+const dotted = (...parts: (string | null)[]): string => parts.filter(Boolean).join(" · ");
+
+function goodsOf(t: TFunction, { goods, moreGoods }: HistoryLine): string {
+  const letters = [...(goods ?? "").replace(/\s+/g, " ")];
+  const named =
+    letters.length > LONGEST_GOODS ? `${letters.slice(0, LONGEST_GOODS).join("").trim()}…` : letters.join("");
+  return moreGoods && moreGoods > 0 ? t("collections.andMore", { goods: named, count: moreGoods }) : named;
+}
+
+/** An entry over the balance that it left: what was taken, or how it was paid. */
 export function HistoryEntryRow({ line, onActions }: HistoryEntryRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { amount, currency, date, balance, documentId } = line;
+  const name = entryTitle({ t, format }, line);
+  const goods = line.kind === "invoice" ? goodsOf(t, line) : null;
+  const isThisYear = date.slice(0, 4) === useBook().today.slice(0, 4);
   const voided = line.voided === 1;
   const route = recordRoute(line);
   const showActions = onActions && !voided ? () => onActions(line) : undefined;
@@ -26,8 +42,12 @@ export function HistoryEntryRow({ line, onActions }: HistoryEntryRowProps): Reac
     <Row
       icon={entryIcon(line)}
       tone={tone}
-      title={entryTitle({ t, format }, line)}
-      meta={[format.date(date), line.paymentNote ?? line.note].filter(Boolean).join(" · ")}
+      title={dotted(goods ?? name, line.accountName)}
+      meta={dotted(
+        isThisYear ? format.shortDate(date) : format.date(date),
+        goods && name,
+        line.paymentNote ?? line.note,
+      )}
       pill={voided && { label: t(documentId === null ? "payments.voided" : "collections.cancelled") }}
       value={
         <Amount

@@ -3,4 +3,5 @@ export { Avatar } from "./Avatar";
 export { HistoryEntryRow } from "./HistoryEntryRow";
 export { recordRoute, useContactRoute, useRouteSide } from "./routes";
 export { ShareButtons } from "./ShareButtons";
-export { duePill, entryIcon, entryTitle } from "./wording";
+export { duePill, entryIcon, entryTitle, heldPill } from "./wording";
+export { WriteOffOffer } from "./WriteOffOffer";

@@ -17,6 +17,8 @@ interface CodeCardProps {
   writer: Pick<Translator, "t" | "format">;
   /** Between the shop's name and the code: what is to be paid. */
   children?: ReactNode;
+  /** The drawing loads when it is first shown. */
+  onDrawn?: () => void;
   ref?: Ref<View>;
 }
 
@@ -29,7 +31,7 @@ export function CodeCard(props: CodeCardProps): ReactElement {
   );
 }
 
-function LightCard({ code, writer, children, ref }: CodeCardProps): ReactElement {
+function LightCard({ code, writer, children, onDrawn, ref }: CodeCardProps): ReactElement {
   const styles = useStyles();
   const { t } = writer;
   const window = useWindowDimensions();
@@ -48,7 +50,7 @@ function LightCard({ code, writer, children, ref }: CodeCardProps): ReactElement
         style={[styles.square, { width, height: width }]}
       >
         <Suspense fallback={<Spinner />}>
-          <CodeSquare text={code.text} width={width} />
+          <CodeSquare text={code.text} width={width} onDrawn={onDrawn} />
         </Suspense>
       </View>
       <Text variant="label" align="center" style={styles.text}>

@@ -6,7 +6,7 @@ import { contactById, findContacts, type FoundContact } from "@/ledger/contacts/
 import { Amount, Button, EmptyState, PagedList, Row, SearchBar } from "@/shared/components";
 import { useBook, useLedgerPages, useLedgerQuery } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { NewContactSheet } from "./NewContactSheet";
+import { NewContactSheet, type TypedContact } from "./NewContactSheet";
 import { SearchSheet } from "./SearchSheet";
 import { useFreeLimit } from "./useFreeLimit";
 
@@ -36,11 +36,11 @@ function OpenContactSheet({
   withArchived,
   none,
   onPick,
-}: ContactSheetProps): ReactElement {
+}: ContactSheetProps): ReactElement | null {
   const { t } = useTranslation();
   const book = useBook();
   const [text, setText] = useState("");
-  const [adding, setAdding] = useState(false);
+  const [adding, setAdding] = useState<TypedContact | "inAddressBook" | null>(null);
   const withRoom = useFreeLimit("contacts", onClose);
   const found = useLedgerPages(findContacts, { text, side, withArchived });
   const latest = useLedgerQuery(recentContacts, side ?? null);
@@ -58,6 +58,7 @@ function OpenContactSheet({
     onClose();
   }
 
+  if (adding === "inAddressBook") return null;
   return (
     <SearchSheet
       title={title}
@@ -68,7 +69,7 @@ function OpenContactSheet({
           variant="secondary"
           icon="account-plus-outline"
           label={t(`pickers.new.${SIDE_NAMES[side ?? "any"]}`)}
-          onPress={() => withRoom(() => setAdding(true))}
+          onPress={() => withRoom(() => setAdding({ name: text.trim() }))}
         />
       }
     >
@@ -103,8 +104,12 @@ function OpenContactSheet({
         <NewContactSheet
           title={t(`pickers.new.${SIDE_NAMES[side ?? "any"]}`)}
           type={side && SIDE_NAMES[side]}
-          name={text.trim()}
-          onClose={() => setAdding(false)}
+          start={adding}
+          onPicking={(values) => {
+            setAdding("inAddressBook");
+            void values.then(setAdding);
+          }}
+          onClose={() => setAdding(null)}
           onAdded={async (id) => pick(await contactById(book, id))}
         />
       )}

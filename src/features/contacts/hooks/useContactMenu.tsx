@@ -1,22 +1,24 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Side } from "@/ledger/contacts/model";
 import { archiveContact, deleteContact } from "@/ledger/contacts/operations";
 import type { ContactProfile } from "@/ledger/contacts/profile";
+import { freeCreditOf } from "@/ledger/debts/standing";
+import { useOwnPrices } from "@/shared/business/prices";
 import { ActionSheet, confirm, toast } from "@/shared/components";
 import { useDeletion, useLedgerOperation } from "@/shared/data";
 
-interface ContactMenuProps {
-  contact: ContactProfile;
-  side: Side;
-  visible: boolean;
-  onClose: () => void;
+interface ContactMenu {
+  open: () => void;
+  sheet: ReactElement | false;
 }
 
-export function ContactMenu({ contact, side, ...sheet }: ContactMenuProps): ReactElement {
+export function useContactMenu(contact: ContactProfile, side: Side): ContactMenu {
+  const [isOpen, setOpen] = useState(false);
   const { t } = useTranslation();
   const archive = useLedgerOperation(archiveContact, { repeatable: true });
+  const openPrices = useOwnPrices();
   const remove = useDeletion(deleteContact, "/contacts");
   const { id, name, archived } = contact;
   const toggleArchived = (): void =>
@@ -39,11 +41,28 @@ export function ContactMenu({ contact, side, ...sheet }: ContactMenuProps): Reac
       done: t("contacts.deleted", { name }),
     });
 
-  return (
+  const sheet = isOpen && (
     <ActionSheet
-      {...sheet}
+      visible
+      onClose={() => setOpen(false)}
       title={name}
       actions={[
+        {
+          icon: "pencil-outline",
+          label: t("common.edit"),
+          onPress: () => router.navigate(`/contacts/${id}/edit`),
+        },
+        (contact.standings[side].held > 0 || freeCreditOf(contact.standings[side]) > 0) && {
+          icon: "cash-refund",
+          label: t("payments.refund"),
+          onPress: () => router.navigate(`/collect?contactId=${id}&side=${side}&refund=1`),
+        },
+        !archived &&
+          side === "sale" && {
+            icon: "tag-outline",
+            label: t("contacts.theirPrices"),
+            onPress: () => openPrices(id),
+          },
         !archived && {
           icon: "keyboard-return",
           label: t("contacts.creditAmount"),
@@ -70,4 +89,5 @@ export function ContactMenu({ contact, side, ...sheet }: ContactMenuProps): Reac
       ]}
     />
   );
+  return { open: () => setOpen(true), sheet };
 }
