@@ -57,11 +57,12 @@ test("a grocer's first month: shelf prices with VAT, goods by weight and a paper
     await owner.collect("Tom", "20");
 
     await setToday(page, "2026-03-16");
-    await owner.go("Today", "Stock entry", "Choose a product", "Soap");
-    await fill(page, { Quantity: "12", "Unit cost": "1.05" });
+    await owner.go("Today", "Stock entry", "Add products", "Soap", "Done");
+    await owner.editLine("Soap", { Quantity: "12", "Unit cost": "1.05" });
     await owner.save();
     await owner.go("Products", "Apples", "More actions", "Take out stock");
     await field(page, "Quantity").fill("2");
+    await owner.save("Done");
     await owner.save();
     await owner.spend("30", "Rent");
 

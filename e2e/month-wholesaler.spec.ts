@@ -27,6 +27,7 @@ test("a wholesaler's first month: an import, two warehouses, euros, a supplier a
     await owner.save();
     await owner.go("Products", "Rice sack", "Transfer$");
     await field(page, "Quantity").fill("40");
+    await owner.save("Done");
     await owner.save();
 
     await owner.addBankAccount({ Name: "Dollar bank", "Opening balance": "5000" });
@@ -48,8 +49,8 @@ test("a wholesaler's first month: an import, two warehouses, euros, a supplier a
   await test.step("the month", async () => {
     // 50 × 44 = 2,200 and 220 VAT, due on 2 April.
     await setToday(page, "2026-03-03");
-    await owner.go("Today", "Stock entry", "Choose a product", "Oil drum");
-    await fill(page, { Quantity: "50", "Unit cost": "44" });
+    await owner.go("Today", "Stock entry", "Add products", "Oil drum", "Done");
+    await owner.editLine("Oil drum", { Quantity: "50", "Unit cost": "44" });
     await owner.choose("Warehouse", "Depot");
     await owner.chooseContact("Supplier", "Valley Mill");
     await page.getByRole("radio", { name: "Owed" }).click();

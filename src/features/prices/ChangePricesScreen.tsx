@@ -44,6 +44,7 @@ interface Selection {
 }
 
 const EVERYTHING: Selection = { all: true, others: new Set() };
+const NOTHING: Selection = { all: false, others: new Set() };
 
 const isIn = ({ all, others }: Selection, price: ChangeablePrice): boolean =>
   all !== others.has(keyOf(price));
@@ -84,7 +85,9 @@ export function ChangePricesScreen(): ReactElement {
   }));
   const words = searchWords(text);
   const shown = previews.filter(({ search }) => words.every((word) => search.includes(word)));
-  const changing = shown.filter((price) => isIn(selection, price) && price.becomes !== price.price);
+  // A search narrows "all", but what was picked by hand stays picked from one search to the next.
+  const chosen = (selection.all ? shown : previews).filter((price) => isIn(selection, price));
+  const changing = chosen.filter(({ becomes, price }) => becomes !== price);
   const anyChosen = shown.some((price) => isIn(selection, price));
 
   function apply(applied: PriceRule): void {
@@ -113,18 +116,18 @@ export function ChangePricesScreen(): ReactElement {
       {typed.percent === null && <PastChanges />}
       <ScopeChips
         scope={scope}
-        onChange={(chosen) => {
-          setScope(chosen);
+        onChange={(next) => {
+          setScope(next);
           setSelection(EVERYTHING);
         }}
       />
       <SearchBar label={t("pickers.searchProducts")} value={text} onChangeText={setText} />
       {shown.length > 0 && (
         <Section
-          title={t("prices.count", { count: shown.filter((price) => isIn(selection, price)).length })}
+          title={t("prices.count", { count: chosen.length })}
           action={{
             label: t(anyChosen ? "common.clear" : "common.all"),
-            onPress: () => setSelection(toggled(selection, shown, !anyChosen)),
+            onPress: () => setSelection(anyChosen ? NOTHING : toggled(selection, shown, true)),
           }}
         />
       )}
@@ -137,7 +140,11 @@ export function ChangePricesScreen(): ReactElement {
       scroll={false}
       footer={
         <Button
-          label={t("prices.change.apply", { count: changing.length })}
+          label={
+            changing.length > 0
+              ? t("prices.change.apply", { count: changing.length })
+              : t("prices.change.title")
+          }
           disabled={changing.length === 0 || settled !== typed || prices.isFetching}
           busy={change.busy}
           onPress={() => rule && apply(rule)}
@@ -153,7 +160,7 @@ export function ChangePricesScreen(): ReactElement {
             lacksCost={settled.by === "margin" && price.cost === null}
             namesList={scope.of === "customers"}
             checked={isIn(selection, price)}
-            onChange={(chosen) => setSelection(toggled(selection, [price], chosen))}
+            onChange={(ticked) => setSelection(toggled(selection, [price], ticked))}
           />
         )}
         header={header}

@@ -7,10 +7,10 @@ import { allAccounts } from "../accounts/queries";
 import { auditBooks } from "../audit/audit";
 import { addContact } from "../contacts/operations";
 import { recordPayment } from "../payments/operations";
+import { productDetail } from "../products/detail";
 import { addProduct } from "../products/operations";
 import { earnings } from "../reports/earnings";
 import { countStock } from "../stock/count";
-import { stockLevelsOf } from "../stock/levels";
 import { enterStock } from "../stock/receive";
 import { cancelDocument } from "./cancel";
 import { convertDocument } from "./convert";
@@ -44,7 +44,7 @@ async function countBoth({ book, rice }, today, stock, cash) {
 async function figures({ book, rice }) {
   expect(await auditBooks(book)).toEqual([]);
   return {
-    stock: (await stockLevelsOf(book, [rice]))[0]?.qty,
+    stock: (await productDetail(book, rice)).stock,
     accounts: (await allAccounts(book)).map(({ balance }) => balance),
     earnings: await earnings(book, YEAR),
     balances: await book.database.read((sql) =>

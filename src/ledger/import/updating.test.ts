@@ -7,7 +7,7 @@ import { createDocument } from "../documents/operations";
 import { recordSale } from "../documents/sale";
 import { recordPayment } from "../payments/operations";
 import { addProduct, updateProduct } from "../products/operations";
-import { findProducts } from "../products/search";
+import { listProducts } from "../products/list";
 import { countStock } from "../stock/count";
 import { existingRecords } from "./existing";
 import { importContacts, importProducts } from "./operations";
@@ -61,7 +61,7 @@ test.each([
 test("an updated code is found by search", async () => {
   const { book, id } = await shopWithTea();
   await importProducts(book, { items: [NEW_TEA], update: ["details"] });
-  expect((await findProducts(book, { text: "77" })).rows).toMatchObject([{ id }]);
+  expect((await listProducts(book, { text: "77" })).rows).toMatchObject([{ id }]);
 });
 
 test("stock follows the file also on the day of a count, and below zero", async () => {

@@ -1,21 +1,28 @@
 import type { Writing } from "../book";
 import type { LinePack } from "../documents/pricing";
-import { FINE, fineOf, NO_PRICE, worth, type UnitPrice } from "../money/unitPrice";
-import { roundedRatio } from "../money/units";
+import { FINE, fineOf, NO_PRICE, type UnitPrice } from "../money/unitPrice";
+import { ONE_UNIT, roundedRatio } from "../money/units";
 import { marginOf, type Margin } from "../products/margin";
-import type { PricedProduct } from "../products/model";
+import type { Pack, PricedProduct } from "../products/model";
+import { packPrice } from "../products/packSizes";
 import { applyPriceChanges, type PriceChange } from "./change";
 import type { Cost } from "./purchasePrices";
 import { keepingMargin } from "./rules";
 
-/** False for goods that came at their purchase price, or at their pack's, to the minor unit. */
-export function isNewCost(product: PricedProduct, cost: Cost, pack?: LinePack): boolean {
-  const own = product.packs.find(
-    ({ name, size }) => name === pack?.name && size === pack.size,
-  )?.purchasePrice;
-  return pack && own
-    ? roundedRatio([cost.units, fineOf(own)], BigInt(pack.size) * FINE) !== cost.worth
-    : worth(cost.units, product.purchasePrice) !== cost.worth;
+/** The product's own pack that a line is in, unless it has been changed or deleted since. */
+export const packOfLine = ({ packs }: PricedProduct, pack: LinePack | null | undefined): Pack | undefined =>
+  packs.find(({ name, size }) => name === pack?.name && size === pack.size);
+
+/** The purchase price of a stock unit, or of that pack. */
+export const usualCost = (product: PricedProduct, pack?: LinePack): UnitPrice =>
+  pack
+    ? packPrice(product, { purchasePrice: null, ...pack, ...packOfLine(product, pack) }, "purchasePrice")
+    : product.purchasePrice;
+
+/** False for goods that came at their usual cost, to the minor unit. */
+export function isNewCost(product: PricedProduct, { units, worth }: Cost, pack?: LinePack): boolean {
+  const size = BigInt(pack?.size ?? ONE_UNIT);
+  return roundedRatio([units, fineOf(usualCost(product, pack))], size * FINE) !== worth;
 }
 
 export interface CostRise {

@@ -10,6 +10,7 @@ import type { Currency } from "../money/currency";
 import { inBaseCurrency, type ExchangeRate } from "../money/exchangeRate";
 import { fineOf, NO_PRICE, worth, type UnitPrice } from "../money/unitPrice";
 import { checkSigned, type Money, type Quantity } from "../money/units";
+import { movementsOfProduct } from "../stock/ofProduct";
 import {
   costOf,
   idsOf,
@@ -27,15 +28,16 @@ interface Mistake {
   since: IsoDate;
 }
 
-const MISTAKES = `(SELECT value ->> 'productId' AS productId, value ->> 'wrong' AS wrong,
-  value ->> 'right' AS mended, value ->> 'since' AS since FROM json_each($mistakes))`;
+const MISTAKES = `WITH mistakes (productId, wrong, mended, since) AS MATERIALIZED (
+  SELECT CAST(value ->> 'productId' AS INTEGER), value ->> 'wrong', value ->> 'right', value ->> 'since'
+  FROM json_each($mistakes))`;
 
 /** Everything that took a copy of the wrong price takes the right one, and is costed again. */
 async function mendCopies(writing: Writing, mistakes: readonly Mistake[]): Promise<void> {
   if (mistakes.length === 0) return;
   const mend = (table: string, column: string, where: string): Promise<void> =>
     writing.sql.run(
-      `UPDATE ${table} SET ${column} = mended FROM ${MISTAKES} WHERE ${column} = wrong AND ${where}`,
+      `${MISTAKES} UPDATE ${table} SET ${column} = mended FROM mistakes WHERE ${column} = wrong AND ${where}`,
       { mistakes: JSON.stringify(mistakes) },
     );
   await mend("products", "purchase_price", "id = productId");
@@ -49,9 +51,11 @@ async function mendCopies(writing: Writing, mistakes: readonly Mistake[]): Promi
   await mend(
     "document_lines",
     "purchase_price",
+    // Lines have no index by product. An invoice for a delivery note has no movements, and is found through that note.
     `product_id = productId AND document_id IN (
-       SELECT id FROM documents WHERE issue_date >= (SELECT min(since) FROM ${MISTAKES}))
-     AND (SELECT issue_date FROM documents WHERE id = document_id) >= since`,
+       WITH moved AS MATERIALIZED (SELECT document_id FROM ${movementsOfProduct("productId")} AND m.date >= since)
+       SELECT * FROM moved
+       UNION ALL SELECT id FROM moved CROSS JOIN documents INDEXED BY documents_by_source ON source_id = moved.document_id)`,
   );
   writing.beforeCommit(recost, mistakes);
 }

@@ -24,9 +24,13 @@ export interface PriceOnList {
   price: UnitPrice;
 }
 
-const LIST_PRICES = `(SELECT json_group_array(json_object('listId', l.id, 'name', ${LIST_NAME}, 'currency', l.currency,
-    'packId', pack_id, 'price', price) ORDER BY l.contact_id NOTNULL, l.id, pack_id)
-  FROM list_prices CROSS JOIN price_lists l ON l.id = list_id WHERE product_id = p.id)`;
+/** Groups come first, so what is left out is mostly single customers. */
+const MOST_LIST_PRICES = 8;
+
+const LIST_PRICES = `(SELECT json_group_array(json(listed)) FROM (
+  SELECT json_object('listId', l.id, 'name', ${LIST_NAME}, 'currency', l.currency, 'packId', pack_id, 'price', price) AS listed
+  FROM list_prices CROSS JOIN price_lists l ON l.id = list_id WHERE product_id = $id
+  ORDER BY l.contact_id NOTNULL, l.id, pack_id LIMIT ${MOST_LIST_PRICES}))`;
 
 export interface ProductDetail extends FoundProduct, Pace {
   /** Every warehouse, the default first. */

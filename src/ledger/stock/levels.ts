@@ -1,5 +1,4 @@
 import type { Sql } from "@/database/sql";
-import { query } from "../book";
 import type { Quantity } from "../money/units";
 
 export interface StockLevel {
@@ -17,7 +16,3 @@ export const loadStockLevels = (sql: Sql, productIds: readonly number[]): Promis
        WHERE product_id IN (SELECT value FROM json_each(?)) AND qty <> 0`,
     [JSON.stringify(productIds)],
   );
-
-export const stockLevelsOf = query(({ sql }, productIds: readonly number[]): Promise<StockLevel[]> =>
-  loadStockLevels(sql, productIds),
-);

@@ -9,7 +9,7 @@ import { checkLineCount, priceDocument, termsFor, type LineInput } from "../docu
 import { draftInvoice, type InvoiceInput } from "../documents/sale";
 import type { ExchangeRate } from "../money/exchangeRate";
 import { checkPrice, priceFor, type UnitPrice } from "../money/unitPrice";
-import { keepMargins } from "../prices/costRise";
+import { keepMargins, packOfLine } from "../prices/costRise";
 import { correctDeliveredPrices } from "../prices/mistyped";
 import { adoptFirstPrices, costOf, takeDeliveredPrices, type DeliveryId } from "../prices/purchasePrices";
 import { lookUp, notArchived, type References } from "../references";
@@ -58,7 +58,7 @@ async function followCosts(
     const { pack, setsPurchasePrice, keepsMargin } = lines[arrival.position] ?? {};
     if (!setsPurchasePrice && !keepsMargin) return [];
     const goods = product(arrival.productId);
-    const known = goods.packs.find(({ name, size }) => name === pack?.name && size === pack.size);
+    const known = packOfLine(goods, pack);
     return [{ ...arrival, keepsMargin, product: goods, pack: known, cost: costOf(arrival) }];
   });
   await takeDeliveredPrices(writing, delivery, chosen);

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { recentPriceChanges, undoPriceChanges } from "@/ledger/prices/change";
 import { Button, confirm, Row, Rows, Section, toast } from "@/shared/components";
@@ -11,6 +11,7 @@ export function PastChanges(): ReactElement | null {
   const format = useFormat();
   const { data: changes = [] } = useLedgerQuery(recentPriceChanges);
   const undo = useLedgerOperation(undoPriceChanges);
+  const [showsAll, setShowsAll] = useState(false);
   if (changes.length === 0) return null;
 
   async function ask(id: number, count: number): Promise<void> {
@@ -21,9 +22,16 @@ export function PastChanges(): ReactElement | null {
   }
 
   return (
-    <Section title={t("prices.undo.title")}>
+    <Section
+      title={t("prices.undo.title")}
+      action={
+        changes.length > 1 && !showsAll
+          ? { label: t("common.all"), onPress: () => setShowsAll(true) }
+          : undefined
+      }
+    >
       <Rows testID="past-changes">
-        {changes.map(({ id, date, rule, priceCount }) => (
+        {(showsAll ? changes : changes.slice(0, 1)).map(({ id, date, rule, priceCount }) => (
           <Row
             key={id}
             title={

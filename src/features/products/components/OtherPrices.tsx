@@ -5,9 +5,6 @@ import type { ProductDetail } from "@/ledger/products/detail";
 import { Amount, Row, Rows, Section } from "@/shared/components";
 import { PackRow } from "./PackRow";
 
-/** Groups come first, so past this many only single customers are left out. */
-const MOST_SHOWN = 8;
-
 /** What a product's packs sell for, and what it costs on the price lists. */
 export function OtherPrices({ product }: { product: ProductDetail }): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +26,7 @@ export function OtherPrices({ product }: { product: ProductDetail }): ReactEleme
           action={{ label: t("common.all"), onPress: () => router.navigate("/prices") }}
         >
           <Rows>
-            {listPrices.slice(0, MOST_SHOWN).map(({ listId, name, packId, price, currency }) => (
+            {listPrices.map(({ listId, name, packId, price, currency }) => (
               <Row
                 key={`${listId} ${packId}`}
                 title={name}

@@ -29,6 +29,14 @@ export function Billing({ work: { content, set }, receiving }: BillingProps): Re
   ];
   return (
     <>
+      {needsRate && (
+        <RateInput
+          currency={currency}
+          total={priced.totals?.total ?? 0}
+          value={content.rate}
+          onChange={(rate) => set({ rate })}
+        />
+      )}
       <Field label={t("stock.entry.billing")} hint={hints.filter(Boolean).join(" ")}>
         <Segmented
           label={t("stock.entry.billing")}
@@ -65,14 +73,6 @@ export function Billing({ work: { content, set }, receiving }: BillingProps): Re
             onChange={(withoutVat) => set({ withoutVat })}
           />
         </Rows>
-      )}
-      {needsRate && (
-        <RateInput
-          currency={currency}
-          total={priced.totals?.total ?? 0}
-          value={content.rate}
-          onChange={(rate) => set({ rate })}
-        />
       )}
       {(hasVat || !!priced.totals?.amountOff) && <LineTotals priced={priced} />}
     </>

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { Arrival } from "@/ledger/documents/posting";
 import { NO_PRICE } from "@/ledger/money/unitPrice";
-import { costRise, isNewCost } from "@/ledger/prices/costRise";
+import { costRise, isNewCost, usualCost } from "@/ledger/prices/costRise";
 import { costOf } from "@/ledger/prices/purchasePrices";
 import type { PricedLine } from "@/shared/business/lines";
 import { Chip, Text } from "@/shared/components";
@@ -33,12 +33,11 @@ export function NewCost({
   const { baseCurrency, pricesIncludeVat } = useShop();
   if (!product || !arrival || product.purchasePrice === NO_PRICE || !isNewCost(product, arrival, line.pack))
     return null;
-  const cost = costOf(arrival);
-  const rise = costRise(product, cost, pricesIncludeVat === 1);
+  const rise = costRise(product, costOf(arrival), pricesIncludeVat === 1);
   const sentences = [
     t("stock.entry.newCost", {
-      was: format.money(product.purchasePrice, baseCurrency),
-      now: format.money(cost, baseCurrency),
+      was: format.money(usualCost(product, line.pack), baseCurrency),
+      now: format.money(costOf(arrival, line.pack?.size), baseCurrency),
     }),
     rise &&
       (rise.now.isLoss

@@ -135,7 +135,7 @@ export function MovingScreen(props: MovingScreenProps): ReactElement {
           ? []
           : [
               {
-                icon: "trash-can-outline",
+                icon: props.replacesRecord ? "restore" : "trash-can-outline",
                 label: t("stock.moving.discard"),
                 onPress: () => void startAgain(),
               },
