@@ -1,12 +1,12 @@
-import { execFileSync } from "node:child_process";
-import type { Page } from "@playwright/test";
 import { documentPage } from "@/shared/business/papers/documentPage";
 import type { Book } from "@/ledger/book";
 import { updateBusiness } from "@/ledger/business/operations";
+import { setPreference } from "@/ledger/business/preferences";
 import { businessDetails } from "@/ledger/business/queries";
 import { addContact } from "@/ledger/contacts/operations";
 import { cancelDocument } from "@/ledger/documents/cancel";
 import { convertDocument } from "@/ledger/documents/convert";
+import { STANDING_TERMS } from "@/ledger/documents/letterhead";
 import { createDocument } from "@/ledger/documents/operations";
 import { recordSale } from "@/ledger/documents/sale";
 import { documentView } from "@/ledger/documents/view";
@@ -17,6 +17,8 @@ import { translatorFor } from "@/shared/i18n/translator";
 import { renderPage } from "@/shared/print/renderPage";
 import { CASH, newBook } from "../tests/support/book";
 import { expect, openApp, test } from "./support";
+import { printed, printedBy, sharedPdf } from "./support/pdf";
+import { button, chooseFile, fill, sheet, tap } from "./support/steps";
 
 const AWKWARD = "O'Neil & <Sons> {{x}} $t(y)";
 const TWO_LINES = [
@@ -24,10 +26,10 @@ const TWO_LINES = [
   { description: "Carriage", qty: 1_500, unitPrice: "1000", vatRate: 19_000 },
 ];
 
-async function sellTo(book: Book, name: string, lines: typeof TWO_LINES, notes?: string) {
+async function sellTo(book: Book, name: string, lines: typeof TWO_LINES, notes?: string, isSetUp = true) {
   await updateBusiness(book, {
-    address: "4 Market Street\n10115 Berlin",
-    taxNumber: "DE123456789",
+    ...(isSetUp && { address: "4 Market Street\n10115 Berlin", taxNumber: "DE123456789" }),
+    defaultVat: 19_000,
     paymentDetails: "IBAN DE02 1203 0000 0000 2020 51",
   });
   const contactId = await addContact(book, {
@@ -39,18 +41,6 @@ async function sellTo(book: Book, name: string, lines: typeof TWO_LINES, notes?:
   return (
     await recordSale(book, { contactId, lines, notes, reference: "PO-77", accountId: CASH, paid: 50_00 })
   ).id;
-}
-
-/** Each page's text, with runs of spaces made one. The PDF is left in the test's output folder. */
-async function printed(page: Page, html: string, name: string) {
-  const path = test.info().outputPath(`${name}.pdf`);
-  await page.setContent(html);
-  await page.pdf({ path, preferCSSPageSize: true });
-  const text = execFileSync("pdftotext", ["-layout", path, "-"], { encoding: "utf8" });
-  return text
-    .replace(/[ \u00a0]+/g, " ")
-    .split("\f")
-    .slice(0, -1);
 }
 
 async function htmlOf(book: Book, id: number, { language = "en" as Language, splitTables = false } = {}) {
@@ -65,19 +55,36 @@ async function htmlOf(book: Book, id: number, { language = "en" as Language, spl
   return withPageRule(renderPage(content, translator, { splitTables }), "letter");
 }
 
-test("Share as PDF prints a two-line invoice with its parties, VAT by rate, and paid and due", async ({
+test("the first invoice asks for the letterhead, and prints it with VAT by line and rate", async ({
   page,
-  context,
 }) => {
   await openApp(page, {
-    prepare: (book) => sellTo(book, "Ann Lee", TWO_LINES),
+    prepare: async (book) => {
+      const id = await sellTo(book, "Ann Lee", TWO_LINES, "Thank you.\n".repeat(60), false);
+      await setPreference(book, { name: STANDING_TERMS.name, value: { INV: "Goods stay ours until paid." } });
+      return id;
+    },
     route: (id) => `/documents/${id}`,
   });
-  await page.getByRole("button", { name: "Share", exact: true }).click();
-  await page.getByRole("button", { name: "Share as PDF" }).click();
-  const html = await page.locator("#print-frame").getAttribute("srcdoc");
-  const pages = await printed(await context.newPage(), html!, "invoice");
-  expect(pages).toHaveLength(1);
+  await tap(page, "Send");
+  // shot:letterhead
+  await fill(page, {
+    Address: "4 Market Street\n10115 Berlin",
+    "Tax number": "DE123456789",
+    Email: "hi@shop.example",
+  });
+  await chooseFile(page, "Add a logo", Buffer.from("not a picture"));
+  await expect(sheet(page)).toContainText("That file cannot be a logo.");
+  await chooseFile(page, "Add a logo", "assets/icon.png");
+  await expect(button(page, "Change")).toHaveCount(2);
+  // shot:logo
+  await tap(page, "Save");
+  await button(page, "Share as PDF").waitFor();
+  // shot:send
+  const pages = await printedBy(page, "Share as PDF", "invoice");
+  const logo = page.frameLocator("#print-frame").locator(".logo");
+  expect(await logo.evaluate((image: HTMLImageElement) => image.naturalHeight)).toBe(300);
+  expect(pages).toEqual([expect.stringContaining("Goods stay ours until paid."), expect.anything()]);
   for (const part of [
     "Corner Shop",
     "10115 Berlin",
@@ -87,8 +94,9 @@ test("Share as PDF prints a two-line invoice with its parties, VAT by rate, and 
     "Tax no. GB987",
     "Due date Apr 15, 2026",
     "Reference PO-77",
-    "1 Rice, 5 kg 2 100.00 10% 7% 180.00",
-    "2 Carriage 1.5 10.00 19% 15.00",
+    "hi@shop.example",
+    "1 Rice, 5 kg 2 100.00 10% 180.00 7% 12.60",
+    "2 Carriage 1.5 10.00 15.00 19% 2.85",
     "Net $195.00",
     "VAT 7% on $180.00 $12.60",
     "VAT 19% on $15.00 $2.85",
@@ -98,6 +106,22 @@ test("Share as PDF prints a two-line invoice with its parties, VAT by rate, and 
     "IBAN DE02 1203",
   ])
     expect(pages[0]).toContain(part);
+  await expect(button(page, "Send")).toHaveCount(0);
+
+  await page.goto("/settings/business");
+  await fill(page, { "What your tax is called": "GST" });
+  // shot:details
+  await tap(page, "Save");
+  await expect(button(page, "Save")).toHaveCount(0);
+  await page.goto("/documents/1");
+  await expect(page.getByTestId("totals")).toContainText("GST 7% on $180.00");
+  expect(await sharedPdf(page, "gst")).not.toContain("VAT");
+  for (const width of [58, 80]) {
+    await tap(page, "Share");
+    await tap(page, "Print a receipt");
+    const strip = await printedBy(page, `${width} mm`, `roll-${width}`);
+    expect(strip).toEqual([expect.stringMatching(/GST 19%: \$2.85[^]*Total \$210.45[^]*until paid/)]);
+  }
 });
 
 test("1,114 lines all print, under headings that repeat on every page", async ({ page }) => {
@@ -115,11 +139,11 @@ test("1,114 lines all print, under headings that repeat on every page", async ({
     const withLines = pages.filter((each) => each.includes("Article"));
     expect(withLines.length).toBeGreaterThan(20);
     for (const each of withLines)
-      expect(each).toMatch(/# Description Quantity Price VAT Amount\s+\d+ Article/);
+      expect(each).toMatch(/# Description Quantity Price Amount Rate VAT\s+\d+ Article/);
     // A table that ran over its page would lose its headings in WebKit.
     if (splitTables) expect(withLines).toHaveLength(html.split("<table>").length - 1);
     expect(pages.join("").match(/\d+ Article .*/g)).toEqual(
-      lines.map(({ description }, at) => `${at + 1} ${description} 2 1.25 20% 2.50`),
+      lines.map(({ description }, at) => `${at + 1} ${description} 2 1.25 2.50 20% 0.50`),
     );
     expect(pages.at(-1)).toContain("Total €3,342.00");
   }

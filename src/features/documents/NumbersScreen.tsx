@@ -1,8 +1,10 @@
+import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { SIDES } from "@/ledger/contacts/model";
+import { isIsoDate } from "@/ledger/dates/calendar";
 import {
   HIGHEST_SEQUENCE,
   numberOf,
@@ -11,34 +13,50 @@ import {
   type Series,
 } from "@/ledger/documents/numbers";
 import { kindName } from "@/shared/business/papers";
-import { QueryView, Row, Rows, Screen, Section, Text, toast } from "@/shared/components";
+import { Chips, QueryView, Row, Rows, Screen, Section, Text, toast } from "@/shared/components";
 import { useBook, useLedgerOperation, useLedgerQuery } from "@/shared/data";
 import { FormSheet, IntegerField, rules, useAppForm } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
 import { TYPE_ICONS } from "./labels";
+import { useOfferedKind } from "./offered";
+
+const YEARS_FROM_NOW = [1, 0, -1, -2, -3, -4, -5];
 
 export function NumbersScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const series = useLedgerQuery(numberSeries, useBook().today.slice(0, 4));
-  const [raising, setRaising] = useState<Series | null>(null);
+  const isOffered = useOfferedKind();
+  const thisYear = Number(useBook().today.slice(0, 4));
+  const params = useLocalSearchParams<{ year?: string; prefix?: string }>();
+  const asked = params.year && isIsoDate(`${params.year}-01-01`) ? params.year : undefined;
+  const [year, setYear] = useState(asked ?? String(thisYear));
+  const [prefix, setPrefix] = useState(params.prefix);
+  const series = useLedgerQuery(numberSeries, year, { keepPrevious: false });
+  const chosen = series.data?.find((each) => each.prefix === prefix);
+  const years = new Set([...YEARS_FROM_NOW.map((more) => String(thisYear + more)), year]);
   return (
     <Screen title={t("documents.numbers.title")} icon="numeric">
       <Text color="secondary">{t("documents.numbers.intro")}</Text>
+      <Chips
+        label={t("documents.numbers.year")}
+        options={[...years].map((value) => ({ value, label: value }))}
+        value={year}
+        onChange={setYear}
+      />
       <QueryView query={series}>
         {(all) =>
           SIDES.map((side) => (
             <Section key={side} title={t(`documents.directions.${side}`)}>
               <Rows>
                 {all
-                  .filter((each) => each.side === side)
+                  .filter((each) => each.side === side && isOffered(each))
                   .map((each) => (
                     <Row
                       key={each.prefix}
                       icon={TYPE_ICONS[each.type]}
                       title={kindName(t, each)}
                       meta={format.code(numberOf(each, each.next))}
-                      onPress={() => setRaising(each)}
+                      onPress={() => setPrefix(each.prefix)}
                     />
                   ))}
               </Rows>
@@ -46,22 +64,22 @@ export function NumbersScreen(): ReactElement {
           ))
         }
       </QueryView>
-      {raising && <RaiseSheet series={raising} onClose={() => setRaising(null)} />}
+      {chosen && <NextNumberSheet series={chosen} onClose={() => setPrefix(undefined)} />}
     </Screen>
   );
 }
 
 const schema = z.object({ next: rules.integer(1, HIGHEST_SEQUENCE) });
 
-function RaiseSheet({ series, onClose }: { series: Series; onClose: () => void }): ReactElement {
+function NextNumberSheet({ series, onClose }: { series: Series; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const form = useAppForm(schema, { next: series.next });
   const typed = useWatch({ control: form.control, name: "next" }) ?? 0;
-  const raise = useLedgerOperation(setNextNumber);
+  const setting = useLedgerOperation(setNextNumber);
 
   async function save({ next }: z.output<typeof schema>): Promise<void> {
-    await raise.run({ ...series, next });
+    await setting.run({ ...series, next });
     onClose();
     toast(t("common.saved"));
   }
@@ -80,7 +98,7 @@ function RaiseSheet({ series, onClose }: { series: Series; onClose: () => void }
         name="next"
         autoFocus
         label={t("documents.numbers.next")}
-        hint={typed > series.next ? t("documents.numbers.preview", { number }) : undefined}
+        hint={typed >= series.lowest ? t("documents.numbers.preview", { number }) : undefined}
       />
     </FormSheet>
   );

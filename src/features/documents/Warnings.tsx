@@ -6,7 +6,12 @@ import type { NamedShortage } from "@/ledger/stock/shortages";
 import { Banner } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
 
-export function StockWarning({ short }: { short: readonly NamedShortage[] }): ReactElement | null {
+interface StockWarningProps {
+  short: readonly NamedShortage[];
+  action?: { label: string; onPress: () => void };
+}
+
+export function StockWarning({ short, action }: StockWarningProps): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const [first] = short;
@@ -15,6 +20,7 @@ export function StockWarning({ short }: { short: readonly NamedShortage[] }): Re
   return (
     <Banner
       kind="warning"
+      action={action}
       message={values.count > 0 ? t("documents.belowZeroMany", values) : t("documents.belowZero", values)}
     />
   );

@@ -1,7 +1,9 @@
 import type { TFunction } from "i18next";
 import { daysBetween, type IsoDate } from "@/ledger/dates/calendar";
 import { isOverdue, type ListedDocument, type Settled, type Standing } from "@/ledger/documents/listed";
-import type { DocumentType } from "@/ledger/documents/model";
+import type { DocumentType, Kind } from "@/ledger/documents/model";
+import type { Repeat } from "@/ledger/documents/repeats";
+import type { Voice } from "@/shared/business/papers";
 import type { IconName, PillProps } from "@/shared/components";
 import type { Tone } from "@/shared/theme";
 
@@ -12,6 +14,18 @@ export const TYPE_ICONS: Record<DocumentType, IconName> = {
   delivery: "truck-delivery-outline",
   return: "keyboard-return",
 };
+
+export const referenceLabel = (t: TFunction, { side }: Pick<Kind, "side">): string =>
+  t(side === "sale" ? "documents.reference" : "documents.theirNumber");
+
+/** "Every month · next on Mar 1, 2026". */
+export function repeatText({ every, nextDate, lastDate }: Repeat, { t, format }: Voice): string {
+  const hasEnded = lastDate !== null && lastDate < nextDate;
+  const next = hasEnded
+    ? t("documents.repeat.ended")
+    : t("documents.repeat.next", { date: format.date(nextDate) });
+  return `${t(`documents.repeat.every.${every}`)} · ${next}`;
+}
 
 const TONES = {
   draft: "neutral",

@@ -1,45 +1,57 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { updateBusiness } from "@/ledger/business/operations";
-import { Text } from "@/shared/components";
-import { useLedgerOperation, useShop } from "@/shared/data";
-import { CountryField, FormScreen, TextField, useAppForm } from "@/shared/form";
-import { detailsSchema } from "./validation";
+import { LetterheadFields, letterheadOf, letterheadSchema } from "@/shared/business/papers/LetterheadFields";
+import { Row, Rows, Text } from "@/shared/components";
+import { useLedgerOperation, useShop, useTrade } from "@/shared/data";
+import { CountryField, FormScreen, rules, TextField, useAppForm } from "@/shared/form";
+
+/** It stands in a table's heading. */
+const LONGEST_TAX_NAME = 20;
+
+const schema = letterheadSchema.extend({
+  name: rules.text(),
+  country: rules.choice<string>(),
+  taxName: rules.optionalText(LONGEST_TAX_NAME),
+});
 
 export function BusinessDetailsScreen(): ReactElement {
   const { t } = useTranslation();
   const shop = useShop();
+  const { usesVat } = useTrade();
   const update = useLedgerOperation(updateBusiness);
-  const form = useAppForm(detailsSchema, {
+  const form = useAppForm(schema, {
+    ...letterheadOf(shop),
     name: shop.name,
-    address: shop.address ?? "",
     country: shop.country,
-    phone: shop.phone ?? "",
-    taxNumber: shop.taxNumber ?? "",
-    paymentDetails: shop.paymentDetails ?? "",
+    taxName: shop.taxName ?? "",
   });
 
   return (
     <FormScreen form={form} title={t("settings.details")} icon="storefront-outline" onSave={update.run}>
       <Text color="secondary">{t("settings.detailsHint")}</Text>
       <TextField form={form} name="name" label={t("settings.businessName")} autoCapitalize="words" />
-      <TextField form={form} name="address" label={t("settings.address")} multiline />
+      <LetterheadFields form={form} />
+      {usesVat && (
+        <TextField
+          form={form}
+          name="taxName"
+          label={t("documents.letterhead.taxName")}
+          hint={t("documents.letterhead.taxNameHint")}
+          placeholder={t("common.vat")}
+          autoCorrect={false}
+        />
+      )}
       <CountryField form={form} name="country" hint={t("settings.countryHint")} />
-      <TextField form={form} name="phone" label={t("common.phone")} inputMode="tel" autoComplete="tel" />
-      <TextField
-        form={form}
-        name="taxNumber"
-        label={t("settings.taxNumber")}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
-      <TextField
-        form={form}
-        name="paymentDetails"
-        label={t("settings.paymentDetails")}
-        hint={t("settings.paymentDetailsHint")}
-        multiline
-      />
+      <Rows>
+        <Row
+          icon="text-box-check-outline"
+          title={t("documents.terms.title")}
+          meta={t("documents.terms.hint")}
+          onPress={() => router.navigate("/settings/terms")}
+        />
+      </Rows>
     </FormScreen>
   );
 }

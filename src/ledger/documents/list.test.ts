@@ -95,7 +95,9 @@ test.each([undefined, ...LIST_STATUSES])("status %s goes with every other filter
 });
 
 test("the counts of waiting documents agree with their lists", async () => {
-  for (const [status, count] of Object.entries(await waitingDocuments(book)))
+  const { repeating, ...counts } = await waitingDocuments(book);
+  expect(repeating).toBe(0);
+  for (const [status, count] of Object.entries(counts))
     expect(count, status).toBe(everything.filter((row) => has(status, row)).length);
 });
 

@@ -83,7 +83,7 @@ const MOST_REFERENCES = 20_000;
 const withReference = (matches: string): string => `(
   SELECT id AS referring FROM (
     SELECT id, contact_id, reference FROM ${indexed("references_by_date")}
-    WHERE reference IS NOT NULL AND ${IN_PERIOD} ORDER BY issue_date DESC LIMIT ${MOST_REFERENCES}) d
+    WHERE reference IS NOT NULL AND ${IN_PERIOD} ORDER BY issue_date DESC LIMIT ${MOST_REFERENCES})
   WHERE ${matches}) CROSS JOIN documents d ON d.id = referring`;
 
 /** Where to look for some of the rows, and what else they must meet. */
@@ -145,7 +145,7 @@ function metBy({ isOfContacts, series, start }: Search, filter: DocumentFilter):
   return runs;
 }
 
-export type WaitingCounts = Record<(typeof WAITING_STATUSES)[number], number>;
+export type WaitingCounts = Record<(typeof WAITING_STATUSES)[number] | "repeating", number>;
 
 export const waitingDocuments = query(({ sql, today }): Promise<WaitingCounts> => {
   function count(status: ListStatus): string {
@@ -155,7 +155,7 @@ export const waitingDocuments = query(({ sql, today }): Promise<WaitingCounts> =
   return one(
     sql,
     `SELECT count(*) FILTER (WHERE due_date < ?) AS overdue, count(*) AS unpaid,
-       ${count("pending")}, ${count("uninvoiced")}, ${count("draft")}
+       ${count("pending")}, ${count("uninvoiced")}, ${count("draft")}, (SELECT count(*) FROM repeats) AS repeating
      FROM ${OPEN_INVOICES}`,
     [today],
   );

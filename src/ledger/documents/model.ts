@@ -144,6 +144,18 @@ export const ON_ITS_OWN = {
 /** An invoice or a return, which alone count in balances and VAT. */
 export const isBooked = ({ type }: Pick<Kind, "type">): boolean => type === "invoice" || type === "return";
 
+export const hasGoods = ({ lines }: Pick<Priced, "lines">): boolean => lines.some(({ isGoods }) => isGoods);
+
+/** Goods that are bought in another currency have no cost without a rate. */
+export const needsRate = (
+  document: Kind & Pick<PricedDocument, "currency" | "lines">,
+  { baseCurrency }: { baseCurrency: Currency },
+): boolean =>
+  document.side === "purchase" &&
+  (document.type === "invoice" || document.type === "delivery") &&
+  document.currency !== baseCurrency &&
+  hasGoods(document);
+
 export const billOf = ({ bill }: Pick<DocumentHead, "bill">): Bill => JSON.parse(bill ?? "{}") as Bill;
 
 /** The stock units of a line, which may have 3 decimals at the most. */

@@ -118,6 +118,9 @@ export function piecesInStock(view: DocumentView): Piece[] {
   });
 }
 
+export const reversalsOf = (document: Postable): StockChange[] =>
+  postingAs(document).movements.map((movement) => ({ ...movement, qty: -movement.qty }));
+
 /** What cancelling an issued document will do. */
 export interface CancellationOutlook {
   /** The follower or return that must be cancelled first. */
@@ -142,7 +145,7 @@ export function cancellationOutlook(view: DocumentView, today: IsoDate): Cancell
   const follower = view.chain.findLast(({ sourceId }) => sourceId === view.id) ?? null;
   const source = view.chain.find(({ id }) => id === view.sourceId) ?? null;
   const { money, deposit } = settledParts(view);
-  const reversals = postingAs(view).movements.map((movement) => ({ ...movement, qty: -movement.qty }));
+  const reversals = reversalsOf(view);
   return {
     waitsFor: isInvoice ? (view.returns.find(({ state }) => state === "issued") ?? null) : follower,
     takesAlong: isInvoice ? follower : null,

@@ -6,7 +6,8 @@ import type { Currency } from "../money/currency";
 import type { Money } from "../money/units";
 import { refuse } from "../refusal";
 import { issue } from "./issue";
-import { ON_ITS_OWN, type LedgerDocument } from "./model";
+import { LISTED_COLUMNS, type ListedDocument } from "./listed";
+import { ON_ITS_OWN, OPEN_AMOUNT, type LedgerDocument } from "./model";
 import { dateAfter, INTERVALS, type Interval, type Rhythm } from "./repeatDates";
 import { insertDraft, loadDocument, loadWithLines } from "./store";
 
@@ -78,6 +79,15 @@ export const repeatingInvoices = query(
     const repeats = await loadRunning(sql);
     return { repeats, ready: repeats.flatMap((repeat) => turnsOf(repeat, today)).sort(oldestFirst) };
   },
+);
+
+/** Repeated invoices of the last quarter that are owed, and have yet to go to their customers. */
+export const unsentRepeats = query(({ sql, today }): Promise<ListedDocument[]> =>
+  sql.all(
+    `SELECT ${LISTED_COLUMNS} FROM repeats r CROSS JOIN documents d INDEXED BY documents_by_repeat ON d.repeat_id = r.id
+     WHERE d.issue_date >= ? AND d.unsent AND ${OPEN_AMOUNT} > 0 ORDER BY d.issue_date, d.id`,
+    [addDays(today, -92)],
+  ),
 );
 
 export const canBeRepeated = ({ type, side, state, contactId }: LedgerDocument): boolean =>

@@ -45,7 +45,7 @@ export async function readSearch(sql: Sql, text: string): Promise<Search | null>
     some.map((word) => `instr(${column}, ${param(word)})`).join(" AND ") || "1";
   function ofContacts(some: string[]): string {
     const renamed = formerNames.filter(({ name }) => some.every((word) => name.includes(word)));
-    return `d.contact_id IN (SELECT id FROM contacts WHERE ${hasAll("search", some)} OR id IN (${renamed.map(({ id }) => id).join()}))`;
+    return `contact_id IN (SELECT id FROM contacts WHERE ${hasAll("search", some)} OR id IN (${renamed.map(({ id }) => id).join()}))`;
   }
 
   const nameWords = words.filter((word) => !NUMBER_WORD.test(word));

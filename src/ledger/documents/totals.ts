@@ -1,4 +1,4 @@
-import { FINE, fineOf, type UnitPrice } from "../money/unitPrice";
+import { FINE, fineOf, priceFor, type UnitPrice } from "../money/unitPrice";
 import {
   HUNDRED_PERCENT,
   ONE_UNIT,
@@ -55,6 +55,12 @@ export function amountsAfter(
 /** What a stored line shows beside its quantity and price. */
 export const shownAmount = ({ share, net, vat }: LineAmounts, pricesIncludeVat: boolean): Money =>
   share + net + (pricesIncludeVat ? vat : 0);
+
+/** What one of a line cost after its discount and its share, with VAT where its price has it. */
+export const paidPrice = (line: LineTerms & LineAmounts, pricesIncludeVat: boolean): UnitPrice =>
+  line.discount === 0 && line.share === 0
+    ? line.unitPrice
+    : priceFor(shownAmount(line, pricesIncludeVat) - line.share, line.qty);
 
 export function totalsOf(lines: readonly LineAmounts[], rounding: Money = 0): Totals {
   const subtotal = sumOf(lines, ({ net }) => net);

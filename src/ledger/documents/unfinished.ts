@@ -11,6 +11,7 @@ export const editedDocumentWork = (id: number): Required<WorkName> => ({
 
 export interface Unfinished extends Kind {
   key: string;
+  contactId: number | null;
   contactName: string | null;
   lineCount: number;
 }
@@ -19,7 +20,7 @@ export interface Unfinished extends Kind {
 export const unfinishedDocuments = query(({ sql }): Promise<Unfinished[]> =>
   sql.all(
     `SELECT key, content ->> 'type' AS type, content ->> 'side' AS side, json_array_length(content, '$.lines') AS lineCount,
-       (SELECT name FROM contacts WHERE id = content ->> 'contactId') AS contactName
+       content ->> 'contactId' AS contactId, (SELECT name FROM contacts WHERE id = content ->> 'contactId') AS contactName
      FROM unfinished_work WHERE kind = ? ORDER BY rowid DESC`,
     [newDocumentWork("").kind],
   ),

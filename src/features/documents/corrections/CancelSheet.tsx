@@ -2,37 +2,31 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { monthOf } from "@/ledger/dates/calendar";
-import { cancelDocument } from "@/ledger/documents/cancel";
-import type { ListedDocument } from "@/ledger/documents/listed";
-import { cancellationOutlook, hasWriteOff, paidInto } from "@/ledger/documents/outlook";
+import { countsSince } from "@/ledger/documents/countsSince";
+import { cancellationOutlook, hasWriteOff } from "@/ledger/documents/outlook";
 import type { DocumentView } from "@/ledger/documents/view";
-import { opposite, settlingDirection } from "@/ledger/payments/model";
-import { Banner, Button, Sheet, toast } from "@/shared/components";
-import { useBook, useLedgerOperation } from "@/shared/data";
+import { Banner, Button, QueryView, Row, Rows, Sheet, Text } from "@/shared/components";
+import { useBook, useLedgerQuery } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { OutcomeReview, type Outcome } from "./OutcomeReview";
+import { showDocument } from "../routes";
+import { CancelReview, type Why } from "./CancelReview";
 
-/** It is open while mounted. */
+/** First what stands in the way, then why it is cancelled if a count has come since, then what will happen. */
 export function CancelSheet({ view, onClose }: { view: DocumentView; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { today } = useBook();
-  const cancel = useLedgerOperation(cancelDocument);
+  const counts = useLedgerQuery(countsSince, view.id);
   const [insists, setInsists] = useState(false);
-  const { waitsFor, takesAlong, reopens, ...outlook } = cancellationOutlook(view, today);
-  const { id, type, total } = view;
-  const naming = ({ number }: ListedDocument): { number: string } => ({ number: format.code(number ?? "") });
-  const title = t("documents.cancel.title", naming(view));
-  const leaving = (go: () => void) => (): void => {
-    onClose();
-    go();
-  };
+  const [why, setWhy] = useState<Why | null>(null);
+  const { waitsFor, returnIsBetter } = cancellationOutlook(view, today);
+  const waiting = { number: format.code(waitsFor?.number ?? "") };
 
   const first = waitsFor
     ? {
-        message: t("documents.cancel.waitsFor", naming(waitsFor)),
-        label: t("documents.cancel.open", naming(waitsFor)),
-        go: () => router.setParams({ id: String(waitsFor.id) }),
+        message: t("documents.cancel.waitsFor", waiting),
+        label: t("documents.cancel.open", waiting),
+        go: () => showDocument(waitsFor.id),
       }
     : hasWriteOff(view) && {
         message: t("refusals.writtenOff"),
@@ -41,57 +35,61 @@ export function CancelSheet({ view, onClose }: { view: DocumentView; onClose: ()
       };
   const asking =
     first ||
-    (outlook.returnIsBetter &&
+    (returnIsBetter &&
       !insists && {
         message: t("documents.cancel.earlierMonth", { month: format.month(monthOf(view.issueDate)) }),
         label: t("documents.cancel.returnInstead"),
-        go: () => router.navigate(`/documents/${id}/return?all=1`),
+        go: () => router.navigate(`/documents/${view.id}/return?all=1`),
       });
 
-  const settling = settlingDirection(view.side);
-  const outcome: Outcome = {
-    effects: [
-      t("documents.cancel.keepsNumber"),
-      takesAlong && t("documents.cancel.takesAlong", naming(takesAlong)),
-      reopens && t("documents.cancel.reopens", naming(reopens)),
-    ],
-    currency: view.currency,
-    contact: view.contact,
-    balanceChange: type === "return" ? total : type === "invoice" ? -total : 0,
-    money:
-      type === "invoice" || type === "return"
-        ? {
-            amount: outlook.money,
-            direction: type === "return" ? settling : opposite(settling),
-            accountId: paidInto(view),
-          }
-        : null,
-    goods: { go: outlook.goodsGo, warehouse: view.warehouseName, short: outlook.short },
-  };
-
-  async function confirm(refundAccountId: number | null): Promise<void> {
-    await cancel.run({ id, refundAccountId });
-    onClose();
-    toast(t("documents.cancel.done", naming(view)));
-  }
-
   return (
-    <Sheet visible onClose={onClose} title={title}>
+    <Sheet
+      visible
+      onClose={onClose}
+      title={t("documents.cancel.title", { number: format.code(view.number ?? "") })}
+    >
       {asking ? (
         <>
           <Banner kind="warning" message={asking.message} />
-          <Button label={asking.label} onPress={leaving(asking.go)} />
+          <Button
+            label={asking.label}
+            onPress={() => {
+              onClose();
+              asking.go();
+            }}
+          />
           {!first && (
             <Button variant="plain" label={t("documents.cancel.anyway")} onPress={() => setInsists(true)} />
           )}
         </>
       ) : (
-        <OutcomeReview
-          destructive
-          outcome={outcome}
-          confirmLabel={t("documents.cancel.action")}
-          onConfirm={confirm}
-        />
+        <QueryView query={counts}>
+          {(since) =>
+            since[0] && !why ? (
+              <>
+                <Text>
+                  {t("documents.cancel.counted", { name: since[0].name, date: format.date(since[0].date) })}
+                </Text>
+                <Rows>
+                  <Row
+                    icon="eraser"
+                    title={t("documents.cancel.mistake")}
+                    meta={t("documents.cancel.mistakeHint")}
+                    onPress={() => setWhy("mistake")}
+                  />
+                  <Row
+                    icon="swap-horizontal"
+                    title={t("documents.cancel.goesBack")}
+                    meta={t("documents.cancel.goesBackHint")}
+                    onPress={() => setWhy("goesBack")}
+                  />
+                </Rows>
+              </>
+            ) : (
+              <CancelReview view={view} why={why} counts={since} onDone={onClose} />
+            )
+          }
+        </QueryView>
       )}
     </Sheet>
   );

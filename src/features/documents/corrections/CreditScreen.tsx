@@ -31,7 +31,7 @@ export function CreditScreen(): ReactElement {
         <Button
           disabled={editing.pending}
           label={t("documents.returning.review")}
-          onPress={() => void editing.submit(review)}
+          onPress={() => void editing.submit(review, true)}
         />
       </WorkScreen>
       {reviewed && warehouse && priced.totals && (

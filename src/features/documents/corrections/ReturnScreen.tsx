@@ -3,35 +3,37 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { IsoDate } from "@/ledger/dates/calendar";
 import { canBeReturned, hasWriteOff, paidInto } from "@/ledger/documents/outlook";
-import { priceReturn, qtyLeft, type Source } from "@/ledger/documents/pieces";
+import { piecesLeft, priceReturn, type Source } from "@/ledger/documents/pieces";
 import { leftToReturn, returnInvoiceLines } from "@/ledger/documents/returns";
+import { paidPrice } from "@/ledger/documents/totals";
 import type { DocumentView } from "@/ledger/documents/view";
 import { attempted, Refusal } from "@/ledger/refusal";
 import { LONGEST_NOTE } from "@/ledger/text/fields";
-import { fold, searchWords } from "@/ledger/text/search";
+import { labelled } from "@/shared/business/debts/plainText";
+import { inUnitOf } from "@/shared/business/papers";
 import { useWarehouseChoice, WarehousePicker } from "@/shared/business/pickers";
 import {
-  Amount,
-  Banner,
   Button,
-  Detail,
   EmptyState,
   Field,
   Inline,
   Input,
+  LoadingScreen,
   PagedList,
-  QueryView,
   Screen,
   SearchBar,
-  Section,
 } from "@/shared/components";
 import { useBook, useLedgerOperation, useLedgerQuery, wholeList } from "@/shared/data";
 import { DateInput } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
-import { errorMessage } from "@/shared/i18n/errorMessage";
 import { useUnsavedGuard } from "@/shared/navigation";
+import { Obstacle } from "../Obstacle";
+import { faultText, PieceRow } from "../pieces/PieceRow";
+import { PiecesHeading } from "../pieces/PiecesHeading";
+import { usePieces, type OpenLine } from "../pieces/usePieces";
+import { Problem } from "../Problem";
+import { Total } from "../Total";
 import { WithDocument } from "../WithDocument";
-import { faultOf, ReturnRow, type Chosen, type OpenLine } from "./ReturnRow";
 import { ReturnSheet } from "./ReturnSheet";
 
 export function ReturnScreen(): ReactElement {
@@ -39,82 +41,65 @@ export function ReturnScreen(): ReactElement {
 }
 
 function Returnable({ invoice }: { invoice: DocumentView }): ReactElement {
-  const { t } = useTranslation();
+  const title = useTranslation().t("documents.returning.title");
   const sold = useLedgerQuery(leftToReturn, invoice.id);
   const obstacle = hasWriteOff(invoice)
     ? "writtenOff"
     : invoice.state === "cancelled"
       ? "alreadyCancelled"
       : !canBeReturned(invoice) && "notIssued";
-  if (sold.data && !obstacle) return <ReturnForm invoice={invoice} sold={sold.data} />;
-  return (
-    <Screen title={t("documents.returning.title")}>
-      {obstacle ? (
-        <EmptyState icon="lock-outline" tone="neutral" title={t(`refusals.${obstacle}`)} />
-      ) : (
-        <QueryView query={sold} />
-      )}
-    </Screen>
+  if (obstacle) return <Obstacle title={title} code={obstacle} />;
+  return sold.data ? (
+    <ReturnForm invoice={invoice} sold={sold.data} />
+  ) : (
+    <LoadingScreen title={title} query={sold} />
   );
 }
-
-const SEARCH_FROM_LINES = 10;
-
-const allOf = (lines: readonly OpenLine[]): Record<number, Chosen> =>
-  Object.fromEntries(lines.map(({ position, remaining }) => [position, remaining]));
 
 function ReturnForm({ invoice, sold }: { invoice: DocumentView; sold: Source }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { today } = useBook();
   const { all } = useLocalSearchParams();
-  const open = sold.lines
-    .map((line, position) => ({ ...line, position, remaining: qtyLeft(line) }))
-    .filter(({ remaining }) => remaining > 0);
-  const [start] = useState(() => allOf(all ? open : []));
-  const [chosen, setChosen] = useState(start);
+  const choosing = usePieces(sold, () => (all ? piecesLeft(sold) : []));
+  const { pieces, faulty, search } = choosing;
   const [chosenDate, setDate] = useState<IsoDate>();
   const date = chosenDate ?? today;
   const [head, setHead] = useState({ warehouseId: invoice.warehouseId, notes: "" });
-  const [text, setText] = useState("");
   const [stage, setStage] = useState<"choosing" | "refused" | "reviewing">("choosing");
   const { warehouse } = useWarehouseChoice(head.warehouseId);
   const save = useLedgerOperation(returnInvoiceLines);
 
-  const ticked = open.filter(({ position }) => chosen[position] !== undefined);
-  const faulty = ticked.filter((line) => faultOf(chosen[line.position], line));
-  const pieces = ticked
-    .filter((line) => !faulty.includes(line))
-    .map(({ position }) => ({ position, qty: chosen[position] ?? 0 }));
   const priced = attempted(() => priceReturn(sold, pieces));
   const { lines, total } = priced instanceof Refusal ? { lines: [], total: 0 } : priced;
-  const allowLeaving = useUnsavedGuard((chosen !== start && ticked.length > 0) || head.notes !== "");
-  const [first] = faulty;
-  const fault = first && faultOf(chosen[first.position], first);
-  const problem = fault
-    ? t("form.labelled", { label: first.description, value: t(`refusals.${fault}`) })
-    : priced instanceof Refusal &&
-      (pieces.length === 0 ? t("documents.returning.choose") : errorMessage(t, priced));
+  const allowLeaving = useUnsavedGuard(
+    (choosing.isChanged && (pieces.length > 0 || !!faulty)) || head.notes !== "",
+  );
+  const problem = faulty
+    ? labelled(t, faulty.description, faultText(t, faulty, "return") ?? "")
+    : priced instanceof Refusal && (pieces.length === 0 ? t("documents.returning.choose") : priced);
+  const hasLines = choosing.lines.length > 0;
 
-  const words = searchWords(text);
-  const shown = open.filter(({ description }) => words.every((word) => fold(description).includes(word)));
-  const everything = ticked.length === open.length;
+  const metaOf = (line: OpenLine): string =>
+    [
+      t("documents.returning.left", {
+        qty: format.qty(line.remaining),
+        sold: inUnitOf(line, line.qty, { t, format }),
+      }),
+      t("lines.each", { price: format.money(paidPrice(line, sold.pricesIncludeVat === 1), sold.currency) }),
+    ].join(" · ");
 
   return (
     <Screen
       title={t("documents.returning.title")}
       subtitle={format.code(invoice.number ?? "")}
       scroll={false}
-      toolbar={open.length >= SEARCH_FROM_LINES && <SearchBar value={text} onChangeText={setText} />}
+      toolbar={search && <SearchBar {...search} />}
       footer={
-        open.length > 0 && (
+        hasLines && (
           <>
-            {stage === "refused" && !!problem && <Banner kind="error" message={problem} />}
-            <Detail
-              strong
-              label={t("common.total")}
-              value={<Amount variant="figure" value={total} currency={invoice.currency} />}
-            />
+            {stage === "refused" && <Problem of={problem} />}
+            <Total value={total} currency={invoice.currency} />
             <Button
               label={t("documents.returning.review")}
               onPress={() => setStage(problem ? "refused" : "reviewing")}
@@ -124,19 +109,14 @@ function ReturnForm({ invoice, sold }: { invoice: DocumentView; sold: Source }):
       }
     >
       <PagedList
-        query={wholeList(shown)}
+        query={wholeList(choosing.shown)}
         keyOf={({ position }) => position}
         renderRow={(line) => (
-          <ReturnRow
-            line={line}
-            currency={invoice.currency}
-            qty={chosen[line.position]}
-            onChange={(qty) => setChosen((last) => ({ ...last, [line.position]: qty }))}
-          />
+          <PieceRow line={line} purpose="return" meta={metaOf(line)} onChoose={choosing.choose} />
         )}
         header={
-          open.length > 0 &&
-          words.length === 0 && (
+          hasLines &&
+          !search?.value && (
             <>
               <Inline minWidth={160}>
                 <DateInput
@@ -159,20 +139,14 @@ function ReturnForm({ invoice, sold }: { invoice: DocumentView; sold: Source }):
                 value={head.warehouseId}
                 onChange={({ id }) => setHead({ ...head, warehouseId: id })}
               />
-              <Section
-                title={t("documents.returning.what")}
-                action={{
-                  label: t(everything ? "common.clear" : "documents.returning.everything"),
-                  onPress: () => setChosen(allOf(everything ? [] : open)),
-                }}
-              />
+              <PiecesHeading title={t("documents.returning.what")} choosing={choosing} />
             </>
           )
         }
         empty={
           <EmptyState
-            icon={open.length > 0 ? "magnify" : "check-circle-outline"}
-            title={t(open.length > 0 ? "common.noMatches" : "documents.returning.nothingLeft")}
+            icon={hasLines ? "magnify" : "check-circle-outline"}
+            title={t(hasLines ? "common.noMatches" : "documents.returning.nothingLeft")}
           />
         }
       />

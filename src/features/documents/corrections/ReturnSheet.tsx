@@ -7,6 +7,7 @@ import type { DocumentLine, LedgerDocument } from "@/ledger/documents/model";
 import { postingAs } from "@/ledger/documents/outlook";
 import { stockSign } from "@/ledger/documents/posting";
 import { refundable } from "@/ledger/documents/returns";
+import type { GivingBack } from "@/ledger/documents/unpost";
 import type { Money } from "@/ledger/money/units";
 import { opposite, settlingDirection } from "@/ledger/payments/model";
 import { shortagesAfter } from "@/ledger/stock/shortages";
@@ -46,7 +47,7 @@ export function ReturnSheet(props: ReturnSheetProps): ReactElement {
       }),
   ];
 
-  async function confirm(refundAccountId: number | null): Promise<void> {
+  async function confirm({ refundAccountId = null }: GivingBack): Promise<void> {
     const { id, number } = await onSave(refundAccountId);
     onClose();
     toast(t("documents.view.issued", { number: format.code(number) }));
@@ -65,7 +66,7 @@ export function ReturnSheet(props: ReturnSheetProps): ReactElement {
               currency,
               contact,
               balanceChange: -total,
-              money: { amount, direction: opposite(settlingDirection(side)), accountId },
+              money: { amount, direction: opposite(settlingDirection(side)), accountId, keptByDefault: true },
               goods: {
                 go: movements.length > 0 ? go : null,
                 warehouse: warehouse.name,

@@ -4,9 +4,10 @@ import { useTranslation } from "react-i18next";
 import { canBeRevised, reviseDocument } from "@/ledger/documents/operations";
 import type { DocumentView } from "@/ledger/documents/view";
 import { kindName } from "@/shared/business/papers";
-import { EmptyState, Screen, toast } from "@/shared/components";
+import { toast } from "@/shared/components";
 import { useLedgerOperation } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
+import { Obstacle } from "../Obstacle";
 import { WithDocument } from "../WithDocument";
 import { SaveButtons } from "./SaveButtons";
 import { useWork } from "./useWork";
@@ -20,9 +21,7 @@ export function EditDocumentScreen(): ReactElement {
         canBeRevised(view) ? (
           <Revision view={view} />
         ) : (
-          <Screen title={kindName(t, view)}>
-            <EmptyState icon="lock-outline" tone="neutral" title={t("refusals.notRevisable")} />
-          </Screen>
+          <Obstacle title={kindName(t, view)} code="notRevisable" />
         )
       }
     </WithDocument>
@@ -39,7 +38,7 @@ function Revision({ view }: { view: DocumentView }): ReactElement {
       await revise.run({ ...content, id: view.id, issue });
       toast(t("common.saved"));
       router.dismissTo(`/documents/${view.id}`);
-    });
+    }, issue);
 
   return (
     <WorkScreen

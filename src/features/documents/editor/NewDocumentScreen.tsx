@@ -22,8 +22,10 @@ export function NewDocumentScreen(): ReactElement {
   const editing = useWork(kind);
   const create = useLedgerOperation(createDocument, { token: editing.token });
   const save = (issue: boolean): void =>
-    void editing.submit(async (content) =>
-      router.replace(`/documents/${await create.run({ ...content, ...kind, draft: !issue })}`),
+    void editing.submit(
+      async (content) =>
+        router.replace(`/documents/${await create.run({ ...content, ...kind, draft: !issue })}`),
+      issue,
     );
 
   return (

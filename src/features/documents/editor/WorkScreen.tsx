@@ -1,22 +1,21 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { overCreditLimit } from "@/ledger/contacts/creditLimit";
-import { FreeLineSheet, LineList, LineTotals, withProduct, type ChangeLines } from "@/shared/business/lines";
-import { ProductSheet } from "@/shared/business/pickers";
 import {
-  Amount,
-  Banner,
-  Button,
-  confirm,
-  Detail,
-  Inline,
-  Screen,
-  Spinner,
-  Text,
-  toast,
-} from "@/shared/components";
+  AddLinesSheet,
+  BillSheet,
+  FreeLineSheet,
+  LineList,
+  LineTotals,
+  TotalButton,
+  type ChangeLines,
+} from "@/shared/business/lines";
+import { RateInput } from "@/shared/business/stock";
+import { Banner, Button, confirm, Inline, Screen, Spinner, Text } from "@/shared/components";
 import { useGoBack } from "@/shared/navigation";
+import { Problem } from "../Problem";
 import { LimitWarning } from "../Warnings";
+import { LeftOver, SameAsLastTime } from "./Starters";
 import type { Editing } from "./useWork";
 import { WorkDetails, WorkHead } from "./WorkHead";
 
@@ -24,6 +23,8 @@ interface WorkScreenProps {
   editing: Editing;
   title: string;
   subtitle?: string;
+  /** Stands above everything else. */
+  notice?: ReactNode;
   /** The buttons that save. */
   children: ReactNode;
 }
@@ -32,12 +33,14 @@ interface WorkScreenProps {
 const SHORT_LIST = 8;
 
 /** The editor of every kind of document. */
-export function WorkScreen({ editing, children, ...titles }: WorkScreenProps): ReactElement {
+export function WorkScreen({ editing, notice, children, ...titles }: WorkScreenProps): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack("/documents");
-  const [adding, setAdding] = useState<"product" | "text" | null>(null);
-  const { kind, contact, priced, problem, work } = editing;
+  const [sheet, setSheet] = useState<"product" | "text" | "bill" | null>(null);
+  const close = (): void => setSheet(null);
+  const { kind, stored, contact, priced, problem, work } = editing;
   const { totals, pricing } = priced;
+  const owedAlready = stored?.state === "issued" && stored.contactId === contact?.id ? stored.total : 0;
   const isReturn = kind.type === "return";
   const isLong = work.lines.length > SHORT_LIST;
   const addProduct = t(isReturn ? "documents.returning.addGoods" : "documents.editor.addProduct");
@@ -71,9 +74,9 @@ export function WorkScreen({ editing, children, ...titles }: WorkScreenProps): R
         variant="secondary"
         icon="plus"
         label={addProduct}
-        onPress={() => setAdding("product")}
+        onPress={() => setSheet("product")}
       />
-      <Button compact variant="secondary" icon="plus" label={addText} onPress={() => setAdding("text")} />
+      <Button compact variant="secondary" icon="plus" label={addText} onPress={() => setSheet("text")} />
     </Inline>
   );
   return (
@@ -85,21 +88,15 @@ export function WorkScreen({ editing, children, ...titles }: WorkScreenProps): R
       ]}
       footer={
         <>
-          {!!problem && <Banner kind="error" message={problem} />}
+          <Problem of={problem} />
           {totals && contact && kind.type === "invoice" && kind.side === "sale" && (
             <LimitWarning
               name={contact.name}
-              over={overCreditLimit(contact, totals.total)}
+              over={overCreditLimit(contact, Math.max(0, totals.total - owedAlready))}
               currency={pricing.currency}
             />
           )}
-          {totals && (
-            <Detail
-              strong
-              label={t("common.total")}
-              value={<Amount variant="figure" value={totals.total} currency={pricing.currency} />}
-            />
-          )}
+          {work.lines.length > 0 && <TotalButton priced={priced} onPress={() => setSheet("bill")} />}
           {children}
         </>
       }
@@ -109,6 +106,8 @@ export function WorkScreen({ editing, children, ...titles }: WorkScreenProps): R
         onChange={changeLines}
         header={
           <>
+            {notice}
+            {!stored && work.lines.length === 0 && <LeftOver editing={editing} />}
             {editing.resumed && <Banner message={t("documents.editor.kept")} />}
             <WorkHead editing={editing} />
             <WorkDetails editing={editing} />
@@ -122,28 +121,33 @@ export function WorkScreen({ editing, children, ...titles }: WorkScreenProps): R
         }
         footer={
           <>
+            <SameAsLastTime editing={editing} />
             {addButtons}
+            {editing.asksRate && (
+              <RateInput
+                currency={pricing.currency}
+                total={totals?.total ?? 0}
+                value={work.rate}
+                onChange={(rate) => editing.change(() => ({ rate }))}
+              />
+            )}
             {work.lines.length > 0 && <LineTotals priced={priced} />}
           </>
         }
       />
-      <ProductSheet
-        visible={adding === "product"}
-        onClose={() => setAdding(null)}
-        title={addProduct}
-        side={kind.side}
-        onPick={(product) => {
-          changeLines((lines) => withProduct(lines, product, kind.side));
-          if (isLong) toast(t("documents.editor.added", { name: product.name }));
-        }}
-      />
-      {adding === "text" && (
+      {sheet === "product" && (
+        <AddLinesSheet title={addProduct} priced={priced} onChange={changeLines} onClose={close} />
+      )}
+      {sheet === "bill" && (
+        <BillSheet priced={priced} onChange={(bill) => editing.change(() => ({ bill }))} onClose={close} />
+      )}
+      {sheet === "text" && (
         <FreeLineSheet
           title={addText}
           description={isReturn ? t("documents.returning.creditLine") : undefined}
           pricing={pricing}
           onChange={changeLines}
-          onClose={() => setAdding(null)}
+          onClose={close}
         />
       )}
     </Screen>

@@ -1,7 +1,8 @@
 import { z } from "zod";
 import type { Business } from "@/ledger/business/model";
 import { SIDES } from "@/ledger/contacts/model";
-import { billOf, DOCUMENT_TYPES } from "@/ledger/documents/model";
+import { applyBill } from "@/ledger/documents/bill";
+import { billOf, DOCUMENT_TYPES, type PricedDocument } from "@/ledger/documents/model";
 import type { DocumentView } from "@/ledger/documents/view";
 import type { ExchangeRate } from "@/ledger/money/exchangeRate";
 import { switchedPrice } from "@/ledger/products/margin";
@@ -10,7 +11,7 @@ import { billSchema, linesFromDocument, linesSchema } from "@/shared/business/li
 export const workSchema = z.object({
   contactId: z.int().nullable(),
   warehouseId: z.int().nullable(),
-  /** Null is the day on which it is saved. */
+  /** Null is the day on which it is issued. */
   date: z.string().nullable(),
   dueDate: z.string().nullable(),
   reference: z.string(),
@@ -39,7 +40,7 @@ export const BLANK_WORK: Work = {
 };
 
 /** The same lines for the same contact, with new dates and no reference. */
-export function copyOf(view: DocumentView, shop: Pick<Business, "pricesIncludeVat">): Work {
+export function copyOf(view: PricedDocument, shop: Pick<Business, "pricesIncludeVat">): Work {
   const { contactId, warehouseId, notes, currency, side, pricesIncludeVat } = view;
   const lines =
     side === "sale" && pricesIncludeVat !== shop.pricesIncludeVat
@@ -59,14 +60,28 @@ export function copyOf(view: DocumentView, shop: Pick<Business, "pricesIncludeVa
   };
 }
 
+/** A follower has its source's shares and rounding without having asked for them, so they are asked for anew. */
+function billToEdit(view: DocumentView): Work["bill"] {
+  const { amountOff: off, rounding, total, lines, pricesIncludeVat } = view;
+  const roundTo = view.chain.map((each) => billOf(each).roundTo).find(Boolean);
+  const asTaken =
+    rounding !== 0 && !roundTo
+      ? { total }
+      : { off: off || undefined, roundTo: rounding ? roundTo : undefined };
+  const bill = view.bill === null ? asTaken : billOf(view);
+  return bill.total === undefined
+    ? bill
+    : { ...bill, agreedOn: applyBill(lines, {}, pricesIncludeVat === 1).total };
+}
+
 export const workOf = (view: DocumentView): Work => ({
   contactId: view.contactId,
   warehouseId: view.warehouseId,
-  date: view.issueDate,
+  date: view.undated ? null : view.issueDate,
   dueDate: view.dueDate,
   reference: view.reference ?? "",
   notes: view.notes ?? "",
   lines: linesFromDocument(view.lines, view.currency, true),
-  bill: billOf(view),
+  bill: billToEdit(view),
   rate: view.rate,
 });

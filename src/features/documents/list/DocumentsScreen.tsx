@@ -4,17 +4,15 @@ import { findDocuments, waitingDocuments } from "@/ledger/documents/list";
 import { unfinishedDocuments } from "@/ledger/documents/unfinished";
 import { Button, EmptyState, PagedList, Screen, SearchBar } from "@/shared/components";
 import { useLedgerPages, useLedgerQuery } from "@/shared/data";
-import { useFormat } from "@/shared/format/useFormat";
 import { openNewDocument } from "../routes";
 import { DocumentRow } from "./DocumentRow";
 import { Filters } from "./Filters";
 import { NewDocumentSheet } from "./NewDocumentSheet";
 import { changeFilter, NO_FILTER, useFilter } from "./useFilter";
-import { UnfinishedRows, WaitingCards } from "./Waiting";
+import { UnfinishedRows } from "./UnfinishedRows";
 
 export function DocumentsScreen(): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const filter = useFilter();
   const [text, setText] = useState("");
   const [adding, setAdding] = useState(false);
@@ -22,21 +20,13 @@ export function DocumentsScreen(): ReactElement {
   const { data: counts } = useLedgerQuery(waitingDocuments);
   const { data: works = [] } = useLedgerQuery(unfinishedDocuments);
   const narrowed = text !== "" || Object.values(filter).some(Boolean);
-  const somethingWaits = works.length > 0 || Object.values(counts ?? {}).some(Boolean);
 
   function showAll(): void {
     setText("");
     changeFilter(NO_FILTER);
   }
 
-  const header = narrowed
-    ? filter.status === "draft" && works.length > 0 && <UnfinishedRows works={works} />
-    : somethingWaits && (
-        <>
-          {counts && <WaitingCards counts={counts} />}
-          <UnfinishedRows works={works} />
-        </>
-      );
+  const showsWorks = works.length > 0 && (!narrowed || filter.status === "draft");
   const empty = narrowed ? (
     <EmptyState
       icon="file-search-outline"
@@ -65,7 +55,7 @@ export function DocumentsScreen(): ReactElement {
       toolbar={
         <>
           <SearchBar label={t("documents.list.search")} value={text} onChangeText={setText} />
-          <Filters filter={filter} />
+          <Filters filter={filter} counts={counts} />
         </>
       }
       footer={<Button icon="plus" label={t("documents.list.new")} onPress={() => setAdding(true)} />}
@@ -73,9 +63,8 @@ export function DocumentsScreen(): ReactElement {
       <PagedList
         query={documents}
         keyOf={({ id }) => id}
-        headingOf={({ issueDate }) => format.date(issueDate)}
         renderRow={(document) => <DocumentRow document={document} />}
-        header={header}
+        header={showsWorks && <UnfinishedRows works={works} />}
         empty={empty}
       />
       {adding && <NewDocumentSheet side={filter.side ?? "sale"} onClose={() => setAdding(false)} />}

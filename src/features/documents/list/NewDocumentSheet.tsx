@@ -5,6 +5,7 @@ import { DOCUMENT_TYPES } from "@/ledger/documents/model";
 import { kindName } from "@/shared/business/papers";
 import { Row, Rows, Segmented, Sheet } from "@/shared/components";
 import { TYPE_ICONS } from "../labels";
+import { useOfferedKind } from "../offered";
 import { openNewDocument } from "../routes";
 
 /** It is open while mounted. */
@@ -16,6 +17,7 @@ export function NewDocumentSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const isOffered = useOfferedKind();
   const [side, setSide] = useState(first);
   return (
     <Sheet visible onClose={onClose} title={t("documents.list.new")}>
@@ -26,7 +28,7 @@ export function NewDocumentSheet({
         onChange={setSide}
       />
       <Rows>
-        {DOCUMENT_TYPES.map((type) => (
+        {DOCUMENT_TYPES.filter((type) => isOffered({ type })).map((type) => (
           <Row
             key={type}
             icon={TYPE_ICONS[type]}

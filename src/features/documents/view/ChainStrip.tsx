@@ -1,17 +1,26 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import type { ListedDocument } from "@/ledger/documents/listed";
 import { nextTypesOf, type DocumentType } from "@/ledger/documents/model";
 import type { DocumentView } from "@/ledger/documents/view";
 import { kindName } from "@/shared/business/papers";
 import { Icon, Text, Touchable } from "@/shared/components";
 import { makeStyles, radius, space } from "@/shared/theme";
 import { TYPE_ICONS } from "../labels";
+import { useOfferedKind } from "../offered";
+import { showDocument } from "../routes";
+
+/** The way that leads through a document. Of an order's parts it follows the latest. */
+function pathOf({ chain, id }: DocumentView): ListedDocument[] {
+  const path = chain.filter((each) => each.id <= id);
+  for (let last = id, next; (next = chain.findLast(({ sourceId }) => sourceId === last)); last = next.id)
+    path.push(next);
+  return path;
+}
 
 /** The steps that the chain can still take. */
-function stepsAhead({ chain }: DocumentView): DocumentType[] {
-  const last = chain.at(-1);
+function stepsAhead(last: ListedDocument | undefined): DocumentType[] {
   const ahead: DocumentType[] = [];
   let next = last && last.state !== "cancelled" ? nextTypesOf(last)[0] : null;
   let previous = last?.type;
@@ -25,11 +34,14 @@ function stepsAhead({ chain }: DocumentView): DocumentType[] {
 export function ChainStrip({ view }: { view: DocumentView }): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { chain, side } = view;
-  // A sale over the counter is complete in itself.
-  const ahead = view.contact ? stepsAhead(view) : [];
+  const isOffered = useOfferedKind();
+  const { side } = view;
+  const path = pathOf(view);
+  // A sale over the counter is complete in itself, and so is an invoice that was made on its own.
+  const isComplete = !view.contact || (path.length === 1 && view.type === "invoice");
+  const ahead = isComplete ? [] : stepsAhead(path.at(-1)).filter((type) => isOffered({ type }));
   const steps = [
-    ...chain.map(({ id, type, number }) => ({ id, type, note: number ?? t("documents.statuses.draft") })),
+    ...path.map(({ id, type, number }) => ({ id, type, note: number ?? t("documents.statuses.draft") })),
     ...ahead.map((type) => ({ id: null, type, note: t("documents.view.notYet") })),
   ];
   if (steps.length < 2) return null;
@@ -68,12 +80,7 @@ export function ChainStrip({ view }: { view: DocumentView }): ReactElement | nul
             {face}
           </View>
         ) : (
-          <Touchable
-            key={type}
-            aria-label={label}
-            onPress={() => router.setParams({ id: String(id) })}
-            style={styles.step}
-          >
+          <Touchable key={type} aria-label={label} onPress={() => showDocument(id)} style={styles.step}>
             {face}
           </Touchable>
         );

@@ -1,13 +1,11 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { DocumentLine } from "@/ledger/documents/model";
-import { canBeRevised } from "@/ledger/documents/operations";
+import { hasGoods } from "@/ledger/documents/model";
 import { nextStepOf } from "@/ledger/documents/outlook";
+import { qtyLeft, type SourceLine } from "@/ledger/documents/pieces";
 import { vatByRate } from "@/ledger/documents/totals";
-import { editedDocumentWork } from "@/ledger/documents/unfinished";
 import type { DocumentView } from "@/ledger/documents/view";
-import { keptWork } from "@/ledger/work/unfinished";
 import { LineTotals } from "@/shared/business/lines";
 import { lineAmount, lineTerms } from "@/shared/business/papers";
 import {
@@ -21,49 +19,66 @@ import {
   Text,
   type PillProps,
 } from "@/shared/components";
-import { useLedgerQuery, wholeList } from "@/shared/data";
+import { wholeList } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
+import { editorOf } from "../routes";
 import { ChainStrip } from "./ChainStrip";
+import { Deposits } from "./Deposits";
 import { Overview } from "./Overview";
+import { Related } from "./Related";
 import { Settlings } from "./Settlings";
 
 /** A longer document is folded, so that its totals and payments stay within reach. */
 const FOLDED_LINES = 12;
 
-export function DocumentBody({ view }: { view: DocumentView }): ReactElement {
+interface DocumentBodyProps {
+  view: DocumentView;
+  onEditNotes: () => void;
+  onRepeat: () => void;
+}
+
+export function DocumentBody({ view, onEditNotes, onRepeat }: DocumentBodyProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id, lines, currency } = view;
+  const { lines, currency } = view;
   const [unfolded, setUnfolded] = useState(false);
-  const { data: unsaved } = useLedgerQuery(keptWork, editedDocumentWork(id), { enabled: canBeRevised(view) });
   const shown = unfolded ? lines : lines.slice(0, FOLDED_LINES);
   const lineCount = t("documents.lineCount", { count: lines.length });
+  const editor = editorOf(view);
 
-  const awaitsGoods = view.type === "order" && view.side === "sale" && canBeRevised(view);
-  const short = new Map(
-    (awaitsGoods ? nextStepOf(view)?.short : null)?.map((each) => [each.productId, each]),
-  );
+  const isOrder = view.type === "order";
+  const step = isOrder && view.side === "sale" ? nextStepOf(view) : null;
+  const short = new Map(step?.short.map((each) => [each.productId, each]));
+  const isInParts = isOrder && view.followed === 1 && lines.some((line) => qtyLeft(line) > 0);
 
-  function stockPill({ productId, isGoods }: DocumentLine): PillProps | null {
-    if (!awaitsGoods || !isGoods) return null;
-    const product = short.get(productId ?? 0);
-    return product
-      ? { tone: "warning", label: t("documents.view.onlyInStock", { qty: format.qty(product.inStock) }) }
-      : { tone: "success", label: t("documents.view.inStock") };
+  function pillsOf(line: SourceLine): PillProps[] {
+    const left = qtyLeft(line);
+    const values = { taken: format.qty(line.taken.qty), rest: format.qty(left) };
+    const pills: PillProps[] = [];
+    if (isInParts && left === 0) pills.push({ tone: "success", label: t("documents.view.allTaken") });
+    else if (isInParts)
+      pills.push({ label: t(view.closed ? "documents.view.givenUp" : "documents.view.partTaken", values) });
+    const lacking = left > 0 && short.get(line.productId ?? 0);
+    if (lacking)
+      pills.push({
+        tone: "warning",
+        label: t("documents.view.onlyInStock", { qty: format.qty(lacking.inStock) }),
+      });
+    return pills;
   }
 
   const header = (
     <>
       <ChainStrip view={view} />
-      {unsaved && canBeRevised(view) && (
+      {view.hasUnsavedEdit === 1 && editor && (
         <Banner
           kind="warning"
           message={t("documents.view.unsavedChanges")}
-          action={{ label: t("common.edit"), onPress: () => router.navigate(`/documents/${id}/edit`) }}
+          action={{ label: t("documents.view.backToEdit"), onPress: () => router.navigate(editor) }}
         />
       )}
-      <Overview view={view} />
-      {awaitsGoods && lines.some(({ isGoods }) => isGoods) && short.size === 0 && (
+      <Overview view={view} onRepeat={onRepeat} />
+      {step && hasGoods(view) && short.size === 0 && (
         <Banner kind="success" message={t("documents.view.allInStock")} />
       )}
     </>
@@ -78,9 +93,20 @@ export function DocumentBody({ view }: { view: DocumentView }): ReactElement {
         />
       )}
       <LineTotals priced={{ totals: view, bands: vatByRate(lines), pricing: view }} />
+      <Deposits view={view} />
       <Settlings view={view} />
+      {isOrder && (
+        <Related
+          title={t("documents.view.parts")}
+          documents={view.chain.filter(({ sourceId }) => sourceId === view.id)}
+        />
+      )}
+      <Related title={t("documents.view.returns")} documents={view.returns} />
       {!!view.notes && (
-        <Section title={t("documents.notes")}>
+        <Section
+          title={t("documents.notes")}
+          action={{ label: t("documents.view.changeNotes"), onPress: onEditNotes }}
+        >
           <Card>
             <Text selectable>{view.notes}</Text>
           </Card>
@@ -99,7 +125,7 @@ export function DocumentBody({ view }: { view: DocumentView }): ReactElement {
           testID="line"
           title={line.description}
           meta={lineTerms(line, view, { t, format })}
-          pill={stockPill(line)}
+          pill={pillsOf(line)}
           value={<Amount value={lineAmount(line, view)} currency={currency} />}
         />
       )}

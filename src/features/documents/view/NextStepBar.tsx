@@ -1,79 +1,75 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { convertDocument } from "@/ledger/documents/convert";
-import type { Issued } from "@/ledger/documents/issue";
-import { issueDocument } from "@/ledger/documents/operations";
-import { nextStepOf } from "@/ledger/documents/outlook";
+import { piecesInStock } from "@/ledger/documents/outlook";
+import { piecesLeft, qtyLeft, type Piece } from "@/ledger/documents/pieces";
 import type { DocumentView } from "@/ledger/documents/view";
-import { Button, toast, type SheetAction } from "@/shared/components";
-import { useLedgerOperation } from "@/shared/data";
+import { Button } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
 import { space } from "@/shared/theme";
 import { LimitWarning, StockWarning } from "../Warnings";
+import type { DocumentActions } from "./useDocumentActions";
 
-interface NextStepBarProps {
+/** The main button, under the other ways on and what there is to warn of. */
+export function NextStepBar({
+  view,
+  actions,
+}: {
   view: DocumentView;
-  beside: SheetAction | false;
-  onShare: () => void;
-}
-
-/** The main button, under what there is to warn of. At the end of a chain it collects or shares. */
-export function NextStepBar({ view, beside, onShare }: NextStepBarProps): ReactElement {
+  actions: DocumentActions;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const converting = useLedgerOperation(convertDocument);
-  const issuing = useLedgerOperation(issueDocument);
-  const step = nextStepOf(view);
-  const share = { label: t("common.share"), onPress: onShare };
-  const second = step ? beside || share : beside && share;
-  // An invoice for services has nothing to deliver, so its conversion is there but does not lead.
-  const secondLeads = step?.convertsTo === "delivery" && !view.lines.some(({ isGoods }) => isGoods);
+  const { step, steps } = actions;
+  const [main, ...beside] = actions.buttons;
+  const to = step?.convertsTo;
+  const inStock = view.type === "order" && step?.short.length ? piecesInStock(view) : [];
 
-  function show({ id, number }: Issued): void {
-    toast(t("documents.view.issued", { number: format.code(number) }));
-    router.setParams({ id: String(id) });
+  /** It names the quantities where one line is short, and some of that line is there. */
+  function takeLabel(pieces: readonly Piece[]): string {
+    const qtyAt = new Map(pieces.map(({ position, qty }) => [position, qty]));
+    const [cut, ...others] = piecesLeft(view).filter(({ position, qty }) => qtyAt.get(position) !== qty);
+    const [taken, line] = [qtyAt.get(cut?.position ?? -1), view.lines[cut?.position ?? -1]];
+    return taken && line && others.length === 0
+      ? t("documents.view.takeSome", { taken: format.qty(taken), rest: format.qty(qtyLeft(line) - taken) })
+      : t("documents.view.takeInStock");
   }
-
-  const main = !step
-    ? beside || share
-    : step.convertsTo === null
-      ? { label: t("documents.view.issue"), onPress: () => issuing.attempt(view.id, show) }
-      : {
-          label: t(`documents.view.convertTo.${step.convertsTo}`),
-          onPress: () => converting.attempt({ id: view.id }, show),
-        };
 
   return (
     <>
-      {step && <StockWarning short={step.short} />}
+      {step && (
+        <StockWarning
+          short={step.short}
+          action={
+            to && inStock.length > 0
+              ? { label: takeLabel(inStock), onPress: () => steps.convert(to, inStock) }
+              : undefined
+          }
+        />
+      )}
       {step && view.contact && (
         <LimitWarning name={view.contact.name} over={step.overLimit} currency={view.currency} />
       )}
-      <View style={styles.buttons}>
-        {second && (
-          <Button
-            variant={secondLeads ? "primary" : "secondary"}
-            label={second.label}
-            onPress={second.onPress}
-            style={styles.second}
-          />
-        )}
-        <Button
-          variant={secondLeads ? "secondary" : "primary"}
-          label={main.label}
-          onPress={main.onPress}
-          busy={converting.busy || issuing.busy}
-          style={styles.main}
-        />
-      </View>
+      {beside.length > 0 && (
+        <View style={styles.beside}>
+          {beside.map(({ label, onPress }) => (
+            <Button
+              key={label}
+              compact
+              variant="secondary"
+              label={label}
+              onPress={onPress}
+              style={styles.way}
+            />
+          ))}
+        </View>
+      )}
+      {main && <Button label={main.label} onPress={main.onPress} busy={steps.busy} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: "row", gap: space.sm },
-  second: { minWidth: 88, maxWidth: "45%" },
-  main: { flex: 1 },
+  beside: { flexDirection: "row", gap: space.sm },
+  way: { flexGrow: 1, flexShrink: 1, minWidth: 64, paddingHorizontal: space.sm },
 });

@@ -3,26 +3,28 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { isOverdue } from "@/ledger/documents/listed";
-import { canBeRevised } from "@/ledger/documents/operations";
+import { hasGoods } from "@/ledger/documents/model";
+import { depositsOf } from "@/ledger/documents/outlook";
+import { canBeRepeated } from "@/ledger/documents/repeats";
 import type { DocumentView } from "@/ledger/documents/view";
 import { contactLabel, dueDateLabel } from "@/shared/business/papers";
 import { Amount, Detail, Pill, Row, Rows, Summary } from "@/shared/components";
-import { useBook } from "@/shared/data";
+import { useBook, useShop } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { useWarehouseChoice } from "@/shared/business/pickers";
 import { space } from "@/shared/theme";
-import { statusPills } from "../labels";
+import { referenceLabel, repeatText, statusPills } from "../labels";
+import { showDocument } from "../routes";
 
 /** Who it is for, where it stands and what it comes to. */
-export function Overview({ view }: { view: DocumentView }): ReactElement {
+export function Overview({ view, onRepeat }: { view: DocumentView; onRepeat: () => void }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { today } = useBook();
-  const { warehouses } = useWarehouseChoice(null);
-  const { contact, currency, dueDate, open, creditLeft } = view;
+  const { baseCurrency } = useShop();
+  const { contact, currency, dueDate, open, creditLeft, corrects, correctedBy } = view;
   const dueLabel = dueDateLabel(t, view.type);
-  // Until there is an invoice for it to settle, a deposit shows only as the contact's credit.
-  const deposit = contact && canBeRevised(view) ? -contact.balance : 0;
+  const deposit = depositsOf(view, "amount");
+  const other = correctedBy ?? corrects;
   const figures = [
     {
       caption: t("common.total"),
@@ -31,6 +33,12 @@ export function Overview({ view }: { view: DocumentView }): ReactElement {
       ),
     },
   ];
+  if (deposit > 0) {
+    figures.push({
+      caption: t("documents.paper.deposit"),
+      value: <Amount variant="title" color="success" value={deposit} currency={currency} />,
+    });
+  }
   if (open + creditLeft > 0) {
     const color = isOverdue(view, today) ? "danger" : "accent";
     figures.push({
@@ -45,12 +53,6 @@ export function Overview({ view }: { view: DocumentView }): ReactElement {
         icon={contact ? "account-outline" : "storefront-outline"}
         title={contact?.name ?? t("documents.walkIn")}
         meta={contactLabel(t, view)}
-        pill={
-          deposit > 0 && {
-            label: t("payments.holdsCredit", { amount: format.money(deposit, currency) }),
-            tone: "success",
-          }
-        }
         onPress={contact ? () => router.navigate(`/contacts/${view.contactId}`) : undefined}
       />
       <View style={styles.body}>
@@ -60,13 +62,39 @@ export function Overview({ view }: { view: DocumentView }): ReactElement {
             <Pill key={pill.label} {...pill} />
           ))}
         </View>
-        <Detail label={t("common.date")} value={format.date(view.issueDate)} />
+        <Detail
+          label={t("common.date")}
+          value={view.undated ? t("documents.editor.whenIssued") : format.date(view.issueDate)}
+        />
         {!!dueLabel && !!dueDate && contact && <Detail label={dueLabel} value={format.date(dueDate)} />}
-        {!!view.reference && <Detail label={t("documents.reference")} value={view.reference} />}
-        {warehouses.some(({ id }) => id !== view.warehouseId) && (
+        {!!view.reference && <Detail label={referenceLabel(t, view)} value={view.reference} />}
+        {!!view.rate && (
+          <Detail
+            label={t("stock.rate.label", { currency })}
+            value={format.code(`${view.rate} ${baseCurrency}`)}
+          />
+        )}
+        {view.hasOtherWarehouses === 1 && hasGoods(view) && (
           <Detail label={t("common.warehouse")} value={view.warehouseName} />
         )}
       </View>
+      {other && (
+        <Row
+          icon="file-replace-outline"
+          tone="neutral"
+          title={format.code(other.number ?? "")}
+          meta={t(correctedBy ? "documents.correct.theCopy" : "documents.correct.theOld")}
+          onPress={() => showDocument(other.id)}
+        />
+      )}
+      {view.repeat && canBeRepeated(view) && (
+        <Row
+          icon="repeat"
+          title={t("documents.repeat.repeats")}
+          meta={repeatText(view.repeat, { t, format })}
+          onPress={onRepeat}
+        />
+      )}
     </Rows>
   );
 }

@@ -5,43 +5,23 @@ import type { DocumentView, Settling } from "@/ledger/documents/view";
 import { kindName } from "@/shared/business/papers";
 import { Amount, Row, Rows, Section } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
-import { TYPE_ICONS } from "../labels";
+import { showDocument } from "../routes";
 
-/** The payments, credits and returns against a document, each opening its record. */
-export function Settlings({ view }: { view: DocumentView }): ReactElement {
+/** The payments and credits against a document, apart from its own returns. Each opens its record. */
+export function Settlings({ view }: { view: DocumentView }): ReactElement | null {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { returns, currency } = view;
-  const settlings = view.settlings.filter(({ documentId }) => !returns.some(({ id }) => id === documentId));
+  const settlings = view.settlings.filter(
+    ({ documentId }) => !view.returns.some(({ id }) => id === documentId),
+  );
+  if (settlings.length === 0) return null;
   return (
-    <>
-      {settlings.length > 0 && (
-        <Section title={t("documents.view.settlings")}>
-          <Rows>
-            {settlings.map((settling, at) => (
-              <SettlingRow key={at} settling={settling} view={view} />
-            ))}
-          </Rows>
-        </Section>
-      )}
-      {returns.length > 0 && (
-        <Section title={t("documents.view.returns")}>
-          <Rows>
-            {returns.map(({ id, number, issueDate, total, state }) => (
-              <Row
-                key={id}
-                icon={TYPE_ICONS.return}
-                title={format.code(number ?? "")}
-                meta={format.date(issueDate)}
-                pill={state === "cancelled" && { label: t("documents.statuses.cancelled") }}
-                value={<Amount value={total} currency={currency} struck={state === "cancelled"} />}
-                onPress={() => router.setParams({ id: String(id) })}
-              />
-            ))}
-          </Rows>
-        </Section>
-      )}
-    </>
+    <Section title={t("documents.view.settlings")}>
+      <Rows>
+        {settlings.map((settling, at) => (
+          <SettlingRow key={at} settling={settling} view={view} />
+        ))}
+      </Rows>
+    </Section>
   );
 }
 
@@ -52,14 +32,16 @@ function SettlingRow({ settling, view }: { settling: Settling; view: DocumentVie
 
   function title(): string {
     if (kind === "invoice" || kind === "return") return kindName(t, { type: kind, side: view.side });
-    if (kind === "writeOff") return t("documents.statuses.writeOff");
+    if (kind === "writeOff")
+      return t(settling.withheld ? "documents.withheld" : "documents.statuses.writeOff");
+    if (settling.isDeposit) return t("documents.paper.deposit");
     if (kind === "opening") return t("documents.view.opening");
     if (settling.paymentKind === "givenBack") return t("documents.view.givenBack");
     return t(settling.moneyDirection === "in" ? "documents.view.moneyIn" : "documents.view.moneyOut");
   }
 
   function open(): void {
-    if (documentId) router.setParams({ id: String(documentId) });
+    if (documentId) showDocument(documentId);
     else router.navigate(paymentId ? `/payments/${paymentId}` : `/contacts/${view.contactId}`);
   }
 

@@ -1,3 +1,3 @@
-export { contactLabel, dueDateLabel, inUnitOf, kindName, lineAmount, lineTerms } from "./names";
+export { contactLabel, dueDateLabel, inUnitOf, kindName, lineAmount, lineTerms, type Voice } from "./names";
 export { ReferenceWarning } from "./ReferenceWarning";
-export { usePapers } from "./usePapers";
+export { usePapers, type Papers } from "./usePapers";

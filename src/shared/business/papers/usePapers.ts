@@ -27,15 +27,15 @@ export function usePapers(): Papers {
   async function share(id: number, as: "pdf" | "text" | RollWidth): Promise<void> {
     const view = await documentView(book, id);
     const shop = (await businessDetails(book)) ?? refuse("notSetUp");
-    const { documentPage, documentText } = await loadWriting();
+    const { pageToSend, textToSend } = await loadWriting();
     const options = { language: view.contact?.language, onShared: () => noting.attempt(id) };
     if (as === "text") {
       const title = view.number ?? kindName(i18n.t, view);
-      sharing.shareText((translator) => documentText(view, shop, translator), title, options);
+      sharing.shareText((translator) => textToSend(view, shop, translator), title, options);
     } else if (as === "pdf") {
-      sharing.sharePdf((translator) => documentPage(view, shop, translator), options);
+      sharing.sharePdf((translator) => pageToSend(view, shop, translator), options);
     } else {
-      sharing.printRoll((translator) => documentPage(view, shop, translator), as, options);
+      sharing.printRoll((translator) => pageToSend(view, shop, translator), as, options);
     }
   }
 

@@ -1,0 +1,1 @@
+export { TakeScreen as default } from "@/features/documents/take/TakeScreen";

@@ -1,0 +1,1 @@
+export { RepeatsScreen as default } from "@/features/documents/repeats/RepeatsScreen";

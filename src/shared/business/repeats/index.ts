@@ -1,0 +1,3 @@
+export { ReadyInvoices } from "./ReadyInvoices";
+export { TurnRow } from "./TurnRow";
+export { useIssuingTurns } from "./useIssuingTurns";
