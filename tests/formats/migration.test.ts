@@ -98,6 +98,15 @@ describe.each([1, 2])("a book of format %i", (version) => {
     expect(failures).toBeGreaterThan(1);
   });
 
+  test("stays as it was when a table's copy lacks rows", async () => {
+    const path = copyOf(fixture);
+    const before = await everythingIn(path);
+    const driver = nodeDriver(path);
+    const run = (text, params) => driver.run(text, params?.last ? { ...params, last: null } : params);
+    await expect(openDatabase({ ...driver, run })).rejects.toThrow("does not have all of its rows");
+    expect((await everythingIn(path)) === before).toBe(true);
+  });
+
   test("is on the disk as it was at every step, so a kill loses nothing", async () => {
     const path = copyOf(fixture);
     const before = await everythingIn(path);

@@ -1,6 +1,6 @@
 import type { Progress } from "@/ledger/progress";
 import { byRows, inRange, inRanges } from "../ranges";
-import type { Sql } from "../sql";
+import { one, type Sql } from "../sql";
 
 /** A migration starts with this. The runner makes them again after the last one. */
 export async function dropIndexesAndTriggers(sql: Sql): Promise<void> {
@@ -45,6 +45,11 @@ export async function rebuildTable(
   } else {
     await sql.script(copy);
   }
+  const { lost } = await one<{ lost: number }>(
+    sql,
+    `SELECT (SELECT count(*) FROM ${table}) - (SELECT count(*) FROM ${rebuilt}) AS lost`,
+  );
+  if (lost !== 0) throw new Error(`The copy of ${table} does not have all of its rows`);
   // The counter goes with the rows, or a deleted record's id would be given again.
   await sql.script(`DELETE FROM sqlite_sequence WHERE name = '${rebuilt}';
     UPDATE sqlite_sequence SET name = '${rebuilt}' WHERE name = '${table}';

@@ -1,3 +1,4 @@
+import { byRows, inRange } from "@/database/ranges";
 import { unitsOfLine } from "@/database/schema/documents";
 import { IS_HELD } from "../debts/entries";
 import { FINE, fineInSql } from "../money/unitPrice";
@@ -18,6 +19,8 @@ function misrounded(result: string, product: string, divisor: string): string {
 const PAID = "(net + prices_include_vat * vat)";
 const AMOUNT_SCALE = String(ONE_UNIT * HUNDRED_PERCENT * Number(FINE));
 
+const BY_DOCUMENTS = byRows("documents", "id", 5000);
+
 /** Faults in history itself, which no recomputing can mend. */
 export const INVARIANTS = {
   references: checkBy(null, "SELECT NULL AS id FROM pragma_foreign_key_check"),
@@ -26,9 +29,10 @@ export const INVARIANTS = {
     "documents",
     `
     SELECT d.id FROM document_lines CROSS JOIN documents d ON d.id = document_id
-    WHERE (d.type <> 'return' OR source_position IS NULL) AND (
+    WHERE ${inRange("document_id")} AND (d.type <> 'return' OR source_position IS NULL) AND (
       ${misrounded(`(${PAID} + share)`, `qty * ${fineInSql("unit_price")} * (${HUNDRED_PERCENT} - discount)`, AMOUNT_SCALE)}
       OR ${misrounded("vat", `${PAID} * vat_rate`, `(${HUNDRED_PERCENT} + prices_include_vat * vat_rate)`)})`,
+    BY_DOCUMENTS,
   ),
 
   takenLines: checkBy(
@@ -55,8 +59,9 @@ export const INVARIANTS = {
   documentTotals: checkBy(
     "documents",
     `
-    SELECT id FROM documents d WHERE (subtotal, vat_total, amount_off) IS NOT (
+    SELECT id FROM documents d WHERE ${inRange("id")} AND (subtotal, vat_total, amount_off) IS NOT (
       SELECT sum(net), sum(vat), sum(share) FROM document_lines WHERE document_id = d.id)`,
+    BY_DOCUMENTS,
   ),
 
   documentEntries: checkBy(
@@ -99,12 +104,13 @@ export const INVARIANTS = {
   documentStock: checkBy(
     "documents",
     `
-    SELECT id FROM documents d
-    WHERE (SELECT coalesce(sum(qty), 0) FROM stock_movements WHERE document_id = d.id) <> iif(
+    SELECT id FROM documents d WHERE ${inRange("id")}
+      AND (SELECT coalesce(sum(qty), 0) FROM stock_movements WHERE document_id = d.id) <> iif(
       state = 'issued' AND moves_stock,
       (SELECT coalesce(sum(${unitsOfLine("l")}), 0) FROM document_lines l JOIN products p ON p.id = product_id
        WHERE document_id = d.id AND p.kind = 'product') * iif((side = 'sale') = (type = 'return'), 1, -1),
       0)`,
+    BY_DOCUMENTS,
   ),
 
   stockTransfers: checkBy(
