@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { updateBusiness } from "@/ledger/business/operations";
 import { PickerSheet, QueryView, Row, Rows, Screen, Section, SwitchRow, Text } from "@/shared/components";
-import { useLedgerOperation, useLedgerQuery, useShop } from "@/shared/data";
+import { useLedgerOperation, useLedgerQuery, useShop, useTrade } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { dailyAlertOf } from "@/shared/business/alerts/dailyAlert";
 import { PermissionBanner } from "./PermissionBanner";
@@ -13,6 +13,7 @@ export function AlertsScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const shop = useShop();
+  const { keepsStock } = useTrade();
   const update = useLedgerOperation(updateBusiness, { repeatable: true });
   const preview = useLedgerQuery(dailyAlertOf);
   const [choosing, setChoosing] = useState(false);
@@ -27,13 +28,15 @@ export function AlertsScreen(): ReactElement {
           meta={format.hour(shop.alertHour)}
           onPress={() => setChoosing(true)}
         />
-        <SwitchRow
-          icon="package-variant"
-          title={t("alerts.lowStock")}
-          meta={t("alerts.lowStockHint")}
-          checked={shop.lowStockAlerts === 1}
-          onChange={(lowStockAlerts) => update.attempt({ lowStockAlerts })}
-        />
+        {keepsStock && (
+          <SwitchRow
+            icon="package-variant"
+            title={t("alerts.lowStock")}
+            meta={t("alerts.lowStockHint")}
+            checked={shop.lowStockAlerts === 1}
+            onChange={(lowStockAlerts) => update.attempt({ lowStockAlerts })}
+          />
+        )}
       </Rows>
       <Section title={t("alerts.preview")}>
         <QueryView query={preview}>

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { setUpBusiness } from "@/ledger/business/setUp";
 import { Button, Screen, Text } from "@/shared/components";
@@ -28,6 +29,7 @@ export function BusinessStep({ form, onBack }: BusinessStepProps): ReactElement 
   const { shelf } = useShelf();
   const setUp = useLedgerOperation(setUpBusiness);
   const [currencyChosen, setCurrencyChosen] = useState(false);
+  const chargesVat = !!useWatch({ control: form.control, name: "defaultVat" });
 
   function suggestCurrency(country: string): void {
     const currency = currencyOfCountry(country);
@@ -38,6 +40,7 @@ export function BusinessStep({ form, onBack }: BusinessStepProps): ReactElement 
   const finish = form.submit(async (business) =>
     setUp.run({
       ...business,
+      pricesIncludeVat: chargesVat && business.pricesIncludeVat,
       language,
       isPro: await shelf.deviceIsPro(),
       warehouseName: t("onboarding.firstWarehouse"),
@@ -78,12 +81,14 @@ export function BusinessStep({ form, onBack }: BusinessStepProps): ReactElement 
         hint={t("onboarding.vatHint")}
         placeholder="0"
       />
-      <SwitchField
-        form={form}
-        name="pricesIncludeVat"
-        label={t("settings.pricesIncludeVat")}
-        hint={t("settings.pricesIncludeVatHint")}
-      />
+      {chargesVat && (
+        <SwitchField
+          form={form}
+          name="pricesIncludeVat"
+          label={t("settings.pricesIncludeVat")}
+          hint={t("settings.pricesIncludeVatHint")}
+        />
+      )}
       <Text variant="meta" align="center">
         {t("onboarding.changeLater")}
       </Text>

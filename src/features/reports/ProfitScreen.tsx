@@ -60,7 +60,7 @@ function Totals({ totals, period }: { totals: ProfitTotals; period: Period }): R
       <Card>
         <Summary
           figures={(["profit", "revenue", "cost"] as const).map((name) => ({
-            caption: t(`exports.columns.${name}`),
+            caption: t(name === "cost" ? "reports.profit.cost" : `exports.columns.${name}`),
             value: format.money(totals[name], baseCurrency),
           }))}
         />

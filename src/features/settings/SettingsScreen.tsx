@@ -41,7 +41,7 @@ export function SettingsScreen(): ReactElement {
           <Row
             icon="cart-outline"
             title={t("sale.title")}
-            meta={t("sale.settings.summary")}
+            meta={keepsStock ? t("sale.settings.summary") : undefined}
             onPress={() => router.navigate("/settings/sale")}
           />
           <Row
