@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { todayFigures } from "@/ledger/today/queries";
+import { ReadyInvoices } from "@/shared/business/repeats";
 import { LockOffer } from "@/shared/business/safety/LockRows";
 import { Button, Inline, QueryView, Screen } from "@/shared/components";
 import { useBook, useLedgerQuery, useShop, useTrade } from "@/shared/data";
@@ -38,6 +39,7 @@ export function TodayScreen(): ReactElement {
           <>
             <ClockNotice />
             {data.hasDrawerToCount === 1 && <CloseDayOffer />}
+            {data.hasReadyRepeats === 1 && <ReadyInvoices />}
             <OtherTakings takings={data.takings} />
             <OverdueCard figures={data} />
             <Tiles figures={data} />

@@ -19,6 +19,7 @@ const DATES: readonly (readonly [table: string, date: string, following?: string
   ["stock_batches", "date"],
   ["stock_movements", "date"],
   ["stock_counts", "date"],
+  ["open_counts", "date"],
   ["reminders", "date"],
   ["bulk_changes", "date"],
 ];
