@@ -7,7 +7,7 @@ import { CASH, linesFor } from "../tests/support/book";
 import { addDebtor } from "../tests/support/debtors";
 import { countTaps, expect, expectAccessible, openApp, test } from "./support";
 import { watchLinks } from "./support/links";
-import { button, field, figure, part, sheet, shown, tap } from "./support/steps";
+import { button, field, figure, fill, part, sheet, shown, tap } from "./support/steps";
 
 const balance = (page) => part(page, "balance");
 const choose = (page, name) => page.getByRole("radio", { name }).click();
@@ -134,7 +134,7 @@ test("a payment code is set up once, and scans right in Collect and in a reminde
   await expect(button(page, /^Asha.*450\.50.*Reminded today/)).toBeVisible();
 });
 
-test("seven customers fit the list, and the picker takes one from the phone or points out a twin", async ({
+test("seven customers fit the list, new ones get the shop's days to pay, and the picker takes one from the phone or points out a twin", async ({
   page,
 }) => {
   await page.addInitScript(
@@ -145,14 +145,23 @@ test("seven customers fit the list, and the picker takes one from the phone or p
       for (let n = 1; n <= 8; n++)
         await addDebtor(book, { name: `Customer ${n}`, phone: `202 555 014${n}` }, 100_00, n);
     },
-    route: "/contacts",
+    route: "/settings/business",
   });
+  await field(page, "Days to pay, for new contacts").fill("7");
+  await tap(page, "Save");
+  await page.getByRole("tab", { name: "Contacts" }).click();
   await expect(button(page, /^Customer 7/)).toBeInViewport({ ratio: 1 });
+  await tap(page, "Add customer");
+  await fill(page, { Name: "Bo", "Already owes you": "5" });
+  await tap(page, "Save");
+  await tap(page, /^Bo /);
+  await choose(page, "Unpaid bills (1)");
+  await expect(button(page, /^Earlier debt.*Due in 7 days/)).toBeVisible();
 
   await page.goto("/collect");
   await tap(page, "Someone else");
   await tap(page, "New customer");
-  await expect(field(page, "Days to pay")).toHaveValue("30");
+  await expect(field(page, "Days to pay")).toHaveValue("7");
   await tap(page, "Choose from phone contacts");
   await expect(field(page, "Name")).toHaveValue("Ann L");
   await expect(page.getByText("Customer 1 is already in your contacts.")).toBeVisible();

@@ -114,6 +114,11 @@ describe("the generated Android project", () => {
     const billing = autolinking("android").modules.find(({ packageName }) => packageName === "store-billing");
     expect(JSON.stringify(billing)).toContain("app.offlineledger.billing.StoreBillingModule");
   });
+
+  test("links the address book's picker, which asks for no permission", () => {
+    expect(JSON.stringify(autolinking("android").modules)).toContain("addressbook.AddressBookModule");
+    expect(read("android/app/src/main/AndroidManifest.xml")).not.toContain("CONTACTS");
+  });
 });
 
 describe.runIf(PLATFORMS.includes("ios"))("the generated iOS project", () => {
@@ -155,12 +160,13 @@ describe.runIf(PLATFORMS.includes("ios"))("the generated iOS project", () => {
     );
   });
 
-  test("links billing, the kept folder, and the code that keeps the database out of iCloud", () => {
+  test("links billing, the kept folder, the address book, and the code that keeps the database out of iCloud", () => {
     const modules = Object.fromEntries(
       autolinking("apple").modules.map((module) => [module.packageName, module]),
     );
     expect(JSON.stringify(modules["store-billing"].modules)).toContain("StoreBillingModule");
     expect(JSON.stringify(modules["kept-folder"].modules)).toContain("KeptFolderModule");
+    expect(JSON.stringify(modules["address-book"].modules)).toContain("AddressBookModule");
     expect(modules["no-cloud-backup"].appDelegateSubscribers).toEqual(["NoCloudBackupSubscriber"]);
   });
 });

@@ -5,21 +5,21 @@ import { StyleSheet, View } from "react-native";
 import { sideShown } from "@/ledger/contacts/model";
 import type { ContactProfile } from "@/ledger/contacts/profile";
 import { contactHistory, type HistoryLine } from "@/ledger/debts/history";
-import { openDebts, type OpenDebt } from "@/ledger/debts/open";
 import { dialler } from "@/services/phone";
 import { HistoryEntryRow, useContactRoute } from "@/shared/business/debts";
 import { FollowUpSection } from "@/shared/business/reminders";
-import { Banner, Chips, EmptyState, LoadingScreen, PagedList, Screen, toast } from "@/shared/components";
-import { useLedgerPages, wholeList } from "@/shared/data";
+import { Banner, Chips, EmptyState, LoadingScreen, Screen, toast } from "@/shared/components";
+import { useLedgerPages } from "@/shared/data";
 import type { Pages } from "@/shared/data/useLedgerQuery";
 import { useFormat } from "@/shared/format/useFormat";
 import { space } from "@/shared/theme";
 import { BalanceCard } from "./components/BalanceCard";
 import { BalanceChart } from "./components/BalanceChart";
 import { ContactDetails } from "./components/ContactDetails";
-import { useContactMenu } from "./hooks/useContactMenu";
-import { OpenItemRow } from "./components/OpenItemRow";
+import { FirstRows } from "./components/FirstRows";
 import { QuickActions } from "./components/QuickActions";
+import { UnpaidBills } from "./components/UnpaidBills";
+import { useContactMenu } from "./hooks/useContactMenu";
 import { useEntryMenu } from "./hooks/useEntryMenu";
 import { GaveAndGot } from "./passbook/GaveAndGot";
 
@@ -54,7 +54,6 @@ function Passbook({ contact, history, firstPart }: PassbookProps): ReactElement 
   const parts = PARTS.filter((each) => each !== "reminders" || side === "sale");
   const [chosen, choose] = useState(firstPart);
   const part = parts.includes(chosen) ? chosen : "entries";
-  const debts = useLedgerPages(openDebts, of, { enabled: part === "unpaid" });
   const entryMenu = useEntryMenu();
   const contactMenu = useContactMenu(contact, side);
   const { openCount } = contact.standings[side];
@@ -66,29 +65,41 @@ function Passbook({ contact, history, firstPart }: PassbookProps): ReactElement 
       ? t("contacts.unpaidCount", { number: format.count(openCount) })
       : t(`contacts.parts.${each}`);
 
-  const withoutRows: Record<Part, ReactElement> = {
-    entries: (
-      <EmptyState
-        icon="book-open-outline"
-        title={t("contacts.noTransactions")}
-        message={t(`contacts.passbook.emptyHint.${side}`)}
-        action={{
-          label: t("contacts.opening.add"),
-          onPress: () => router.navigate(`/contacts/${id}/opening?side=${side}`),
-        }}
-      />
-    ),
-    unpaid: <EmptyState icon="check-circle-outline" tone="success" title={t("contacts.noOpenItems")} />,
-    reminders: <FollowUpSection contact={contact} />,
-    chart: <BalanceChart of={of} currency={contact.currency} />,
-    details: <ContactDetails contact={contact} />,
-  };
+  function shownPart(): ReactElement {
+    switch (part) {
+      case "entries":
+        return (
+          <FirstRows
+            query={history}
+            renderRow={(line) => <HistoryEntryRow line={line} onActions={entryMenu.open} />}
+            empty={
+              <EmptyState
+                icon="book-open-outline"
+                title={t("contacts.noTransactions")}
+                message={t(`contacts.passbook.emptyHint.${side}`)}
+                action={{
+                  label: t("contacts.opening.add"),
+                  onPress: () => router.navigate(`/contacts/${id}/opening?side=${side}`),
+                }}
+              />
+            }
+          />
+        );
+      case "unpaid":
+        return <UnpaidBills of={of} onActions={entryMenu.open} />;
+      case "reminders":
+        return <FollowUpSection contact={contact} />;
+      case "chart":
+        return <BalanceChart of={of} currency={contact.currency} />;
+      case "details":
+        return <ContactDetails contact={contact} />;
+    }
+  }
 
   return (
     <Screen
       title={name}
       subtitle={phone ? format.code(phone) : undefined}
-      scroll={false}
       actions={[
         ...(phone
           ? [{ icon: "phone-outline", label: t("contacts.call"), onPress: () => call(phone) } as const]
@@ -97,35 +108,22 @@ function Passbook({ contact, history, firstPart }: PassbookProps): ReactElement 
       ]}
       footer={<GaveAndGot key={side} contact={contact} side={side} onSaved={() => choose("entries")} />}
     >
-      <PagedList<HistoryLine | OpenDebt>
-        query={part === "entries" ? history : part === "unpaid" ? debts : wholeList([])}
-        keyOf={(row) => row.id}
-        renderRow={(row) =>
-          "daysLate" in row ? (
-            <OpenItemRow debt={row} onActions={entryMenu.open} />
-          ) : (
-            <HistoryEntryRow line={row} onActions={entryMenu.open} />
-          )
-        }
-        header={
-          <View style={styles.header}>
-            {contact.archived === 1 && <Banner message={t("contacts.archivedNote")} />}
-            <BalanceCard contact={contact} side={side} />
-            <QuickActions contact={contact} side={side} />
-            <Chips
-              label={t("contacts.show")}
-              options={parts.map((value) => ({ value, label: labelOf(value) }))}
-              value={part}
-              onChange={choose}
-            />
-          </View>
-        }
-        empty={withoutRows[part]}
-      />
+      {contact.archived === 1 && <Banner message={t("contacts.archivedNote")} />}
+      <BalanceCard contact={contact} side={side} />
+      <QuickActions contact={contact} side={side} />
+      <View style={styles.parts}>
+        <Chips
+          label={t("contacts.show")}
+          options={parts.map((value) => ({ value, label: labelOf(value) }))}
+          value={part}
+          onChange={choose}
+        />
+        {shownPart()}
+      </View>
       {contactMenu.sheet}
       {entryMenu.sheet}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: space.md, marginBottom: -space.sm } });
+const styles = StyleSheet.create({ parts: { gap: space.xs, marginTop: -space.sm } });

@@ -50,7 +50,7 @@ Your whole balance is €1,300.50.
 Open invoices:
 INV-2026-0001: €1,200.50, due Jun 5, 2026
 INV-2026-0002: €70.00, due Jun 20, 2026
-Earlier balance: €30.00, due Jun 1, 2026
+Earlier debt: €30.00, due Jun 1, 2026
 
 How to pay:
 IBAN DE02 1203`);

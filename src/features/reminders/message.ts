@@ -69,7 +69,7 @@ export const notesOn = (source: MessageSource): string[] =>
 
 function invoiceLine(source: MessageSource, { number, kind, open, dueDate }: OpenDebt): string {
   const { t, format } = source.translator;
-  const unnumbered = t(kind === "opening" ? "reminders.text.opening" : "reminders.text.otherDebt");
+  const unnumbered = t(kind === "opening" ? "collections.entries.opening" : "reminders.text.otherDebt");
   return t("reminders.text.invoice", {
     title: number === null ? unnumbered : format.code(number),
     amount: moneyOf(source, open),

@@ -2,10 +2,11 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { updateBusiness } from "@/ledger/business/operations";
+import { LONGEST_TERM_DAYS } from "@/ledger/contacts/model";
 import { LetterheadFields, letterheadOf, letterheadSchema } from "@/shared/business/papers/LetterheadFields";
 import { Row, Rows, Text } from "@/shared/components";
 import { useLedgerOperation, useShop, useTrade } from "@/shared/data";
-import { CountryField, FormScreen, rules, TextField, useAppForm } from "@/shared/form";
+import { CountryField, FormScreen, IntegerField, rules, TextField, useAppForm } from "@/shared/form";
 
 /** It stands in a table's heading. */
 const LONGEST_TAX_NAME = 20;
@@ -13,6 +14,7 @@ const LONGEST_TAX_NAME = 20;
 const schema = letterheadSchema.extend({
   name: rules.text(),
   country: rules.choice<string>(),
+  paymentTermDays: rules.integer(0, LONGEST_TERM_DAYS),
   taxName: rules.optionalText(LONGEST_TAX_NAME),
 });
 
@@ -25,6 +27,7 @@ export function BusinessDetailsScreen(): ReactElement {
     ...letterheadOf(shop),
     name: shop.name,
     country: shop.country,
+    paymentTermDays: shop.paymentTermDays,
     taxName: shop.taxName ?? "",
   });
 
@@ -44,6 +47,12 @@ export function BusinessDetailsScreen(): ReactElement {
         />
       )}
       <CountryField form={form} name="country" hint={t("settings.countryHint")} />
+      <IntegerField
+        form={form}
+        name="paymentTermDays"
+        label={t("contacts.shopTerms")}
+        hint={t("contacts.shopTermsHint")}
+      />
       <Rows>
         <Row
           icon="text-box-check-outline"

@@ -14,9 +14,9 @@ export interface HistoryLine extends NumberedEntry {
   paymentKind: PaymentKind | null;
   paymentNote: string | null;
   accountName: string | null;
-  /** What a document's first lines name, and how many more it has. */
+  /** What a document's first lines name, one to a line of text. */
   goods: string | null;
-  moreGoods: number | null;
+  lineCount: number | null;
   /** The balance after it. A voided entry leaves that as it was. */
   balance: Money;
 }
@@ -31,9 +31,9 @@ export const HISTORY_COLUMNS = `${NUMBERED_ENTRY_COLUMNS},
   (SELECT kind FROM payments WHERE id = e.payment_id) AS paymentKind,
   (SELECT note FROM payments WHERE id = e.payment_id) AS paymentNote,
   (SELECT name FROM accounts WHERE id = (SELECT account_id FROM payments WHERE id = e.payment_id)) AS accountName,
-  (SELECT group_concat(substr(description, 1, 80), ', ') FROM document_lines
+  (SELECT group_concat(replace(substr(description, 1, 80), char(10), ' '), char(10)) FROM document_lines
    WHERE document_id = e.document_id AND position < ${GOODS_NAMED}) AS goods,
-  (SELECT max(position) FROM document_lines WHERE document_id = e.document_id) - ${GOODS_NAMED - 1} AS moreGoods`;
+  (SELECT max(position) FROM document_lines WHERE document_id = e.document_id) + 1 AS lineCount`;
 
 /** Selects one side's `HistoryRow`s. Add conditions with AND. */
 export const HISTORY_ROWS = `SELECT ${HISTORY_COLUMNS}

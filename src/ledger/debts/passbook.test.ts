@@ -68,7 +68,7 @@ test("the passbook says what was taken and how it was paid, on the side that the
   await pay(book, contactId, 20_00);
   expect((await contactHistory(book, { contactId, side: "purchase" })).rows).toMatchObject([
     { accountName: "Cash", balance: 30_00 },
-    { goods: "Rice, Tea, Milk", moreGoods: 2, balance: 50_00 },
+    { goods: "Rice\nTea\nMilk", lineCount: 5, balance: 50_00 },
   ]);
 });
 

@@ -1,5 +1,4 @@
-import { useFocusEffect } from "expo-router";
-import { useCallback, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Side } from "@/ledger/contacts/model";
 import type { ContactProfile } from "@/ledger/contacts/profile";
@@ -20,8 +19,6 @@ export function GaveAndGot({ contact, side, onSaved }: GaveAndGotProps): ReactEl
   const { t } = useTranslation();
   const [asked, setAsked] = useState<Deed | null>(null);
   const [noted, setNoted] = useState<Noted | null>(null);
-  // On another screen the entry can be cancelled or corrected, and then must not be sent.
-  useFocusEffect(useCallback(() => () => setNoted(null), []));
   const sheet = {
     contact,
     side,

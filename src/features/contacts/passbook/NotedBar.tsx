@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { useIsFocused } from "expo-router";
+import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { ContactProfile } from "@/ledger/contacts/profile";
@@ -30,6 +31,13 @@ export function NotedBar({ contact, noted, onEnd }: NotedBarProps): ReactElement
     amount: format.money(noted.amount, contact.currency),
   });
   useAnnouncement(message);
+
+  // On another screen the entry can be cancelled or corrected, and then must not be sent.
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (!focused) onEnd();
+  }, [focused, onEnd]);
+
   return (
     <View role="status" style={styles.bar}>
       <Icon name="check-circle" color="success" />

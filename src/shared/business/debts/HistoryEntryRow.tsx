@@ -15,15 +15,16 @@ interface HistoryEntryRowProps {
   onActions?: (line: HistoryLine) => void;
 }
 
-const LONGEST_GOODS = 40;
+const LONGEST_GOODS = 28;
 
 const dotted = (...parts: (string | null)[]): string => parts.filter(Boolean).join(" · ");
 
-function goodsOf(t: TFunction, { goods, moreGoods }: HistoryLine): string {
-  const letters = [...(goods ?? "").replace(/\s+/g, " ")];
-  const named =
-    letters.length > LONGEST_GOODS ? `${letters.slice(0, LONGEST_GOODS).join("").trim()}…` : letters.join("");
-  return moreGoods && moreGoods > 0 ? t("collections.andMore", { goods: named, count: moreGoods }) : named;
+/** The first line, those after it that fit, and a count of the rest. */
+function goodsOf(t: TFunction, { goods, lineCount }: HistoryLine): string {
+  const names = (goods ?? "").split("\n");
+  while (names.length > 1 && names.join(", ").length > LONGEST_GOODS) names.pop();
+  const count = (lineCount ?? 0) - names.length;
+  return count > 0 ? t("collections.andMore", { goods: names.join(", "), count }) : names.join(", ");
 }
 
 /** An entry over the balance that it left: what was taken, or how it was paid. */

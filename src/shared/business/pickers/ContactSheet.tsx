@@ -6,6 +6,7 @@ import { contactById, findContacts, type FoundContact } from "@/ledger/contacts/
 import { Amount, Button, EmptyState, PagedList, Row, SearchBar } from "@/shared/components";
 import { useBook, useLedgerPages, useLedgerQuery } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
+import { heldPill } from "../debts/wording";
 import { NewContactSheet, type TypedContact } from "./NewContactSheet";
 import { SearchSheet } from "./SearchSheet";
 import { useFreeLimit } from "./useFreeLimit";
@@ -136,7 +137,10 @@ function ContactRow({
       icon={shownSide === "sale" ? "account-outline" : "truck-outline"}
       title={contact.name}
       meta={contact.phone && format.code(contact.phone)}
-      pill={contact.archived === 1 && { label: t("common.archived") }}
+      pill={[
+        contact.archived === 1 && { label: t("common.archived") },
+        shownSide === "sale" && heldPill({ t, format }, contact.heldOnSale, contact.currency),
+      ].filter((pill) => pill !== false)}
       value={balance !== 0 && <Amount value={Math.abs(balance)} currency={contact.currency} />}
       valueMeta={balance === 0 ? undefined : t(theyOwe ? "pickers.owesYou" : "pickers.youOwe")}
       chevron={false}
