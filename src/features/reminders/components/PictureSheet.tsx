@@ -64,6 +64,9 @@ export function PictureSheet({ source, code, onSend, onClose }: PictureSheetProp
     >
       <Rows>
         <CodeCard ref={card} code={code} writer={translator} onDrawn={() => setDrawn(true)}>
+          <Text variant="row" align="center">
+            {values.name}
+          </Text>
           <Text align="center">
             {translator.t(facts.daysLate > 0 ? "reminders.picture.overdue" : "reminders.picture.notDue", {
               ...values,
