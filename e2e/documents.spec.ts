@@ -140,7 +140,7 @@ test("a quote is typed, survives a restart unfinished, and is revised under its 
   await chooseAction(page, "Delete");
   await sheet(page).getByRole("button", { name: "Delete" }).click();
   await expect(part(page, "overview")).toContainText("Accepted");
-  await tap(page, "Back");
+  await page.goto("/documents");
   await expect(page.getByRole("button", { name: /Ann Lee/ })).toHaveText([/QUO-2026-0001/]);
 });
 

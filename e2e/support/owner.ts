@@ -96,6 +96,7 @@ export class Owner {
     for (const [name, qty] of Object.entries(basket)) {
       await tap(page, "Add product");
       await tap(sheet(page), startingWith(name));
+      await tap(page, "Done");
       await this.editLine(name, { Quantity: qty });
     }
   }

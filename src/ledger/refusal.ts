@@ -100,6 +100,7 @@ export type RefusalCode =
   | "goodsOfDelivery"
   | "notRepeatable"
   | "repeatChanged"
+  | "repeatedUntil"
   | "endBeforeNext"
   | "logoInvalid"
   // Stock

@@ -85,10 +85,10 @@ export function outlookOfFollower(view: DocumentView, to: FollowerType, taking: 
 
 function warningsOf(view: DocumentView, issued: Postable): Warnings {
   const { movements, debt } = postingAs(issued);
-  const { creditLimit = null, balance: receivable = 0 } = view.contact ?? {};
+  const { creditLimit = null, balance: receivable = 0, heldElsewhere: heldOnSale } = view.contact ?? {};
   return {
     short: shortagesIn(view, movements),
-    overLimit: view.side === "sale" ? overCreditLimit({ creditLimit, receivable }, debt ?? 0) : 0,
+    overLimit: view.side === "sale" ? overCreditLimit({ creditLimit, receivable, heldOnSale }, debt ?? 0) : 0,
   };
 }
 

@@ -1,11 +1,12 @@
 import { expect, test } from "vitest";
 import { linesFor, newBook, refusalOf } from "../../../tests/support/book";
 import { addContact, archiveContact } from "../contacts/operations";
+import { addProduct } from "../products/operations";
 import { cancelDocument } from "./cancel";
 import { correctDocument } from "./correct";
 import { issueDocument, reviseDocument } from "./operations";
 import { firstRepeatOf } from "./repeatDates";
-import { repeatingInvoices, repeatInvoice, stopRepeating, takeTurns } from "./repeats";
+import { repeatingInvoices, repeatInvoice, shortagesOfCopies, stopRepeating, takeTurns } from "./repeats";
 import { recordSale } from "./sale";
 import { documentView } from "./view";
 
@@ -57,7 +58,7 @@ test("each missed date is issued once, under its own date, and is not late at on
   );
   expect(await refusalOf(takeTurns(book, { turns: rest, as: "issued" }))).toBe("repeatChanged");
   const again = { invoiceId: ids[0], every: "week", nextDate: "2026-04-06", lastDate: null };
-  expect(await refusalOf(repeatInvoice(book, again))).toBe("dateInPast");
+  expect(await refusalOf(repeatInvoice(book, again))).toBe("repeatedUntil");
 
   const [next] = await takeTurns(book, { turns: await readyOn("2026-04-13"), as: "issued" });
   expect((await documentView(book, next)).dueDate).toBe("2026-04-27");
@@ -92,4 +93,16 @@ test.each([
   expect(datesOf(await series.readyOn("2026-12-01"))).toEqual(["2026-02-05", "2026-03-05"]);
   await end(series);
   expect(await series.readyOn("2026-12-01")).toEqual([]);
+});
+
+test("the copies that are ready are short of stock together", async () => {
+  const book = await newBook();
+  const productId = await addProduct(book, { name: "Milk", salePrice: "100", openingStock: { qty: 25_000 } });
+  const contactId = await addContact(book, { name: "Ann" });
+  const { id } = await recordSale(book, {
+    contactId,
+    lines: [{ productId, qty: 10_000 }, ...linesFor(1_00)],
+  });
+  expect(await shortagesOfCopies(book, [id])).toEqual([]);
+  expect(await shortagesOfCopies(book, [id, id])).toMatchObject([{ name: "Milk", after: -5_000 }]);
 });

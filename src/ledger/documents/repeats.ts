@@ -1,10 +1,12 @@
 import { insertRow, updateRow } from "@/database/rows";
+import { unitsOfLine } from "@/database/schema/documents";
 import { one, type Sql } from "@/database/sql";
 import { operation, query, type Writing } from "../book";
 import { addDays, checkDate, daysBetween, type IsoDate } from "../dates/calendar";
 import type { Currency } from "../money/currency";
 import type { Money } from "../money/units";
 import { refuse } from "../refusal";
+import { loadShortages, type NamedShortage } from "../stock/shortages";
 import { issue } from "./issue";
 import { LISTED_COLUMNS, type ListedDocument } from "./listed";
 import { ON_ITS_OWN, OPEN_AMOUNT, type LedgerDocument } from "./model";
@@ -115,7 +117,7 @@ export const repeatInvoice = operation(async ({ sql }, setting: RepeatSetting): 
      FROM repeats r WHERE id = ?`,
     [invoice.repeatId],
   );
-  if (nextDate <= (series?.billedUntil ?? invoice.issueDate)) refuse("dateInPast", { field: "nextDate" });
+  if (nextDate <= (series?.billedUntil ?? invoice.issueDate)) refuse("repeatedUntil", { field: "nextDate" });
 
   // A 28 February that stands for the 31st keeps doing so.
   const counted = series?.firstDate ?? invoice.issueDate;
@@ -128,6 +130,20 @@ export const repeatInvoice = operation(async ({ sql }, setting: RepeatSetting): 
 
 export const stopRepeating = operation(({ sql }, repeatId: number): Promise<void> =>
   sql.run("DELETE FROM repeats WHERE id = ?", [repeatId]),
+);
+
+/** What issuing a copy of each of these invoices would take below zero. */
+export const shortagesOfCopies = query(
+  async ({ sql }, invoiceIds: readonly number[]): Promise<NamedShortage[]> =>
+    loadShortages(
+      sql,
+      await sql.all(
+        `SELECT product_id AS productId, d.warehouse_id AS warehouseId, -${unitsOfLine("l")} AS qty
+       FROM json_each(?) CROSS JOIN documents d ON d.id = value CROSS JOIN document_lines l ON l.document_id = d.id
+       WHERE (SELECT kind FROM products WHERE id = product_id) = 'product'`,
+        [JSON.stringify(invoiceIds)],
+      ),
+    ),
 );
 
 export interface TurnsTaken {

@@ -175,6 +175,9 @@ test("a cancelled order gives back its own deposit, and no other job's", async (
   const [other, id] = [await write("order"), await write("order")];
   for (const depositFor of [other, id])
     await recordPayment(book, { contactId, accountId: CASH, direction: "in", amount: 10_00, depositFor });
+  // The limit is 30 and the order 36, of which only its own deposit pays anything.
+  expect(nextStepOf(await documentView(book, id)).overLimit).toBe(0);
+  expect(nextStepOf(await documentView(book, await write("order"))).overLimit).toBe(6_00);
   const debt = await write("invoice");
   expect(await outlookOf(id)).toMatchObject({ deposit: 10_00, money: 0 });
   await cancelDocument(book, { id, refundDeposits: true });

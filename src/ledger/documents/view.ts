@@ -51,9 +51,17 @@ export interface Deposit {
   accountName: string;
 }
 
+interface DocumentContact extends DocumentParty {
+  language: string | null;
+  creditLimit: Money | null;
+  balance: Money;
+  /** The deposits in that balance which are held for other jobs. */
+  heldElsewhere: Money;
+}
+
 interface Surroundings {
   business: DocumentParty;
-  contact: (DocumentParty & { language: string | null; creditLimit: Money | null; balance: Money }) | null;
+  contact: DocumentContact | null;
   warehouseName: string;
   hasOtherWarehouses: Flag;
   /** Its debt or credit in the contact's ledger. */
@@ -131,7 +139,9 @@ const DEPOSITS = `SELECT json_group_array(json_object('paymentId', m.id, 'date',
 const SURROUNDINGS = `SELECT json_object(
     'business', (SELECT json_object(${partyFields("business")}) FROM business p),
     'contact', (SELECT json_object(${partyFields("contact")}, 'language', p.language, 'creditLimit', p.credit_limit,
-        'balance', coalesce((SELECT balance FROM contact_balances WHERE contact_id = p.id AND side = d.side), 0))
+        'balance', coalesce((SELECT balance FROM contact_balances WHERE contact_id = p.id AND side = d.side), 0),
+        'heldElsewhere', (SELECT coalesce(-sum(e.open), 0) FROM entries e INDEXED BY unused_deposits
+          WHERE e.contact_id = p.id AND e.side = d.side AND ${IS_HELD} AND e.job_id <> coalesce(d.job_id, d.id)))
       FROM contacts p WHERE p.id = d.contact_id),
     'warehouseName', (SELECT name FROM warehouses WHERE id = d.warehouse_id),
     'hasOtherWarehouses', EXISTS (SELECT 1 FROM warehouses WHERE id <> d.warehouse_id AND NOT deleted),

@@ -172,6 +172,9 @@ export const styleSheet = (footer: string): Html =>
       text-align: end;
       font-variant-numeric: tabular-nums;
     }
+    th.figure {
+      min-width: 56px;
+    }
     .sums td {
       border-top: 1px solid #0f172a;
       font-weight: 700;

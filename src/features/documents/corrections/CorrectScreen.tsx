@@ -15,13 +15,13 @@ import type { DocumentView } from "@/ledger/documents/view";
 import { sumOf } from "@/ledger/money/units";
 import type { RefusalCode } from "@/ledger/refusal";
 import { shortagesAfter } from "@/ledger/stock/shortages";
+import { StockWarning } from "@/shared/business/papers";
 import { Banner, Button, choose, toast } from "@/shared/components";
 import { useBook, useLedgerOperation, useLedgerQuery } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { useWork } from "../editor/useWork";
 import { WorkScreen } from "../editor/WorkScreen";
 import { Obstacle } from "../Obstacle";
-import { StockWarning } from "../Warnings";
 import { WithDocument } from "../WithDocument";
 
 export function CorrectScreen(): ReactElement {

@@ -6,13 +6,13 @@ import type { Currency } from "@/ledger/money/currency";
 import type { Money } from "@/ledger/money/units";
 import type { MoneyDirection } from "@/ledger/payments/model";
 import type { NamedShortage } from "@/ledger/stock/shortages";
+import { StockWarning } from "@/shared/business/papers";
 import { AccountPicker, useAccountChoice } from "@/shared/business/pickers";
 import { Button, Icon, Segmented, Text } from "@/shared/components";
 import { useTrade } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { space } from "@/shared/theme";
 import { Problem } from "../Problem";
-import { StockWarning } from "../Warnings";
 
 interface Part {
   accountName: string | null;

@@ -10,11 +10,12 @@ import {
   TotalButton,
   type ChangeLines,
 } from "@/shared/business/lines";
+import { LimitWarning } from "@/shared/business/papers";
 import { RateInput } from "@/shared/business/stock";
 import { Banner, Button, confirm, Inline, Screen, Spinner, Text } from "@/shared/components";
+import { useTrade } from "@/shared/data";
 import { useGoBack } from "@/shared/navigation";
 import { Problem } from "../Problem";
-import { LimitWarning } from "../Warnings";
 import { LeftOver, SameAsLastTime } from "./Starters";
 import type { Editing } from "./useWork";
 import { WorkDetails, WorkHead } from "./WorkHead";
@@ -42,8 +43,9 @@ export function WorkScreen({ editing, notice, children, ...titles }: WorkScreenP
   const { totals, pricing } = priced;
   const owedAlready = stored?.state === "issued" && stored.contactId === contact?.id ? stored.total : 0;
   const isReturn = kind.type === "return";
+  const returnsGoods = useTrade().keepsStock && isReturn;
   const isLong = work.lines.length > SHORT_LIST;
-  const addProduct = t(isReturn ? "documents.returning.addGoods" : "documents.editor.addProduct");
+  const addProduct = t(returnsGoods ? "documents.returning.addGoods" : "documents.editor.addProduct");
   const addText = t(isReturn ? "documents.returning.addAmount" : "documents.editor.addText");
   const changeLines: ChangeLines = (update) => editing.change(({ lines }) => ({ lines: update(lines) }));
 
@@ -116,7 +118,7 @@ export function WorkScreen({ editing, notice, children, ...titles }: WorkScreenP
         }
         empty={
           <Text color="secondary" align="center">
-            {t(isReturn ? "documents.returning.looseEmpty" : "documents.editor.noLines")}
+            {t(returnsGoods ? "documents.returning.looseEmpty" : "documents.editor.noLines")}
           </Text>
         }
         footer={

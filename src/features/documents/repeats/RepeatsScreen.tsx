@@ -9,7 +9,7 @@ import {
   type RunningRepeat,
   type Turn,
 } from "@/ledger/documents/repeats";
-import { TurnRow, useIssuingTurns } from "@/shared/business/repeats";
+import { TurnRow, TurnsWarning, useIssuingTurns } from "@/shared/business/repeats";
 import { ActionSheet, Amount, Button, EmptyState, PagedList, Row, Screen, toast } from "@/shared/components";
 import { useLedgerOperation, useLedgerQuery } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
@@ -41,7 +41,10 @@ export function RepeatsScreen(): ReactElement {
       scroll={false}
       footer={
         count > 0 && (
-          <Button label={t("documents.repeat.issue", { count })} busy={busy} onPress={() => issue(ready)} />
+          <>
+            <TurnsWarning turns={ready} />
+            <Button label={t("documents.repeat.issue", { count })} busy={busy} onPress={() => issue(ready)} />
+          </>
         )
       }
     >

@@ -5,7 +5,7 @@ import { convertDocument } from "@/ledger/documents/convert";
 import type { FollowerType } from "@/ledger/documents/model";
 import { nextStepOf, outlookOfFollower } from "@/ledger/documents/outlook";
 import type { DocumentView } from "@/ledger/documents/view";
-import { inUnitOf } from "@/shared/business/papers";
+import { inUnitOf, LimitWarning, StockWarning } from "@/shared/business/papers";
 import { RateInput } from "@/shared/business/stock";
 import { Button, EmptyState, PagedList, Screen, SearchBar, toast } from "@/shared/components";
 import { useLedgerOperation, wholeList } from "@/shared/data";
@@ -17,7 +17,6 @@ import { PieceRow } from "../pieces/PieceRow";
 import type { OpenLine } from "../pieces/usePieces";
 import { Problem } from "../Problem";
 import { Total } from "../Total";
-import { LimitWarning, StockWarning } from "../Warnings";
 import { WithDocument } from "../WithDocument";
 import { TakeHead } from "./TakeHead";
 import { useTaking } from "./useTaking";
@@ -135,7 +134,7 @@ function TakeForm({ view, usualWay }: { view: DocumentView; usualWay: FollowerTy
                 placeholder={format.amount(taking.linesTotal, currency)}
                 value={typed.total}
                 onChange={(total) => change({ total })}
-                onUnreadable={(isTotalUnreadable) => change({ isTotalUnreadable })}
+                onUnreadable={taking.setTotalUnreadable}
               />
             )}
             {taking.asksRate && (

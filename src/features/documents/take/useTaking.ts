@@ -27,12 +27,12 @@ export interface Typed {
   /** By position. Null while one is empty or unreadable. */
   prices: Record<number, UnitPrice | null>;
   total: Money | null;
-  isTotalUnreadable: boolean;
 }
 
 export interface Taking {
   typed: Typed;
   change: (changes: Partial<Typed>) => void;
+  setTotalUnreadable: (unreadable: boolean) => void;
   choosing: Choosing;
   /** It becomes a supplier's bill, which has their prices and total. */
   isBill: boolean;
@@ -64,9 +64,9 @@ export function useTaking(view: DocumentView, usualWay: FollowerType): Taking {
     rate: view.rate,
     prices: {},
     total: null,
-    isTotalUnreadable: false,
   });
   const [typed, setTyped] = useState(start);
+  const [isTotalUnreadable, setTotalUnreadable] = useState(false);
   const { to, rate, reference } = typed;
   const { pieces, faulty } = choosing;
   const isBill = view.side === "purchase" && to === "invoice";
@@ -98,14 +98,13 @@ export function useTaking(view: DocumentView, usualWay: FollowerType): Taking {
     if (unpriced)
       return labelled(t, view.lines[unpriced.position]?.description ?? "", t("documents.take.priceMissing"));
     if (pieces.length === 0) return t("documents.take.choose");
-    if (isBill && typed.isTotalUnreadable)
-      return labelled(t, t("documents.take.total"), t("refusals.notANumber"));
+    if (isBill && isTotalUnreadable) return labelled(t, t("documents.take.total"), t("refusals.notANumber"));
     if (priced instanceof Refusal) return priced;
     return !rate && needsRate({ ...followerOf(view, to), ...priced }, shop) ? t("stock.rate.required") : null;
   }
 
   return {
-    ...{ typed, choosing, isBill, asksRate, linesTotal, conversion },
+    ...{ typed, choosing, isBill, asksRate, linesTotal, conversion, setTotalUnreadable },
     change: (changes) => setTyped((last) => ({ ...last, ...changes })),
     isChanged: choosing.isChanged || JSON.stringify({ ...typed, to: start.to }) !== JSON.stringify(start),
     total: priced instanceof Refusal ? linesTotal : priced.total,

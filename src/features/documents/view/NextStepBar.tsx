@@ -4,10 +4,10 @@ import { StyleSheet, View } from "react-native";
 import { piecesInStock } from "@/ledger/documents/outlook";
 import { piecesLeft, qtyLeft, type Piece } from "@/ledger/documents/pieces";
 import type { DocumentView } from "@/ledger/documents/view";
+import { LimitWarning, StockWarning } from "@/shared/business/papers";
 import { Button } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
 import { space } from "@/shared/theme";
-import { LimitWarning, StockWarning } from "../Warnings";
 import type { DocumentActions } from "./useDocumentActions";
 
 /** The main button, under the other ways on and what there is to warn of. */

@@ -5,8 +5,8 @@ import type { DocumentView } from "@/ledger/documents/view";
 import type { Translator } from "@/shared/i18n/translator";
 import type { Fact, PrintedPage } from "@/shared/print";
 import { contactLabel, dueDateLabel, kindName } from "./names";
-import { lineItems, linesTable } from "./pageLines";
-import { dueOnPaper, pageTotals, roundingShows } from "./pageTotals";
+import { lineItems, linesTable, roundingShows } from "./pageLines";
+import { dueOnPaper, pageTotals } from "./pageTotals";
 
 /** A registered business shows a rate of 0 too. One that charges no VAT does not mention it. */
 const mentionsVat = ({ type, lines, business }: DocumentView, shop: Business): boolean =>
@@ -14,7 +14,7 @@ const mentionsVat = ({ type, lines, business }: DocumentView, shop: Business): b
   (lines.some(({ vatRate }) => vatRate > 0) || (business.taxNumber !== null && tradeOf(shop).usesVat));
 
 /** It tells the customer how to pay. */
-export function asksForMoney(view: DocumentView): boolean {
+function asksForMoney(view: DocumentView): boolean {
   const { side, type, state } = view;
   if (side === "purchase" || state === "cancelled" || type === "delivery" || type === "return") return false;
   return type !== "invoice" || state === "draft" || dueOnPaper(view) > 0;

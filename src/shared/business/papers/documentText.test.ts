@@ -84,7 +84,6 @@ test("a walk-in's receipt has shelf prices and how it was paid, and names no cus
   expect(text).toContain(`Subtotal: €1.98
 Discount: -€0.18
 *Total: €1.80*
-Net: €1.50
 Includes VAT 20% on €1.50: €0.30
 Paid (Cash): €1.80`);
   expect(text).not.toMatch(/Customer|Due date/);

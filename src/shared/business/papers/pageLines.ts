@@ -1,10 +1,15 @@
 import type { DocumentLine } from "@/ledger/documents/model";
+import { amountsAfter, vatByRate } from "@/ledger/documents/totals";
 import type { DocumentView } from "@/ledger/documents/view";
 import type { UnitPrice } from "@/ledger/money/unitPrice";
 import type { Money } from "@/ledger/money/units";
 import type { Column, Item, Table } from "@/shared/print";
 import { labelled } from "../debts/plainText";
 import { inUnitOf, lineAmount, lineTerms, type Voice } from "./names";
+
+/** Some rate's VAT is not what its net alone would give. */
+export const roundingShows = ({ lines }: DocumentView): boolean =>
+  vatByRate(lines).some(({ vatRate, net, vat }) => amountsAfter(net, 0, vatRate, false).vat !== vat);
 
 /** With the size of its pack, which whoever receives the goods counts by. */
 const titleOf = (line: DocumentLine, { t, format }: Voice): string =>
@@ -51,6 +56,8 @@ export function linesTable(view: DocumentView, showsVat: boolean, voice: Voice):
 export function lineItems(view: DocumentView, showsVat: boolean, voice: Voice): Item[] {
   const { t, format } = voice;
   const money = (amount: Money): string => format.money(amount, view.currency);
+  // With one rate and nothing to explain, the totals say it all.
+  const showsEach = showsVat && (vatByRate(view.lines).length > 1 || roundingShows(view));
   return view.lines.map((line) => {
     const title = titleOf(line, voice);
     if (view.type === "delivery")
@@ -60,7 +67,7 @@ export function lineItems(view: DocumentView, showsVat: boolean, voice: Voice): 
       title,
       terms: lineTerms(line, view, voice),
       amount: money(lineAmount(line, view)),
-      remark: showsVat ? labelled(t, rate, money(line.vat)) : undefined,
+      remark: showsEach ? labelled(t, rate, money(line.vat)) : undefined,
     };
   });
 }

@@ -1,5 +1,5 @@
 import { depositsOf, ownPayments, settledParts } from "@/ledger/documents/outlook";
-import { amountsAfter, vatByRate } from "@/ledger/documents/totals";
+import { vatByRate } from "@/ledger/documents/totals";
 import type { DocumentView } from "@/ledger/documents/view";
 import { sumOf, type Money } from "@/ledger/money/units";
 import type { Fact } from "@/shared/print";
@@ -8,10 +8,6 @@ import { lineAmount, type Voice } from "./names";
 
 /** A write-off is the owner's own affair, so the paper still asks for that part. */
 export const dueOnPaper = (view: DocumentView): Money => view.open + settledParts(view).writtenOff;
-
-/** Some rate's VAT is not what its net alone would give. */
-export const roundingShows = ({ lines }: DocumentView): boolean =>
-  vatByRate(lines).some(({ vatRate, net, vat }) => amountsAfter(net, 0, vatRate, false).vat !== vat);
 
 export function pageTotals(view: DocumentView, showsVat: boolean, { t, format }: Voice): Fact[] {
   const money = (amount: Money): string => format.money(amount, view.currency);
@@ -60,7 +56,7 @@ export function pageTotals(view: DocumentView, showsVat: boolean, { t, format }:
     ...(isIncluded ? [] : [net, ...taxes]),
     unlessZero(t("lines.rounding"), view.rounding),
     fact(t("common.total"), view.total, true),
-    ...(isIncluded ? [net, ...taxes] : []),
+    ...(isIncluded ? taxes : []),
     ...(view.state === "issued" ? payments() : []),
   ]);
 }

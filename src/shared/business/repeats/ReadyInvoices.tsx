@@ -7,6 +7,7 @@ import { Button, Rows, Section } from "@/shared/components";
 import { useLedgerQuery } from "@/shared/data";
 import { AreaContext, space } from "@/shared/theme";
 import { TurnRow } from "./TurnRow";
+import { TurnsWarning } from "./TurnsWarning";
 import { useIssuingTurns } from "./useIssuingTurns";
 
 /** Nothing is issued unseen, so more than these are issued from their own screen. */
@@ -29,6 +30,7 @@ export function ReadyInvoices(): ReactElement | null {
             <TurnRow key={`${turn.repeatId} ${turn.date}`} turn={turn} onPress={review} />
           ))}
           <View style={styles.end}>
+            {showsAll && <TurnsWarning turns={ready} />}
             <Button
               compact
               variant="secondary"
@@ -43,4 +45,4 @@ export function ReadyInvoices(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ end: { padding: space.md } });
+const styles = StyleSheet.create({ end: { gap: space.sm, padding: space.md } });
