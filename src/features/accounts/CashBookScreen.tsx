@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { cashBook, cashBookOutline, type CashBookOutline } from "@/ledger/accounts/cashBook";
 import { balancePoints } from "@/ledger/accounts/period";
@@ -78,6 +78,7 @@ export function CashBookScreen(): ReactElement {
               .join("\n")}
             value={<Amount value={closing} currency={currency} />}
             valueMeta={t("common.balance")}
+            onPress={() => router.navigate(`/accounts/${of.accountId}?from=${date}&to=${date}`)}
           />
         )}
         empty={<EmptyState icon="book-open-outline" title={t("accounts.cashBook.nothing")} />}

@@ -5,6 +5,7 @@ import { preferenceOf, setPreference } from "@/ledger/business/preferences";
 import type { Period } from "@/ledger/dates/calendar";
 import { Button, Chip, IconButton, Inline, Sheet } from "../components";
 import { useBook, useLedgerOperation, useShop } from "../data";
+import type { Format } from "../format/createFormat";
 import { useFormat } from "../format/useFormat";
 import { DateInput } from "./DateField";
 import { monthsIn, namedPeriod, PERIOD_NAMES, periodAfter, YEAR_STARTS_IN, type PeriodName } from "./periods";
@@ -25,6 +26,13 @@ interface Choice {
   name?: PeriodName;
   label: string;
   period: Period | null;
+}
+
+/** Whole months need no days, which leaves room for the arrows. */
+function textOf(period: Period, months: number | null, format: Format): string {
+  if (months === null) return format.period(period);
+  if (months === 1) return format.month(period.from);
+  return [period.from, period.to].map((date) => `${format.shortMonth(date)} ${date.slice(0, 4)}`).join(" – ");
 }
 
 /** A chip that names the period, and opens the usual periods above a pair of dates. */
@@ -53,8 +61,8 @@ export function PeriodPicker({ value, onChange, onAllTime, stepsFrom }: PeriodPi
     matches.find(({ name }) => spanOf(name) === spanOf(tapped)) ??
     matches[0];
   const months = value && monthsIn(value, chosen?.name);
-  const unnamed = !value ? t("form.allTime") : months === 1 ? format.month(value.from) : format.period(value);
-  const shown = chosen?.label ?? unnamed;
+  const shown = chosen?.label ?? (value ? textOf(value, months, format) : t("form.allTime"));
+  const isStepped = !!stepsFrom && months !== null;
 
   function choose({ period, name }: Omit<Choice, "label">): void {
     setOpen(false);
@@ -63,10 +71,10 @@ export function PeriodPicker({ value, onChange, onAllTime, stepsFrom }: PeriodPi
     else onAllTime?.();
   }
 
-  function arrow(way: "earlier" | "later"): ReactElement | undefined {
+  function arrow(way: "earlier" | "later"): ReactElement | false {
     const next = value && months && periodAfter(value, way === "later" ? months : -months, today, lastDay);
     return (
-      stepsFrom && (
+      isStepped && (
         <IconButton
           repeatable
           icon={way === "later" ? "chevron-right" : "chevron-left"}
@@ -79,7 +87,7 @@ export function PeriodPicker({ value, onChange, onAllTime, stepsFrom }: PeriodPi
   }
 
   return (
-    <View style={[styles.picker, stepsFrom && styles.stepped]}>
+    <View style={[styles.picker, stepsFrom && { justifyContent: isStepped ? "space-between" : "center" }]}>
       {arrow("earlier")}
       <View style={styles.chip}>
         <Chip
@@ -169,6 +177,5 @@ function PeriodSheet({
 
 const styles = StyleSheet.create({
   picker: { flexDirection: "row", alignItems: "center" },
-  stepped: { justifyContent: "space-between" },
   chip: { flexShrink: 1 },
 });

@@ -19,7 +19,8 @@ export function useRunningPeriod(name: PeriodName): Period {
 /** A screen's period: the one that the owner has picked, else its route's `from` and `to`, else the named one. */
 export function usePeriod(name: PeriodName): [Period, (period: Period) => void] {
   const { from = "", to = "" } = useLocalSearchParams<Partial<Period>>();
-  const [chosen, choose] = useState(isIsoDate(from) && isIsoDate(to) && from <= to ? { from, to } : null);
+  const [chosen, choose] = useState<Period>();
+  const linked = isIsoDate(from) && isIsoDate(to) && from <= to ? { from, to } : null;
   const running = useRunningPeriod(name);
-  return [chosen ?? running, choose];
+  return [chosen ?? linked ?? running, choose];
 }

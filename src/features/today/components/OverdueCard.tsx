@@ -27,7 +27,7 @@ export function OverdueCard({ figures }: { figures: TodayFigures }): ReactElemen
           <IconTile
             size={44}
             icon={allClear ? "check" : "clock-alert-outline"}
-            tone={allClear ? "success" : "accent"}
+            tone={allClear ? "success" : count > 0 ? "danger" : "accent"}
           />
         )}
         <View style={styles.texts}>
@@ -36,7 +36,7 @@ export function OverdueCard({ figures }: { figures: TodayFigures }): ReactElemen
             <Amount
               key={currency}
               variant={at === 0 ? "title" : "row"}
-              color="accent"
+              color="danger"
               value={amount}
               currency={currency}
             />
