@@ -227,5 +227,5 @@ test("a tile redraws its own line and the total, at the thirtieth line as at the
   const thirtieth = await rendersOf(() => add(page, "P39"));
   await expect(total(page)).toContainText("$30.00");
   expect(second).toBeGreaterThan(10);
-  expect(Math.max(first, second, thirtieth)).toBeLessThan(130);
+  expect(Math.max(first, second, thirtieth)).toBeLessThan(110);
 });

@@ -16,8 +16,8 @@ export function SaleScreen(): ReactElement {
   const contactId = useStore(store, ({ content }) => content.contactId);
   const [stage, setStage] = useState<Stage>("selling");
   // A saved sale would have the till read again as it closes, ahead of Today.
-  const read = useLedgerQuery(counterFor, contactId, { enabled: stage !== "saving" });
-  if (ready && read.data) return <TillScreen {...{ store, stage, setStage }} counter={read.data} />;
+  const read = useLedgerQuery(counterFor, contactId, { enabled: ready && stage !== "saving" });
+  if (read.data) return <TillScreen {...{ store, stage, setStage }} counter={read.data} />;
   return (
     <LoadingScreen
       title={t("sale.title")}

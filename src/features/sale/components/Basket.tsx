@@ -40,61 +40,64 @@ export function Basket(props: BasketProps): ReactElement {
 function Heading({ till, holding, expanded, setExpanded }: BasketProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const count = useStore(till.store, ({ content }) => content.lines.length);
-  const isEmpty = count === 0;
+  const isEmpty = useStore(till.store, ({ content }) => content.lines.length === 0);
   const waiting = holding.held.length;
   useEffect(() => {
     if (isEmpty) setExpanded(false);
   }, [isEmpty, setExpanded]);
 
-  if (isEmpty) {
-    return (
-      <View style={styles.heading}>
+  // The controls wait out of sight, so that the first line costs no more than the second.
+  return (
+    <View style={styles.heading}>
+      {isEmpty && (
         <Text variant="label" color="secondary">
           {waiting > 0 ? t("sale.held.count", { count: waiting }) : t("sale.empty")}
         </Text>
-      </View>
-    );
-  }
-  return (
-    <View style={styles.heading}>
-      <Touchable aria-expanded={expanded} onPress={() => setExpanded(!expanded)} style={styles.toggle}>
-        <View style={styles.count}>
-          <Text variant="label">{t("lines.count", { count })}</Text>
-          <Shortage />
-        </View>
-        <Icon name={expanded ? "chevron-down" : "chevron-up"} />
-      </Touchable>
-      {waiting > 0 && (
+      )}
+      <View style={isEmpty ? styles.hidden : styles.controls}>
+        <Touchable aria-expanded={expanded} onPress={() => setExpanded(!expanded)} style={styles.toggle}>
+          <View style={styles.count}>
+            <Count />
+          </View>
+          <Icon name={expanded ? "chevron-down" : "chevron-up"} />
+        </Touchable>
+        {waiting > 0 && (
+          <Button
+            compact
+            variant="plain"
+            label={t("sale.held.count", { count: waiting })}
+            onPress={() => till.open({ is: "held" })}
+            style={styles.action}
+          />
+        )}
         <Button
           compact
           variant="plain"
-          label={t("sale.held.count", { count: waiting })}
-          onPress={() => till.open({ is: "held" })}
+          icon="pause"
+          label={t("sale.hold")}
+          onPress={() => holding.hold()}
           style={styles.action}
         />
-      )}
-      <Button
-        compact
-        variant="plain"
-        icon="pause"
-        label={t("sale.hold")}
-        onPress={() => holding.hold()}
-        style={styles.action}
-      />
+      </View>
     </View>
   );
 }
 
-/** A line's own warning may be out of sight. */
-function Shortage(): ReactElement | null {
+/** With the warning of a line that may be out of sight. */
+function Count(): ReactElement {
   const { t } = useTranslation();
-  const isShort = useSale().priced.rows.some(({ notes }) => notes.some(({ kind }) => kind === "short"));
-  if (!isShort) return null;
+  const { rows } = useSale().priced;
+  const count = rows.length;
+  const isShort = rows.some(({ notes }) => notes.some(({ kind }) => kind === "short"));
   return (
-    <Text variant="caption" color="warning" numberOfLines={2} aria-live="polite">
-      {t("sale.shortPill")}
-    </Text>
+    <>
+      <Text variant="label">{t("lines.count", { count })}</Text>
+      {isShort && (
+        <Text variant="caption" color="warning" numberOfLines={2} aria-live="polite">
+          {t("sale.shortPill")}
+        </Text>
+      )}
+    </>
   );
 }
 
@@ -184,6 +187,8 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingStart: space.lg,
     paddingEnd: space.xs,
   },
+  controls: { flex: 1, flexDirection: "row", alignItems: "center" },
+  hidden: { display: "none" },
   toggle: { flexGrow: 1, flexShrink: 1, flexDirection: "row", alignItems: "center" },
   count: { flexShrink: 1 },
   action: { flexShrink: 1, gap: 2, paddingHorizontal: space.sm },

@@ -75,7 +75,8 @@ export function MeasureSheet({
               label: t("sale.worth", { amount: format.money(amount ?? 0, currency) }),
               outcome: worth && quantity.plain(worth.qty, product.unit),
               disabled: !worth,
-              onPress: () => worth && choose(worth),
+              // A price that was asked for has no usual one to fall back on.
+              onPress: () => worth && choose(own ? { ...worth, own: { ...worth.own, forQty: undefined } } : worth),
             },
           ]}
         />

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Money } from "@/ledger/money/units";
-import { agreedTotal } from "@/shared/business/lines";
+import { agreedTotal, fullTotal } from "@/shared/business/lines";
 import { Amount, Button, Chip, ChipBar, Detail, Inline, Sheet } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
 import { Keypad, useKeyedAmount } from "@/shared/keypad";
@@ -45,7 +45,7 @@ export function TenderedSheet({ till, onClose }: { till: Till; onClose: () => vo
             <Button
               variant="secondary"
               label={t("sale.letGo")}
-              onPress={() => set({ bill: agreedTotal(priced, amount) })}
+              onPress={() => set({ bill: agreedTotal(priced, Math.min(amount, fullTotal(priced))) })}
             />
             <Button variant="secondary" label={t("sale.restOnCredit")} onPress={() => putOnCredit(amount)} />
           </Inline>

@@ -1,6 +1,5 @@
+import type { TFunction } from "i18next";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useStore } from "zustand";
 import { startingPrice } from "@/ledger/documents/lineFacts";
 import { netPrice, type LinePack } from "@/ledger/documents/pricing";
@@ -9,7 +8,7 @@ import type { OfferedProduct } from "@/ledger/picking/offered";
 import { qtyOn } from "@/shared/business/lines/model";
 import type { ProductChoice } from "@/shared/business/pickers";
 import { FittedText, Icon, Text, Touchable, type IconName } from "@/shared/components";
-import { useFormat } from "@/shared/format/useFormat";
+import type { Format } from "@/shared/format/createFormat";
 import { makeStyles, radius, space } from "@/shared/theme";
 import type { Till } from "../till";
 
@@ -20,8 +19,13 @@ export const TILE_HEIGHT = 66;
 /** Up to this many letters, a name has room for larger type. */
 const SHORT_NAME = 12;
 
-const cellOf = (columns: number): { width: `${number}%` } => ({
-  width: `${Math.floor(10_000 / columns) / 100}%`,
+/** A price that is no longer than this fits the narrowest tile, and needs no measuring. */
+const SHORT_PRICE = 9;
+
+const MARGIN_PERCENT = 0.8;
+
+const widthOf = (columns: number): { width: `${number}%` } => ({
+  width: `${Math.floor(1000 / columns) / 10 - 2 * MARGIN_PERCENT}%`,
 });
 
 interface ToolTileProps {
@@ -34,13 +38,11 @@ interface ToolTileProps {
 export function ToolTile({ columns, icon, label, onPress }: ToolTileProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable onPress={onPress} style={[styles.cell, cellOf(columns)]}>
-      <View style={[styles.tile, styles.tool]}>
-        <Icon name={icon} size={20} />
-        <Text variant="caption" color="secondary" align="center" numberOfLines={2}>
-          {label}
-        </Text>
-      </View>
+    <Touchable onPress={onPress} style={[styles.tile, styles.tool, widthOf(columns)]}>
+      <Icon name={icon} size={20} />
+      <Text variant="caption" color="secondary" align="center" numberOfLines={2}>
+        {label}
+      </Text>
     </Touchable>
   );
 }
@@ -50,61 +52,65 @@ interface ProductTileProps extends Pick<Till, "store" | "terms"> {
   product: OfferedProduct;
   pack: LinePack | undefined;
   onPick: ProductChoice["onPick"];
+  /** Given, since a screenful of tiles that each follow the language is slow to open. */
+  t: TFunction;
+  format: Format;
 }
 
 export const ProductTile = memo(function ProductTile(props: ProductTileProps): ReactElement {
-  const { store, terms, columns, product, pack, onPick } = props;
+  const { store, terms, columns, product, pack, onPick, t, format } = props;
   const styles = useStyles();
-  const { t } = useTranslation();
-  const format = useFormat();
   const starting = startingPrice(product, pack, terms);
   const price =
     starting && starting.unitPrice !== NO_PRICE ? format.money(netPrice(starting), terms.currency) : null;
   const unit = pack?.name ?? product.unit;
+  const each = price && unit ? t("lines.perUnit", { price, unit }) : (price ?? unit ?? "");
+  const Price = each.length > SHORT_PRICE ? FittedText : Text;
   const name = pack ? t("form.labelled", { label: product.name, value: pack.name }) : product.name;
   return (
     <Touchable
       repeatable
       aria-label={t("sale.addProduct", { name })}
       onPress={() => onPick(product, { pack }, false)}
-      style={[styles.cell, cellOf(columns)]}
+      style={[styles.tile, styles.product, widthOf(columns)]}
     >
-      <View style={[styles.tile, styles.product]}>
-        <Text variant={product.name.length > SHORT_NAME ? "caption" : "label"} color="text" numberOfLines={3}>
-          {product.name}
-        </Text>
-        <FittedText variant="caption" color="accent">
-          {price && unit ? t("lines.perUnit", { price, unit }) : (price ?? unit)}
-        </FittedText>
-      </View>
-      <Count store={store} productId={product.id} packName={pack?.name} />
+      <Text variant={product.name.length > SHORT_NAME ? "caption" : "label"} color="text" numberOfLines={3}>
+        {product.name}
+      </Text>
+      <Price variant="caption" color="accent">
+        {each}
+      </Price>
+      <Count store={store} productId={product.id} packName={pack?.name} format={format} />
     </Touchable>
   );
 });
 
-interface CountProps extends Pick<Till, "store"> {
+interface CountProps extends Pick<ProductTileProps, "store" | "format"> {
   productId: number;
   packName: string | undefined;
 }
 
 /** How many are in the basket. It is all that a tap redraws of a tile. */
-function Count({ store, productId, packName }: CountProps): ReactElement | null {
-  const qty = useStore(store, ({ content }) => qtyOn(content.lines, productId, packName));
-  return qty > 0 ? <Badge qty={qty} /> : null;
-}
-
-function Badge({ qty }: { qty: number }): ReactElement {
+function Count({ store, format, productId, packName }: CountProps): ReactElement | null {
   const styles = useStyles();
+  const qty = useStore(store, ({ content }) => qtyOn(content.lines, productId, packName));
+  if (qty === 0) return null;
   return (
     <Text variant="caption" color="onGradient" align="center" numberOfLines={1} style={styles.badge}>
-      {useFormat().qty(qty)}
+      {format.qty(qty)}
     </Text>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  cell: { minHeight: TILE_HEIGHT, padding: TILE_GAP / 2 },
-  tile: { flexGrow: 1, paddingHorizontal: space.sm, paddingVertical: 6, borderRadius: radius.field },
+  tile: {
+    minHeight: TILE_HEIGHT - TILE_GAP,
+    marginHorizontal: `${MARGIN_PERCENT}%`,
+    marginVertical: TILE_GAP / 2,
+    paddingHorizontal: space.sm,
+    paddingVertical: 6,
+    borderRadius: radius.field,
+  },
   tool: {
     alignItems: "center",
     justifyContent: "center",
@@ -115,8 +121,8 @@ const useStyles = makeStyles(({ colors }) => ({
   product: { justifyContent: "space-between", backgroundColor: colors.accentTile },
   badge: {
     position: "absolute",
-    bottom: 6,
-    end: 6,
+    bottom: 3,
+    end: 3,
     minWidth: 22,
     maxWidth: "100%",
     paddingHorizontal: 6,

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { sumOf } from "@/ledger/money/units";
 import { useFreeLimit, type ProductChoice } from "@/shared/business/pickers";
 import { Chips, Text } from "@/shared/components";
+import { useFormat } from "@/shared/format/useFormat";
 import { size, space } from "@/shared/theme";
 import type { TileChoice } from "../hooks/useTiles";
 import type { Till } from "../till";
@@ -13,7 +14,7 @@ import { ProductTile, TILE_GAP, TILE_HEIGHT, ToolTile } from "./Tile";
 const LONG_NAME = 20;
 const NARROWEST = { shortNames: 90, longNames: 112 };
 /** What the header, the search, the basket and the pad take of the screen. */
-const HEIGHT_OF_THE_REST = 400;
+const HEIGHT_OF_THE_REST = 390;
 /** Past this many, a search is quicker than a scroll. */
 const MOST_PRODUCTS = 240;
 
@@ -26,6 +27,7 @@ interface TilesProps {
 /** Best sellers first, a tap each. They take the room that they need, up to all but the basket's. */
 export function Tiles({ till, choice, onPick }: TilesProps): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const { width, height, fontScale } = useWindowDimensions();
   const withRoom = useFreeLimit("products");
   const [screenfuls, setScreenfuls] = useState(1);
@@ -39,7 +41,7 @@ export function Tiles({ till, choice, onPick }: TilesProps): ReactElement {
     1,
     Math.floor((Math.min(width, size.content) - 2 * space.lg + TILE_GAP) / narrowest),
   );
-  const screenful = columns * (Math.ceil(Math.max(height - HEIGHT_OF_THE_REST, 0) / TILE_HEIGHT) + 1);
+  const screenful = columns * Math.max(4, Math.ceil((height - HEIGHT_OF_THE_REST) / TILE_HEIGHT));
   const wanted = Math.min(screenfuls * screenful, MOST_PRODUCTS);
 
   const readMore = useEffectEvent(loadMore);
@@ -82,7 +84,7 @@ export function Tiles({ till, choice, onPick }: TilesProps): ReactElement {
             [undefined, ...product.packs].map((pack) => (
               <ProductTile
                 key={`${product.id} ${pack?.id}`}
-                {...{ store, terms, columns, product, pack, onPick }}
+                {...{ store, terms, columns, product, pack, onPick, t, format }}
               />
             )),
           )}

@@ -48,6 +48,8 @@ export function editingOf(row: PricedLine, terms: PriceTerms): Editing {
     };
     const isUsual = saved.unitPrice === usual?.unitPrice && (!line.own || !!worthAt);
     if (saved.worth !== null) {
+      // The goods are weighed already, whatever their usual price has become.
+      if (saved.worth === total && saved.qty === line.qty) return common;
       const { qty, own } = portionWorth(saved.worth, netPrice(saved), currency);
       const lapses = isUsual && saved.discount === usual.discount;
       return { ...common, qty, discount: null, own: lapses ? own : { price: own.price, currency } };

@@ -6,7 +6,7 @@ export { LineRow } from "./LineRow";
 export { FreeLineSheet } from "./LineSheet";
 export { LineTotals } from "./LineTotals";
 export { linesSchema, linesFromDocument, withProduct, type ChangeLines, type Line } from "./model";
-export { agreedTotal, type PricedLine, type PricedLines, type LineSetting } from "./preview";
+export { agreedTotal, fullTotal, type PricedLine, type PricedLines, type LineSetting } from "./preview";
 export { TotalButton } from "./TotalButton";
 export { billSchema, type TypedBill } from "./typedBill";
 export { useLineActions } from "./useLineActions";

@@ -250,6 +250,7 @@ test("an agreed total gives nothing away that is added later, and ends when some
   expect(await totalOf([200_00, 93_05, 20_02])).toBe(310_02);
   expect(await totalOf([200_00, 93_05, 20_02], { roundTo: 5 })).toBe(310_00);
   expect(await totalOf([93_05])).toBe(93_05);
+  expect([await totalOf([40], { roundTo: 1_00 }), await totalOf([60], { roundTo: 1_00 })]).toEqual([40, 1_00]);
   expect(await totalOf([200_00, 93_05], { currency: "JPY" })).toBe(293_05);
 });
 
@@ -285,6 +286,9 @@ test("a sheet that is saved unchanged leaves its line following the product, in 
   const [worth, amount] = await edited(rice, { worth: 50_00 });
   expect([worth.qty, amount]).toEqual([417, 50_00]);
   expect(await edited(worth, {})).toEqual([worth, 50_00]);
+  await updateProduct(book, { id: 2, salePrice: "10000" });
+  expect(await edited(worth, {})).toEqual([worth, 50_00]);
+  await updateProduct(book, { id: 2, salePrice: "12000" });
   expect(await edited(worth, { qty: 2000, worth: null })).toMatchObject([following, 240_00]);
   expect((await priced(book, [{ ...worth, qty: 1417 }])).totals.subtotal).toBe(170_04);
 });
