@@ -38,6 +38,9 @@ test("charts, the scanner, printing, import and phone numbers are not loaded at 
     import: "xl/workbook.xml",
     csv: "UndetectableDelimiter",
     phones: "country_calling_codes",
+    paymentCodes: "Data too long",
+    ibans: "bban_regexp",
+    pictures: "html2canvas-container",
   };
   expect(Object.keys(marks).filter((part) => code.includes(marks[part]))).toEqual(["app"]);
 });

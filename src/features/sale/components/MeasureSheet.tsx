@@ -76,7 +76,8 @@ export function MeasureSheet({
               outcome: worth && quantity.plain(worth.qty, product.unit),
               disabled: !worth,
               // A price that was asked for has no usual one to fall back on.
-              onPress: () => worth && choose(own ? { ...worth, own: { ...worth.own, forQty: undefined } } : worth),
+              onPress: () =>
+                worth && choose(own ? { ...worth, own: { ...worth.own, forQty: undefined } } : worth),
             },
           ]}
         />

@@ -20,7 +20,7 @@ export const TILE_HEIGHT = 66;
 const SHORT_NAME = 12;
 
 /** A price that is no longer than this fits the narrowest tile, and needs no measuring. */
-const SHORT_PRICE = 9;
+const SHORT_PRICE = 10;
 
 const MARGIN_PERCENT = 0.8;
 
@@ -65,7 +65,7 @@ export const ProductTile = memo(function ProductTile(props: ProductTileProps): R
     starting && starting.unitPrice !== NO_PRICE ? format.money(netPrice(starting), terms.currency) : null;
   const unit = pack?.name ?? product.unit;
   const each = price && unit ? t("lines.perUnit", { price, unit }) : (price ?? unit ?? "");
-  const Price = each.length > SHORT_PRICE ? FittedText : Text;
+  const Price = price && price.length > SHORT_PRICE ? FittedText : Text;
   const name = pack ? t("form.labelled", { label: product.name, value: pack.name }) : product.name;
   return (
     <Touchable
@@ -77,7 +77,7 @@ export const ProductTile = memo(function ProductTile(props: ProductTileProps): R
       <Text variant={product.name.length > SHORT_NAME ? "caption" : "label"} color="text" numberOfLines={3}>
         {product.name}
       </Text>
-      <Price variant="caption" color="accent">
+      <Price variant="caption" color="accent" numberOfLines={Price === Text ? 2 : 1}>
         {each}
       </Price>
       <Count store={store} productId={product.id} packName={pack?.name} format={format} />
@@ -121,12 +121,12 @@ const useStyles = makeStyles(({ colors }) => ({
   product: { justifyContent: "space-between", backgroundColor: colors.accentTile },
   badge: {
     position: "absolute",
-    bottom: 3,
-    end: 3,
+    top: -TILE_GAP / 2,
+    end: -TILE_GAP / 2,
     minWidth: 22,
     maxWidth: "100%",
     paddingHorizontal: 6,
-    paddingVertical: 2,
+    paddingVertical: 1,
     borderRadius: 11,
     overflow: "hidden",
     backgroundColor: colors.gradient[1],

@@ -55,7 +55,7 @@ export function SaleConfirmation({ sale }: { sale: SavedSale }): ReactElement {
         </Text>
       </Touchable>
       <Touchable style={styles.receipt} onPress={() => setReceipt("open")}>
-        <Icon name="receipt" color="accent" />
+        <Icon name="receipt-text-outline" color="accent" />
         <Text variant="caption" color="accent" align="center">
           {t("sale.receipt.title")}
         </Text>

@@ -7,7 +7,7 @@ import { ONE_UNIT, sumOf, type Quantity } from "@/ledger/money/units";
 import type { Portion } from "@/ledger/picking/portion";
 import { priceOnSide, type Product } from "@/ledger/products/model";
 
-export const priceSchema = z.string().regex(/^\d+(\.\d{1,3})?$/) as z.ZodType<UnitPrice>;
+const priceSchema = z.string().regex(/^\d+(\.\d{1,3})?$/) as z.ZodType<UnitPrice>;
 
 /** Null is not typed: the line then follows its product, and its contact's price list. */
 const lineSchema = z.object({

@@ -16,7 +16,7 @@ import {
   updateProduct,
   type NewProduct,
 } from "@/ledger/products/operations";
-import { productsByIds } from "@/ledger/products/search";
+import { offeredProduct } from "@/ledger/picking/offered";
 import { addWarehouse } from "@/ledger/stock/warehouses";
 import { CASH, MAIN, newBook } from "../../../../tests/support/book";
 import { editingOf } from "./editing";
@@ -27,12 +27,10 @@ import { previewLines, type LineSetting } from "./preview";
 const WALK_IN: LineSetting = { side: "sale", currency: "EUR", contactId: null, pricesIncludeVat: false };
 
 async function linesOf(book: Book, ...products: NewProduct[]) {
-  const ids = [];
-  for (const product of products) ids.push(await addProduct(book, product));
-  return (await productsByIds(book, ids)).reduce<Line[]>(
-    (lines, product) => withProduct(lines, product, "sale"),
-    [],
-  );
+  let lines: Line[] = [];
+  for (const product of products)
+    lines = withProduct(lines, await offeredProduct(book, await addProduct(book, product)), "sale");
+  return lines;
 }
 
 async function priced(book: Book, lines: Line[], changes: Partial<LineSetting> = {}) {
@@ -201,7 +199,7 @@ const TEA = {
 test("a product joins its plain line, and never one that is sold on terms of its own", async () => {
   const book = await newBook();
   const [plain] = await linesOf(book, TEA);
-  const [tea] = await productsByIds(book, [1]);
+  const tea = await offeredProduct(book, 1);
   const quantities = (line: Line, side = "sale", portion = {}) =>
     withProduct([line], tea, side, portion).map(({ qty }) => qty);
   const own = { price: "150", currency: "EUR" };
@@ -250,7 +248,9 @@ test("an agreed total gives nothing away that is added later, and ends when some
   expect(await totalOf([200_00, 93_05, 20_02])).toBe(310_02);
   expect(await totalOf([200_00, 93_05, 20_02], { roundTo: 5 })).toBe(310_00);
   expect(await totalOf([93_05])).toBe(93_05);
-  expect([await totalOf([40], { roundTo: 1_00 }), await totalOf([60], { roundTo: 1_00 })]).toEqual([40, 1_00]);
+  expect([await totalOf([40], { roundTo: 1_00 }), await totalOf([60], { roundTo: 1_00 })]).toEqual([
+    40, 1_00,
+  ]);
   expect(await totalOf([200_00, 93_05], { currency: "JPY" })).toBe(293_05);
 });
 

@@ -6,7 +6,7 @@ import type { UnitPrice } from "@/ledger/money/unitPrice";
 import { netPrice, termsFor, type LinePack } from "@/ledger/documents/pricing";
 import { sumOf, type Quantity } from "@/ledger/money/units";
 import type { OfferedProduct } from "@/ledger/picking/offered";
-import { Amount, Button, Row } from "@/shared/components";
+import { Amount, Button, Pill, Row } from "@/shared/components";
 import { useShop } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { space } from "@/shared/theme";
@@ -68,7 +68,6 @@ export function OfferedRow({ product, choice, qtyOf }: OfferedRowProps): ReactEl
         title={product.name}
         meta={product.sku && format.code(product.sku)}
         pill={[
-          ...(added > 0 ? [{ label: format.qty(added), icon: "check", tone: "success" } as const] : []),
           ...(product.archived ? [{ label: t("common.archived") }] : []),
           ...(stock < 0 ? [{ label: t("pickers.belowZero"), tone: "danger" } as const] : []),
         ]}
@@ -78,6 +77,7 @@ export function OfferedRow({ product, choice, qtyOf }: OfferedRowProps): ReactEl
             ? t("pickers.inStock", { qty: quantity.inPacks(stock, product) })
             : undefined
         }
+        action={added > 0 && <Pill label={format.qty(added)} icon="check" tone="success" />}
         control={{ repeatable: !!qtyOf }}
         onPress={() => onPick(product, {}, false)}
       />

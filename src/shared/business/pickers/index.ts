@@ -7,7 +7,6 @@ export { ProductKindField, SalePriceField } from "./ProductBasics";
 export type { ProductChoice } from "./productChoice";
 export { ProductResults } from "./ProductResults";
 export { ProductSearchBar } from "./ProductSearchBar";
-export { ProductSheet } from "./ProductSheet";
 export { ScaleLabelSheet } from "./ScaleLabelSheet";
 export { useFreeLimit } from "./useFreeLimit";
 export { useWarehouseChoice, WarehouseField, WarehousePicker } from "./WarehousePicker";
