@@ -51,7 +51,7 @@ test("a sale is made in each of the twenty languages, with nothing cut off at 32
 
   await switchLanguage(page, LANGUAGES.at(-1)!, "en");
   await openTab(page, "Today");
-  await expect(page.getByRole("group").filter({ hasText: "20 sales today" })).toContainText("$300.00");
+  await expect(page.getByTestId("sold")).toHaveText("20 sales today$300.00");
 });
 
 test("in Arabic a Latin name keeps apart from the date beside it", async ({ page }) => {

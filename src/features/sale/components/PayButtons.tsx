@@ -66,7 +66,7 @@ const useStyles = makeStyles(({ colors }) => ({
   ways: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
   way: {
     flexGrow: 1,
-    maxWidth: "49%",
+    maxWidth: "36%",
     justifyContent: "center",
     paddingHorizontal: 6,
     borderRadius: radius.field,

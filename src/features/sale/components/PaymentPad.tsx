@@ -121,7 +121,9 @@ function PaymentCode(): ReactElement | null {
   const paid = tenders.find(
     ({ accountId }) => banks.length === 0 || banks.some(({ id }) => id === accountId),
   );
-  return paid && paid.amount > 0 ? <PaymentCodeButton amount={paid.amount} currency={currency} /> : null;
+  return paid && paid.amount > 0 ? (
+    <PaymentCodeButton iconOnly amount={paid.amount} currency={currency} />
+  ) : null;
 }
 
 const styles = StyleSheet.create({
