@@ -118,8 +118,9 @@ const [ROW_START, ROW_END] = ["[".charCodeAt(0), ",".charCodeAt(0)];
  * The text's lines, trimmed and without the empty ones. Rows that stand as they were written stay together as one
  * run, since a phone pays for each string.
  */
-function runsOf(block: string): string[] {
-  const text = ["\r", "\n ", "\n\t"].some((mark) => block.includes(mark)) ? linesOf(block).join("\n") : block;
+function runsOf(text: string): string[] {
+  const ofTidied = (): string[] => runsOf(linesOf(text).join("\n"));
+  if (text.includes("\r")) return ofTidied();
   const runs: string[] = [];
   let from = 0;
   for (let start = 0, end = 0; start <= text.length; start = end + 1) {
@@ -128,7 +129,8 @@ function runsOf(block: string): string[] {
     if (end < text.length && text.charCodeAt(start) === ROW_START && text.charCodeAt(end - 1) === ROW_END)
       continue;
     if (start > from) runs.push(text.slice(from, start - 1));
-    const line = text.slice(start, end).trim();
+    const line = text.slice(start, end);
+    if (line !== line.trim()) return ofTidied();
     if (line) runs.push(line);
     from = end + 1;
   }
