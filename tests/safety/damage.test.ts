@@ -181,12 +181,27 @@ test("the first page, and one that leads to a table's others, cost nothing", asy
   expect({ contents, loss }).toEqual({ contents: shop.contents, loss: null });
 });
 
+test.each(["payments", "document_lines"])(
+  "a flipped bit in the name or place of %s costs nothing",
+  async (table) => {
+    const name = shop.bytes.indexOf(`table${table}${table}`) + "table".length;
+    const rootPage = name + 2 * table.length;
+    for (const [at, bit] of [[name, 1], ...[0, 1, 2, 3, 4, 5, 6].map((each) => [rootPage, each])]) {
+      const { contents } = await moved(flipped(shop.bytes, at, bit));
+      expect(contents[table], `bit ${bit}`).toEqual(shop.contents[table]);
+    }
+  },
+);
+
 test.each(["contacts", "documents", "payments"])(
   "lost %s are rebuilt, and everyone owes what they owed",
   async (table) => {
     const { contents, loss } = await moved(shop.zeroed(leafOf(table, 0)));
     const balances = ({ contact_balances }) => contact_balances.filter(({ balance }) => balance !== 0);
     expect(balances(contents)).toEqual(balances(shop.contents));
+    const papers = ({ documents }) =>
+      documents.map(({ id, number, type }) => [id, number ?? null, number && type]);
+    expect(papers(contents)).toEqual(papers(shop.contents));
     expect(loss.missing).toEqual([table]);
     expect(loss.records.map(({ of }) => of)).toContain(table);
   },

@@ -54,16 +54,18 @@ export function CheckBooksScreen(): ReactElement {
   return (
     <Screen title={t("shell.more.checkBooks")} icon="shield-check-outline" footer={footer()}>
       {error !== undefined && <Banner kind="error" message={t("safety.check.failed")} />}
-      <Findings linked loss={loss} faults={[]} onDealtWith={() => setLoss(null)} />
       {result ? (
         <Report result={result} />
       ) : (
-        <EmptyState
-          icon="shield-check-outline"
-          title={t("safety.check.intro")}
-          message={t("safety.check.introHint")}
-        />
+        !loss && (
+          <EmptyState
+            icon="shield-check-outline"
+            title={t("safety.check.intro")}
+            message={t("safety.check.introHint")}
+          />
+        )
       )}
+      <Findings linked loss={loss} faults={[]} onDealtWith={() => setLoss(null)} />
     </Screen>
   );
 }

@@ -45,6 +45,8 @@ export interface Harm {
   missing: string[];
   /** Those that were mended by a guess. */
   records: Pointed[];
+  /** Documents' numbers with their ids, as their index still has them. */
+  numbers?: SqlValue[][];
 }
 
 /** What damage has cost. It stays with the books and their backups until the owner has dealt with it. */

@@ -27,7 +27,7 @@ export async function mendBooks(
     const misnumbered = harm.missing.includes("number_sequences")
       ? []
       : await findingsOf(sql, { documentNumbers });
-    const doubtful = [...harm.records, ...misnumbered, ...(await addStandIns(sql, harm.missing, businessId))];
+    const doubtful = [...harm.records, ...misnumbered, ...(await addStandIns(sql, harm, businessId))];
     await putBack();
     // The stored totals still count what is lost or changed, so they tell whom it concerns.
     for (const total of [contactBalances, accountBalances, stockLevels]) {

@@ -47,7 +47,7 @@ export async function copyRows(
   tree: Tree,
   report: Progress,
 ): Promise<Copied> {
-  const copied: Copied = { misfits: [], altered: [], isWhole: tree.holes === 0 || tree.isWhole };
+  const copied: Copied = { misfits: [], altered: [], isWhole: tree.isWhole };
   let batch: { cell: Cell; row: SqlValue[] | undefined }[] = [];
 
   async function flush(areStrays: boolean): Promise<void> {

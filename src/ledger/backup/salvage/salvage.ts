@@ -12,18 +12,16 @@ import { fillScratch } from "../scratch";
 import { COUNTERS } from "../tables";
 import { copyRows, mend, type Misfit } from "./copyRows";
 import { Pages } from "./pages";
-import { shapesOf, type Shape } from "./shapes";
+import { NUMBERS_SHAPE, shapesOf, type Shape } from "./shapes";
 import { Survey } from "./trees";
 
 /** More than a few are no flipped bits, and a guess at them would be invention. */
 const MOST_MENDED = 20;
 
-/** The file holds nothing that is recognisably a shop's books. */
-export class NothingToSalvage extends DamagedBooks {}
-
 /**
  * Makes sound books in today's format of all that can be read in a damaged file, which is not changed. What is
- * missing or was mended is noted in them. `newScratch` gives an empty database, in place of the last that it gave.
+ * missing or was mended is noted in them. `newScratch` gives an empty database, in place of the last that it gave. A file
+ * that holds nothing recognisable is rejected with `DamagedBooks`.
  */
 export async function salvage(
   file: ByteSource,
@@ -69,7 +67,7 @@ export async function salvage(
         copied.altered.forEach((row) => note(shape, row));
         misfits.push(...copied.misfits.slice(0, MOST_MENDED + 1));
       }
-      if (!(await holdsAnything(sql))) throw new NothingToSalvage();
+      if (!(await holdsAnything(sql))) throw new DamagedBooks();
       await putIndexesBack(partOf(report, 0.6, 0.7));
 
       for (const [at, misfit] of misfits.entries()) {
@@ -85,6 +83,9 @@ export async function salvage(
       }
       await putTriggersBack();
     });
+
+    if (harm.missing.includes("documents"))
+      harm.numbers = await survey.rowsFrom(roots.get(NUMBERS_SHAPE.name)?.page ?? 0, NUMBERS_SHAPE);
 
     const database = await openDatabase(driver, { report: partOf(report, 0.7, 0.8) });
     await mendBooks(database, harm, partOf(report, 0.8, 0.95), businessId);
@@ -104,20 +105,33 @@ async function holdsAnything(sql: Sql): Promise<boolean> {
   ));
 }
 
+interface Scratch {
+  driver: Driver;
+  version: number;
+  shapes: Shape[];
+}
+
 /** The version in the file's header may be what is damaged, so its tables have the last word. */
 async function scratchThatFits(
   tableNames: readonly string[],
   stated: number,
   newScratch: () => Promise<Driver>,
-): Promise<{ driver: Driver; version: number; shapes: Shape[] }> {
-  const known = Array.from({ length: SCHEMA_VERSION }, (_, at) => SCHEMA_VERSION - at);
-  for (const version of new Set([...known.filter((each) => each === stated), ...known])) {
+): Promise<Scratch> {
+  async function scratchOf(version: number): Promise<Scratch & { strangers: number }> {
     const driver = await newScratch();
     const shapes = await (await openDatabase(driver, { version })).read(shapesOf);
-    // One name may itself be damaged.
-    const strangers = tableNames.filter((name) => !shapes.some((shape) => shape.name === name));
-    if (strangers.length <= 1) return { driver, version, shapes };
-    await driver.close();
+    const strangers = tableNames.filter((name) => !shapes.some((shape) => shape.name === name)).length;
+    return { driver, version, shapes, strangers };
   }
-  throw new NothingToSalvage();
+
+  const known = Array.from({ length: SCHEMA_VERSION }, (_, at) => SCHEMA_VERSION - at);
+  let best = { version: SCHEMA_VERSION, strangers: Infinity };
+  for (const version of new Set([...known.filter((each) => each === stated), ...known])) {
+    const scratch = await scratchOf(version);
+    if (scratch.strangers === 0) return scratch;
+    if (scratch.strangers < best.strangers) best = scratch;
+    await scratch.driver.close();
+  }
+  // Some names are themselves damaged.
+  return scratchOf(best.version);
 }

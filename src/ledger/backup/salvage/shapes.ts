@@ -28,6 +28,13 @@ export const SCHEMA_SHAPE: Shape = {
   idAt: -1,
 };
 
+export const NUMBERS_SHAPE: Shape = {
+  name: "documents_by_number",
+  hasRowids: false,
+  columns: ["TEXT", "INTEGER"].map((type) => ({ name: "", type, required: true })),
+  idAt: -1,
+};
+
 /** From a sound database of the same format, since the damaged one's own description may be at fault. */
 export async function shapesOf(sql: Sql): Promise<Shape[]> {
   const all = await sql.all<{

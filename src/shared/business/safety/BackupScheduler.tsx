@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from "react";
 import { AppState } from "react-native";
 import { useShelf } from "@/shared/data/useShelf";
-import { isResting, lookForFolder } from "./automatic";
+import { isResting, lookForFolder, useAutomatic } from "./automatic";
 import { useAutomaticBackup } from "./useAutomaticBackup";
 
 /** It also keeps a backup out of the way of the start. */
@@ -13,6 +13,8 @@ export function BackupScheduler(): null {
   const { isWanted, run } = useAutomaticBackup();
   const look = useEffectEvent(() => isResting(today) || run());
 
+  // It is mounted again for other books, of which the last ones' trouble says nothing.
+  useEffect(() => useAutomatic.setState({ trouble: null, rest: null }), []);
   useEffect(() => void lookForFolder(shelf), [shelf, today]);
 
   useEffect(() => {

@@ -51,6 +51,7 @@ export async function backUpAutomatically(shelf: Shelf, today: IsoDate, shop: st
   if (useAutomatic.getState().running) return;
   useAutomatic.setState({ running: true });
   const from = Date.now();
+  const { folder } = shelf.settings.get();
   try {
     useAutomatic.setState({ trouble: await attempt(shelf, today, shop) });
   } catch (error) {
@@ -58,6 +59,8 @@ export async function backUpAutomatically(shelf: Shelf, today: IsoDate, shop: st
     const trouble = troubleOf(error);
     useAutomatic.setState({ trouble: trouble === "diskFull" || trouble === "damaged" ? trouble : "failed" });
   }
+  // What happened to a folder that the owner has given up meanwhile no longer matters.
+  if (folder !== shelf.settings.get().folder) return useAutomatic.setState(useAutomatic.getInitialState());
   const until =
     Date.now() + Math.max(SHORTEST_REST_MS, REST_PER_RUN * Math.min(Date.now() - from, LONGEST_RUN_MS));
   useAutomatic.setState({ running: false, rest: { day: today, from, until } });
