@@ -5,6 +5,7 @@ import { convertDocument } from "@/ledger/documents/convert";
 import type { FollowerType } from "@/ledger/documents/model";
 import { nextStepOf, outlookOfFollower } from "@/ledger/documents/outlook";
 import type { DocumentView } from "@/ledger/documents/view";
+import { labelled } from "@/shared/business/debts/plainText";
 import { inUnitOf, LimitWarning, StockWarning } from "@/shared/business/papers";
 import { RateInput } from "@/shared/business/stock";
 import { Button, EmptyState, PagedList, Screen, SearchBar, toast } from "@/shared/components";
@@ -70,7 +71,7 @@ function TakeForm({ view, usualWay }: { view: DocumentView; usualWay: FollowerTy
     const here = view.levels.find(
       (each) => each.productId === line.productId && each.warehouseId === view.warehouseId,
     );
-    if (view.type !== "order") return qty;
+    if (view.type !== "order") return labelled(t, t("common.quantity"), qty);
     const stock =
       side === "sale" && line.isGoods && t("documents.take.inStock", { qty: format.qty(here?.qty ?? 0) });
     return [t("documents.take.onOrder", { qty }), stock].filter(Boolean).join(" · ");

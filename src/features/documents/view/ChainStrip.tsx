@@ -12,11 +12,15 @@ import { useOfferedKind } from "../offered";
 import { showDocument } from "../routes";
 
 /** The way that leads through a document. Of an order's parts it follows the latest. */
-function pathOf({ chain, id }: DocumentView): ListedDocument[] {
-  const path = chain.filter((each) => each.id <= id);
-  for (let last = id, next; (next = chain.findLast(({ sourceId }) => sourceId === last)); last = next.id)
-    path.push(next);
-  return path;
+function pathOf(view: DocumentView): ListedDocument[] {
+  const before = ({ sourceId }: ListedDocument): ListedDocument[] =>
+    view.chain.filter(({ id }) => id === sourceId).flatMap((source) => [...before(source), source]);
+  const after = ({ id }: ListedDocument): ListedDocument[] =>
+    view.chain
+      .filter(({ sourceId }) => sourceId === id)
+      .slice(-1)
+      .flatMap((next) => [next, ...after(next)]);
+  return [...before(view), view, ...after(view)];
 }
 
 /** The steps that the chain can still take. */
