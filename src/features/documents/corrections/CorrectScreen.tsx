@@ -67,10 +67,10 @@ function Correction({ view }: { view: DocumentView }): ReactElement {
       title: t("documents.correct.paidTitle"),
       message: t(isWalkIn ? "documents.correct.paidByWalkIn" : "documents.correct.paidMessage", amounts),
       options: [
-        { value: true, label: t("documents.correct.wasPaid", { amount: amounts.total }) },
         ...(isWalkIn
           ? []
           : [{ value: false, label: t("documents.correct.wasPaid", { amount: amounts.paid }) }]),
+        { value: true, label: t("documents.correct.wasPaid", { amount: amounts.total }) },
       ],
     });
   }
