@@ -38,6 +38,7 @@ test("charts, the scanner, printing, import and phone numbers are not loaded at 
     import: "xl/workbook.xml",
     csv: "UndetectableDelimiter",
     phones: "country_calling_codes",
+    qrCodes: "Data too long",
     ibans: "bban_regexp",
     pictures: "html2canvas-container",
   };

@@ -2,8 +2,11 @@ import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { AppState } from "react-native";
 import { updateBusiness } from "@/ledger/business/operations";
+import { setPreference } from "@/ledger/business/preferences";
 import { contactProfile } from "@/ledger/contacts/profile";
+import { addProduct } from "@/ledger/products/operations";
 import { reminderHistory } from "@/ledger/reminders/log";
+import { files } from "@/services/files";
 import { notifier } from "@/services/notifications";
 import { reminderSender as sender } from "@/services/reminders";
 import { QUIET_MS } from "@/shared/business/alerts/alertKeeper";
@@ -17,6 +20,7 @@ jest.mock("@/services/reminders", () => ({
 jest.mock("@/services/notifications", () => ({
   notifier: new (require("@/services/notifications/fake").FakeNotifier)(),
 }));
+jest.mock("react-native-view-shot", () => ({ captureRef: async () => "iVBORw==" }));
 
 const NAME = "O'Neil & <Sons> {{x}} $t(y)";
 
@@ -25,10 +29,12 @@ beforeEach(() => {
   Object.assign(sender, { available: ["whatsapp", "sms", "copy"], outcome: "opened", sent: [] });
 });
 
-const open = (phone, url = "/remind/1") =>
+const open = (phone, url = "/remind/1", payee = null) =>
   renderApp(url, async (book) => {
     await fillEmptyShop(book);
     await updateBusiness(book, { country: "GB", baseCurrency: "GBP" });
+    await setPreference(book, { name: "payee", value: payee });
+    await addProduct(book, { name: "Tea" });
     await addDebtor(book, { name: NAME, phone }, 150_00, 10);
   });
 
@@ -159,6 +165,19 @@ test("where the phone does not tell, an SMS is logged only once the owner says t
   await press("SMS");
   await press("Yes, it was sent");
   expect(await logOf(book)).toMatchObject([{ channel: "sms" }]);
+});
+
+test("on a phone, a picture is captured, shared as a PNG and logged once the owner says that it went", async () => {
+  const file = { write: jest.fn(), offer: jest.fn() };
+  const create = jest.spyOn(files, "create").mockResolvedValue(file);
+  const { book } = await open("07400 123456", "/remind/1", { scheme: "other", id: "https://pay.example" });
+  await press(/Send as a picture/);
+  await press("Share");
+  expect(create).toHaveBeenCalledWith(expect.stringContaining("Reminder"), "png");
+  expect(file.write).toHaveBeenCalledWith(new Uint8Array([137, 80, 78, 71]));
+  expect(await logOf(book)).toEqual([]);
+  await press("Yes, it was sent");
+  expect(await logOf(book)).toMatchObject([{ channel: "picture" }]);
 });
 
 test("alerts: no question at launch, one after a save, a tap opens Collections, and Settings tells of a refusal", async () => {

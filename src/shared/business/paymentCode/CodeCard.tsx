@@ -1,13 +1,12 @@
-import { lazy, Suspense, type ReactElement, type ReactNode, type Ref } from "react";
+import { Suspense, type ReactElement, type ReactNode, type Ref } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Spinner, Text } from "@/shared/components";
 import { useShop } from "@/shared/data";
 import type { Translator } from "@/shared/i18n/translator";
 import { makeStyles, SchemeContext, space } from "@/shared/theme";
+import { CodeSquare } from "./CodeSquare";
 import type { PaymentCode } from "./model";
 import { payeeLine } from "./writing";
-
-const CodeSquare = lazy(() => import("./CodeSquare"));
 
 const WIDEST = 340;
 

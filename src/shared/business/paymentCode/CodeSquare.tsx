@@ -1,6 +1,6 @@
-import { useEffect, type ReactElement } from "react";
+import { lazy, useEffect, type ReactElement } from "react";
 import Svg, { Path, Rect } from "react-native-svg";
-import { drawingOf } from "./drawing";
+import type { Drawing } from "./drawing";
 
 interface CodeSquareProps {
   text: string;
@@ -8,9 +8,14 @@ interface CodeSquareProps {
   onDrawn?: () => void;
 }
 
+/** It loads the very module that a paper does. One shared by two lazy parts would go into the web's first download. */
+export const CodeSquare = lazy(async () => {
+  const { drawingOf } = await import("./drawing");
+  return { default: ({ text, ...props }: CodeSquareProps) => <Square {...drawingOf(text)} {...props} /> };
+});
+
 /** Black on white in any theme, since not every bank's reader takes the reverse. */
-export default function CodeSquare({ text, width, onDrawn }: CodeSquareProps): ReactElement {
-  const { size, path } = drawingOf(text);
+function Square({ size, path, width, onDrawn }: Drawing & Omit<CodeSquareProps, "text">): ReactElement {
   useEffect(() => onDrawn?.(), [onDrawn]);
   return (
     <Svg width={width} height={width} viewBox={`0 0 ${size} ${size}`}>
