@@ -9,6 +9,7 @@ import { returnInvoiceLines } from "@/ledger/documents/returns";
 import { recordSale } from "@/ledger/documents/sale";
 import { priceOf } from "@/ledger/money/unitPrice";
 import { recordPayment } from "@/ledger/payments/operations";
+import { savePriceList } from "@/ledger/prices/lists";
 import { addProduct } from "@/ledger/products/operations";
 import { enterStock } from "@/ledger/stock/receive";
 import { transferStock } from "@/ledger/stock/transfer";
@@ -22,6 +23,8 @@ export const HUGE_SHOP_VIEWS = [
   "/collections?side=purchase",
   "/documents/credit?contactId=1",
   "/documents/2/edit",
+  "/stock/2/correct",
+  "/stock/count?productId=1",
   "/stock/transfer?productId=1",
 ];
 
@@ -52,6 +55,13 @@ export async function fillHugeShop(book: Book) {
     purchasePrice: priceOf(1.25 * BILLION),
     salePrice: priceOf(2.125 * BILLION),
     minStock: 1_500_000_000,
+    packs: [{ name: "Shrink-wrapped double-height export pallet", size: 12_000 }],
+  });
+  const prices = [{ productId, price: priceOf(2 * BILLION) }];
+  await savePriceList(start, {
+    name: "Hotels, restaurants and caterers of the northern region",
+    percent: 12_500,
+    prices,
   });
   await addProduct(start, { name: "Screws", purchasePrice: "9", openingStock: { qty: 98_765_432_125 } });
   const store = await addWarehouse(start, "Northern distribution centre, cold storage hall two");

@@ -121,7 +121,7 @@ export function ChangePricesScreen(): ReactElement {
           setSelection(EVERYTHING);
         }}
       />
-      <SearchBar label={t("pickers.searchProducts")} value={text} onChangeText={setText} />
+      <SearchBar value={text} onChangeText={setText} />
       {shown.length > 0 && (
         <Section
           title={t("prices.count", { count: chosen.length })}

@@ -86,7 +86,7 @@ function LoadedList({ list }: { list: ListDetail }): ReactElement {
       subtitle={summaryOf(list)}
       scroll={false}
       actions={[{ icon: "dots-vertical", label: t("common.moreActions"), onPress: () => setSheet("menu") }]}
-      toolbar={<SearchBar label={t("pickers.searchProducts")} value={text} onChangeText={setText} />}
+      toolbar={<SearchBar value={text} onChangeText={setText} />}
     >
       <PagedList
         query={products}

@@ -6,8 +6,8 @@ import { setPro, updateBusiness } from "../business/operations";
 import { addContact, archiveContact, deleteContact, updateContact } from "../contacts/operations";
 import { contactById } from "../contacts/search";
 import { recordPayment } from "../payments/operations";
+import { productDetail } from "../products/detail";
 import { addProduct, archiveProduct, deleteProduct } from "../products/operations";
-import { productsByIds } from "../products/search";
 import { todayFigures } from "../today/queries";
 import { keepWork, keptWork } from "../work/unfinished";
 import { cancelDocument } from "./cancel";
@@ -17,7 +17,7 @@ import { recordSale } from "./sale";
 let book, rice, ann;
 const twoRice = () => [{ productId: rice, qty: 2000 }];
 const cash = async () => (await allAccounts(book))[0].balance;
-const stock = async () => (await productsByIds(book, [rice]))[0].stock;
+const stock = async () => (await productDetail(book, rice)).stock;
 
 beforeEach(async () => {
   book = await newBook("2026-01-15");

@@ -10,8 +10,7 @@ import { refuse } from "../refusal";
 import { costAndProfit } from "../reports/profit";
 import { movementsOfProduct } from "../stock/ofProduct";
 import { daysLeft, PACE_COLUMNS, paceStart, type Pace } from "../stock/pace";
-import { withPacksRead, type PacksUnread } from "./model";
-import { FOUND_PRODUCT_COLUMNS, type FoundProduct } from "./search";
+import { FOUND_PRODUCT_COLUMNS, withPacksRead, type FoundProduct, type PacksUnread } from "./model";
 
 const CHART_DAYS = 90;
 

@@ -3,8 +3,7 @@ import { query } from "../book";
 import { PAGE_SIZE, pageOf, type Page } from "../paging";
 import { BEFORE_ALL_NAMES, type NameCursor } from "../text/cursor";
 import { fold, matchingWords } from "../text/search";
-import { withPacksRead, type PacksUnread } from "./model";
-import { FOUND_PRODUCT_COLUMNS, type FoundProduct } from "./search";
+import { FOUND_PRODUCT_COLUMNS, withPacksRead, type FoundProduct, type PacksUnread } from "./model";
 
 export interface ProductFilter {
   /** Words of the name, the SKU or the barcode. */

@@ -89,3 +89,13 @@ export const pricedProductOf = (
 ): string => `json_object('id', p.id, 'kind', p.kind, 'name', p.name,
   'unit', p.unit, 'vatRate', p.vat_rate, 'purchasePrice', p.purchase_price, 'salePrice', p.sale_price,
   'archived', p.archived, 'listPrice', ${priceOn(listIds, "NULL")}, 'packs', ${packsOf(listIds)})`;
+
+export interface FoundProduct extends Product {
+  /** In all warehouses. */
+  stock: Quantity;
+  low: Flag;
+  packs: Pack[];
+}
+
+/** For `products p`, and then `withPacksRead`. */
+export const FOUND_PRODUCT_COLUMNS = `${PRODUCT_COLUMNS}, ${TOTAL_STOCK} AS stock, ${IS_LOW} AS low, ${packsOf()} AS packs`;

@@ -4,17 +4,17 @@ import { monthOf } from "@/ledger/dates/calendar";
 import { productProfit, type ProfitSummary } from "@/ledger/products/detail";
 import type { Product } from "@/ledger/products/model";
 import { Amount, Card, Detail, QueryView, Section, Segmented, Summary, Text } from "@/shared/components";
-import { useBook, useLedgerQuery, useShop } from "@/shared/data";
-import { namedPeriod } from "@/shared/form";
+import { useLedgerQuery, useShop } from "@/shared/data";
+import { useRunningPeriod } from "@/shared/form";
 import { useQuantityText } from "@/shared/business/stock";
 
 type Span = "thisMonth" | "thisYear" | "allTime";
 
 export function ProfitCard({ product }: { product: Product }): ReactElement {
   const { t } = useTranslation();
-  const { today } = useBook();
   const [span, setSpan] = useState<Span>("thisYear");
-  const since = span === "allTime" ? null : monthOf(namedPeriod(span, today).from);
+  const period = useRunningPeriod(span === "allTime" ? "thisYear" : span);
+  const since = span === "allTime" ? null : monthOf(period.from);
   const summary = useLedgerQuery(productProfit, { id: product.id, since });
   return (
     <Section title={t("products.profit")}>

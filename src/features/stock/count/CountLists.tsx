@@ -29,12 +29,8 @@ export function ToCount({ warehouseId, header, onPick }: CountListProps): ReactE
       renderRow={(product) => (
         <Row
           title={product.name}
-          meta={[
-            t("stock.count.book", { qty: inPacks(product.stockHere ?? 0, product) }),
-            product.sku && format.code(product.sku),
-          ]
-            .filter(Boolean)
-            .join(" · ")}
+          meta={product.sku && format.code(product.sku)}
+          valueMeta={t("stock.count.book", { qty: inPacks(product.stockHere ?? 0, product) })}
           onPress={() => onPick(product)}
         />
       )}

@@ -64,7 +64,8 @@ export function useReceiving(work: StockEntryWork, corrected: BatchDetail | unde
     bill: against?.bill,
     shows: isDocument ? undefined : "costs",
   });
-  const isRead = !(supplierId !== null && found.isPending) && !(orderId !== null && ordered.isPending);
+  const isRead =
+    (supplierId === null || found.data !== undefined) && !(orderId !== null && ordered.isPending);
 
   const totalled = live.rows.filter(({ amounts }) => amounts);
   const arrived = attempted(() => arrivalsOf({ lines: live.totals?.lines ?? [], currency, rate }, shop));
@@ -103,6 +104,9 @@ export function useReceiving(work: StockEntryWork, corrected: BatchDetail | unde
   return {
     ...{ supplier, billing, order, isDocument, currency, needsRate, arrivals, stockEntryOf },
     waiting: against?.waiting ?? 0,
-    priced: { ...live, known: live.known && isRead },
+    // Until the supplier has been read the currency is not known, so no line is offered for editing.
+    priced: isRead
+      ? live
+      : { ...live, rows: [], known: false, retry: found.isLoadingError ? () => void found.refetch() : null },
   };
 }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { ListedProduct } from "@/ledger/products/list";
 import { Amount, FittedText, Row } from "@/shared/components";
-import { useShop } from "@/shared/data";
+import { useShop, useTrade } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { useQuantityText } from "./useQuantityText";
 
@@ -18,13 +18,18 @@ export function ProductRow({
   const { t } = useTranslation();
   const format = useFormat();
   const { baseCurrency } = useShop();
+  const { keepsStock } = useTrade();
   const { name, sku, category, archived } = product;
   const isService = product.kind === "service";
   return (
     <Row
-      icon={isService ? "hand-heart-outline" : "package-variant-closed"}
       title={name}
-      meta={[archived === 1 && t("common.archived"), sku && format.code(sku), category]
+      meta={[
+        archived === 1 && t("common.archived"),
+        isService && keepsStock && t("products.service"),
+        sku && format.code(sku),
+        category,
+      ]
         .filter(Boolean)
         .join(" · ")}
       pill={

@@ -1,11 +1,17 @@
 import type { TFunction } from "i18next";
 import { ONE_UNIT, type Quantity } from "@/ledger/money/units";
+import { unitsIn } from "@/ledger/picking/portion";
 import type { Pack } from "@/ledger/products/model";
 import { asOrdered, inWholePacks } from "@/ledger/products/packSizes";
 import type { Format } from "@/shared/format/createFormat";
 
 /** The catalogue has these names in every plural form. Any other name is the owner's, and stays as typed. */
 export const USUAL_PACKS = ["carton", "box", "case", "pack", "dozen", "bag", "crate"] as const;
+
+/** A stock figure stays on one line, so with a longer name than this it is given in stock units. */
+const LONGEST_PACK_NAME = 16;
+
+const isShort = ({ name }: Pick<Pack, "name">): boolean => name.length <= LONGEST_PACK_NAME;
 
 interface Packaged {
   unit: string | null;
@@ -45,10 +51,10 @@ export function quantityText({ t, format }: { t: TFunction; format: Format }): Q
     packs,
     toOrder(units, product) {
       const { qty, pack } = asOrdered(units, product.packs);
-      return pack ? packs(qty, pack.name) : plain(qty, product.unit);
+      return pack && isShort(pack) ? packs(qty, pack.name) : plain(unitsIn({ qty, pack }), product.unit);
     },
     inPacks(units, product) {
-      const whole = inWholePacks(units, product.packs);
+      const whole = inWholePacks(units, product.packs.filter(isShort));
       if (!whole) return plain(units, product.unit);
       const full = packs(whole.qty, whole.pack.name);
       return whole.loose === 0
