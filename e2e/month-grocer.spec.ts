@@ -30,7 +30,7 @@ test("a grocer's first month: shelf prices with VAT, goods by weight and a paper
       ["Mrs Ahmed", "35", "2025-12-20"],
       ["Tom", "18.50", "2026-02-10"],
     ] as const) {
-      await fill(page, { Name, "Already owes you": owes });
+      await fill(page, { Name, "Days to pay": "0", "Already owes you": owes });
       await page.getByLabel(/^Owed since/).fill(since);
       await tap(page, "Save and add another");
       await expect(field(page, "Name")).toHaveValue("");
@@ -38,7 +38,7 @@ test("a grocer's first month: shelf prices with VAT, goods by weight and a paper
 
     await owner.go("More", "Accounts", "Money in");
     await field(page, "Amount").fill("50");
-    await owner.choose("Category", "Owner’s money put in");
+    await page.getByRole("checkbox", { name: "Owner’s money put in" }).click();
     await owner.save();
   });
 
@@ -64,7 +64,7 @@ test("a grocer's first month: shelf prices with VAT, goods by weight and a paper
     await field(page, "Quantity").fill("2");
     await owner.save("Done");
     await owner.save();
-    await owner.spend("30", "Rent");
+    await owner.spend("30", "Rent", "20%");
 
     // 57.60 + 54.00 = 111.60, of which VAT is 9.00.
     await setToday(page, "2026-03-23");
@@ -91,7 +91,7 @@ test("a grocer's first month: shelf prices with VAT, goods by weight and a paper
 
     // Apples: 40 − 1.25 − 3.5 − 2 − 24. Cheese: 10 − 0.35 − 1.275. Soap: 24 − 2 + 12 − 30.
     await owner.go("Products");
-    await owner.seesRows({ Apples: /Low stock.*9\.25 kg/, Cheese: "8.375 kg", Soap: /Low stock.*4/ });
+    await owner.seesRows({ Apples: "Only 9.25 kg left", Cheese: "8.375 kg", Soap: "Only 4 left" });
 
     await owner.go("More", "Accounts");
     await owner.seesFigures({ "Cash and bank": "£172.00" });
@@ -106,5 +106,30 @@ test("a grocer's first month: shelf prices with VAT, goods by weight and a paper
     await owner.seesRows({ Apples: "£25.87", Cheese: "£6.50", Soap: "£17.61" });
     await owner.seesFigures({ Profit: "£49.98" });
     await owner.checksBooks();
+  });
+
+  await test.step("what was earned, and the VAT", async () => {
+    // The goods cost 43.13 + 13.00 + 30.39, and 2 kg of apples at 1.50 were spoiled.
+    // The rent is 30 less its VAT of 5, and the drawer was 0.61 short. The float is no income.
+    await owner.seesReport(
+      "Earnings",
+      ["Profit£21.37"],
+      ["Sales£136.50", "Cost of goods sold-£86.52", "Stock lost-£3.00", "Expenses-£25.61"],
+    );
+    // Cheese: 0.21 + 0.77. Soap: 0.60 + 9.00.
+    await owner.seesReport(
+      "VAT",
+      ["To pay£5.58", "0% on £69.00£0.00", "5% on £19.50£0.98", "20% on £48.00£9.60"],
+      ["VAT on sales£10.58", "VAT on purchases£0.00", "VAT in expenses-£5.00"],
+    );
+
+    await setToday(page, "2026-04-02");
+    await tap(page, "Earlier period");
+    await tap(page, "Mark as filed");
+    await tap(page.getByRole("dialog"), "Mark as filed");
+    await tap(page, "Enter the VAT payment");
+    await owner.save();
+    await owner.go("More", "Accounts");
+    await owner.seesFigures({ "Cash and bank": "£166.42" });
   });
 });

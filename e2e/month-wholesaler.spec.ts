@@ -75,7 +75,9 @@ test("a wholesaler's first month: an import, two warehouses, euros, a supplier a
     // Two drums come back: 110 and 11 VAT.
     await setToday(page, "2026-03-12");
     await expect(page.getByRole("status")).toHaveCount(0);
-    await owner.go("Contacts", "Harbour Market", "INV-2026-0001");
+    await owner.go("Contacts", "Harbour Market");
+    await page.getByRole("radio", { name: /^Unpaid bills/ }).click();
+    await tap(page, /^INV-2026-0001/);
     await chooseAction(page, "Return");
     await page.getByRole("checkbox", { name: /Oil drum/ }).click();
     await field(page, "Quantity of Oil drum returned").fill("2");
@@ -133,5 +135,33 @@ test("a wholesaler's first month: an import, two warehouses, euros, a supplier a
     });
     await owner.seesFigures({ Profit: "$404.00" });
     await owner.checksBooks();
+  });
+
+  await test.step("what was earned, and the VAT", async () => {
+    // All goods are costed in dollars: 50 sacks at 20, those sold for euros too, and 8 drums at 42.
+    await owner.seesReport(
+      "Earnings",
+      ["Profit$4.00", "Profit€560.00"],
+      ["Sales$1,340.00", "Cost of goods sold-$1,336.00", "Sales€560.00"],
+    );
+    // 134 on sales, less the 220 on the oil.
+    await owner.seesReport(
+      "VAT",
+      [
+        "To get back$86.00",
+        "10% on $1,340.00$134.00",
+        "10% on $2,200.00-$220.00",
+        "To pay€56.00",
+        "10% on €560.00€56.00",
+      ],
+      [
+        "VAT on sales$134.00",
+        "VAT on purchases-$220.00",
+        "VAT in expenses$0.00",
+        "VAT on sales€56.00",
+        "VAT on purchases€0.00",
+        "VAT in expenses€0.00",
+      ],
+    );
   });
 });

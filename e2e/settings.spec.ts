@@ -14,7 +14,7 @@ test("settings are saved and survive a reload, and leaving changes asks first", 
   await button("Save").click();
   await expect(button(/Harbour Stores/)).toBeVisible();
 
-  await button(/Currency and VAT/).click();
+  await page.getByRole("switch", { name: "I charge VAT" }).click();
   await button(/^Currency: USD/).click();
   await page.getByLabel("Search", { exact: true }).fill("euro");
   await page.getByRole("radio", { name: /^EUR/ }).click();

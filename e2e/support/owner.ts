@@ -108,11 +108,11 @@ export class Owner {
     await this.save(/^Collect \D?\d/);
   }
 
-  async spend(amount: string, category: string, account?: string) {
-    await this.go("More", "Accounts", "Money out");
+  async spend(amount: string, category: string, vatRate?: string) {
+    await this.go("Today", "Expense");
     await field(this.page, "Amount").fill(amount);
-    await this.choose("Category", category);
-    if (account) await this.choose("Account", account);
+    await this.page.getByRole("checkbox", { name: category }).click();
+    if (vatRate) await this.page.getByRole("radio", { name: vatRate }).click();
     await this.save();
   }
 
@@ -127,6 +127,15 @@ export class Owner {
       await expect(figure(this.page, startingWith(caption)).filter({ visible: true })).toHaveText(
         caption + value,
       );
+  }
+
+  /** Opens Earnings or VAT, which must show just these results and parts, and just these lines. */
+  async seesReport(name: string, figures: string[], lines: string[]) {
+    const { page } = this;
+    await this.go("More", "Reports", name);
+    await expect(page.getByRole("group").filter({ visible: true })).toHaveText(figures);
+    await expect(button(page, /\d\.\d\d/)).toContainText(lines);
+    await expect(button(page, /\d\.\d\d/)).toHaveCount(lines.length);
   }
 
   /** On Collections: not due, 0–30, 30–60 and 60+. */
