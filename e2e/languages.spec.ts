@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import { addProduct } from "@/ledger/products/operations";
-import { directionOf, LANGUAGE_NAMES, LANGUAGES, type Language } from "@/shared/i18n/languages";
+import { textFlowOf, LANGUAGE_NAMES, LANGUAGES, type Language } from "@/shared/i18n/languages";
 import { expect, openApp, test } from "./support";
 import { wordsIn } from "./support/catalogue";
 import { findOverflow, settle } from "./support/layout";
@@ -38,7 +38,7 @@ test("a sale is made in each of the twenty languages, with nothing cut off at 32
     await tap(page, new RegExp(`^(${t("sale.title")}|${t("today.nextSale")})$`));
     await page.getByRole("button", { name: t("sale.addProduct", { name: "Tea" }) }).click();
     await expect(page.getByTestId("sale-total")).toContainText(/15[.,]00/);
-    await expect(button(page, t("sale.save"))).toHaveCSS("direction", directionOf(language));
+    await expect(button(page, t("sale.save"))).toHaveCSS("direction", textFlowOf(language));
     await expectFit();
     await tap(page, t("sale.save"));
     await expect(page.getByRole("status")).toContainText(`INV-2026-${String(at + 1).padStart(4, "0")}`);

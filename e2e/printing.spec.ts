@@ -12,7 +12,7 @@ import { recordSale } from "@/ledger/documents/sale";
 import { documentView } from "@/ledger/documents/view";
 import { withPageRule } from "@/services/print/page";
 import { createFormat } from "@/shared/format/createFormat";
-import { directionOf, type Language } from "@/shared/i18n/languages";
+import { textFlowOf, type Language } from "@/shared/i18n/languages";
 import { translatorFor } from "@/shared/i18n/translator";
 import { renderPage } from "@/shared/print/renderPage";
 import { CASH, newBook } from "../tests/support/book";
@@ -48,7 +48,7 @@ async function htmlOf(book: Book, id: number, { language = "en" as Language, spl
   const translator = {
     ...(await translatorFor("en")),
     language,
-    direction: directionOf(language),
+    textFlow: textFlowOf(language),
     format: createFormat(language, "US"),
   };
   const content = documentPage(await documentView(book, id), (await businessDetails(book))!, translator);

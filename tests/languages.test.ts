@@ -44,7 +44,7 @@ describe.each(LANGUAGES)("in %s", (language) => {
     const translator = await translatorFor(language);
     const invoice = [await documentView(book, 1), await businessDetails(book), translator];
     const html = renderPage(documentPage(...invoice), translator);
-    expect(html).toContain(`lang="${language}" dir="${translator.direction}"`);
+    expect(html).toContain(`lang="${language}" dir="${translator.textFlow}"`);
     for (const shared of [html, documentText(...invoice)]) {
       expect(shared).toContain(written("documents.kinds.sale.invoice"));
       expect(shared).not.toContain("{{");

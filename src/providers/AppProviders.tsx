@@ -5,8 +5,8 @@ import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { Platform, StyleSheet, useColorScheme } from "react-native";
 import { files } from "@/services/files";
 import { ConfirmHost } from "@/shared/components/Confirm";
-import { DirectionView } from "@/shared/components/DirectionView";
-import { useDirection, useLanguage } from "@/shared/i18n";
+import { TextFlowView } from "@/shared/components/TextFlowView";
+import { useTextFlow, useLanguage } from "@/shared/i18n";
 import { SchemeContext, useTheme } from "@/shared/theme";
 import { BookProvider } from "./BookProvider";
 import { DeviceRoot } from "./DeviceRoot";
@@ -36,7 +36,7 @@ function ThemedProviders({ children }: { children: ReactNode }): ReactElement {
   const [queryClient] = useState(createQueryClient);
   const { scheme, colors } = useTheme();
   const language = useLanguage();
-  const direction = useDirection();
+  const textFlow = useTextFlow();
   const navigationTheme = scheme === "dark" ? DarkTheme : DefaultTheme;
 
   useEffect(() => {
@@ -49,12 +49,12 @@ function ThemedProviders({ children }: { children: ReactNode }): ReactElement {
         <ThemeProvider
           value={{ ...navigationTheme, colors: { ...navigationTheme.colors, background: colors.page } }}
         >
-          <LocaleProvider direction={direction}>
-            <DirectionView style={[styles.fill, { backgroundColor: colors.page }]}>
+          <LocaleProvider direction={textFlow}>
+            <TextFlowView style={[styles.fill, { backgroundColor: colors.page }]}>
               <StatusBar style="light" />
               <BookProvider>{children}</BookProvider>
               <ConfirmHost />
-            </DirectionView>
+            </TextFlowView>
           </LocaleProvider>
         </ThemeProvider>
       </QueryClientProvider>

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { screenLock } from "@/services/lock";
 import { proveOwner, useLockState } from "@/shared/business/safety/lockState";
 import { Button, EmptyState, toast } from "@/shared/components";
-import { DirectionView } from "@/shared/components/DirectionView";
+import { TextFlowView } from "@/shared/components/TextFlowView";
 import { Overlay, OverlaysHeld } from "@/shared/components/Overlay";
 import { useDeviceSettings } from "@/shared/data/useShelf";
 import { i18n } from "@/shared/i18n";
@@ -48,7 +48,7 @@ function Cover({ locked }: { locked: boolean }): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay label={t("safety.lock.locked")} onClose={() => BackHandler.exitApp()}>
-      <DirectionView style={[styles.cover, { paddingTop: top, paddingBottom: bottom + space.lg }]}>
+      <TextFlowView style={[styles.cover, { paddingTop: top, paddingBottom: bottom + space.lg }]}>
         <View style={styles.middle}>
           <EmptyState icon="lock-outline" title={t("safety.lock.locked")} />
         </View>
@@ -60,7 +60,7 @@ function Cover({ locked }: { locked: boolean }): ReactElement {
             onPress={unlock}
           />
         )}
-      </DirectionView>
+      </TextFlowView>
     </Overlay>
   );
 }

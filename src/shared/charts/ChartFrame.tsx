@@ -1,6 +1,6 @@
 import { Suspense, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
-import { DirectionView } from "../components/DirectionView";
+import { TextFlowView } from "../components/TextFlowView";
 import { Text } from "../components/Text";
 import { makeStyles, radius, space } from "../theme";
 import { PLOT_INSET } from "./look";
@@ -48,7 +48,7 @@ export function ChartFrame(props: ChartFrameProps): ReactElement {
         ))}
       </View>
       {/* Time runs left to right in every language. */}
-      <DirectionView direction="ltr">
+      <TextFlowView textFlow="ltr">
         <View
           style={[styles.plot, { height: height + 2 * PLOT_INSET }]}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
@@ -73,7 +73,7 @@ export function ChartFrame(props: ChartFrameProps): ReactElement {
           </Text>
         )}
         <View style={styles.axis}>{axis}</View>
-      </DirectionView>
+      </TextFlowView>
       {legend.length > 0 && (
         <View style={styles.legend}>
           {legend.map(({ label, color }) => (

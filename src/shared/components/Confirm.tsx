@@ -4,7 +4,7 @@ import { Keyboard, ScrollView, View } from "react-native";
 import { create } from "zustand";
 import { AreaContext, makeStyles, radius, shadow, space } from "@/shared/theme";
 import { Button } from "./Button";
-import { DirectionView } from "./DirectionView";
+import { TextFlowView } from "./TextFlowView";
 import { Overlay } from "./Overlay";
 import { Text } from "./Text";
 
@@ -62,7 +62,7 @@ function Dialog({ title, message, options, cancelLabel, answer }: Asked): ReactE
   const styles = useStyles();
   const { t } = useTranslation();
   return (
-    <DirectionView style={styles.scrim}>
+    <TextFlowView style={styles.scrim}>
       <View style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.texts}>
           <Text role="heading" variant="figure">
@@ -80,7 +80,7 @@ function Dialog({ title, message, options, cancelLabel, answer }: Asked): ReactE
         ))}
         <Button variant="plain" label={cancelLabel ?? t("common.cancel")} onPress={() => answer(null)} />
       </View>
-    </DirectionView>
+    </TextFlowView>
   );
 }
 

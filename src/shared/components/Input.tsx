@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { Platform, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from "react-native";
 import { makeStyles, radius, size, space, useTheme } from "@/shared/theme";
-import { useDirection } from "../i18n";
+import { useTextFlow } from "../i18n";
 import { useAutoFocus } from "../keyboard/useAutoFocus";
 import { noteOutsideTap } from "./secondTap";
 
@@ -27,7 +27,7 @@ export function Input({
 }: InputProps): ReactElement {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
-  const direction = useDirection();
+  const textFlow = useTextFlow();
   const [focused, setFocused] = useState(false);
   const field = useRef<TextInput>(null);
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => field.current, []);
@@ -65,8 +65,8 @@ export function Input({
         // Unlike Text, a TextInput is not mirrored by the layout.
         style={[
           styles.text,
-          styles[direction],
-          direction === "rtl" && !rest.value && styles.emptyRightToLeft,
+          styles[textFlow],
+          textFlow === "rtl" && !rest.value && styles.emptyRightToLeft,
           rest.multiline && styles.multiline,
           style,
         ]}

@@ -1,4 +1,4 @@
-import { useDirection } from "../i18n";
+import { useTextFlow } from "../i18n";
 
 const DOT = " · ";
 const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
@@ -11,5 +11,5 @@ export const hasMixedParts = (text: unknown): text is string =>
 /** The parts in the app's direction, each whole and in its own. */
 export function Parts({ text }: { text: string }): string {
   const isolated = text.split(DOT).map((part) => `\u2068${part}\u2069`);
-  return MARKS[useDirection()] + isolated.join(DOT);
+  return MARKS[useTextFlow()] + isolated.join(DOT);
 }

@@ -6,7 +6,7 @@ import { KeyboardAvoidingView } from "@/shared/keyboard";
 import { useFieldInView } from "@/shared/keyboard/useFieldInView";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, radius, space } from "@/shared/theme";
-import { DirectionView } from "./DirectionView";
+import { TextFlowView } from "./TextFlowView";
 import { IconButton } from "./IconButton";
 import { Overlay } from "./Overlay";
 import { takesTap } from "./secondTap";
@@ -62,7 +62,7 @@ function Panel({ onClose, title, children, footer, fill }: SheetProps): ReactEle
   });
 
   return (
-    <DirectionView style={styles.scrim}>
+    <TextFlowView style={styles.scrim}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -106,7 +106,7 @@ function Panel({ onClose, title, children, footer, fill }: SheetProps): ReactEle
         </Animated.View>
       </KeyboardAvoidingView>
       <ToastHost place={{ top: insets.top }} />
-    </DirectionView>
+    </TextFlowView>
   );
 }
 

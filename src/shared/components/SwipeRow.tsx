@@ -2,9 +2,9 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { I18nManager } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { makeStyles, space } from "@/shared/theme";
-import { useDirection } from "../i18n";
+import { useTextFlow } from "../i18n";
 import type { SheetAction } from "./ActionSheet";
-import { DirectionView } from "./DirectionView";
+import { TextFlowView } from "./TextFlowView";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -12,7 +12,7 @@ import { Touchable } from "./Touchable";
 /** Uncovers one action at the end of a `Row`. It is a shortcut, so offer the action by a tap as well. */
 export function SwipeRow({ action, children }: { action: SheetAction; children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const direction = useDirection();
+  const textFlow = useTextFlow();
   // While it is swiped, a touch on the row closes it rather than pressing it.
   const [swiped, setSwiped] = useState(false);
   const ink = action.destructive ? "danger" : "accent";
@@ -38,18 +38,18 @@ export function SwipeRow({ action, children }: { action: SheetAction; children: 
 
   // Swipeable measures its sides in the phone's own direction, so only the row follows the app's.
   return (
-    <DirectionView direction={I18nManager.isRTL ? "rtl" : "ltr"}>
+    <TextFlowView textFlow={I18nManager.isRTL ? "rtl" : "ltr"}>
       <Swipeable
         onSwipeableOpenStartDrag={() => setSwiped(true)}
         onSwipeableClose={() => setSwiped(false)}
         overshootLeft={false}
         overshootRight={false}
-        renderLeftActions={direction === "rtl" ? renderAction : undefined}
-        renderRightActions={direction === "rtl" ? undefined : renderAction}
+        renderLeftActions={textFlow === "rtl" ? renderAction : undefined}
+        renderRightActions={textFlow === "rtl" ? undefined : renderAction}
       >
-        <DirectionView style={swiped && styles.untouchable}>{children}</DirectionView>
+        <TextFlowView style={swiped && styles.untouchable}>{children}</TextFlowView>
       </Swipeable>
-    </DirectionView>
+    </TextFlowView>
   );
 }
 

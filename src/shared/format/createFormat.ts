@@ -11,7 +11,7 @@ import {
 } from "@/ledger/money/units";
 import { dateFormat, numberFormat, type Writer } from "@/ledger/text/intl";
 import type { DecimalSign } from "@/ledger/text/typedNumber";
-import { directionOf } from "../i18n/languages";
+import { textFlowOf } from "../i18n/languages";
 import { cached } from "./cached";
 import { numberWriter } from "./numberWriter";
 
@@ -54,7 +54,7 @@ const decimalOf = (amount: Money | UnitPrice, currency: Currency): string =>
   typeof amount === "string" ? priceToDecimal(amount, currency) : toDecimal(amount, currencyDigits(currency));
 
 const formatOf = cached((locale: string): Format => {
-  const isRtl = directionOf(locale.slice(0, 2)) === "rtl";
+  const isRtl = textFlowOf(locale.slice(0, 2)) === "rtl";
   const code = (text: string): string => (isRtl ? leftToRight(text) : text);
   const write = numberWriter(locale);
 

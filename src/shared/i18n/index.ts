@@ -1,11 +1,11 @@
 import { useSyncExternalStore } from "react";
 import { setI18n } from "react-i18next";
-import { directionOf, firstSpoken, type Direction, type Language } from "./languages";
+import { textFlowOf, firstSpoken, type TextFlow, type Language } from "./languages";
 import { i18n } from "./translator";
 
 setI18n(i18n);
 
-export { LANGUAGES, LANGUAGE_NAMES, type Direction, type Language } from "./languages";
+export { LANGUAGES, LANGUAGE_NAMES, type TextFlow, type Language } from "./languages";
 export { phoneLanguage } from "./phone";
 export { i18n, setLanguage, setTaxName, translatorFor, type Translator } from "./translator";
 
@@ -19,4 +19,4 @@ const languageTag = (): string => i18n.language;
 /** Every icon and amount asks, so this does without `useTranslation`, which builds a translator for each. */
 export const useLanguage = (): Language => firstSpoken([useSyncExternalStore(watchLanguage, languageTag)]);
 
-export const useDirection = (): Direction => directionOf(useLanguage());
+export const useTextFlow = (): TextFlow => textFlowOf(useLanguage());

@@ -23,7 +23,7 @@ export const LANGUAGE_NAMES = {
 } as const;
 
 export type Language = keyof typeof LANGUAGE_NAMES;
-export type Direction = "ltr" | "rtl";
+export type TextFlow = "ltr" | "rtl";
 
 export const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
 
@@ -32,5 +32,5 @@ export function firstSpoken(codes: readonly (string | null | undefined)[]): Lang
   return codes.find((code): code is Language => LANGUAGES.includes(code as Language)) ?? "en";
 }
 
-export const directionOf = (language: string): Direction =>
+export const textFlowOf = (language: string): TextFlow =>
   language === "ar" || language === "ur" ? "rtl" : "ltr";

@@ -16,7 +16,7 @@ test.each(["O'Neil & <Sons> {{x}} $t(y)", "{{amount}} $& $1 $t(refusals.notFound
 test("only languages in use are loaded, and a customer's language leaves the screens alone", async () => {
   expect(Object.keys(i18n.store.data)).toEqual(["en"]);
   const arabic = await translatorFor("ar");
-  expect([arabic.direction, i18n.language]).toEqual(["rtl", "en"]);
+  expect([arabic.textFlow, i18n.language]).toEqual(["rtl", "en"]);
   expect(Object.keys(i18n.store.data)).toEqual(["en", "ar"]);
 });
 

@@ -4,7 +4,7 @@ import { createInstance, type TFunction } from "i18next";
 import { createFormat, type Format } from "../format/createFormat";
 import { CATALOGUES } from "./catalogues";
 import { en } from "./locales/en";
-import { directionOf, firstSpoken, type Direction, type Language } from "./languages";
+import { textFlowOf, firstSpoken, type TextFlow, type Language } from "./languages";
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -16,7 +16,7 @@ const OPENS_LEFT_TO_RIGHT = /^(\{\{|[A-Za-z].*[\u0600-\u06ff])/;
 
 /** A line runs the way of its first letter, on screen and in a chat, and that may be a Latin name or amount. */
 const anchored = (text: string, language: string): string =>
-  directionOf(language) === "rtl" && OPENS_LEFT_TO_RIGHT.test(text) ? `\u200f${text}` : text;
+  textFlowOf(language) === "rtl" && OPENS_LEFT_TO_RIGHT.test(text) ? `\u200f${text}` : text;
 
 /** The owner sees `shown`, and any test that comes by fails on what is logged. */
 function missing(what: string, shown: string): string {
@@ -90,7 +90,7 @@ export async function setLanguage(code: string): Promise<void> {
 
 export interface Translator {
   language: Language;
-  direction: Direction;
+  textFlow: TextFlow;
   t: TFunction;
   format: Format;
 }
@@ -100,7 +100,7 @@ export async function translatorFor(code: string, country?: string): Promise<Tra
   const language = await load(code);
   return {
     language,
-    direction: directionOf(language),
+    textFlow: textFlowOf(language),
     t: i18n.getFixedT(language),
     format: createFormat(language, country),
   };

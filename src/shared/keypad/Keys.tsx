@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { haptics } from "@/services/haptics";
 import { Icon, Text, Touchable } from "../components";
-import { DirectionView } from "../components/DirectionView";
+import { TextFlowView } from "../components/TextFlowView";
 import { useFormat } from "../format/useFormat";
 import { makeStyles, radius, space } from "../theme";
 import type { Key } from "./keyed";
@@ -32,7 +32,7 @@ export function Keys({ onKey }: { onKey: (key: Key) => void }): ReactElement {
   }
 
   return (
-    <DirectionView direction="ltr" style={[styles.keys, roomy && styles.roomy]}>
+    <TextFlowView textFlow="ltr" style={[styles.keys, roomy && styles.roomy]}>
       {COLUMNS.map((column, at) => (
         <View key={at} style={styles.column}>
           {column.map((key) => (
@@ -55,7 +55,7 @@ export function Keys({ onKey }: { onKey: (key: Key) => void }): ReactElement {
           ))}
         </View>
       ))}
-    </DirectionView>
+    </TextFlowView>
   );
 }
 

@@ -41,7 +41,7 @@ export const pictureOf = ({ picture }: PrintedPage): Html =>
 
 export const documentOf = (page: PrintedPage, translator: Translator, style: Html, body: Html): string =>
   html`<!doctype html>
-    <html lang="${translator.language}" dir="${translator.direction}">
+    <html lang="${translator.language}" dir="${translator.textFlow}">
       <head>
         <meta charset="utf-8" />
         <title>${nameOf(page)}</title>

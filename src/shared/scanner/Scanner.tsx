@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { haptics } from "@/services/haptics";
 import { makeStyles, size, space } from "@/shared/theme";
 import { IconButton, Spinner, Text } from "../components";
-import { DirectionView } from "../components/DirectionView";
+import { TextFlowView } from "../components/TextFlowView";
 import { Gradient } from "../components/Gradient";
 import { Overlay } from "../components/Overlay";
 import { ToastHost } from "../components/Toast";
@@ -71,7 +71,7 @@ function Panel({ onCode, onClose, continuous, children }: Omit<ScannerProps, "vi
   const insets = useSafeAreaInsets();
   const [barHeight, setBarHeight] = useState(0);
   return (
-    <DirectionView style={styles.screen}>
+    <TextFlowView style={styles.screen}>
       <View onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}>
         <Gradient style={[styles.bar, { paddingTop: insets.top + space.sm }]}>
           <IconButton variant="glass" icon="close" label={t("common.close")} onPress={onClose} />
@@ -92,7 +92,7 @@ function Panel({ onCode, onClose, continuous, children }: Omit<ScannerProps, "vi
         </View>
       </KeyboardAvoidingView>
       <ToastHost place={{ top: barHeight }} />
-    </DirectionView>
+    </TextFlowView>
   );
 }
 

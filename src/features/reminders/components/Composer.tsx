@@ -76,7 +76,7 @@ export function Composer({ reminder, onSent, onSkip, ...screen }: ComposerProps)
       )}
       <MessageEditor
         message={message}
-        direction={reminder.translator.direction}
+        textFlow={reminder.translator.textFlow}
         countsParts={channels.includes("sms")}
       />
       <MessageOptions source={reminder} message={message} onPicture={sending.sendPicture} />

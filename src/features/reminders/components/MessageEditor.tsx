@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { OVERDUE_TONES, type ReminderTone } from "@/ledger/reminders/model";
 import { Field, Input, Segmented } from "@/shared/components";
-import type { Direction } from "@/shared/i18n";
+import type { TextFlow } from "@/shared/i18n";
 import type { Message } from "../hooks/useMessage";
 import { smsParts } from "../smsParts";
 import { messageStyle } from "./textStyle";
@@ -12,11 +12,11 @@ const LONGEST_MESSAGE = 12_000;
 
 interface MessageEditorProps {
   message: Message;
-  direction: Direction;
+  textFlow: TextFlow;
   countsParts: boolean;
 }
 
-export function MessageEditor({ message, direction, countsParts }: MessageEditorProps): ReactElement {
+export function MessageEditor({ message, textFlow, countsParts }: MessageEditorProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -39,7 +39,7 @@ export function MessageEditor({ message, direction, countsParts }: MessageEditor
           maxLength={LONGEST_MESSAGE}
           value={message.text}
           onChangeText={message.edit}
-          style={messageStyle(direction)}
+          style={messageStyle(textFlow)}
         />
       </Field>
     </>

@@ -32,7 +32,7 @@ interface WordingSheetProps {
 export function WordingSheet(props: WordingSheetProps): ReactElement {
   const { source, tone, initial, isFromMessage, onChanged, onClose } = props;
   const { t } = useTranslation();
-  const { language, direction } = source.translator;
+  const { language, textFlow } = source.translator;
   const save = useLedgerOperation(saveTemplate);
   const reset = useLedgerOperation(resetTemplate);
   const isGeneral = z.string().superRefine((text, context) => {
@@ -89,7 +89,7 @@ export function WordingSheet(props: WordingSheetProps): ReactElement {
           onChangeText={onChange}
           onSelectionChange={({ nativeEvent }) => (selection.current = nativeEvent.selection)}
           invalid={!!error}
-          style={messageStyle(direction)}
+          style={messageStyle(textFlow)}
         />
       </Field>
       <View style={styles.chips}>

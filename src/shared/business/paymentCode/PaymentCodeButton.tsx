@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Amount, Button, IconButton, Text } from "@/shared/components";
-import { DirectionView } from "@/shared/components/DirectionView";
+import { TextFlowView } from "@/shared/components/TextFlowView";
 import { Overlay } from "@/shared/components/Overlay";
 import { useShop } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
@@ -63,7 +63,7 @@ function WholeScreen({ code, request: { amount, currency }, onClose }: WholeScre
   const format = useFormat();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <DirectionView style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}>
+    <TextFlowView style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}>
       <ScrollView contentContainerStyle={styles.middle}>
         <CodeCard code={code} writer={{ t, format }}>
           {amount !== null && amount > 0 && <Amount variant="display" value={amount} currency={currency} />}
@@ -75,7 +75,7 @@ function WholeScreen({ code, request: { amount, currency }, onClose }: WholeScre
         </Text>
         <Button label={t("common.close")} onPress={onClose} />
       </View>
-    </DirectionView>
+    </TextFlowView>
   );
 }
 
