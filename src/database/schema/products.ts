@@ -24,7 +24,8 @@ export const PRODUCTS: SchemaPart = {
     ) STRICT`,
 
     packs: `(
-      id INTEGER PRIMARY KEY,
+      -- AUTOINCREMENT, here and for a list's prices, so that undoing a price change never finds another's price.
+      id INTEGER PRIMARY KEY AUTOINCREMENT,
       product_id INTEGER NOT NULL REFERENCES products ON DELETE CASCADE,
       name TEXT NOT NULL CHECK (name <> ''),
       size INTEGER NOT NULL CHECK (size > 0),
@@ -46,7 +47,7 @@ export const PRODUCTS: SchemaPart = {
     ) STRICT`,
 
     list_prices: `(
-      id INTEGER PRIMARY KEY,
+      id INTEGER PRIMARY KEY AUTOINCREMENT,
       list_id INTEGER NOT NULL REFERENCES price_lists ON DELETE CASCADE,
       product_id INTEGER NOT NULL REFERENCES products ON DELETE CASCADE,
       -- Null for the product itself.

@@ -4,7 +4,7 @@ import { addContact } from "../contacts/operations";
 import { productDetail } from "../products/detail";
 import { addProduct, archiveProduct, updateProduct } from "../products/operations";
 import { changeablePrices, changePrices, recentPriceChanges, undoPriceChanges } from "./change";
-import { savePriceList } from "./lists";
+import { savePriceList, setListPrices } from "./lists";
 import { keepCustomerPrice } from "./ownPrices";
 import { checkRule, repriced } from "./rules";
 
@@ -109,4 +109,23 @@ test("a preview is saved once, and undoing it leaves a price that was changed si
   expect(await undoPriceChanges(book, id)).toBe(1);
   expect(await prices()).toBe("1150 130000 900 850 500");
   expect(await refusalOf(undoPriceChanges(book, id))).toBe("alreadyUndone");
+});
+
+test("undoing a change leaves a pack or a list's price that has taken a deleted one's place", async () => {
+  const { book, pen, preview, prices } = await shop();
+  const tea = await addProduct(book, { name: "Green tea", salePrice: "1200" });
+  const listId = await savePriceList(book, { name: "Cafés", prices: [{ productId: pen, price: "900" }] });
+  const ofList = await changePrices(book, await preview({ of: listId }));
+  await setListPrices(book, { listId, productId: pen, prices: [] });
+  await setListPrices(book, { listId, productId: tea, prices: [{ price: "990" }] });
+  expect(await refusalOf(undoPriceChanges(book, ofList))).toBe("pricesChangedSince");
+
+  const ofProducts = await changePrices(book, await preview({ of: "products" }));
+  const [dozen] = (await productDetail(book, pen)).packs;
+  await updateProduct(book, {
+    id: pen,
+    packs: [dozen, { name: "Crate", size: 150_000, salePrice: "143000" }],
+  });
+  expect(await undoPriceChanges(book, ofProducts)).toBe(1);
+  expect(await prices()).toBe("1000 143000 900 850 500");
 });
