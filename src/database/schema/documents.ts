@@ -145,9 +145,4 @@ export const DOCUMENTS: SchemaPart = {
     CREATE INDEX references_by_date ON documents (issue_date, reference, contact_id) WHERE reference IS NOT NULL;
     CREATE INDEX documents_by_reference ON documents (reference COLLATE NOCASE) WHERE reference IS NOT NULL;
     CREATE INDEX unpriced_lines ON document_lines (product_id) WHERE purchase_price = '0';`,
-  triggers: `
-    CREATE TRIGGER contact_renamed AFTER UPDATE OF name ON contacts
-    WHEN new.name <> old.name AND EXISTS (SELECT 1 FROM documents WHERE contact_id = old.id) BEGIN
-      INSERT INTO former_names VALUES (old.id, old.name) ON CONFLICT DO NOTHING;
-    END;`,
 };

@@ -104,8 +104,17 @@ export const updateContact = operation(
     await checkPriceList(writing, after);
     if (before.usedSides.some((side) => !hasSide(after.type, side))) refuse("inUse", { field: "type" });
     await updateRow(sql, "contacts", id, COLUMNS, valuesOf(writing, after));
+    if (requiredName(after.name) !== before.name) await keepFormerName(sql, before);
   },
 );
+
+/** Their documents still stand under it, and a search for it finds them. */
+const keepFormerName = (sql: Sql, { id, name }: Contact): Promise<void> =>
+  sql.run(
+    `INSERT INTO former_names SELECT $id, $name WHERE EXISTS (SELECT 1 FROM documents WHERE contact_id = $id)
+     ON CONFLICT DO NOTHING`,
+    { id, name },
+  );
 
 /** Changes how any number of contacts are reached, in two statements. */
 export async function updateContacts(
