@@ -1,7 +1,7 @@
 import { first, type Sql } from "@/database/sql";
 import { operation, query } from "../book";
 import type { Side } from "../contacts/model";
-import { jobOf } from "../documents/model";
+import { jobOf, type LedgerDocument } from "../documents/model";
 import { loadDocument } from "../documents/store";
 import type { Currency } from "../money/currency";
 import type { Money } from "../money/units";
@@ -21,6 +21,17 @@ export async function openJobOf(sql: Sql, documentId: number, { contactId, side 
     (await first(sql, `SELECT 1 WHERE ${jobIsOpen("$jobId", "$contactId")}`, { jobId, contactId }));
   return fits && jobId !== null ? jobId : refuse("notAnOpenJob");
 }
+
+/** What is held of each deposit for a document's job. `id` is the deposit's entry's. */
+export const heldFor = (
+  sql: Sql,
+  document: LedgerDocument,
+): Promise<{ id: number; accountId: number; amount: Money }[]> =>
+  sql.all(
+    `SELECT e.id, account_id AS accountId, -e.open AS amount FROM entries e CROSS JOIN payments m ON m.id = payment_id
+     WHERE e.job_id = ? AND e.contact_id = ? AND ${IS_HELD}`,
+    [jobOf(document), document.contactId],
+  );
 
 export interface HeldDeposits {
   contactId: number;

@@ -2,13 +2,14 @@ import type { Sql } from "@/database/sql";
 import type { Writing } from "../book";
 import type { IsoDate } from "../dates/calendar";
 import type { Allocation } from "../debts/allocation";
-import { addEntries, addEntry, findEntry, IS_HELD, type Entry } from "../debts/entries";
+import { heldFor } from "../debts/deposits";
+import { addEntries, addEntry, findEntry, type Entry } from "../debts/entries";
 import { allocate, withdrawEntry } from "../debts/settle";
 import { sumOf, type Money } from "../money/units";
 import { opposite, settlingDirection } from "../payments/model";
 import { accountIn, entryOfPayment, insertPayment, insertPayments } from "../payments/record";
 import { lookUp } from "../references";
-import { jobOf, type LedgerDocument } from "./model";
+import type { LedgerDocument } from "./model";
 import { ownPaymentsOf, voidOwnPayments } from "./ownPayments";
 
 export interface GivingBack {
@@ -80,12 +81,8 @@ export async function refundHeldDeposits(
 ): Promise<void> {
   const { sql } = writing;
   const { id: documentId, contactId, side, currency } = document;
-  const held = await sql.all<Part>(
-    `SELECT e.id, account_id AS accountId, -e.open AS amount FROM entries e CROSS JOIN payments m ON m.id = payment_id
-     WHERE e.job_id = ? AND e.contact_id = ? AND ${IS_HELD}`,
-    [jobOf(document), contactId],
-  );
   if (contactId === null) return;
+  const held = await heldFor(sql, document);
   const { accountOf } = await lookUp(sql, { tenders: held });
   const direction = opposite(settlingDirection(side));
   for (const { id: creditId, accountId, amount } of held) {

@@ -1,6 +1,7 @@
 import type { Sql } from "@/database/sql";
 import { query, type Writing } from "../book";
 import type { IsoDate } from "../dates/calendar";
+import { heldFor } from "../debts/deposits";
 import { applyBill } from "../documents/bill";
 import { compose } from "../documents/compose";
 import { followerOf } from "../documents/convert";
@@ -83,7 +84,10 @@ export function againstOrder<Line extends Came>(order: Source, came: readonly Li
   return { lines, bill: off > 0 ? { off } : {}, waiting };
 }
 
-/** Stores what came as a draft follower of a purchase order. A draft order is issued on the way. */
+/**
+ * Stores what came as a draft follower of a purchase order. A draft order is issued on the way. Paying
+ * for it pays what its deposits leave.
+ */
 export async function draftAgainstOrder(
   writing: Writing,
   { id, givesUpRest }: ForOrder,
@@ -105,6 +109,7 @@ export async function draftAgainstOrder(
   const { sourceId, jobId } = followerOf(order, type);
   const priced = applyBill(lines, input.bill ?? bill, false);
   const draft = await insertDraft(sql, { ...document, ...priced, sourceId, jobId });
-  const tenders = type === "invoice" ? tendersOf(input, draft.total) : [];
+  const held = sumOf(await heldFor(sql, order), ({ amount }) => amount);
+  const tenders = type === "invoice" ? tendersOf(input, Math.max(0, draft.total - held)) : [];
   return { draft, settlement: { tenders, accountOf: references.accountOf } };
 }

@@ -1,5 +1,6 @@
 import { afterEach, describe, expect, test } from "vitest";
 import { CASH, MAIN, newBook, refusalOf } from "../../../tests/support/book";
+import { accountDetails } from "../accounts/queries";
 import { auditBooks } from "../audit/audit";
 import { addContact } from "../contacts/operations";
 import { contactById } from "../contacts/search";
@@ -9,6 +10,8 @@ import { correctDocument } from "../documents/correct";
 import { createDocument } from "../documents/operations";
 import { termsForAmount } from "../documents/pricing";
 import { recordSale } from "../documents/sale";
+import { documentView } from "../documents/view";
+import { recordPayment } from "../payments/operations";
 import { recentPriceChanges, undoPriceChanges } from "../prices/change";
 import { costRise, isNewCost } from "../prices/costRise";
 import { productDetail, productProfit } from "../products/detail";
@@ -268,6 +271,25 @@ describe("receiving an order", () => {
       status: "accepted",
       lines: [{ qty: 20_000 }, { qty: 1000 }],
     });
+  });
+
+  test.each([
+    [30_00, -100_00],
+    [130_00, -130_00],
+  ])("as paid, after a deposit of %i, pays only the rest", async (amount, cash) => {
+    const { supplierId, of } = await shop({ vatRate: 0 });
+    const lines = of(10, "1000");
+    const id = await createDocument(book, { type: "order", side: "purchase", contactId: supplierId, lines });
+    const paying = { contactId: supplierId, accountId: CASH, direction: "out" };
+    await recordPayment(book, { ...paying, amount, depositFor: id });
+    const { document } = await enterStock(book, {
+      supplierId,
+      lines,
+      order: { id },
+      invoice: { accountId: CASH },
+    });
+    expect((await documentView(book, document.id)).open).toBe(0);
+    expect((await accountDetails(book, CASH)).balance).toBe(cash);
   });
 
   test("in parts shares out the amount off the order", async () => {
