@@ -129,6 +129,25 @@ test("aged balances take in contacts who are in credit", async () => {
   ]);
 });
 
+test.each([
+  [500, "0.00,100.00,0.00,0.00,-5.00,95.00"],
+  [100_00, "0.00,100.00,0.00,0.00,-100.00,0.00"],
+  [130_00, "0.00,100.00,0.00,0.00,-130.00,-30.00"],
+])("a deposit of %i that is held beside a debt is their credit, so the row adds up", async (amount, row) => {
+  const book = await newBook();
+  const contactId = await addContact(book, { name: "Ann" });
+  await recordSale(book, { contactId, lines: linesFor(100_00), date: "2026-01-02" });
+  const depositFor = await createDocument(book, {
+    type: "quote",
+    side: "sale",
+    contactId,
+    lines: linesFor(900_00),
+  });
+  await recordPayment(book, { contactId, accountId: CASH, direction: "in", amount, depositFor });
+  const { lines } = await written((target) => csv.writeAgedBalances(target, book, "sale"));
+  expect(lines.slice(1)).toEqual([`Ann,,,2026-01-02,${row},EUR`]);
+});
+
 test("a busy day is written in pieces, with no row lost or repeated", async () => {
   const book = await newBook("2026-01-15");
   for (let sale = 1; sale <= 1100; sale++)

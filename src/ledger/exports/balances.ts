@@ -1,7 +1,7 @@
 import { query, type Book } from "../book";
 import type { Contact, Side } from "../contacts/model";
 import type { IsoDate } from "../dates/calendar";
-import { BUCKET_SUMS, bucketEdges, type Aging } from "../debts/aging";
+import { BUCKET_SUMS, bucketEdges, overdueOf, type Aging } from "../debts/aging";
 import type { Money } from "../money/units";
 import { money, text, writeCsv, type CsvTarget } from "./csv";
 
@@ -10,13 +10,13 @@ interface AgedBalance extends Aging, Pick<Contact, "name" | "phone" | "taxNumber
   oldestDue: IsoDate | null;
 }
 
-/** Every contact with a balance on this side today, those in credit included. */
+/** Every contact with a balance or a debt on this side today, those in credit included. */
 export const agedBalances = query(({ sql, today }, side: Side): Promise<AgedBalance[]> =>
   sql.all(
     `SELECT c.name, c.phone, c.tax_number AS taxNumber, c.currency, b.balance, ${BUCKET_SUMS}, min(due_date) AS oldestDue
      FROM contact_balances b CROSS JOIN contacts c ON c.id = b.contact_id
        LEFT JOIN entries e INDEXED BY open_entries ON e.contact_id = c.id AND e.side = b.side AND open <> 0 AND open > 0
-     WHERE b.side = $side AND b.balance <> 0 GROUP BY c.id ORDER BY c.search, c.id`,
+     WHERE b.side = $side AND (b.balance <> 0 OR e.id) GROUP BY c.id ORDER BY c.search, c.id`,
     { side, ...bucketEdges(today) },
   ),
 );
@@ -31,7 +31,8 @@ export async function writeAgedBalances(target: CsvTarget, book: Book, side: Sid
     upTo30: (row) => money(row.upTo30, row.currency),
     upTo60: (row) => money(row.upTo60, row.currency),
     over60: (row) => money(row.over60, row.currency),
-    credit: (row) => money(Math.min(row.balance, 0), row.currency),
+    // Beside a debt, it is the deposits that are held.
+    credit: (row) => money(row.balance - row.notDue - overdueOf(row), row.currency),
     balance: (row) => money(row.balance, row.currency),
     currency: (row) => row.currency,
   });
