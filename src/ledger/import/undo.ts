@@ -19,8 +19,12 @@ async function refuseInUse(sql: Sql, kind: ImportKind, id: number): Promise<neve
   return refuse("importInUse", { name });
 }
 
+/** These would go with a product, and are the owner's own work since. */
+const TYPED_SINCE = "('open_counts', 'list_prices', 'packs')";
+
 /** Asking the schema takes in the tables that are added later. */
-const REFERENCES = `SELECT t.name AS "table", f."from" AS "column", f.on_delete = 'NO ACTION' AS isUse,
+const REFERENCES = `SELECT t.name AS "table", f."from" AS "column",
+    f.on_delete = 'NO ACTION' OR t.name IN ${TYPED_SINCE} AS isUse,
     EXISTS (SELECT 1 FROM pragma_index_list(t.name) i, pragma_index_info(i.name) c
             WHERE NOT i.partial AND c.seqno = 0 AND c.name = f."from") AS isIndexed
   FROM sqlite_schema t, pragma_foreign_key_list(t.name) f WHERE t.type = 'table' AND f."table" = ?`;

@@ -6,9 +6,11 @@ import { contactById } from "../contacts/search";
 import { createDocument } from "../documents/operations";
 import { recordSale } from "../documents/sale";
 import { recordPayment } from "../payments/operations";
+import { savePriceList } from "../prices/lists";
 import { addProduct, updateProduct } from "../products/operations";
 import { listProducts } from "../products/list";
 import { countStock } from "../stock/count";
+import { noteCounted } from "../stock/counting";
 import { existingRecords } from "./existing";
 import { importContacts, importProducts } from "./operations";
 import { reviewOf } from "./review";
@@ -168,6 +170,17 @@ test("undoing leaves the book as it was, and can be done once", async () => {
 test.each([
   ["a sale", 0, (book) => recordSale(book, { lines: [{ productId: 1, qty: 1000 }], accountId: 1 })],
   ["a count", 0, (book) => countStock(book, { lines: [{ productId: 1, counted: 0 }] })],
+  [
+    "an unfinished count",
+    0,
+    (book) => noteCounted(book, { productId: 1, warehouseId: 1, qty: 0, is: "all" }),
+  ],
+  [
+    "a price on a list",
+    0,
+    (book) => savePriceList(book, { name: "Trade", prices: [{ productId: 1, price: "90" }] }),
+  ],
+  ["a pack", 0, (book) => updateProduct(book, { id: 1, packs: [{ name: "Box", size: 6000 }] })],
   [
     "a payment",
     1,
