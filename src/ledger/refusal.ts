@@ -113,6 +113,7 @@ export type RefusalCode =
   | "noPriceChanges"
   | "pricesChangedSince"
   | "kindFixed"
+  | "stockTooLarge"
   | "serviceHasNoStock"
   | "sameWarehouse"
   | "warehouseNotEmpty"

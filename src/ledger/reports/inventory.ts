@@ -6,6 +6,7 @@ import { sumOf, type Money, type Quantity } from "../money/units";
 import { PRODUCT_COLUMNS, TOTAL_STOCK, type Product } from "../products/model";
 import { rankedQuery } from "../products/ranking";
 import { FIRST_MOVED_ON, IS_OF_SALE, movementsOfProduct, NEWEST_FIRST } from "../stock/ofProduct";
+import { valuing } from "../stock/value";
 
 interface InStock extends Pick<Product, "purchasePrice" | "salePrice"> {
   productId: number;
@@ -63,15 +64,16 @@ export interface InventoryValue extends ValuedStock {
 /** `unpricedOnly` narrows the list while there are such products, and leaves the totals whole. */
 export const inventoryValue = rankedQuery<{ unpricedOnly?: boolean }, InventoryValue, Product>({
   columns: PRODUCT_COLUMNS,
-  async rank({ sql }, { unpricedOnly }) {
-    const products = await valueStock(sql, "1");
-    const unpriced = products.filter(({ purchasePrice }) => purchasePrice === NO_PRICE);
-    return {
-      ...totalsOf(products),
-      products: unpricedOnly && unpriced.length > 0 ? unpriced : products,
-      unpriced: unpriced.length,
-    };
-  },
+  rank: ({ sql }, { unpricedOnly }) =>
+    valuing(sql, async () => {
+      const products = await valueStock(sql, "1");
+      const unpriced = products.filter(({ purchasePrice }) => purchasePrice === NO_PRICE);
+      return {
+        ...totalsOf(products),
+        products: unpricedOnly && unpriced.length > 0 ? unpriced : products,
+        unpriced: unpriced.length,
+      };
+    }),
 });
 
 export const DEAD_AFTER_DAYS = 90;
@@ -97,16 +99,17 @@ export interface DeadStock extends ValuedStock {
 export const deadStock = rankedQuery<object, DeadStock, Product & LastSold>({
   columns: `${PRODUCT_COLUMNS},
     (SELECT m.date FROM ${movementsOfProduct("p.id")} AND ${IS_SALE} ${NEWEST_FIRST} LIMIT 1) AS lastSoldOn`,
-  async rank({ sql, today }) {
-    const since = addDays(today, -DEAD_AFTER_DAYS);
-    const unsold = await valueStock(
-      sql,
-      `p.id NOT IN (${JUST_SOLD})
+  rank: ({ sql, today }) =>
+    valuing(sql, async () => {
+      const since = addDays(today, -DEAD_AFTER_DAYS);
+      const unsold = await valueStock(
+        sql,
+        `p.id NOT IN (${JUST_SOLD})
        AND NOT EXISTS (SELECT 1 FROM ${movementsOfProduct("p.id")} AND m.date >= $since AND ${IS_SALE})`,
-      { since },
-      `${FIRST_MOVED_ON} >= $since`,
-    );
-    const [dead, fresh] = [unsold.filter(({ isNew }) => !isNew), unsold.filter(({ isNew }) => isNew)];
-    return { ...totalsOf(dead), products: [...dead, ...fresh], newCount: fresh.length };
-  },
+        { since },
+        `${FIRST_MOVED_ON} >= $since`,
+      );
+      const [dead, fresh] = [unsold.filter(({ isNew }) => !isNew), unsold.filter(({ isNew }) => isNew)];
+      return { ...totalsOf(dead), products: [...dead, ...fresh], newCount: fresh.length };
+    }),
 });

@@ -1,13 +1,14 @@
 import { first, type Flag, type Sql } from "@/database/sql";
 import { operation, query, type Writing } from "../book";
 import type { IsoDate } from "../dates/calendar";
-import { NO_PRICE, worth, type UnitPrice } from "../money/unitPrice";
+import { NO_PRICE, type UnitPrice } from "../money/unitPrice";
 import type { Money, Quantity } from "../money/units";
 import { takeBackDeliveredPrices } from "../prices/purchasePrices";
 import { packsOf, withPacksRead, type Pack, type PacksUnread } from "../products/model";
 import { refuse } from "../refusal";
 import type { BatchKind } from "./model";
 import { reverseMovements } from "./movements";
+import { valueOfDifference } from "./value";
 
 /** A stock entry, transfer, count or adjustment. */
 export interface Batch {
@@ -57,7 +58,7 @@ export interface BatchMovement {
 }
 
 export const movementValue = (movement: BatchMovement): Money =>
-  movement.worth ?? worth(movement.qty, movement.unitCost ?? NO_PRICE);
+  movement.worth ?? valueOfDifference(movement.qty, movement.unitCost ?? NO_PRICE);
 
 export interface BatchDetail extends Batch {
   /** As they were made, without the reversals of an undo. A count has each product's difference as it now stands. */

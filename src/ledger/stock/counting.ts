@@ -83,7 +83,7 @@ export const noteCounted = operation(async ({ sql, today }, counting: Counting):
     checkNotNegative(qty, "counted") + (is === "more" ? (line?.counted ?? 0) : 0),
     "counted",
   );
-  checkSigned(worth(counted - inBook, stocked(product(productId)).purchasePrice), "counted");
+  checkSigned(worth(Math.max(0, counted - inBook), stocked(product(productId)).purchasePrice), "counted");
   await forget(sql, counting);
   await insertRow(sql, "open_counts", {
     product_id: productId,

@@ -1,7 +1,9 @@
 import { packed } from "@/database/packed";
+import type { Sql } from "@/database/sql";
 import { query } from "../book";
 import { worth, type UnitPrice } from "../money/unitPrice";
 import { sumOf, type Money, type Quantity } from "../money/units";
+import { valuing } from "./value";
 import { loadWarehouses, type Warehouse } from "./warehouses";
 
 export interface Holding extends Warehouse {
@@ -18,8 +20,7 @@ interface Level {
   price: UnitPrice;
 }
 
-/** The default comes first. */
-export const warehouseHoldings = query(async ({ sql }): Promise<Holding[]> => {
+async function loadHoldings(sql: Sql): Promise<Holding[]> {
   const warehouses = await loadWarehouses(sql);
   const levels = new Map(warehouses.map(({ id }): [number, Level[]] => [id, []]));
   for (const level of await packed<Level>(
@@ -39,4 +40,9 @@ export const warehouseHoldings = query(async ({ sql }): Promise<Holding[]> => {
       value: sumOf(held, ({ qty, price }) => worth(qty, price)),
     };
   });
-});
+}
+
+/** The default comes first. */
+export const warehouseHoldings = query(({ sql }): Promise<Holding[]> =>
+  valuing(sql, () => loadHoldings(sql)),
+);

@@ -1,11 +1,12 @@
 import { packed } from "@/database/packed";
 import { query } from "../book";
-import { worth, type UnitPrice } from "../money/unitPrice";
+import type { UnitPrice } from "../money/unitPrice";
 import { sumOf, type Money } from "../money/units";
 import { PAGE_SIZE, pageOf, type Page } from "../paging";
 import { packsOf, withPacksRead, type Pack, type PacksUnread, type Product } from "../products/model";
 import { rankedQuery } from "../products/ranking";
 import type { Counted } from "./counting";
+import { valueOfDifference } from "./value";
 
 export interface OpenCount {
   warehouseId: number;
@@ -32,7 +33,7 @@ const COUNTED_PRODUCT = `p.id, p.name, p.unit, p.purchase_price AS purchasePrice
 
 /** At purchase price, and below 0 for goods that are missing. */
 export const differenceValue = (line: Counted & { purchasePrice: UnitPrice }): Money =>
-  worth(line.counted - line.expected, line.purchasePrice);
+  valueOfDifference(line.counted - line.expected, line.purchasePrice);
 
 /** The latest first. */
 export const countedSoFar = query(
