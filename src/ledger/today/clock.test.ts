@@ -5,6 +5,7 @@ import { accountDetails } from "../accounts/queries";
 import { businessDetails } from "../business/queries";
 import { addContact } from "../contacts/operations";
 import { addDays } from "../dates/calendar";
+import { repeatingInvoices, repeatInvoice, takeTurns } from "../documents/repeats";
 import { returnInvoiceLines } from "../documents/returns";
 import { recordSale } from "../documents/sale";
 import { clockDoubt, likelyMoves } from "./clock";
@@ -55,4 +56,27 @@ test("nothing is moved to the future, before its invoice, or when it is today th
   for (let day = 1; day <= MOST_DAYS_AHEAD; day++)
     await recordSale({ ...book, today: addDays(TODAY, day) }, { accountId: CASH, lines: linesFor(1) });
   expect(await moving(TODAY)).toBe("tooManyDaysAhead");
+});
+
+test("a repeat that began under a wrong clock moves with its first invoice, and no other does", async () => {
+  const book = await newBook(TODAY);
+  const contactId = await addContact(book, { name: "Ann" });
+  async function repeating(today, date, nextDate) {
+    const { id: invoiceId } = await recordSale(
+      { ...book, today },
+      { contactId, lines: linesFor(5_00), date },
+    );
+    await repeatInvoice(book, { invoiceId, every: "month", nextDate, lastDate: null });
+  }
+  await repeating(TODAY, "2026-03-01", "2026-04-01");
+  const ahead = { ...book, today: "2026-06-01" };
+  const { ready } = await repeatingInvoices(ahead);
+  await takeTurns(ahead, { turns: ready.slice(0, 2), as: "skipped" });
+  await takeTurns(ahead, { turns: ready.slice(2), as: "issued" });
+  await repeating("2031-02-01", "2031-02-01", "2031-03-01");
+  await repeating(TODAY, TODAY, "2026-12-24");
+
+  await mendDates(book, { moves: (await daysAhead(book)).map((from) => ({ from, to: "2026-03-14" })) });
+  const { repeats } = await repeatingInvoices(book);
+  expect(repeats.map(({ nextDate }) => nextDate)).toEqual(["2026-04-14", "2026-07-01", "2026-12-24"]);
 });

@@ -1,8 +1,11 @@
+import { updateRow } from "@/database/rows";
 import { first, type Sql } from "@/database/sql";
 import { recomputeTotals } from "../audit/runningTotals";
 import { operation, query } from "../book";
 import { checkNotFiled } from "../business/filedPeriods";
-import { postingDate, type IsoDate } from "../dates/calendar";
+import { addDays, daysBetween, postingDate, type IsoDate } from "../dates/calendar";
+import { dateAfter } from "../documents/repeatDates";
+import { REPEAT, type Repeat } from "../documents/repeats";
 import { refuse } from "../refusal";
 import type { DayMove } from "./clock";
 
@@ -37,6 +40,31 @@ async function loadDaysAhead(sql: Sql, today: IsoDate): Promise<IsoDate[]> {
 /** The days after today on which something is recorded, in order. */
 export const daysAhead = query(({ sql, today }): Promise<IsoDate[]> => loadDaysAhead(sql, today));
 
+/** More than months differ in length, and less than a week. */
+const DAYS_OF_DRIFT = 4;
+
+/** A repeat that counts its dates from a misdated invoice would wait for the wrong clock's year. */
+async function moveRepeats(sql: Sql, moves: readonly DayMove[]): Promise<void> {
+  const begun = await sql.all<{ repeat: string }>(
+    `SELECT ${REPEAT} AS repeat FROM repeats r
+     WHERE first_date = (SELECT min(issue_date) FROM documents WHERE repeat_id = r.id)`,
+  );
+  for (const { repeat } of begun) {
+    const { id, every, firstDate, lastDate, nextDate, doneEarly } = JSON.parse(repeat) as Repeat;
+    const to = moves.find(({ from }) => from === firstDate)?.to;
+    if (!to) continue;
+    const days = daysBetween(firstDate, to);
+    const turnOf = (date: IsoDate): IsoDate =>
+      dateAfter({ every, firstDate: to }, addDays(date, days - DAYS_OF_DRIFT));
+    await updateRow(sql, "repeats", id, "first_date, last_date, next_date, done_early", [
+      to,
+      lastDate && addDays(lastDate, days),
+      turnOf(nextDate),
+      JSON.stringify(doneEarly.map(turnOf)),
+    ]);
+  }
+}
+
 /**
  * Moves all that a wrong clock dated after today to the days on which it happened. Documents keep their numbers, and
  * no balance changes, so no count takes anything up.
@@ -50,6 +78,7 @@ export const mendDates = operation(
       if (!ahead.includes(from)) refuse("notFound");
       for (const day of [from, postingDate(to, today)]) await checkNotFiled(writing, day);
     }
+    await moveRepeats(sql, moves);
     for (const [table, date, following] of DATES) {
       const shifted = `, ${following} = date(${following}, (julianday(move.value ->> 'to') - julianday(${date})) || ' days')`;
       await sql.run(
