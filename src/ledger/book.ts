@@ -28,6 +28,8 @@ type Finish<Item> = (writing: Writing, items: Item[]) => Promise<void>;
 
 export interface Writing extends Reading, Pick<Book, "countOrder" | "mindsCash"> {
   business: Terms;
+  /** It says again what happened earlier, so today's date does not mean that it happens now. */
+  isCorrection?: boolean;
   /** Calls `finish` once at the end of the operation, with all the items that its steps have given for it. */
   beforeCommit<Item>(finish: Finish<Item>, items: readonly Item[]): void;
 }

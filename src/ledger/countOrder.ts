@@ -1,4 +1,5 @@
-import type { CountOrder } from "./book";
+import type { CountOrder, Writing } from "./book";
+import type { IsoDate } from "./dates/calendar";
 import { refuse } from "./refusal";
 
 /** The first count on the day on which something happened, and the first after that day. */
@@ -15,3 +16,7 @@ export function countThatTakesUp({ sameDay, later, name }: CountsAround, order?:
   if (order === undefined) refuse("countedThatDay", { name });
   return order === "before" ? sameDay : later;
 }
+
+/** Goods and money that change hands with today's document come after any count, unless the owner says otherwise. */
+export const happensNow = ({ today, countOrder, isCorrection }: Writing, date: IsoDate): boolean =>
+  date === today && countOrder !== "before" && !isCorrection;

@@ -46,7 +46,7 @@ export async function strikeOut(writing: Writing, document: StoredDocument, date
 }
 
 /** The same operation, for steps that have their own answer about counts. */
-export function answering(writing: Writing, countOrder: CountOrder | undefined): Writing {
+function answering(writing: Writing, countOrder: CountOrder | undefined): Writing {
   if (countOrder === undefined) return writing;
   return {
     ...writing,

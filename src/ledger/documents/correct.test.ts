@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { CASH, linesFor, newBook, refusalOf } from "../../../tests/support/book";
+import { CASH, linesFor, MAIN, newBook, refusalOf } from "../../../tests/support/book";
 import { countAccount } from "../../../tests/support/counts";
 import { addAccount } from "../accounts/operations";
 import { allAccounts } from "../accounts/queries";
@@ -11,7 +11,9 @@ import { productDetail } from "../products/detail";
 import { addProduct } from "../products/operations";
 import { earnings } from "../reports/earnings";
 import { countStock } from "../stock/count";
-import { enterStock } from "../stock/receive";
+import { applyCount, noteCounted } from "../stock/counting";
+import { correctStockEntry, enterStock } from "../stock/receive";
+import { addWarehouse, deleteWarehouse } from "../stock/warehouses";
 import { cancelDocument } from "./cancel";
 import { convertDocument } from "./convert";
 import { correctDocument } from "./correct";
@@ -149,6 +151,54 @@ test("mending a word asks nothing about a count of the same day", async () => {
   expect(await figures(s)).toMatchObject({ stock: 48_000, accounts: [10_00, 0] });
 });
 
+test("goods that a correction adds, or moves to today, are asked about where today's count has them", async () => {
+  const s = await shop();
+  const lines = [{ productId: s.rice, qty: 2000 }];
+  const forgotten = await recordSale(s.book, { contactId: s.ann, lines: linesFor(1_00) });
+  const misdated = await recordSale(s.book, { lines, accountId: CASH, date: day(8) });
+  await countBoth(s, day(9), 46_000, 10_00);
+  for (const correction of [
+    { id: forgotten.id, contactId: s.ann, lines },
+    { id: misdated.id, lines, date: day(9) },
+  ]) {
+    expect(await refusalOf(correctDocument(s.book, correction))).toBe("countedThatDay");
+    await correctDocument({ ...s.book, countOrder: "before" }, correction);
+  }
+  expect(await figures(s)).toMatchObject({
+    stock: 46_000,
+    accounts: [10_00, 0],
+    earnings: [{ stockLost: 0 }],
+  });
+});
+
+test("a delivery note goes with an invoice whose goods are corrected to another pack", async () => {
+  const s = await shop();
+  const sale = { contactId: s.ann, lines: [{ productId: s.rice, qty: 12_000 }] };
+  const { id } = await recordSale(s.book, sale);
+  const note = await convertDocument(s.book, { id });
+  const lines = [{ productId: s.rice, qty: 1000, pack: { name: "Sack", size: 12_000 } }];
+  await correctDocument(s.book, { ...sale, id, lines });
+  expect((await figures(s)).stock).toBe(38_000);
+  expect((await documentView(s.book, note.id)).status).toBe("cancelled");
+});
+
+test("a correction leaves the goods in their own warehouse, also when that has been deleted", async () => {
+  const s = await shop();
+  const { book, rice: productId } = s;
+  const warehouseId = await addWarehouse(book, "Van");
+  const lines = [{ productId, qty: 5000 }];
+  const { batchId } = await enterStock(book, { warehouseId, lines });
+  let sale = await recordSale(book, { warehouseId, lines, accountId: CASH });
+  sale = await correctDocument(book, { id: sale.id, lines });
+  // A form cannot offer a deleted warehouse, and gives the default.
+  await deleteWarehouse(book, warehouseId);
+  await correctDocument(book, { id: sale.id, warehouseId: MAIN, lines });
+  await deleteWarehouse(book, warehouseId);
+  await correctStockEntry(book, { batchId, warehouseId: MAIN, lines });
+  expect((await productDetail(book, productId)).levels.map(({ qty }) => qty)).toEqual([50_000, 0]);
+  await figures(s);
+});
+
 test("the copy takes the old one's place in its chain", async () => {
   const s = await shop();
   const { book, rice, ann, bob } = s;
@@ -249,4 +299,19 @@ test.each([
   expect(after).toMatchObject({ stock, accounts: [cash, 0] });
   // A shortage of cash is an expense.
   expect(after.earnings[0].expenses).toBe(cash === 0 ? 10_00 : 0);
+});
+
+test("an unfinished count is asked about too, so goods that come back after it stay in stock", async () => {
+  const s = await shop();
+  const { book, rice: productId } = s;
+  const { id } = await recordSale(book, { lines: [{ productId, qty: 2000 }], accountId: CASH, date: day(3) });
+  await noteCounted({ ...book, today: day(5) }, { productId, warehouseId: MAIN, qty: 48_000, is: "all" });
+  expect(await countsSince(book, id)).toEqual([{ of: "goods", name: "Rice", date: day(5) }]);
+  await cancelDocument(book, {
+    id,
+    refundAsPaid: true,
+    countOrders: { goods: "afterAll", money: "afterAll" },
+  });
+  await applyCount(book, MAIN);
+  expect((await figures(s)).stock).toBe(50_000);
 });

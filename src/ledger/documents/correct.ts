@@ -1,5 +1,5 @@
 import type { Sql } from "@/database/sql";
-import { operation, type Writing } from "../book";
+import { operation } from "../book";
 import { findEntry } from "../debts/entries";
 import { settle, withdrawEntry } from "../debts/settle";
 import { sumOf, type Money } from "../money/units";
@@ -7,7 +7,8 @@ import type { Payment } from "../payments/model";
 import { correctDeliveredPrices } from "../prices/mistyped";
 import { takeBackDeliveredPrices } from "../prices/purchasePrices";
 import { refuse } from "../refusal";
-import { answering, checkCancellable, strikeOut } from "./cancel";
+import { warehouseOfCopy } from "../stock/warehouses";
+import { checkCancellable, strikeOut } from "./cancel";
 import { compose, type DocumentContent } from "./compose";
 import { issue, type Issued } from "./issue";
 import { unitsOf, type DocumentLine, type LedgerDocument, type PricedDocument } from "./model";
@@ -27,7 +28,7 @@ export const canBeCorrected = ({ state, type, movesStock }: LedgerDocument): boo
   state === "issued" && (type === "invoice" || (type === "delivery" && movesStock === 1));
 
 /** Payments that come to `total`. The last one made gives or takes the difference. */
-export function stretchedTo<Paid extends Tender>(payments: readonly Paid[], total: Money): Paid[] {
+function stretchedTo<Paid extends Tender>(payments: readonly Paid[], total: Money): Paid[] {
   let left = total;
   return payments.map((payment, at) => {
     const amount = at === payments.length - 1 ? left : Math.min(payment.amount, left);
@@ -37,7 +38,8 @@ export function stretchedTo<Paid extends Tender>(payments: readonly Paid[], tota
 }
 
 /** Cancels an invoice or a delivery note and issues its mended copy, which takes its place and its payments. */
-export async function correct(writing: Writing, correction: Correction): Promise<Issued> {
+export const correctDocument = operation(async (given, correction: Correction): Promise<Issued> => {
+  const writing = { ...given, isCorrection: true };
   const { sql } = writing;
   const old = await loadWithLines(sql, correction.id);
   if (!canBeCorrected(old)) refuse("notCorrectable");
@@ -45,7 +47,8 @@ export async function correct(writing: Writing, correction: Correction): Promise
   if (old.contactId !== null && !correction.contactId) refuse("contactRequired", { field: "contactId" });
 
   const paid = await ownPaymentsOf(sql, old.id);
-  const content = { ...correction, date: correction.date ?? old.issueDate, tenders: paid };
+  const warehouseId = await warehouseOfCopy(sql, old.warehouseId, correction.warehouseId);
+  const content = { ...correction, warehouseId, date: correction.date ?? old.issueDate, tenders: paid };
   const { document, references } = await compose(writing, old, content, old);
   const draft = await insertDraft(sql, await inPlaceOf(sql, old, document));
   const isWalkIn = draft.contactId === null;
@@ -55,10 +58,6 @@ export async function correct(writing: Writing, correction: Correction): Promise
 
   const isSameDeal = draft.contactId === old.contactId && draft.issueDate === old.issueDate;
   const stays = (_: Payment, at: number): boolean => isSameDeal && due[at]?.amount === paid[at]?.amount;
-  const movesTheSame = draft.issueDate === old.issueDate && goodsOf(draft) === goodsOf(old);
-  // No count is touched by what does not change, so there is nothing to ask about it.
-  const staysAsCounted = movesTheSame && paid.every(stays);
-  const mending = answering(writing, staysAsCounted ? "afterAll" : undefined);
 
   await sql.run("UPDATE payments SET document_id = ? WHERE id IN (SELECT value FROM json_each(?))", [
     draft.id,
@@ -70,16 +69,16 @@ export async function correct(writing: Writing, correction: Correction): Promise
       draft.id,
       old.id,
     ]);
-  await strikeOut(mending, old, old.issueDate);
+  await strikeOut(writing, old, old.issueDate);
   takeBackDeliveredPrices(writing, { documentId: old.id });
   const entry = await findEntry(sql, "document_id", old.id);
   const settledBy = entry ? await withdrawEntry(sql, entry.id) : [];
   await voidOwnPayments(
-    mending,
+    writing,
     paid.filter((payment, at) => !stays(payment, at)),
   );
 
-  const issued = await issue(mending, draft, {
+  const issued = await issue(writing, draft, {
     tenders: due.filter((payment, at) => !stays(payment, at)),
     accountOf: references.accountOf,
     againstEntryIds: settledBy.map(({ id }) => id),
@@ -89,13 +88,11 @@ export async function correct(writing: Writing, correction: Correction): Promise
   await noteProgress(sql, draft.id);
   if (old.contactId !== null) await settle(sql, { contactId: old.contactId, side: old.side });
   return issued;
-}
-
-export const correctDocument = operation(correct);
+});
 
 /** What each line takes from which warehouse, in a form that can be compared. */
 const linesOf = ({ warehouseId, lines }: Pick<PricedDocument, "warehouseId" | "lines">): string =>
-  JSON.stringify([warehouseId, lines.map((line) => [line.productId, unitsOf(line)])]);
+  JSON.stringify([warehouseId, lines.map(({ productId, qty, packSize }) => [productId, qty, packSize])]);
 
 /** Likewise for its goods alone, each with its position. */
 const goodsOf = ({ warehouseId, lines }: PricedDocument): string =>

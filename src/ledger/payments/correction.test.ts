@@ -1,7 +1,8 @@
 import { expect, test } from "vitest";
-import { CASH, linesFor, newBook } from "../../../tests/support/book";
-import { closingSummary } from "../../../tests/support/counts";
+import { CASH, linesFor, newBook, refusalOf } from "../../../tests/support/book";
+import { closingSummary, countAccount } from "../../../tests/support/counts";
 import { addAccount } from "../accounts/operations";
+import { accountDetails } from "../accounts/queries";
 import { auditBooks } from "../audit/audit";
 import { addContact } from "../contacts/operations";
 import { recordSale } from "../documents/sale";
@@ -20,4 +21,16 @@ test.each([
   await correctPayment(book, { id: 1, contactId, accountId, direction: "in", amount: 30_00, ...change });
   expect((await closingSummary(book, { accountId, date: book.today })).lines).toMatchObject(lines);
   expect(await auditBooks(book)).toEqual([]);
+});
+
+test("moving a sale's own payment to an account that was checked today asks which came first", async () => {
+  const book = await newBook();
+  const contactId = await addContact(book, { name: "Ann" });
+  const accountId = await addAccount(book, { name: "Bank", kind: "bank" });
+  await recordSale(book, { contactId, accountId: CASH, lines: linesFor(30_00) });
+  await countAccount(book, { accountId, counted: 30_00 });
+  const correction = { id: 1, contactId, accountId, direction: "in", amount: 30_00 };
+  expect(await refusalOf(correctPayment(book, correction))).toBe("countedThatDay");
+  await correctPayment({ ...book, countOrder: "before" }, correction);
+  expect((await accountDetails(book, accountId)).balance).toBe(30_00);
 });

@@ -150,7 +150,7 @@ export const correctPayment = operation(
     const refundIds = settled.filter(({ kind }) => kind === "payment").map((refund) => refund.id);
     await withdrawPayment(writing, id);
     const replaced = { ...(await loadPayment(sql, id)), jobId: entry?.jobId ?? null, refundIds };
-    const paymentId = await enterPayment(writing, corrected, replaced);
+    const paymentId = await enterPayment({ ...writing, isCorrection: true }, corrected, replaced);
     if (entry) await settle(sql, entry);
     return paymentId;
   },

@@ -1,5 +1,6 @@
 import { noteMoneyMoved } from "../accounts/moved";
 import type { Writing } from "../book";
+import { happensNow } from "../countOrder";
 import type { NewEntry } from "../debts/entries";
 import type { Currency } from "../money/currency";
 import { notArchived, type AccountRef } from "../references";
@@ -17,9 +18,12 @@ export async function insertPayments(
   for (const payment of payments) {
     const { account, date, documentId } = payment;
     notArchived(account);
-    // Money that comes with today's document is changing hands now, which is after any count unless the owner says so.
-    const happensNow = documentId !== undefined && date === writing.today && writing.countOrder !== "before";
-    noteMoneyMoved(writing, { accountId: account.id, date, change: effectOf(payment), happensNow });
+    noteMoneyMoved(writing, {
+      accountId: account.id,
+      date,
+      change: effectOf(payment),
+      happensNow: documentId !== undefined && happensNow(writing, date),
+    });
   }
   const ids = await storePayments(writing.sql, payments);
   return payments.map((payment, at) => ({ ...payment, id: ids[at] as number }));

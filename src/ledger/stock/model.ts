@@ -17,3 +17,6 @@ export interface StockChange {
 export function stocked(product: PricedProduct): PricedProduct {
   return product.kind === "service" ? refuse("serviceHasNoStock", { name: product.name }) : product;
 }
+
+/** For `stock_counts c`. Undoing its differences takes a count back. */
+export const STOCK_COUNT_STANDS = "(SELECT undone FROM stock_batches WHERE id = c.batch_id) IS NOT 1";

@@ -1,6 +1,7 @@
 import { one, type Flag } from "@/database/sql";
 import type { Writing } from "../book";
 import { recost } from "../costs/recost";
+import { happensNow } from "../countOrder";
 import type { IsoDate } from "../dates/calendar";
 import type { DeliveryId } from "../prices/purchasePrices";
 import type { StockChange } from "./model";
@@ -31,7 +32,7 @@ export async function moveStock(
   movements: readonly NewMovement[],
 ): Promise<void> {
   if (movements.length === 0) return;
-  const { sql, today, countOrder } = writing;
+  const { sql, countOrder } = writing;
   const { reason, withCustomer, happenedOn: date = cause.date, costsFrom: since = date } = cause;
   const productIds = [...new Set(movements.map(({ productId }) => productId))];
   const warehouseIds = [...new Set(movements.map(({ warehouseId }) => warehouseId))];
@@ -43,8 +44,8 @@ export async function moveStock(
   if (met.deleted) await bringBackWarehouses(sql, warehouseIds);
   await insertMovements(sql, cause, movements);
 
-  const happensNow = withCustomer && date === today && countOrder !== "before";
-  if (!happensNow && !cause.counted && countOrder !== "afterAll") {
+  const isAfterCounts = withCustomer && happensNow(writing, date);
+  if (!isAfterCounts && !cause.counted && countOrder !== "afterAll") {
     writing.beforeCommit(
       takeUpInCounts,
       movements.map((movement) => ({ ...movement, date })),

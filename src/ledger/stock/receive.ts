@@ -18,6 +18,7 @@ import { loadBatch, reverseBatch } from "./batches";
 import { stocked } from "./model";
 import { moveTogether } from "./movements";
 import { draftAgainstOrder, type ForOrder } from "./orders";
+import { warehouseOfCopy } from "./warehouses";
 
 export interface ReceivedLine extends Omit<LineInput, "unitPrice"> {
   /** Of one pack or unit, by default the purchase price. With an invoice or an order it is required. */
@@ -69,12 +70,8 @@ async function followCosts(
 }
 
 /** A correction may keep goods and a supplier that have been archived since. */
-export async function receiveStock(
-  writing: Writing,
-  stockEntry: StockEntry,
-  isCorrection: boolean = false,
-): Promise<Received> {
-  const { sql, today, business } = writing;
+export async function receiveStock(writing: Writing, stockEntry: StockEntry): Promise<Received> {
+  const { sql, today, business, isCorrection } = writing;
   const { supplierId: contactId, note, invoice, order } = stockEntry;
   checkLineCount(stockEntry.lines);
   const { contact, warehouseId, product } = await lookUp(sql, { ...stockEntry, contactId });
@@ -123,16 +120,17 @@ export async function receiveStock(
   return { batchId };
 }
 
-export const enterStock = operation((writing, stockEntry: StockEntry) => receiveStock(writing, stockEntry));
+export const enterStock = operation(receiveStock);
 
 /** Undoes a stock entry and makes its mended copy, by default on the same day and in the same warehouse. */
 export const correctStockEntry = operation(
   async (writing, { batchId, ...mended }: StockEntry & { batchId: number }): Promise<Received> => {
     const { kind, ...old } = await loadBatch(writing.sql, batchId);
     if (kind !== "entry") refuse("notFound");
+    const warehouseId = await warehouseOfCopy(writing.sql, old.warehouseId, mended.warehouseId);
     await reverseBatch(writing, batchId);
-    const { date = old.date, warehouseId = old.warehouseId } = mended;
-    const received = await receiveStock(writing, { ...mended, date, warehouseId }, true);
+    const copy = { ...mended, date: mended.date ?? old.date, warehouseId };
+    const received = await receiveStock({ ...writing, isCorrection: true }, copy);
     await correctDeliveredPrices(writing, { batchId }, deliveryOf(received));
     return received;
   },

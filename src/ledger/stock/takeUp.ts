@@ -7,7 +7,7 @@ import { countThatTakesUp, type CountsAround } from "../countOrder";
 import type { IsoDate } from "../dates/calendar";
 import type { UnitPrice } from "../money/unitPrice";
 import type { Quantity } from "../money/units";
-import type { StockChange } from "./model";
+import { STOCK_COUNT_STANDS, type StockChange } from "./model";
 import { insertBatch, insertMovements } from "./store";
 
 export interface DatedChange extends StockChange {
@@ -19,7 +19,7 @@ const SHELF = "c.product_id = productId AND c.warehouse_id = warehouseId";
 /** An unfinished count is later than every applied one. Its id is given below 0, to tell the two apart. */
 const firstCount = (when: string): string => `coalesce(
   (SELECT c.id FROM stock_counts c WHERE ${SHELF} AND c.date ${when} day AND c.date <= $today
-     AND (SELECT undone FROM stock_batches WHERE id = c.batch_id) IS NOT 1 ORDER BY c.date, c.id LIMIT 1),
+     AND ${STOCK_COUNT_STANDS} ORDER BY c.date, c.id LIMIT 1),
   (SELECT -c.id FROM open_counts c WHERE ${SHELF} AND min(c.date, $today) ${when} day))`;
 
 /** For `beforeCommit`: a count that came after these changes takes them up, so that the stock stays as counted. */

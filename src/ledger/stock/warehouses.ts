@@ -57,6 +57,14 @@ export async function bringBackWarehouses(sql: Sql, ids: readonly number[]): Pro
   }
 }
 
+/** Where a correction's goods are. A form cannot offer a deleted warehouse, so there the default stands for its own. */
+export async function warehouseOfCopy(sql: Sql, ownId: number, chosenId: number = ownId): Promise<number> {
+  const offered = await loadWarehouses(sql);
+  if (offered.some(({ id, isDefault }) => id === ownId || (id === chosenId && !isDefault))) return chosenId;
+  await bringBackWarehouses(sql, [ownId]);
+  return ownId;
+}
+
 export const renameWarehouse = operation(
   async ({ sql }, { id, name }: { id: number; name: string }): Promise<void> => {
     await loadWarehouse(sql, id);
