@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { CASH, newBook, refusalOf } from "../../../tests/support/book";
 import { cancelDocument } from "../documents/cancel";
 import { recordSale } from "../documents/sale";
-import { bestSellers } from "../products/bestSellers";
+import { offeredProducts } from "../picking/offered";
 import { productProfit } from "../products/detail";
 import { addProduct } from "../products/operations";
 import { profitByProduct } from "./profit";
@@ -17,7 +17,7 @@ test("every sale and cancellation shows at once in a product's figures, however 
     const figures = { qty: units * 1000, revenue: units * 300 };
     expect(await productProfit(shop, { id, since: null })).toMatchObject(figures);
     expect((await profitByProduct(shop, ALL_TIME)).rows).toMatchObject(units ? [figures] : []);
-    expect((await bestSellers(shop))[0].name).toBe(units ? "Tea" : "Apples");
+    expect((await offeredProducts(shop, { first: "bestSellers" })).rows[0].name).toBe(units ? "Tea" : "Apples");
   }
   const sales = [];
   while (sales.length < 40) {

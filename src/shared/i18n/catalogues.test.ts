@@ -46,7 +46,7 @@ test("the source uses every English key", () => {
   const isUsed = (key) =>
     used.has(key.replace(PLURAL, "")) ||
     key.startsWith("import.headings.") ||
-    key === "native.cameraPermission";
+    ["native.cameraPermission", "native.faceIdPermission"].includes(key);
   expect([...english.keys()].filter((key) => !isUsed(key))).toEqual([]);
 });
 
