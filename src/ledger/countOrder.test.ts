@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { CASH, linesFor, MAIN, newBook, refusalOf } from "../../tests/support/book";
-import { countAccount } from "../../tests/support/counts";
+import { countAccount, countStock } from "../../tests/support/counts";
 import { addAccount, updateAccount } from "./accounts/operations";
 import { accountFlow } from "./accounts/period";
 import { transferMoney } from "./accounts/transfer";
@@ -14,7 +14,6 @@ import { addProduct, updateProduct } from "./products/operations";
 import { earnings } from "./reports/earnings";
 import { adjustStock } from "./stock/adjust";
 import { undoBatch } from "./stock/batches";
-import { countStock } from "./stock/count";
 import { enterStock } from "./stock/receive";
 import { transferStock } from "./stock/transfer";
 import { addWarehouse } from "./stock/warehouses";

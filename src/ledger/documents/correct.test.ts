@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { CASH, linesFor, MAIN, newBook, refusalOf } from "../../../tests/support/book";
-import { countAccount } from "../../../tests/support/counts";
+import { countAccount, countStock } from "../../../tests/support/counts";
 import { addAccount } from "../accounts/operations";
 import { allAccounts } from "../accounts/queries";
 import { auditBooks } from "../audit/audit";
@@ -10,7 +10,6 @@ import { recordPayment } from "../payments/operations";
 import { productDetail } from "../products/detail";
 import { addProduct } from "../products/operations";
 import { earnings } from "../reports/earnings";
-import { countStock } from "../stock/count";
 import { applyCount, noteCounted } from "../stock/counting";
 import { correctStockEntry, enterStock } from "../stock/receive";
 import { addWarehouse, deleteWarehouse } from "../stock/warehouses";

@@ -2,9 +2,7 @@ import { first } from "@/database/sql";
 import { query } from "../book";
 import type { OneSide } from "../debts/entries";
 import type { LedgerDocument, StoredDocument } from "./model";
-import { loadDocument, loadWithLines } from "./store";
-
-export const documentById = query(({ sql }, id: number): Promise<LedgerDocument> => loadDocument(sql, id));
+import { loadWithLines } from "./store";
 
 /** The contact's latest order or invoice on that side, for "Same as last time". */
 export const lastOrderOf = query(

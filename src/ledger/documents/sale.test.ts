@@ -11,8 +11,8 @@ import { addProduct, archiveProduct, deleteProduct } from "../products/operation
 import { todayFigures } from "../today/queries";
 import { keepWork, keptWork } from "../work/unfinished";
 import { cancelDocument } from "./cancel";
-import { documentById } from "./queries";
 import { recordSale } from "./sale";
+import { documentView } from "./view";
 
 let book, rice, ann;
 const twoRice = () => [{ productId: rice, qty: 2000 }];
@@ -28,7 +28,7 @@ beforeEach(async () => {
 test("a cash sale moves stock and money, and is paid", async () => {
   const sale = await recordSale(book, { accountId: CASH, lines: twoRice() });
   expect(sale).toMatchObject({ number: "INV-2026-0001", total: 24_000 });
-  expect([await stock(), await cash(), (await documentById(book, sale.id)).status]).toEqual([
+  expect([await stock(), await cash(), (await documentView(book, sale.id)).status]).toEqual([
     8000,
     24_000,
     "paid",
@@ -40,7 +40,7 @@ test("a cash sale moves stock and money, and is paid", async () => {
 
 test("a part-paid sale leaves the rest owed by the customer's terms", async () => {
   const { id } = await recordSale(book, { contactId: ann, accountId: CASH, paid: 4000, lines: twoRice() });
-  expect(await documentById(book, id)).toMatchObject({ open: 20_000, dueDate: "2026-02-14" });
+  expect(await documentView(book, id)).toMatchObject({ open: 20_000, dueDate: "2026-02-14" });
   expect((await contactById(book, ann)).receivable).toBe(20_000);
   expect((await todayFigures({ ...book, today: "2026-02-14" })).receivables[0].overdue).toBe(0);
   expect((await todayFigures({ ...book, today: "2026-02-15" })).receivables[0]).toMatchObject({
@@ -52,7 +52,7 @@ test("a part-paid sale leaves the rest owed by the customer's terms", async () =
 test("a sale's own payment settles that sale, not an older one", async () => {
   const older = await recordSale(book, { contactId: ann, lines: linesFor(500) });
   const newer = await recordSale(book, { contactId: ann, accountId: CASH, lines: linesFor(300) });
-  expect([(await documentById(book, older.id)).open, (await documentById(book, newer.id)).open]).toEqual([
+  expect([(await documentView(book, older.id)).open, (await documentView(book, newer.id)).open]).toEqual([
     500, 0,
   ]);
 });

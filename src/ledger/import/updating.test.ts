@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 import { newBook, refusalOf } from "../../../tests/support/book";
+import { countStock } from "../../../tests/support/counts";
 import { auditBooks } from "../audit/audit";
 import { addContact } from "../contacts/operations";
 import { contactById } from "../contacts/search";
@@ -9,7 +10,6 @@ import { recordPayment } from "../payments/operations";
 import { savePriceList } from "../prices/lists";
 import { addProduct, updateProduct } from "../products/operations";
 import { listProducts } from "../products/list";
-import { countStock } from "../stock/count";
 import { noteCounted } from "../stock/counting";
 import { existingRecords } from "./existing";
 import { importContacts, importProducts } from "./operations";

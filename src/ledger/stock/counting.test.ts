@@ -11,10 +11,10 @@ import { auditBooks } from "../audit/audit";
 import { operation } from "../book";
 import { addDays } from "../dates/calendar";
 import { recordSale } from "../documents/sale";
+import { importProducts } from "../import/operations";
 import { listProducts } from "../products/list";
 import { addProduct, insertProducts } from "../products/operations";
 import { undoBatch } from "./batches";
-import { countStock } from "./count";
 import { applyCount, discardCount, likelyNumbers, noteCounted, shelfState } from "./counting";
 import { countDifferences, openCounts } from "./openCounts";
 import { correctStockEntry, enterStock } from "./receive";
@@ -102,10 +102,10 @@ test("each warehouse has its own count, and is not deleted while it has one", as
   expect(await refusalOf(applyCount(book, MAIN))).toBe("nothingCounted");
 });
 
-test("a newer count of a product replaces what an unfinished one had of it", async () => {
-  const { book, productId, count } = await shopWithTen();
+test("an imported count of a product replaces what an unfinished one had of it", async () => {
+  const { book, count } = await shopWithTen();
   await count(9);
-  await countStock(book, { lines: [{ productId, counted: 8000 }] });
+  await importProducts(book, { items: [{ name: "Flour", stock: 8000 }], update: ["stock"] });
   expect(await openCounts(book)).toEqual([]);
 });
 

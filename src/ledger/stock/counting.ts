@@ -128,7 +128,7 @@ export const applyCount = operation(async (writing, warehouseId: number): Promis
   const batchIds: (number | null)[] = [];
   for (const date of new Set(lines.map(({ day }) => day))) {
     const differences = lines.filter(({ day }) => day === date).map((line) => ({ ...line, warehouseId }));
-    batchIds.push(await recordCount(writing, differences, null, date));
+    batchIds.push(await recordCount(writing, differences, date));
   }
   return batchIds.filter((id) => id !== null);
 });

@@ -1,5 +1,6 @@
 import { afterEach, describe, expect, test } from "vitest";
 import { CASH, MAIN, newBook, refusalOf } from "../../../tests/support/book";
+import { countStock } from "../../../tests/support/counts";
 import { accountDetails } from "../accounts/queries";
 import { auditBooks } from "../audit/audit";
 import { addContact } from "../contacts/operations";
@@ -18,7 +19,6 @@ import { productDetail, productProfit } from "../products/detail";
 import { addProduct, archiveProduct, updateProduct } from "../products/operations";
 import { earnings } from "../reports/earnings";
 import { batchDetail, undoBatch } from "./batches";
-import { countStock } from "./count";
 import { lowStock } from "./low";
 import { awaitedOrders, orderToReceive } from "./orders";
 import { correctStockEntry, enterStock } from "./receive";

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { CASH, linesFor, MAIN, newBook, refusalOf } from "../../../tests/support/book";
+import { countStock } from "../../../tests/support/counts";
 import { allRows } from "../../../tests/support/pages";
 import { auditBooks } from "../audit/audit";
 import { addContact } from "../contacts/operations";
@@ -14,7 +15,6 @@ import { deadStock } from "../reports/inventory";
 import { profitByProduct } from "../reports/profit";
 import { adjustStock } from "./adjust";
 import { batchDetail, undoBatch } from "./batches";
-import { countStock } from "./count";
 import { movementsOf } from "./history";
 import { warehouseHoldings } from "./holdings";
 import { stockLog } from "./log";

@@ -1,6 +1,5 @@
 import { ADJUSTMENT_REASONS, adjustStock } from "@/ledger/stock/adjust";
 import { undoBatch } from "@/ledger/stock/batches";
-import { countStock } from "@/ledger/stock/count";
 import { applyCount, discardCount, forgetCounted, noteCounted } from "@/ledger/stock/counting";
 import { correctStockEntry, enterStock } from "@/ledger/stock/receive";
 import { transferStock } from "@/ledger/stock/transfer";
@@ -96,16 +95,12 @@ export const STOCK = [
     date: w.date(),
   })),
   move(undoBatch, 2, (w) => w.id("stock_batches", "NOT undone")),
-  move(countStock, 4, async (w) => ({
-    warehouseId: await w.warehouse(),
-    lines: (await w.stockLines()).map(({ productId, qty }) => ({ productId, counted: qty })),
-  })),
-  move(noteCounted, 4, async (w) => ({
+  move(noteCounted, 6, async (w) => ({
     ...(await shelf(w)),
     qty: w.qty(),
     is: w.dice.pick(["all", "all", "more", "soFar"] as const),
   })),
   move(forgetCounted, 1, shelf),
   move(discardCount, 1, (w) => w.warehouse()),
-  move(applyCount, 2, (w) => w.id("warehouses", "id IN (SELECT warehouse_id FROM open_counts)")),
+  move(applyCount, 4, (w) => w.id("warehouses", "id IN (SELECT warehouse_id FROM open_counts)")),
 ];

@@ -1,7 +1,8 @@
 import { refuse } from "@/ledger/refusal";
-import { countStock } from "@/ledger/stock/count";
+import { applyCount, noteCounted } from "@/ledger/stock/counting";
 import { enterStock } from "@/ledger/stock/receive";
 import { transferStock } from "@/ledger/stock/transfer";
+import { allWarehouses } from "@/ledger/stock/warehouses";
 import { priceIn, qty } from "../session";
 import type { Steps } from "../step";
 
@@ -33,9 +34,11 @@ export const STOCK_STEPS: Steps = {
       date: step.date,
       lines: [{ productId: session.products.of(step.product ?? ""), qty: qty(step.qty) }],
     }),
-  count: (session, step) =>
-    session.save(countStock, {
-      warehouseId: session.warehouses.optional(step.warehouse),
-      lines: [{ productId: session.products.of(step.product ?? ""), counted: qty(step.qty) }],
-    }),
+  async count(session, step) {
+    const warehouseId =
+      session.warehouses.optional(step.warehouse) ?? (await allWarehouses(session.book))[0]?.id ?? 0;
+    const productId = session.products.of(step.product ?? "");
+    await session.save(noteCounted, { productId, warehouseId, qty: qty(step.qty), is: "all" });
+    await session.save(applyCount, warehouseId);
+  },
 };
