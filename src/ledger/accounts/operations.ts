@@ -6,8 +6,7 @@ import { checkCurrency, type Currency } from "../money/currency";
 import { checkSigned, type Money } from "../money/units";
 import { notArchived } from "../references";
 import { refuse } from "../refusal";
-import { requiredName } from "../text/fields";
-import { fold } from "../text/search";
+import { freeName } from "../text/fields";
 import type { AccountKind } from "./model";
 import { noteMoneyMoved } from "./moved";
 import { loadAccount } from "./queries";
@@ -20,21 +19,18 @@ export interface AccountFields {
 }
 
 /** Accounts in one currency are offered side by side, so their names must differ. */
-async function freeName(sql: Sql, typed: string, currency: Currency, ownId: number | null): Promise<string> {
-  const name = requiredName(typed);
+async function checkName(sql: Sql, typed: string, currency: Currency, ownId: number | null): Promise<string> {
   const others = await sql.all<{ name: string }>(
     "SELECT name FROM accounts WHERE currency = ? AND id IS NOT ?",
     [currency, ownId],
   );
-  return others.some((other) => fold(other.name) === fold(name))
-    ? refuse("nameTaken", { field: "name", name })
-    : name;
+  return freeName(typed, others);
 }
 
 export const addAccount = operation(async ({ sql, business }, fields: AccountFields): Promise<number> => {
   const currency = checkCurrency(fields.currency ?? business.baseCurrency);
   return insertRow(sql, "accounts", {
-    name: await freeName(sql, fields.name, currency, null),
+    name: await checkName(sql, fields.name, currency, null),
     kind: fields.kind,
     currency,
     opening_balance: checkSigned(fields.openingBalance ?? 0, "openingBalance"),
@@ -54,7 +50,7 @@ export const updateAccount = operation(
       await sql.run("DELETE FROM account_counts WHERE account_id = ?", [id]);
     }
     await updateRow(sql, "accounts", id, "name, kind, currency, opening_balance", [
-      await freeName(sql, next.name, next.currency, id),
+      await checkName(sql, next.name, next.currency, id),
       next.kind,
       checkCurrency(next.currency),
       checkSigned(next.openingBalance, "openingBalance"),

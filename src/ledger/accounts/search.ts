@@ -2,7 +2,7 @@ import type { Sql, SqlValue } from "@/database/sql";
 import type { IsoDate, Period } from "../dates/calendar";
 import { currencyDigits } from "../money/currency";
 import type { Money } from "../money/units";
-import { Refusal } from "../refusal";
+import { unlessRefused } from "../refusal";
 import { fold, searchWords } from "../text/search";
 import { parseTypedNumber } from "../text/typedNumber";
 import { DOCUMENT_NUMBER, OTHER_ACCOUNT_NAME } from "./lines";
@@ -18,14 +18,8 @@ export interface PaymentSearch {
   decimalSign: Parameters<typeof parseTypedNumber>[2];
 }
 
-function amountIn(word: string, account: Account, { decimalSign }: PaymentSearch): Money | null {
-  try {
-    return Math.abs(parseTypedNumber(word, currencyDigits(account.currency), decimalSign));
-  } catch (error) {
-    if (error instanceof Refusal) return null;
-    throw error;
-  }
-}
+const amountIn = (word: string, account: Account, { decimalSign }: PaymentSearch): Money | null =>
+  unlessRefused(() => Math.abs(parseTypedNumber(word, currencyDigits(account.currency), decimalSign)));
 
 /**
  * A condition on `payments m`: each word is in its note, category, purpose, contact, number or other account, or

@@ -1,5 +1,6 @@
 import { IS_SPENT_OR_BACK } from "@/database/schema/accounts";
 import { query } from "../book";
+import { BASE_CURRENCY } from "../business/model";
 import type { Period } from "../dates/calendar";
 import type { Currency } from "../money/currency";
 import { sumOf, type Money } from "../money/units";
@@ -37,7 +38,7 @@ export const spending = query(async ({ sql }, { from, to }: Period): Promise<Spe
      WHERE ${IS_SPENT_OR_BACK} AND m.date BETWEEN ? AND ? AND NOT m.voided AND m.kind <> 'transfer'
        AND (m.kind <> 'givenBack' OR ${CAME_BACK})
      GROUP BY 1, 2, 3 HAVING sum(iif(${CAME_BACK}, -m.amount, m.amount)) > 0
-     ORDER BY m.currency <> (SELECT base_currency FROM business), 1, 4 DESC, 2, 3`,
+     ORDER BY m.currency <> ${BASE_CURRENCY}, 1, 4 DESC, 2, 3`,
     [from, to],
   );
   return [...new Set(rows.map(({ currency }) => currency))].map((currency) => {

@@ -72,3 +72,5 @@ export const BUSINESS_COLUMNS = `${COMMON_COLUMNS}, ${TRADE_COLUMNS}, ${LAST_REC
   low_stock_alerts AS lowStockAlerts, address, phone, email, tax_number AS taxNumber, tax_name AS taxName,
   payment_details AS paymentDetails, payment_term_days AS paymentTermDays, last_backup_on AS lastBackupOn,
   (SELECT json_group_object(preferences.name, json(value)) FROM preferences) AS preferences`;
+
+export const BASE_CURRENCY = "(SELECT base_currency FROM business)";

@@ -1,5 +1,6 @@
 import { flag, type Flag } from "@/database/sql";
 import { query } from "../book";
+import { BASE_CURRENCY } from "../business/model";
 import { heldOn } from "../debts/entries";
 import { daysLateOf } from "../debts/open";
 import type { Currency } from "../money/currency";
@@ -45,11 +46,7 @@ function sortKeys(sort: ContactSort, side: Side): string[] {
   const balance = balanceOn(side);
   const leading = {
     name: [],
-    amount: [
-      `${balance} <= 0`,
-      "iif(c.currency = (SELECT base_currency FROM business), '', c.currency)",
-      `-abs(${balance})`,
-    ],
+    amount: [`${balance} <= 0`, `iif(c.currency = ${BASE_CURRENCY}, '', c.currency)`, `-abs(${balance})`],
     lateness: [`coalesce(${OLDEST_DUE_DATE}, '9999')`],
   };
   return [...leading[sort], "c.search", "c.id"];

@@ -3,6 +3,7 @@ import { appendRows } from "@/database/rows";
 import { heldBefore } from "@/database/schema/costs";
 import { unitsOfLine } from "@/database/schema/documents";
 import type { Sql } from "@/database/sql";
+import { BASE_CURRENCY } from "../business/model";
 import type { IsoDate } from "../dates/calendar";
 import type { Currency } from "../money/currency";
 import { inBaseCurrency, type ExchangeRate } from "../money/exchangeRate";
@@ -64,7 +65,7 @@ const INCOMING = `
       LEFT JOIN sent_back back ON back.invoice_id = came.invoice_id AND back.position = l.position
     WHERE l.product_id IN (${IN_SCOPE}) AND (SELECT kind FROM products WHERE id = l.product_id) = 'product'
   )
-  SELECT *, (SELECT base_currency FROM business) AS baseCurrency, ${heldBefore("productId", "incoming.date")} AS held,
+  SELECT *, ${BASE_CURRENCY} AS baseCurrency, ${heldBefore("productId", "incoming.date")} AS held,
     (SELECT average FROM product_averages a WHERE a.product_id = productId AND a.date < $since
      ORDER BY a.date DESC LIMIT 1) AS averageBefore
   FROM incoming WHERE units > 0 AND (amount > 0 OR billed) ORDER BY productId, date`;

@@ -1,6 +1,6 @@
 import type { Sql } from "@/database/sql";
 import type { Writing } from "../book";
-import type { IsoDate } from "../dates/calendar";
+import { AFTER_ALL_DATES, type IsoDate } from "../dates/calendar";
 import { IN_SCOPE, paramsOf, rewriteAverages, type Scope } from "./averages";
 import { costLines, lossesOf } from "./leaving";
 
@@ -17,7 +17,7 @@ const MOVED_BY = `SELECT document_id FROM stock_movements INDEXED BY stock_movem
 export async function recost({ sql }: Writing, disturbed: readonly Disturbance[]): Promise<void> {
   const scope = {
     productIds: [...new Set(disturbed.map(({ productId }) => productId))],
-    since: disturbed.reduce((earliest, { since }) => (since < earliest ? since : earliest), "9999"),
+    since: disturbed.reduce((earliest, { since }) => (since < earliest ? since : earliest), AFTER_ALL_DATES),
   };
   await rewriteAverages(sql, scope);
   // An invoice made from a delivery note has no movements of its own, and its returns may be dated before that note.

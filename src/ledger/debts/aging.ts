@@ -1,4 +1,5 @@
 import { query } from "../book";
+import { BASE_CURRENCY } from "../business/model";
 import type { Side } from "../contacts/model";
 import { addDays, type IsoDate } from "../dates/calendar";
 import type { Currency } from "../money/currency";
@@ -26,7 +27,7 @@ export const BUCKET_SUMS = BUCKETS.map(
   (bucket) => `coalesce(sum(open) FILTER (WHERE ${IN_BUCKET[bucket]}), 0) AS ${bucket}`,
 ).join(", ");
 
-const BY_CURRENCY = "GROUP BY currency ORDER BY currency <> (SELECT base_currency FROM business), currency";
+const BY_CURRENCY = `GROUP BY currency ORDER BY currency <> ${BASE_CURRENCY}, currency`;
 
 export interface Aging extends Record<Bucket, Money> {
   currency: Currency;

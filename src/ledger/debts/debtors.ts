@@ -1,6 +1,7 @@
 import { packed } from "@/database/packed";
 import type { Flag, Sql, SqlParams } from "@/database/sql";
 import { query } from "../book";
+import { BASE_CURRENCY } from "../business/model";
 import type { Side } from "../contacts/model";
 import type { IsoDate } from "../dates/calendar";
 import type { Currency } from "../money/currency";
@@ -61,7 +62,7 @@ function selectDebtors(
        FROM entries INDEXED BY open_debts WHERE side = $side AND open > 0 GROUP BY contact_id HAVING debtCount > 0
      )
      SELECT owing.*, ${daysLateOf("oldestDueDate")} AS daysLate, c.name, c.phone, c.language, c.archived, c.currency,
-       iif(c.currency = (SELECT base_currency FROM business), '', c.currency) AS currencyRank
+       iif(c.currency = ${BASE_CURRENCY}, '', c.currency) AS currencyRank
      FROM owing CROSS JOIN contacts c ON c.id = contactId
      WHERE ${words.where} ${after ? "AND (currencyRank, -amount, contactId) > ($currencyRank, -$amount, $contactId)" : ""}
      ORDER BY currencyRank, amount DESC, contactId`,

@@ -2,7 +2,7 @@ import { one, type Sql } from "@/database/sql";
 import { query } from "../book";
 import { sideShown } from "../contacts/model";
 import { loadProfile, type ContactProfile } from "../contacts/profile";
-import { addDays, type IsoDate } from "../dates/calendar";
+import { addDays, AFTER_ALL_DATES, type IsoDate } from "../dates/calendar";
 import type { Money } from "../money/units";
 import { PAGE_SIZE, pageOf, type Page } from "../paging";
 import type { PaymentKind } from "../payments/model";
@@ -38,8 +38,6 @@ export const HISTORY_COLUMNS = `${NUMBERED_ENTRY_COLUMNS},
 /** Selects one side's `HistoryRow`s. Add conditions with AND. */
 export const HISTORY_ROWS = `SELECT ${HISTORY_COLUMNS}
   FROM entries e INDEXED BY entries_by_contact WHERE e.contact_id = $contactId AND e.side = $side`;
-
-const AFTER_ALL_DATES = "9999";
 
 /** Walks back from the running total, so it never reads the years before `date`. */
 export async function balanceBefore(sql: Sql, { contactId, side }: OneSide, date: IsoDate): Promise<Money> {

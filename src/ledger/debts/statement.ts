@@ -2,7 +2,7 @@ import { one, type Sql } from "@/database/sql";
 import { query, type Reading } from "../book";
 import type { Contact } from "../contacts/model";
 import { loadContact } from "../contacts/operations";
-import { addDays, type IsoDate, type Period } from "../dates/calendar";
+import { addDays, AFTER_ALL_DATES, type IsoDate, type Period } from "../dates/calendar";
 import { sumOf, type Money } from "../money/units";
 import { PAGE_SIZE, pageOf, type Page } from "../paging";
 import { BUCKET_SUMS, bucketEdges, type Bucket } from "./aging";
@@ -89,7 +89,7 @@ async function loadLines(sql: Sql, listing: LineListing, limit: number = -1): Pr
   const rows = await sql.all<HistoryRow>(
     `${HISTORY_ROWS} AND (e.date, e.id) > ($date, $id) AND e.date <= $to AND NOT e.voided
      ORDER BY e.date, e.id LIMIT ${limit}`,
-    { contactId, side, date, id, to: period?.to ?? "9999" },
+    { contactId, side, date, id, to: period?.to ?? AFTER_ALL_DATES },
   );
   let { balance } = start;
   return rows.map((row) => ({ ...row, balance: (balance += row.amount) }));

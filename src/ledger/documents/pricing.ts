@@ -86,15 +86,20 @@ export interface UsualPrice {
   discount: Percent;
 }
 
+/** The product's own pack that a line is in, unless it has been changed or deleted since. */
+export const packOfLine = (
+  { packs }: PricedProduct,
+  pack: LinePack | null | undefined,
+): PricedProduct["packs"][number] | undefined =>
+  packs.find(({ name, size }) => name === pack?.name && size === pack.size);
+
 /** The price of a line on which none is typed. Null in another currency, unless the contact's list has one. */
 export function usualPrice(
   product: PricedProduct,
   pack: LinePack | null | undefined,
   { side, currency, baseCurrency, listPercent }: PriceTerms,
 ): UsualPrice | null {
-  const known = pack
-    ? product.packs.find(({ name, size }) => name === pack.name && size === pack.size)
-    : null;
+  const known = packOfLine(product, pack);
   const perPack = (price: UnitPrice): UnitPrice => (pack ? scaledPrice(price, pack.size, ONE_UNIT) : price);
   const listed = known?.listPrice ?? (product.listPrice === null ? null : perPack(product.listPrice));
   if (side === "sale" && listed !== null) return { unitPrice: listed, discount: 0 };

@@ -1,6 +1,7 @@
 import { insertRows } from "@/database/rows";
 import { one } from "@/database/sql";
 import { operation, type Writing } from "../book";
+import { keepUndo } from "../bulkChanges";
 import { checkRoom } from "../business/plan";
 import { typeOf, type Side } from "../contacts/model";
 import { insertContacts } from "../contacts/operations";
@@ -19,7 +20,7 @@ import { applyEdits } from "./edits";
 import { loadExisting, type Destination, type Existing } from "./existing";
 import { kindOf, type Item } from "./model";
 import { planOf, type Aspect, type PlannedItem } from "./plan";
-import { keepTrace, type Edit, type Trace } from "./trace";
+import type { Edit, Trace } from "./trace";
 import { finish } from "./work";
 
 export interface Importing {
@@ -105,7 +106,7 @@ async function importItems(
     trace.edits.push(...edits);
     trace.adjustments.push(...(await steps.adjust(piece.filter(({ changes }) => changes.some(isFigure)))));
   }
-  return { id: await keepTrace(writing, trace), added: fresh.length, updated: met.length };
+  return { id: await keepUndo(writing, "import", trace), added: fresh.length, updated: met.length };
 }
 
 /**

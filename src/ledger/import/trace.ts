@@ -1,5 +1,5 @@
-import { insertRow } from "@/database/rows";
-import { query, type Writing } from "../book";
+import { query } from "../book";
+import { undoable } from "../bulkChanges";
 import type { IsoDate } from "../dates/calendar";
 import type { ImportTarget } from "./model";
 import type { Changeable } from "./plan";
@@ -26,21 +26,6 @@ export interface Trace {
   adjustments: number[];
 }
 
-export const IMPORT = "import";
-
-/** How many imports can be undone. Older ones would only fill the book and its backups. */
-const KEPT = 5;
-
-export async function keepTrace({ sql, today }: Writing, trace: Trace): Promise<number> {
-  const id = await insertRow(sql, "bulk_changes", { kind: IMPORT, date: today, undo: JSON.stringify(trace) });
-  await sql.run(
-    `DELETE FROM bulk_changes WHERE kind = $kind AND id NOT IN (
-       SELECT id FROM bulk_changes WHERE kind = $kind AND NOT undone ORDER BY id DESC LIMIT ${KEPT})`,
-    { kind: IMPORT },
-  );
-  return id;
-}
-
 export interface PastImport extends Pick<Trace, "target" | "fileName" | "updated"> {
   id: number;
   date: IsoDate;
@@ -52,7 +37,6 @@ export const recentImports = query(({ sql }): Promise<PastImport[]> =>
   sql.all(
     `SELECT id, date, undo ->> 'target' AS target, undo ->> 'fileName' AS fileName, undo ->> 'updated' AS updated,
        json_array_length(undo, '$.added') AS added
-     FROM bulk_changes WHERE kind = ? AND NOT undone ORDER BY id DESC`,
-    [IMPORT],
+     FROM ${undoable("import")}`,
   ),
 );

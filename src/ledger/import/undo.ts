@@ -1,5 +1,6 @@
 import { first, type Sql } from "@/database/sql";
 import { operation, type Writing } from "../book";
+import { takeUndo } from "../bulkChanges";
 import { mendUnknownCosts } from "../costs/recost";
 import { findEntry } from "../debts/entries";
 import { counterpartsOf, settle, withdrawEntry } from "../debts/settle";
@@ -9,7 +10,7 @@ import { reverseBatch } from "../stock/batches";
 import { applyEdits } from "./edits";
 import { loadExisting } from "./existing";
 import { kindOf, type ImportKind } from "./model";
-import { IMPORT, type Edit, type Trace } from "./trace";
+import type { Edit, Trace } from "./trace";
 
 const AMONG = "IN (SELECT value FROM json_each(?))";
 
@@ -106,16 +107,8 @@ async function takeBackEdits(writing: Writing, { target, edits }: Trace): Promis
 /** Deletes what an import added, unless anything uses it, and puts back what it changed. */
 export const undoImport = operation(async (writing, id: number): Promise<void> => {
   const { sql } = writing;
-  const { undo, undone } =
-    (await first<{ undo: string; undone: number }>(
-      sql,
-      "SELECT undo, undone FROM bulk_changes WHERE id = ? AND kind = ?",
-      [id, IMPORT],
-    )) ?? refuse("notFound");
-  if (undone) refuse("alreadyUndone");
-  const trace = JSON.parse(undo) as Trace;
+  const trace = await takeUndo<Trace>(sql, "import", id);
   await (trace.target === "products" ? takeBackStock : takeBackBalances)(writing, trace);
   if (trace.added.length > 0) await deleteUnused(sql, kindOf(trace.target), trace.added);
   if (trace.edits.length > 0) await takeBackEdits(writing, trace);
-  await sql.run("UPDATE bulk_changes SET undone = 1, undo = '{}' WHERE id = ?", [id]);
 });

@@ -1,7 +1,6 @@
 import { packed } from "@/database/packed";
-import { insertRow } from "@/database/rows";
-import { first, type Flag, type Sql } from "@/database/sql";
 import { operation, query, type Writing } from "../book";
+import { keepUndo, takeUndo, undoable } from "../bulkChanges";
 import type { IsoDate } from "../dates/calendar";
 import type { Currency } from "../money/currency";
 import { scaledPrice, NO_PRICE, type UnitPrice } from "../money/unitPrice";
@@ -80,11 +79,6 @@ export interface PriceChanges {
   changes: readonly PriceChange[];
 }
 
-const PRICES = "prices";
-
-/** How many changes can be undone. Older ones would only fill the book and its backups. */
-const KEPT = 10;
-
 const before = ({ was, ...change }: PriceChange): PriceChange => ({
   ...change,
   price: was,
@@ -93,26 +87,17 @@ const before = ({ was, ...change }: PriceChange): PriceChange => ({
 
 /** Gives the id that undoes it. */
 export async function applyPriceChanges(
-  { sql, today }: Writing,
+  writing: Writing,
   { rule, changes: all }: PriceChanges,
 ): Promise<number> {
+  const { sql } = writing;
   const changes = all
     .filter(({ was, price }) => was !== price)
     .map(({ place, id, was, price }) => ({ place, id, was, price }));
   if (changes.length === 0) refuse("noPriceChanges");
   if ((await stillHaving(sql, changes.map(before))).length < changes.length) refuse("pricesChangedSince");
   await writeSellingPrices(sql, changes);
-  const id = await insertRow(sql, "bulk_changes", {
-    kind: PRICES,
-    date: today,
-    undo: JSON.stringify({ rule, changes }),
-  });
-  await sql.run(
-    `DELETE FROM bulk_changes WHERE kind = $kind AND id NOT IN (
-       SELECT id FROM bulk_changes WHERE kind = $kind ORDER BY id DESC LIMIT ${KEPT})`,
-    { kind: PRICES },
-  );
-  return id;
+  return keepUndo(writing, "prices", { rule, changes });
 }
 
 /** Saves the prices that were previewed, provided that the old ones are still as they were shown. */
@@ -129,28 +114,16 @@ export interface PastChange {
 export const recentPriceChanges = query(async ({ sql }): Promise<PastChange[]> => {
   const rows = await sql.all<Omit<PastChange, "rule"> & { rule: string }>(
     `SELECT id, date, undo -> 'rule' AS rule, json_array_length(undo, '$.changes') AS priceCount
-     FROM bulk_changes WHERE kind = ? AND NOT undone ORDER BY id DESC`,
-    [PRICES],
+     FROM ${undoable("prices")}`,
   );
   return rows.map((row) => ({ ...row, rule: JSON.parse(row.rule) }));
 });
 
-async function loadChanges(sql: Sql, id: number): Promise<readonly PriceChange[]> {
-  const { undo, undone } =
-    (await first<{ undo: string; undone: Flag }>(
-      sql,
-      "SELECT undo, undone FROM bulk_changes WHERE id = ? AND kind = ?",
-      [id, PRICES],
-    )) ?? refuse("notFound");
-  return undone ? refuse("alreadyUndone") : (JSON.parse(undo) as PriceChanges).changes;
-}
-
 /** A price that has been changed again since stays as it is. Gives how many did. */
 export const undoPriceChanges = operation(async ({ sql }, id: number): Promise<number> => {
-  const changes = await loadChanges(sql, id);
+  const { changes } = await takeUndo<PriceChanges>(sql, "prices", id);
   const standing = await stillHaving(sql, changes);
   if (standing.length === 0) refuse("pricesChangedSince");
   await writeSellingPrices(sql, standing.map(before));
-  await sql.run("UPDATE bulk_changes SET undone = 1, undo = '{}' WHERE id = ?", [id]);
   return changes.length - standing.length;
 });

@@ -1,17 +1,13 @@
 import type { Writing } from "../book";
-import type { LinePack } from "../documents/pricing";
+import { packOfLine, type LinePack } from "../documents/pricing";
 import { FINE, fineOf, NO_PRICE, type UnitPrice } from "../money/unitPrice";
 import { ONE_UNIT, roundedRatio } from "../money/units";
 import { marginOf, type Margin } from "../products/margin";
-import type { Pack, PricedProduct } from "../products/model";
+import type { PricedProduct } from "../products/model";
 import { packPrice } from "../products/packSizes";
 import { applyPriceChanges, type PriceChange } from "./change";
 import type { Cost } from "./purchasePrices";
 import { keepingMargin } from "./rules";
-
-/** The product's own pack that a line is in, unless it has been changed or deleted since. */
-export const packOfLine = ({ packs }: PricedProduct, pack: LinePack | null | undefined): Pack | undefined =>
-  packs.find(({ name, size }) => name === pack?.name && size === pack.size);
 
 /** The purchase price of a stock unit, or of that pack. */
 export const usualCost = (product: PricedProduct, pack?: LinePack): UnitPrice =>

@@ -6,8 +6,7 @@ import { checkPrice, type UnitPrice } from "../money/unitPrice";
 import { checkPercent, type Percent } from "../money/units";
 import { lookUp } from "../references";
 import { refuse } from "../refusal";
-import { requiredName } from "../text/fields";
-import { fold } from "../text/search";
+import { freeName } from "../text/fields";
 
 export interface PriceList {
   id: number;
@@ -47,14 +46,13 @@ export async function putListPrices(sql: Sql, listId: number, prices: readonly L
 
 /** Adds a list or, with an id, changes one, which keeps its currency. Gives its id. */
 export const savePriceList = operation(async ({ sql, business }, list: PriceListFields): Promise<number> => {
-  const name = requiredName(list.name);
   const percent = checkPercent(list.percent ?? 0, "percent");
   let { id } = list;
   const others = await sql.all<{ name: string }>(
     "SELECT name FROM price_lists WHERE contact_id IS NULL AND id IS NOT ?",
     [id ?? null],
   );
-  if (others.some((other) => fold(other.name) === fold(name))) refuse("nameTaken", { field: "name", name });
+  const name = freeName(list.name, others);
   if (id === undefined) {
     const currency = checkCurrency(list.currency ?? business.baseCurrency);
     id = await insertRow(sql, "price_lists", { name, currency, percent });

@@ -1,5 +1,6 @@
 import { first, type Sql } from "@/database/sql";
 import { query } from "../book";
+import { BASE_CURRENCY } from "../business/model";
 import { unitCostOn } from "../costs/leaving";
 import { addDays, laterOf, type IsoDate, type IsoMonth } from "../dates/calendar";
 import type { Currency } from "../money/currency";
@@ -111,7 +112,7 @@ export const productProfit = query(
     const { baseCurrency, averageCost } =
       (await first<{ baseCurrency: Currency; averageCost: UnitPrice | null }>(
         sql,
-        `SELECT (SELECT base_currency FROM business) AS baseCurrency,
+        `SELECT ${BASE_CURRENCY} AS baseCurrency,
            ${unitCostOn("$tomorrow", "p.purchase_price")} AS averageCost FROM products p WHERE p.id = $id`,
         { id, tomorrow: addDays(today, 1) },
       )) ?? refuse("notFound");

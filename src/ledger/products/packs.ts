@@ -3,8 +3,7 @@ import type { Sql, SqlValue } from "@/database/sql";
 import { checkPrice, type UnitPrice } from "../money/unitPrice";
 import { checkPositive, type Quantity } from "../money/units";
 import { refuse } from "../refusal";
-import { requiredName } from "../text/fields";
-import { fold } from "../text/search";
+import { freeName } from "../text/fields";
 import { barcodeValues } from "./barcodes";
 import type { Pack, ProductKind } from "./model";
 
@@ -28,11 +27,8 @@ const optionalPrice = (price: UnitPrice | null = null): UnitPrice | null =>
 function rowsOf({ id: productId, name: productName, kind, packs = [] }: Packed): SqlValue[][] {
   if (packs.length > MOST_PACKS) refuse("tooManyLines", { field: "packs", limit: MOST_PACKS });
   if (packs.length > 0 && kind === "service") refuse("serviceHasNoStock", { name: productName });
-  const names = new Set<string>();
-  return packs.map((pack) => {
-    const name = requiredName(pack.name, "packs");
-    if (names.has(fold(name))) refuse("nameTaken", { field: "packs", name });
-    names.add(fold(name));
+  return packs.map((pack, at) => {
+    const name = freeName(pack.name, packs.slice(0, at), "packs");
     return [
       productId,
       name,

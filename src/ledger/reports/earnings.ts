@@ -1,6 +1,7 @@
 import type { Flag } from "@/database/sql";
 import { OUTSIDE_EARNINGS } from "../accounts/categories";
 import { query } from "../book";
+import { BASE_CURRENCY } from "../business/model";
 import type { Period } from "../dates/calendar";
 import type { Currency } from "../money/currency";
 import type { Money } from "../money/units";
@@ -31,7 +32,6 @@ export interface Earnings extends Record<EarningsFigure, Money> {
   profit: Money;
 }
 
-const BASE = "(SELECT base_currency FROM business)";
 const IN_PERIOD = "date BETWEEN $from AND $to";
 const isOneOf = (names: readonly string[]): string =>
   `category IN (${names.map((name) => `'${name}'`).join()})`;
@@ -58,10 +58,10 @@ const FIGURES = `
     SELECT currency, 'sales', whole FROM trade WHERE side = 'sale'
     UNION ALL SELECT currency, 'uncosted', uncosted FROM trade WHERE side = 'sale'
     UNION ALL SELECT currency, 'freeText', free_text FROM trade WHERE side = 'sale'
-    UNION ALL SELECT ${BASE}, 'costOfGoods', cost FROM trade WHERE side = 'sale'
+    UNION ALL SELECT ${BASE_CURRENCY}, 'costOfGoods', cost FROM trade WHERE side = 'sale'
     UNION ALL SELECT currency, 'otherPurchases', whole - goods FROM trade WHERE side = 'purchase'
-    UNION ALL SELECT ${BASE}, 'stockLost', lost FROM stock_losses WHERE ${IN_PERIOD}
-    UNION ALL SELECT ${BASE}, 'ownUse', own_use FROM stock_losses WHERE ${IN_PERIOD}
+    UNION ALL SELECT ${BASE_CURRENCY}, 'stockLost', lost FROM stock_losses WHERE ${IN_PERIOD}
+    UNION ALL SELECT ${BASE_CURRENCY}, 'ownUse', own_use FROM stock_losses WHERE ${IN_PERIOD}
     UNION ALL SELECT currency, ${PART_OF_PAYMENT}, ${AMOUNT_OF_PAYMENT}
       FROM payments INDEXED BY payments_besides_trade WHERE side IS NULL AND ${IN_PERIOD} AND NOT voided
     UNION ALL SELECT currency, ${PART_OF_WRITE_OFF}, ${AMOUNT_OF_WRITE_OFF}
@@ -73,7 +73,7 @@ const FIGURES = `
     coalesce(sum(amount * CASE name ${Object.entries(EARNINGS_PARTS)
       .map(([name, sign]) => `WHEN '${name}' THEN ${sign}`)
       .join(" ")} END), 0) AS profit
-  FROM figures WHERE name IS NOT NULL AND amount <> 0 GROUP BY currency ORDER BY currency <> ${BASE}, currency`;
+  FROM figures WHERE name IS NOT NULL AND amount <> 0 GROUP BY currency ORDER BY currency <> ${BASE_CURRENCY}, currency`;
 
 /** Per currency, the base currency first. It reads the period's daily totals, and no document. */
 export const earnings = query(({ sql }, { from, to }: Period): Promise<Earnings[]> =>

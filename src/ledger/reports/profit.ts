@@ -1,6 +1,7 @@
 import { packed } from "@/database/packed";
 import { unitsOfLine } from "@/database/schema/documents";
 import { first, type Flag, type Sql } from "@/database/sql";
+import { BASE_CURRENCY } from "../business/model";
 import {
   addDays,
   addMonths,
@@ -98,7 +99,7 @@ export const profitByProduct = rankedQuery<Period, ProfitReport, Pick<Product, "
     const rows = await packed<ProductSales>(
       sql,
       ["productId", "currency", "isBase", "qty", "revenue", "cost", "uncosted"],
-      `SELECT product_id AS productId, currency, currency = (SELECT base_currency FROM business) AS isBase,
+      `SELECT product_id AS productId, currency, currency = ${BASE_CURRENCY} AS isBase,
          sum(qty) AS qty, sum(revenue) AS revenue, sum(cost) AS cost, sum(uncosted) AS uncosted
        FROM (${PRODUCT_SALES}) GROUP BY product_id, currency HAVING sum(qty) OR sum(revenue) OR sum(cost)
        ORDER BY isBase DESC, revenue DESC, product_id`,

@@ -1,4 +1,5 @@
 import { query } from "../book";
+import { BASE_CURRENCY } from "../business/model";
 import type { Side } from "../contacts/model";
 import type { Period } from "../dates/calendar";
 import type { VatBand } from "../documents/totals";
@@ -25,7 +26,7 @@ export const vatReport = query(async ({ sql }, { from, to }: Period): Promise<Va
        UNION ALL
        SELECT currency, side, 0, 0, sum(vat) FROM payments INDEXED BY payments_besides_trade
        WHERE side IS NULL AND date BETWEEN $from AND $to AND NOT voided GROUP BY 1
-     ) WHERE net OR vat ORDER BY currency <> (SELECT base_currency FROM business), currency, vatRate`,
+     ) WHERE net OR vat ORDER BY currency <> ${BASE_CURRENCY}, currency, vatRate`,
     { from, to },
   );
   const vatOf = (bands: VatBand[]): Money => sumOf(bands, ({ vat }) => vat);

@@ -1,6 +1,6 @@
 import { one, type Flag } from "@/database/sql";
 import { query } from "../book";
-import type { IsoDate } from "../dates/calendar";
+import { AFTER_ALL_DATES, type IsoDate } from "../dates/calendar";
 import type { Quantity } from "../money/units";
 import { PAGE_SIZE, pageOf, type Page } from "../paging";
 import type { BatchKind, MovementReason } from "./model";
@@ -12,7 +12,7 @@ export interface DateCursor {
   id: number;
 }
 
-export const AFTER_ALL_DATES: DateCursor = { date: "9999-12-31", id: 0 };
+export const NEWEST: DateCursor = { date: AFTER_ALL_DATES, id: 0 };
 
 interface MovementRow extends DateCursor {
   qty: Quantity;
@@ -57,7 +57,7 @@ export const movementsOf = query(
   async ({ sql }, listing: MovementListing): Promise<Page<Movement, MovementCursor>> => {
     const { productId, warehouseId = null } = listing;
     const { date, id, ...start } = listing.after ?? {
-      ...AFTER_ALL_DATES,
+      ...NEWEST,
       ...(await one<{ balance: Quantity }>(
         sql,
         `SELECT coalesce(sum(qty), 0) AS balance FROM stock_levels

@@ -3,7 +3,7 @@ import { query } from "../book";
 import type { Quantity } from "../money/units";
 import { PAGE_SIZE, pageOf, type Page } from "../paging";
 import { TO_WAREHOUSE_NAME, type Batch } from "./batches";
-import { AFTER_ALL_DATES, type DateCursor } from "./history";
+import { NEWEST, type DateCursor } from "./history";
 
 /** A batch, or a delivery that came in through a purchase document. Its `id` is that of its first movement. */
 export interface StockEvent
@@ -60,9 +60,6 @@ const STOCK_LOG = `
 
 /** Every delivery, transfer, count and adjustment, newest first. */
 export const stockLog = query(
-  async (
-    { sql },
-    { after = AFTER_ALL_DATES }: { after?: DateCursor },
-  ): Promise<Page<StockEvent, DateCursor>> =>
+  async ({ sql }, { after = NEWEST }: { after?: DateCursor }): Promise<Page<StockEvent, DateCursor>> =>
     pageOf(await sql.all<StockEvent>(STOCK_LOG, { ...after }), ({ date, id }) => ({ date, id })),
 );

@@ -2,7 +2,7 @@ import { insertRow } from "@/database/rows";
 import { first, type Flag, type Sql } from "@/database/sql";
 import { operation, query } from "../book";
 import { refuse } from "../refusal";
-import { requiredName } from "../text/fields";
+import { freeName } from "../text/fields";
 import { fold } from "../text/search";
 
 export interface Warehouse {
@@ -20,12 +20,9 @@ async function loadWarehouse(sql: Sql, id: number): Promise<Warehouse> {
   return (await loadWarehouses(sql)).find((warehouse) => warehouse.id === id) ?? refuse("notFound");
 }
 
-async function freeName(sql: Sql, typed: string, ownId?: number): Promise<string> {
-  const name = requiredName(typed);
-  const taken = (await loadWarehouses(sql)).some(
-    (other) => other.id !== ownId && fold(other.name) === fold(name),
-  );
-  return taken ? refuse("nameTaken", { field: "name", name }) : name;
+async function checkName(sql: Sql, typed: string, ownId?: number): Promise<string> {
+  const others = (await loadWarehouses(sql)).filter(({ id }) => id !== ownId);
+  return freeName(typed, others);
 }
 
 /** The default comes first. */
@@ -39,7 +36,7 @@ const revive = (sql: Sql, id: number, name: string): Promise<void> =>
 
 /** A deleted one of that name comes back, so that its history and any later movement are of the same warehouse. */
 export const addWarehouse = operation(async ({ sql }, typed: string): Promise<number> => {
-  const name = await freeName(sql, typed);
+  const name = await checkName(sql, typed);
   const earlier = (await loadDeleted(sql)).find((each) => fold(each.name) === fold(name));
   if (!earlier) return insertRow(sql, "warehouses", { name });
   await revive(sql, earlier.id, name);
@@ -68,7 +65,7 @@ export async function warehouseOfCopy(sql: Sql, ownId: number, chosenId: number 
 export const renameWarehouse = operation(
   async ({ sql }, { id, name }: { id: number; name: string }): Promise<void> => {
     await loadWarehouse(sql, id);
-    await sql.run("UPDATE warehouses SET name = ? WHERE id = ?", [await freeName(sql, name, id), id]);
+    await sql.run("UPDATE warehouses SET name = ? WHERE id = ?", [await checkName(sql, name, id), id]);
   },
 );
 

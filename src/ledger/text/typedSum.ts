@@ -1,5 +1,5 @@
 import { fromDecimal } from "../money/decimal";
-import { LARGEST } from "../money/units";
+import { LARGEST, roundedQuotient } from "../money/units";
 import { refuse } from "../refusal";
 import { tidyNumber, typedDecimal, type DecimalSign } from "./typedNumber";
 
@@ -22,7 +22,7 @@ function productOf(decimals: string[], digits: number): bigint {
   );
   const scale =
     10n ** BigInt(decimals.reduce((all, decimal) => all + (decimal.split(".")[1]?.length ?? 0), 0));
-  return (product * 2n + (product < 0n ? -scale : scale)) / (scale * 2n);
+  return roundedQuotient(product, scale);
 }
 
 /** Reads an amount such as "4,50", "120+85+45" or "3×12.50+2" as whole units with `digits` decimals. */

@@ -3,6 +3,7 @@ import type { AccountKind } from "../accounts/model";
 import { query } from "../book";
 import type { IsoDate } from "../dates/calendar";
 import type { DocumentState } from "../documents/model";
+import { IS_OWN_PAYMENT } from "../documents/ownPayments";
 import type { Currency } from "../money/currency";
 import type { Money } from "../money/units";
 import { PAGE_SIZE, pageOf, type Page } from "../paging";
@@ -97,7 +98,7 @@ export const dayOfSales = query(
          (SELECT json_group_array(description) FROM document_lines
            WHERE document_id = d.id AND position < ${ITEMS_NAMED}) AS items,
          (SELECT json_group_array(DISTINCT a.name) FROM payments m CROSS JOIN accounts a ON a.id = m.account_id
-           WHERE m.document_id = d.id AND m.kind IN ('invoice', 'refund') AND NOT m.voided) AS accounts
+           WHERE m.document_id = d.id AND ${IS_OWN_PAYMENT}) AS accounts
        FROM (SELECT d.id FROM ${OF_THE_DAY} AND d.id < $before ORDER BY d.id DESC LIMIT ${PAGE_SIZE}) listed
          CROSS JOIN documents d ON d.id = listed.id ORDER BY d.id DESC`,
       { date, before: after ?? Number.MAX_SAFE_INTEGER },

@@ -1,5 +1,5 @@
 import { housekeeping } from "../book";
-import { deleteWork, type UnfinishedWork, type WorkName } from "../work/unfinished";
+import { deleteWork, storeWork, type UnfinishedWork, type WorkName } from "../work/unfinished";
 
 /** The kind of unfinished work that a basket on hold is. Each has a key of its own. */
 export const HELD_BASKET = "heldBasket";
@@ -12,11 +12,5 @@ export interface Exchange {
 /** Holds a basket or takes one back in one transaction, so that a restart finds each basket once. */
 export const exchangeWork = housekeeping(async ({ sql }, { drop, keep }: Exchange): Promise<void> => {
   for (const name of drop) await deleteWork(sql, name);
-  for (const { kind, key = "", token, content } of keep)
-    await sql.run("REPLACE INTO unfinished_work VALUES (?, ?, ?, ?)", [
-      kind,
-      key,
-      token,
-      JSON.stringify(content),
-    ]);
+  for (const work of keep) await storeWork(sql, work);
 });

@@ -25,18 +25,19 @@ export const keptWork = query(
   },
 );
 
-export const keepWork = housekeeping(
-  async (reading, { kind, key = "", token, content }: UnfinishedWork): Promise<void> => {
-    // A late write must not bring back work that has been saved meanwhile.
-    await reading.sql.run(
-      `REPLACE INTO unfinished_work SELECT $kind, $key, $token, $content
-       WHERE NOT EXISTS (SELECT 1 FROM saved_forms WHERE token = $token)`,
-      { kind, key, token, content: JSON.stringify(content) },
-    );
-    // Hours of counting are as much work as a sale.
-    await noteWork(reading);
-  },
-);
+/** A late write must not bring back work that has been saved meanwhile. */
+export const storeWork = (sql: Sql, { kind, key = "", token, content }: UnfinishedWork): Promise<void> =>
+  sql.run(
+    `REPLACE INTO unfinished_work SELECT $kind, $key, $token, $content
+     WHERE NOT EXISTS (SELECT 1 FROM saved_forms WHERE token = $token)`,
+    { kind, key, token, content: JSON.stringify(content) },
+  );
+
+export const keepWork = housekeeping(async (reading, work: UnfinishedWork): Promise<void> => {
+  await storeWork(reading.sql, work);
+  // Hours of typing are as much work as a sale.
+  await noteWork(reading);
+});
 
 export const deleteWork = (sql: Sql, { kind, key = "" }: WorkName): Promise<void> =>
   sql.run("DELETE FROM unfinished_work WHERE kind = ? AND key = ?", [kind, key]);
