@@ -3,7 +3,7 @@ import { query } from "../book";
 import type { MoneyDirection } from "../payments/model";
 
 /** The commonest first. They are stored by key and shown in the reader's language. Any other is the owner's own words. */
-export const BUILT_IN_CATEGORIES = {
+const BUILT_IN_CATEGORIES = {
   in: ["otherIncome", "capital", "interest", "loan"],
   out: [
     "transport",

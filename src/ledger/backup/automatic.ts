@@ -61,11 +61,11 @@ export function fileBackup(
 
   return shelf.inBackground(async ({ copy, inUse, moment, report }) => {
     await prune();
-    const entry: Filed = { name: file.name, on: today, checked: false };
-    await note((filed) => [...filed, entry]);
+    const begun: Filed = { name: file.name, on: today, checked: false };
+    await note((filed) => [...filed, begun]);
     try {
       const written = await writeBackup({ database: copy, today }, file, { ...crypto, report }, key);
-      await note((filed) => filed.map((each) => (each === entry ? { ...entry, checked: true } : each)));
+      await note((filed) => filed.map((each) => (each === begun ? { ...begun, checked: true } : each)));
       await markBackedUp({ database: inUse, today }, { ...written, moment, to: "folder" });
       return written;
     } finally {

@@ -20,7 +20,7 @@ export interface Choice {
   value: unknown;
 }
 
-export function storePreference({ sql }: Reading, { name, value }: Choice): Promise<void> {
+function storePreference({ sql }: Reading, { name, value }: Choice): Promise<void> {
   const text = JSON.stringify(value);
   if (text.length > LONGEST_PREFERENCE) refuse("textTooLong", { limit: LONGEST_PREFERENCE });
   return sql.run("REPLACE INTO preferences VALUES (?, ?)", [name, text]);

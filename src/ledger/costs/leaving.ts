@@ -22,7 +22,7 @@ const COST = `nullif(min(${worthInSql("units", "unit_cost")}, ${LARGEST + 1}), $
 const PURCHASE_PRICE = "coalesce(l.purchase_price, p.purchase_price)";
 
 /** For `documents d`: the kinds whose lines have a cost. */
-export const HAS_COSTS = "d.side = 'sale' AND d.type NOT IN ('quote', 'order')";
+const HAS_COSTS = "d.side = 'sale' AND d.type NOT IN ('quote', 'order')";
 
 /** Of the lines that meet a condition on `d` and `l`, those whose stored cost is not what it should be. */
 export const miscostedLines = (where: string): string => `SELECT * FROM (

@@ -20,16 +20,16 @@ export interface Allocation {
 }
 
 /** Entries that settle each other before the rest do, such as a payment and the debts chosen for it. */
-export type Preference = readonly number[];
+export type Priority = readonly number[];
 
 /**
- * Allocates within each preference in turn, then deposits to their own jobs, and then all that is left, always
+ * Allocates within each priority in turn, then deposits to their own jobs, and then all that is left, always
  * oldest credit to oldest debt. A held deposit is passed by, and meets only money that went back after it.
  * `entries` are one side of one contact, oldest first.
  */
 export function planAllocations(
   entries: readonly OpenEntry[],
-  preferences: readonly Preference[],
+  priorities: readonly Priority[],
 ): Allocation[] {
   const left = entries.map(({ id, open, isPayment, jobId, held }) => ({ id, open, isPayment, jobId, held }));
   const deposits = left.filter(({ open, jobId }) => open < 0 && jobId);
@@ -38,7 +38,7 @@ export function planAllocations(
     ...left.filter((debt) => debt.open > 0 && meets(debt)),
   ];
   return [
-    ...preferences.map((ids) => new Set(ids)).map((ids) => left.filter(({ id }) => ids.has(id))),
+    ...priorities.map((ids) => new Set(ids)).map((ids) => left.filter(({ id }) => ids.has(id))),
     ...deposits.map((deposit) => debtsFor(deposit, ({ jobId }) => jobId === deposit.jobId)),
     left.filter(({ held }) => !held),
     ...deposits.map((deposit) => debtsFor(deposit, ({ id, isPayment }) => isPayment && id > deposit.id)),
@@ -48,10 +48,10 @@ export function planAllocations(
 /** The same entries, with what the plan would leave open on each. */
 export function openAfterAllocating<Item extends OpenEntry>(
   entries: readonly Item[],
-  preferences: readonly Preference[],
+  priorities: readonly Priority[],
 ): Item[] {
   const changes = new Map<number, Money>();
-  for (const { debtId, creditId, amount } of planAllocations(entries, preferences)) {
+  for (const { debtId, creditId, amount } of planAllocations(entries, priorities)) {
     changes.set(debtId, (changes.get(debtId) ?? 0) - amount);
     changes.set(creditId, (changes.get(creditId) ?? 0) + amount);
   }

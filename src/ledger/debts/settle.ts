@@ -2,7 +2,7 @@ import { appendRows } from "@/database/rows";
 import type { Sql } from "@/database/sql";
 import type { Money } from "../money/units";
 import { refuse } from "../refusal";
-import { planAllocations, type Allocation, type OpenEntry, type Preference } from "./allocation";
+import { planAllocations, type Allocation, type OpenEntry, type Priority } from "./allocation";
 import { ALLOCATION_COLUMNS, type EntryKind, type OneSide } from "./entries";
 
 export function openEntriesOf(sql: Sql, { contactId, side }: OneSide): Promise<OpenEntry[]> {
@@ -14,8 +14,8 @@ export function openEntriesOf(sql: Sql, { contactId, side }: OneSide): Promise<O
 }
 
 /** Leaves the side with open debts or with credit, never both, apart from held deposits. */
-export async function settle(sql: Sql, of: OneSide, preferences: readonly Preference[] = []): Promise<void> {
-  await allocate(sql, planAllocations(await openEntriesOf(sql, of), preferences));
+export async function settle(sql: Sql, of: OneSide, priorities: readonly Priority[] = []): Promise<void> {
+  await allocate(sql, planAllocations(await openEntriesOf(sql, of), priorities));
 }
 
 export function allocate(sql: Sql, allocations: readonly Allocation[]): Promise<void> {

@@ -44,7 +44,7 @@ export function standingOn(side: Side): string {
     FROM entries INDEXED BY open_entries WHERE ${own} AND open <> 0 AND open > 0)`;
 }
 
-export async function loadStanding({ sql, today }: Reading, { contactId, side }: OneSide): Promise<Standing> {
+async function loadStanding({ sql, today }: Reading, { contactId, side }: OneSide): Promise<Standing> {
   const { standing } = await one<{ standing: string }>(sql, `SELECT ${standingOn(side)} AS standing`, {
     contactId,
     today,

@@ -106,7 +106,7 @@ export const OPEN_AMOUNT =
 export const PAYMENT_STATE = `iif(d.type = 'invoice' AND d.state = 'issued',
   CASE ${OPEN_AMOUNT} WHEN 0 THEN 'paid' WHEN d.total THEN 'posted' ELSE 'partial' END, NULL)`;
 
-export const STATUS = `coalesce(nullif(d.stage, 'uninvoiced'), ${PAYMENT_STATE}, 'posted')`;
+const STATUS = `coalesce(nullif(d.stage, 'uninvoiced'), ${PAYMENT_STATE}, 'posted')`;
 
 export const DOCUMENT_COLUMNS = `d.id, d.type, d.side, d.state, d.number, d.contact_id AS contactId,
   d.warehouse_id AS warehouseId, d.currency, d.rate, d.issue_date AS issueDate, d.due_date AS dueDate,

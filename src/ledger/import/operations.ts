@@ -110,7 +110,7 @@ async function importItems(
 }
 
 /**
- * A new product's stock comes in as an entry at the purchase price, and another's as a count. Stock below zero is
+ * A new product's stock comes in as a stock entry at the purchase price, and another's as a count. Stock below zero is
  * an adjustment.
  */
 export const importProducts = operation(

@@ -99,7 +99,7 @@ export async function enterPayment(
   return stored.id;
 }
 
-/** Money in or out of an account: a collection, a payment to a supplier, a refund, or an entry with no contact. */
+/** Money in or out of an account: a collection, a payment to a supplier, a refund, or money with no contact. */
 export const recordPayment = operation((writing, input: PaymentInput) => enterPayment(writing, input));
 
 /** Gives the contact's entry that it withdrew, which leaves that side to be settled. */

@@ -90,7 +90,7 @@ interface Delivered extends Cost {
 /** The lines with a cost of the stock entries `m` and the purchase documents `d` that meet these conditions. */
 async function loadDelivered(
   { sql, business }: Writing,
-  where: { entries: string; documents: string },
+  where: { stockEntries: string; documents: string },
   params: SqlParams,
 ): Promise<Delivered[]> {
   const lines = await packed<
@@ -106,7 +106,7 @@ async function loadDelivered(
     `SELECT line.*, first_purchase_price AS firstPrice FROM (
        SELECT m.product_id AS productId, m.date, m.qty AS units, m.worth AS amount, m.unit_cost AS typed,
          NULL AS currency, NULL AS rate
-       FROM ${where.entries} AND m.reason = 'entry'
+       FROM ${where.stockEntries} AND m.reason = 'entry'
        UNION ALL
        SELECT l.product_id, coalesce(d.goods_date, d.issue_date), ${unitsOfLine("l")}, l.net, NULL, d.currency, d.rate
        FROM documents d CROSS JOIN document_lines l ON l.document_id = d.id WHERE d.side = 'purchase' AND ${where.documents}
@@ -124,7 +124,7 @@ async function loadDelivered(
 const linesOf = (writing: Writing, delivery: DeliveryId): Promise<Delivered[]> =>
   loadDelivered(
     writing,
-    { entries: "stock_movements m WHERE m.batch_id = $batchId", documents: "d.id = $documentId" },
+    { stockEntries: "stock_movements m WHERE m.batch_id = $batchId", documents: "d.id = $documentId" },
     idsOf(delivery),
   );
 
@@ -138,7 +138,7 @@ function deliveriesOf(
   return loadDelivered(
     writing,
     {
-      entries: `${besidesSales(among, "''")} AND NOT b.undone`,
+      stockEntries: `${besidesSales(among, "''")} AND NOT b.undone`,
       documents: `d.id IN (SELECT m.document_id FROM ${besidesSales(among, "''")} AND m.reason IN ('purchase', 'delivery'))
         AND d.state = 'issued' AND l.product_id IN (${among})
         AND d.id IS NOT (SELECT source_id FROM documents WHERE id = $documentId)`,

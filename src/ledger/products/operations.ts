@@ -168,7 +168,7 @@ export const deleteProduct = operation(async ({ sql }, id: number): Promise<void
   await sql.run("DELETE FROM products WHERE id = ?", [id]);
 });
 
-export async function loadProduct(sql: Sql, id: number): Promise<Product & { packs: Pack[] }> {
+async function loadProduct(sql: Sql, id: number): Promise<Product & { packs: Pack[] }> {
   const row =
     (await first<Product & { packs: string }>(
       sql,

@@ -3,7 +3,7 @@ import { query, type Query, type Reading } from "../book";
 import { PAGE_SIZE, type Page } from "../paging";
 import { withPacksRead } from "./model";
 
-/** The figures that decide a list's order, one entry for each row, with any totals of them. */
+/** The figures that decide a list's order, one set for each row, with any totals of them. */
 interface Ranking {
   products: readonly { productId: number }[];
 }

@@ -45,7 +45,7 @@ export interface MovementListing {
 const isOfCount = (movement: string): string =>
   `(SELECT kind FROM stock_batches WHERE id = ${movement}.batch_id) IS 'count'`;
 
-/** A count that took up a late entry has several movements of one product, which are listed as one. */
+/** A count that took up something entered late has several movements of one product, which are listed as one. */
 const alongside = (
   movement: string,
 ): string => `FROM stock_movements other INDEXED BY stock_movements_by_product

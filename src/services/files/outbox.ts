@@ -6,9 +6,9 @@ import type { FileKind, HandOver } from "./types";
 
 export const OUTBOX_FOLDER = "Outbox";
 
-export function deleteQuietly(entry: File | Directory): void {
+export function deleteQuietly(item: File | Directory): void {
   try {
-    entry.delete();
+    item.delete();
   } catch {
     // It is gone already, or it goes with the leftovers at the next start.
   }
