@@ -1,12 +1,9 @@
-import { execFileSync } from "node:child_process";
 import { readFileSync } from "node:fs";
-import { join } from "node:path";
 import { gunzipSync } from "node:zlib";
+import { LAST_DAY, REAL_YEAR, realYearBackup } from "../tests/support/realYear";
 import { expect, openFreshInstall, test } from "./support";
 import { chooseBackup } from "./support/backups";
 import { tap } from "./support/steps";
-
-const scenarios = process.env.SCENARIOS_DIR;
 
 /** The last value that the scenario expects of each figure. */
 function expectedFigures(file: string) {
@@ -14,28 +11,14 @@ function expectedFigures(file: string) {
   return Object.assign({}, ...lines.map((line) => JSON.parse(line).figures));
 }
 
-if (scenarios) {
+if (REAL_YEAR) {
   test("the real wholesaler's year, restored through the screens, shows its figures on Today", async ({
     page,
   }) => {
     test.setTimeout(600_000);
-    const year = join(scenarios, "real-wholesaler-year");
-    const backup = test.info().outputPath("wholesaler.json");
-    execFileSync(
-      process.execPath,
-      [
-        "--max-old-space-size=128",
-        "--import",
-        "tsx",
-        "tools/replay/main.ts",
-        `${year}.jsonl.gz`,
-        "--backup",
-        backup,
-      ],
-      { stdio: ["ignore", "ignore", "inherit"] },
-    );
+    const backup = realYearBackup(test.info().outputPath());
 
-    await openFreshInstall(page, "2011-12-09");
+    await openFreshInstall(page, LAST_DAY);
     await tap(page, "Restore a backup");
     await chooseBackup(page, backup);
     await tap(page, "Cancel");
@@ -46,7 +29,7 @@ if (scenarios) {
     });
     await tap(page, "Restore");
 
-    const { overdue, lowStock, pendingOrders, trend } = expectedFigures(`${year}.expected.jsonl.gz`);
+    const { overdue, lowStock, pendingOrders, trend } = expectedFigures(`${REAL_YEAR}.expected.jsonl.gz`);
     const pounds = (amount: string) =>
       Number(amount).toLocaleString("en-US", { style: "currency", currency: "GBP" });
     await expect(page.getByTestId("overdue")).toContainText(pounds(overdue.GBP.total));
@@ -54,10 +37,10 @@ if (scenarios) {
       new RegExp(overdue.GBP.count.toLocaleString("en-US").replace(",", ",?")),
     );
     await expect(
-      page.getByRole("button", { name: `${lowStock.length} Low stock`, exact: true }),
+      page.getByRole("button", { name: `Low stock ${lowStock.length}`, exact: true }),
     ).toBeVisible();
     await expect(
-      page.getByRole("button", { name: `${pendingOrders} Pending orders`, exact: true }),
+      page.getByRole("button", { name: `Pending orders ${pendingOrders}`, exact: true }),
     ).toBeVisible();
     await expect(
       page.getByLabel(`from ${pounds(trend.GBP[0])} to ${pounds(trend.GBP.at(-1))}`),

@@ -31,7 +31,11 @@ function tell({ loss, faults }: WrittenBackup): void {
 async function main(scratch: string): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { db: { type: "string" }, backup: { type: "string" }, from: { type: "string" } },
+    options: {
+      db: { type: "string" },
+      backup: { type: "string", default: process.env.REPLAY_BACKUP },
+      from: { type: "string" },
+    },
   });
   const [file] = positionals;
   const today = localDateOf(new Date());

@@ -1,6 +1,5 @@
-import { join } from "node:path";
 import { describe, expect, test } from "vitest";
-import { openDatabase } from "@/database/open";
+import { loadBackup } from "@/ledger/backup/load";
 import { addContact } from "@/ledger/contacts/operations";
 import { debtors } from "@/ledger/debts/debtors";
 import { addOpeningBalance } from "@/ledger/debts/operations";
@@ -10,10 +9,11 @@ import { roundStep } from "@/ledger/reminders/round";
 import { FakeSender } from "@/services/reminders/fake";
 import { phoneResolverFor } from "@/shared/business/reminders/phoneNumber";
 import { translatorFor } from "@/shared/i18n/translator";
+import { scratchFolder } from "../../../tests/support/backups";
 import { newBook } from "../../../tests/support/book";
 import { addDebtor, invoice, pay } from "../../../tests/support/debtors";
-import { replay } from "../../../tools/replay/replay";
-import { Session } from "../../../tools/replay/session";
+import { LAST_DAY, REAL_YEAR, realYearBackup } from "../../../tests/support/realYear";
+import { backupAt, quietJob } from "../../../tools/backup/files";
 import { nodeDriver } from "../../../tools/sqlite/nodeDriver";
 import { handOver } from "./handOver";
 import { templateOf, withExtra, writeMessage } from "./message";
@@ -154,13 +154,10 @@ test("only what was handed over is logged, and nothing leaves for money that is 
   expect((await reminderHistory(book, { contactId, limit: 9 })).reminders).toHaveLength(1);
 });
 
-const scenarios = process.env.SCENARIOS_DIR;
-
-if (scenarios) {
+if (REAL_YEAR) {
   test("on the real wholesaler's book, every overdue customer is asked for the amount in Collections", async () => {
-    const session = new Session({ database: await openDatabase(nodeDriver()), today: "2010-12-01" });
-    await replay(session, join(scenarios, "real-wholesaler-year.jsonl.gz"), () => {});
-    const { book } = session;
+    const backup = backupAt(realYearBackup(scratchFolder()));
+    const book = { database: await loadBackup(nodeDriver(), backup, quietJob), today: LAST_DAY };
     let after;
     let compared = 0;
     do {
