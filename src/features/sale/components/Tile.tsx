@@ -65,7 +65,8 @@ export const ProductTile = memo(function ProductTile(props: ProductTileProps): R
     starting && starting.unitPrice !== NO_PRICE ? format.money(netPrice(starting), terms.currency) : null;
   const unit = pack?.name ?? product.unit;
   const each = price && unit ? t("lines.perUnit", { price, unit }) : (price ?? unit ?? "");
-  const Price = price && price.length > SHORT_PRICE ? FittedText : Text;
+  const isLong = price !== null && price.length > SHORT_PRICE;
+  const beneath = isLong ? unit : each;
   const name = pack ? t("form.labelled", { label: product.name, value: pack.name }) : product.name;
   return (
     <Touchable
@@ -77,9 +78,14 @@ export const ProductTile = memo(function ProductTile(props: ProductTileProps): R
       <Text variant={product.name.length > SHORT_NAME ? "caption" : "label"} color="text" numberOfLines={3}>
         {product.name}
       </Text>
-      <Price variant="caption" color="accent" numberOfLines={Price === Text ? 2 : 1}>
-        {each}
-      </Price>
+      {isLong && (
+        <FittedText variant="caption" color="accent">
+          {price}
+        </FittedText>
+      )}
+      <Text variant="caption" color="accent" numberOfLines={2}>
+        {beneath}
+      </Text>
       <Count store={store} productId={product.id} packName={pack?.name} format={format} />
     </Touchable>
   );
