@@ -1,12 +1,13 @@
 import path from "node:path";
 import { act, renderRouter } from "expo-router/testing-library";
 import { expoFiles } from "@/database/expoFiles";
-import { localDateOf } from "@/ledger/dates/calendar";
+import { localNoonOf } from "@/ledger/dates/calendar";
 import { Shelf } from "@/ledger/backup/shelf";
 import { eraseDatabases } from "./expoSqlite";
 import { fillSmallShop } from "./shops";
 
 const ROUTES_FOLDER = path.join(__dirname, "../../src/app");
+const TODAY = "2026-03-16";
 
 /** Lets queries, effects and short timers run. Timers are fake, so `ms` costs no time. */
 export async function settle(ms = 0) {
@@ -19,9 +20,10 @@ export async function settle(ms = 0) {
  * The `book` that it returns reads and writes that same database.
  */
 export async function renderApp(url = "/", fill = fillSmallShop) {
+  jest.useFakeTimers({ now: localNoonOf(TODAY) });
   eraseDatabases();
   const shelf = new Shelf(expoFiles);
-  const book = { shelf, database: await shelf.open(), today: localDateOf(new Date()) };
+  const book = { shelf, database: await shelf.open(), today: TODAY };
   await fill(book);
   const app = renderRouter(ROUTES_FOLDER, { initialUrl: url });
   await settle();
