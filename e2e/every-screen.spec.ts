@@ -1,10 +1,13 @@
 import { fillHugeShop, HUGE_SHOP_VIEWS } from "../tests/support/hugeShop";
 import { everyRoute } from "../tests/support/routes";
 import { tradeALittle } from "../tests/support/shops";
-import { expectAccessible, openApp, test } from "./support";
+import { expectAccessible, openApp } from "./support";
+import { test } from "./support/development";
 import { expectNothingCutOff, visit } from "./support/layout";
 
-test("every screen holds billions and long names at 320 wide, and is accessible", async ({ page }) => {
+test("every screen holds billions and long names at 320 wide, is accessible, and logs nothing", async ({
+  page,
+}) => {
   test.slow();
   await page.setViewportSize({ width: 320, height: 640 });
   await openApp(page, { prepare: fillHugeShop });

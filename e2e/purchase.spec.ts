@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { addProduct } from "@/ledger/products/operations";
 import { expect, openApp } from "./support";
-import { setStore, test } from "./support/fakeStore";
+import { setStore, test } from "./support/development";
 
 test("only a purchase that succeeds turns Pro on, and it stays on", async ({ page }) => {
   await openApp(page, { route: "/upgrade" });
