@@ -52,7 +52,7 @@ function Overview({ accounts }: { accounts: Account[] }): ReactElement {
       </Card>
       <Rows>
         {open.map((account) => (
-          <AccountRow key={account.id} account={account} />
+          <AccountRow key={account.id} account={account} isChoice={open.length > 1} />
         ))}
         <Row
           icon="plus"
@@ -68,12 +68,14 @@ function Overview({ accounts }: { accounts: Account[] }): ReactElement {
           meta={t("accounts.count.hint")}
           onPress={() => router.navigate("/accounts/close")}
         />
-        <Row
-          icon="swap-horizontal"
-          title={t("accounts.transfer.title")}
-          meta={t("accounts.transfer.hint")}
-          onPress={() => router.navigate("/accounts/transfer")}
-        />
+        {open.length > 1 && (
+          <Row
+            icon="swap-horizontal"
+            title={t("accounts.transfer.title")}
+            meta={t("accounts.transfer.hint")}
+            onPress={() => router.navigate("/accounts/transfer")}
+          />
+        )}
         <Row
           icon="chart-bar"
           title={t("accounts.spending.title")}
@@ -94,11 +96,11 @@ function Overview({ accounts }: { accounts: Account[] }): ReactElement {
   );
 }
 
-function AccountRow({ account }: { account: Account }): ReactElement {
+function AccountRow({ account, isChoice }: { account: Account; isChoice?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { id, name, kind, currency, balance } = account;
   const pills: PillProps[] = [];
-  if (account.isDefault) pills.push({ label: t("accounts.default"), tone: "accent" });
+  if (account.isDefault && isChoice) pills.push({ label: t("accounts.default"), tone: "accent" });
   if (balance < 0) pills.push({ label: t("accounts.negative"), tone: "danger", icon: "alert-outline" });
   return (
     <Row

@@ -5,7 +5,7 @@ import { SIDES } from "@/ledger/contacts/model";
 import { agingTotals, overdueOf } from "@/ledger/debts/aging";
 import { debtors, type DebtFilter } from "@/ledger/debts/debtors";
 import { heldDeposits } from "@/ledger/debts/deposits";
-import { Button, Chips, EmptyState, PagedList, QueryView, Screen, Segmented } from "@/shared/components";
+import { Button, EmptyState, PagedList, QueryView, Screen, Segmented } from "@/shared/components";
 import { useLedgerPages, useLedgerQuery } from "@/shared/data";
 import { useRouteSide } from "@/shared/business/debts";
 import { AgingCard } from "./components/AgingCard";
@@ -84,17 +84,7 @@ export function CollectionsScreen(): ReactElement {
                   deposits={deposits}
                   chosen={bucket}
                   onChoose={(next) => setChosen(next === bucket ? null : next)}
-                >
-                  <Chips<DebtFilter>
-                    label={t("collections.aging")}
-                    options={[
-                      { value: "overdue", label: t("collections.allOverdue") },
-                      { value: "all", label: t("collections.everyone") },
-                    ]}
-                    value={bucket}
-                    onChange={setChosen}
-                  />
-                </AgingCard>
+                />
               }
               empty={
                 <EmptyState icon="check-circle-outline" tone="success" title={t("collections.emptyBucket")} />

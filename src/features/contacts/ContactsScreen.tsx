@@ -98,7 +98,10 @@ export function ContactsScreen(): ReactElement {
               icon="account-plus-outline"
               title={t(`contacts.empty.${side}`)}
               message={t("contacts.emptyHint")}
-              action={{ label: t("contacts.import"), onPress: () => router.navigate("/import") }}
+              action={{
+                label: t("products.import"),
+                onPress: () => router.navigate(`/import?target=${side}`),
+              }}
             />
           )
         }

@@ -26,7 +26,7 @@ export function FileScreen({ file, target, onClose }: FileScreenProps): ReactEle
     return <PreviewScreen file={data} target={target} onSource={setSource} onClose={onClose} />;
   return (
     <Screen
-      title={t(`import.${SUBJECTS[target]}`)}
+      title={t(`import.titles.${SUBJECTS[target]}`)}
       subtitle={file.name}
       icon="table-arrow-down"
       back={onClose}

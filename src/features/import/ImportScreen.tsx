@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { lazy, Suspense, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FREE_LIMIT, planUsage } from "@/ledger/business/plan";
@@ -31,7 +31,8 @@ export function ImportScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const messageOf = useErrorMessage();
-  const [target, setTarget] = useState<ImportTarget>("products");
+  const params = useLocalSearchParams<{ target?: string }>();
+  const [target, setTarget] = useState(TARGETS.find((each) => each === params.target) ?? "products");
   const { data: usage } = useLedgerQuery(planUsage);
   const { data: file, error, isPending, mutate, reset } = useMutation({ mutationFn: pickFile, gcTime: 0 });
   const kind = kindOf(target);

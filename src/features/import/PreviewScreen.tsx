@@ -80,7 +80,7 @@ export function PreviewScreen({ file, target, onSource, onClose }: PreviewScreen
 
   return (
     <Screen
-      title={t(`import.${SUBJECTS[target]}`)}
+      title={t(`import.titles.${SUBJECTS[target]}`)}
       subtitle={file.name}
       icon="table-arrow-down"
       scroll={false}

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { setUpBusiness } from "@/ledger/business/setUp";
-import { Button, Screen, Text } from "@/shared/components";
+import { Button, Screen } from "@/shared/components";
 import { useLedgerOperation } from "@/shared/data";
 import { useShelf } from "@/shared/data/useShelf";
 import {
@@ -89,9 +89,6 @@ export function BusinessStep({ form, onBack }: BusinessStepProps): ReactElement 
           hint={t("settings.pricesIncludeVatHint")}
         />
       )}
-      <Text variant="meta" align="center">
-        {t("onboarding.changeLater")}
-      </Text>
     </Screen>
   );
 }

@@ -28,10 +28,7 @@ export function PriceListsScreen(): ReactElement {
 
   const header = (
     <>
-      <Section
-        title={t("prices.lists.groups")}
-        action={{ label: t("prices.lists.new"), onPress: () => setAdding("group") }}
-      >
+      <Section title={t("prices.lists.groups")}>
         <QueryView query={groups}>
           {(lists) =>
             lists.length > 0 ? (
@@ -54,14 +51,7 @@ export function PriceListsScreen(): ReactElement {
       title={t("prices.lists.title")}
       icon="format-list-bulleted"
       scroll={false}
-      footer={
-        <Button
-          variant="secondary"
-          icon="trending-up"
-          label={t("prices.change.title")}
-          onPress={() => router.navigate("/prices/change")}
-        />
-      }
+      footer={<Button icon="plus" label={t("prices.lists.new")} onPress={() => setAdding("group")} />}
     >
       <PagedList
         query={customers}

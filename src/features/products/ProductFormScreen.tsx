@@ -23,25 +23,28 @@ export function NewProductScreen(): ReactElement {
   const { barcode } = useLocalSearchParams<{ barcode?: string }>();
   const { defaultVat } = useShop();
   const { keepsStock } = useTrade();
-  const [{ round, start }, setForm] = useState({
+  const [{ round, start, detailed }, setForm] = useState({
     round: 0,
+    detailed: false,
     start: valuesOf({ barcode, kind: keepsStock ? "product" : "service", vatRate: defaultVat }),
   });
   return (
     <NewProductForm
       key={round}
       start={start}
-      onAnother={(next) => setForm({ round: round + 1, start: next })}
+      detailed={detailed}
+      onAnother={(next) => setForm({ round: round + 1, ...next })}
     />
   );
 }
 
 interface NewProductFormProps {
   start: ProductValues;
-  onAnother: (start: ProductValues) => void;
+  detailed: boolean;
+  onAnother: (next: { start: ProductValues; detailed: boolean }) => void;
 }
 
-function NewProductForm({ start, onAnother }: NewProductFormProps): ReactElement {
+function NewProductForm({ start, detailed, onAnother }: NewProductFormProps): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack("/products");
   const withRoom = useFreeLimit("products");
@@ -56,9 +59,12 @@ function NewProductForm({ start, onAnother }: NewProductFormProps): ReactElement
 
   async function saveAndAddAnother(values: ValidProduct): Promise<void> {
     await save(values);
-    const { name, kind, category, unit, vatRate, warehouseId } = values;
+    const { name, kind, category, unit, vatRate, warehouseId, sku, packs } = values;
     toast(t("products.added", { name }));
-    onAnother({ ...valuesOf({ kind, category, unit, vatRate }), warehouseId });
+    onAnother({
+      start: { ...valuesOf({ kind, category, unit, vatRate }), warehouseId },
+      detailed: !!(category || sku || packs.length),
+    });
     // At the free limit this opens Upgrade, before another product is typed in vain.
     withRoom(() => undefined);
   }
@@ -77,7 +83,7 @@ function NewProductForm({ start, onAnother }: NewProductFormProps): ReactElement
       }}
       onSaveAndAddAnother={saveAndAddAnother}
     >
-      <ProductFields form={form} isNew />
+      <ProductFields form={form} isNew detailed={detailed} />
     </FormScreen>
   );
 }
@@ -115,7 +121,7 @@ function EditProductForm({ product }: { product: ProductDetail }): ReactElement 
 
   return (
     <FormScreen form={form} title={t("products.edit")} icon="tag-outline" onSave={save}>
-      <ProductFields form={form} kindFixed={product.firstMovedOn !== null} />
+      <ProductFields form={form} detailed kindFixed={product.firstMovedOn !== null} />
     </FormScreen>
   );
 }

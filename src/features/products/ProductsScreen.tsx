@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { listProducts, type ProductFilter } from "@/ledger/products/list";
 import { ActionSheet, Button, EmptyState, Inline, PagedList, Screen } from "@/shared/components";
-import { useLedgerPages, useTrade } from "@/shared/data";
+import { useLedgerPages, useShop, useTrade } from "@/shared/data";
 import { useFreeLimit } from "@/shared/business/pickers";
 import { ProductRow } from "@/shared/business/stock";
 import { LowStockList } from "./components/LowStockList";
@@ -16,6 +16,7 @@ export function ProductsScreen(): ReactElement {
   const params = useLocalSearchParams<{ filter?: string; category?: string; warehouseId?: string }>();
   const [text, setText] = useState("");
   const [menuOpen, setMenuOpen] = useState(false);
+  const { isNew } = useShop();
   const { keepsStock } = useTrade();
   const withRoom = useFreeLimit("products");
   const view = VIEWS.find((each) => each === params.filter);
@@ -31,7 +32,9 @@ export function ProductsScreen(): ReactElement {
       toolbar={
         <>
           <ProductSearch text={text} onChangeText={setText} />
-          <ProductFilters view={view} {...filter} onChange={(changes) => router.setParams(changes)} />
+          {(!isNew || !!view) && (
+            <ProductFilters view={view} {...filter} onChange={(changes) => router.setParams(changes)} />
+          )}
         </>
       }
       footer={

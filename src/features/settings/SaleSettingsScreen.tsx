@@ -47,7 +47,7 @@ export function SaleSettingsScreen(): ReactElement {
   return (
     <FormScreen
       form={form}
-      title={t("sale.title")}
+      title={t("sale.settings.title")}
       icon="cart-outline"
       onSave={(rounding) => run({ name: ROUNDING.name, value: rounding.of === "off" ? null : rounding })}
     >

@@ -40,7 +40,7 @@ export function SettingsScreen(): ReactElement {
           />
           <Row
             icon="cart-outline"
-            title={t("sale.title")}
+            title={t("sale.settings.title")}
             meta={keepsStock ? t("sale.settings.summary") : undefined}
             onPress={() => router.navigate("/settings/sale")}
           />
@@ -71,37 +71,19 @@ export function SettingsScreen(): ReactElement {
         </Rows>
       </Section>
       {!isSample && (
-        <>
-          <Section title={t("shell.more.data")}>
-            <Rows>
-              <Row
-                icon="content-save-outline"
-                title={t("settings.backUp")}
-                meta={
-                  shop.lastBackupOn
-                    ? t("shell.more.lastBackup", { date: format.date(shop.lastBackupOn) })
-                    : t("shell.more.noBackup")
-                }
-                onPress={() => router.navigate("/backup")}
-              />
-              <Row
-                icon="backup-restore"
-                title={t("onboarding.restore")}
-                onPress={() => router.navigate("/restore")}
-              />
-            </Rows>
-          </Section>
-          <Section title={t("settings.plan")}>
-            <Rows>
-              <Row
-                icon="star-outline"
-                title={t(shop.isPro ? "shell.more.pro" : "shell.more.upgrade")}
-                onPress={() => router.navigate("/upgrade")}
-              />
-              {!shop.isPro && <RestorePurchaseRow />}
-            </Rows>
-          </Section>
-        </>
+        <Rows>
+          <Row
+            icon="backup-restore"
+            title={t("shell.more.backup")}
+            onPress={() => router.navigate("/backup")}
+          />
+          <Row
+            icon="star-outline"
+            title={t(shop.isPro ? "shell.more.pro" : "shell.more.upgrade")}
+            onPress={() => router.navigate("/upgrade")}
+          />
+          {!shop.isPro && <RestorePurchaseRow />}
+        </Rows>
       )}
     </Screen>
   );

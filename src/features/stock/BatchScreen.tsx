@@ -17,7 +17,7 @@ import {
   Screen,
   Text,
 } from "@/shared/components";
-import { useLedgerQuery, useShop, wholeList } from "@/shared/data";
+import { useLedgerQuery, useShop, useTrade, wholeList } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { UndoButton } from "./components/UndoButton";
 import { useBatchPlace } from "./hooks/useBatchPlace";
@@ -35,6 +35,7 @@ function LoadedBatch({ batch }: { batch: BatchDetail }): ReactElement {
   const { inPacks, signed } = useQuantityText();
   const placeOf = useBatchPlace();
   const { baseCurrency } = useShop();
+  const { manyWarehouses } = useTrade();
   const { id, kind, date, note, undone, supplierName } = batch;
   const isTransfer = kind === "transfer";
   const rows = batch.movements.filter(({ qty }) => !isTransfer || qty > 0);
@@ -44,7 +45,7 @@ function LoadedBatch({ batch }: { batch: BatchDetail }): ReactElement {
       {undone === 1 && <Banner title={t("stock.undone")} message={t("stock.undo.done")} />}
       <Card>
         <Detail label={t("common.date")} value={format.date(date)} />
-        <Detail label={t("common.warehouse")} value={placeOf(batch)} />
+        {(manyWarehouses || isTransfer) && <Detail label={t("common.warehouse")} value={placeOf(batch)} />}
         {!!supplierName && <Detail label={t("common.supplier")} value={supplierName} />}
         {!isTransfer && (
           <Detail

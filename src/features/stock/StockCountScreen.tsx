@@ -105,7 +105,7 @@ function Counting({
         productCount > 0
           ? [
               {
-                icon: "trash-can-outline",
+                word: t("common.discard"),
                 label: t("stock.count.discard"),
                 onPress: () => void askToDiscard(),
               },

@@ -6,7 +6,7 @@ import { openCounts } from "@/ledger/stock/openCounts";
 import { keptWork, type WorkName } from "@/ledger/work/unfinished";
 import { BATCH_ICONS, useQuantityText } from "@/shared/business/stock";
 import { PagedList, Row, Rows, Screen, Section, Text, type PillProps } from "@/shared/components";
-import { useLedgerPages, useLedgerQuery } from "@/shared/data";
+import { useLedgerPages, useLedgerQuery, useTrade } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { useBatchPlace } from "./hooks/useBatchPlace";
 import { STOCK_WORK } from "./moving/work";
@@ -20,6 +20,7 @@ function useUnfinishedPill(work: WorkName): PillProps | null {
 export function StockScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { manyWarehouses } = useTrade();
   const events = useLedgerPages(stockLog, {});
   const { data: counts = [] } = useLedgerQuery(openCounts);
   const entryPill = useUnfinishedPill(STOCK_WORK.entry);
@@ -36,13 +37,15 @@ export function StockScreen(): ReactElement {
           pill={entryPill}
           onPress={() => router.navigate("/stock/entry")}
         />
-        <Row
-          icon={BATCH_ICONS.transfer}
-          title={t("stock.kinds.transfer")}
-          meta={t("stock.transfer.hint")}
-          pill={transferPill}
-          onPress={() => router.navigate("/stock/transfer")}
-        />
+        {manyWarehouses && (
+          <Row
+            icon={BATCH_ICONS.transfer}
+            title={t("stock.kinds.transfer")}
+            meta={t("stock.transfer.hint")}
+            pill={transferPill}
+            onPress={() => router.navigate("/stock/transfer")}
+          />
+        )}
         <Row
           icon={BATCH_ICONS.count}
           title={t("stock.kinds.count")}
@@ -60,11 +63,13 @@ export function StockScreen(): ReactElement {
           pill={adjustmentPill}
           onPress={() => router.navigate("/stock/adjust")}
         />
-        <Row
-          icon="warehouse"
-          title={t("shell.more.warehouses")}
-          onPress={() => router.navigate("/warehouses")}
-        />
+        {manyWarehouses && (
+          <Row
+            icon="warehouse"
+            title={t("shell.more.warehouses")}
+            onPress={() => router.navigate("/warehouses")}
+          />
+        )}
       </Rows>
       <Section title={t("stock.history")} />
     </>
@@ -88,6 +93,7 @@ function EventRow({ event }: { event: StockEvent }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const placeOf = useBatchPlace();
+  const { manyWarehouses } = useTrade();
   const { plain, signed } = useQuantityText();
   const { batchId, documentId, number, kind, reversed, productCount, productName, qty, supplierName } = event;
   return (
@@ -99,7 +105,11 @@ function EventRow({ event }: { event: StockEvent }): ReactElement {
           ? t("stock.products", { count: productCount })
           : (productName ?? t("stock.count.explained"))
       }
-      meta={[number ? format.code(number) : t(`stock.kinds.${kind}`), placeOf(event), supplierName]
+      meta={[
+        number ? format.code(number) : t(`stock.kinds.${kind}`),
+        (manyWarehouses || kind === "transfer") && placeOf(event),
+        supplierName,
+      ]
         .filter(Boolean)
         .join(" · ")}
       value={productCount === 1 && qty !== null && (kind === "transfer" ? plain(qty) : signed(qty))}

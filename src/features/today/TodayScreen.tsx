@@ -43,8 +43,7 @@ export function TodayScreen(): ReactElement {
             <OtherTakings takings={data.takings} />
             <OverdueCard figures={data} />
             <Tiles figures={data} />
-            <BackupPrompt />
-            <LockOffer figures={data} />
+            <BackupPrompt otherwise={<LockOffer figures={data} />} />
             <TrendCard figures={data} />
           </>
         )}

@@ -33,6 +33,8 @@ export interface Business {
   hasVat: Flag;
   hasGoods: Flag;
   isNew: Flag;
+  manyWarehouses: Flag;
+  manyAccounts: Flag;
   /** By name. Read one with `preferenceOf`. */
   preferences: Readonly<Record<string, unknown>>;
 }
@@ -60,7 +62,9 @@ const TRADE_COLUMNS = `
       AND date >= (SELECT date(max(date), '-1 year') FROM trade_days)) AS hasVat,
   EXISTS (SELECT 1 FROM products p WHERE kind = 'product'
     AND (NOT archived OR EXISTS (SELECT 1 FROM stock_levels WHERE product_id = p.id AND qty > 0))) AS hasGoods,
-  NOT EXISTS (SELECT 1 FROM products) AND NOT EXISTS (SELECT 1 FROM documents) AS isNew`;
+  NOT EXISTS (SELECT 1 FROM products) AND NOT EXISTS (SELECT 1 FROM documents) AS isNew,
+  (SELECT count(*) > 1 FROM warehouses WHERE NOT deleted) AS manyWarehouses,
+  (SELECT count(*) > 1 FROM accounts WHERE NOT archived) AS manyAccounts`;
 
 const LAST_RECORD = `(SELECT max(date) FROM (
   SELECT max(issue_date) AS date FROM documents INDEXED BY documents_by_date WHERE state = 'issued'

@@ -10,9 +10,14 @@ export interface Trade {
   usesVat: boolean;
   /** Also true for a new shop, until its first product or document shows what it sells. */
   keepsStock: boolean;
+  /** With one of either, there is nothing to choose, name or transfer to. */
+  manyWarehouses: boolean;
+  manyAccounts: boolean;
 }
 
 export const tradeOf = (business: Business): Trade => ({
   usesVat: business.hasVat === 1 || preferenceOf(business, WANTS_VAT),
   keepsStock: business.hasGoods === 1 || business.isNew === 1 || preferenceOf(business, WANTS_STOCK),
+  manyWarehouses: business.manyWarehouses === 1,
+  manyAccounts: business.manyAccounts === 1,
 });

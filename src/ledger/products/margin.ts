@@ -1,5 +1,5 @@
-import { fineOf, fromFine, scaledPrice, type UnitPrice } from "../money/unitPrice";
-import { HUNDRED_PERCENT, roundedRatio, type Percent } from "../money/units";
+import { FINE, fineOf, fromFine, scaledPrice, type UnitPrice } from "../money/unitPrice";
+import { HUNDRED_PERCENT, roundedQuotient, roundedRatio, type Percent } from "../money/units";
 import type { Product } from "./model";
 
 export interface Margin {
@@ -26,7 +26,10 @@ export function marginOf(
   const net = fineOf(pricesIncludeVat ? switchedPrice(salePrice, vatRate, true) : salePrice);
   const cost = fineOf(purchasePrice);
   if (net === 0n || cost === 0n) return null;
-  if (cost > net) return { amount: fromFine(cost - net), isLoss: true, share: 0 };
+  // Taking VAT out leaves parts of a cent, which mean something only where the owner's own prices have them.
+  const step = fineOf(salePrice) % FINE === 0n && cost % FINE === 0n ? FINE : 1n;
+  const rounded = (fine: bigint): UnitPrice => fromFine(roundedQuotient(fine, step) * step);
+  if (cost > net) return { amount: rounded(cost - net), isLoss: true, share: 0 };
   const share = roundedRatio([net - cost, HUNDRED_PERCENT / TENTH], net) * TENTH;
-  return { amount: fromFine(net - cost), isLoss: false, share };
+  return { amount: rounded(net - cost), isLoss: false, share };
 }

@@ -112,3 +112,8 @@ test("the margin leaves out VAT", () => {
   });
   expect(marginOf({ ...prices, salePrice: "0" }, false)).toBeNull();
 });
+
+test("a margin has parts of a cent only where a price has", () => {
+  expect(marginOf({ purchasePrice: "80", salePrice: "115", vatRate: 5_000 }, true).amount).toBe("30");
+  expect(marginOf({ purchasePrice: "3.5", salePrice: "5", vatRate: 0 }, true).amount).toBe("1.5");
+});

@@ -13,8 +13,6 @@ interface ChipProps {
   icon?: IconName;
   /** A `checkbox` is a filter that is on or off, and a `picker` opens a sheet. */
   kind?: "button" | "checkbox" | "radio" | "picker";
-  /** Shows the icon alone. The label is still read aloud. */
-  iconOnly?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -24,7 +22,6 @@ export function Chip({
   selected = false,
   icon,
   kind = "button",
-  iconOnly,
   accessibilityLabel,
 }: ChipProps): ReactElement {
   const styles = useStyles();
@@ -35,18 +32,16 @@ export function Chip({
     <Touchable
       role={checkable ? kind : "button"}
       aria-checked={checkable ? selected : undefined}
-      aria-label={accessibilityLabel ?? (iconOnly ? label : undefined)}
+      aria-label={accessibilityLabel}
       onPress={() => onPress()}
-      style={[styles.target, iconOnly && styles.narrow]}
+      style={styles.target}
     >
-      <View style={[styles.chip, iconOnly && styles.round, selected && styles.selected]}>
-        {mark && <Icon name={mark} size={iconOnly ? 20 : 16} color={ink} />}
-        {!iconOnly && (
-          <Text variant="label" color={ink} numberOfLines={1} style={styles.label}>
-            {label}
-          </Text>
-        )}
-        {kind === "picker" && !iconOnly && <Icon name="chevron-down" size={16} color={ink} />}
+      <View style={[styles.chip, selected && styles.selected]}>
+        {mark && <Icon name={mark} size={16} color={ink} />}
+        <Text variant="label" color={ink} numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+        {kind === "picker" && <Icon name="chevron-down" size={16} color={ink} />}
       </View>
     </Touchable>
   );
@@ -106,8 +101,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
-  narrow: { alignItems: "center", marginHorizontal: -space.xs },
-  round: { width: 40, paddingHorizontal: 0 },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTile },
   label: { flexShrink: 1 },
 }));

@@ -6,18 +6,23 @@ import { makeStyles, radius, size, space, useIsCramped } from "@/shared/theme";
 import { useIsSample } from "../data/useSample";
 import { InTabsContext } from "../navigation/inTabs";
 import { useGoBack } from "../navigation/useGoBack";
+import { FittedText } from "./FittedText";
 import { Gradient } from "./Gradient";
 import { Icon, type IconName } from "./Icon";
 import { IconButton, type IconButtonProps } from "./IconButton";
 import { SampleBar } from "./SampleBar";
 import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+/** An icon stands alone only where everyone knows it. Any other action shows a `word`. */
+type HeaderAction = Pick<IconButtonProps, "label" | "onPress"> & ({ icon: IconName } | { word: string });
 
 export interface HeaderProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
   /** One or two. Put more in an `ActionSheet`. */
-  actions?: readonly Omit<IconButtonProps, "variant">[];
+  actions?: readonly HeaderAction[];
   /** False hides the back button, and a function replaces what it does. Tabs have none. */
   back?: false | (() => void);
   /** Shown on the gradient beneath the title. Its text takes `color="onGradient"`. */
@@ -27,6 +32,7 @@ export interface HeaderProps {
 const LONG_TITLE = 18;
 /** On a narrower screen, the title needs the room that a badge and the back button would both take. */
 const BADGE_WIDTH = 360;
+const WORD_WIDTH = 72;
 
 export function Header({ title, subtitle, icon, actions = [], back, hero }: HeaderProps): ReactElement {
   const styles = useStyles();
@@ -39,7 +45,8 @@ export function Header({ title, subtitle, icon, actions = [], back, hero }: Head
   const { width } = useWindowDimensions();
   const long = title.length > LONG_TITLE;
   const cramped = useIsCramped();
-  const badge = !long && !cramped && (inTabs || width >= BADGE_WIDTH) && icon;
+  const hasWord = actions.some((action) => "word" in action);
+  const badge = !long && !cramped && !hasWord && (inTabs || width >= BADGE_WIDTH) && icon;
   // The sides grow alike, which centres the title until it needs their room.
   return (
     <Gradient
@@ -81,10 +88,25 @@ export function Header({ title, subtitle, icon, actions = [], back, hero }: Head
             )}
           </View>
         </View>
-        <View style={[styles.side, styles.end, { minWidth: actions.length * size.target }]}>
-          {actions.map((action) => (
-            <IconButton key={action.icon} variant="glass" {...action} />
-          ))}
+        <View
+          style={[styles.side, styles.end, { minWidth: hasWord ? WORD_WIDTH : actions.length * size.target }]}
+        >
+          {actions.map((action) =>
+            "icon" in action ? (
+              <IconButton key={action.label} variant="glass" {...action} />
+            ) : (
+              <Touchable
+                key={action.label}
+                aria-label={action.label}
+                onPress={() => action.onPress()}
+                style={styles.worded}
+              >
+                <FittedText variant="label" color="onGradient">
+                  {action.word}
+                </FittedText>
+              </Touchable>
+            ),
+          )}
         </View>
       </View>
       {!!hero && <View style={styles.hero}>{hero}</View>}
@@ -113,6 +135,7 @@ const useStyles = makeStyles(({ colors }) => ({
   ownLine: { minWidth: 100, justifyContent: "center" },
   side: { flexGrow: 1, flexBasis: 0, flexDirection: "row" },
   end: { justifyContent: "flex-end" },
+  worded: { flexShrink: 1, justifyContent: "center", alignItems: "center", paddingHorizontal: space.xs },
   middle: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 10 },
   badge: {
     width: 36,

@@ -88,7 +88,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.fieldBorder,
     backgroundColor: colors.card,
   },
-  focused: { borderColor: colors.focus, boxShadow: `0 0 0 1px ${colors.focus}` },
+  focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   text: {
     flex: 1,

@@ -19,6 +19,8 @@ export interface RowProps {
   value?: ReactNode;
   /** Small text beneath the figure, such as a running balance. */
   valueMeta?: string;
+  /** A status beneath the figure, which leaves a long title both lines of the row. */
+  valuePill?: PillProps | false;
   /** A control of its own after the row, such as a compact `Button`. */
   action?: ReactNode;
   onPress?: () => void;
@@ -60,6 +62,11 @@ export function Row(props: RowProps): ReactElement {
           <View style={styles.value}>
             {typeof value === "string" ? <FittedText variant="row">{value}</FittedText> : value}
             {!!valueMeta && <FittedText variant="meta">{valueMeta}</FittedText>}
+            {props.valuePill && (
+              <View>
+                <Pill {...props.valuePill} />
+              </View>
+            )}
           </View>
         )}
       </View>
@@ -92,7 +99,7 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: "center",
     gap: space.md,
     paddingHorizontal: space.md,
-    paddingVertical: 10,
+    paddingVertical: space.sm,
   },
   // A figure that would squeeze the title moves to the next line.
   content: {

@@ -1,8 +1,10 @@
 import type { ComponentProps, ReactElement } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Banner, Button, Screen, toast } from "../components";
+import { StyleSheet } from "react-native";
+import { Banner, Button, Inline, Screen, toast } from "../components";
 import { useGoBack, useUnsavedGuard } from "../navigation";
+import { radius } from "../theme";
 import type { AppForm } from "./useAppForm";
 
 /** Shows a failure that belongs to no field. Its place is above the save button. */
@@ -44,18 +46,28 @@ export function FormScreen<Values extends FieldValues, Valid, Result>(
         <>
           <FormError form={form} />
           {footer}
-          {onSaveAndAddAnother && (
+          <Inline>
+            {onSaveAndAddAnother && (
+              <Button
+                compact
+                style={styles.asHigh}
+                variant="secondary"
+                label={t("common.saveAndAddAnother")}
+                busy={form.busy}
+                onPress={form.submit(onSaveAndAddAnother)}
+              />
+            )}
             <Button
-              compact
-              variant="secondary"
-              label={t("common.saveAndAddAnother")}
+              style={styles.asHigh}
+              label={saveLabel ?? t("common.save")}
               busy={form.busy}
-              onPress={form.submit(onSaveAndAddAnother)}
+              onPress={form.submit(save)}
             />
-          )}
-          <Button label={saveLabel ?? t("common.save")} busy={form.busy} onPress={form.submit(save)} />
+          </Inline>
         </>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({ asHigh: { flexGrow: 1, borderRadius: radius.card } });

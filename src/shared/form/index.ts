@@ -1,6 +1,7 @@
 export { DateField, DateInput } from "./DateField";
 export { FormError, FormScreen } from "./FormScreen";
 export { FormSheet } from "./FormSheet";
+export { MoreFields } from "./MoreFields";
 export { IntegerField, MoneyField, PercentField, PriceField, QuantityField } from "./NumberField";
 export { ExchangeRateInput, MoneyInput, PercentInput, PriceInput, QuantityInput } from "./NumberInput";
 export { PeriodPicker } from "./PeriodPicker";

@@ -40,7 +40,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: space.md,
     borderRadius: radius.field,
     borderWidth: 2,
-    borderColor: colors.focus,
+    borderColor: colors.accent,
   },
   invalid: { borderColor: colors.danger },
   text: { flex: 1 },

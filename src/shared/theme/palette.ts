@@ -34,10 +34,12 @@ const HUES: Record<Area, Hue> = {
     light: { accent: "#075985", accentTile: "#BAE6FD", page: "#F2F9FD" },
     dark: { accent: "#7DD3FC", accentTile: "#0C3A55", page: "#09131F" },
   },
+  // Its burnt orange would pass for red too, so the body is the brown of wrapping paper.
   documents: {
-    gradient: ["#D04900", "#9A3412"],
-    light: { accent: "#9A3412", accentTile: "#FFE0CC", page: "#FFF8F3" },
-    dark: { accent: "#FDBA74", accentTile: "#4D2510", page: "#151116" },
+    header: ["#D04900", "#9A3412"],
+    gradient: ["#A4660F", "#74470B"],
+    light: { accent: "#74470B", accentTile: "#FBE7C6", page: "#FFF9F1" },
+    dark: { accent: "#EBC793", accentTile: "#43301A", page: "#151116" },
   },
   more: {
     gradient: ["#3473DA", "#1D4ED8"],
@@ -88,15 +90,11 @@ const DARK: typeof LIGHT = {
   scrim: "rgba(0, 0, 0, 0.65)",
 };
 
-export type Colors = typeof LIGHT &
-  Hue["light"] &
-  Required<Pick<Hue, "gradient" | "header">> & { focus: string };
+export type Colors = typeof LIGHT & Hue["light"] & Required<Pick<Hue, "gradient" | "header">>;
 
 export function colorsOf(area: Area, scheme: Scheme): Colors {
   const { gradient, header = gradient } = HUES[area];
-  const colors = { ...(scheme === "dark" ? DARK : LIGHT), ...HUES[area][scheme] };
-  // Around a field, the documents' orange would be taken for an error.
-  return { ...colors, focus: area === "documents" ? colors.secondary : colors.accent, gradient, header };
+  return { ...(scheme === "dark" ? DARK : LIGHT), ...HUES[area][scheme], gradient, header };
 }
 
 /** What a colour says. `accent` is the hue of the area. */

@@ -5,6 +5,7 @@ import type { AccountFlow } from "@/ledger/accounts/period";
 import type { AccountDetails } from "@/ledger/accounts/queries";
 import type { Period } from "@/ledger/dates/calendar";
 import { ActionTiles, Amount, Banner, Card, Summary, Text } from "@/shared/components";
+import { useTrade } from "@/shared/data";
 import { PeriodPicker } from "@/shared/form";
 import { space } from "@/shared/theme";
 import { useVoice } from "../hooks/useVoice";
@@ -31,6 +32,7 @@ interface AccountOverviewProps {
 
 export function AccountOverview({ flow, period, onPeriodChange }: AccountOverviewProps): ReactElement {
   const { t, format } = useVoice();
+  const { manyAccounts } = useTrade();
   const { id, kind, currency, balance, archived } = flow.account;
   return (
     <>
@@ -45,11 +47,12 @@ export function AccountOverview({ flow, period, onPeriodChange }: AccountOvervie
             label: t(`accounts.count.title.${kind}`),
             onPress: () => router.navigate(`/accounts/close?accountId=${id}`),
           },
-          !archived && {
-            icon: "swap-horizontal",
-            label: t("accounts.transfer.title"),
-            onPress: () => router.navigate(`/accounts/transfer?accountId=${id}`),
-          },
+          !archived &&
+            manyAccounts && {
+              icon: "swap-horizontal",
+              label: t("accounts.transfer.title"),
+              onPress: () => router.navigate(`/accounts/transfer?accountId=${id}`),
+            },
           {
             icon: "book-open-outline",
             label: t("accounts.cashBook.title"),

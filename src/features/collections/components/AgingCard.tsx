@@ -1,11 +1,11 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { BUCKETS, overdueOf, type Aging, type Bucket } from "@/ledger/debts/aging";
+import { BUCKETS, overdueOf, type Aging } from "@/ledger/debts/aging";
 import type { DebtFilter } from "@/ledger/debts/debtors";
 import type { HeldDeposits } from "@/ledger/debts/deposits";
-import { sumOf } from "@/ledger/money/units";
-import { Amount, Card, Detail, Summary, Text, Touchable } from "@/shared/components";
+import { sumOf, type Money } from "@/ledger/money/units";
+import { Amount, Card, Detail, Text, Touchable } from "@/shared/components";
 import { AgingBar, BucketMark } from "@/shared/business/debts";
 import { makeStyles, radius, space } from "@/shared/theme";
 
@@ -15,93 +15,84 @@ interface AgingCardProps {
   /** They lower balances, and none of these debts. */
   deposits: readonly HeldDeposits[];
   chosen: DebtFilter;
-  onChoose: (bucket: Bucket) => void;
-  /** Beneath the card. */
-  children: ReactNode;
+  onChoose: (filter: DebtFilter) => void;
 }
 
-export function AgingCard({ agings, deposits, chosen, onChoose, children }: AgingCardProps): ReactElement {
+function amountOf(aging: Aging, filter: DebtFilter): Money {
+  if (filter === "all") return aging.notDue + overdueOf(aging);
+  return filter === "overdue" ? overdueOf(aging) : aging[filter];
+}
+
+/** Each figure is also the filter for the list beneath. */
+export function AgingCard({ agings, deposits, chosen, onChoose }: AgingCardProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  return (
-    <View style={styles.whole}>
-      <Card style={styles.card}>
-        {agings.map((aging) => {
-          const { currency } = aging;
-          const overdue = overdueOf(aging);
-          const held = sumOf(deposits, (each) => (each.currency === currency ? each.held : 0));
-          return (
-            <View key={currency} style={styles.currency}>
-              <Summary
-                figures={[
-                  {
-                    caption: t("common.total"),
-                    value: <Amount variant="section" value={aging.notDue + overdue} currency={currency} />,
-                  },
-                  {
-                    caption: t("collections.overdue"),
-                    value: (
-                      <Amount
-                        variant="section"
-                        color={overdue > 0 ? "danger" : "text"}
-                        value={overdue}
-                        currency={currency}
-                      />
-                    ),
-                  },
-                ]}
-              />
-              <AgingBar aging={aging} />
-              {held > 0 && (
-                <Detail
-                  label={t("collections.heldTotal")}
-                  value={<Amount value={held} currency={currency} />}
-                />
-              )}
-            </View>
-          );
-        })}
-        <View role="radiogroup" aria-label={t("collections.aging")} style={styles.tiles}>
-          {BUCKETS.map((bucket) => {
-            const filled = agings.filter((aging) => aging[bucket] > 0);
-            return (
-              <Touchable
-                key={bucket}
-                role="radio"
-                aria-checked={bucket === chosen}
-                onPress={() => onChoose(bucket)}
-                style={[styles.tile, bucket === chosen && styles.chosen]}
-              >
-                <View style={styles.name}>
-                  <BucketMark bucket={bucket} />
-                  <Text variant="caption" color="secondary" style={styles.label}>
-                    {t(`collections.buckets.${bucket}`)}
-                  </Text>
-                </View>
-                {(filled.length > 0 ? filled : agings.slice(0, 1)).map((aging) => (
-                  <Amount key={aging.currency} value={aging[bucket]} currency={aging.currency} />
-                ))}
-              </Touchable>
-            );
-          })}
+
+  function tile(filter: DebtFilter, label: string, mark?: ReactElement): ReactElement {
+    const filled = agings.filter((aging) => amountOf(aging, filter) > 0);
+    return (
+      <Touchable
+        key={filter}
+        role="radio"
+        aria-checked={filter === chosen}
+        onPress={() => onChoose(filter)}
+        style={[styles.tile, filter === chosen && styles.chosen]}
+      >
+        <View style={styles.name}>
+          {mark}
+          <Text variant="caption" color="secondary" style={styles.label}>
+            {label}
+          </Text>
         </View>
-      </Card>
-      {children}
-    </View>
+        {(filled.length > 0 ? filled : agings.slice(0, 1)).map((aging) => (
+          <Amount
+            key={aging.currency}
+            color={filter === "overdue" && filled.length > 0 ? "danger" : "text"}
+            value={amountOf(aging, filter)}
+            currency={aging.currency}
+          />
+        ))}
+      </Touchable>
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View role="radiogroup" aria-label={t("collections.aging")} style={styles.tiles}>
+        {tile("all", t("common.total"))}
+        {tile("overdue", t("collections.overdue"))}
+        {BUCKETS.map((bucket) =>
+          tile(bucket, t(`collections.buckets.${bucket}`), <BucketMark bucket={bucket} />),
+        )}
+      </View>
+      {agings.map((aging) => (
+        <AgingBar key={aging.currency} aging={aging} />
+      ))}
+      {agings.map(({ currency }) => {
+        const held = sumOf(deposits, (each) => (each.currency === currency ? each.held : 0));
+        return (
+          held > 0 && (
+            <Detail
+              key={currency}
+              label={t("collections.heldTotal")}
+              value={<Amount value={held} currency={currency} />}
+            />
+          )
+        );
+      })}
+    </Card>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  whole: { gap: space.xs, marginBottom: -space.sm },
-  card: { padding: space.md },
-  currency: { gap: space.sm },
-  tiles: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  card: { gap: 6, padding: space.sm, marginVertical: -space.xs },
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
   tile: {
     flexGrow: 1,
     flexBasis: "40%",
-    gap: 2,
+    justifyContent: "center",
     paddingHorizontal: space.sm,
-    paddingVertical: 6,
+    paddingVertical: 2,
     borderRadius: radius.field,
     borderWidth: 2,
     borderColor: colors.sunken,

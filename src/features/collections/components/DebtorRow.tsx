@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, type Href } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -6,18 +6,18 @@ import type { Side } from "@/ledger/contacts/model";
 import type { Debtor } from "@/ledger/debts/debtors";
 import type { Money } from "@/ledger/money/units";
 import { Amount, Button, Pill, SwipeRow, Text, Touchable } from "@/shared/components";
-import { Avatar, duePill, heldPill } from "@/shared/business/debts";
+import { duePill, heldPill } from "@/shared/business/debts";
 import { useFormat } from "@/shared/format/useFormat";
 import { FollowUpNotes } from "@/shared/business/reminders";
 import { space } from "@/shared/theme";
 
-/** The row opens a customer's reminder, and the initial opens the contact. */
+/** The row opens a customer's reminder, or a supplier's page. */
 export function DebtorRow({ debtor, side, held }: { debtor: Debtor; side: Side; held: Money }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { contactId, name, amount, balance, currency, daysLate, archived } = debtor;
+  const { contactId, name, amount, currency, daysLate, archived } = debtor;
   const deposit = heldPill({ t, format }, held, currency);
-  const openContact = (): void => router.navigate(`/contacts/${contactId}?side=${side}`);
+  const page: Href = side === "sale" ? `/remind/${contactId}` : `/contacts/${contactId}?side=${side}`;
   const settle = {
     label: t(`payments.settle.${side}`),
     onPress: () => router.navigate(`/collect?contactId=${contactId}&side=${side}`),
@@ -26,29 +26,12 @@ export function DebtorRow({ debtor, side, held }: { debtor: Debtor; side: Side; 
   return (
     <SwipeRow key={contactId} action={{ ...settle, icon: "cash" }}>
       <View style={styles.row}>
-        <Touchable
-          aria-label={t("contacts.openContact", { name })}
-          onPress={openContact}
-          style={styles.avatar}
-        >
-          <Avatar name={name} />
-        </Touchable>
-        <Touchable
-          onPress={side === "sale" ? () => router.navigate(`/remind/${contactId}`) : openContact}
-          style={styles.main}
-        >
+        <Touchable onPress={() => router.navigate(page)} style={styles.main}>
           <Text variant="row" numberOfLines={2}>
             {name}
           </Text>
           <View style={styles.wrapping}>
-            <Amount value={amount} currency={currency} variant="section" />
-            {balance > amount && (
-              <Text variant="meta">
-                {t("collections.ofTotal", { amount: format.money(balance, currency) })}
-              </Text>
-            )}
-          </View>
-          <View style={styles.wrapping}>
+            <Amount value={amount} currency={currency} />
             <Pill {...duePill(t, daysLate)} />
             {side === "sale" && <FollowUpNotes contactId={contactId} />}
             {deposit && <Pill {...deposit} />}
@@ -68,9 +51,15 @@ export function DebtorRow({ debtor, side, held }: { debtor: Debtor; side: Side; 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: space.xs, paddingStart: 6, paddingEnd: space.md },
-  avatar: { alignSelf: "stretch", alignItems: "center", justifyContent: "center" },
-  main: { flex: 1, gap: 2, paddingVertical: 10 },
-  wrapping: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.xs, rowGap: 2 },
+  row: { flexDirection: "row", alignItems: "center", gap: space.xs, paddingEnd: 6 },
+  main: {
+    flex: 1,
+    minHeight: 60,
+    justifyContent: "center",
+    gap: 2,
+    paddingVertical: 6,
+    paddingStart: space.md,
+  },
+  wrapping: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm, rowGap: 2 },
   settle: { maxWidth: "35%" },
 });

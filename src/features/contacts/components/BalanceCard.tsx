@@ -19,15 +19,21 @@ export function BalanceCard({ contact, side }: { contact: ContactProfile; side: 
   const { unpaid, held, overdue, writeOff } = standings[side];
   const credit = freeCreditOf(standings[side]);
   const overLimit = side === "sale" && creditLimit !== null ? unpaid - creditLimit : 0;
+  const onlyDeposit = type !== "both" && held > 0 && unpaid === 0 && credit === 0;
   const isChased = side === "sale" && !!(remindedOn ?? promisedFor);
 
   function balanceOf(of: Side): { caption: string; value: ReactElement } {
     const { balance } = standings[of];
     // Beside the other side's figure, "In credit" would not say whose it is, so a minus does.
     const owed = (type === "both" || (balance > 0 && held === 0)) && t(`contacts.owed.${of}`);
-    const signed = owed || (held > 0 && t("common.balance"));
+    const signed = owed || (held > 0 && !onlyDeposit && t("common.balance"));
+    const unsigned = onlyDeposit
+      ? "collections.held"
+      : balance < 0
+        ? "contacts.inCredit"
+        : "contacts.settled";
     return {
-      caption: signed || t(balance < 0 ? "contacts.inCredit" : "contacts.settled"),
+      caption: signed || t(unsigned),
       value: (
         <Amount
           variant={type === "both" ? "title" : "display"}
@@ -43,7 +49,7 @@ export function BalanceCard({ contact, side }: { contact: ContactProfile; side: 
     { label: t("contacts.parts.unpaid"), amount: unpaid },
     { label: t("collections.held"), amount: -held },
     { label: t("contacts.inCredit"), amount: -credit },
-  ].filter(({ amount }) => held > 0 && amount !== 0);
+  ].filter(({ amount }) => held > 0 && !onlyDeposit && amount !== 0);
 
   return (
     <Card style={styles.card}>

@@ -7,13 +7,14 @@ import type { ContactProfile } from "@/ledger/contacts/profile";
 import { AddressBookButton } from "@/shared/business/pickers/AddressBookButton";
 import { DuplicateWarning } from "@/shared/business/pickers/DuplicateWarning";
 import { ContactPriceFields } from "@/shared/business/prices";
-import { Inline, Section } from "@/shared/components";
+import { Inline } from "@/shared/components";
 import { useShop } from "@/shared/data";
 import {
   CurrencyField,
   IntegerField,
   LanguageField,
   MoneyField,
+  MoreFields,
   SegmentedField,
   TextField,
   type AppForm,
@@ -37,6 +38,7 @@ export function ContactFields({ form, stored }: ContactFieldsProps): ReactElemen
   const currency = chosenCurrency ?? baseCurrency;
   const usedSides = stored?.usedSides ?? [];
   const types = CONTACT_TYPES.filter((each) => usedSides.every((side) => hasSide(each, side)));
+  const isCustomer = hasSide(type, "sale");
   const currencyFixed = !!stored?.currencyIsFixed;
   return (
     <>
@@ -72,14 +74,47 @@ export function ContactFields({ form, stored }: ContactFieldsProps): ReactElemen
       {!stored && (
         <OpeningFields form={form} sides={sidesOf(type)} currency={currency} termDays={termDays ?? 0} />
       )}
-      <Inline>
+      <Inline minWidth={160}>
+        {" "}
         <IntegerField
           form={form}
           name="paymentTermDays"
           label={t("contacts.terms")}
           hint={t("contacts.termsHint")}
         />
-        {hasSide(type, "sale") && (
+        <CurrencyField
+          form={form}
+          name="currency"
+          disabled={currencyFixed}
+          hint={currencyFixed ? t("refusals.currencyFixed") : undefined}
+        />
+      </Inline>
+      <MoreFields
+        startsOpen={!!stored}
+        holds={[
+          t("contacts.email"),
+          t("contacts.address"),
+          isCustomer && t("contacts.creditLimit"),
+          isCustomer && t("prices.lists.one"),
+        ]}
+      >
+        <TextField
+          form={form}
+          name="email"
+          label={t("contacts.email")}
+          inputMode="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <TextField form={form} name="address" label={t("contacts.address")} multiline />
+        <TextField
+          form={form}
+          name="taxNumber"
+          label={t("contacts.taxNumber")}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        {isCustomer && (
           <MoneyField
             form={form}
             name="creditLimit"
@@ -88,44 +123,21 @@ export function ContactFields({ form, stored }: ContactFieldsProps): ReactElemen
             currency={currency}
           />
         )}
-      </Inline>
-      <CurrencyField
-        form={form}
-        name="currency"
-        disabled={currencyFixed}
-        hint={currencyFixed ? t("refusals.currencyFixed") : undefined}
-      />
-      <ContactPriceFields
-        form={form}
-        names={{ list: "priceListId", noVat: "noVat" }}
-        currency={currency}
-        isCustomer={hasSide(type, "sale")}
-      />
-      <Section title={t("contacts.details")} />
-      <LanguageField
-        form={form}
-        name="language"
-        optional
-        placeholder={t("contacts.businessLanguage")}
-        hint={t("contacts.languageHint")}
-      />
-      <TextField
-        form={form}
-        name="email"
-        label={t("contacts.email")}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      <TextField form={form} name="address" label={t("contacts.address")} multiline />
-      <TextField
-        form={form}
-        name="taxNumber"
-        label={t("contacts.taxNumber")}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
-      <TextField form={form} name="note" label={t("common.note")} multiline />
+        <ContactPriceFields
+          form={form}
+          names={{ list: "priceListId", noVat: "noVat" }}
+          currency={currency}
+          isCustomer={isCustomer}
+        />
+        <LanguageField
+          form={form}
+          name="language"
+          optional
+          placeholder={t("contacts.businessLanguage")}
+          hint={t("contacts.languageHint")}
+        />
+        <TextField form={form} name="note" label={t("common.note")} multiline />
+      </MoreFields>
     </>
   );
 }

@@ -12,7 +12,6 @@ export function ContactRow({ contact, side }: { contact: ListedContact; side: Si
   const format = useFormat();
   const { id, name, phone, balance, held, currency, daysLate, archived } = contact;
   const pills = [
-    daysLate !== null && daysLate > 0 && duePill(t, daysLate),
     heldPill({ t, format }, held, currency),
     archived === 1 && { label: t("common.archived") },
   ].filter((pill) => pill !== false);
@@ -24,6 +23,7 @@ export function ContactRow({ contact, side }: { contact: ListedContact; side: Si
       meta={pills.length === 0 && phone ? format.code(phone) : null}
       pill={pills}
       value={<Amount value={balance} currency={currency} color={ink} />}
+      valuePill={daysLate !== null && daysLate > 0 && duePill(t, daysLate)}
       valueMeta={balance + held < 0 ? t("contacts.inCredit") : undefined}
       onPress={() => router.navigate(`/contacts/${id}?side=${side}`)}
     />

@@ -5,21 +5,27 @@ import type { Side } from "@/ledger/contacts/model";
 import type { ContactProfile } from "@/ledger/contacts/profile";
 import { freeCreditOf } from "@/ledger/debts/standing";
 import { ActionTiles, type SheetAction } from "@/shared/components";
+import { useTrade } from "@/shared/data";
 
 export function QuickActions({ contact, side }: { contact: ContactProfile; side: Side }): ReactElement {
   const { t } = useTranslation();
+  const { keepsStock } = useTrade();
   const { id, archived } = contact;
   const standing = contact.standings[side];
   const isSale = side === "sale";
   const actions: (SheetAction | false)[] = [
-    !archived && {
-      icon: isSale ? "cart-outline" : "truck-outline",
-      label: t(isSale ? "contacts.newSale" : "contacts.newPurchase"),
-      onPress: () =>
-        router.navigate(
-          isSale ? `/sale?contactId=${id}` : `/documents/new?type=invoice&side=purchase&contactId=${id}`,
-        ),
-    },
+    !archived &&
+      (isSale && keepsStock
+        ? {
+            icon: "cart-outline",
+            label: t("contacts.newSale"),
+            onPress: () => router.navigate(`/sale?contactId=${id}`),
+          }
+        : {
+            icon: isSale ? "file-document-plus-outline" : "truck-outline",
+            label: t(isSale ? "today.newInvoice" : "contacts.newPurchase"),
+            onPress: () => router.navigate(`/documents/new?type=invoice&side=${side}&contactId=${id}`),
+          }),
     {
       icon: "hand-coin-outline",
       label: t(`payments.settle.${side}`),

@@ -45,8 +45,8 @@ export function WorkScreen({ editing, notice, children, ...titles }: WorkScreenP
   const isReturn = kind.type === "return";
   const returnsGoods = useTrade().keepsStock && isReturn;
   const isLong = work.lines.length > SHORT_LIST;
-  const addProduct = t(returnsGoods ? "documents.returning.addGoods" : "documents.editor.addProduct");
-  const addText = t(isReturn ? "documents.returning.addAmount" : "documents.editor.addText");
+  const addProduct = t(returnsGoods ? "documents.returning.addGoods" : "stock.moving.addProducts");
+  const addText = t(isReturn ? "documents.returning.addAmount" : "sale.otherItem");
   const changeLines: ChangeLines = (update) => editing.change(({ lines }) => ({ lines: update(lines) }));
 
   async function discard(): Promise<void> {
@@ -85,9 +85,7 @@ export function WorkScreen({ editing, notice, children, ...titles }: WorkScreenP
     <Screen
       {...titles}
       scroll={false}
-      actions={[
-        { icon: "trash-can-outline", label: t("documents.editor.discard"), onPress: () => void discard() },
-      ]}
+      actions={[{ word: t("common.discard"), label: t("common.discard"), onPress: () => void discard() }]}
       footer={
         <>
           <Problem of={problem} />
@@ -133,7 +131,7 @@ export function WorkScreen({ editing, notice, children, ...titles }: WorkScreenP
                 onChange={(rate) => editing.change(() => ({ rate }))}
               />
             )}
-            {work.lines.length > 0 && <LineTotals priced={priced} />}
+            {work.lines.length > 0 && <LineTotals priced={priced} unlessPlain />}
           </>
         }
       />

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { findDocuments, waitingDocuments } from "@/ledger/documents/list";
 import { unfinishedDocuments } from "@/ledger/documents/unfinished";
 import { Button, EmptyState, PagedList, Screen, SearchBar } from "@/shared/components";
-import { useLedgerPages, useLedgerQuery } from "@/shared/data";
+import { useLedgerPages, useLedgerQuery, useShop } from "@/shared/data";
 import { openNewDocument } from "../routes";
 import { DocumentRow } from "./DocumentRow";
 import { Filters } from "./Filters";
@@ -13,6 +13,7 @@ import { UnfinishedRows } from "./UnfinishedRows";
 
 export function DocumentsScreen(): ReactElement {
   const { t } = useTranslation();
+  const { isNew } = useShop();
   const filter = useFilter();
   const [text, setText] = useState("");
   const [adding, setAdding] = useState(false);
@@ -51,12 +52,14 @@ export function DocumentsScreen(): ReactElement {
       title={t("shell.tabs.documents")}
       icon="file-document-outline"
       scroll={false}
-      actions={narrowed ? [{ icon: "filter-off-outline", label: t("common.clear"), onPress: showAll }] : []}
+      actions={narrowed ? [{ word: t("common.clear"), label: t("common.clear"), onPress: showAll }] : []}
       toolbar={
-        <>
-          <SearchBar label={t("documents.list.search")} value={text} onChangeText={setText} />
-          <Filters filter={filter} counts={counts} />
-        </>
+        (!isNew || narrowed) && (
+          <>
+            <SearchBar label={t("documents.list.search")} value={text} onChangeText={setText} />
+            <Filters filter={filter} counts={counts} />
+          </>
+        )
       }
       footer={<Button icon="plus" label={t("documents.list.new")} onPress={() => setAdding(true)} />}
     >

@@ -35,7 +35,8 @@ export function Deposits({ view }: { view: DocumentView }): ReactElement | null 
             title={format.money(deposit.amount, view.currency)}
             meta={`${format.date(deposit.date)} · ${deposit.accountName}`}
             pill={
-              deposit.held > 0 && {
+              deposit.held > 0 &&
+              deposit.held < deposit.amount && {
                 label: t("documents.deposit.held", { amount: format.money(deposit.held, view.currency) }),
               }
             }

@@ -40,7 +40,7 @@ export function Overview({ view, onRepeat }: { view: DocumentView; onRepeat: () 
     });
   }
   if (open + creditLeft > 0) {
-    const color = isOverdue(view, today) ? "danger" : "accent";
+    const color = isOverdue(view, today) ? "danger" : "text";
     figures.push({
       caption: t(open > 0 ? "documents.stillDue" : "documents.view.creditLeft"),
       value: <Amount variant="title" color={color} value={open + creditLeft} currency={currency} />,

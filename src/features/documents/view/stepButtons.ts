@@ -77,7 +77,7 @@ export function stepButtons(view: DocumentView, setting: Setting): StepButtons {
     const now = isSale
       ? converting("invoice", t("documents.view.invoiceNow"))
       : taking("invoice", t("documents.view.enterBill"));
-    return buttons([converting("order"), toSend, edit, now]);
+    return buttons([converting("order"), toSend, now]);
   }
   if (type === "delivery") return buttons([converting(to), toSend]);
 
@@ -88,5 +88,5 @@ export function stepButtons(view: DocumentView, setting: Setting): StepButtons {
     other === "delivery" && !view.followed
       ? converting(other, t("documents.view.deliverFirst"))
       : other && way(other);
-  return buttons([way(to), edit, taking(to, t("documents.view.inPart")), beside ?? false]);
+  return buttons([way(to), taking(to, t("documents.view.inPart")), beside ?? false]);
 }

@@ -91,12 +91,14 @@ export function useDocumentActions(
   const asksRate = !isSale && view.currency !== shop.baseCurrency;
   const { shown, rarer } = stepButtons(view, { t, step, steps, asksRate, keepsStock, send, collect, edit });
 
+  const unlessShown = (action: Offered): Offered => action && !shown.includes(action) && action;
+
   return {
     step,
     steps,
     buttons: shown,
     menu: [
-      edit,
+      unlessShown(edit),
       canBeCorrected(view) && {
         icon: "pencil-outline",
         label: t("documents.correct.action"),
@@ -107,7 +109,7 @@ export function useDocumentActions(
         label: t("documents.view.accept"),
         onPress: () => accepting.attempt(id),
       },
-      collect,
+      unlessShown(collect),
       takesDeposit(view) && {
         icon: "hand-coin-outline",
         label: t(`documents.deposit.action.${side}`),

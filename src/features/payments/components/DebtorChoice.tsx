@@ -36,7 +36,7 @@ export function DebtorChoice({
           <Row
             leading={<Avatar name={name} />}
             title={name}
-            pill={duePill(t, daysLate)}
+            valuePill={duePill(t, daysLate)}
             value={<Amount value={balance} currency={currency} />}
             onPress={() => onPick(contactId)}
           />

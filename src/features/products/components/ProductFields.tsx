@@ -6,7 +6,7 @@ import { marginOf } from "@/ledger/products/margin";
 import { LabelField, ProductKindField, SalePriceField, WarehouseField } from "@/shared/business/pickers";
 import { Inline, Text } from "@/shared/components";
 import { useShop, useTrade } from "@/shared/data";
-import { PriceField, PercentField, QuantityField, TextField, type AppForm } from "@/shared/form";
+import { MoreFields, PercentField, PriceField, QuantityField, TextField, type AppForm } from "@/shared/form";
 import { useFormat } from "@/shared/format/useFormat";
 import { ScanButton } from "@/shared/scanner";
 import { CODE_INPUT, EDITED, productSchema, type ProductValues, type ValidProduct } from "../validation";
@@ -16,8 +16,15 @@ interface FormProps {
   form: AppForm<ProductValues, ValidProduct>;
 }
 
-export function ProductFields(props: FormProps & { isNew?: boolean; kindFixed?: boolean }): ReactElement {
-  const { form, isNew, kindFixed } = props;
+interface ProductFieldsProps extends FormProps {
+  isNew?: boolean;
+  kindFixed?: boolean;
+  /** Shows packs, category and SKU from the start. */
+  detailed: boolean;
+}
+
+export function ProductFields(props: ProductFieldsProps): ReactElement {
+  const { form, isNew, kindFixed, detailed } = props;
   const { t } = useTranslation();
   const { baseCurrency } = useShop();
   const { usesVat, keepsStock } = useTrade();
@@ -42,7 +49,6 @@ export function ProductFields(props: FormProps & { isNew?: boolean; kindFixed?: 
       <MarginNote form={form} />
       {usesVat && <PercentField form={form} name="vatRate" label={t("common.vat")} />}
       <LabelField form={form} name="unit" of="unit" kind={kind} />
-      {isGoods && <PacksField form={form} />}
       {isGoods && (
         <Inline>
           {isNew && (
@@ -67,8 +73,14 @@ export function ProductFields(props: FormProps & { isNew?: boolean; kindFixed?: 
           trailing={<ScanButton onCode={(code) => form.setValue("barcode", barcodeOf(code), EDITED)} />}
         />
       )}
-      <TextField form={form} name="sku" label={t("products.sku")} {...CODE_INPUT} />
-      <LabelField form={form} name="category" of="category" kind={kind} />
+      <MoreFields
+        startsOpen={detailed}
+        holds={[isGoods && t("products.packs.title"), t("common.category"), t("products.sku")]}
+      >
+        {isGoods && <PacksField form={form} />}
+        <LabelField form={form} name="category" of="category" kind={kind} />
+        <TextField form={form} name="sku" label={t("products.sku")} {...CODE_INPUT} />
+      </MoreFields>
     </>
   );
 }

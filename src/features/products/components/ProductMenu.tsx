@@ -53,11 +53,6 @@ export function ProductMenu({ product, ...sheet }: ProductMenuProps): ReactEleme
       title={name}
       actions={[
         isGoods && {
-          icon: BATCH_ICONS.transfer,
-          label: t("stock.kinds.transfer"),
-          onPress: () => router.navigate(`/stock/transfer?productId=${id}`),
-        },
-        isGoods && {
           icon: BATCH_ICONS.spoilage,
           label: t("stock.adjust.title"),
           hint: t("stock.adjust.hint"),

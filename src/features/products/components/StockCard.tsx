@@ -25,7 +25,7 @@ export function StockCard({ product }: { product: ProductDetail }): ReactElement
         </FittedText>
       ),
     },
-    { caption: t("products.minStock"), value: plain(minStock, unit) },
+    ...(minStock > 0 ? [{ caption: t("products.minStock"), value: plain(minStock, unit) }] : []),
     ...(daysLeft === null ? [] : [{ caption: t("products.daysOfStock"), value: format.count(daysLeft) }]),
   ];
 
@@ -45,7 +45,11 @@ export function StockCard({ product }: { product: ProductDetail }): ReactElement
           <>
             <LineChart
               points={chart}
-              reference={{ value: minStock, label: t("stock.minimumOf", { qty: plain(minStock) }) }}
+              reference={
+                minStock > 0
+                  ? { value: minStock, label: t("stock.minimumOf", { qty: plain(minStock) }) }
+                  : undefined
+              }
               formatValue={format.qty}
               summary={t("products.chartSummary", {
                 from: plain(first.value, unit),
@@ -59,25 +63,27 @@ export function StockCard({ product }: { product: ProductDetail }): ReactElement
           </>
         )}
       </Card>
-      <Section
-        title={t("shell.more.warehouses")}
-        action={{
-          label: t("stock.kinds.transfer"),
-          onPress: () => router.navigate(`/stock/transfer?productId=${id}`),
-        }}
-      >
-        <Rows testID="stock-levels">
-          {levels.map(({ warehouseId, name, qty }) => (
-            <Row
-              key={warehouseId}
-              icon="warehouse"
-              title={name}
-              pill={qty < 0 && { label: t("stock.negative"), tone: "danger" }}
-              value={inPacks(qty, product)}
-            />
-          ))}
-        </Rows>
-      </Section>
+      {levels.length > 1 && (
+        <Section
+          title={t("shell.more.warehouses")}
+          action={{
+            label: t("stock.kinds.transfer"),
+            onPress: () => router.navigate(`/stock/transfer?productId=${id}`),
+          }}
+        >
+          <Rows testID="stock-levels">
+            {levels.map(({ warehouseId, name, qty }) => (
+              <Row
+                key={warehouseId}
+                icon="warehouse"
+                title={name}
+                pill={qty < 0 && { label: t("stock.negative"), tone: "danger" }}
+                value={inPacks(qty, product)}
+              />
+            ))}
+          </Rows>
+        </Section>
+      )}
     </>
   );
 }

@@ -122,7 +122,7 @@ function PaymentCode(): ReactElement | null {
     ({ accountId }) => banks.length === 0 || banks.some(({ id }) => id === accountId),
   );
   return paid && paid.amount > 0 ? (
-    <PaymentCodeButton iconOnly amount={paid.amount} currency={currency} />
+    <PaymentCodeButton asChip amount={paid.amount} currency={currency} />
   ) : null;
 }
 

@@ -85,7 +85,7 @@ export function TillScreen({ store, counter, stage, setStage }: TillScreenProps)
           .filter(Boolean)
           .join(" · ")}
         icon="cart-outline"
-        actions={[{ icon: "trash-can-outline", label: t("sale.clear"), onPress: clear }]}
+        actions={[{ word: t("common.clear"), label: t("sale.clear"), onPress: clear }]}
         scroll={false}
         toolbar={
           <ProductSearchBar

@@ -121,7 +121,7 @@ export function MovingScreen(props: MovingScreenProps): ReactElement {
   }
 
   async function startAgain(): Promise<void> {
-    const question = { title: t("stock.moving.discardQuestion"), message: t("stock.moving.discardHint") };
+    const question = { title: t("documents.editor.discardTitle"), message: t("stock.moving.discardHint") };
     if (await confirm({ ...question, confirmLabel: t("shell.unsaved.discard"), destructive: true }))
       work.discard();
   }
@@ -135,8 +135,8 @@ export function MovingScreen(props: MovingScreenProps): ReactElement {
           ? []
           : [
               {
-                icon: props.replacesRecord ? "restore" : "trash-can-outline",
-                label: t("stock.moving.discard"),
+                word: t("common.discard"),
+                label: t("common.discard"),
                 onPress: () => void startAgain(),
               },
             ]

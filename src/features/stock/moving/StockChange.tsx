@@ -5,6 +5,7 @@ import type { Warehouse } from "@/ledger/stock/warehouses";
 import type { PricedLine } from "@/shared/business/lines";
 import { useQuantityText } from "@/shared/business/stock";
 import { Text } from "@/shared/components";
+import { useTrade } from "@/shared/data";
 
 interface StockChangeProps {
   row: PricedLine;
@@ -26,6 +27,7 @@ export function StockChange({
 }: StockChangeProps): ReactElement | null {
   const { t } = useTranslation();
   const { inPacks } = useQuantityText();
+  const { manyWarehouses } = useTrade();
   if (product?.kind !== "product") return null;
   const before = product.levels.find(({ warehouseId }) => warehouseId === warehouse.id)?.qty ?? 0;
   const after =
@@ -33,7 +35,7 @@ export function StockChange({
   return (
     <Text variant="meta" color={after < 0 ? "danger" : "secondary"}>
       {t("stock.beforeAfter", {
-        warehouse: warehouse.name,
+        warehouse: manyWarehouses ? warehouse.name : t("stock.title"),
         before: inPacks(before, product),
         after: inPacks(after, product),
       })}

@@ -11,7 +11,8 @@ import { useDeviceSettings } from "@/shared/data/useShelf";
 
 const PATIENCE_DAYS = 7;
 
-export function BackupPrompt(): ReactElement | null {
+/** Today asks for one thing at a time, so another offer waits as `otherwise`. */
+export function BackupPrompt({ otherwise }: { otherwise: ReactElement }): ReactElement {
   const { t } = useTranslation();
   const { unsavedSince } = useShop();
   const { today } = useBook();
@@ -20,7 +21,7 @@ export function BackupPrompt(): ReactElement | null {
   const trouble = useAutomatic((automatic) => automatic.trouble);
   const days = unsavedSince ? daysBetween(unsavedSince, today) : 0;
   const isOverdue = days > PATIENCE_DAYS;
-  if (isSample || (!isOverdue && !trouble)) return null;
+  if (isSample || (!isOverdue && !trouble)) return otherwise;
   // A folder may be on the phone itself, and be lost with it.
   const isFiled = !!folder && !trouble;
   return (

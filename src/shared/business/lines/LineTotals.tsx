@@ -13,14 +13,22 @@ type Totalled = Pick<PricedLines, "bands"> &
     pricing: Pick<LineSetting, "currency">;
   };
 
-/** Net, VAT by rate and the total. */
-export function LineTotals({ priced }: { priced: Totalled }): ReactElement {
+/** Net, VAT by rate and the total. Above a footer that has the total, `unlessPlain` leaves out a card of nothing else. */
+export function LineTotals({
+  priced,
+  unlessPlain,
+}: {
+  priced: Totalled;
+  unlessPlain?: boolean;
+}): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const { totals, bands, pricing } = priced;
   const { currency } = pricing;
   const showsVat = useTrade().usesVat || bands.some(({ vatRate }) => vatRate > 0);
   if (!totals) return <Banner kind="error" message={totalProblem(t, priced.refusal)} />;
+  const hasParts = showsVat || totals.amountOff > 0 || totals.rounding !== 0;
+  if (unlessPlain && !hasParts) return null;
   return (
     <Card testID="totals">
       {totals.amountOff > 0 && (
@@ -43,7 +51,7 @@ export function LineTotals({ priced }: { priced: Totalled }): ReactElement {
       {totals.rounding !== 0 && (
         <Detail label={t("lines.rounding")} value={<Amount value={totals.rounding} currency={currency} />} />
       )}
-      {(showsVat || totals.amountOff > 0 || totals.rounding !== 0) && <Divider />}
+      {hasParts && <Divider />}
       <Detail
         strong
         label={t("common.total")}

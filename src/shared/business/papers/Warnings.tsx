@@ -16,7 +16,7 @@ export function StockWarning({ short, action }: StockWarningProps): ReactElement
   const format = useFormat();
   const [first] = short;
   if (!first) return null;
-  const values = { name: first.name, qty: format.qty(first.after), count: short.length - 1 };
+  const values = { name: first.name, qty: format.qty(-first.after), count: short.length - 1 };
   return (
     <Banner
       kind="warning"

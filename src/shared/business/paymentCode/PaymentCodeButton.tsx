@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Amount, Button, IconButton, Text } from "@/shared/components";
+import { Amount, Button, Chip, Text } from "@/shared/components";
 import { TextFlowView } from "@/shared/components/TextFlowView";
 import { Overlay } from "@/shared/components/Overlay";
 import { useShop } from "@/shared/data";
@@ -15,9 +15,9 @@ import { paymentCodeFor } from "./payloads";
 
 /** Shows the owner's code on the whole screen, and records nothing. It is absent when no code fits the currency. */
 export function PaymentCodeButton({
-  iconOnly,
+  asChip,
   ...request
-}: PaymentRequest & { iconOnly?: boolean }): ReactElement | null {
+}: PaymentRequest & { asChip?: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const [shown, setShown] = useState(false);
   const focused = useIsFocused();
@@ -35,8 +35,8 @@ export function PaymentCodeButton({
   } as const;
   return (
     <>
-      {iconOnly ? (
-        <IconButton variant="tinted" {...button} />
+      {asChip ? (
+        <Chip {...button} label={t("payments.code.title")} accessibilityLabel={button.label} />
       ) : (
         <Button compact variant="secondary" {...button} />
       )}
