@@ -95,7 +95,7 @@ test("a whole day: sale, collection, expense, deposit, voided mistake, and a clo
   const summary = [
     "Opening balance: $50.00",
     "Cash sales: $120.00",
-    "Debts collected: $80.00",
+    "Bills collected: $80.00",
     "Other money in: $0.00",
     "Money out: -$30.00",
     "Transfers out: -$150.00",
@@ -121,7 +121,7 @@ test("a whole day: sale, collection, expense, deposit, voided mistake, and a clo
     "Mistake Voided -$99.00 $70.00",
     "Transfer to Bank -$150.00 $70.00",
     "Wages -$30.00 $220.00",
-    "Ann Lee Debt collected $80.00 $250.00",
+    "Ann Lee Bill collected $80.00 $250.00",
     "Sale INV-2026-0002 $120.00 $170.00",
     "Owner s money put in $50.00 $50.00",
   ]);
@@ -154,7 +154,8 @@ test("a new account takes a transfer in another currency, which is corrected, vo
   page,
 }) => {
   await openApp(page, { route: "/accounts" });
-  await tap(page, /^Transfer/);
+  await expect(button(page, /^Transfer/)).toHaveCount(0);
+  await page.goto("/accounts/transfer");
   await tap(page, "Add account");
   await field(page, "Name").fill("Tokyo");
   await tap(page, /^Currency/);
@@ -216,7 +217,7 @@ test("a payment says what it does to a contact, and a count points at the one th
 
   await tap(page, "Close the day");
   await field(page, "Counted").fill("0");
-  await expect(button(page, /^Ann Lee Debt collected/)).toBeVisible();
+  await expect(button(page, /^Ann Lee Bill collected/)).toBeVisible();
   await field(page, "Counted").fill("26");
   await tap(page, "Add a missing entry");
   await expect(page.getByRole("textbox", { name: "Amount" })).toHaveValue("4.00");
@@ -238,6 +239,6 @@ test("a payment says what it does to a contact, and a count points at the one th
   await rows(page).toEqual([
     "Tea & <milk> -$5.00 $25.00",
     "Tea & <milk> Voided -$4.00 $30.00",
-    "Ann Lee Debt collected $30.00 $30.00",
+    "Ann Lee Bill collected $30.00 $30.00",
   ]);
 });

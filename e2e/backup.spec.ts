@@ -57,7 +57,7 @@ test("acceptance check 10: a backup restores every record and balance in a fresh
   baseURL,
 }) => {
   await openApp(page, { prepare: trade, route: "/backup" });
-  await expect(page.getByText("Work since Mar 16, 2026 is in no backup.")).toBeVisible();
+  await expect(page.getByText("Work since Mar 16, 2026 is not backed up.")).toBeVisible();
   const file = await backUp(page);
   await expect(page.getByText("Your last backup holds everything.")).toBeVisible();
   await expectAccessible(page);
@@ -112,7 +112,7 @@ test("a bad file is refused, a good one replaces the books, and that can be undo
   for (let round = 0; round < 3; round++) {
     await chooseBackup(page, good);
     await expect(
-      page.getByRole("group", { name: "Contacts. In the backup: 2. On this device: 1" }),
+      page.getByRole("group", { name: "Contacts. In the backup: 2. On this phone: 1" }),
     ).toBeVisible();
     await expect(page.getByText("from a different business")).toBeVisible();
     if (round === 0) await expectAccessible(page);

@@ -25,7 +25,7 @@ test("acceptance check 4: an invoice due 45 days ago is in 30–60, and Today co
   });
   await expect(page.getByTestId("overdue")).toContainText("Nobody is late");
   await setToday(page, "2026-03-16");
-  await expect(page.getByTestId("overdue")).toContainText("1 debt");
+  await expect(page.getByTestId("overdue")).toContainText("1 bill");
   await expect(page.getByTestId("overdue")).toContainText("$100.00");
 
   await page.getByTestId("overdue").click();
@@ -34,7 +34,7 @@ test("acceptance check 4: an invoice due 45 days ago is in 30–60, and Today co
   await page.getByRole("radio", { name: "30–60 days $100.00" }).click();
   await expect(button(page, "Ann Lee $100.00 45 days late")).toBeVisible();
   await expectAccessible(page);
-  await tap(page, "Chase 30–60 days");
+  await tap(page, "Remind this group");
   await expect(page).toHaveURL(/\/chase\?bucket=upTo60/);
 });
 
@@ -98,7 +98,7 @@ test("acceptance check 5: 150 pays the oldest invoice and leaves 50; it can be c
   await tap(page, "Void");
   await expect(page.getByRole("dialog")).toContainText("The balance of Ann Lee becomes $200.00.");
   await tap(sheet(page), "Void");
-  await expect(page.getByText("Voided: this counts in no figure.")).toBeVisible();
+  await expect(page.getByText("Voided: this no longer counts.")).toBeVisible();
   await tap(page, "Back");
   await expect(balance(page)).toContainText("$200.00");
 });
@@ -160,7 +160,7 @@ test("a write-off and an opening balance can be voided, and a contact with histo
   await choose("Void", "$70.00 will be owed again");
   await expect(balance(page)).toContainText("$70.00");
   await tap(page, /^Earlier debt/);
-  await choose("Void", "will count in no figure");
+  await choose("Void", "will no longer count");
   await expect(balance(page)).toContainText("Nothing owed");
 
   await tap(page, "More actions");
@@ -182,7 +182,7 @@ test("a supplier is overpaid, refunds the credit, and the statement shows both",
   });
   await expect(page.getByText("Nobody owes you anything")).toBeVisible();
   await page.getByRole("radio", { name: "You owe" }).click();
-  await tap(page, "Open Mill & Co");
+  await tap(page, /^Mill & Co/);
   await tap(page, "Pay");
   await field(page, "Amount").fill("320");
   await expect(figure(page, "Kept as credit")).toContainText("$20.00");

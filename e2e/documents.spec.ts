@@ -33,7 +33,7 @@ const openDocument = (page: Page, prepare: (book: Book) => Promise<number>) =>
 
 async function expectRiceInStock(page: Page, qty: number) {
   await page.goto("/documents/new?type=quote");
-  await tap(page, "Add product");
+  await tap(page, "Add products");
   await expect(sheet(page).getByRole("button", { name: /Rice/ })).toContainText(`${qty} in stock`);
 }
 
@@ -70,8 +70,8 @@ test("a double tap makes one follower, and short stock is told before the tap", 
     return createDocument(book, { ...(await stockShop(book)), lines, type: "quote", draft: true });
   });
   await button(page, "Convert to order").dblclick();
-  await expect(shown(page, "Stock will go below zero: Oil to -2.")).toBeVisible();
-  await expect(part(page, "line")).toContainText("Short: 1 in stock");
+  await expect(shown(page, "Not enough stock: Oil is 2 short.")).toBeVisible();
+  await expect(part(page, "line")).toContainText("Only 1 in stock");
 
   // A slow one, whose second tap comes just as the follower's own button appears under the finger.
   const main = button(page, "Convert to invoice");
@@ -97,10 +97,10 @@ test("a double tap makes one follower, and short stock is told before the tap", 
 test("a quote is typed, survives a restart unfinished, and is revised under its number", async ({ page }) => {
   await openApp(page, { prepare: stockShop, route: "/documents" });
   await tap(page, "Write a quote");
-  await tap(page, "Add product");
+  await tap(page, "Add products");
   await sheet(page).getByRole("button", { name: /^Rice/ }).click();
   await tap(page, "Done");
-  await tap(page, "Add free text");
+  await tap(page, "Other item");
   await sheet(page).getByRole("textbox", { name: "Description" }).fill("Carriage");
   await sheet(page).getByRole("textbox", { name: "Price" }).fill("10,50");
   await sheet(page).getByRole("button", { name: "Add", exact: true }).click();
@@ -108,9 +108,9 @@ test("a quote is typed, survives a restart unfinished, and is revised under its 
   await expect(page.getByRole("alert")).toContainText("Choose a contact.");
 
   await page.goto("/documents/new?type=quote");
-  await expect(shown(page, "Add products, or write a line of your own.")).toBeVisible();
+  await expect(shown(page, "Add products, or type any other item.")).toBeVisible();
   // shot:blank
-  await page.getByRole("button", { name: /Not saved yet · 2 lines/ }).click();
+  await page.getByRole("button", { name: /Not saved yet · 2 items/ }).click();
   await tap(page, /^Customer:/);
   await sheet(page)
     .getByRole("button", { name: /Ann Lee/ })
@@ -122,7 +122,7 @@ test("a quote is typed, survives a restart unfinished, and is revised under its 
   await expect(part(page, "overview")).toContainText("$130.50Not sent");
   // shot:quote
 
-  await tap(page, "Edit");
+  await chooseAction(page, "Edit");
   await tap(page, "One more Rice");
   await tap(page, "Back");
   await tap(page, "Convert to order");
@@ -190,7 +190,7 @@ test("a walk-in's sale is cancelled with its money given back, and an amount is 
   await expect(sheet(page)).toContainText("$246.00 is paid out of Cash.");
   await sheet(page).getByRole("button", { name: "Cancel document" }).click();
   await expect(part(page, "overview")).toContainText("Cancelled");
-  await expect(page.getByRole("button", { name: /Given back/ })).toContainText("$246.00");
+  await expect(page.getByRole("button", { name: /Money given back/ })).toContainText("$246.00");
 
   await page.goto("/documents/credit?contactId=1&side=sale");
   await tap(page, "Credit an amount");
@@ -267,7 +267,7 @@ test("an order with a deposit is filled as last time, and delivered in two parts
   });
   // shot:same
   await tap(page, /^Same as last time/);
-  await tap(page, "Add product");
+  await tap(page, "Add products");
   await sheet(page).getByRole("button", { name: /^Oil/ }).click();
   await tap(page, "Done");
   await tap(page, "Issue");
@@ -293,7 +293,7 @@ test("an order with a deposit is filled as last time, and delivered in two parts
   expect(await sharedPdf(page, "invoice")).toMatch(/Deposit paid \$23.00\s+Still due \$5.00/);
 
   await tap(page, "Order: ORD-2026-0001");
-  await expect(part(page, "line")).toHaveText([/11 taken · 9 leftShort: 0 in stock/, /All taken/]);
+  await expect(part(page, "line")).toHaveText([/11 taken · 9 leftOut of stock/, /All taken/]);
   // shot:partial
   await tap(page, "Deliver the rest");
   await expect(page.getByRole("status")).toContainText("DEL-2026-0002 is issued");
@@ -401,7 +401,7 @@ test("a sale that was entered twice is cancelled after the counts, which stay tr
   await chooseAction(page, "Cancel document");
   // shot:why
   await tap(page, /^It was a mistake/);
-  await expect(sheet(page)).toContainText("The payment of $120.00 in Cash is struck out.");
+  await expect(sheet(page)).toContainText("The payment of $120.00 in Cash is voided.");
   // shot:mistake
   await tap(page, "Cancel document");
   await expect(part(page, "overview")).toContainText("Cancelled");

@@ -34,7 +34,7 @@ test("a freelancer's first month: a quote, a deposit and a client who pays late"
   await test.step("the month", async () => {
     // 20 × 60 + 150 = 1,350 and 310.50 VAT.
     await owner.write("Quote", "Harbour Café", { Design: "20" });
-    await tap(page, "Add free text");
+    await tap(page, "Other item");
     await fill(sheet(page), { Description: "Printing", Price: "150" });
     await tap(sheet(page), "Add");
     await owner.save("Issue");

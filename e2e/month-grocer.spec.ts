@@ -85,7 +85,7 @@ test("a grocer's first month: shelf prices with VAT, goods by weight and a paper
     await owner.go("Contacts");
     await owner.seesRows({ "Mrs Ahmed": "101 days late£25.00", Tom: "22 days late£22.97" });
     await owner.go("Today");
-    await expect(page.getByTestId("overdue")).toContainText("2 debts£47.97");
+    await expect(page.getByTestId("overdue")).toContainText("2 bills£47.97");
     await page.getByTestId("overdue").click();
     await owner.seesAging("£0.00", "£22.97", "£0.00", "£25.00");
 

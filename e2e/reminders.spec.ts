@@ -50,7 +50,7 @@ test("a round takes 1 tap for each further customer, and keeps its place over a 
   await openApp(page, { prepare: lateCustomers });
   const first = await countTaps(page, async () => {
     await page.getByTestId("overdue").click();
-    await tap(page, "Chase all overdue");
+    await tap(page, "Remind all overdue");
     await tap(page, "WhatsApp");
   });
   await expect(message(page)).toHaveValue(/^Hola, José/);
@@ -88,8 +88,8 @@ test("an edited message becomes the owner's wording for other customers, until i
 }) => {
   await openApp(page, { prepare: lateCustomers, route: "/remind/4" });
   await message(page).fill("Hi Di, $200.00 please. Corner Shop");
-  await page.getByRole("switch", { name: "List open invoices" }).click();
-  await message(page).fill((await message(page).inputValue()).replace("Open invoices", "Bills"));
+  await page.getByRole("switch", { name: "List unpaid bills" }).click();
+  await message(page).fill((await message(page).inputValue()).replace("Unpaid bills", "Bills"));
   await tap(page, /Keep as my wording/);
   await expect(page.getByRole("textbox", { name: "My wording" })).toHaveValue(
     "Hi {name}, {amount} please. {business}",
@@ -100,7 +100,7 @@ test("an edited message becomes the owner's wording for other customers, until i
 
   await page.goto("/remind/5");
   await expect(message(page)).toHaveValue(
-    "Hi Ed, $100.00 please. Corner Shop\n\nOpen invoices:\nINV-2025-0005: $100.00, due Mar 11, 2026",
+    "Hi Ed, $100.00 please. Corner Shop\n\nUnpaid bills:\nINV-2025-0005: $100.00, due Mar 11, 2026",
   );
   await tap(page, /My wording/);
   await tap(page, "Reset");

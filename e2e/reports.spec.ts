@@ -116,7 +116,7 @@ test("Earnings says what has no cost, takes that cost, and is shared", async ({ 
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toContain(
       "Sales: $130.00\nCost of goods sold: -$60.00\nExpenses: -$25.00\n• Rent: -$25.00\nProfit: $45.00\n\n" +
-        "Not in the result\nOwner’s drawings: $40.00",
+        "Not counted in the profit\nOwner’s money taken out: $40.00",
     );
   await tap(page, "Share");
   await tap(page, "Share as PDF");

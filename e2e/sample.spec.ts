@@ -13,7 +13,7 @@ test("the sample shop is marked, outlasts a restart, and leaves nothing in the o
   const mark = shown(page, "Sample shop. Nothing here is kept.");
   await openFreshInstall(page);
   await tap(page, "Try a sample shop");
-  await expect(page.getByTestId("overdue")).toContainText("4 debts£668.60");
+  await expect(page.getByTestId("overdue")).toContainText("4 bills£668.60");
   await expect(mark).toBeVisible();
   await expect(button(page, /Back up/)).toHaveCount(0);
   await expectAccessible(page);
@@ -23,9 +23,9 @@ test("the sample shop is marked, outlasts a restart, and leaves nothing in the o
   await owner.save("Save sale");
   await expect(page).toHaveURL("/");
   await page.reload();
-  await expect(page.getByTestId("sold")).toContainText("2 sales today");
+  await expect(page.getByTestId("sold")).toContainText("3 sales today");
   await owner.go("More", "Collections");
-  await owner.seesAging("£330.80", "£432.80", "£129.00", "£106.80");
+  await owner.seesAging("£320.90", "£432.80", "£129.00", "£106.80");
 
   await owner.go("More", "Reports", "Inventory value", "Export CSV");
   await expect(shown(page, "This needs your own books")).toBeVisible();
@@ -36,7 +36,7 @@ test("the sample shop is marked, outlasts a restart, and leaves nothing in the o
 
   await tap(page, "Leave the sample shop");
   await tap(page, "Try a sample shop");
-  await expect(page.getByTestId("sold")).toContainText("1 sale today");
+  await expect(page.getByTestId("sold")).toContainText("2 sales today");
   await tap(page, "Leave the sample shop");
   await expect(button(page, "Try a sample shop")).toBeVisible();
   await page.reload();

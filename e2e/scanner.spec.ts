@@ -2,6 +2,7 @@ import { addProduct } from "@/ledger/products/operations";
 import { expect, expectAccessible, openApp, test } from "./support";
 import { launchOptions } from "./support/browser";
 import { cameraShowing } from "./support/camera";
+import { figure } from "./support/steps";
 
 const CODE = "5901234123457";
 const TEA = { name: "Green tea", barcode: CODE, salePrice: "450", openingStock: { qty: 10_000 } };
@@ -33,7 +34,7 @@ withCamera(
     await page.getByRole("button", { name: /Save sale/ }).click();
     await expect(page.getByRole("status")).toContainText("$4.50");
     await page.goto(`/products/${id}`);
-    await expect(page.getByTestId("stock-levels")).toContainText("Main9");
+    await expect(figure(page, "In stock")).toHaveText("In stock9");
   },
 );
 

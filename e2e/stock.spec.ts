@@ -65,22 +65,23 @@ test("pens are bought by the carton, counted in cartons and loose, and a dearer 
 }) => {
   await openApp(page, { route: "/products/new" });
   await fill(page, { Name: "Pen", "Sale price": "12" });
+  await tap(page, /^More details/);
   await tap(page, "Add a carton or pack");
   await tap(sheet(page), "Carton");
-  await fill(sheet(page), { "It holds": "144", "Purchase price": "1175" });
+  await fill(sheet(page), { "Quantity in it": "144", "Purchase price": "1175" });
   await tap(sheet(page), "Done");
   await expect(field(page, "Purchase price")).toHaveValue("8.15972");
   await tap(page, "Save");
 
   await tap(page, /^Pen/);
   await tap(page, "Stock entry");
-  await fillSheet(page, { Quantity: "3", "Line total": "39000" });
-  await expect(lines(page)).toContainText("Main: 0 now, 3 cartons after");
+  await fillSheet(page, { Quantity: "3", "Item total": "39000" });
+  await expect(lines(page)).toContainText("Stock: 0 now, 3 cartons after");
   await tap(page, "Save");
   await tap(page, "View");
   await tap(page, "Correct");
   await tap(page, /^Quantity of Pen/);
-  await fillSheet(page, { "Line total": "3900" });
+  await fillSheet(page, { "Item total": "3900" });
   await expect(lines(page)).toContainText("Your margin falls from 32% to 24.8%.");
   await choose(page, "checkbox", "Sell at $13.28");
   await expectAccessible(page);
@@ -123,19 +124,19 @@ test("an order from abroad is received in part through a restart, at what its bi
   await tap(page, "Receive");
   await tap(page, /^Quantity of Rice/);
   await fillSheet(page, { Quantity: "15" });
-  await expect(shown(page, "1 line stays on order")).toBeVisible();
+  await expect(shown(page, "1 item stays on order")).toBeVisible();
   await choose(page, "radio", "Owed");
-  await field(page, "Supplier’s invoice number").fill("77");
+  await field(page, "Supplier’s number").fill("77");
   await expect(shown(page, /PIN-2026-0001/)).toBeVisible();
-  await field(page, "Supplier’s invoice number").fill("78");
+  await field(page, "Supplier’s number").fill("78");
   await choose(page, "switch", "This bill has no VAT");
   await tap(page, "Save");
   await expect(page.getByRole("alert")).toContainText("Enter the rate");
 
   await page.reload();
   await expect(figure(page, /^Total/).last()).toHaveText("Total€30.00");
-  await field(page, "Or the bill came to").fill("33");
-  await expect(field(page, "Rate: 1 EUR is")).toHaveValue("1.1");
+  await field(page, "Or what the bill came to").fill("33");
+  await expect(field(page, "Rate for 1 EUR")).toHaveValue("1.1");
   await tap(page, "Save");
   await expect(button(page, /^Rice PIN-2026-0002/)).toContainText("+15");
   await page.goto(`/products/${rice}`);
@@ -157,7 +158,7 @@ test("a count survives a restart, asks about a tally that a sale came into, and 
       return addProduct(book, RICE);
     },
   });
-  await choose(page, "checkbox", "Also those at 0");
+  await choose(page, "checkbox", "Also those out of stock");
   await expect(button(page, /^Salt/)).toBeVisible();
   for (const code of ["R-001", "R-001"]) await typeAndEnter(page, code);
   await typeAndEnter(page, "rice");
@@ -185,7 +186,7 @@ test("a count survives a restart, asks about a tally that a sale came into, and 
   await tap(page, "Apply count");
   await expect(page.getByRole("status")).toContainText("Count applied");
   await page.goto(`/products/${id}`);
-  await expect(levels(page)).toHaveText(/Main3$/);
+  await expect(figure(page, "In stock")).toHaveText("In stock3");
 });
 
 test("a group gets a price list, and a selection of prices is raised, rounded and put back", async ({
@@ -211,7 +212,8 @@ test("a group gets a price list, and a selection of prices is raised, rounded an
   await tap(page, "Back");
   await expect(button(page, /^Trade/)).toContainText("1 price · 5% off the rest");
 
-  await tap(page, "Change prices");
+  await tap(page, "Back");
+  await chooseAction(page, /^Change prices/);
   await field(page, "Raise by").fill("8");
   await tap(page, /^Rounding/);
   await pick(page, "Nearest 0.05");
@@ -252,7 +254,7 @@ test("a new product shows its margin, runs low after spoilage, and is reordered"
   await tap(page, /Take out stock/);
   await fillSheet(page, { Quantity: "2" });
   await tap(page, "Save");
-  await expect(levels(page)).toHaveText(/Main4 kg$/);
+  await expect(figure(page, "In stock")).toHaveText("In stock4 kg");
   await tap(page, "Back");
 
   await page.getByRole("checkbox", { name: "Low stock" }).click();

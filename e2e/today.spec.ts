@@ -50,7 +50,7 @@ test("midnight moves Today on: takings restart, a debt turns overdue and a backu
 
   await page.clock.fastForward("12:01:00");
   await expect(page.getByTestId("sold")).toHaveText("Sold today$0.00");
-  await expect(page.getByTestId("overdue")).toContainText("Overdue: 2 debts$50.00€50.00");
+  await expect(page.getByTestId("overdue")).toContainText("Overdue: 2 bills$50.00€50.00");
   await expect(backUp).toContainText("8 days");
   await page.getByRole("radio", { name: "€50.00" }).click();
   await expect(page.getByRole("img", { name: /went from €0.00 to €50.00/ })).toBeVisible();
@@ -128,10 +128,10 @@ test("a clock that jumped is noticed, and its sale is moved to today", async ({ 
       recordSale({ ...book, today: "2031-07-01" }, { accountId: CASH, lines: linesFor(10_00) }),
   });
   await expect(shown(page, "You have records dated as late as Jul 1, 2031")).toBeVisible();
-  await tap(page, "Mend the dates");
+  await tap(page, "Correct the dates");
   await expect(shown(page, "What is dated Jul 1, 2031 happened on")).toBeVisible();
   await tap(page, "Move the records");
   await tap(sheet(page), "Move the records");
   await expect(part(page, "sold")).toContainText("$10.00");
-  await expect(button(page, "Mend the dates")).toHaveCount(0);
+  await expect(button(page, "Correct the dates")).toHaveCount(0);
 });

@@ -104,7 +104,7 @@ test("the rows of Earnings and of VAT add up to their results", async () => {
     "Expenses,'=Fuel,-10.00,EUR",
     "Expenses,No category,-4.00,EUR",
     "Profit,,88.00,EUR",
-    "Owner’s drawings,,50.00,EUR",
+    "Owner’s money taken out,,50.00,EUR",
   ]);
   expect(await linesOf("vat")).toEqual([
     "\ufeffItem,VAT rate,Net,VAT amount,Currency",

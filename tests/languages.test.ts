@@ -17,8 +17,11 @@ describe.each(LANGUAGES)("in %s", (language) => {
 
   test("the sample shop has no name twice, which the ledger would refuse", async () => {
     await translatorFor(language);
-    const { firstWarehouse, firstAccount } = written("onboarding");
-    const names = [firstWarehouse, firstAccount, ...Object.values(written("sample.names"))];
+    const names = [
+      written("onboarding.firstWarehouse"),
+      written("accounts.kinds.cash"),
+      ...Object.values(written("sample.names")),
+    ];
     expect(new Set(names.map((name) => name.toLowerCase())).size).toBe(names.length);
   });
 

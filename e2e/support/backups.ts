@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import { chooseFile, tap } from "./steps";
 
 export const chooseBackup = (page: Page, file: string | Buffer) =>
-  chooseFile(page, /^Choose (another )?file/, file);
+  chooseFile(page, /^Choose (a|another) file/, file);
 
 /** On the backup screen. Gives the downloaded file's path. */
 export async function backUp(page: Page) {

@@ -94,7 +94,7 @@ export class Owner {
     await this.go("Documents", "New document", type);
     await this.chooseContact("Customer:", customer);
     for (const [name, qty] of Object.entries(basket)) {
-      await tap(page, "Add product");
+      await tap(page, "Add products");
       await tap(sheet(page), startingWith(name));
       await tap(page, "Done");
       await this.editLine(name, { Quantity: qty });

@@ -42,7 +42,7 @@ function AccountForm({ account }: { account?: AccountDetails }): ReactElement {
       <SegmentedField
         form={form}
         name="kind"
-        label={t("accounts.kind")}
+        label={t("common.type")}
         options={(["cash", "bank"] as const).map((kind) => ({
           value: kind,
           label: t(`accounts.kinds.${kind}`),
@@ -61,7 +61,7 @@ function AccountForm({ account }: { account?: AccountDetails }): ReactElement {
         name="openingBalance"
         signed
         currency={currency}
-        label={t("accounts.openingBalance")}
+        label={t("statement.opening")}
         hint={t(isUsed ? "accounts.openingChanges" : "accounts.openingHint")}
       />
     </FormScreen>

@@ -24,7 +24,7 @@ export function AccountsScreen(): ReactElement {
   const { t } = useTranslation();
   const accounts = useLedgerQuery(allAccounts);
   return (
-    <Screen title={t("accounts.title")} icon="wallet-outline" footer={<MoneyButtons />}>
+    <Screen title={t("shell.more.accounts")} icon="wallet-outline" footer={<MoneyButtons />}>
       <QueryView query={accounts}>{(all) => <Overview accounts={all} />}</QueryView>
     </Screen>
   );
@@ -100,8 +100,8 @@ function AccountRow({ account, isChoice }: { account: Account; isChoice?: boolea
   const { t } = useTranslation();
   const { id, name, kind, currency, balance } = account;
   const pills: PillProps[] = [];
-  if (account.isDefault && isChoice) pills.push({ label: t("accounts.default"), tone: "accent" });
-  if (balance < 0) pills.push({ label: t("accounts.negative"), tone: "danger", icon: "alert-outline" });
+  if (account.isDefault && isChoice) pills.push({ label: t("common.default"), tone: "accent" });
+  if (balance < 0) pills.push({ label: t("common.belowZero"), tone: "danger", icon: "alert-outline" });
   return (
     <Row
       icon={KIND_ICONS[kind]}

@@ -171,7 +171,7 @@ function MoneyFields({ start, replaced, isExpense }: MoneyFieldsProps): ReactEle
         form={form}
         name="contactId"
         optional
-        placeholder={t("accounts.form.optional")}
+        placeholder={t("common.optional")}
         onChosen={({ type }) => form.setValue("side", defaultSide(type, direction))}
       />
       {contact?.type === "both" && (

@@ -36,7 +36,7 @@ export function cashBookPage(voice: Voice, shop: Party, book: CashBook): Printed
   const moved = (amount: Money): string => (amount === 0 ? "" : figure(amount));
   const columns: Column[] = [
     { label: t(book.grain === "month" ? "accounts.cashBook.month" : "common.date"), kind: "code" },
-    { label: book.grain === "payment" ? t("accounts.cashBook.details") : "", kind: "text" },
+    { label: book.grain === "payment" ? t("common.details") : "", kind: "text" },
     { label: t("accounts.money.in"), kind: "figure" },
     { label: t("accounts.money.out"), kind: "figure" },
     { label: t("common.balance"), kind: "figure" },
@@ -60,7 +60,7 @@ export function cashBookPage(voice: Voice, shop: Party, book: CashBook): Printed
     tables: [
       {
         columns,
-        rows: [["", t("accounts.openingBalance"), "", "", figure(book.opening)], ...rows],
+        rows: [["", t("statement.opening"), "", "", figure(book.opening)], ...rows],
         sums: ["", t("common.total"), figure(book.moneyIn), figure(book.moneyOut), figure(book.closing)],
       },
     ],

@@ -13,10 +13,10 @@ export interface Figure {
 }
 
 export const flowFigures = (t: Voice["t"], flow: PeriodFlow): Figure[] => [
-  { label: t("accounts.openingBalance"), amount: flow.opening },
+  { label: t("statement.opening"), amount: flow.opening },
   { label: t("accounts.money.in"), amount: flow.moneyIn },
   { label: t("accounts.money.out"), amount: flow.moneyOut },
-  { label: t("accounts.closingBalance"), amount: flow.closing, strong: true },
+  { label: t("statement.closing"), amount: flow.closing, strong: true },
 ];
 
 const ALWAYS_SHOWN: readonly ClosingLine[] = ["sales", "collected", "otherIn", "moneyOut"];
@@ -26,9 +26,9 @@ export function closingFigures(t: Voice["t"], summary: ClosingSummary | Closing)
   const { kind } = summary.account;
   const lines = [...ALWAYS_SHOWN, ...SHOWN_WHEN_USED.filter((line) => summary.lines[line] !== 0)];
   const labelOf = (line: ClosingLine): string =>
-    line === "sales" && kind === "bank" ? t("accounts.count.bankSales") : t(`accounts.count.lines.${line}`);
+    line === "sales" && kind === "bank" ? t("reports.figures.sales") : t(`accounts.count.lines.${line}`);
   return [
-    { label: t("accounts.openingBalance"), amount: summary.opening },
+    { label: t("statement.opening"), amount: summary.opening },
     ...lines.map((line) => ({ label: labelOf(line), amount: summary.lines[line] })),
     { label: t("accounts.count.expected"), amount: summary.expected, strong: true },
     ...("counted" in summary

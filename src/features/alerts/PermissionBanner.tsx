@@ -32,7 +32,7 @@ export function PermissionBanner(): ReactElement {
       label: t("alerts.allow"),
       onPress: () => void askForAlerts(book, notifier, t("alerts.channel")).then(refresh, failed),
     },
-    blocked: { label: t("alerts.openSettings"), onPress: () => void notifier.openSettings().catch(failed) },
+    blocked: { label: t("scanner.openSettings"), onPress: () => void notifier.openSettings().catch(failed) },
   };
 
   return (

@@ -52,7 +52,7 @@ export function Comparison({ exportDate, incoming, current }: StagedBackup): Rea
       {line(t("backup.restore.business"), ({ name }) => name)}
       {line(t("common.date"), (_, date) => format.date(date))}
       <Divider />
-      {COUNTED.map((kind) => line(t(`backup.counts.${kind}`), (books) => format.count(books[kind])))}
+      {COUNTED.map((kind) => line(t(`safety.loss.kinds.${kind}`), (books) => format.count(books[kind])))}
     </Card>
   );
 }

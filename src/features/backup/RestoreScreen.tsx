@@ -58,7 +58,7 @@ export function RestoreScreen({ onBack }: { onBack?: () => void }): ReactElement
         {...frame}
         footer={
           <>
-            <Button variant="plain" label={t("backup.restore.chooseAnother")} onPress={chooseFile} />
+            <Button variant="plain" label={t("common.chooseAnotherFile")} onPress={chooseFile} />
             <Button icon="key-outline" label={t("backup.key.open")} onPress={submit} />
           </>
         }
@@ -80,7 +80,7 @@ export function RestoreScreen({ onBack }: { onBack?: () => void }): ReactElement
       {...frame}
       footer={
         percent === null ? (
-          <Button icon="folder-open-outline" label={t("backup.restore.choose")} onPress={chooseFile} />
+          <Button icon="folder-open-outline" label={t("common.chooseFile")} onPress={chooseFile} />
         ) : (
           <WorkProgress label={t("backup.restore.checking")} percent={percent} onCancel={cancel} />
         )
@@ -131,12 +131,7 @@ function Staged({ frame, staged, onChoose }: StagedProps): ReactElement {
       {...frame}
       footer={
         <>
-          <Button
-            variant="plain"
-            label={t("backup.restore.chooseAnother")}
-            disabled={busy}
-            onPress={onChoose}
-          />
+          <Button variant="plain" label={t("common.chooseAnotherFile")} disabled={busy} onPress={onChoose} />
           <Button label={t("backup.restore.confirm")} busy={busy} onPress={restore} />
         </>
       }

@@ -58,10 +58,10 @@ test("a dismissed share sheet is no backup, the same file can be sent again, and
 
   jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ uri: sharedUri, name: "backup.json" }] });
   await press(/Restore a backup/);
-  await press("Choose file");
-  expect(screen.getByLabelText("Contacts. In the backup: 2. On this device: 3")).toBeOnTheScreen();
+  await press("Choose a file");
+  expect(screen.getByLabelText("Contacts. In the backup: 2. On this phone: 3")).toBeOnTheScreen();
   await press("Restore");
-  expect(screen.getByText(/has work since .* that is in no backup/)).toBeOnTheScreen();
+  expect(screen.getByText(/has work since .* that is not backed up/)).toBeOnTheScreen();
   await press("Replace my books");
   await settle();
 
@@ -87,7 +87,7 @@ test("the screen for books that will not open, and its restore, stay inside the 
     element ? [StyleSheet.flatten(element.props.style)?.[side] ?? 0, ...paddings(element.parent, side)] : [];
   for (const [title, button] of [
     ["Your books could not be opened", "Try again"],
-    ["Restore a backup", "Choose file"],
+    ["Restore a backup", "Choose a file"],
   ]) {
     const heading = screen.getByRole("heading", { name: title });
     expect(Math.max(...paddings(heading, "paddingTop"))).toBeGreaterThanOrEqual(59);

@@ -26,12 +26,12 @@ export function CollectionsScreen(): ReactElement {
 
   return (
     <Screen
-      title={t("collections.title")}
+      title={t("shell.more.collections")}
       icon="hand-coin-outline"
       scroll={false}
       toolbar={
         <Segmented
-          label={t("collections.title")}
+          label={t("shell.more.collections")}
           options={SIDES.map((value) => ({ value, label: t(`collections.owed.${value}`) }))}
           value={side}
           onChange={(value) => {
@@ -44,11 +44,7 @@ export function CollectionsScreen(): ReactElement {
         canChase && (
           <Button
             icon="send-outline"
-            label={
-              round === "overdue"
-                ? t("collections.chaseAll")
-                : t("collections.chaseBucket", { bucket: t(`collections.buckets.${round}`) })
-            }
+            label={t(round === "overdue" ? "collections.chaseAll" : "collections.chaseBucket")}
             onPress={() => router.navigate(`/chase?bucket=${round}`)}
           />
         )

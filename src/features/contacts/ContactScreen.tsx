@@ -75,7 +75,7 @@ function Passbook({ contact, history, firstPart }: PassbookProps): ReactElement 
             empty={
               <EmptyState
                 icon="book-open-outline"
-                title={t("contacts.noTransactions")}
+                title={t("accounts.noPayments")}
                 message={t(`contacts.passbook.emptyHint.${side}`)}
                 action={{
                   label: t("contacts.opening.add"),

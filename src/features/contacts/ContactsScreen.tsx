@@ -45,7 +45,7 @@ export function ContactsScreen(): ReactElement {
       toolbar={
         <View style={styles.toolbar}>
           <Segmented
-            label={t("contacts.type")}
+            label={t("common.type")}
             options={SIDES.map((value) => ({ value, label: t(`contacts.sides.${value}`) }))}
             value={side}
             onChange={(value) => router.setParams({ side: value })}

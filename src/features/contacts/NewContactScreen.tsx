@@ -24,7 +24,7 @@ export function NewContactScreen(): ReactElement {
   async function addAndGoOn(values: ValidContact): Promise<void> {
     await add.run(contactOf(values));
     add.renew();
-    toast(t("contacts.added", { name: values.name }));
+    toast(t("common.added", { name: values.name }));
     form.reset(valuesOf({ ...blank, type: values.type }, values.date));
     // Resetting forgets the fields until they have rendered again.
     requestAnimationFrame(() => form.setFocus("name"));
@@ -33,7 +33,7 @@ export function NewContactScreen(): ReactElement {
   return (
     <FormScreen
       form={form}
-      title={t("contacts.new")}
+      title={t("pickers.new.contact")}
       icon="account-plus-outline"
       onSave={(values) => add.run(contactOf(values))}
       onSaveAndAddAnother={addAndGoOn}
@@ -43,7 +43,7 @@ export function NewContactScreen(): ReactElement {
           kind="warning"
           message={t("refusals.freeLimit", { limit: FREE_LIMIT })}
           action={{
-            label: t("shell.more.upgrade"),
+            label: t("upgrade.title"),
             onPress: () => router.navigate("/upgrade?reason=contacts"),
           }}
         />

@@ -46,7 +46,7 @@ export function NumbersScreen(): ReactElement {
       <QueryView query={series}>
         {(all) =>
           SIDES.map((side) => (
-            <Section key={side} title={t(`documents.directions.${side}`)}>
+            <Section key={side} title={t(`documents.sides.${side}`)}>
               <Rows>
                 {all
                   .filter((each) => each.side === side && isOffered(each))

@@ -52,5 +52,5 @@ export function statusPills(t: TFunction, document: ListedDocument, today: IsoDa
   );
   if (!document.dueDate || !isOverdue(document, today)) return pills;
   const count = daysBetween(document.dueDate, today);
-  return [...pills, { label: t("documents.daysLate", { count }), tone: "danger" }];
+  return [...pills, { label: t("collections.daysLate", { count }), tone: "danger" }];
 }

@@ -30,7 +30,7 @@ export function FileScreen({ file, target, onClose }: FileScreenProps): ReactEle
       subtitle={file.name}
       icon="table-arrow-down"
       back={onClose}
-      footer={error && <Button label={t("import.chooseAnother")} onPress={onClose} />}
+      footer={error && <Button label={t("common.chooseAnotherFile")} onPress={onClose} />}
     >
       {error ? (
         <Banner kind="error" message={error instanceof Refusal ? messageOf(error) : t("import.openFailed")} />

@@ -11,7 +11,7 @@ import { useLedgerQuery } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { useErrorMessage } from "@/shared/i18n/useErrorMessage";
 import { RecentImports } from "./components/RecentImports";
-import { SUBJECTS, TARGETS, type PickedFile } from "./subjects";
+import { SUBJECTS, TARGET_NAMES, TARGETS, type PickedFile } from "./subjects";
 
 // It brings the libraries that read files, so it is loaded only once one is picked.
 const FileScreen = lazy(async () => ({ default: (await import("./FileScreen")).FileScreen }));
@@ -62,7 +62,7 @@ export function ImportScreen(): ReactElement {
       footer={
         <Button
           icon="file-table-outline"
-          label={t("import.choose")}
+          label={t("common.chooseFile")}
           busy={isPending}
           onPress={() => mutate()}
         />
@@ -73,14 +73,14 @@ export function ImportScreen(): ReactElement {
       )}
       <Segmented
         label={t("import.what")}
-        options={TARGETS.map((value) => ({ value, label: t(`import.${SUBJECTS[value]}`) }))}
+        options={TARGETS.map((value) => ({ value, label: t(TARGET_NAMES[value]) }))}
         value={target}
         onChange={choose}
       />
       {usage?.isPro === 0 && (
         <Banner
           message={t("import.room", { used: format.count(usage[kind]), count: FREE_LIMIT })}
-          action={{ label: t("shell.more.upgrade"), onPress: () => router.navigate("/upgrade") }}
+          action={{ label: t("upgrade.title"), onPress: () => router.navigate("/upgrade") }}
         />
       )}
       <Card>

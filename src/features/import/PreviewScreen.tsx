@@ -116,7 +116,7 @@ export function PreviewScreen({ file, target, onSource, onClose }: PreviewScreen
                 kind="warning"
                 message={t("import.overLimit", { rows: format.count(fresh.length), room })}
                 action={{
-                  label: t("shell.more.upgrade"),
+                  label: t("upgrade.title"),
                   onPress: () => router.navigate(`/upgrade?reason=${file.kind}`),
                 }}
               />

@@ -43,7 +43,7 @@ export function MoreScreen(): ReactElement {
             <Row
               icon="star-outline"
               tone={isPro ? "success" : "warning"}
-              title={t(isPro ? "shell.more.pro" : "shell.more.upgrade")}
+              title={t(isPro ? "upgrade.outcome.unlocked" : "upgrade.title")}
               meta={t("shell.more.upgradeHint")}
               onPress={() => router.navigate("/upgrade")}
             />

@@ -44,13 +44,13 @@ export function BusinessStep({ form, onBack }: BusinessStepProps): ReactElement 
       language,
       isPro: await shelf.deviceIsPro(),
       warehouseName: t("onboarding.firstWarehouse"),
-      accountName: t("onboarding.firstAccount"),
+      accountName: t("accounts.kinds.cash"),
     }),
   );
 
   return (
     <Screen
-      title={t("onboarding.title")}
+      title={t("shell.more.business")}
       icon="storefront-outline"
       back={onBack}
       footer={

@@ -82,7 +82,7 @@ export function WelcomeStep({ onStart }: { onStart: () => void }): ReactElement 
           compact
           variant="plain"
           disabled={sample.busy}
-          label={t("onboarding.restore")}
+          label={t("backup.restore.title")}
           onPress={() => router.navigate("/restore")}
         />
       </View>

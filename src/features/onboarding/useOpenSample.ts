@@ -22,7 +22,9 @@ export function useOpenSample(): { open: () => void; busy: boolean } {
       baseCurrency: baseCurrency ?? "USD",
       language,
       warehouseName: t("onboarding.firstWarehouse"),
-      accountName: t("onboarding.firstAccount"),
+      accountName: t("accounts.kinds.cash"),
+      packName: t("stock.packs.case.name"),
+      listName: t("prices.lists.nameExample"),
       nameOf: (name) => t(`sample.names.${name}`),
     });
   }

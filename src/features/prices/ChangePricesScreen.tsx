@@ -184,7 +184,7 @@ function ScopeChips({
   const { data: categories = [] } = useLedgerQuery(labelsInUse, "category");
   const [choosing, setChoosing] = useState(false);
   const options: { value: PriceScope["of"]; label: string }[] = [
-    { value: "products", label: t("prices.change.ofProducts") },
+    { value: "products", label: t("prices.lists.none") },
     ...lists.map(({ id, name }) => ({ value: id, label: name })),
     { value: "customers", label: t("prices.lists.customers") },
   ];

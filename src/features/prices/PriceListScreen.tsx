@@ -95,7 +95,7 @@ function LoadedList({ list }: { list: ListDetail }): ReactElement {
         header={header}
         empty={
           <Text color="secondary">
-            {t(text.trim() ? "common.noMatches" : all ? "pickers.noProducts" : "prices.lists.noPrices")}
+            {t(text.trim() ? "common.noMatches" : all ? "products.none.yet" : "prices.lists.noPrices")}
           </Text>
         }
       />

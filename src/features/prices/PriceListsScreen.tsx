@@ -41,7 +41,7 @@ export function PriceListsScreen(): ReactElement {
       </Section>
       <Section
         title={t("prices.lists.customers")}
-        action={{ label: t("prices.lists.addCustomer"), onPress: () => setAdding("customer") }}
+        action={{ label: t("contacts.add.sale"), onPress: () => setAdding("customer") }}
       />
     </>
   );

@@ -60,7 +60,7 @@ function NewProductForm({ start, detailed, onAnother }: NewProductFormProps): Re
   async function saveAndAddAnother(values: ValidProduct): Promise<void> {
     await save(values);
     const { name, kind, category, unit, vatRate, warehouseId, sku, packs } = values;
-    toast(t("products.added", { name }));
+    toast(t("common.added", { name }));
     onAnother({
       start: { ...valuesOf({ kind, category, unit, vatRate }), warehouseId },
       detailed: !!(category || sku || packs.length),
@@ -76,7 +76,7 @@ function NewProductForm({ start, detailed, onAnother }: NewProductFormProps): Re
       icon="tag-outline"
       onSave={save}
       onSaved={(id) => {
-        toast(t("products.added", { name: form.getValues("name").trim() }), {
+        toast(t("common.added", { name: form.getValues("name").trim() }), {
           action: { label: t("stock.view"), onPress: () => router.navigate(`/products/${id}`) },
         });
         goBack();

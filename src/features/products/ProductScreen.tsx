@@ -57,7 +57,7 @@ function LoadedProduct({ product }: { product: ProductDetail }): ReactElement {
       <OtherPrices product={product} />
       <ProfitCard product={product} />
       {isGoods && (
-        <Section title={t("products.movements")}>
+        <Section title={t("stock.history")}>
           {manyWarehouses && (
             <Chips
               label={t("common.warehouse")}

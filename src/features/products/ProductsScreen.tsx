@@ -98,7 +98,7 @@ function ProductList({ view, filter }: ProductListProps): ReactElement {
         narrowed || view ? (
           <EmptyState
             icon="magnify"
-            title={t(view && !narrowed ? `products.none.${view}` : "products.none.matching")}
+            title={t(view && !narrowed ? `products.none.${view}` : "common.noMatches")}
           />
         ) : (
           <EmptyState

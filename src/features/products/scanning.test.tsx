@@ -17,7 +17,7 @@ test("a denied camera links to the settings, and scans once it is allowed there"
 
   fireEvent.press(screen.getByRole("button", { name: "Scan" }));
   await settle();
-  fireEvent.press(screen.getByRole("button", { name: "Open settings" }));
+  fireEvent.press(screen.getByRole("button", { name: "Open phone settings" }));
   expect(openSettings).toHaveBeenCalled();
 
   const [, comeBack] = listen.mock.calls.at(-1);

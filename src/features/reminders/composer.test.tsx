@@ -151,7 +151,7 @@ test("a number typed in a round is kept when a promise ends the turn", async () 
   await press("In 3 days");
   await press("Save");
   await settle();
-  expect(screen.getByText("Nobody to chase right now")).toBeOnTheScreen();
+  expect(screen.getByText("Nobody to remind right now")).toBeOnTheScreen();
   expect((await contactProfile(book, 1)).phone).toBe("07400 123456");
 });
 
@@ -187,7 +187,7 @@ test("alerts: no question at launch, one after a save, a tap opens Collections, 
   expect(notifier.timesAsked).toBe(0);
   await press(/Low-stock alerts/, "switch");
   await settle(QUIET_MS);
-  expect(notifier.scheduled).toMatchObject({ hour: 9, body: "1 debt is overdue." });
+  expect(notifier.scheduled).toMatchObject({ hour: 9, body: "1 bill is overdue." });
 
   act(() => notifier.tap());
   await settle();

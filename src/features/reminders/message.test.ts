@@ -47,7 +47,7 @@ describe("the message", () => {
 
 Your whole balance is €1,300.50.
 
-Open invoices:
+Unpaid bills:
 INV-2026-0001: €1,200.50, due Jun 5, 2026
 INV-2026-0002: €70.00, due Jun 20, 2026
 Earlier debt: €30.00, due Jun 1, 2026
@@ -95,7 +95,7 @@ IBAN DE02 1203`);
     const edited = "Hi Ann, €100.00 please!\n\nYour whole balance is €170.00.";
     const full = withExtra(source, withExtra(source, edited, "invoices", true), "paymentDetails", true);
     expect(full).toContain("How to pay");
-    const retitled = full.replace("Open invoices", "Bills");
+    const retitled = full.replace("Unpaid bills", "Bills");
     expect(withExtra(source, retitled, "paymentDetails", false)).toContain("Bills");
     expect(withExtra(source, withExtra(source, retitled, "invoices", false), "paymentDetails", false)).toBe(
       edited,

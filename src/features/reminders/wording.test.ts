@@ -33,7 +33,7 @@ async function owing(name, language = "en") {
 test("an edited list of invoices and a shortened name are not kept", async () => {
   const { source } = await owing("Christopher Lee");
   const written = writeMessage(source, "Hello {name}, {amount} please. Thanks, Mr Lee!", ALL);
-  const edited = written.replace("Open invoices", "Bills").replace("Christopher Lee", "Chris");
+  const edited = written.replace("Unpaid bills", "Bills").replace("Christopher Lee", "Chris");
   expect(wordingOf(source, edited)).toBe("Hello {name}, {amount} please. Thanks, Mr {name}!");
 });
 

@@ -50,7 +50,7 @@ export function AccountantScreen(): ReactElement {
       {!isPro && (
         <Banner
           message={t("upgrade.reason.export")}
-          action={{ label: t("shell.more.upgrade"), onPress: () => router.navigate("/upgrade") }}
+          action={{ label: t("upgrade.title"), onPress: () => router.navigate("/upgrade") }}
         />
       )}
       <Section title={t("exports.forPeriod")}>

@@ -81,7 +81,7 @@ function SideRow({
   return (
     <Row
       icon={side === "sale" ? "cash-register" : "truck-outline"}
-      title={t(`reports.monthly.${name}`)}
+      title={t(`documents.sides.${side}`)}
       value={<Amount value={figures[name]} currency={figures.currency} />}
       valueMeta={
         showsVat ? t("reports.monthly.vat", { amount: format.money(vat, figures.currency) }) : undefined

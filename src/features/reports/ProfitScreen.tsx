@@ -90,7 +90,7 @@ function ProductRow({ row }: { row: ProductProfit }): ReactElement {
         qty: format.qty(row.qty),
         amount: format.money(row.revenue, row.currency),
       })}
-      pill={profit === null && { label: t("reports.profit.costUnknown"), tone: "warning" }}
+      pill={profit === null && { label: t("products.costUnknown"), tone: "warning" }}
       value={
         typeof profit === "number" && (
           <Amount value={profit} currency={row.currency} color={profit < 0 ? "danger" : "text"} />

@@ -73,7 +73,7 @@ export function earningsStatement(
     lines: (Object.keys(EARNINGS_PARTS) as EarningsPart[])
       .filter((part) => row[part] !== 0 || part === "sales")
       .map((part) => lineOf(part, EARNINGS_PARTS[part])),
-    result: { label: t(profit < 0 ? "reports.earnings.loss" : "reports.earnings.profit"), amount: profit },
+    result: { label: t(profit < 0 ? "reports.earnings.loss" : "products.profit"), amount: profit },
     apart: APART.filter((figure) => row[figure] !== 0).map((figure) => lineOf(figure, 1)),
     cautions: uncertainIn(row, keepsStock).map((figure) => cautionOf(voice, row, figure)),
   };

@@ -52,7 +52,7 @@ export function SettingsScreen(): ReactElement {
           />
           <Row
             icon="pound"
-            title={t("settings.numbers")}
+            title={t("documents.numbers.title")}
             onPress={() => router.navigate("/settings/numbers")}
           />
         </Rows>
@@ -79,7 +79,7 @@ export function SettingsScreen(): ReactElement {
           />
           <Row
             icon="star-outline"
-            title={t(shop.isPro ? "shell.more.pro" : "shell.more.upgrade")}
+            title={t(shop.isPro ? "upgrade.outcome.unlocked" : "upgrade.title")}
             onPress={() => router.navigate("/upgrade")}
           />
           {!shop.isPro && <RestorePurchaseRow />}

@@ -46,7 +46,7 @@ Mar 20, 2026 · Payment: -€20.00
 
 Closing balance: €150.00
 
-Aging on Mar 31, 2026
+How late, on Mar 31, 2026
 Not due: €0.00
 0–30 days: €120.00
 30–60 days: €0.00
@@ -106,7 +106,7 @@ test("a held deposit has its line, and the payment code asks for the unpaid bill
   const english = await translatorFor("en", "US");
   const statement = await allOf(book, contactId, "sale");
   expect(statementText(english, shop, statement)).toMatch(
-    /Deposit: -€1,000.00\n\nClosing balance: -€840.00\nOf which deposit held: -€1,000.00\nUnpaid bills: €160.00\n\nAging.*IBAN: DE89 3704/s,
+    /Deposit: -€1,000.00\n\nClosing balance: -€840.00\nDeposit included: -€1,000.00\nUnpaid bills: €160.00\n\nHow late.*IBAN: DE89 3704/s,
   );
   expect((await statementPage(english, shop, statement)).picture).toEqual(
     await paymentPicture(english, shop, { amount: 160_00, currency: "EUR" }),

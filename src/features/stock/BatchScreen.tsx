@@ -72,7 +72,7 @@ function LoadedBatch({ batch }: { batch: BatchDetail }): ReactElement {
             {kind === "entry" && (
               <Button
                 icon="pencil-outline"
-                label={t("stock.entry.correct")}
+                label={t("common.correct")}
                 onPress={() => router.navigate(`/stock/${id}/correct`)}
               />
             )}

@@ -92,7 +92,7 @@ export function ReorderScreen(): ReactElement {
         renderRow={(product) => (
           <CheckboxRow
             title={product.name}
-            meta={t("pickers.inStock", { qty: inPacks(product.stock, product) })}
+            meta={t("stock.levels.enough", { qty: inPacks(product.stock, product) })}
             pill={
               product.onOrder > 0 && {
                 label: t("stock.reorder.onOrder", { qty: inPacks(product.onOrder, product) }),

@@ -49,7 +49,7 @@ function Counting({
 
   async function askToDiscard(): Promise<void> {
     const question = { title: t("stock.count.discardQuestion"), message: t("stock.count.discardHint") };
-    if (await confirm({ ...question, confirmLabel: t("shell.unsaved.discard"), destructive: true }))
+    if (await confirm({ ...question, confirmLabel: t("common.discard"), destructive: true }))
       discard.attempt(warehouse.id);
   }
 

@@ -40,7 +40,7 @@ export function StockScreen(): ReactElement {
         {manyWarehouses && (
           <Row
             icon={BATCH_ICONS.transfer}
-            title={t("stock.kinds.transfer")}
+            title={t("stock.transfer.title")}
             meta={t("stock.transfer.hint")}
             pill={transferPill}
             onPress={() => router.navigate("/stock/transfer")}
@@ -113,7 +113,7 @@ function EventRow({ event }: { event: StockEvent }): ReactElement {
         .filter(Boolean)
         .join(" · ")}
       value={productCount === 1 && qty !== null && (kind === "transfer" ? plain(qty) : signed(qty))}
-      pill={reversed === 1 && { label: t(batchId ? "stock.undone" : "stock.cancelled") }}
+      pill={reversed === 1 && { label: t(batchId ? "stock.undone" : "documents.statuses.cancelled") }}
       onPress={() => router.navigate(batchId ? `/stock/${batchId}` : `/documents/${documentId}`)}
     />
   );

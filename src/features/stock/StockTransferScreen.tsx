@@ -16,7 +16,7 @@ import { blankMoving, STOCK_WORK, transferSchema } from "./moving/work";
 export function StockTransferScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <WithStart title={t("stock.kinds.transfer")}>
+    <WithStart title={t("stock.transfer.title")}>
       {(start) => {
         const source = start.source ?? start.byDefault;
         const destination = start.warehouses.find(({ id }) => id !== source.id);
@@ -30,7 +30,7 @@ function OneWarehouse(): ReactElement {
   const { t } = useTranslation();
   const [adding, setAdding] = useState(false);
   return (
-    <Screen title={t("stock.kinds.transfer")}>
+    <Screen title={t("stock.transfer.title")}>
       <EmptyState
         icon="warehouse"
         title={t("stock.transfer.needsTwo")}
@@ -65,7 +65,7 @@ function Transferring({
 
   return (
     <MovingScreen
-      title={t("stock.kinds.transfer")}
+      title={t("stock.transfer.title")}
       {...{ work, priced }}
       warehouseId={from.id}
       onSave={async (lines) =>

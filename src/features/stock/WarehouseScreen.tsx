@@ -59,9 +59,9 @@ function LoadedWarehouse({ holding }: { holding: Holding }): ReactElement {
     if (!isEmpty) return toast(t("refusals.warehouseNotEmpty"), { tone: "error" });
     const askAndDelete = (): void =>
       void remove(id, {
-        title: t("products.deleteQuestion", { name }),
+        title: t("common.deleteQuestion", { name }),
         message: t("stock.warehouses.deleteHint"),
-        done: t("products.deleted", { name }),
+        done: t("common.deleted", { name }),
       });
     const count = counts?.find(({ warehouseId }) => warehouseId === id)?.productCount;
     if (!count) return askAndDelete();
@@ -75,7 +75,7 @@ function LoadedWarehouse({ holding }: { holding: Holding }): ReactElement {
 
   const figures = [
     { caption: t("shell.tabs.products"), value: format.count(inStock) },
-    ...(negative > 0 ? [{ caption: t("stock.negative"), value: format.count(negative) }] : []),
+    ...(negative > 0 ? [{ caption: t("common.belowZero"), value: format.count(negative) }] : []),
     {
       caption: t("stock.warehouses.value"),
       value: <Amount variant="figure" value={value} currency={baseCurrency} />,
@@ -85,7 +85,7 @@ function LoadedWarehouse({ holding }: { holding: Holding }): ReactElement {
   return (
     <Screen
       title={name}
-      subtitle={isDefault ? t("stock.warehouses.default") : undefined}
+      subtitle={isDefault ? t("common.default") : undefined}
       scroll={false}
       actions={[{ icon: "dots-vertical", label: t("common.moreActions"), onPress: () => setSheet("menu") }]}
       toolbar={
@@ -140,7 +140,7 @@ function LoadedWarehouse({ holding }: { holding: Holding }): ReactElement {
           { icon: "pencil-outline", label: t("stock.warehouses.rename"), onPress: () => setSheet("rename") },
           !isDefault && {
             icon: "star-outline",
-            label: t("stock.warehouses.makeDefault"),
+            label: t("common.makeDefault"),
             hint: t("stock.warehouses.defaultHint"),
             onPress: () => makeDefault.attempt(id, () => toast(t("common.saved"))),
           },

@@ -58,7 +58,7 @@ function HoldingRow({ id, name, isDefault, inStock, negative, value }: Holding):
   const { t } = useTranslation();
   const { baseCurrency } = useShop();
   const pills: PillProps[] = [];
-  if (isDefault) pills.push({ label: t("stock.warehouses.default"), tone: "accent" });
+  if (isDefault) pills.push({ label: t("common.default"), tone: "accent" });
   if (negative > 0)
     pills.push({ label: t("stock.warehouses.belowZero", { count: negative }), tone: "danger" });
   return (

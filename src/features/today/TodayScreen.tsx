@@ -69,7 +69,7 @@ function Actions(): ReactElement {
             compact
             variant="secondary"
             icon="hand-coin-outline"
-            label={t("today.collect")}
+            label={t("payments.settleTitle.sale")}
             onPress={() => router.navigate("/collect")}
           />
         </AreaContext>
@@ -79,7 +79,7 @@ function Actions(): ReactElement {
               compact
               variant="secondary"
               icon="package-down"
-              label={t("today.stockEntry")}
+              label={t("stock.kinds.entry")}
               onPress={() => router.navigate("/stock/entry")}
             />
           </AreaContext>

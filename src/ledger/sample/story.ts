@@ -6,10 +6,12 @@ import { addContact } from "../contacts/operations";
 import { addDays } from "../dates/calendar";
 import { convertDocument } from "../documents/convert";
 import { createDocument } from "../documents/operations";
+import { repeatInvoice } from "../documents/repeats";
 import { recordSale } from "../documents/sale";
 import { priceOf } from "../money/unitPrice";
-import { ONE_UNIT, type Money } from "../money/units";
+import { ONE_UNIT, type Money, type Quantity } from "../money/units";
 import { recordPayment } from "../payments/operations";
+import { savePriceList } from "../prices/lists";
 import { addProduct } from "../products/operations";
 import { enterStock } from "../stock/receive";
 import { transferStock } from "../stock/transfer";
@@ -21,8 +23,8 @@ const GOODS = {
   rice: [140, 220, 260, 30],
   flour: [80, 130, 260, 40],
   sugar: [90, 150, 170, 25],
-  oil: [320, 480, 80, 20],
-  tea: [240, 390, 80, 10],
+  oil: [320, 480, 100, 20],
+  tea: [240, 390, 85, 10],
   coffee: [600, 950, 100, 15],
   soap: [110, 200, 70, 10],
   candles: [150, 300, 24, 5],
@@ -42,6 +44,8 @@ type SampleName = Good | Customer | "shop" | "storeroom" | "bank" | "wholesaler"
 export interface SampleSetting extends Omit<NewBusiness, "name" | "defaultVat" | "pricesIncludeVat"> {
   /** Gives a name in the chosen language. */
   nameOf: (name: SampleName) => string;
+  packName: string;
+  listName: string;
 }
 
 /** The ids of the warehouse and the account that every new book has. */
@@ -58,6 +62,7 @@ const COUNTER_BASKETS: readonly Basket[] = [
 ];
 
 interface Shop {
+  pack: { name: string; size: Quantity };
   price: (cents: number) => Money;
   bank: number;
   storeroom: number;
@@ -73,7 +78,10 @@ export async function writeSampleShop(book: Book, setting: SampleSetting): Promi
   for (const [days, happen] of eventsOf(shop).sort(([a], [b]) => b - a)) await happen(daysAgo(days));
 }
 
-async function openShop(book: Book, { nameOf, ...business }: SampleSetting): Promise<Shop> {
+async function openShop(
+  book: Book,
+  { nameOf, packName, listName, ...business }: SampleSetting,
+): Promise<Shop> {
   const price = priceScale(business.baseCurrency);
   await setUpBusiness(book, {
     ...business,
@@ -81,6 +89,7 @@ async function openShop(book: Book, { nameOf, ...business }: SampleSetting): Pro
     defaultVat: 10_000,
     pricesIncludeVat: true,
   });
+  const pack = { name: packName, size: 12 * ONE_UNIT };
   const ids: Record<string, number> = {};
   for (const [good, [cost, sale, stock, minimum]] of Object.entries(GOODS)) {
     ids[good] = await addProduct(book, {
@@ -90,6 +99,7 @@ async function openShop(book: Book, { nameOf, ...business }: SampleSetting): Pro
       salePrice: priceOf(price(sale)),
       minStock: minimum * ONE_UNIT,
       openingStock: { qty: stock * ONE_UNIT },
+      packs: good === "oil" ? [{ ...pack, salePrice: priceOf(price(54_00)) }] : [],
     });
   }
   ids.delivery = await addProduct(book, {
@@ -97,11 +107,18 @@ async function openShop(book: Book, { nameOf, ...business }: SampleSetting): Pro
     kind: "service",
     salePrice: priceOf(price(500)),
   });
+  const wholesale = await savePriceList(book, { name: listName, percent: 5_000 });
   for (const [customer, paymentTermDays] of Object.entries(CUSTOMERS)) {
-    ids[customer] = await addContact(book, { name: nameOf(customer as Customer), paymentTermDays });
+    const priceListId = customer === "hotel" ? wholesale : null;
+    ids[customer] = await addContact(book, {
+      name: nameOf(customer as Customer),
+      paymentTermDays,
+      priceListId,
+    });
   }
   return {
     price,
+    pack,
     ids,
     bank: await addAccount(book, { name: nameOf("bank"), kind: "bank", openingBalance: price(1200_00) }),
     storeroom: await addWarehouse(book, nameOf("storeroom")),
@@ -111,7 +128,7 @@ async function openShop(book: Book, { nameOf, ...business }: SampleSetting): Pro
 
 type Happening = (book: Book) => Promise<unknown>;
 
-function eventsOf({ price, ids, bank, storeroom, supplier }: Shop): [daysAgo: number, Happening][] {
+function eventsOf({ price, pack, ids, bank, storeroom, supplier }: Shop): [daysAgo: number, Happening][] {
   const linesOf = (basket: Basket): { productId: number; qty: number }[] =>
     Object.entries(basket).map(([good, qty]) => ({ productId: ids[good as Good], qty: qty * ONE_UNIT }));
   const sellForCash =
@@ -132,9 +149,15 @@ function eventsOf({ price, ids, bank, storeroom, supplier }: Shop): [daysAgo: nu
         amount: price(cents),
       });
   const payRent: Happening = (book) =>
-    recordPayment(book, { accountId: bank, direction: "out", amount: price(150_00), category: "rent" });
-  const offer = (book: Book, type: "quote" | "order", customer: Customer, basket: Basket): Promise<number> =>
-    createDocument(book, { type, side: "sale", contactId: ids[customer], lines: linesOf(basket) });
+    recordPayment(book, {
+      accountId: bank,
+      direction: "out",
+      amount: price(132_00),
+      vat: price(12_00),
+      category: "rent",
+    });
+  const quote = (book: Book, customer: Customer, basket: Basket): Promise<number> =>
+    createDocument(book, { type: "quote", side: "sale", contactId: ids[customer], lines: linesOf(basket) });
   const restock: Happening = (book) =>
     enterStock(book, {
       supplierId: supplier,
@@ -146,9 +169,43 @@ function eventsOf({ price, ids, bank, storeroom, supplier }: Shop): [daysAgo: nu
       ],
     });
 
+  // 57.50 in all.
+  const sellForCashAndCard: Happening = (book) =>
+    recordSale(book, {
+      lines: linesOf({ coffee: 4, tea: 5 }),
+      tenders: [
+        { accountId: CASH, amount: price(20_00) },
+        { accountId: bank, amount: price(37_50) },
+      ],
+    });
+  const startWeeklyFlour: Happening = async (book) => {
+    const { id } = await recordSale(book, { contactId: ids.bakery, lines: linesOf({ flour: 80, oil: 6 }) });
+    await repeatInvoice(book, {
+      invoiceId: id,
+      every: "week",
+      nextDate: addDays(book.today, 7),
+      lastDate: null,
+    });
+  };
+
+  let order = 0;
+  const takeOrderWithDeposit: Happening = async (book) => {
+    const lines = [...linesOf({ rice: 50 }), { productId: ids.oil, qty: 2 * ONE_UNIT, pack }];
+    order = await createDocument(book, { type: "order", side: "sale", contactId: ids.hotel, lines });
+    await recordPayment(book, {
+      contactId: ids.hotel,
+      accountId: bank,
+      direction: "in",
+      amount: price(100_00),
+      depositFor: order,
+    });
+  };
+  const invoiceSomeRice: Happening = (book) =>
+    convertDocument(book, { id: order, lines: [{ position: 0, qty: 30 * ONE_UNIT }] });
+
   let chain = 0;
   const startChain: Happening = async (book) => {
-    chain = await offer(book, "quote", "hotel", { coffee: 12, tea: 10, soap: 20, delivery: 1 });
+    chain = await quote(book, "hotel", { coffee: 12, tea: 10, soap: 20, delivery: 1 });
   };
   const continueChain: Happening = async (book) => {
     chain = (await convertDocument(book, { id: chain })).id;
@@ -184,8 +241,10 @@ function eventsOf({ price, ids, bank, storeroom, supplier }: Shop): [daysAgo: nu
     [7, collect("bakery", 100_00)],
     [5, payRent],
     [4, (book) => transferMoney(book, { fromAccountId: CASH, toAccountId: bank, amount: price(600_00) })],
-    [4, sellOnCredit("bakery", { flour: 80, oil: 6 })],
-    [2, (book) => offer(book, "order", "canteen", { rice: 50, oil: 8, delivery: 1 })],
-    [1, (book) => offer(book, "quote", "cafe", { coffee: 10, sugar: 15 })],
+    [4, startWeeklyFlour],
+    [3, takeOrderWithDeposit],
+    [2, invoiceSomeRice],
+    [1, (book) => quote(book, "cafe", { coffee: 10, sugar: 15 })],
+    [0, sellForCashAndCard],
   ];
 }

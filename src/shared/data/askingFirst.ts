@@ -25,7 +25,7 @@ const QUESTIONS: Partial<Record<RefusalCode, Question>> = {
     const agreed = await confirm({
       title: i18n.t("form.drawerShort.title", { name, amount: money(held) }),
       message: i18n.t("form.drawerShort.message", { amount: money(left) }),
-      confirmLabel: i18n.t("form.drawerShort.confirm"),
+      confirmLabel: i18n.t("common.saveAnyway"),
     });
     return agreed ? { mindsCash: false } : null;
   },

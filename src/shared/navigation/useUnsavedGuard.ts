@@ -10,7 +10,7 @@ export const confirmLeaving = (t: TFunction): Promise<boolean> =>
   confirm({
     title: t("shell.unsaved.title"),
     message: t("shell.unsaved.message"),
-    confirmLabel: t("shell.unsaved.discard"),
+    confirmLabel: t("common.discard"),
     cancelLabel: t("shell.unsaved.keep"),
     destructive: true,
   });

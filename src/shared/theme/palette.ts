@@ -34,12 +34,12 @@ const HUES: Record<Area, Hue> = {
     light: { accent: "#075985", accentTile: "#BAE6FD", page: "#F2F9FD" },
     dark: { accent: "#7DD3FC", accentTile: "#0C3A55", page: "#09131F" },
   },
-  // Its burnt orange would pass for red too, so the body is the brown of wrapping paper.
+  // Its burnt orange would pass for red too, so the body is amber.
   documents: {
     header: ["#D04900", "#9A3412"],
-    gradient: ["#A4660F", "#74470B"],
-    light: { accent: "#74470B", accentTile: "#FBE7C6", page: "#FFF9F1" },
-    dark: { accent: "#EBC793", accentTile: "#43301A", page: "#151116" },
+    gradient: ["#B55E05", "#8A4505"],
+    light: { accent: "#824305", accentTile: "#FFE7C7", page: "#FFF9F1" },
+    dark: { accent: "#F7C287", accentTile: "#472C12", page: "#151116" },
   },
   more: {
     gradient: ["#3473DA", "#1D4ED8"],

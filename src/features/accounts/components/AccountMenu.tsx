@@ -22,7 +22,7 @@ export function AccountMenu({ account, ...sheet }: AccountMenuProps): ReactEleme
 
   const askToDelete = (): Promise<void> =>
     remove(id, {
-      title: t("accounts.deleteTitle", { name }),
+      title: t("common.deleteQuestion", { name }),
       message: t("accounts.deleteMessage", { amount: format.money(account.balance, account.currency) }),
       done: t("accounts.deleted"),
     });
@@ -39,7 +39,7 @@ export function AccountMenu({ account, ...sheet }: AccountMenuProps): ReactEleme
         },
         !isDefault &&
           !archived && {
-            label: t("accounts.makeDefault"),
+            label: t("common.makeDefault"),
             hint: t("accounts.defaultHint"),
             icon: "star-outline",
             onPress: () => makeDefault.attempt(id, saved),

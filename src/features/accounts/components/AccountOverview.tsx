@@ -38,7 +38,7 @@ export function AccountOverview({ flow, period, onPeriodChange }: AccountOvervie
     <>
       {!!archived && <Banner message={t("accounts.archivedNote")} />}
       {balance < 0 && (
-        <Banner kind="warning" title={t("accounts.negative")} message={t(`accounts.negativeNote.${kind}`)} />
+        <Banner kind="warning" title={t("common.belowZero")} message={t(`accounts.negativeNote.${kind}`)} />
       )}
       <ActionTiles
         actions={[

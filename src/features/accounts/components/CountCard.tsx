@@ -50,8 +50,8 @@ export function CountCard({ form, at, summary, alone }: CountCardProps): ReactEl
             compact
             variant="plain"
             style={styles.details}
-            label={t("accounts.count.details")}
-            accessibilityLabel={ofAccount(t("accounts.count.details"))}
+            label={t("common.details")}
+            accessibilityLabel={ofAccount(t("common.details"))}
             onPress={() => setShowsSums(true)}
           />
         )}

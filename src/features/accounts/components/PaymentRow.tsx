@@ -27,7 +27,7 @@ export function PaymentRow({ payment }: { payment: AccountLine }): ReactElement 
       tone={kind === "difference" && !voided ? "warning" : cameIn ? "success" : "neutral"}
       title={title}
       meta={meta.slice(0, LONGEST_META).join("") + (meta.length > LONGEST_META ? "…" : "")}
-      pill={!!voided && { label: voice.t("accounts.voided"), tone: "neutral" }}
+      pill={!!voided && { label: voice.t("payments.voided"), tone: "neutral" }}
       value={
         <Amount
           value={direction === "in" ? amount : -amount}

@@ -72,11 +72,12 @@ export function AgingCard({ agings, deposits, chosen, onChoose }: AgingCardProps
         const held = sumOf(deposits, (each) => (each.currency === currency ? each.held : 0));
         return (
           held > 0 && (
-            <Detail
-              key={currency}
-              label={t("collections.heldTotal")}
-              value={<Amount value={held} currency={currency} />}
-            />
+            <View key={currency} style={styles.held}>
+              <Detail
+                label={t("collections.heldTotal")}
+                value={<Amount value={held} currency={currency} />}
+              />
+            </View>
           )
         );
       })}
@@ -99,6 +100,7 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.sunken,
   },
   chosen: { borderColor: colors.accent, backgroundColor: colors.accentTile },
+  held: { paddingHorizontal: 10 },
   name: { flexDirection: "row", alignItems: "center", gap: 6 },
   label: { flexShrink: 1 },
 }));

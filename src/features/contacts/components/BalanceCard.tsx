@@ -58,7 +58,7 @@ export function BalanceCard({ contact, side }: { contact: ContactProfile; side: 
       </View>
       {type === "both" && (
         <Segmented
-          label={t("contacts.type")}
+          label={t("common.type")}
           options={SIDES.map((value) => ({ value, label: t(`contacts.asSide.${value}`) }))}
           value={side}
           onChange={(value) => router.setParams({ side: value })}

@@ -38,7 +38,7 @@ export function BalanceChart({ of, currency }: { of: OneSide; currency: Currency
           <LineChart
             points={points}
             formatValue={money}
-            summary={t("contacts.historySummary", {
+            summary={t("accounts.chartSummary", {
               from: money(points[0]?.value),
               to: money(points.at(-1)?.value),
             })}

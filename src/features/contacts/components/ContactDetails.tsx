@@ -15,9 +15,9 @@ export function ContactDetails({ contact }: { contact: Contact }): ReactElement 
       label: t("contacts.creditLimit"),
       value: creditLimit !== null && <Amount value={creditLimit} currency={currency} />,
     },
-    { label: t("contacts.email"), value: email && format.code(email) },
-    { label: t("contacts.address"), value: address },
-    { label: t("contacts.taxNumber"), value: taxNumber && format.code(taxNumber) },
+    { label: t("common.email"), value: email && format.code(email) },
+    { label: t("common.address"), value: address },
+    { label: t("common.taxNumber"), value: taxNumber && format.code(taxNumber) },
   ].filter(({ value }) => value);
   return (
     <Card>

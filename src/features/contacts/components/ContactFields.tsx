@@ -46,7 +46,7 @@ export function ContactFields({ form, stored }: ContactFieldsProps): ReactElemen
         <SegmentedField
           form={form}
           name="type"
-          label={t("contacts.type")}
+          label={t("common.type")}
           options={types.map((value) => ({
             value,
             label: t(value === "both" ? "contacts.both" : `common.${value}`),
@@ -75,7 +75,6 @@ export function ContactFields({ form, stored }: ContactFieldsProps): ReactElemen
         <OpeningFields form={form} sides={sidesOf(type)} currency={currency} termDays={termDays ?? 0} />
       )}
       <Inline minWidth={160}>
-        {" "}
         <IntegerField
           form={form}
           name="paymentTermDays"
@@ -92,8 +91,8 @@ export function ContactFields({ form, stored }: ContactFieldsProps): ReactElemen
       <MoreFields
         startsOpen={!!stored}
         holds={[
-          t("contacts.email"),
-          t("contacts.address"),
+          t("common.email"),
+          t("common.address"),
           isCustomer && t("contacts.creditLimit"),
           isCustomer && t("prices.lists.one"),
         ]}
@@ -101,16 +100,16 @@ export function ContactFields({ form, stored }: ContactFieldsProps): ReactElemen
         <TextField
           form={form}
           name="email"
-          label={t("contacts.email")}
+          label={t("common.email")}
           inputMode="email"
           autoCapitalize="none"
           autoCorrect={false}
         />
-        <TextField form={form} name="address" label={t("contacts.address")} multiline />
+        <TextField form={form} name="address" label={t("common.address")} multiline />
         <TextField
           form={form}
           name="taxNumber"
-          label={t("contacts.taxNumber")}
+          label={t("common.taxNumber")}
           autoCapitalize="characters"
           autoCorrect={false}
         />

@@ -37,7 +37,7 @@ export function FirstRows<Item extends { id: number }>({
               <Fragment key={row.id}>{renderRow(row)}</Fragment>
             ))}
             {rows.length > count && (
-              <Button compact variant="plain" label={t("payments.showMore")} onPress={showMore} />
+              <Button compact variant="plain" label={t("common.showMore")} onPress={showMore} />
             )}
           </Rows>
         )

@@ -36,9 +36,9 @@ export function useContactMenu(contact: ContactProfile, side: Side): ContactMenu
 
   const askToDelete = (): Promise<void> =>
     remove(id, {
-      title: t("contacts.deleteTitle", { name }),
+      title: t("common.deleteQuestion", { name }),
       message: t("contacts.deleteMessage"),
-      done: t("contacts.deleted", { name }),
+      done: t("common.deleted", { name }),
     });
 
   const sheet = isOpen && (

@@ -50,13 +50,7 @@ export function NotedBar({ contact, noted, onEnd }: NotedBarProps): ReactElement
         label={t("common.undo")}
         onPress={() => (deed === "credit" ? cancel.attempt({ id }, onEnd) : withdraw.attempt(id, onEnd))}
       />
-      <Button
-        compact
-        variant="secondary"
-        icon="send-outline"
-        label={t("contacts.passbook.send")}
-        onPress={send}
-      />
+      <Button compact variant="secondary" icon="send-outline" label={t("common.send")} onPress={send} />
     </View>
   );
 }

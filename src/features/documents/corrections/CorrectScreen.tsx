@@ -40,7 +40,7 @@ function Correctable({ view }: { view: DocumentView }): ReactElement {
   // As it was on opening, so that its own save does not turn the form into a refusal.
   const [opened] = useState(view);
   const code = obstacleOf(opened);
-  return code ? <Obstacle title={t("documents.correct.action")} code={code} /> : <Correction view={opened} />;
+  return code ? <Obstacle title={t("common.correct")} code={code} /> : <Correction view={opened} />;
 }
 
 function Correction({ view }: { view: DocumentView }): ReactElement {
@@ -91,7 +91,7 @@ function Correction({ view }: { view: DocumentView }): ReactElement {
   return (
     <WorkScreen
       editing={editing}
-      title={t("documents.correct.action")}
+      title={t("common.correct")}
       subtitle={number}
       notice={<Banner message={notice.filter(Boolean).join(" ")} />}
     >

@@ -57,7 +57,7 @@ export function SameAsLastTime({ editing }: { editing: Editing }): ReactElement 
       <Row
         icon="history"
         title={t("documents.editor.sameAsLast")}
-        meta={`${format.date(last.issueDate)} · ${t("documents.lineCount", { count: last.lines.length })}`}
+        meta={`${format.date(last.issueDate)} · ${t("lines.count", { count: last.lines.length })}`}
         value={<Amount value={last.total} currency={last.currency} />}
         onPress={() => fill(last)}
       />

@@ -72,7 +72,7 @@ export function WorkHead({ editing }: { editing: Editing }): ReactElement {
             label={dueLabel}
             value={work.dueDate}
             min={date}
-            placeholder={kind.type === "invoice" ? byTerms : t("documents.editor.optional")}
+            placeholder={kind.type === "invoice" ? byTerms : t("common.optional")}
             onChange={(dueDate) => change(() => ({ dueDate }))}
             onClear={() => change(() => ({ dueDate: null }))}
           />

@@ -46,14 +46,14 @@ export function WorkScreen({ editing, notice, children, ...titles }: WorkScreenP
   const returnsGoods = useTrade().keepsStock && isReturn;
   const isLong = work.lines.length > SHORT_LIST;
   const addProduct = t(returnsGoods ? "documents.returning.addGoods" : "stock.moving.addProducts");
-  const addText = t(isReturn ? "documents.returning.addAmount" : "sale.otherItem");
+  const addText = t(isReturn ? "contacts.creditAmount" : "sale.otherItem");
   const changeLines: ChangeLines = (update) => editing.change(({ lines }) => ({ lines: update(lines) }));
 
   async function discard(): Promise<void> {
     const sure = await confirm({
       title: t("documents.editor.discardTitle"),
       message: t("documents.editor.discardMessage"),
-      confirmLabel: t("documents.editor.discard"),
+      confirmLabel: t("common.discard"),
       destructive: true,
     });
     if (!sure) return;

@@ -31,7 +31,7 @@ export function DocumentsScreen(): ReactElement {
   const empty = narrowed ? (
     <EmptyState
       icon="file-search-outline"
-      title={t("documents.list.noMatches")}
+      title={t("common.noMatches")}
       action={{ label: t("documents.list.showAll"), variant: "secondary", onPress: showAll }}
     />
   ) : (

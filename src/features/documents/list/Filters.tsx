@@ -32,7 +32,7 @@ export function Filters({ filter, counts }: { filter: Filter; counts?: WaitingCo
         onChange={(status) => changeFilter({ status: status ?? undefined })}
       />
       <FilterChip
-        label={t("documents.list.type")}
+        label={t("common.type")}
         options={DOCUMENT_TYPES.filter((type) => isOffered({ type })).map((type) => ({
           value: type,
           label: kindName(t, { type, side: filter.side ?? "sale" }),
@@ -63,7 +63,7 @@ export function Filters({ filter, counts }: { filter: Filter; counts?: WaitingCo
         <Chip
           key={side}
           kind="checkbox"
-          label={t(`documents.directions.${side}`)}
+          label={t(`documents.sides.${side}`)}
           selected={filter.side === side}
           onPress={() => changeFilter({ side: filter.side === side ? undefined : side })}
         />

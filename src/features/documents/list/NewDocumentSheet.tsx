@@ -22,8 +22,8 @@ export function NewDocumentSheet({
   return (
     <Sheet visible onClose={onClose} title={t("documents.list.new")}>
       <Segmented
-        label={t("documents.list.type")}
-        options={SIDES.map((value) => ({ value, label: t(`documents.directions.${value}`) }))}
+        label={t("common.type")}
+        options={SIDES.map((value) => ({ value, label: t(`documents.sides.${value}`) }))}
         value={side}
         onChange={setSide}
       />

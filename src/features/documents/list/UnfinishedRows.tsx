@@ -24,7 +24,7 @@ export function UnfinishedRows({
           icon="pencil-outline"
           tone="warning"
           title={[kindName(t, work), work.contactName].filter(Boolean).join(" · ")}
-          meta={`${t("documents.list.unfinished")} · ${t("documents.lineCount", { count: work.lineCount })}`}
+          meta={`${t("documents.list.unfinished")} · ${t("lines.count", { count: work.lineCount })}`}
           onPress={() => router[replaces ? "replace" : "navigate"](newDocumentRoute(work, work.key))}
         />
       ))}

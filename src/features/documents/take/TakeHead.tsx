@@ -22,7 +22,7 @@ export function TakeHead({ view, taking }: { view: DocumentView; taking: Taking 
     <>
       {ways.length > 1 && (
         <Segmented
-          label={t("documents.list.type")}
+          label={t("common.type")}
           options={ways.map((type) => ({ value: type, label: kindName(t, { type, side: "sale" }) }))}
           value={typed.to}
           onChange={(to) => change({ to })}
@@ -44,7 +44,7 @@ export function TakeHead({ view, taking }: { view: DocumentView; taking: Taking 
         />
         {typed.to === "invoice" && (
           <DateInput
-            label={t("documents.dueDates.invoice")}
+            label={t("collections.dueDate")}
             value={typed.dueDate}
             min={date}
             placeholder={t("documents.editor.byTerms")}

@@ -73,8 +73,8 @@ function TakeForm({ view, usualWay }: { view: DocumentView; usualWay: FollowerTy
     );
     if (view.type !== "order") return labelled(t, t("common.quantity"), qty);
     const stock =
-      side === "sale" && line.isGoods && t("documents.take.inStock", { qty: format.qty(here?.qty ?? 0) });
-    return [t("documents.take.onOrder", { qty }), stock].filter(Boolean).join(" · ");
+      side === "sale" && line.isGoods && t("stock.levels.enough", { qty: format.qty(here?.qty ?? 0) });
+    return [t("stock.reorder.onOrder", { qty }), stock].filter(Boolean).join(" · ");
   }
 
   return (
@@ -115,7 +115,7 @@ function TakeForm({ view, usualWay }: { view: DocumentView; usualWay: FollowerTy
               {isBill && (
                 <PriceInput
                   hideLabel
-                  label={t("documents.take.priceOf", { name })}
+                  label={t("sale.priceOf", { name })}
                   currency={currency}
                   value={price}
                   onChange={(billed) => change({ prices: { ...typed.prices, [position]: billed } })}

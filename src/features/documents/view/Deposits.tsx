@@ -17,8 +17,8 @@ export function Deposits({ view }: { view: DocumentView }): ReactElement | null 
 
   async function release({ paymentId, held }: Deposit): Promise<void> {
     const sure = await confirm({
-      title: t("documents.deposit.releaseTitle", { amount: format.money(held, view.currency) }),
-      message: t("documents.deposit.releaseMessage"),
+      title: t("payments.release.title", { amount: format.money(held, view.currency) }),
+      message: t("payments.release.message"),
       confirmLabel: t("documents.deposit.release"),
     });
     if (sure) releasing.attempt(paymentId, () => toast(t("documents.deposit.released")));

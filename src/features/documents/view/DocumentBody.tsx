@@ -43,7 +43,7 @@ export function DocumentBody({ view, onEditNotes, onRepeat }: DocumentBodyProps)
   const { lines, currency } = view;
   const [unfolded, setUnfolded] = useState(false);
   const shown = unfolded ? lines : lines.slice(0, FOLDED_LINES);
-  const lineCount = t("documents.lineCount", { count: lines.length });
+  const lineCount = t("lines.count", { count: lines.length });
   const editor = editorOf(view);
 
   const isOrder = view.type === "order";
@@ -62,7 +62,10 @@ export function DocumentBody({ view, onEditNotes, onRepeat }: DocumentBodyProps)
     if (lacking)
       pills.push({
         tone: "warning",
-        label: t("documents.view.onlyInStock", { qty: format.qty(lacking.inStock) }),
+        label:
+          lacking.inStock > 0
+            ? t("documents.view.onlyInStock", { qty: format.qty(lacking.inStock) })
+            : t("stock.levels.none"),
       });
     return pills;
   }
@@ -103,10 +106,7 @@ export function DocumentBody({ view, onEditNotes, onRepeat }: DocumentBodyProps)
       )}
       <Related title={t("documents.view.returns")} documents={view.returns} />
       {!!view.notes && (
-        <Section
-          title={t("documents.notes")}
-          action={{ label: t("documents.view.changeNotes"), onPress: onEditNotes }}
-        >
+        <Section title={t("documents.notes")} action={{ label: t("common.change"), onPress: onEditNotes }}>
           <Card>
             <Text selectable>{view.notes}</Text>
           </Card>

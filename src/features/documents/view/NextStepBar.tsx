@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { piecesInStock } from "@/ledger/documents/outlook";
 import { piecesLeft, qtyLeft, type Piece } from "@/ledger/documents/pieces";
 import type { DocumentView } from "@/ledger/documents/view";
-import { LimitWarning, StockWarning } from "@/shared/business/papers";
+import { inUnitOf, LimitWarning, StockWarning } from "@/shared/business/papers";
 import { Button } from "@/shared/components";
 import { useFormat } from "@/shared/format/useFormat";
 import { space } from "@/shared/theme";
@@ -31,7 +31,10 @@ export function NextStepBar({
     const [cut, ...others] = piecesLeft(view).filter(({ position, qty }) => qtyAt.get(position) !== qty);
     const [taken, line] = [qtyAt.get(cut?.position ?? -1), view.lines[cut?.position ?? -1]];
     return taken && line && others.length === 0
-      ? t("documents.view.takeSome", { taken: format.qty(taken), rest: format.qty(qtyLeft(line) - taken) })
+      ? t("documents.view.takeSome", {
+          taken: inUnitOf(line, taken, { t, format }),
+          rest: inUnitOf(line, qtyLeft(line) - taken, { t, format }),
+        })
       : t("documents.view.takeInStock");
   }
 

@@ -81,11 +81,7 @@ function LetterheadSheet({ onDone, onClose }: Record<"onDone" | "onClose", () =>
       title={t("documents.letterhead.title")}
       onSave={(details) => update.run(details).then(onDone)}
       onClose={onClose}
-      beside={
-        !form.isDirty && (
-          <Button variant="secondary" label={t("documents.letterhead.skip")} onPress={onDone} />
-        )
-      }
+      beside={!form.isDirty && <Button variant="secondary" label={t("common.notNow")} onPress={onDone} />}
     >
       <Text color="secondary">{t("documents.letterhead.intro")}</Text>
       <LetterheadFields form={form} />

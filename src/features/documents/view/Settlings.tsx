@@ -33,11 +33,11 @@ function SettlingRow({ settling, view }: { settling: Settling; view: DocumentVie
   function title(): string {
     if (kind === "invoice" || kind === "return") return kindName(t, { type: kind, side: view.side });
     if (kind === "writeOff")
-      return t(settling.withheld ? "documents.withheld" : "documents.statuses.writeOff");
+      return t(settling.withheld ? "collections.entries.withheld" : "documents.statuses.writeOff");
     if (settling.isDeposit) return t("documents.paper.deposit");
-    if (kind === "opening") return t("documents.view.opening");
-    if (settling.paymentKind === "givenBack") return t("documents.view.givenBack");
-    return t(settling.moneyDirection === "in" ? "documents.view.moneyIn" : "documents.view.moneyOut");
+    if (kind === "opening") return t("collections.entries.openingCredit");
+    if (settling.paymentKind === "givenBack") return t("collections.entries.givenBack");
+    return t(settling.moneyDirection === "in" ? "accounts.money.in" : "accounts.money.out");
   }
 
   function open(): void {

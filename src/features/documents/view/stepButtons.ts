@@ -69,7 +69,8 @@ export function stepButtons(view: DocumentView, setting: Setting): StepButtons {
 
   if (!isSale && type !== "quote") {
     const bill = taking("invoice", t("documents.view.enterBill"));
-    const receive = type === "order" && delivers && taking("delivery", t("documents.view.receive"));
+    const receive =
+      type === "order" && delivers && taking("delivery", t("documents.take.titles.purchase.delivery"));
     return buttons([bill, toSend, receive, !asksRate && converting("invoice")]);
   }
 

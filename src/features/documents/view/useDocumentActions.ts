@@ -75,12 +75,12 @@ export function useDocumentActions(
 
   const send: SheetAction = {
     icon: "send-outline",
-    label: t(view.unsent && (isSale || view.type === "order") ? "documents.view.send" : "common.share"),
+    label: t(view.unsent && (isSale || view.type === "order") ? "common.send" : "common.share"),
     onPress: () => open("send"),
   };
   const collect: Offered = view.open > 0 && {
     icon: "cash",
-    label: t(isSale ? "documents.view.collect" : "documents.view.pay"),
+    label: t(isSale ? "payments.settle.sale" : "payments.settle.purchase"),
     onPress: () => router.navigate(`/collect?contactId=${contactId}&side=${side}&entryId=${view.entryId}`),
   };
   const edit: Offered = canBeRevised(view) && {
@@ -101,7 +101,7 @@ export function useDocumentActions(
       unlessShown(edit),
       canBeCorrected(view) && {
         icon: "pencil-outline",
-        label: t("documents.correct.action"),
+        label: t("common.correct"),
         onPress: () => router.navigate(`/documents/${id}/correct`),
       },
       view.status === "sent" && {
@@ -123,7 +123,7 @@ export function useDocumentActions(
       isSale &&
         view.open > 0 && {
           icon: "bell-outline",
-          label: t("documents.view.remind"),
+          label: t("contacts.remind"),
           onPress: () => router.navigate(`/remind/${contactId}`),
         },
       ...rarer,

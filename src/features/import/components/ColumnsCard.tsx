@@ -61,7 +61,7 @@ export function ColumnsCard({ file, headings, unused, onChange }: ColumnsCardPro
     .filter(({ detail }) => detail);
 
   return (
-    <Section title={t("import.columns")} action={{ label: t("import.change"), onPress: () => setOpen(true) }}>
+    <Section title={t("import.columns")} action={{ label: t("common.change"), onPress: () => setOpen(true) }}>
       {otherVat.map((field) => (
         <Banner
           key={field}

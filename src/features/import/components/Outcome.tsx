@@ -45,7 +45,7 @@ export function Outcome({ target, imported, withoutRoom, leftOut, onAnother }: O
             )}
             {leftOut.length > 0 && <Banner kind="warning" message={t("import.correctAndRepeat")} />}
             <Inline>
-              <Button variant="secondary" label={t("import.chooseAnother")} onPress={onAnother} />
+              <Button variant="secondary" label={t("common.chooseAnotherFile")} onPress={onAnother} />
               <Button
                 label={t("common.done")}
                 onPress={() =>

@@ -5,7 +5,7 @@ import { Button, Row, Rows, Section } from "@/shared/components";
 import { useLedgerQuery } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { useUndoImport } from "../hooks/useUndoImport";
-import { SUBJECTS } from "../subjects";
+import { TARGET_NAMES } from "../subjects";
 
 export function RecentImports(): ReactElement | null {
   const { t } = useTranslation();
@@ -19,8 +19,8 @@ export function RecentImports(): ReactElement | null {
         {imports.map(({ id, date, target, fileName, added, updated }) => (
           <Row
             key={id}
-            title={fileName || t(`import.${SUBJECTS[target]}`)}
-            meta={`${t(`import.${SUBJECTS[target]}`)} · ${format.shortDate(date)}\n${t("import.summary", {
+            title={fileName || t(TARGET_NAMES[target])}
+            meta={`${t(TARGET_NAMES[target])} · ${format.shortDate(date)}\n${t("import.summary", {
               added: format.count(added),
               updated: format.count(updated),
             })}`}

@@ -7,7 +7,7 @@ import type { Money } from "@/ledger/money/units";
 import { Amount, Card, Detail, Section, Text } from "@/shared/components";
 import { useShop } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
-import { SUBJECTS } from "../subjects";
+import { TARGET_NAMES } from "../subjects";
 
 interface TotalsCardProps {
   totals: Totals;
@@ -31,7 +31,7 @@ export function TotalsCard({ totals, leftOut, target }: TotalsCardProps): ReactE
   return (
     <Section title={t("import.inFile")}>
       <Card>
-        <Detail label={t(`import.${SUBJECTS[target]}`)} value={format.count(totals.count)} />
+        <Detail label={t(TARGET_NAMES[target])} value={format.count(totals.count)} />
         {lines(t("import.stockAtPurchase"), [[baseCurrency, totals.atPurchase]])}
         {lines(t("import.stockAtSale"), [[baseCurrency, totals.atSale]])}
         {lines(t("import.owedToYou"), toYou)}

@@ -80,7 +80,7 @@ export function DebtTicks({
         <Button
           compact
           variant="plain"
-          label={t("payments.showMore")}
+          label={t("common.showMore")}
           onPress={() => setCount(count + AT_A_TIME)}
         />
       )}

@@ -57,7 +57,7 @@ export function PaymentActions({ details }: { details: PaymentDetails }): ReactE
           compact
           variant="secondary"
           icon="pencil-outline"
-          label={t("payments.correct")}
+          label={t("common.correct")}
           onPress={() => router.navigate(route)}
         />
       )}

@@ -17,7 +17,7 @@ export function PaymentCard({ details: { payment, otherHalf } }: { details: Paym
   const icon = received ? "swap-horizontal" : direction === "in" ? "arrow-down" : "arrow-up";
   const caption = received
     ? t("payments.transfer")
-    : t(kind === "difference" ? "payments.difference" : `payments.directions.${direction}`);
+    : t(kind === "difference" ? "payments.difference" : `accounts.money.${direction}`);
   return (
     <Card>
       <View style={styles.top}>
@@ -34,11 +34,11 @@ export function PaymentCard({ details: { payment, otherHalf } }: { details: Paym
       {voided && <Banner kind="warning" message={t("payments.voidedNote")} />}
       <Divider />
       <Detail label={t("common.date")} value={format.date(payment.date)} />
-      <Detail label={t(received ? "payments.from" : "common.account")} value={sent.accountName} />
-      {received && <Detail label={t("payments.to")} value={received.accountName} />}
+      <Detail label={t(received ? "stock.transfer.from" : "common.account")} value={sent.accountName} />
+      {received && <Detail label={t("stock.transfer.to")} value={received.accountName} />}
       {received && received.currency !== sent.currency && (
         <Detail
-          label={t("payments.arrived")}
+          label={t("accounts.transfer.received")}
           value={<Amount value={received.amount} currency={received.currency} />}
         />
       )}

@@ -47,7 +47,7 @@ export function PaymentLinks({ details: { payment, party } }: { details: Payment
             <Row
               icon="file-document-outline"
               title={format.code(documentNumber)}
-              meta={party ? null : t("payments.walkIn")}
+              meta={party ? null : t("documents.walkIn")}
               onPress={() => router.navigate(`/documents/${documentId}`)}
             />
           )}
@@ -72,7 +72,7 @@ export function PaymentLinks({ details: { payment, party } }: { details: Payment
             <Button
               compact
               variant="plain"
-              label={t("payments.showMore")}
+              label={t("common.showMore")}
               onPress={() => setCount(count + AT_A_TIME)}
             />
           )}

@@ -32,7 +32,7 @@ export function LowStockList({ filter }: { filter: ProductFilter }): ReactElemen
       }
       empty={
         narrowed ? (
-          <EmptyState icon="magnify" title={t("products.none.matching")} />
+          <EmptyState icon="magnify" title={t("common.noMatches")} />
         ) : (
           <EmptyState
             icon="check-circle-outline"
@@ -52,8 +52,8 @@ function LowRow({ product }: { product: LowProduct }): ReactElement {
   const { id, name, stock, minStock, daysLeft, reorderQty, onOrder, negative } = product;
 
   const pills: PillProps[] = [];
-  if (negative) pills.push({ label: t("stock.negative"), tone: "danger" });
-  else if (stock === 0) pills.push({ label: t("stock.out"), tone: "warning" });
+  if (negative) pills.push({ label: t("common.belowZero"), tone: "danger" });
+  else if (stock === 0) pills.push({ label: t("stock.levels.none"), tone: "warning" });
   if (stock > 0 && daysLeft !== null)
     pills.push({ label: t("stock.daysLeft", { count: daysLeft }), tone: "warning" });
   if (onOrder > 0)

@@ -33,8 +33,8 @@ export function MovementRow({ movement, unit, showWarehouse }: MovementRowProps)
 
   const pills: PillProps[] = [];
   if (movement.reversed && !isReversal)
-    pills.push({ label: t(batchKind ? "stock.undone" : "stock.cancelled") });
-  if (balance < 0) pills.push({ label: t("stock.negative"), tone: "danger" });
+    pills.push({ label: t(batchKind ? "stock.undone" : "documents.statuses.cancelled") });
+  if (balance < 0) pills.push({ label: t("common.belowZero"), tone: "danger" });
 
   return (
     <Row

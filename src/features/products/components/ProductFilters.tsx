@@ -8,7 +8,7 @@ import { useLedgerQuery, useTrade } from "@/shared/data";
 export const VIEWS = ["low", "negative", "archived"] as const;
 export type ProductView = (typeof VIEWS)[number];
 
-const VIEW_LABELS = { low: "stock.low", negative: "stock.negative", archived: "common.archived" } as const;
+const VIEW_LABELS = { low: "stock.low", negative: "common.belowZero", archived: "common.archived" } as const;
 
 interface ProductFiltersProps extends ProductFilter {
   view: ProductView | undefined;

@@ -31,7 +31,7 @@ export function ProductMenu({ product, ...sheet }: ProductMenuProps): ReactEleme
     );
 
   function deleted(): void {
-    toast(t("products.deleted", { name }));
+    toast(t("common.deleted", { name }));
     goBack();
   }
 
@@ -43,7 +43,7 @@ export function ProductMenu({ product, ...sheet }: ProductMenuProps): ReactEleme
   }
 
   async function askToDelete(): Promise<void> {
-    const question = { title: t("products.deleteQuestion", { name }), confirmLabel: t("common.delete") };
+    const question = { title: t("common.deleteQuestion", { name }), confirmLabel: t("common.delete") };
     if (await confirm({ ...question, destructive: true })) await remove.run(id).then(deleted, notDeleted);
   }
 

@@ -32,9 +32,11 @@ export function StockCard({ product }: { product: ProductDetail }): ReactElement
   return (
     <>
       {negative ? (
-        <Banner kind="error" title={t("stock.negative")} message={t("stock.negativeHint")} />
+        <Banner kind="error" title={t("common.belowZero")} message={t("stock.negativeHint")} />
       ) : (
-        product.low === 1 && <Banner kind="warning" message={t(stock > 0 ? "stock.low" : "stock.out")} />
+        product.low === 1 && (
+          <Banner kind="warning" message={t(stock > 0 ? "stock.low" : "stock.levels.none")} />
+        )
       )}
       <Card>
         <Summary figures={figures} />
@@ -77,7 +79,7 @@ export function StockCard({ product }: { product: ProductDetail }): ReactElement
                 key={warehouseId}
                 icon="warehouse"
                 title={name}
-                pill={qty < 0 && { label: t("stock.negative"), tone: "danger" }}
+                pill={qty < 0 && { label: t("common.belowZero"), tone: "danger" }}
                 value={inPacks(qty, product)}
               />
             ))}

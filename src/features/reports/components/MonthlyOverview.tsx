@@ -30,15 +30,15 @@ export function MonthlyOverview({ months, figures, currency }: MonthlyOverviewPr
   return (
     <Card>
       <Summary
-        figures={(["sales", "purchases"] as const).map((name) => ({
-          caption: t(`reports.monthly.${name}`),
-          value: total(name),
-        }))}
+        figures={[
+          { caption: t("documents.sides.sale"), value: total("sales") },
+          { caption: t("documents.sides.purchase"), value: total("purchases") },
+        ]}
       />
       <Text variant="meta">{t(showsVat ? "reports.monthly.basis" : "reports.monthly.plainBasis")}</Text>
       <BarChart
         bars={bars}
-        series={[t("reports.monthly.sales"), t("reports.monthly.purchases")]}
+        series={[t("reports.figures.sales"), t("documents.sides.purchase")]}
         formatValue={money}
         summary={t("reports.monthly.summary", { sales: total("sales"), purchases: total("purchases") })}
       />

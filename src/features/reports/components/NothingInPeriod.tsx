@@ -11,7 +11,7 @@ export function NothingInPeriod({ name }: { name: "earnings" | "monthly" | "prof
       icon={REPORTS[name].icon}
       title={t(`reports.${name}.empty`)}
       message={t("reports.emptyPeriodHint")}
-      action={{ label: t("reports.makeSale"), onPress: () => router.navigate("/sale") }}
+      action={{ label: t("sale.title"), onPress: () => router.navigate("/sale") }}
     />
   );
 }

@@ -70,7 +70,7 @@ function CostSheet({ product, onClose }: { product: ProductBehind; onClose: () =
         name="purchasePrice"
         autoFocus
         currency={baseCurrency}
-        label={[t(usesVat ? "reports.costs.withoutVat" : "reports.costs.label"), unit]
+        label={[t(usesVat ? "reports.costs.withoutVat" : "products.purchasePrice"), unit]
           .filter(Boolean)
           .join(" · ")}
         hint={t("reports.inventory.sellsFor", { amount: format.money(salePrice, baseCurrency) })}

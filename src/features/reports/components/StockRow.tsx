@@ -15,7 +15,7 @@ export function StockRow({ product, detail }: { product: ValuedProduct; detail: 
   return (
     <Row
       title={product.name}
-      meta={t("reports.inventory.inStock", { qty: format.qty(product.stock) })}
+      meta={t("stock.levels.enough", { qty: format.qty(product.stock) })}
       pill={product.purchasePrice === NO_PRICE && { label: t("reports.inventory.noCost"), tone: "warning" }}
       value={<Amount value={product.atPurchase} currency={baseCurrency} />}
       valueMeta={detail}

@@ -27,7 +27,7 @@ export function DayFigures({ summary: { currencies, accounts } }: { summary: Day
         </Card>
       ))}
       {accounts.length > 0 && (
-        <Section title={t("sale.day.takings")}>
+        <Section title={t("today.received")}>
           <Rows testID="takings">
             {accounts.map(({ id, name, kind, currency, taken, collected }) => (
               <Row

@@ -54,7 +54,7 @@ export function PayButtons({ till }: { till: Till }): ReactElement {
   return (
     <View role="radiogroup" aria-label={t("sale.method")} style={styles.ways}>
       {named.map(({ id, name }) => button(id, name))}
-      {(!fits || !account) && button("other", t(account ? "sale.otherAccount" : "sale.payNow"))}
+      {(!fits || !account) && button("other", t(account ? "sale.otherAccount" : "stock.entry.billings.paid"))}
       {button("credit", t("sale.methods.credit"))}
       {button("part", t("sale.methods.split"))}
     </View>

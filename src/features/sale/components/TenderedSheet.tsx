@@ -44,7 +44,7 @@ export function TenderedSheet({ till, onClose }: { till: Till; onClose: () => vo
           <Inline>
             <Button
               variant="secondary"
-              label={t("sale.letGo")}
+              label={t("payments.rest.letGo")}
               onPress={() => set({ bill: agreedTotal(priced, Math.min(amount, fullTotal(priced))) })}
             />
             <Button variant="secondary" label={t("sale.restOnCredit")} onPress={() => putOnCredit(amount)} />

@@ -37,9 +37,9 @@ export function Billing({ work: { content, set }, receiving }: BillingProps): Re
           onChange={(rate) => set({ rate })}
         />
       )}
-      <Field label={t("stock.entry.billing")} hint={hints.filter(Boolean).join(" ")}>
+      <Field label={t("documents.kinds.purchase.invoice")} hint={hints.filter(Boolean).join(" ")}>
         <Segmented
-          label={t("stock.entry.billing")}
+          label={t("documents.kinds.purchase.invoice")}
           options={BILLING.map((value) => ({ value, label: t(`stock.entry.billings.${value}`) }))}
           value={billing}
           onChange={(chosen) => set({ billing: chosen })}
@@ -54,9 +54,9 @@ export function Billing({ work: { content, set }, receiving }: BillingProps): Re
         />
       )}
       {billing !== "none" && (
-        <Field label={t("stock.entry.reference")}>
+        <Field label={t("documents.theirNumber")}>
           <Input
-            aria-label={t("stock.entry.reference")}
+            aria-label={t("documents.theirNumber")}
             autoCorrect={false}
             maxLength={LONGEST_NAME}
             value={content.reference}

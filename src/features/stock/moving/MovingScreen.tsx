@@ -122,8 +122,7 @@ export function MovingScreen(props: MovingScreenProps): ReactElement {
 
   async function startAgain(): Promise<void> {
     const question = { title: t("documents.editor.discardTitle"), message: t("stock.moving.discardHint") };
-    if (await confirm({ ...question, confirmLabel: t("shell.unsaved.discard"), destructive: true }))
-      work.discard();
+    if (await confirm({ ...question, confirmLabel: t("common.discard"), destructive: true })) work.discard();
   }
 
   return (
@@ -175,7 +174,7 @@ export function MovingScreen(props: MovingScreenProps): ReactElement {
             )}
             {props.total}
             <Button
-              label={t(short > 0 ? "stock.saveAnyway" : "common.save")}
+              label={t(short > 0 ? "common.saveAnyway" : "common.save")}
               busy={props.busy}
               disabled={!priced.known}
               onPress={save}

@@ -31,7 +31,9 @@ export function OverdueCard({ figures }: { figures: TodayFigures }): ReactElemen
           />
         )}
         <View style={styles.texts}>
-          <Text variant="caption">{count > 0 ? t("today.overdueDebts", { count }) : t("today.overdue")}</Text>
+          <Text variant="caption">
+            {count > 0 ? t("today.overdueDebts", { count }) : t("collections.overdue")}
+          </Text>
           {overdue.map(({ currency, overdue: amount }, at) => (
             <Amount
               key={currency}

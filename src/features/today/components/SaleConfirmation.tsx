@@ -51,13 +51,13 @@ export function SaleConfirmation({ sale }: { sale: SavedSale }): ReactElement {
           {payment.filter(Boolean).join(" · ")}
         </Text>
         <Text variant="label" color="accent">
-          {t("today.openInvoice", { number: format.code(number) })}
+          {t("documents.cancel.open", { number: format.code(number) })}
         </Text>
       </Touchable>
       <Touchable style={styles.receipt} onPress={() => setReceipt("open")}>
         <Icon name="receipt-text-outline" color="accent" />
         <Text variant="caption" color="accent" align="center">
-          {t("sale.receipt.title")}
+          {t("payments.receipt.in")}
         </Text>
       </Touchable>
       <IconButton icon="close" label={t("shell.dismiss")} onPress={forget} />
@@ -73,7 +73,7 @@ function ReceiptSheet({ id, ...sheet }: { id: number; visible: boolean; onClose:
   return (
     <ActionSheet
       {...sheet}
-      title={t("sale.receipt.title")}
+      title={t("payments.receipt.in")}
       actions={[
         { label: t("sale.receipt.text"), icon: "message-text-outline", onPress: () => papers.shareText(id) },
         ...ROLL_WIDTHS.map((width) => ({

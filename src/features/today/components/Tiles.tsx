@@ -19,7 +19,7 @@ export function Tiles({ figures }: { figures: TodayFigures }): ReactElement {
         <Tile
           area="stock"
           icon="package-variant"
-          title={t("today.lowStock")}
+          title={t("stock.low")}
           href={hasProducts ? "/products?filter=low" : "/products/new"}
         >
           <Count count={lowStock} prompt={!hasProducts && t("today.addProduct")} />
@@ -29,7 +29,7 @@ export function Tiles({ figures }: { figures: TodayFigures }): ReactElement {
         <Tile
           area="documents"
           icon="clipboard-clock-outline"
-          title={t("today.pendingOrders")}
+          title={t("documents.statuses.pending")}
           href={hasContacts ? "/documents?status=pending" : "/contacts/new?type=customer"}
         >
           <Count count={pendingOrders} prompt={!hasContacts && t("today.addForOrders")} />

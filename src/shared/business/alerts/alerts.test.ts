@@ -31,17 +31,17 @@ test("the alert stays true as debts fall due, and names nobody", async () => {
   expect(await dailyAlertOf(book)).toEqual({
     hour: 9,
     title: "Payments to collect",
-    body: "2 debts are unpaid. Earliest due date: Jan 20, 2026.",
+    body: "2 bills are unpaid. Earliest due date: Jan 20, 2026.",
     target: "collections",
     channelName: "Daily alert",
   });
-  expect((await dailyAlertOf(daysOn(book, 6))).body).toBe("At least 1 debt is overdue.");
+  expect((await dailyAlertOf(daysOn(book, 6))).body).toBe("At least 1 bill is overdue.");
 
   await addProduct(book, { name: "Oil", minStock: 2000 });
   expect(await dailyAlertOf(book)).toMatchObject({ title: "Low stock", target: "lowStock" });
   expect(await dailyAlertOf(daysOn(book, 21))).toMatchObject({
     title: "Overdue payments",
-    body: "2 debts are overdue.\n1 product is low on stock.",
+    body: "2 bills are overdue.\n1 product is low on stock.",
     target: "collections",
   });
 });
@@ -61,7 +61,7 @@ test("it is rescheduled for the hour, the toggle, the language and the figures, 
   expect(phone.scheduled.hour).toBe(18);
   await updateBusiness(book, { lowStockAlerts: false });
   await after("saved");
-  expect(phone.scheduled.body).toBe("1 debt is overdue.");
+  expect(phone.scheduled.body).toBe("1 bill is overdue.");
   i18n.addResourceBundle("sw", "translation", { alerts: { titles: { overdue: "Madeni" } } });
   await updateBusiness(book, { language: "sw" });
   await after("saved");
@@ -88,7 +88,7 @@ test("permission is asked once, after a save that leaves something to tell, and 
 
   phone.current = "granted";
   await after("opened");
-  expect(phone.scheduled.body).toBe("1 debt is overdue.");
+  expect(phone.scheduled.body).toBe("1 bill is overdue.");
 });
 
 test("a run of sales reads nothing until it is over", async () => {

@@ -49,7 +49,7 @@ export function HistoryEntryRow({ line, onActions }: HistoryEntryRowProps): Reac
         goods && name,
         line.paymentNote ?? line.note,
       )}
-      pill={voided && { label: t(documentId === null ? "payments.voided" : "collections.cancelled") }}
+      pill={voided && { label: t(documentId === null ? "payments.voided" : "documents.statuses.cancelled") }}
       value={
         <Amount
           value={amount}

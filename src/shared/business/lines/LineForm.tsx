@@ -138,7 +138,7 @@ export function LineForm(props: LineFormProps): ReactElement {
       {isFree && description}
       {measures.length > 1 && (
         <Chips
-          label={t("lines.unit")}
+          label={t("products.unit")}
           options={measures.map((measure, value) => ({ value, label: measure.label || t("lines.single") }))}
           value={values.measure}
           onChange={changeMeasure}
@@ -189,7 +189,7 @@ export function LineForm(props: LineFormProps): ReactElement {
       )}
       {!shows && (isFree || usesVat || !!start.vatRate) && (
         <Inline>
-          {isFree && <TextField {...field} name="unit" label={t("lines.unit")} autoCapitalize="none" />}
+          {isFree && <TextField {...field} name="unit" label={t("products.unit")} autoCapitalize="none" />}
           {(usesVat || !!start.vatRate) && <PercentField {...field} name="vatRate" label={t("common.vat")} />}
         </Inline>
       )}

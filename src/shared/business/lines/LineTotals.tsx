@@ -33,7 +33,7 @@ export function LineTotals({
     <Card testID="totals">
       {totals.amountOff > 0 && (
         <Detail
-          label={t("lines.amountOff")}
+          label={t("lines.discount")}
           value={<Amount value={-totals.amountOff} currency={currency} />}
         />
       )}

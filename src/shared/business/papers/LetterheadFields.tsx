@@ -34,11 +34,11 @@ export function LetterheadFields<Values extends Letterhead, Valid>(props: {
   return (
     <>
       <LogoField />
-      <TextField form={form} name="address" label={t("settings.address")} multiline />
+      <TextField form={form} name="address" label={t("common.address")} multiline />
       <TextField
         form={form}
         name="taxNumber"
-        label={t("settings.taxNumber")}
+        label={t("common.taxNumber")}
         autoCapitalize="characters"
         autoCorrect={false}
       />
@@ -46,7 +46,7 @@ export function LetterheadFields<Values extends Letterhead, Valid>(props: {
       <TextField
         form={form}
         name="email"
-        label={t("documents.letterhead.email")}
+        label={t("common.email")}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
@@ -55,7 +55,7 @@ export function LetterheadFields<Values extends Letterhead, Valid>(props: {
       <TextField
         form={form}
         name="paymentDetails"
-        label={t("settings.paymentDetails")}
+        label={t("print.paymentDetails")}
         hint={t("settings.paymentDetailsHint")}
         multiline
       />

@@ -49,7 +49,7 @@ export function LogoField(): ReactElement {
           compact
           variant="secondary"
           icon={logo ? undefined : "image-plus-outline"}
-          label={t(logo ? "documents.letterhead.changeLogo" : "documents.letterhead.addLogo")}
+          label={t(logo ? "common.change" : "documents.letterhead.addLogo")}
           busy={picking.busy}
           onPress={choose}
         />

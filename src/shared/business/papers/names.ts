@@ -14,7 +14,9 @@ export const contactLabel = (t: TFunction, { side }: Pick<Kind, "side">): string
 
 /** Null for the types that have no second date. */
 export const dueDateLabel = (t: TFunction, type: DocumentType): string | null =>
-  type === "delivery" || type === "return" ? null : t(`documents.dueDates.${type}`);
+  type === "delivery" || type === "return"
+    ? null
+    : t(type === "invoice" ? "collections.dueDate" : `documents.dueDates.${type}`);
 
 /** A quantity in a line's own unit: "7.5 kg", "4 cases". */
 export function inUnitOf({ unit, packSize }: DocumentLine, qty: Quantity, voice: Voice): string {

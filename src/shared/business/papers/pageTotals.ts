@@ -41,7 +41,7 @@ export function pageTotals(view: DocumentView, showsVat: boolean, { t, format }:
       unlessZero(t("documents.paper.deposit"), deposit),
       unlessZero(t("documents.statuses.paid"), parts.money),
       unlessZero(t("documents.credited"), parts.credit),
-      unlessZero(t("documents.withheld"), parts.withheld),
+      unlessZero(t("collections.entries.withheld"), parts.withheld),
     ]);
     return settled.length > 0 ? [...settled, fact(t("documents.stillDue"), dueOnPaper(view), true)] : [];
   }
@@ -52,7 +52,7 @@ export function pageTotals(view: DocumentView, showsVat: boolean, { t, format }:
         t("documents.paper.subtotal"),
         sumOf(view.lines, (line) => lineAmount(line, view)),
       ),
-    unlessZero(t("lines.amountOff"), -view.amountOff),
+    unlessZero(t("lines.discount"), -view.amountOff),
     ...(isIncluded ? [] : [net, ...taxes]),
     unlessZero(t("lines.rounding"), view.rounding),
     fact(t("common.total"), view.total, true),

@@ -142,7 +142,7 @@ function ContactRow({
         shownSide === "sale" && heldPill({ t, format }, contact.heldOnSale, contact.currency),
       ].filter((pill) => pill !== false)}
       value={balance !== 0 && <Amount value={Math.abs(balance)} currency={contact.currency} />}
-      valueMeta={balance === 0 ? undefined : t(theyOwe ? "pickers.owesYou" : "pickers.youOwe")}
+      valueMeta={balance === 0 ? undefined : t(theyOwe ? "contacts.owed.sale" : "contacts.owed.purchase")}
       chevron={false}
       onPress={onPress}
     />

@@ -34,10 +34,10 @@ export function NewAccountSheet({ currency, onClose, onAdded }: NewAccountSheetP
       <SegmentedField
         form={form}
         name="kind"
-        label={t("pickers.accountKind")}
+        label={t("common.type")}
         options={[
-          { value: "cash", label: t("pickers.cash"), icon: "cash" },
-          { value: "bank", label: t("pickers.bank"), icon: "bank-outline" },
+          { value: "cash", label: t("accounts.kinds.cash"), icon: "cash" },
+          { value: "bank", label: t("accounts.kinds.bank"), icon: "bank-outline" },
         ]}
       />
     </FormSheet>

@@ -69,12 +69,12 @@ export function OfferedRow({ product, choice, qtyOf }: OfferedRowProps): ReactEl
         meta={product.sku && format.code(product.sku)}
         pill={[
           ...(product.archived ? [{ label: t("common.archived") }] : []),
-          ...(stock < 0 ? [{ label: t("pickers.belowZero"), tone: "danger" } as const] : []),
+          ...(stock < 0 ? [{ label: t("common.belowZero"), tone: "danger" } as const] : []),
         ]}
         value={price && <Amount value={price} currency={terms.currency} />}
         valueMeta={
           product.kind === "product"
-            ? t("pickers.inStock", { qty: quantity.inPacks(stock, product) })
+            ? t("stock.levels.enough", { qty: quantity.inPacks(stock, product) })
             : undefined
         }
         action={added > 0 && <Pill label={format.qty(added)} icon="check" tone="success" />}

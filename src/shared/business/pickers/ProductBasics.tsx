@@ -13,7 +13,7 @@ export function ProductKindField<Values extends FieldValues>(
   return (
     <SegmentedField<Values, ProductKind>
       {...binding}
-      label={t("pickers.productKind")}
+      label={t("common.type")}
       options={[
         { value: "product", label: t("common.product") },
         { value: "service", label: t("products.service") },

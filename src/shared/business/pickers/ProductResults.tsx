@@ -33,7 +33,7 @@ export function ProductResults({ text, qtyOf, ...choice }: ProductResultsProps):
         headingOf={({ id }) => (usual.size > 0 ? t(usual.has(id) ? "pickers.usual" : "pickers.others") : "")}
         renderRow={(product) => <OfferedRow {...{ product, choice, qtyOf }} />}
         empty={
-          <EmptyState icon="magnify" title={t(text.trim() ? "common.noMatches" : "pickers.noProducts")} />
+          <EmptyState icon="magnify" title={t(text.trim() ? "common.noMatches" : "products.none.yet")} />
         }
         footer={
           <Button

@@ -56,7 +56,7 @@ export function ListSheet({ list = {}, onSaved, onClose }: ListSheetProps): Reac
         <PercentField
           form={form}
           name="percent"
-          label={t("prices.lists.percent")}
+          label={t("lines.discount")}
           hint={t("prices.lists.percentHint")}
           placeholder="0"
         />

@@ -53,7 +53,7 @@ export function FollowUpSection({ contact }: { contact: ContactProfile }): React
               <Button
                 compact
                 variant="plain"
-                label={t("reminders.showMore")}
+                label={t("common.showMore")}
                 onPress={() => setLimit(limit + MORE_SHOWN)}
               />
             )}

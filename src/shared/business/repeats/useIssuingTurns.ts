@@ -13,7 +13,7 @@ export function useIssuingTurns(): { issue: (turns: readonly Turn[]) => void; bu
     const onPress = (): void =>
       router.navigate(ids.length === 1 ? `/documents/${ids[0]}` : "/documents/repeats");
     toast(t("documents.repeat.issued", { count: ids.length }), {
-      action: { label: t("documents.view.send"), onPress },
+      action: { label: t("common.send"), onPress },
     });
   }
 

@@ -71,9 +71,7 @@ function Offer(): ReactElement | null {
         title={t("safety.lock.title")}
         meta={t("safety.lock.offer")}
         onPress={() => void setLock(true)}
-        action={
-          <Button compact variant="plain" label={t("safety.lock.notNow")} onPress={() => void decline()} />
-        }
+        action={<Button compact variant="plain" label={t("common.notNow")} onPress={() => void decline()} />}
       />
     </Rows>
   );

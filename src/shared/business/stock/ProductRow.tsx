@@ -34,7 +34,7 @@ export function ProductRow({
         .join(" · ")}
       pill={
         product.negative === 1 &&
-        (product.stockHere ?? product.stock) >= 0 && { label: t("stock.negative"), tone: "danger" }
+        (product.stockHere ?? product.stock) >= 0 && { label: t("common.belowZero"), tone: "danger" }
       }
       value={
         <View style={styles.figures}>
