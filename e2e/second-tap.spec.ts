@@ -1,7 +1,7 @@
 import { tradeALittle } from "../tests/support/shops";
 import { expect, openApp, test } from "./support";
 import { booksOf, doubleTap, watchDatabase } from "./support/doubleTap";
-import { button, fill, part, sheet, tap } from "./support/steps";
+import { button, field, fill, part, sheet, tap } from "./support/steps";
 
 test.beforeEach(async ({ page }) => {
   await watchDatabase(page);
@@ -50,4 +50,24 @@ test("a tile and a stepper count both taps, a bin one, and Undo goes with the ca
   await tap(page, "Save sale");
   await expect(page).toHaveURL("/");
   expect(await button(page, "Undo").count()).toBe(0);
+});
+
+test("typing replaces a number, even when the first key comes before the page's timers", async ({ page }) => {
+  await page.clock.install();
+  await tap(page, "Add Rice");
+  await tap(page, /^Quantity of Rice/);
+  const quantity = field(sheet(page), "Quantity");
+  await quantity.blur();
+
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await quantity.focus();
+  await page.keyboard.type("2");
+  await page.clock.resume();
+  await page.keyboard.type("5", { delay: 50 });
+  await expect(quantity).toHaveValue("25");
+
+  await quantity.blur();
+  await quantity.click();
+  await page.keyboard.type("7");
+  await expect(quantity).toHaveValue("7");
 });

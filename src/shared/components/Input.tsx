@@ -44,13 +44,14 @@ export function Input({
         {...rest}
         ref={field}
         autoFocus={autoFocus}
-        // Android would select at the field's next layout, which may come after the first key.
-        selectTextOnFocus={selectTextOnFocus && Platform.OS !== "android"}
+        // Android would select at the field's next layout and a browser on a timer, either perhaps after the first key.
+        selectTextOnFocus={selectTextOnFocus && Platform.OS === "ios"}
         onFocus={(event) => {
           setFocused(true);
+          if (selectTextOnFocus && Platform.OS === "web")
+            (event.target as unknown as HTMLInputElement).select();
           // iOS selects only when told to focus: not after `autoFocus`, nor when its own tap comes first.
-          if (selectTextOnFocus && Platform.OS !== "web")
-            field.current?.setSelection(0, rest.value?.length ?? 0);
+          else if (selectTextOnFocus) field.current?.setSelection(0, rest.value?.length ?? 0);
           rest.onFocus?.(event);
         }}
         onBlur={(event) => {
