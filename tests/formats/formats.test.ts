@@ -25,7 +25,7 @@ function copyOf(version) {
 }
 
 /** These describe the device, so a restore sets them afresh. */
-const DEVICE_COLUMNS = ["is_pro", "unsaved_since", "last_backup_on"];
+const DEVICE_COLUMNS = ["is_pro", "unsaved_since", "unfiled_since", "last_backup_on"];
 
 /** A migration makes the running totals again, and in those a missing row equals a row of zeros. */
 function withoutZeros(table, rows) {

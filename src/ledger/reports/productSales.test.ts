@@ -17,7 +17,9 @@ test("every sale and cancellation shows at once in a product's figures, however 
     const figures = { qty: units * 1000, revenue: units * 300 };
     expect(await productProfit(shop, { id, since: null })).toMatchObject(figures);
     expect((await profitByProduct(shop, ALL_TIME)).rows).toMatchObject(units ? [figures] : []);
-    expect((await offeredProducts(shop, { first: "bestSellers" })).rows[0].name).toBe(units ? "Tea" : "Apples");
+    expect((await offeredProducts(shop, { first: "bestSellers" })).rows[0].name).toBe(
+      units ? "Tea" : "Apples",
+    );
   }
   const sales = [];
   while (sales.length < 40) {

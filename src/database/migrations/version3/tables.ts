@@ -9,7 +9,10 @@ import { REMINDERS } from "../../schema/reminders";
 import { STOCK } from "../../schema/stock";
 import { TRADE_TOTALS } from "../../schema/tradeTotals";
 
-/** Every table of format version 3. */
+/**
+ * Every table of format version 3, which is still today's. Before a table changes, put its released definition here:
+ * `tests/formats` fails if this step makes any other.
+ */
 export const TABLES: Record<string, string> = Object.assign(
   {},
   ...[BUSINESS, CONTACTS, PRODUCTS, STOCK, DOCUMENTS, COSTS, TRADE_TOTALS, ACCOUNTS, DEBTS, REMINDERS].map(
