@@ -2,7 +2,8 @@
 import { execFileSync } from "node:child_process";
 import { join } from "node:path";
 
-const { SCENARIOS_DIR, REAL_YEAR_BACKUP } = process.env;
+const SCENARIOS_DIR = process.env.SCENARIOS_DIR;
+const REAL_YEAR_BACKUP = process.env.REAL_YEAR_BACKUP;
 
 export const REAL_YEAR = SCENARIOS_DIR && join(SCENARIOS_DIR, "real-wholesaler-year");
 export const LAST_DAY = "2011-12-09";

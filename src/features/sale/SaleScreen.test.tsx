@@ -85,11 +85,11 @@ test("a kept cart that cannot be read is dropped, and at the free limit a new pr
 test("accounts that cannot be read are said to be, and reading them again lets the sale go on", async () => {
   const { book } = await renderApp("/sale", async (book) => {
     await fillSmallShop(book);
-    await run(book, "ALTER TABLE accounts RENAME COLUMN archived TO unreadable");
+    await run(book, "ALTER TABLE accounts RENAME COLUMN kind TO unreadable");
   });
   expect(screen.queryByRole("button", { name: "Save sale" })).toBeNull();
 
-  await run(book, "ALTER TABLE accounts RENAME COLUMN unreadable TO archived");
+  await run(book, "ALTER TABLE accounts RENAME COLUMN unreadable TO kind");
   await press("Try again");
   await press("Add Rice");
   await press("Save sale");
