@@ -82,6 +82,16 @@ describe.each(LANGUAGES)("the %s catalogue", (language) => {
     expect(changed).toEqual([]);
   });
 
+  test("writes the tax in one way, which the owner's name for it replaces", () => {
+    const otherwise = [...catalogue].filter(
+      ([key, text]) =>
+        !/^(import\.headings|exports)\./.test(key) &&
+        sourceOf(key)?.includes("VAT") &&
+        !text.includes(catalogue.get("common.vat")),
+    );
+    expect(otherwise).toEqual([]);
+  });
+
   if (language !== "en") {
     test("is not English", () => {
       const untranslated = [...catalogue].filter(([key, text]) => wordsOf(text) && text === sourceOf(key));
