@@ -169,6 +169,7 @@ test("a new account takes a transfer in another currency, which is corrected, vo
   await field(page, "Amount received").fill("1500");
   await tap(page, "Save");
   await tap(page, "Save anyway");
+  await tap(page, /^Cash and bank/);
   await expect(figures(page)).toHaveText(["Cash and bank-$10.00¥1,500"]);
   await expect(button(page, /^Cash Default/)).toContainText("Below zero");
 

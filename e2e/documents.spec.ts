@@ -278,7 +278,7 @@ test("an order with a deposit is filled as last time, and delivered in two parts
   await expect(part(page, "overview")).toContainText("Total$46.00Deposit paid$23.00");
   // shot:order
   expect(await sharedPdf(page, "order")).toMatch(/Deposit paid \$23.00\s+Left to pay \$23.00/);
-  await expect(button(page, "Take the 11, and keep 9 on order")).toBeVisible();
+  await expect(button(page, "Take the 11 kg, and keep 9 kg on order")).toBeVisible();
 
   await tap(page, "In parts");
   await page.getByRole("radio", { name: "Delivery note" }).click();

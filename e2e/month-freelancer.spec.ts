@@ -77,7 +77,7 @@ test("a freelancer's first month: a quote, a deposit and a client who pays late"
     await setToday(page, "2026-03-31");
     // 1,660.50 − 500 − 1,160.50, and 553.50 − 200.
     await owner.go("Contacts");
-    await owner.seesRows({ "Harbour Café": "€0.00", "Northside Gym": "19 days late€353.50" });
+    await owner.seesRows({ "Harbour Café": "€0.00", "Northside Gym": "€353.5019 days late" });
     await owner.go("More", "Collections");
     await owner.seesAging("€0.00", "€353.50", "€0.00", "€0.00");
 

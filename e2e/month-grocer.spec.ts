@@ -83,7 +83,7 @@ test("a grocer's first month: shelf prices with VAT, goods by weight and a paper
   await test.step("31 March: the closing figures", async () => {
     // Mrs Ahmed: 35 − 10, owed since 20 December. Tom: 18.50 + 24.47 − 20, and what is left is from 9 March.
     await owner.go("Contacts");
-    await owner.seesRows({ "Mrs Ahmed": "101 days late£25.00", Tom: "22 days late£22.97" });
+    await owner.seesRows({ "Mrs Ahmed": "£25.00101 days late", Tom: "£22.9722 days late" });
     await owner.go("Today");
     await expect(page.getByTestId("overdue")).toContainText("2 bills£47.97");
     await page.getByTestId("overdue").click();

@@ -101,7 +101,7 @@ test("a wholesaler's first month: an import, two warehouses, euros, a supplier a
     await setToday(page, "2026-03-31");
     // 1,595 − 121 − 1,000. €616 − €300. 2,420 − 1,500.
     await owner.go("Contacts");
-    await owner.seesRows({ "Harbour Market": "12 days late$474.00", "Lisboa Foods": "€316.00" });
+    await owner.seesRows({ "Harbour Market": "$474.0012 days late", "Lisboa Foods": "€316.00" });
     await suppliers.click();
     await owner.seesRows({ "Valley Mill": "$920.00" });
 

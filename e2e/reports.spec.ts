@@ -140,9 +140,9 @@ test("a quarter of the owner's own year is filed, refuses a late expense, and is
   });
   await expect(shown(page, "once it has ended")).toBeVisible();
   await tap(page, /^Period/);
-  await tap(page, /^My financial year/);
+  await tap(page, /^Start of my financial year/);
   await pick(page, "Feb 1");
-  await expect(button(page, /^My financial year/)).toContainText("Feb 1");
+  await expect(button(page, /^Start of my financial year/)).toContainText("Feb 1");
   await tap(page, "Last quarter");
   await expect(figure(page, "20% on $100.00")).toContainText("$20.00");
   await tap(page, "Mark as filed");

@@ -100,7 +100,7 @@ test("acceptance check 3: a credit sale takes 5 taps and falls due in 30 days, a
   await page.getByRole("radio", { name: "Credit" }).click();
   await expect(button(page, /^Ann Lee/)).toContainText("$120.00Owes you");
   await tap(page, /^Ann Lee/);
-  await expect(shown(page, "This takes Ann Lee $40.00 past their credit limit of $200.00.")).toBeVisible();
+  await expect(shown(page, "This takes Ann Lee $40.00 over their credit limit of $200.00.")).toBeVisible();
 });
 
 test("a sale takes codes, fractions, a discount, a bare amount, a new customer and part payment", async ({

@@ -88,7 +88,7 @@ const useStyles = makeStyles(({ colors }) => ({
   bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
   line: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg },
   group: { flexDirection: "row", gap: space.sm },
-  target: { maxWidth: 260, justifyContent: "center" },
+  target: { maxWidth: 288, justifyContent: "center" },
   chip: {
     minHeight: 36,
     flexDirection: "row",

@@ -10,6 +10,8 @@ import { Touchable, type TouchableProps } from "./Touchable";
 
 export interface RowProps {
   title: string;
+  /** Past these it ends in an ellipsis. */
+  titleLines?: number;
   meta?: string | null;
   icon?: IconName;
   /** The icon tile's colour. */
@@ -46,7 +48,7 @@ export function Row(props: RowProps): ReactElement {
       {leading ?? (icon && !cramped && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.content}>
         <View style={styles.texts}>
-          <Text variant="row" numberOfLines={3}>
+          <Text variant="row" numberOfLines={props.titleLines ?? 3}>
             {title}
           </Text>
           {!!meta && <Text variant="meta">{meta}</Text>}

@@ -24,6 +24,7 @@ export function DocumentRow({ document }: { document: ListedDocument }): ReactEl
       icon={TYPE_ICONS[type]}
       tone={side === "sale" ? "accent" : "neutral"}
       title={document.contactName ?? t("documents.walkIn")}
+      titleLines={document.contactName ? 1 : 2}
       meta={[!isSalesInvoice && kindName(t, document), number && format.code(number), date]
         .filter(Boolean)
         .join(" · ")}
