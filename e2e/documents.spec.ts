@@ -329,11 +329,11 @@ test("a purchase is received before its bill, which takes the supplier's number,
   await expect(part(page, "overview")).toContainText("Not yet invoiced");
 
   await tap(page, "Enter their bill");
-  await fill(page, { "Supplier’s number": "bb 4470" });
-  await expect(shown(page, "This supplier’s number is already on PIN-2026-0001")).toBeVisible();
+  await fill(page, { "Their bill number": "bb 4470" });
+  await expect(shown(page, "This bill number is already on PIN-2026-0001")).toBeVisible();
   // shot:bill
   await fill(page, {
-    "Supplier’s number": "BB 4471",
+    "Their bill number": "BB 4471",
     "Price of Rice": "62",
     "Total on their bill": "1116.01",
   });

@@ -126,9 +126,9 @@ test("an order from abroad is received in part through a restart, at what its bi
   await fillSheet(page, { Quantity: "15" });
   await expect(shown(page, "1 item stays on order")).toBeVisible();
   await choose(page, "radio", "Owed");
-  await field(page, "Supplier’s number").fill("77");
+  await field(page, "Their bill number").fill("77");
   await expect(shown(page, /PIN-2026-0001/)).toBeVisible();
-  await field(page, "Supplier’s number").fill("78");
+  await field(page, "Their bill number").fill("78");
   await choose(page, "switch", "This bill has no VAT");
   await tap(page, "Save");
   await expect(page.getByRole("alert")).toContainText("Enter the rate");

@@ -68,3 +68,10 @@ test("the owner's name for the tax takes the place of VAT, in any language and n
   setTaxName(null);
   expect(french.t("common.vat")).toBe("TVA");
 });
+
+test("the owner's name for VAT leaves other taxes alone, where a language has one word for both", async () => {
+  const hindi = await translatorFor("hi");
+  setTaxName("GST");
+  expect([hindi.t("common.vat"), hindi.t("common.taxNumber")]).toEqual(["GST", "टैक्स नंबर"]);
+  setTaxName(null);
+});

@@ -33,9 +33,13 @@ export function setTaxName(name: string | null): void {
   i18n.emit("languageChanged", i18n.language);
 }
 
-function withTaxName(text: string, language: string): string {
+/** English tells, since Hindi and Urdu have one word for VAT and for any tax. */
+const speaksOfVat = (key: string): boolean =>
+  [key, `${key}_other`].some((each) => i18n.getResource("en", "translation", each)?.includes(en.common.vat));
+
+function withTaxName(text: string, language: string, key: string): string {
   const name = taxName;
-  if (name === null) return text;
+  if (name === null || !speaksOfVat(key)) return text;
   const usual = i18n.getResource(language, "translation", "common.vat") as string;
   return text.replaceAll(usual, (_, at: number) =>
     at === 0 ? name.charAt(0).toUpperCase() + name.slice(1) : name,
@@ -48,8 +52,8 @@ function withTaxName(text: string, language: string): string {
  */
 const onePassPlaceholders = {
   type: "i18nFormat" as const,
-  parse: (text: string, values: Record<string, unknown>, language: string): string =>
-    anchored(withTaxName(text, language), language).replace(
+  parse: (text: string, values: Record<string, unknown>, language: string, _: string, key: string): string =>
+    anchored(withTaxName(text, language, key), language).replace(
       /\{\{(\w+)\}\}/g,
       (placeholder: string, name: string) => {
         const value = values[name];
