@@ -4,6 +4,6 @@ import { findChromium } from "../../tools/chromium";
 const NO_OPTIMISER = "--js-flags=--max-opt=1 --no-flush-bytecode";
 
 export const launchOptions = (...args: string[]) => ({
-  executablePath: findChromium(["chromium-headless-shell"]),
+  executablePath: findChromium(),
   args: [NO_OPTIMISER, "--disable-gpu", ...args],
 });
