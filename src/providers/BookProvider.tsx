@@ -14,6 +14,7 @@ import type { Book } from "@/ledger/book";
 import type { Business } from "@/ledger/business/model";
 import { businessDetails } from "@/ledger/business/queries";
 import { toast } from "@/shared/components";
+import { useIconFont } from "@/shared/components/Icon";
 import { BookContext, ShopContext } from "@/shared/data/useBook";
 import { SampleContext } from "@/shared/data/useSample";
 import { ShelfContext, type Announcement } from "@/shared/data/useShelf";
@@ -31,7 +32,8 @@ const Updating = lazy(async () => ({ default: (await import("@/features/backup/U
 export function BookProvider({ children }: { children: ReactNode }): ReactElement | null {
   const today = useToday();
   const { opened, shelf, changeBooks, sample } = useOpenBook(today);
-  if (!opened) return null;
+  const hasIcons = useIconFont();
+  if (!opened || !hasIcons) return null;
   if ("migratedPercent" in opened) {
     return (
       <WithoutBooks>
@@ -74,15 +76,18 @@ function Unopened({ error }: { error: unknown }): ReactElement {
 
 interface ShopProviderProps extends Book {
   turn: number;
+  business?: Business;
   announce?: Announcement;
   children: ReactNode;
 }
 
-function ShopProvider({ database, today, turn, announce, children }: ShopProviderProps): ReactElement | null {
+function ShopProvider(props: ShopProviderProps): ReactElement | null {
+  const { database, today, turn, announce, children } = props;
   const book = { database, today };
   const { data: business, error } = useQuery({
     queryKey: ["business", turn],
     queryFn: () => businessDetails(book),
+    initialData: props.business,
   });
   const ready = useLanguageOf(business, turn);
 

@@ -1,22 +1,14 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
-import type { Database } from "@/database/database";
-import { expoFiles } from "@/database/expoFiles";
-import { Shelf } from "@/ledger/backup/shelf";
-import { businessDetails } from "@/ledger/business/queries";
-import { localDateOf, type IsoDate } from "@/ledger/dates/calendar";
-import type { Progress } from "@/ledger/progress";
-import { SampleFile } from "@/ledger/sample/sampleFile";
+import type { IsoDate } from "@/ledger/dates/calendar";
 import { keepStorage } from "@/services/storage";
 import { dismissToast } from "@/shared/components/Toast";
 import type { SampleAccess } from "@/shared/data/useSample";
 import type { Announcement, ShelfAccess } from "@/shared/data/useShelf";
 import { setLastSale } from "@/store/lastSale";
+import { closeBooks, openBooks, sampleFile, shelf, type OpenBooks } from "./opening";
 
-interface Shown {
-  database: Database;
-  /** The owner's books, which have no business yet, while the sample shop is shown in their place. */
-  waiting?: Database;
+interface Shown extends OpenBooks {
   announce?: Announcement;
 }
 
@@ -29,18 +21,6 @@ interface OpenBook extends Omit<ShelfAccess, "today"> {
   sample: SampleAccess;
 }
 
-// They outlive the root, so that a root which is mounted again opens the files only once they have been closed.
-const shelf = new Shelf(expoFiles);
-const sampleFile = new SampleFile(expoFiles);
-
-/** Books with a business always come first, so the sample shop can never hide them. */
-async function firstShown(migrating: Progress): Promise<Shown> {
-  const own = await shelf.open(migrating);
-  const isSetUp = await businessDetails({ database: own, today: localDateOf(new Date()) });
-  const sample = isSetUp ? null : await sampleFile.resume();
-  return sample ? { database: sample, waiting: own } : { database: own };
-}
-
 export function useOpenBook(today: IsoDate): OpenBook {
   const queries = useQueryClient();
   const [opened, setOpened] = useState<Opened>();
@@ -49,7 +29,7 @@ export function useOpenBook(today: IsoDate): OpenBook {
   useEffect(() => {
     keepStorage();
     let percent = -1;
-    firstShown((share) => {
+    openBooks((share) => {
       const migratedPercent = Math.round(100 * share);
       if (migratedPercent !== percent) setOpened({ migratedPercent });
       percent = migratedPercent;
@@ -57,7 +37,7 @@ export function useOpenBook(today: IsoDate): OpenBook {
       (first) => setOpened({ ...first, turn: 0 }),
       (error: unknown) => setOpened({ error }),
     );
-    return () => void Promise.allSettled([shelf.close(), sampleFile.close()]);
+    return closeBooks;
   }, []);
 
   function show(next: Shown): void {

@@ -1,11 +1,12 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
-import type { ComponentProps, ReactElement } from "react";
-import { StyleSheet } from "react-native";
-import { useTheme } from "@/shared/theme";
+import { useFonts } from "expo-font";
+import type { ReactElement } from "react";
+import { StyleSheet, Text } from "react-native";
 import { useTextFlow } from "../i18n";
-import type { Ink } from "./Text";
+import { useInks, type Ink } from "./Text";
 
-export type IconName = ComponentProps<typeof MaterialCommunityIcons>["name"];
+/** A build keeps only the icons that are named in full somewhere in the source, so never piece a name together. */
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
 interface IconProps {
   name: IconName;
@@ -13,22 +14,35 @@ interface IconProps {
   color?: Ink;
 }
 
+const QUESTION_MARK = 0x3f;
 const POINTS_SIDEWAYS = /(^|-)(left|right|send|undo|redo)($|-)/;
 
-/** Decoration: the control or text beside it carries the meaning. Arrows are mirrored right to left. */
+/** For the root, which draws nothing before this is true. A font that fails to load must not keep the books shut. */
+export function useIconFont(): boolean {
+  const [loaded, error] = useFonts(MaterialCommunityIcons.font);
+  return loaded || error !== null;
+}
+
+/**
+ * Decoration: the control or text beside it carries the meaning. Arrows are mirrored right to left.
+ * It is one text, since the library's own component is three and asks for its font each time.
+ */
 export function Icon({ name, size = 22, color = "secondary" }: IconProps): ReactElement {
-  const { colors } = useTheme();
-  const textFlow = useTextFlow();
-  const mirrored = POINTS_SIDEWAYS.test(name) && textFlow === "rtl";
+  const inks = useInks();
+  const mirrored = useTextFlow() === "rtl" && POINTS_SIDEWAYS.test(name);
   return (
-    <MaterialCommunityIcons
+    <Text
       aria-hidden
-      name={name}
-      size={size}
-      color={colors[color]}
-      style={mirrored && styles.mirrored}
-    />
+      selectable={false}
+      allowFontScaling={false}
+      style={[styles.glyph, inks[color], { fontSize: size }, mirrored && styles.mirrored]}
+    >
+      {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name] ?? QUESTION_MARK))}
+    </Text>
   );
 }
 
-const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });
+const styles = StyleSheet.create({
+  glyph: { fontFamily: MaterialCommunityIcons.getFontFamily(), fontWeight: "normal", fontStyle: "normal" },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

@@ -46,7 +46,7 @@ const alignments = StyleSheet.create({
   end: { textAlign: textAlign.end },
 });
 
-const useInks = makeStyles(
+export const useInks = makeStyles(
   ({ colors }) =>
     Object.fromEntries(INKS.map((ink) => [ink, { color: colors[ink] }])) as Record<Ink, TextStyle>,
 );

@@ -1,0 +1,2 @@
+import "./src/providers/openAtLaunch";
+import "expo-router/entry";
