@@ -7,11 +7,16 @@ import { AreaContext, makeStyles, radius, shadow, space, useIsCramped } from "@/
 import { areaOf } from "./areas";
 
 export const TABS = [
-  { routeName: "index", label: "today", icon: "view-dashboard" },
-  { routeName: "contacts", label: "contacts", icon: "account-group" },
-  { routeName: "products", label: "products", icon: "tag-multiple" },
-  { routeName: "documents", label: "documents", icon: "file-document" },
-  { routeName: "more", label: "more", icon: "dots-horizontal-circle" },
+  { routeName: "index", label: "today", icon: "view-dashboard-outline", activeIcon: "view-dashboard" },
+  { routeName: "contacts", label: "contacts", icon: "account-group-outline", activeIcon: "account-group" },
+  { routeName: "products", label: "products", icon: "tag-multiple-outline", activeIcon: "tag-multiple" },
+  { routeName: "documents", label: "documents", icon: "file-document-outline", activeIcon: "file-document" },
+  {
+    routeName: "more",
+    label: "more",
+    icon: "dots-horizontal-circle-outline",
+    activeIcon: "dots-horizontal-circle",
+  },
 ] as const;
 
 export function TabBar(props: BottomTabBarProps): ReactElement {
@@ -31,7 +36,7 @@ function Bar({ navigation, insets, current }: BottomTabBarProps & { current: str
   return (
     <View style={[styles.ground, { paddingBottom: Math.max(insets.bottom, space.sm) }]}>
       <View role="tablist" style={styles.bar}>
-        {TABS.map(({ routeName, label, icon }) => {
+        {TABS.map(({ routeName, label, icon, activeIcon }) => {
           const active = routeName === current;
           const ink = active ? "accent" : "muted";
           return (
@@ -44,7 +49,7 @@ function Bar({ navigation, insets, current }: BottomTabBarProps & { current: str
               style={[styles.tab, cramped && styles.iconOnly]}
             >
               <View style={[styles.patch, active && styles.activePatch]}>
-                <Icon name={active ? icon : `${icon}-outline`} color={ink} />
+                <Icon name={active ? activeIcon : icon} color={ink} />
               </View>
               {!cramped && (
                 <FittedText variant="caption" color={ink} align="center" maxFontSizeMultiplier={1.2}>
