@@ -1,12 +1,10 @@
-import { lazy, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Text } from "../components/Text";
 import { useTheme } from "../theme";
 import { ChartFrame, type ChartProps } from "./ChartFrame";
 import { PLOT_HEIGHT, seriesColors } from "./look";
-
-const BarPlot = lazy(async () => ({ default: (await import("./Plots")).BarPlot }));
 
 const MOST_BARS = 24;
 /** About how many letters fit under the plot on the narrowest phone. */
@@ -44,7 +42,7 @@ export function BarChart(props: BarChartProps): ReactElement {
           .flatMap(({ label, values }) => [label, values.map((value) => formatValue(value)).join(" · ")])
       }
       placeOf={(at, width) => ((at + 0.5) * width) / bars.length}
-      plot={(width) => <BarPlot width={width} height={height} groups={groups} />}
+      plot={({ BarPlot }, width) => <BarPlot width={width} height={height} groups={groups} />}
       legend={series?.map((label, at) => ({ label, color: seriesColors(colors)[at] ?? colors.accent })) ?? []}
       axis={bars.map(({ label }, at) => (
         <Text

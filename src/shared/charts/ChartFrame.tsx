@@ -1,9 +1,10 @@
-import { Suspense, useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 import { TextFlowView } from "../components/TextFlowView";
 import { Text } from "../components/Text";
 import { makeStyles, radius, space } from "../theme";
 import { PLOT_INSET } from "./look";
+import { usePlots, type Plots } from "./usePlots";
 
 export interface ChartProps {
   /** What a screen reader says in place of the picture: a sentence with the figures that matter. */
@@ -23,7 +24,7 @@ interface ChartFrameProps extends Required<Omit<ChartProps, "formatValue">> {
   describe: (index: number) => string[];
   /** How far a point is from the plot's edge. */
   placeOf: (index: number, width: number) => number;
-  plot: (width: number) => ReactNode;
+  plot: (plots: Plots, width: number) => ReactNode;
   axis: ReactNode;
   legend: { label: string; color: string }[];
 }
@@ -32,6 +33,7 @@ export function ChartFrame(props: ChartFrameProps): ReactElement {
   const { summary, height, touchable, captions, beneath, count, describe, placeOf, plot, axis, legend } =
     props;
   const styles = useStyles();
+  const plots = usePlots();
   const [width, setWidth] = useState(0);
   const [touchedAt, setTouchedAt] = useState<number | null>(null);
   const touched = touchedAt === null ? null : Math.max(0, Math.min(count - 1, Math.floor(touchedAt * count)));
@@ -54,9 +56,7 @@ export function ChartFrame(props: ChartFrameProps): ReactElement {
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         >
           {touched !== null && <View style={[styles.marker, { marginStart: placeOf(touched, width) }]} />}
-          <View style={styles.marks}>
-            <Suspense>{width > 0 && count > 0 && plot(width)}</Suspense>
-          </View>
+          <View style={styles.marks}>{plots && width > 0 && count > 0 && plot(plots, width)}</View>
           {touchable && count > 0 && (
             <View
               style={StyleSheet.absoluteFill}

@@ -1,4 +1,4 @@
-import { lazy, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { daysBetween } from "@/ledger/dates/calendar";
 import { Text } from "../components/Text";
@@ -7,8 +7,6 @@ import { useTheme } from "../theme";
 import { ChartFrame, type ChartProps } from "./ChartFrame";
 import { PLOT_HEIGHT, PLOT_INSET } from "./look";
 import { evenPoints, floorOf, type DatedValue } from "./scale";
-
-const LinePlot = lazy(async () => ({ default: (await import("./Plots")).LinePlot }));
 
 /** Past this, the day and month alone no longer say which end is which. */
 const DAYS_WITHOUT_YEAR = 300;
@@ -48,7 +46,7 @@ export function LineChart(props: LineChartProps): ReactElement {
         drawn.slice(at, at + 1).flatMap(({ date, value }) => [format.date(date), formatValue(value)])
       }
       placeOf={(at, width) => PLOT_INSET + (at * (width - 2 * PLOT_INSET)) / (drawn.length - 1)}
-      plot={(width) => (
+      plot={({ LinePlot }, width) => (
         <LinePlot
           width={width}
           height={height}

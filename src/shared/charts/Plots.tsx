@@ -58,7 +58,9 @@ export function LinePlot({
     <>
       <LineChart
         {...grid(scale, size, colors)}
-        data={values.map((value) => ({ value: value / scale.step }))}
+        data={values.map((value) => ({ value: value / scale.step, labelComponent: () => null }))}
+        // Otherwise it animates unseen for four seconds, also behind the till.
+        animationDuration={0}
         initialSpacing={PLOT_INSET}
         spacing={spacing}
         color={colors.accent}
