@@ -1,5 +1,5 @@
 import { query } from "../book";
-import { addDays, type IsoDate } from "../dates/calendar";
+import { addDays, type Period } from "../dates/calendar";
 import { loadDebtorIds, type DebtFilter } from "../debts/debtors";
 import { loadFollowUps, promiseState, type FollowUp } from "./followUps";
 import { loadReminderFacts, type ReminderFacts } from "./owed";
@@ -20,11 +20,11 @@ export interface Round {
   skipped: readonly number[];
 }
 
-function placeOf(followUp: FollowUp | undefined, isSkipped: boolean, today: IsoDate): Place {
+function placeOf(followUp: FollowUp | undefined, isSkipped: boolean, { from, to: today }: Period): Place {
   const remindedOn = followUp?.remindedOn ?? "";
   if (remindedOn === today) return "remindedToday";
   if (promiseState(followUp?.promisedFor, today) === "resting") return "resting";
-  if (remindedOn >= addDays(today, -QUIET_DAYS)) return "remindedLately";
+  if (remindedOn >= from) return "remindedLately";
   return isSkipped ? "skipped" : "waiting";
 }
 
@@ -35,9 +35,10 @@ function placeOf(followUp: FollowUp | undefined, isSkipped: boolean, today: IsoD
 export const roundStep = query(async ({ sql, today }, { bucket, skipped }: Round): Promise<RoundStep> => {
   const followUps = new Map((await loadFollowUps(sql)).map((followUp) => [followUp.contactId, followUp]));
   const counts = { waiting: 0, remindedToday: 0, skipped: 0, resting: 0, remindedLately: 0 };
+  const quietDays = { from: addDays(today, -QUIET_DAYS), to: today };
   let nextId: number | undefined;
   for (const { contactId } of await loadDebtorIds(sql, today, { side: "sale", bucket })) {
-    const place = placeOf(followUps.get(contactId), skipped.includes(contactId), today);
+    const place = placeOf(followUps.get(contactId), skipped.includes(contactId), quietDays);
     counts[place]++;
     if (place === "waiting") nextId ??= contactId;
   }

@@ -8,6 +8,7 @@ import {
 import { useIsFocused, useRoute } from "expo-router";
 import type { Query } from "@/ledger/book";
 import type { Page } from "@/ledger/paging";
+import { together } from "./together";
 import { useBook } from "./useBook";
 
 interface ReadOptions {
@@ -84,7 +85,7 @@ export function useLedgerQuery<Input, Result>(
   return useQuery<Result, Error, Result>({
     ...shared,
     placeholderData: shared.placeholderData as unknown as undefined,
-    queryFn: () => query(book, input as Input),
+    queryFn: () => together(query(book, input as Input)),
   });
 }
 
@@ -101,7 +102,7 @@ export function useLedgerPages<Input extends { after?: unknown }, Read extends P
     // Every page of a ranked list refers to its whole ranking, which would be compared and copied for each.
     structuralSharing: false,
     initialPageParam: undefined as unknown,
-    queryFn: ({ pageParam }) => query(book, { ...input, after: pageParam } as Input),
+    queryFn: ({ pageParam }) => together(query(book, { ...input, after: pageParam } as Input)),
     getNextPageParam: (last: Read) => last.next,
   });
   return {

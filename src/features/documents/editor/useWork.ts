@@ -74,6 +74,10 @@ export function useWork(kind: Kind, stored?: DocumentView): Editing {
   const linesProblem = useLinesProblem(priced);
   const { currency } = priced.pricing;
   const asksRate = side === "purchase" && type !== "return" && currency !== shop.baseCurrency;
+  const pending = !priced.known || found.isPending || found.isPlaceholderData;
+  // The lines are first drawn with their prices, and then stay while others are read.
+  const [ready, setReady] = useState(false);
+  if (!ready && kept.ready && (!pending || priced.retry)) setReady(true);
 
   async function submit(save: (content: DocumentContent) => unknown, issues: boolean): Promise<void> {
     const { inputs: lines, bill, totals } = priced;
@@ -110,9 +114,9 @@ export function useWork(kind: Kind, stored?: DocumentView): Editing {
     priced,
     problem,
     submit,
-    ready: kept.ready,
+    ready,
     resumed: kept.resumed,
-    pending: !priced.known || found.isPending || found.isPlaceholderData,
+    pending,
     token: kept.token,
     discard() {
       kept.discard();
