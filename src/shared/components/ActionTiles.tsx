@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "@/shared/theme";
 import type { SheetAction } from "./ActionSheet";
+import { FittedText } from "./FittedText";
 import { IconTile } from "./IconTile";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -15,13 +16,21 @@ export function ActionTiles({ actions }: { actions: readonly (SheetAction | fals
           action && (
             <Touchable key={action.icon} onPress={() => action.onPress()} style={styles.action}>
               <IconTile icon={action.icon} size={44} />
-              <Text variant="caption" color="accent" align="center" style={styles.label}>
-                {action.label}
-              </Text>
+              <Name>{action.label}</Name>
             </Touchable>
           ),
       )}
     </View>
+  );
+}
+
+/** One long word shrinks, since it could wrap only in its middle. */
+function Name({ children }: { children: string }): ReactElement {
+  const Words = /[\s\u3000-\u9fff]/.test(children) ? Text : FittedText;
+  return (
+    <Words variant="caption" color="accent" align="center" style={styles.label}>
+      {children}
+    </Words>
   );
 }
 

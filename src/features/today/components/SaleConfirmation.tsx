@@ -99,5 +99,5 @@ const useStyles = makeStyles(({ colors }) => ({
   main: { flex: 1, gap: 2, paddingStart: space.md, paddingVertical: 10 },
   heading: { flexDirection: "row", alignItems: "center", gap: space.xs },
   title: { flex: 1 },
-  receipt: { maxWidth: 80, alignItems: "center", justifyContent: "center", marginStart: space.xs },
+  receipt: { maxWidth: 92, alignItems: "center", justifyContent: "center", marginStart: space.xs },
 }));
