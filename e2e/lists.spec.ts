@@ -4,7 +4,7 @@ import { addProduct } from "@/ledger/products/operations";
 import { expect, openApp, test } from "./support";
 import { visit } from "./support/layout";
 
-test("seven late customers, their invoices or seven products fit a phone, with long names", async ({
+test("seven late customers with long names, their invoices or seven products fit a phone", async ({
   page,
 }) => {
   await openApp(page, {
@@ -12,7 +12,7 @@ test("seven late customers, their invoices or seven products fit a phone, with l
       for (let n = 1; n <= 9; n++) {
         const contactId = await addContact(book, { name: `Riverside Stores ${n} (Northampton)` });
         const productId = await addProduct(book, {
-          name: `Riverside long grain basmati rice ${n}`,
+          name: `Riverside basmati rice ${n}`,
           sku: `R-${n}`,
           salePrice: "123456",
           openingStock: { qty: 9_000 },

@@ -129,7 +129,7 @@ test("a clock that jumped is noticed, and its sale is moved to today", async ({ 
   });
   await expect(shown(page, "You have records dated up to Jul 1, 2031")).toBeVisible();
   await tap(page, "Correct the dates");
-  await expect(shown(page, "What is dated Jul 1, 2031 happened on")).toBeVisible();
+  await expect(shown(page, "Real date of the records of Jul 1, 2031")).toBeVisible();
   await tap(page, "Move the records");
   await tap(sheet(page), "Move the records");
   await expect(part(page, "sold")).toContainText("$10.00");

@@ -71,7 +71,7 @@ IBAN DE02 1203`);
     expect(messageOf(await sourceFor(book, contactId, "es", "ES"), BOTH, "firm"))
       .toBe(`Hola, José. Le escribimos de Corner Shop. Tiene un importe vencido de 12.345,50 € (vencimiento más antiguo: 5 ene 2026). Le rogamos que lo pague esta semana o nos diga cuándo lo hará. Gracias.
 
-Facturas pendientes:
+Pendiente de pago:
 INV-2025-0001: 12.345,50 €, fecha de pago 5 ene 2026
 
 Cómo pagar:
