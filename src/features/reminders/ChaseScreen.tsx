@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { BUCKETS } from "@/ledger/debts/aging";
-import { Button, ProgressBar, QueryView, Screen } from "@/shared/components";
+import { Button, LoadingScreen, ProgressBar, QueryView, Screen } from "@/shared/components";
 import { useBook, useKeptWork, useLedgerQuery } from "@/shared/data";
 import { useFormat } from "@/shared/format/useFormat";
 import { useGoBack } from "@/shared/navigation";
@@ -30,7 +30,8 @@ export function ChaseScreen(): ReactElement {
   const step = useLedgerQuery(prepareRoundStep, { bucket, skipped }, { enabled: skips.ready });
   const title = t("reminders.round.title");
 
-  if (step.data?.reminder && !step.error) {
+  if (!step.data) return <LoadingScreen title={title} query={step} />;
+  if (step.data.reminder && !step.error) {
     const { reminder, counts } = step.data;
     const contactId = reminder.facts.contact.id;
     const done = counts.remindedToday + counts.skipped;
@@ -54,7 +55,7 @@ export function ChaseScreen(): ReactElement {
     <Screen
       title={title}
       icon="message-text-outline"
-      footer={step.data && <Button label={t("common.done")} onPress={goBack} />}
+      footer={<Button label={t("common.done")} onPress={goBack} />}
     >
       <QueryView query={step}>
         {({ reminder, counts }) => !reminder && <RoundSummary counts={counts} onRevisit={skips.discard} />}

@@ -1,18 +1,16 @@
-import { useEffect, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useStore } from "zustand";
 import { counterFor } from "@/ledger/till/counter";
 import { LoadingScreen } from "@/shared/components";
 import { useLedgerQuery } from "@/shared/data";
 import { useWorkStore } from "@/shared/data/useKeptWork";
-import type { Loadable } from "@/shared/data/useLedgerQuery";
-import { makeStyles } from "@/shared/theme";
 import { CART } from "@/store/cart";
 import { TillScreen } from "./components/TillScreen";
 import type { Stage } from "./till";
 
 export function SaleScreen(): ReactElement {
+  const { t } = useTranslation();
   const store = useWorkStore(CART);
   const ready = useStore(store, (state) => state.ready);
   const contactId = useStore(store, ({ content }) => content.contactId);
@@ -24,23 +22,7 @@ export function SaleScreen(): ReactElement {
   if (!isOpen && ready && data?.askedFor === contactId) setOpen(true);
 
   if (isOpen && data) return <TillScreen {...{ store, stage, setStage }} counter={data} />;
-  return <Opening query={{ data: undefined, error, refetch }} />;
+  return (
+    <LoadingScreen title={t("sale.title")} icon="cart-outline" query={{ data: undefined, error, refetch }} />
+  );
 }
-
-const PATIENCE_MS = 400;
-
-/** Drawing a header and a spinner would hold the reads up, so they come only when those are slow. */
-function Opening({ query }: { query: Loadable<never> }): ReactElement {
-  const styles = useStyles();
-  const { t } = useTranslation();
-  const [isSlow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  if (!isSlow && !query.error)
-    return <View role="progressbar" aria-label={t("common.loading")} style={styles.page} />;
-  return <LoadingScreen title={t("sale.title")} icon="cart-outline" query={query} />;
-}
-
-const useStyles = makeStyles(({ colors }) => ({ page: { flex: 1, backgroundColor: colors.page } }));

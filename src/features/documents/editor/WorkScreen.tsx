@@ -12,7 +12,7 @@ import {
 } from "@/shared/business/lines";
 import { LimitWarning } from "@/shared/business/papers";
 import { RateInput } from "@/shared/business/stock";
-import { Banner, Button, confirm, Inline, Screen, Spinner, Text } from "@/shared/components";
+import { Banner, Button, confirm, Inline, LoadingScreen, Screen, Text } from "@/shared/components";
 import { useTrade } from "@/shared/data";
 import { useGoBack } from "@/shared/navigation";
 import { Problem } from "../Problem";
@@ -61,13 +61,7 @@ export function WorkScreen({ editing, notice, children, ...titles }: WorkScreenP
     goBack();
   }
 
-  if (!editing.ready) {
-    return (
-      <Screen {...titles}>
-        <Spinner />
-      </Screen>
-    );
-  }
+  if (!editing.ready) return <LoadingScreen title={titles.title} />;
 
   const addButtons = (
     <Inline>
