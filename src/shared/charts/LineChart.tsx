@@ -33,6 +33,9 @@ export function LineChart(props: LineChartProps): ReactElement {
   const extreme = (pick: (one: number, other: number) => number): { value: string } => ({
     value: formatValue(points.map(({ value }) => value).reduce((one, other) => pick(one, other))),
   });
+  const extremes = from ? [t("charts.high", extreme(Math.max)), t("charts.low", extreme(Math.min))] : [];
+  // Beneath the plot, the lowest value reads as the level of its bottom.
+  const reachesBottom = floor > 0 || values.some((value) => value <= 0);
 
   return (
     <ChartFrame
@@ -40,8 +43,8 @@ export function LineChart(props: LineChartProps): ReactElement {
       height={height}
       touchable={touchable}
       count={drawn.length}
-      captions={from ? [t("charts.high", extreme(Math.max))] : []}
-      beneath={from && t("charts.low", extreme(Math.min))}
+      captions={reachesBottom ? extremes.slice(0, 1) : extremes}
+      beneath={reachesBottom ? extremes[1] : undefined}
       describe={(at) =>
         drawn.slice(at, at + 1).flatMap(({ date, value }) => [format.date(date), formatValue(value)])
       }

@@ -2,6 +2,7 @@ import { fireEvent, render, screen, waitFor } from "@testing-library/react-nativ
 import { BarChart as LibraryBars } from "react-native-gifted-charts";
 import { Path } from "react-native-svg";
 import { BarChart, LineChart } from ".";
+import { ChartFrame } from "./ChartFrame";
 
 // The library leaves a timer running, which would outlive the test.
 jest.useFakeTimers();
@@ -36,3 +37,15 @@ test.each([[[0]], [[0, 0]], [[-5, -5]], [[7, -3, 10 ** 14]]])(
     expect(paths.map(({ props }) => props.d).join()).not.toMatch(/NaN|Infinity|undefined/);
   },
 );
+
+test("the lowest value stands beneath the plot only where the line comes down to it", () => {
+  const points = [260, 120].map((value, at) => ({ date: `2026-01-0${at + 1}`, value }));
+  const chart = { summary: "Stock", points, formatValue: String };
+  render(<LineChart {...chart} />);
+  expect(screen.UNSAFE_getByType(ChartFrame).props.beneath).toBe("Low 120");
+  screen.rerender(<LineChart {...chart} reference={{ value: 40, label: "Minimum" }} />);
+  expect(screen.UNSAFE_getByType(ChartFrame).props).toMatchObject({
+    captions: ["High 260", "Low 120"],
+    beneath: undefined,
+  });
+});
