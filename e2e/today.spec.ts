@@ -24,7 +24,7 @@ test("acceptance check 1: after onboarding Today shows its prompts, with one war
   await page.goto("/warehouses");
   await expect(page.getByRole("button", { name: /^Main/ })).toHaveCount(1);
   await page.goto("/accounts");
-  await expect(page.getByRole("button", { name: /\$0\.00/ })).toHaveText([/Cash/]);
+  await expect(page.getByRole("button", { name: /\$0\.00/ })).toHaveText([/^.Cash\$0\.00$/u]);
 });
 
 test("midnight moves Today on: takings restart, a debt turns overdue and a backup is asked for", async ({
